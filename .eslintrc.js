@@ -1,0 +1,90 @@
+const pure = ['models', 'diving', 'protocol'];
+
+/** What each folder may import of ours, beside itself. */
+const mayImport = {
+  models: [],
+  stylesheets: [],
+  diving: ['models'],
+  translation: ['models'],
+  protocol: ['models', 'diving'],
+  services: pure,
+  store: pure,
+  virtual: pure,
+  server: pure,
+  components: [
+    'models',
+    'diving',
+    'store/index.ts',
+    'stylesheets',
+    'translation',
+    'assets',
+  ],
+};
+
+const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
+  target: `./${folder}`,
+  from: '.',
+  except: [folder, 'node_modules', ...allowed].map(path => `./${path}`),
+}));
+
+const tests = ['__tests__/**', 'e2e/**', 'benchmarks/**'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  env: {es2022: true},
+  ignorePatterns: ['dist', 'ios', 'android', 'test-results'],
+  settings: {
+    'import/resolver': {typescript: true},
+    'import/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
+    'import/ignore': ['node_modules'],
+  },
+  rules: {
+    'import/no-restricted-paths': [
+      'error',
+      {
+        basePath: __dirname,
+        zones: [
+          ...zones,
+          {
+            target: './components/generic',
+            from: './store',
+            message: 'Generic widgets know no store.',
+          },
+        ],
+      },
+    ],
+    'import/no-cycle': ['error', {ignoreExternal: true}],
+    'react-native/no-color-literals': 'error',
+    'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      excludedFiles: tests,
+      parser: '@typescript-eslint/parser',
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/explicit-module-boundary-types': 'error',
+      },
+    },
+    {
+      files: ['*.mjs'],
+      env: {node: true},
+      parser: 'espree',
+      parserOptions: {ecmaVersion: 2022, sourceType: 'module'},
+    },
+    {
+      files: pure.map(folder => `${folder}/**`),
+      rules: {
+        'import/no-nodejs-modules': 'error',
+        'no-restricted-imports': [
+          'error',
+          {patterns: ['react', 'react-*', '@react-*']},
+        ],
+      },
+    },
+    {files: ['e2e/**'], rules: {'jest/valid-expect': 'off'}},
+  ],
+};

@@ -1,0 +1,27 @@
+const {defineConfig} = require('@playwright/test');
+const {launchOptions} = require('./e2e/support/chromium');
+
+const port = Number(process.env.E2E_PORT ?? 4310);
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: {timeout: 10_000},
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 15_000,
+    launchOptions: launchOptions(),
+  },
+  webServer: {
+    command: 'npm run demo',
+    env: {PORT: String(port)},
+    url: `http://localhost:${port}`,
+    timeout: 180_000,
+  },
+});
