@@ -1,0 +1,74 @@
+import {z} from 'zod';
+import {idSchema, recordFields} from './fields';
+import {gasSchema} from './gas';
+
+export const maxSamplesPerDive = 10_000;
+export const maxPhotosPerDive = 30;
+
+export const diveSources = ['manual', 'computer', 'simulated'] as const;
+export const privacyLevels = ['private', 'followers', 'public'] as const;
+export type Privacy = (typeof privacyLevels)[number];
+
+/** Seconds, metres, °C, bar, and an event such as "gas:2". */
+export const sampleSchema = z.tuple([
+  z.number(),
+  z.number(),
+  z.number().nullable(),
+  z.number().nullable(),
+  z.string().max(40).optional(),
+]);
+export type Sample = z.infer<typeof sampleSchema>;
+
+/** Null is "not recorded". */
+export const diveMetricsSchema = z.object({
+  maxAscentMpm: z.number().nullable(),
+  decoSec: z.number().nullable(),
+  cnsPct: z.number().nullable(),
+  gfEnd: z.number().nullable(),
+  ppo2Min: z.number().nullable(),
+  ppo2Max: z.number().nullable(),
+});
+export type DiveMetrics = z.infer<typeof diveMetricsSchema>;
+
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+export const photoTagsSchema = z.object({
+  species: z.string().max(200),
+  rig: z.string().max(200),
+});
+export type PhotoTags = z.infer<typeof photoTagsSchema>;
+
+export const diveSchema = z.object({
+  ...recordFields,
+  source: z.enum(diveSources),
+  deviceId: idSchema.nullable(),
+  deviceDiveIndex: z.int().nullable(),
+  /** The clock on the spot, with no zone: 2026-05-23T09:30:00. */
+  startAt: z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/),
+  durationSec: z.int().min(0),
+  maxDepthM: z.number().min(0),
+  avgDepthM: z.number().nullable(),
+  minTempC: z.number().nullable(),
+  siteId: idSchema.nullable(),
+  siteName: z.string().max(200),
+  sitePosition: coordinatesSchema.nullable(),
+  gases: z.array(gasSchema).max(20),
+  buddies: z.array(z.string().max(100)).max(50),
+  visibilityM: z.number().min(0).nullable(),
+  notes: z.string().max(20_000),
+  shopId: idSchema.nullable(),
+  photoKeys: z.array(idSchema).max(maxPhotosPerDive),
+  photoTags: z.record(idSchema, photoTagsSchema),
+  privacy: z.enum(privacyLevels),
+  metrics: diveMetricsSchema,
+  /** Its samples lie under their own key and never change. */
+  sampleCount: z.int().min(0).max(maxSamplesPerDive),
+  /** Depths at even steps of time, for the thumbnail. */
+  outlineM: z.array(z.number()).max(64),
+});
+
+export type Dive = z.infer<typeof diveSchema>;

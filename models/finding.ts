@@ -1,0 +1,47 @@
+import type {Mix, MixFault} from './gas';
+import type {SettingValue} from './settings';
+
+/** `block` stops a save or a send, `confirm` is accepted once, `caution` asks for nothing. */
+export type FindingLevel = 'block' | 'confirm' | 'caution';
+
+/** Each rule, with the figures that its message names. */
+export type FindingFacts =
+  | {code: 'mixInvalid'; fault: MixFault}
+  | {code: 'tooManyGases'; limit: number}
+  | {code: 'settingRange'; key: string}
+  | {
+      code: 'settingOrder';
+      key: string;
+      value: number;
+      upperKey: string;
+      upper: number;
+    }
+  | {code: 'modShallow'; mix: Mix; modM: number; depthM: number}
+  | {code: 'hypoxic'; mix: Mix; minDepthM: number}
+  | {code: 'depthGap'; fromM: number; toM: number}
+  | {code: 'startGas'; mix: Mix; wanted: 'diluent' | 'bottom'}
+  | {code: 'noBottomGas'}
+  | {code: 'noBailout'}
+  | {code: 'diluentRich'; mix: Mix; ppo2: number; limit: number; depthM: number}
+  | {code: 'setpointOverLimit'; setpoint: number; limit: number}
+  | {code: 'gaugeMode'}
+  | {code: 'narcosis'; mix: Mix; endM: number; depthM: number; limitM: number}
+  | {code: 'density'; mix: Mix; density: number; depthM: number; limit: number}
+  | {
+      code: 'counterdiffusion';
+      mix: Mix;
+      fromMix: Mix;
+      n2Rise: number;
+      heFall: number;
+    }
+  | {code: 'duplicateGas'; mix: Mix; first: number}
+  // These three need the computer's own state, so only a write finds them.
+  | {code: 'modeUnsupported'; mode: SettingValue}
+  | {code: 'modeConflict'; mode: 'oc' | 'ccr'}
+  | {code: 'startGasOff'};
+
+export type Finding = FindingFacts & {
+  level: FindingLevel;
+  /** Counts from 0. */
+  gas?: number;
+};

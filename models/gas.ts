@@ -1,0 +1,37 @@
+import {z} from 'zod';
+
+export const gasRoles = ['bottom', 'deco', 'diluent', 'bailout'] as const;
+export type GasRole = (typeof gasRoles)[number];
+
+/** Whole percents. */
+export const o2Range = {min: 5, max: 100} as const;
+export const heRange = {min: 0, max: 95} as const;
+
+export type Mix = {o2: number; he: number};
+
+const wholeWithin = (value: number, range: {min: number; max: number}) =>
+  Number.isInteger(value) && value >= range.min && value <= range.max;
+
+export type MixFault = 'o2' | 'he' | 'sum';
+
+export const mixFault = ({o2, he}: Mix): MixFault | null => {
+  if (!wholeWithin(o2, o2Range)) {
+    return 'o2';
+  }
+  if (!wholeWithin(he, heRange)) {
+    return 'he';
+  }
+  return o2 + he > 100 ? 'sum' : null;
+};
+
+export const gasSchema = z
+  .object({
+    o2: z.number(),
+    he: z.number(),
+    role: z.enum(gasRoles),
+    /** A switch depth that the diver chose. The MOD itself is always derived. */
+    modLimitM: z.number().min(0).max(1000).optional(),
+  })
+  .refine(gas => mixFault(gas) === null, 'impossible gas mix');
+
+export type Gas = z.infer<typeof gasSchema>;

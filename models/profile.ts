@@ -1,0 +1,30 @@
+import {z} from 'zod';
+import {instantSchema, recordFields} from './fields';
+import {gasSchema} from './gas';
+import {settingValuesSchema} from './settings';
+
+export const maxGases = 5;
+export const maxProfileNameLength = 80;
+export const plannedDepthRangeM = {min: 1, max: 300} as const;
+
+export const profileSchema = z.object({
+  ...recordFields,
+  name: z.string().min(1).max(maxProfileNameLength),
+  plannedDepthM: z
+    .number()
+    .min(plannedDepthRangeM.min)
+    .max(plannedDepthRangeM.max),
+  values: settingValuesSchema,
+  gases: z.array(gasSchema).max(maxGases),
+  /** The red warnings that the diver accepted for this version. */
+  accepted: z.array(z.string().max(300)).max(200),
+  lastPushedAt: instantSchema.nullable(),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** The part of a profile that the checks and the computer see. */
+export type ProfileContent = Pick<
+  Profile,
+  'values' | 'gases' | 'plannedDepthM'
+>;

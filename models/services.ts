@@ -1,0 +1,13 @@
+import type {DeviceLink} from './deviceLink';
+import type {LocalStore} from './localStore';
+import type {PhotoFolder} from './photos';
+import type {SimulatorRig} from './simulator';
+
+/** The ports through which sagas reach the platform. */
+export type Services = {
+  link: DeviceLink;
+  openStore: (name: string) => LocalStore;
+  openPhotos: (ownerId: string) => PhotoFolder;
+  createSimulatorRig: () => SimulatorRig;
+  reportCrash: (error: unknown) => void;
+};

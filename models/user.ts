@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {idSchema, instantSchema} from './fields';
+
+export const accountTypes = ['diver', 'photographer', 'shop'] as const;
+export const experienceLevels = [
+  'beginner',
+  'intermediate',
+  'advanced',
+  'technical',
+] as const;
+export const unitSystems = ['metric', 'imperial'] as const;
+export const languages = ['en', 'fr', 'es', 'it', 'pt', 'de', 'ko'] as const;
+
+export type AccountType = (typeof accountTypes)[number];
+export type ExperienceLevel = (typeof experienceLevels)[number];
+export type Units = (typeof unitSystems)[number];
+export type Language = (typeof languages)[number];
+
+export const userSchema = z.object({
+  id: idSchema,
+  displayName: z.string().trim().min(1).max(60),
+  accountType: z.enum(accountTypes),
+  experienceLevel: z.enum(experienceLevels),
+  certCount: z.int().min(0).max(200),
+  units: z.enum(unitSystems),
+  /** Null follows the system. */
+  language: z.enum(languages).nullable(),
+  createdAt: instantSchema,
+});
+
+export type User = z.infer<typeof userSchema>;
+
+/** The owner of what is logged before signing in. */
+export const guestId = 'guest';
