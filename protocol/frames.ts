@@ -1,0 +1,83 @@
+import {JSONParser, TokenType} from '@streamparser/json';
+import {Failure, type SettingValues} from '../models';
+
+export type Request =
+  | {op: 'readSettings'}
+  | {op: 'writeSettings'; values: SettingValues}
+  | {op: 'listDives'; since: number};
+
+export const frameLimits = {
+  settingsBytes: 64 * 1024,
+  diveBytes: 8 * 1024 * 1024,
+  nesting: 16,
+} as const;
+
+const newline = 10;
+
+export const encodeFrame = (frame: unknown): Uint8Array =>
+  new TextEncoder().encode(`${JSON.stringify(frame)}\n`);
+
+export type FrameDecoder = {
+  /** Returns the frame once its newline has come. Throws only a `Failure`. */
+  push: (chunk: Uint8Array) => {frame: unknown} | null;
+};
+
+/**
+ * Decodes one frame from chunks. With `onDive`, each element of its `dives` is
+ * handed over as it closes and then forgotten, so the size limit is per dive.
+ */
+export const createFrameDecoder = (
+  onDive?: (dive: unknown) => void,
+): FrameDecoder => {
+  const maxBytes = onDive ? frameLimits.diveBytes : frameLimits.settingsBytes;
+  const parser = new JSONParser({paths: onDive ? ['$', '$.dives.*'] : ['$']});
+  let bytesHeld = 0;
+  let nesting = 0;
+  let whole: {frame: unknown} | null = null;
+
+  parser.onToken = ({token}) => {
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) {
+      nesting += 1;
+    } else if (
+      token === TokenType.RIGHT_BRACE ||
+      token === TokenType.RIGHT_BRACKET
+    ) {
+      nesting -= 1;
+    }
+    if (nesting > frameLimits.nesting) {
+      throw new Failure('replyTooLarge');
+    }
+  };
+  parser.onValue = ({value, parent, stack}) => {
+    if (stack.length === 0) {
+      whole = {frame: value};
+    } else if (Array.isArray(parent)) {
+      parent.pop();
+      bytesHeld = 0;
+      onDive?.(value);
+    }
+  };
+
+  return {
+    push: chunk => {
+      const end = chunk.indexOf(newline);
+      const body = end < 0 ? chunk : chunk.subarray(0, end);
+      bytesHeld += body.length;
+      if (bytesHeld > maxBytes) {
+        throw new Failure('replyTooLarge');
+      }
+      try {
+        parser.write(body);
+      } catch (error) {
+        throw error instanceof Failure ? error : new Failure('garbled', error);
+      }
+      if (end < 0) {
+        return null;
+      }
+      if (!whole || end !== chunk.length - 1) {
+        throw new Failure('garbled');
+      }
+      return whole;
+    },
+  };
+};

@@ -1,0 +1,4 @@
+export * from './computer';
+export * from './link';
+export * from './models';
+export * from './wire';
