@@ -1,0 +1,73 @@
+import type {Dispatch} from '@reduxjs/toolkit';
+import {Mutex} from 'async-mutex';
+import {
+  all,
+  call,
+  put,
+  setContext,
+  takeLatest,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import {failureCode} from '../../models';
+import {serveCommands} from '../core/command';
+import {getServices} from '../core/context';
+import {loadComputerNotes} from '../devices/notes';
+import {openRecords} from '../records/load';
+import {storeName, type Vault} from '../records/vault';
+import type {RootState} from '../reducer';
+import {syncSaga} from '../sync/saga';
+import {
+  accountClosed,
+  accountFailed,
+  accountOpened,
+  accountRequested,
+} from './slice';
+
+type StoreAccess = {dispatch: Dispatch; getState: () => RootState};
+
+function* announceOpen(): SagaGenerator<void> {
+  yield* put(accountOpened());
+}
+
+function* runAccount(
+  ownerId: string,
+  lock: Mutex,
+  {dispatch, getState}: StoreAccess,
+): SagaGenerator<void> {
+  const services = yield* getServices();
+  let open = true;
+  const vault: Vault = {
+    ownerId,
+    lock,
+    getState,
+    linkLocks: new Map(),
+    store: services.openStore(storeName(ownerId)),
+    photos: services.openPhotos(ownerId),
+    dispatch: action => open && dispatch(action),
+    nowMs: () => Date.now() + getState().session.clockOffsetMs,
+  };
+  yield* setContext({vault});
+  try {
+    const keys = yield* openRecords();
+    yield* loadComputerNotes(keys);
+    yield* all([serveCommands('account'), call(syncSaga), call(announceOpen)]);
+  } catch (error) {
+    services.reportCrash(error);
+    yield* put(accountFailed(failureCode(error)));
+  } finally {
+    open = false;
+  }
+}
+
+/** Runs the open account's work, and stops all of it when the account closes. */
+export function* accountSaga(store: StoreAccess): SagaGenerator<void> {
+  const lock = new Mutex();
+  yield* takeLatest(
+    [accountRequested.type, accountClosed.type],
+    function* (action) {
+      if (accountRequested.match(action)) {
+        yield* call(runAccount, action.payload, lock, store);
+      }
+    },
+  );
+}

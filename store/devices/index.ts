@@ -1,0 +1,3 @@
+export * from './saga';
+export * from './selectors';
+export {scanStopped, type LinkPhase} from './slice';

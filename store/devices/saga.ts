@@ -1,0 +1,107 @@
+import {call, put, race, take, type SagaGenerator} from 'typed-redux-saga';
+import {blankNotes, pickValues} from '../../diving';
+import {failureCode, type SettingValues} from '../../models';
+import {deviceIdFor, openConversation} from '../../protocol';
+import {command} from '../core/command';
+import {getServices} from '../core/context';
+import {getVault, transact} from '../records/vault';
+import {changeNotes, noteReading} from './notes';
+import {advertSeen, radioChanged, scanStarted, scanStopped} from './slice';
+import {readWhole, withComputer} from './visit';
+
+/** Follows the radio until the account closes. Not begun at launch: iOS asks permission then. */
+export const watchRadio = command('devices/watchRadio', function* () {
+  const {link} = yield* getServices();
+  const {dispatch} = yield* getVault();
+  const stop = link.watchRadio(state => dispatch(radioChanged(state)));
+  try {
+    yield* take('devices/watchRadio');
+  } finally {
+    stop();
+  }
+});
+
+/** Runs until `scanStopped`, or until another scan begins. */
+export const scanForComputers = command('devices/scan', function* () {
+  const {link} = yield* getServices();
+  const {dispatch} = yield* getVault();
+  const stop = new AbortController();
+  yield* put(scanStarted());
+  try {
+    yield* race([
+      call(() =>
+        link.scan(advert => dispatch(advertSeen(advert)), stop.signal),
+      ),
+      take([scanStopped.type, scanStarted.type]),
+    ]);
+  } catch (error) {
+    yield* put(scanStopped(failureCode(error)));
+  } finally {
+    stop.abort();
+  }
+});
+
+/** Returns the computer's id. */
+export const pairComputer = command(
+  'devices/pair',
+  function* (address: string) {
+    const {link} = yield* getServices();
+    const {ownerId} = yield* getVault();
+    const reading = yield* call(async () => {
+      const conversation = await openConversation(link, address);
+      return readWhole(conversation, null).finally(conversation.close);
+    });
+    const {model, serial, firmware} = reading;
+    const id = deviceIdFor(ownerId, reading);
+    yield* transact(async transaction => {
+      const known = (await transaction.get('device', id))?.record;
+      const unsynced = {lastSyncAt: null, lastDiveIndex: -1, logId: null};
+      await transaction.save('device', {
+        ...(known ?? unsynced),
+        id,
+        model,
+        serial,
+        firmware,
+        paired: true,
+      });
+    });
+    yield* noteReading(id, address, reading);
+    return id;
+  },
+);
+
+/** Keeps a doubt about what it holds, for the day it is paired again. */
+export const removeComputer = command('devices/remove', function* (id: string) {
+  yield* transact(async transaction => {
+    const device = (await transaction.get('device', id))?.record;
+    if (device) {
+      await transaction.save('device', {...device, paired: false});
+    }
+  });
+  yield* changeNotes(id, notes => ({...notes, pending: blankNotes.pending}));
+});
+
+export const readComputer = command('devices/read', (id: string) =>
+  withComputer(id, function* (): SagaGenerator<void> {}),
+);
+
+export const editSettings = command(
+  'devices/editSettings',
+  function* ({deviceId, edits}: {deviceId: string; edits: SettingValues}) {
+    yield* changeNotes(deviceId, notes => {
+      // While a write is in doubt, the reading can't say that an edit is no change.
+      const settled = notes.unconfirmed ? {} : (notes.reading?.values ?? {});
+      const pending = pickValues(
+        {...notes.pending, ...edits},
+        (key, value) => !(key in edits) || settled[key] !== value,
+      );
+      return {...notes, pending};
+    });
+  },
+);
+
+export const discardEdits = command(
+  'devices/discardEdits',
+  (deviceId: string) =>
+    changeNotes(deviceId, notes => ({...notes, pending: blankNotes.pending})),
+);

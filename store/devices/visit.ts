@@ -1,0 +1,198 @@
+import {Mutex} from 'async-mutex';
+import {
+  call,
+  cancelled,
+  put,
+  select,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import type {WriteReply} from '../../diving';
+import {
+  Failure,
+  failureCode,
+  type Device,
+  type DeviceLink,
+  type Reading,
+} from '../../models';
+import {openConversation, type Conversation} from '../../protocol';
+import {getServices} from '../core/context';
+import {getVault} from '../records/vault';
+import {noteFact, noteReading} from './notes';
+import {selectDevice, selectNotes} from './selectors';
+import {phaseChanged} from './slice';
+
+const searchLimitMs = 6000;
+
+/** An open conversation with a paired computer, known to be the right one. */
+export type Visit = {
+  conversation: Conversation;
+  reading: Reading;
+  /** Reads again and records it. */
+  read: (write?: {reply: WriteReply | null}) => SagaGenerator<Reading>;
+};
+
+export type VisitOptions = {
+  onConnected?: () => SagaGenerator<void>;
+  /** Given when the first reading is the read-back of this write. */
+  write?: {reply: WriteReply | null};
+};
+
+const searchFor = async (
+  link: DeviceLink,
+  {serial}: Device,
+  stop: AbortController,
+) => {
+  let address: string | undefined;
+  const timer = setTimeout(() => stop.abort(), searchLimitMs);
+  await link
+    .scan(advert => {
+      if (advert.name.endsWith(` ${serial}`)) {
+        address = advert.address;
+        stop.abort();
+      }
+    }, stop.signal)
+    .finally(() => clearTimeout(timer));
+  if (!address) {
+    throw new Failure('notFound');
+  }
+  return address;
+};
+
+/** Tries the address that worked last, then looks for the serial. */
+const reach = async (
+  link: DeviceLink,
+  device: Device,
+  hint: string | null,
+  stop: AbortController,
+) => {
+  const open = async (address: string) => ({
+    address,
+    conversation: await openConversation(link, address),
+  });
+  const search = async () => open(await searchFor(link, device, stop));
+  return hint
+    ? open(hint).catch(error =>
+        failureCode(error) === 'notFound' && !stop.signal.aborted
+          ? search()
+          : Promise.reject(error),
+      )
+    : search();
+};
+
+const shapeOf = ({values, ...status}: Reading): string =>
+  JSON.stringify([
+    Object.keys(values).sort(),
+    Object.values(status).map(value => value === null),
+    status.model,
+    status.serial,
+    status.firmware,
+  ]);
+
+/**
+ * A reply that lost a chunk can still be sound JSON, with keys missing or
+ * spliced. So a reading counts only once two agree in shape.
+ */
+export const readWhole = async (
+  conversation: Conversation,
+  known: Reading | null,
+): Promise<Reading> => {
+  const first = await conversation.readSettings();
+  if (known && shapeOf(first) === shapeOf(known)) {
+    return first;
+  }
+  const second = await conversation.readSettings();
+  if (
+    ![first, known].some(other => other && shapeOf(other) === shapeOf(second))
+  ) {
+    throw new Failure('garbled');
+  }
+  return second;
+};
+
+function* readAndNote(
+  device: Device,
+  {address, conversation}: Awaited<ReturnType<typeof reach>>,
+  write: VisitOptions['write'],
+): SagaGenerator<Reading> {
+  const known = yield* select(selectNotes, device.id);
+  const reading = yield* call(readWhole, conversation, known.reading);
+  if (reading.serial !== device.serial || reading.model !== device.model) {
+    yield* noteFact(device.id, notes => ({...notes, address: null}));
+    throw new Failure('wrongComputer');
+  }
+  yield* noteReading(device.id, address, reading, write);
+  return reading;
+}
+
+/** Connects, reads, does the work and closes, however that ends. Hold the computer's turn. */
+export function* visit<Value>(
+  deviceId: string,
+  work: (open: Visit) => SagaGenerator<Value>,
+  {onConnected, write}: VisitOptions = {},
+): SagaGenerator<Value> {
+  const {link} = yield* getServices();
+  const device = yield* select(selectDevice, deviceId);
+  if (!device?.paired) {
+    throw new Failure('notFound');
+  }
+  const {address} = yield* select(selectNotes, deviceId);
+  const stop = new AbortController();
+  const reaching = reach(link, device, address, stop);
+  // Also closes a connection that comes through only after a cancel.
+  const close = () =>
+    reaching.then(
+      open => open.conversation.close(),
+      () => {},
+    );
+  try {
+    yield* put(phaseChanged({deviceId, phase: 'scanning'}));
+    const open = yield* call(() => reaching);
+    yield* put(phaseChanged({deviceId, phase: 'connected'}));
+    if (onConnected) {
+      yield* onConnected();
+    }
+    const reading = yield* readAndNote(device, open, write);
+    yield* put(phaseChanged({deviceId, phase: 'transferring'}));
+    const value = yield* work({
+      conversation: open.conversation,
+      reading,
+      read: written => readAndNote(device, open, written),
+    });
+    yield* put(phaseChanged({deviceId, phase: 'done'}));
+    return value;
+  } catch (error) {
+    yield* put(phaseChanged({deviceId, phase: 'failed'}));
+    throw error;
+  } finally {
+    stop.abort();
+    if (yield* cancelled()) {
+      yield* put(phaseChanged({deviceId, phase: 'idle'}));
+    }
+    yield* call(close);
+  }
+}
+
+/** Waits until no other work has this computer, so that operations never interleave. */
+export function* takeTurn<Value>(
+  deviceId: string,
+  work: () => SagaGenerator<Value>,
+): SagaGenerator<Value> {
+  const {linkLocks} = yield* getVault();
+  const lock = linkLocks.get(deviceId) ?? new Mutex();
+  linkLocks.set(deviceId, lock);
+  const turn = lock.acquire();
+  try {
+    yield* call(() => turn);
+    return yield* work();
+  } finally {
+    turn.then(release => release());
+  }
+}
+
+/** One visit, in its turn. */
+export const withComputer = <Value>(
+  deviceId: string,
+  work: (open: Visit) => SagaGenerator<Value>,
+  options?: VisitOptions,
+): SagaGenerator<Value> =>
+  takeTurn(deviceId, () => visit(deviceId, work, options));

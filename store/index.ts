@@ -1,0 +1,16 @@
+export {accountRequested} from './account/slice';
+export * from './community';
+export {createAppStore, type AppStore} from './create';
+export * from './devices';
+export * from './gear';
+export * from './hooks';
+export * from './logbook';
+export {noticeDismissed} from './notices/slice';
+export * from './photos';
+export * from './profiles';
+export * from './push';
+export * from './records';
+export type {RootState} from './reducer';
+export * from './session';
+export * from './simulator';
+export * from './sync';

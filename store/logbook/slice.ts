@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const logbookSlice = createSlice({
+  name: 'logbook',
+  initialState: {},
+  reducers: {},
+});

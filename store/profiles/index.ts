@@ -1,0 +1,2 @@
+export {deleteProfile, keepProfile, type ProfileInput} from './saga';
+export * from './selectors';

@@ -1,0 +1,3 @@
+export * from './saga';
+export * from './selectors';
+export {pushCancelled, warningsAccepted, type PushRun} from './slice';

@@ -1,0 +1,213 @@
+import {
+  call,
+  put,
+  race,
+  select,
+  take,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import {
+  findingKey,
+  planWrite,
+  unaccepted,
+  type WriteReply,
+  type WriteRequest,
+} from '../../diving';
+import {
+  failureCode,
+  type ComputerNotes,
+  type Finding,
+  type NotSentReason,
+  type Outcome,
+  type PushStep,
+  type WriteIntent,
+} from '../../models';
+import {getServices} from '../core/context';
+import {changeNotes, noteFact} from '../devices/notes';
+import {selectNotes} from '../devices/selectors';
+import {takeTurn, visit, type Visit} from '../devices/visit';
+import {acceptWarnings} from '../profiles/saga';
+import {pushCancelled, runChanged, warningsAccepted} from './slice';
+
+/** Asked only after the check's reading, which may settle an earlier write. */
+export type RequestOf = (notes: ComputerNotes) => WriteRequest | null;
+
+/** One computer's way through the four steps. */
+type Progress = {
+  deviceId: string;
+  requestOf: RequestOf;
+  accepted: string[];
+  step: PushStep;
+  /** True from just before the first byte of the write. */
+  written: boolean;
+  reply: WriteReply | null;
+};
+
+type Question = {kind: 'question'; findings: Finding[]; request: WriteRequest};
+
+const notSent = (
+  {step}: Progress,
+  reason: NotSentReason,
+  blocks?: Finding[],
+): Outcome => ({
+  kind: 'notSent',
+  step,
+  reason,
+  blocks,
+});
+
+function* enter(progress: Progress, step: PushStep): SagaGenerator<void> {
+  progress.step = step;
+  yield* put(runChanged({deviceId: progress.deviceId, step}));
+}
+
+/** The outcome that the last reading gave the write. */
+function* verdict({deviceId, step}: Progress): SagaGenerator<Outcome> {
+  const {unconfirmed, lastOutcome} = yield* select(selectNotes, deviceId);
+  return !unconfirmed && lastOutcome
+    ? lastOutcome
+    : {kind: 'unconfirmed', step};
+}
+
+function* writeAndVerify(
+  progress: Progress,
+  {conversation, read}: Visit,
+  intent: WriteIntent,
+): SagaGenerator<Outcome> {
+  // Stored first: if the app dies from here on, it knows to doubt the computer.
+  yield* changeNotes(progress.deviceId, notes => ({
+    ...notes,
+    unconfirmed: intent,
+    lastOutcome: {kind: 'unconfirmed', step: 'write'},
+  }));
+  progress.written = true;
+  yield* enter(progress, 'write');
+  progress.reply = yield* call(conversation.writeSettings, intent.sent.values);
+  yield* enter(progress, 'verify');
+  yield* read(progress);
+  return yield* verdict(progress);
+}
+
+function* checkAndWrite(
+  progress: Progress,
+  open: Visit,
+): SagaGenerator<Outcome | Question> {
+  const {deviceId} = progress;
+  const {diveInProgress, model, values} = open.reading;
+  if (diveInProgress) {
+    return notSent(progress, 'diving');
+  }
+  const notes = yield* select(selectNotes, deviceId);
+  const request = progress.requestOf(notes);
+  if (!request) {
+    return notSent(progress, 'nothingToSend');
+  }
+  const plan = planWrite(request, model, {
+    values,
+    held: notes.held,
+    plannedDepthM: notes.plannedDepthM,
+  });
+  yield* put(runChanged({deviceId, depthUnknown: plan.checkedAtM === null}));
+  if (plan.blocks.length > 0) {
+    return notSent(progress, 'blocked', plan.blocks);
+  }
+  const findings = unaccepted(plan.toConfirm, progress.accepted);
+  return findings.length > 0
+    ? {kind: 'question', findings, request}
+    : yield* writeAndVerify(progress, open, plan.intent);
+}
+
+/** The link is closed while the diver thinks, and the check then runs afresh. */
+function* ask(
+  progress: Progress,
+  {findings, request}: Question,
+): SagaGenerator<void> {
+  const {deviceId} = progress;
+  yield* put(runChanged({deviceId, asking: findings}));
+  yield* take(
+    (action: {type: string}) =>
+      warningsAccepted.match(action) && action.payload === deviceId,
+  );
+  yield* put(runChanged({deviceId, asking: null}));
+  progress.accepted.push(...findings.map(findingKey));
+  if (request.kind === 'profile') {
+    yield* acceptWarnings(request.profile, progress.accepted);
+  }
+}
+
+function* reconnectAndVerify(progress: Progress): SagaGenerator<Outcome> {
+  try {
+    yield* enter(progress, 'verify');
+    return yield* visit(progress.deviceId, () => verdict(progress), {
+      write: progress,
+    });
+  } catch {
+    return yield* verdict(progress);
+  }
+}
+
+function* attempt(progress: Progress): SagaGenerator<Outcome> {
+  try {
+    while (true) {
+      yield* enter(progress, 'connect');
+      const result = yield* visit(
+        progress.deviceId,
+        open => checkAndWrite(progress, open),
+        {
+          onConnected: () => enter(progress, 'check'),
+        },
+      );
+      if (result.kind !== 'question') {
+        return result;
+      }
+      yield* ask(progress, result);
+    }
+  } catch (error) {
+    const code = failureCode(error);
+    if (code === 'unexpected') {
+      (yield* getServices()).reportCrash(error);
+    }
+    return progress.written
+      ? yield* reconnectAndVerify(progress)
+      : notSent(progress, code);
+  }
+}
+
+function* awaitCancel(progress: Progress): SagaGenerator<void> {
+  yield* take(
+    (action: {type: string}) =>
+      pushCancelled.match(action) &&
+      (action.payload ?? progress.deviceId) === progress.deviceId &&
+      !progress.written,
+  );
+}
+
+/** Takes one computer from Connect to a true outcome. It never throws. */
+export function* runPush(
+  deviceId: string,
+  requestOf: RequestOf,
+  accepted: string[],
+): SagaGenerator<void> {
+  const progress: Progress = {
+    deviceId,
+    requestOf,
+    accepted: [...accepted],
+    step: 'connect',
+    written: false,
+    reply: null,
+  };
+  const earlier = yield* select(selectNotes, deviceId);
+  const {outcome = notSent(progress, 'cancelled')} = yield* race({
+    outcome: call(() => takeTurn(deviceId, () => attempt(progress))),
+    cancel: call(awaitCancel, progress),
+  });
+  if (!progress.written) {
+    // Withdraws an intent that was stored but never sent; an older doubt stands.
+    yield* noteFact(deviceId, notes =>
+      notes.unconfirmed && notes.unconfirmed === earlier.unconfirmed
+        ? notes
+        : {...notes, unconfirmed: null, lastOutcome: outcome},
+    );
+  }
+  yield* put(runChanged({deviceId, outcome, asking: null}));
+}

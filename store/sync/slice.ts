@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState: {},
+  reducers: {},
+});
