@@ -1,0 +1,5 @@
+export type CommunityRoutes = {
+  Feed: undefined;
+  Composer:
+    {diveId?: string; achievement?: string; spotId?: string} | undefined;
+};

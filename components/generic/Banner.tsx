@@ -1,0 +1,100 @@
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, Platform, View} from 'react-native';
+import type {FailureCode} from '../../models';
+import {layout, radius, themed, usePalette} from '../../stylesheets';
+import {Icon} from './Icon';
+import {Words} from './Words';
+
+export type Tone = 'info' | 'success' | 'caution' | 'danger';
+
+const typingPauseMs = 600;
+
+/** iOS has no live regions, so VoiceOver is told outright. */
+const useAnnouncement = (text: string | null): void =>
+  useEffect(() => {
+    if (text && Platform.OS === 'ios') {
+      const timer = setTimeout(
+        () =>
+          AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+            queue: true,
+          }),
+        typingPauseMs,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [text]);
+
+type NoteProps = {tone: Tone; text: string; strong?: boolean};
+
+/** One line with an icon, so that it never rests on colour alone. */
+export const Note = ({tone, text, strong}: NoteProps): ReactElement => {
+  const styles = useStyles();
+  const colour = tone === 'info' ? 'accent' : tone;
+  return (
+    <View style={styles.note}>
+      <Icon name={tone} size={strong ? 22 : 18} color={usePalette()[colour]} />
+      <Words
+        kind={strong ? 'strong' : 'small'}
+        colour={colour}
+        style={layout.fill}>
+        {text}
+      </Words>
+    </View>
+  );
+};
+
+type BannerProps = {
+  tone: Tone;
+  text: string;
+  title?: string;
+  children?: ReactNode;
+};
+
+/** A tinted message. All but `info` are announced. */
+export const Banner = ({
+  tone,
+  text,
+  title,
+  children,
+}: BannerProps): ReactElement => {
+  const styles = useStyles();
+  const announced = tone !== 'info';
+  useAnnouncement(announced ? [title, text].filter(Boolean).join('. ') : null);
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live={announced ? 'polite' : undefined}
+      style={[styles.banner, styles[tone]]}>
+      <Note tone={tone} text={title ?? text} strong={Boolean(title)} />
+      {title ? <Words>{text}</Words> : null}
+      {children}
+    </View>
+  );
+};
+
+type FailureProps = {
+  failure: FailureCode | null | undefined;
+  children?: ReactNode;
+};
+
+export const FailureBanner = ({
+  failure,
+  children,
+}: FailureProps): ReactElement | null => {
+  const {t} = useTranslation();
+  return failure ? (
+    <Banner tone="danger" text={t(`failure.${failure}`)}>
+      {children}
+    </Banner>
+  ) : null;
+};
+
+const useStyles = themed(palette => ({
+  note: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
+  banner: {gap: 8, padding: 10, borderRadius: radius.button},
+  info: {backgroundColor: palette.panel},
+  success: {backgroundColor: palette.successBanner},
+  caution: {backgroundColor: palette.cautionBanner},
+  danger: {backgroundColor: palette.dangerBanner},
+}));

@@ -1,0 +1,42 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import type {IconName} from '../../assets/icons';
+import {usePalette} from '../../stylesheets';
+import {Icon} from './Icon';
+import {Words} from './Words';
+
+type Props = {icon: IconName; text: string; children?: ReactNode};
+
+export const EmptyState = ({icon, text, children}: Props): ReactElement => (
+  <View style={styles.empty}>
+    <Icon name={icon} size={56} color={usePalette().muted} />
+    <Words colour="muted" centred style={styles.text}>
+      {text}
+    </Words>
+    {children}
+  </View>
+);
+
+export const Loading = (): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.empty}>
+      <ActivityIndicator
+        size="large"
+        color={usePalette().accent}
+        aria-label={t('common.loading')}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  empty: {
+    alignItems: 'center',
+    gap: 16,
+    paddingHorizontal: 24,
+    paddingVertical: 40,
+  },
+  text: {fontSize: 18},
+});

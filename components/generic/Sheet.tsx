@@ -1,0 +1,123 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {gutter, layout, radius, themed} from '../../stylesheets';
+import {Button} from './Button';
+import {IconButton} from './IconButton';
+import {Words} from './Words';
+
+type SheetProps = {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+};
+
+/** Rises from the bottom while it is rendered. Android's back button closes it. */
+export const Sheet = ({
+  title,
+  onClose,
+  children,
+  footer,
+}: SheetProps): ReactElement => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      avoidKeyboard
+      aria-label={title}
+      animationInTiming={180}
+      backdropOpacity={0.55}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={styles.modal}>
+      <View style={[styles.sheet, {paddingBottom: insets.bottom + 10}]}>
+        <View style={styles.head}>
+          <Words kind="section" style={layout.fill}>
+            {title}
+          </Words>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Modal>
+  );
+};
+
+type ConfirmProps = {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  cancelLabel?: string;
+  /** False when nothing is lost by confirming. */
+  destructive?: boolean;
+  busy?: boolean;
+  children?: ReactNode;
+};
+
+export const ConfirmSheet = ({
+  title,
+  text,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  cancelLabel,
+  destructive = true,
+  busy,
+  children,
+}: ConfirmProps): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            kind={destructive ? 'danger' : 'main'}
+            label={confirmLabel}
+            busy={busy}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+        </>
+      }>
+      <Words>{text}</Words>
+      {children}
+    </Sheet>
+  );
+};
+
+const useStyles = themed(palette => ({
+  modal: {margin: 0, justifyContent: 'flex-end', alignItems: 'center'},
+  sheet: {
+    width: '100%',
+    maxWidth: 600,
+    maxHeight: '90%',
+    backgroundColor: palette.page,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.hairline,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  head: {...layout.row, paddingLeft: gutter, paddingRight: 4, paddingTop: 4},
+  content: {gap: 12, paddingHorizontal: gutter, paddingBottom: 10},
+  footer: {gap: 8, paddingHorizontal: gutter, paddingTop: 8},
+}));

@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {layout, usePalette} from '../../stylesheets';
+import {Icon} from './Icon';
+import {Words} from './Words';
+
+type Props = {
+  names: string[];
+  /** Counts from 0. */ current: number;
+  waiting?: boolean;
+};
+
+/** Long work as named steps, for a blue ground. */
+export const Steps = ({names, current, waiting}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const {onBrand} = usePalette();
+  return (
+    <View style={styles.steps}>
+      <Words colour="onBrand" aria-live="polite">
+        {t('common.step', {
+          step: current + 1,
+          steps: names.length,
+          name: names[current] ?? '',
+        })}
+      </Words>
+      {names.map((name, step) => (
+        <View key={name} style={layout.row}>
+          {step === current && !waiting ? (
+            <ActivityIndicator
+              color={onBrand}
+              style={styles.mark}
+              aria-hidden
+            />
+          ) : (
+            <Icon
+              name={step < current ? 'success' : 'pending'}
+              color={onBrand}
+            />
+          )}
+          <Words
+            kind={step === current ? 'strong' : 'body'}
+            colour="onBrand"
+            style={layout.fill}>
+            {name}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  steps: {gap: 10},
+  mark: {width: 24, height: 24},
+});

@@ -1,0 +1,132 @@
+import {useState, type ReactElement} from 'react';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import {
+  layout,
+  radius,
+  themed,
+  touchTarget,
+  usePalette,
+} from '../../stylesheets';
+import {Banner} from './Banner';
+import {Words} from './Words';
+
+export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+  label: string;
+  /** For screen readers, where several fields share a label. */
+  spoken?: string;
+  /** Shown inside the field, after the text. */
+  unit?: string;
+  hint?: string;
+  /** `true` marks the field, for a message that stands elsewhere. */
+  error?: string | boolean | null;
+  style?: StyleProp<ViewStyle>;
+};
+
+export const TextField = ({
+  label,
+  spoken,
+  unit,
+  hint,
+  error,
+  style,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement => {
+  const styles = useStyles();
+  const {muted} = usePalette();
+  const [focused, setFocused] = useState(false);
+  const name = spoken ?? label;
+  return (
+    <View style={[layout.tight, style]}>
+      <Words kind="label">{label}</Words>
+      <View
+        style={[
+          styles.frame,
+          focused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}>
+        <TextInput
+          aria-label={unit ? `${name} (${unit})` : name}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={muted}
+          onFocus={() => setFocused(true)}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {unit ? (
+          <Words kind="small" style={styles.unit}>
+            {unit}
+          </Words>
+        ) : null}
+      </View>
+      {typeof error === 'string' ? <Banner tone="danger" text={error} /> : null}
+      {hint && !error ? <Words kind="small">{hint}</Words> : null}
+    </View>
+  );
+};
+
+type NumberFieldProps = TextFieldProps & {
+  keypad?: 'whole' | 'decimal' | 'signed';
+};
+
+// iOS has no minus sign on its number pads.
+const keypads = {
+  whole: 'number-pad',
+  decimal: 'decimal-pad',
+  signed: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+} as const;
+
+/** Holds the text as typed; `readNumber` gives it a meaning. */
+export const NumberField = ({
+  keypad = 'whole',
+  ...field
+}: NumberFieldProps): ReactElement => (
+  <TextField
+    keyboardType={keypads[keypad]}
+    autoCorrect={false}
+    selectTextOnFocus
+    maxLength={20}
+    {...field}
+  />
+);
+
+const useStyles = themed(palette => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radius.button,
+    borderColor: palette.outline,
+    backgroundColor: palette.page,
+  },
+  focused: {
+    borderColor: palette.accent,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: palette.accent,
+  },
+  invalid: {borderColor: palette.danger, outlineColor: palette.danger},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touchTarget,
+    paddingHorizontal: 10,
+    fontSize: 17,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {minHeight: 110, paddingVertical: 10, textAlignVertical: 'top'},
+  unit: {paddingRight: 10},
+}));

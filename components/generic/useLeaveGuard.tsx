@@ -1,0 +1,47 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from './Sheet';
+
+type LeaveGuard = {
+  /** Render this: it is the question, when there is one. */
+  question: ReactNode;
+  /** Navigates without asking, as after a save. */
+  leave: (navigate: () => void) => void;
+};
+
+/** Asks before unsaved edits are lost, by any way of going back. */
+export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const released = useRef(false);
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(unsaved, ({data}) =>
+    released.current ? navigation.dispatch(data.action) : setHeld(data.action),
+  );
+
+  return {
+    leave: navigate => {
+      released.current = true;
+      navigate();
+    },
+    question: held && (
+      <ConfirmSheet
+        title={t('common.unsaved.title')}
+        text={t('common.unsaved.text')}
+        confirmLabel={t('common.unsaved.discard')}
+        cancelLabel={t('common.unsaved.keep')}
+        onConfirm={() => {
+          setHeld(null);
+          navigation.dispatch(held);
+        }}
+        onClose={() => setHeld(null)}
+      />
+    ),
+  };
+};

@@ -1,0 +1,6 @@
+export type LogbookRoutes = {
+  Logbook: undefined;
+  DiveImport: {deviceId: string};
+  Simulator: undefined;
+  GearList: undefined;
+};

@@ -1,0 +1,49 @@
+import {Platform, StyleSheet, useColorScheme} from 'react-native';
+import {dark, light, type Palette} from './palette';
+
+export type {Palette};
+
+export const touchTarget = 48;
+export const gutter = 16;
+export const radius = {button: 5, sheet: 10} as const;
+
+/** SVG text has no font of its own in a browser. */
+export const chartFont = Platform.select({
+  web: 'system-ui, Roboto, sans-serif',
+});
+
+export const usePalette = (): Palette =>
+  useColorScheme() === 'dark' ? dark : light;
+
+/** Builds both style sheets once, and returns the hook that picks one. */
+export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+): (() => Styles) => {
+  const lightStyles = StyleSheet.create(build(light));
+  const darkStyles = StyleSheet.create(build(dark));
+  return function useStyles() {
+    return usePalette() === dark ? darkStyles : lightStyles;
+  };
+};
+
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+  rigid: {flexShrink: 0},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+  /** Fields side by side, which wrap when the text is large. */
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 8,
+  },
+  column: {flexGrow: 1, flexBasis: 110},
+  stack: {gap: 12},
+  tight: {gap: 4},
+  padded: {padding: gutter},
+  centred: {alignItems: 'center', justifyContent: 'center'},
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.45},
+});

@@ -1,0 +1,3 @@
+export const communityStrings = {} as const;
+
+export const communityFailures = {} as const;

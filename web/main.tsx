@@ -1,0 +1,18 @@
+import i18next from 'i18next';
+import {createRoot} from 'react-dom/client';
+import {buildApp} from '../App';
+import {openFleet} from './fleet';
+import {mountPanel} from './panel';
+
+const showLanguage = (): void => {
+  document.documentElement.lang = i18next.language;
+};
+showLanguage();
+i18next.on('languageChanged', showLanguage);
+
+openFleet().then(fleet => {
+  globalThis.fleet = fleet;
+  const App = buildApp({link: fleet.link});
+  createRoot(document.getElementById('app') as HTMLElement).render(<App />);
+  mountPanel(fleet);
+});

@@ -1,0 +1,3 @@
+import type {Fleet} from '../fleet';
+
+export const mountPanel = (_fleet: Fleet): void => {};
