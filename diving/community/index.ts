@@ -1,0 +1,4 @@
+export * from './benefits';
+export * from './shippedTips';
+export * from './shopInput';
+export * from './tipRanking';
