@@ -4,8 +4,18 @@ import {gasSchema} from './gas';
 
 export const maxSamplesPerDive = 10_000;
 export const maxPhotosPerDive = 30;
+export const diveLimits = {
+  depthM: 350,
+  durationSec: 48 * 3600,
+  gases: 20,
+  buddies: 50,
+  buddyLength: 100,
+  nameLength: 200,
+  notesLength: 20_000,
+} as const;
 
 export const diveSources = ['manual', 'computer', 'simulated'] as const;
+export type DiveSource = (typeof diveSources)[number];
 export const privacyLevels = ['private', 'followers', 'public'] as const;
 export type Privacy = (typeof privacyLevels)[number];
 
@@ -37,8 +47,8 @@ export const coordinatesSchema = z.object({
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 export const photoTagsSchema = z.object({
-  species: z.string().max(200),
-  rig: z.string().max(200),
+  species: z.string().max(diveLimits.nameLength),
+  rig: z.string().max(diveLimits.nameLength),
 });
 export type PhotoTags = z.infer<typeof photoTagsSchema>;
 
@@ -48,27 +58,38 @@ export const diveSchema = z.object({
   deviceId: idSchema.nullable(),
   deviceDiveIndex: z.int().nullable(),
   /** The clock on the spot, with no zone: 2026-05-23T09:30:00. */
-  startAt: z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/),
-  durationSec: z.int().min(0),
-  maxDepthM: z.number().min(0),
+  startAt: z.iso.datetime({local: true, precision: 0}).length(19),
+  durationSec: z.int().min(0).max(diveLimits.durationSec),
+  maxDepthM: z.number().min(0).max(diveLimits.depthM),
   avgDepthM: z.number().nullable(),
   minTempC: z.number().nullable(),
   siteId: idSchema.nullable(),
-  siteName: z.string().max(200),
+  siteName: z.string().max(diveLimits.nameLength),
   sitePosition: coordinatesSchema.nullable(),
-  gases: z.array(gasSchema).max(20),
-  buddies: z.array(z.string().max(100)).max(50),
+  gases: z.array(gasSchema).max(diveLimits.gases),
+  /** What the computer was set to, where it said so. */
+  gfHigh: z.number().min(10).max(100).optional(),
+  buddies: z
+    .array(z.string().max(diveLimits.buddyLength))
+    .max(diveLimits.buddies),
   visibilityM: z.number().min(0).nullable(),
-  notes: z.string().max(20_000),
+  notes: z.string().max(diveLimits.notesLength),
   shopId: idSchema.nullable(),
   photoKeys: z.array(idSchema).max(maxPhotosPerDive),
   photoTags: z.record(idSchema, photoTagsSchema),
   privacy: z.enum(privacyLevels),
   metrics: diveMetricsSchema,
-  /** Its samples lie under their own key and never change. */
+  /** Its samples lie under their own key. Only a fuller copy from the computer replaces them. */
   sampleCount: z.int().min(0).max(maxSamplesPerDive),
   /** Depths at even steps of time, for the thumbnail. */
   outlineM: z.array(z.number()).max(64),
 });
 
 export type Dive = z.infer<typeof diveSchema>;
+
+/** A dive as a computer records it. */
+export type Recording = {
+  samples: Sample[];
+  gases?: Dive['gases'];
+  gfHigh?: number;
+};

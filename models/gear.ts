@@ -1,17 +1,27 @@
 import {z} from 'zod';
 import {recordFields} from './fields';
 
+export const gearLimits = {
+  nameLength: 100,
+  notesLength: 5000,
+  intervalMonths: 240,
+} as const;
+
 export const gearItemSchema = z.object({
   ...recordFields,
   type: z.string().min(1).max(60),
-  brand: z.string().max(100),
-  model: z.string().max(100),
-  serial: z.string().max(100),
-  purchasedAt: z.iso.date(),
+  brand: z.string().max(gearLimits.nameLength),
+  model: z.string().max(gearLimits.nameLength),
+  serial: z.string().max(gearLimits.nameLength),
+  purchasedAt: z.iso.date().nullable(),
   /** Null for gear that needs no service. */
-  serviceIntervalMonths: z.int().min(1).max(240).nullable(),
+  serviceIntervalMonths: z
+    .int()
+    .min(1)
+    .max(gearLimits.intervalMonths)
+    .nullable(),
   lastServiceAt: z.iso.date().nullable(),
-  notes: z.string().max(5000),
+  notes: z.string().max(gearLimits.notesLength),
 });
 
 export type GearItem = z.infer<typeof gearItemSchema>;
