@@ -1,10 +1,98 @@
-import type {PhotoFolder} from '../../models';
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import * as files from '@dr.pogodin/react-native-fs';
+import {fromByteArray} from 'base64-js';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {
+  Failure,
+  photoLongEdgePx,
+  photoQualityPct,
+  type PhotoFolder,
+} from '../../models';
+import {asStoreFailure, keepChosen} from './keep';
 
-export const openPhotos = (_ownerId: string): PhotoFolder => ({
-  pick: async () => [],
-  uri: async () => null,
-  formPart: async () => null,
-  write: async () => {},
-  remove: async () => {},
-  clear: async () => {},
-});
+const choose = async (limit: number): Promise<string[]> => {
+  const {assets, errorCode, errorMessage} = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: limit,
+  });
+  if (errorCode) {
+    throw new Failure(
+      errorCode === 'permission' ? 'photoPermission' : 'photoUnreadable',
+      errorMessage,
+    );
+  }
+  return (assets ?? []).map(asset => asset.uri ?? '');
+};
+
+/** Small photos are encoded anew too, which is what drops their GPS position. */
+const resize = async (uri: string): Promise<string> => {
+  const keepMetadata = false;
+  const {path} = await ImageResizer.createResizedImage(
+    uri,
+    photoLongEdgePx,
+    photoLongEdgePx,
+    'JPEG',
+    photoQualityPct,
+    0,
+    null,
+    keepMetadata,
+    {mode: 'contain', onlyScaleDown: true},
+  );
+  return path;
+};
+
+const removePath = async (path: string): Promise<void> => {
+  if (await files.exists(path)) {
+    await files.unlink(path);
+  }
+};
+
+/** Only keys are stored elsewhere: iOS moves the app's folder on each update. */
+export const openPhotos = (ownerId: string): PhotoFolder => {
+  const folder = `${files.DocumentDirectoryPath}/photos/${ownerId}`;
+  const pathOf = (key: string): string => `${folder}/${key}.jpg`;
+
+  const moveIn = async (key: string, from: string): Promise<void> => {
+    await files.mkdir(folder, {NSURLIsExcludedFromBackupKey: true});
+    await removePath(pathOf(key));
+    await files.moveFile(from, pathOf(key));
+  };
+
+  const uri = async (key: string): Promise<string | null> =>
+    (await files.exists(pathOf(key))) ? `file://${pathOf(key)}` : null;
+
+  return {
+    uri,
+    pick: async limit => {
+      const chosen = await choose(limit);
+      try {
+        return await keepChosen(chosen, limit, resize, moveIn);
+      } finally {
+        // The picker's full-size copies, which still hold their GPS position.
+        await Promise.allSettled(chosen.map(copy => files.unlink(copy)));
+      }
+    },
+    formPart: async key => {
+      const found = await uri(key);
+      // React Native's FormData streams a file that is described so.
+      const part = {uri: found, name: `${key}.jpg`, type: 'image/jpeg'};
+      return found ? (part as unknown as Blob) : null;
+    },
+    write: (key, jpeg) => {
+      // By way of the cache, so that a kill never leaves half a photo.
+      const draft = `${files.CachesDirectoryPath}/${key}.jpg`;
+      return files
+        .writeFile(draft, fromByteArray(jpeg), 'base64')
+        .then(() => moveIn(key, draft))
+        .catch(asStoreFailure);
+    },
+    keptBefore: async timeMs =>
+      ((await files.exists(folder)) ? await files.readDir(folder) : [])
+        .filter(({mtime}) => mtime && mtime.getTime() < timeMs)
+        .map(({name}) => name.replace(/\.jpg$/, '')),
+    remove: async keys => {
+      await Promise.all(keys.map(pathOf).map(removePath)).catch(asStoreFailure);
+    },
+    clear: () => removePath(folder).catch(asStoreFailure),
+  };
+};

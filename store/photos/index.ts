@@ -1,1 +1,1 @@
-export {};
+export {locatePhoto, pickPhotos} from './saga';

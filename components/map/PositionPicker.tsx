@@ -1,0 +1,68 @@
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Coordinates} from '../../models';
+import {radius} from '../../stylesheets';
+import {Button, Words} from '../generic';
+import {DrawnMap} from './DrawnMap';
+import {lacksMapKey, SystemMap} from './SystemMap';
+import type {Pin} from './types';
+import {useDegrees} from './useDegrees';
+import {boundsOf, tidyPosition} from './viewport';
+
+type Props = {
+  value: Coordinates | null;
+  onChange: (position: Coordinates) => void;
+  pins?: Pin[];
+  onPinPress?: (pin: Pin) => void;
+};
+
+const noPins: Pin[] = [];
+const Surface = lacksMapKey ? DrawnMap : SystemMap;
+
+export const PositionPicker = ({
+  value,
+  onChange,
+  pins = noPins,
+  onPinPress,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const degrees = useDegrees();
+  const centre = useRef<Coordinates | null>(null);
+  const choose = (position: Coordinates): void =>
+    onChange(tidyPosition(position));
+  return (
+    <View style={styles.picker}>
+      <View style={styles.frame}>
+        <Surface
+          pins={pins}
+          onPinPress={onPinPress ?? choose}
+          chosen={value}
+          onChoose={choose}
+          onCentreChange={position => {
+            centre.current = position;
+          }}
+        />
+      </View>
+      <Words kind="small" aria-live="polite">
+        {value
+          ? t('map.chosen', {
+              latitude: degrees.lat(value.lat),
+              longitude: degrees.lng(value.lng),
+            })
+          : t('map.choose')}
+      </Words>
+      <Button
+        kind="quiet"
+        icon="pin"
+        label={t('map.useCentre')}
+        onPress={() => choose(centre.current ?? value ?? boundsOf(pins).centre)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  picker: {gap: 4},
+  frame: {height: 280, overflow: 'hidden', borderRadius: radius.button},
+});

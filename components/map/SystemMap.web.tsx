@@ -1,0 +1,3 @@
+export {DrawnMap as SystemMap} from './DrawnMap';
+
+export const lacksMapKey = false;

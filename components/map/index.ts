@@ -1,0 +1,3 @@
+export * from './PinMap';
+export * from './PositionPicker';
+export type {Pin} from './types';

@@ -1,0 +1,121 @@
+import type {Coordinates} from '../../models';
+
+export type Size = {width: number; height: number};
+export type Point = {x: number; y: number};
+
+/** A plate carrée view, in which a degree is `scale` points either way. */
+export type Viewport = Size & {centre: Coordinates; scale: number};
+
+/** About a metre to the point. */
+export const maxScale = 100_000;
+
+const clamp = (value: number, min: number, max: number): number =>
+  Math.min(max, Math.max(min, value));
+
+/** On the globe, and no finer than a metre. */
+export const tidyPosition = ({lat, lng}: Coordinates): Coordinates => ({
+  lat: Number(clamp(lat, -90, 90).toFixed(5)),
+  lng: Number(clamp(lng, -180, 180).toFixed(5)),
+});
+
+type Bounds = {centre: Coordinates; latSpan: number; lngSpan: number};
+
+const extent = (values: number[]): [middle: number, span: number] => {
+  const min = values.reduce((a, b) => Math.min(a, b));
+  const max = values.reduce((a, b) => Math.max(a, b));
+  return [(min + max) / 2, (max - min) * 1.4];
+};
+
+/** The points with a margin, or the world when there are none. */
+export const boundsOf = (points: Coordinates[], minSpan = 0.5): Bounds => {
+  if (points.length === 0) {
+    return {centre: {lat: 10, lng: 0}, latSpan: 140, lngSpan: 360};
+  }
+  const [lat, latSpan] = extent(points.map(point => point.lat));
+  const [lng, lngSpan] = extent(points.map(point => point.lng));
+  return {
+    centre: {lat, lng},
+    latSpan: clamp(latSpan, minSpan, 180),
+    lngSpan: clamp(lngSpan, minSpan, 360),
+  };
+};
+
+export const minScale = ({width}: Size): number => width / 400;
+
+/** Keeps the zoom in range and the centre on the globe. */
+export const confine = (view: Viewport): Viewport => ({
+  ...view,
+  scale: clamp(view.scale, minScale(view), maxScale),
+  centre: {
+    lat: clamp(view.centre.lat, -90, 90),
+    lng: clamp(view.centre.lng, -180, 180),
+  },
+});
+
+export const frame = (
+  points: Coordinates[],
+  {width, height}: Size,
+  minSpan: number,
+): Viewport => {
+  const {centre, latSpan, lngSpan} = boundsOf(points, minSpan);
+  const scale = Math.min(width / lngSpan, height / latSpan);
+  return confine({width, height, centre, scale});
+};
+
+export const toPoint = (view: Viewport, {lat, lng}: Coordinates): Point => ({
+  x: view.width / 2 + (lng - view.centre.lng) * view.scale,
+  y: view.height / 2 - (lat - view.centre.lat) * view.scale,
+});
+
+export const toPosition = (view: Viewport, {x, y}: Point): Coordinates => ({
+  lat: view.centre.lat - (y - view.height / 2) / view.scale,
+  lng: view.centre.lng + (x - view.width / 2) / view.scale,
+});
+
+export const dragged = (view: Viewport, by: Point): Viewport =>
+  confine({
+    ...view,
+    centre: toPosition(view, {
+      x: view.width / 2 - by.x,
+      y: view.height / 2 - by.y,
+    }),
+  });
+
+export type Huddle<Item> = Point & {items: [Item, ...Item[]]};
+
+/**
+ * The items in view, with those that would cover each other gathered. At the
+ * closest zoom they stand side by side instead, so that each can be reached.
+ */
+export const huddle = <Item extends Coordinates>(
+  view: Viewport,
+  items: Item[],
+  gap: number,
+): Huddle<Item>[] => {
+  const huddles: Huddle<Item>[] = [];
+  for (const item of items) {
+    const {x, y} = toPoint(view, item);
+    if (x < 0 || y < 0 || x > view.width || y > view.height) {
+      continue;
+    }
+    const near = huddles.find(
+      other => Math.abs(other.x - x) < gap && Math.abs(other.y - y) < gap,
+    );
+    if (near) {
+      near.items.push(item);
+    } else {
+      huddles.push({x, y, items: [item]});
+    }
+  }
+  return view.scale < maxScale
+    ? huddles
+    : huddles.flatMap(({x, y, items: members}) => {
+        const columns = Math.ceil(Math.sqrt(members.length));
+        const offset = (place: number) => (place - (columns - 1) / 2) * gap;
+        return members.map((item, index): Huddle<Item> => ({
+          x: x + offset(index % columns),
+          y: y + offset(Math.floor(index / columns)),
+          items: [item],
+        }));
+      });
+};

@@ -1,0 +1,90 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ActivityIndicator,
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type {Result} from '../../models';
+import {locatePhoto, useAppDispatch} from '../../store';
+import {layout, radius, themed, usePalette} from '../../stylesheets';
+import {Button, FailureBanner, Icon, Words} from '../generic';
+
+export const thumbnailSize = 96;
+
+type Located = Result<string> & {photoKey: string};
+
+const usePhoto = (photoKey: string): [Located | null, () => void] => {
+  const dispatch = useAppDispatch();
+  const [located, setLocated] = useState<Located | null>(null);
+  // A list recycles its rows, so the key may change under a loaded photo.
+  const current = located?.photoKey === photoKey ? located : null;
+  useEffect(() => {
+    let wanted = true;
+    if (!current) {
+      dispatch(locatePhoto(photoKey)).then(
+        result => wanted && setLocated({...result, photoKey}),
+      );
+    }
+    return () => {
+      wanted = false;
+    };
+  }, [current, dispatch, photoKey]);
+  return [current, () => setLocated(null)];
+};
+
+type Props = {
+  photoKey: string;
+  label?: string;
+  /** Uncropped on black, with the cause and a retry if it can't be loaded. */
+  whole?: boolean;
+  /** A square thumbnail unless this gives another size. */
+  style?: StyleProp<ViewStyle>;
+};
+
+export const Photo = ({photoKey, label, whole, style}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {accent, muted} = usePalette();
+  const [located, retry] = usePhoto(photoKey);
+  return (
+    <View style={[layout.centred, !whole && styles.thumbnail, style]}>
+      {!located ? (
+        <ActivityIndicator color={accent} aria-label={t('common.loading')} />
+      ) : located.ok ? (
+        <Image
+          accessible
+          aria-label={label ?? t('photos.photo')}
+          source={{uri: located.value}}
+          resizeMode={whole ? 'contain' : 'cover'}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : whole ? (
+        <FailureBanner failure={located.failure}>
+          <Button kind="main" label={t('common.retry')} onPress={retry} />
+        </FailureBanner>
+      ) : (
+        <>
+          <Icon name="camera" color={muted} />
+          <Words kind="small" centred>
+            {t('photos.missing')}
+          </Words>
+        </>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themed(palette => ({
+  thumbnail: {
+    width: thumbnailSize,
+    height: thumbnailSize,
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    backgroundColor: palette.panel,
+  },
+}));

@@ -1,0 +1,4 @@
+export * from './Photo';
+export * from './PhotoPicker';
+export * from './PhotoStrip';
+export * from './PhotoViewer';
