@@ -4,6 +4,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {Navigator} from './components';
 import type {Services} from './models';
+import {createBackend} from './services/backend';
 import {createBluetoothLink} from './services/bluetooth';
 import {openStore} from './services/localStore';
 import {openPhotos} from './services/photos';
@@ -14,6 +15,7 @@ import {createSimulatorRig} from './virtual/simulatorRig';
 export const buildApp = (standIns: Partial<Services> = {}): ComponentType => {
   const store = createAppStore({
     link: createBluetoothLink(),
+    backend: createBackend('http://localhost:4000'),
     openStore,
     openPhotos,
     createSimulatorRig,

@@ -1,3 +1,4 @@
+import type {Backend} from './backend';
 import type {DeviceLink} from './deviceLink';
 import type {LocalStore} from './localStore';
 import type {PhotoFolder} from './photos';
@@ -6,6 +7,7 @@ import type {SimulatorRig} from './simulator';
 /** The ports through which sagas reach the platform. */
 export type Services = {
   link: DeviceLink;
+  backend: Backend;
   openStore: (name: string) => LocalStore;
   openPhotos: (ownerId: string) => PhotoFolder;
   createSimulatorRig: () => SimulatorRig;

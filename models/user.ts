@@ -16,12 +16,15 @@ export type ExperienceLevel = (typeof experienceLevels)[number];
 export type Units = (typeof unitSystems)[number];
 export type Language = (typeof languages)[number];
 
+export const maxDisplayNameLength = 60;
+export const certCountRange = {min: 0, max: 200} as const;
+
 export const userSchema = z.object({
   id: idSchema,
-  displayName: z.string().trim().min(1).max(60),
+  displayName: z.string().trim().min(1).max(maxDisplayNameLength),
   accountType: z.enum(accountTypes),
   experienceLevel: z.enum(experienceLevels),
-  certCount: z.int().min(0).max(200),
+  certCount: z.int().min(certCountRange.min).max(certCountRange.max),
   units: z.enum(unitSystems),
   /** Null follows the system. */
   language: z.enum(languages).nullable(),
@@ -29,6 +32,10 @@ export const userSchema = z.object({
 });
 
 export type User = z.infer<typeof userSchema>;
+
+/** What a user may change. */
+export const userFieldsSchema = userSchema.omit({id: true, createdAt: true});
+export type UserFields = z.infer<typeof userFieldsSchema>;
 
 /** The owner of what is logged before signing in. */
 export const guestId = 'guest';

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {createRoot} from 'react-dom/client';
 import {buildApp} from '../App';
+import {createBackend} from '../services/backend';
 import {openFleet} from './fleet';
 import {mountPanel} from './panel';
 
@@ -12,7 +13,10 @@ i18next.on('languageChanged', showLanguage);
 
 openFleet().then(fleet => {
   globalThis.fleet = fleet;
-  const App = buildApp({link: fleet.link});
+  const App = buildApp({
+    link: fleet.link,
+    backend: createBackend(window.location.origin),
+  });
   createRoot(document.getElementById('app') as HTMLElement).render(<App />);
   mountPanel(fleet);
 });

@@ -1,0 +1,3 @@
+import type {Route} from '../../../models';
+
+export const communityRoutes = {} satisfies Record<string, Route>;

@@ -1,0 +1,74 @@
+import rateLimit from '@fastify/rate-limit';
+import {sql} from 'drizzle-orm';
+import Fastify, {type FastifyInstance} from 'fastify';
+import {accountRoutes} from '../protocol/http';
+import {seedTips, serveCommunity} from './community';
+import type {Context} from './context';
+import type {Database} from './database';
+import {createLimiter, usualMaxBytes} from './http/limits';
+import {answerFailures} from './http/refusal';
+import {createServe, type Serve} from './http/serve';
+import type {Settings} from './settings';
+
+/** What sets production and the demo apart: above all, the sign-in routes. */
+export type Edition = (
+  serve: Serve,
+  context: Context,
+  app: FastifyInstance,
+) => Promise<void>;
+
+type Parts = {
+  settings: Settings;
+  database: Database;
+  edition: Edition;
+  now?: () => Date;
+};
+
+export type Server = {
+  app: FastifyInstance;
+  context: Context;
+  /** Every route, as "GET /dives". */
+  routes: string[];
+};
+
+export const buildServer = async ({
+  settings,
+  database: {db, listen},
+  edition,
+  now = () => new Date(),
+}: Parts): Promise<Server> => {
+  const app = Fastify({
+    bodyLimit: usualMaxBytes,
+    requestTimeout: 300_000,
+    trustProxy: (_address, hop) => hop < settings.PROXY_HOPS,
+    exposeHeadRoutes: false,
+    logger: {
+      level: settings.LOG_LEVEL,
+      // Neither headers nor the query, so that no token is ever logged.
+      serializers: {req: ({method, url}) => ({method, url: url.split('?')[0]})},
+    },
+  });
+  const context: Context = {db, listen, settings, now, log: app.log};
+  const routes: string[] = [];
+  app.addHook('onRoute', ({method, url}) => {
+    routes.push(`${method} ${url}`);
+  });
+  answerFailures(app);
+  await app.register(rateLimit, {global: false});
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+  });
+  if (settings.REQUESTS_PER_MINUTE > 0) {
+    app.addHook('onRequest', createLimiter(app, settings.REQUESTS_PER_MINUTE));
+  }
+
+  const serve = createServe(app, context);
+  await seedTips(context);
+  await edition(serve, context, app);
+  serve(accountRoutes.health, async () => {
+    await db.execute(sql`select 1`);
+    return {ok: true as const};
+  });
+  await serveCommunity(serve, context, app);
+  return {app, context, routes};
+};

@@ -1,0 +1,2 @@
+/** The community's environment variables, as a zod shape. */
+export const communitySettings = {};
