@@ -1,13 +1,61 @@
 import {Failure, type DeviceLink} from '../../models';
+import {GattConnection} from './connection';
+import {openRadio} from './radio';
+import {createScanner} from './scanner';
 
-const unsupported = (): Promise<never> =>
-  Promise.reject(new Failure('bluetoothUnsupported'));
+const openBluetooth = () => {
+  const radio = openRadio();
+  return {radio, joinScan: createScanner(radio.manager)};
+};
 
-export const createBluetoothLink = (): DeviceLink => ({
-  watchRadio: listener => {
-    listener('unsupported');
-    return () => {};
-  },
-  scan: unsupported,
-  connect: unsupported,
-});
+/** Touches Bluetooth only when first used, since iOS asks for permission then. */
+export const createBluetoothLink = (): DeviceLink => {
+  let opened: ReturnType<typeof openBluetooth> | undefined;
+  const bluetooth = () => (opened ??= openBluetooth());
+  const connections = new Map<string, GattConnection>();
+
+  return {
+    watchRadio: listener => bluetooth().radio.watch(listener),
+
+    scan: (onFound, signal) =>
+      new Promise((resolve, reject) => {
+        if (signal.aborted) {
+          resolve();
+          return;
+        }
+        const {radio, joinScan} = bluetooth();
+        signal.addEventListener('abort', () => resolve());
+        radio.ready().then(() => {
+          if (signal.aborted) {
+            return;
+          }
+          const leave = joinScan({
+            onFound: advert => !signal.aborted && onFound(advert),
+            onFailed: reject,
+          });
+          // What the scan had seen already may have been all that was wanted.
+          if (signal.aborted) {
+            leave();
+          } else {
+            signal.addEventListener('abort', leave);
+          }
+        }, reject);
+      }),
+
+    connect: async (address, listener) => {
+      const {radio} = bluetooth();
+      await radio.ready();
+      await connections.get(address)?.closed;
+      // On Android, connecting again would drop the link that is open.
+      if (connections.has(address)) {
+        throw new Failure('busy');
+      }
+      const connection = new GattConnection(radio.manager, address, () =>
+        connections.delete(address),
+      );
+      connections.set(address, connection);
+      await connection.open(listener);
+      return connection;
+    },
+  };
+};
