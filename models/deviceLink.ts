@@ -23,7 +23,7 @@ export type ConnectionListener = {
 };
 
 export type Connection = {
-  /** Splits the bytes into chunks and resolves once the last is acknowledged. */
+  /** Splits the bytes into chunks and resolves once the last is acknowledged. A failure closes the link. */
   send: (bytes: Uint8Array) => Promise<void>;
   /** Never rejects, and may be called twice. */
   close: () => Promise<void>;

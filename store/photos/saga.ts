@@ -1,11 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {fromByteArray} from 'base64-js';
 import {call, select, take, type SagaGenerator} from 'typed-redux-saga';
-import {Failure} from '../../models';
+import type {Backend} from '../../models';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {selectDivesById} from '../records';
-import {getVault} from '../records/vault';
+import {getVault, type Vault} from '../records/vault';
 import type {RootState} from '../reducer';
+import {RecentPhotos} from './recent';
 
 /** Longer than a form stays open in another window. */
 const abandonedAfterMs = 24 * 60 * 60 * 1000;
@@ -19,13 +21,45 @@ export const pickPhotos = command('photos/pick', function* (limit: number) {
   return yield* call((yield* getVault()).photos.pick, limit);
 });
 
-/** Gives the address that an `Image` takes. */
-export const locatePhoto = command('photos/locate', function* (key: string) {
-  const uri = yield* call((yield* getVault()).photos.uri, key);
+/** By vault, so that what one account saw never shows in the next. */
+const recentByVault = new WeakMap<Vault, RecentPhotos>();
+
+const download = async (
+  vault: Vault,
+  backend: Backend,
+  key: string,
+): Promise<string> => {
+  const recent = recentByVault.get(vault) ?? new RecentPhotos();
+  recentByVault.set(vault, recent);
+  let uri = recent.get(key);
   if (!uri) {
-    throw new Failure('photoUnreadable');
+    const jpeg = await backend.downloadPhoto(key);
+    uri = `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
+    recent.add(key, uri);
+    // The logbook works offline, so its photos stay. A full phone still shows them.
+    await vault.lock
+      .runExclusive(async () => {
+        const state = vault.getState();
+        if (
+          state.account.ownerId === vault.ownerId &&
+          selectLogbookPhotos(state).has(key)
+        ) {
+          await vault.photos.write(key, jpeg);
+        }
+      })
+      .catch(() => {});
   }
   return uri;
+};
+
+/** Gives the address that an `Image` takes, from the phone or else the server. */
+export const locatePhoto = command('photos/locate', function* (key: string) {
+  const vault = yield* getVault();
+  const {backend} = yield* getServices();
+  return (
+    (yield* call(vault.photos.uri, key)) ??
+    (yield* call(download, vault, backend, key))
+  );
 });
 
 /** Deletes the photos of abandoned forms and sent posts. Runs as an account opens. */
