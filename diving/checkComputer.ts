@@ -1,6 +1,13 @@
 import type {DeviceModel, Finding, SettingValues} from '../models';
 import {gasBlocks, settingBlocks, warningsOf} from './checkProfile';
-import {enabledGases, gasOfSlot, isGasKey, readSlots} from './gasTable';
+import {
+  enabledGases,
+  gasOfSlot,
+  isGasKey,
+  readSlots,
+  slotNumberOf,
+} from './gasTable';
+import {isSettingKey} from './settingsCatalogue';
 import {modeFor} from './profileContent';
 
 /** What stops `written` from going onto a computer that holds `held`. */
@@ -23,6 +30,17 @@ export const writeBlocks = (
       ({gas = 0}) => writesGases || slots[gas]?.enabled,
     ),
   ];
+  for (const [key, value] of Object.entries(written)) {
+    // The catalogue vouches for its own keys; others keep the type that the computer gave them.
+    if (!isSettingKey(key) && typeof value !== typeof held[key]) {
+      findings.push({
+        code: 'settingRange',
+        level: 'block',
+        key,
+        gas: slotNumberOf(key),
+      });
+    }
+  }
   const mode = written.diveMode;
   if (model === 'rebreather' && mode !== undefined && mode !== 'ccr') {
     findings.push({code: 'modeUnsupported', level: 'block', mode});

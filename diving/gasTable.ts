@@ -25,6 +25,9 @@ const slotOfKey = new Map(
   ),
 );
 
+export const slotNumberOf = (key: string): number | undefined =>
+  slotOfKey.get(key);
+
 export const isGasKey = (key: string): boolean => slotOfKey.has(key);
 
 /** False when a slot lacks a field, or is missing between two others. */

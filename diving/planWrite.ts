@@ -2,7 +2,7 @@ import type {
   Change,
   DeviceModel,
   Finding,
-  Profile,
+  PushableProfile,
   SettingValues,
   Setup,
   Shortfall,
@@ -29,10 +29,10 @@ import {
 import {mixOf} from './gasWarnings';
 import {completeValues, profileVersion} from './profileContent';
 import {pickValues} from './settingsCatalogue';
-import {changesBetween} from './settleWrite';
+import {listChanges} from './changes';
 
 export type WriteRequest =
-  | {kind: 'profile'; profile: Profile}
+  | {kind: 'profile'; profile: PushableProfile}
   | {kind: 'settings'; edits: SettingValues}
   | {kind: 'undo'; setup: Setup};
 
@@ -91,6 +91,13 @@ const modsToLower = (
   });
 };
 
+export const isPartial = ({
+  gasesLeftOut,
+  keysLeftOut,
+  loweredMods,
+}: Shortfall): boolean =>
+  gasesLeftOut || keysLeftOut.length + loweredMods.length > 0;
+
 const setupAfter = (
   request: WriteRequest,
   before: Setup,
@@ -101,9 +108,7 @@ const setupAfter = (
     return {...(request.kind === 'undo' ? request.setup : before), values};
   }
   const {profile} = request;
-  const partial =
-    shortfall.gasesLeftOut ||
-    shortfall.keysLeftOut.length + shortfall.loweredMods.length > 0;
+
   return {
     values,
     plannedDepthM: profile.plannedDepthM,
@@ -112,13 +117,16 @@ const setupAfter = (
       name: profile.name,
       version: profileVersion(profile),
       values,
-      partial,
+      partial: isPartial(shortfall),
       verifiedAt: '',
     },
   };
 };
 
-const profileFindings = (profile: Profile, slotCount: number): Finding[] => {
+const profileFindings = (
+  profile: PushableProfile,
+  slotCount: number,
+): Finding[] => {
   const own = checkProfile({...profile, values: completeValues(profile)});
   return own.some(isBlock) || slotCount === 0
     ? own
@@ -164,7 +172,7 @@ export const planWrite = (
       edits: request.kind === 'settings' ? request.edits : {},
       shortfall,
     },
-    changes: changesBetween(held, values),
+    changes: listChanges(held, {...held, ...values}),
     blocks,
     warnings,
     toConfirm:

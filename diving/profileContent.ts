@@ -29,6 +29,17 @@ export const profileVersion = (profile: ProfileContent): string =>
     profile.gases.map(gas => [gas.o2, gas.he, gas.role, gas.modLimitM]),
   ]);
 
+/** Keeps a MOD from a computer only where it is shallower than the derived one. */
+export const withOwnLimit = (
+  gas: Gas,
+  gases: Gas[],
+  values: SettingValues,
+): Gas => {
+  const {modLimitM, ...plain} = gas;
+  const {modM, fullModM} = gasBand(gas, gases, values);
+  return modM < fullModM ? {...plain, modLimitM} : plain;
+};
+
 /** What a computer holds, as a profile. In gauge mode it uses no gases, so none are taken. */
 export const captureProfile = (
   values: SettingValues,
@@ -36,10 +47,6 @@ export const captureProfile = (
 ): ProfileContent => {
   const held =
     values.diveMode === 'gauge' ? [] : enabledGases(readSlots(values));
-  const gases = held.map(gas => {
-    const {modLimitM, ...plain} = gas;
-    const {modM, fullModM} = gasBand(gas, held, values);
-    return modM < fullModM ? {...plain, modLimitM} : plain;
-  });
+  const gases = held.map(gas => withOwnLimit(gas, held, values));
   return {plannedDepthM, gases, values: completeValues({values, gases})};
 };

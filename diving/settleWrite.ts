@@ -1,12 +1,13 @@
 import type {
-  Change,
   ComputerNotes,
   Outcome,
   Profile,
   Reading,
   SettingValues,
+  Setup,
   WriteIntent,
 } from '../models';
+import {differ, listChanges} from './changes';
 import {profileVersion} from './profileContent';
 import {pickValues} from './settingsCatalogue';
 
@@ -23,16 +24,6 @@ export const blankNotes: ComputerNotes = {
   lastOutcome: null,
 };
 
-/** Where `to` differs from `from`, over the given keys. */
-export const changesBetween = (
-  from: SettingValues,
-  to: SettingValues,
-  keys = Object.keys(to),
-): Change[] =>
-  keys
-    .filter(key => from[key] !== to[key])
-    .map(key => ({key, from: from[key], to: to[key]}));
-
 /** What the computer said to the write, if the reply arrived. */
 export type WriteReply = {ok: true} | {ok: false; err: string};
 
@@ -48,9 +39,9 @@ const judge = (
 ): Outcome => {
   const meant = {...before.values, ...sent.values};
   const keys = Object.keys(fresh ? meant : sent.values);
-  const changes = changesBetween(before.values, sent.values);
-  const differences = changesBetween(meant, now, keys);
-  const unchanged = changesBetween(before.values, now, keys).length === 0;
+  const changes = listChanges(before.values, meant);
+  const differences = listChanges(meant, now, keys);
+  const unchanged = !differ(before.values, now, keys);
   if (unchanged && reply && !reply.ok) {
     return reply.err === 'diving'
       ? {kind: 'notSent', step: 'write', reason: 'diving'}
@@ -91,8 +82,7 @@ const settleUnconfirmed = (
   at: string,
 ): ComputerNotes => {
   const landed = outcome.kind === 'verified' || outcome.kind === 'mismatch';
-  const changed =
-    landed && changesBetween(intent.before.values, now).length > 0;
+  const changed = landed && differ(intent.before.values, now);
   const settled = {
     ...notes,
     unconfirmed: null,
@@ -119,9 +109,9 @@ const settleMismatch = (
   if (outcome.kind === 'verified') {
     return {...withVerified(notes, intent, at), lastOutcome: outcome};
   }
-  return changesBetween(intent.before.values, now).length === 0
-    ? {...notes, mismatched: null, lastOutcome: null}
-    : notes;
+  return differ(intent.before.values, now)
+    ? notes
+    : {...notes, mismatched: null, lastOutcome: null};
 };
 
 /** Takes in a reading, and settles any write that was in doubt. */
@@ -147,6 +137,17 @@ export const withReading = (
     : read;
 };
 
+/** The computer's set-up at its last reading. */
+export const setupOf = ({
+  reading,
+  held,
+  plannedDepthM,
+}: ComputerNotes): Setup => ({
+  values: reading?.values ?? {},
+  held,
+  plannedDepthM,
+});
+
 export type Holding =
   'inDoubt' | 'none' | 'changed' | 'edited' | 'partly' | 'exactly';
 
@@ -162,7 +163,7 @@ export const holdingOf = (
   if (!held || !reading) {
     return 'none';
   }
-  if (changesBetween(reading.values, held.values).length > 0) {
+  if (differ(held.values, reading.values)) {
     return 'changed';
   }
   if (profile && profileVersion(profile) !== held.version) {

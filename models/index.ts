@@ -1,3 +1,4 @@
+export * from './advert';
 export * from './backend';
 export * from './community';
 export * from './computer';

@@ -23,6 +23,10 @@ export const profileSchema = z.object({
 
 export type Profile = z.infer<typeof profileSchema>;
 
+/** What a push needs of a profile, saved or still in the editor. */
+export type PushableProfile = ProfileContent &
+  Pick<Profile, 'id' | 'name' | 'accepted'>;
+
 /** The part of a profile that the checks and the computer see. */
 export type ProfileContent = Pick<
   Profile,

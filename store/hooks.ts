@@ -1,11 +1,12 @@
 import {useCallback, useRef, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 import type {FailureCode, Result} from '../models';
 import type {Command} from './core/command';
-import type {AppDispatch} from './create';
+import type {AppDispatch, AppStore} from './create';
 import type {RootState} from './reducer';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppStore = useStore.withTypes<AppStore>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 export type CommandHandle<Input, Output> = {

@@ -8,6 +8,7 @@ import {
 } from 'typed-redux-saga';
 import type {WriteReply} from '../../diving';
 import {
+  advertises,
   Failure,
   failureCode,
   type Device,
@@ -46,7 +47,7 @@ const searchFor = async (
   const timer = setTimeout(() => stop.abort(), searchLimitMs);
   await link
     .scan(advert => {
-      if (advert.name.endsWith(` ${serial}`)) {
+      if (advertises(advert, serial)) {
         address = advert.address;
         stop.abort();
       }

@@ -8,7 +8,7 @@ import {
 import {
   Failure,
   failureCode,
-  type Profile,
+  type PushableProfile,
   type ProfileContent,
 } from '../../models';
 import {newId} from '../../protocol';
@@ -53,7 +53,7 @@ export const deleteProfile = command('profiles/delete', (id: string) =>
 
 /** Remembers accepted warnings, for this version only. A push goes on even if that fails. */
 export function* acceptWarnings(
-  version: Profile,
+  version: PushableProfile,
   keys: string[],
 ): SagaGenerator<void> {
   if (keys.length === 0) {

@@ -1,3 +1,8 @@
 export * from './saga';
 export * from './selectors';
-export {pushCancelled, warningsAccepted, type PushRun} from './slice';
+export {
+  pushCancelled,
+  warningsAccepted,
+  type PushOrder,
+  type PushRun,
+} from './slice';

@@ -9,6 +9,7 @@ import {
 import {
   findingKey,
   planWrite,
+  setupOf,
   unaccepted,
   type WriteReply,
   type WriteRequest,
@@ -93,7 +94,7 @@ function* checkAndWrite(
   open: Visit,
 ): SagaGenerator<Outcome | Question> {
   const {deviceId} = progress;
-  const {diveInProgress, model, values} = open.reading;
+  const {diveInProgress, model} = open.reading;
   if (diveInProgress) {
     return notSent(progress, 'diving');
   }
@@ -102,11 +103,7 @@ function* checkAndWrite(
   if (!request) {
     return notSent(progress, 'nothingToSend');
   }
-  const plan = planWrite(request, model, {
-    values,
-    held: notes.held,
-    plannedDepthM: notes.plannedDepthM,
-  });
+  const plan = planWrite(request, model, setupOf(notes));
   yield* put(runChanged({deviceId, depthUnknown: plan.checkedAtM === null}));
   if (plan.blocks.length > 0) {
     return notSent(progress, 'blocked', plan.blocks);

@@ -5,13 +5,7 @@ import {selectProfile} from '../profiles/selectors';
 import {acceptWarnings} from '../profiles/saga';
 import {runPush, type RequestOf} from './run';
 import {selectIsPushing} from './selectors';
-import {pushBegan} from './slice';
-
-export type PushOrder = {
-  deviceIds: string[];
-  /** Keys of the red warnings that the diver has just accepted. */
-  accepted?: string[];
-} & ({kind: 'profile'; profileId: string} | {kind: 'settings' | 'undo'});
+import {pushBegan, type PushOrder} from './slice';
 
 const pendingEdits: RequestOf = ({pending}) =>
   Object.keys(pending).length > 0 ? {kind: 'settings', edits: pending} : null;
@@ -24,17 +18,17 @@ export const startPush = command('push/start', function* (order: PushOrder) {
   if (yield* select(selectIsPushing)) {
     throw new Failure('busy');
   }
-  const profileId = order.kind === 'profile' ? order.profileId : null;
+
   let requestOf = kind === 'undo' ? lastSetup : pendingEdits;
-  if (profileId) {
-    const profile = yield* select(selectProfile, profileId);
+  if (order.kind === 'profile') {
+    const profile = yield* select(selectProfile, order.profileId);
     if (!profile) {
       throw new Failure('recordDeleted');
     }
     requestOf = () => ({kind: 'profile', profile});
     yield* fork(acceptWarnings, profile, accepted);
   }
-  yield* put(pushBegan({kind, profileId, deviceIds}));
+  yield* put(pushBegan(order));
   yield* all(
     [...new Set(deviceIds)].map(id => call(runPush, id, requestOf, accepted)),
   );

@@ -1,5 +1,13 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Finding, Outcome, PushStep, WriteKind} from '../../models';
+import type {Finding, Outcome, PushStep} from '../../models';
+
+import {notesChanged} from '../devices/slice';
+
+export type PushOrder = {
+  deviceIds: string[];
+  /** Keys of the red warnings that the diver has just accepted. */
+  accepted?: string[];
+} & ({kind: 'profile'; profileId: string} | {kind: 'settings' | 'undo'});
 
 export type PushRun = {
   step: PushStep;
@@ -12,8 +20,7 @@ export type PushRun = {
 
 /** The push that is running, or that ran last. There is one at a time. */
 export type PushState = {
-  kind: WriteKind;
-  profileId: string | null;
+  order: PushOrder;
   /** By device id. */
   runs: Record<string, PushRun>;
 } | null;
@@ -22,16 +29,7 @@ export const pushSlice = createSlice({
   name: 'push',
   initialState: null as PushState,
   reducers: {
-    pushBegan: (
-      _,
-      {
-        payload,
-      }: PayloadAction<{
-        kind: WriteKind;
-        profileId: string | null;
-        deviceIds: string[];
-      }>,
-    ) => {
+    pushBegan: (_, {payload}: PayloadAction<PushOrder>) => {
       const run: PushRun = {
         step: 'connect',
         asking: null,
@@ -39,7 +37,7 @@ export const pushSlice = createSlice({
         outcome: null,
       };
       const runs = Object.fromEntries(payload.deviceIds.map(id => [id, run]));
-      return {kind: payload.kind, profileId: payload.profileId, runs};
+      return {order: payload, runs};
     },
     runChanged: (
       state,
@@ -49,6 +47,16 @@ export const pushSlice = createSlice({
       Object.assign(state?.runs[deviceId] ?? {}, change);
     },
   },
+  // A later read settles an unconfirmed run while its result is still shown.
+  extraReducers: builder =>
+    builder.addCase(notesChanged, (state, {payload}) => {
+      for (const [deviceId, {lastOutcome}] of Object.entries(payload)) {
+        const run = state?.runs[deviceId];
+        if (run?.outcome?.kind === 'unconfirmed' && lastOutcome) {
+          run.outcome = lastOutcome;
+        }
+      }
+    }),
 });
 
 export const {pushBegan, runChanged} = pushSlice.actions;
