@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {heRule, o2Rule, readMix} from '../../diving';
@@ -14,6 +14,8 @@ type Props = MixText & {
   /** Counts from 0. */
   index: number;
   onChange: (change: Partial<MixText>) => void;
+  /** A third field in the row. */
+  children?: ReactNode;
 };
 
 type RoleProps = Pick<Props, 'index' | 'role' | 'onChange'>;
@@ -33,7 +35,7 @@ const RoleChoice = memo(({index, role, onChange}: RoleProps) => {
 
 /** Oxygen, helium and role, with the message for a mix that can't exist. */
 export const MixFields = memo(
-  ({index, o2, he, role, onChange}: Props): ReactElement => {
+  ({index, o2, he, role, onChange, children}: Props): ReactElement => {
     const {t} = useTranslation();
     const format = useFormat();
     const typed = readMix(o2, he);
@@ -63,12 +65,26 @@ export const MixFields = memo(
               })}
               unit={format.unit('percent')}
               value={text}
-              error={message ?? overfull}
+              error={Boolean(message) || overfull}
               onChangeText={typedText => onChange({[name]: typedText})}
-              style={layout.column}
+              style={layout.narrowColumn}
             />
           ))}
+          {children}{' '}
         </View>
+        {fields.map(
+          ({name, message}) =>
+            message && (
+              <Banner
+                key={name}
+                tone="danger"
+                text={t('common.labelled', {
+                  label: t(`gas.${name}`),
+                  text: message,
+                })}
+              />
+            ),
+        )}
         {overfull && (
           <Banner tone="danger" text={t('findings.mixInvalid.sum')} />
         )}

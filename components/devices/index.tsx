@@ -1,19 +1,11 @@
-import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Page} from '../generic';
 import {BlueStack, Stack} from '../navigation/Stack';
-
-const Empty = (): ReactElement => {
-  const {t} = useTranslation();
-  return (
-    <Page>
-      <EmptyState icon="computer" text={t('common.tabs.devices')} />
-    </Page>
-  );
-};
-
-export const devicesScreens = (_t: TFunction): ReactElement | null => null;
+import {profileScreens} from '../profiles';
+import {ComputerSettings} from '../settings/ComputerSettings';
+import {AddDevice} from './AddDevice';
+import {DeviceDetail} from './DeviceDetail';
+import {DeviceList} from './DeviceList';
 
 export const DevicesStack = (): ReactElement => {
   const {t} = useTranslation();
@@ -21,9 +13,25 @@ export const DevicesStack = (): ReactElement => {
     <BlueStack>
       <Stack.Screen
         name="Devices"
-        component={Empty}
+        component={DeviceList}
         options={{title: t('common.tabs.devices')}}
       />
+      <Stack.Screen
+        name="AddDevice"
+        component={AddDevice}
+        options={{title: t('devices.add')}}
+      />
+      <Stack.Screen
+        name="DeviceDetail"
+        component={DeviceDetail}
+        options={{title: t('devices.detailTitle')}}
+      />
+      <Stack.Screen
+        name="ComputerSettings"
+        component={ComputerSettings}
+        options={{title: t('settings.title')}}
+      />
+      {profileScreens(t)}
     </BlueStack>
   );
 };

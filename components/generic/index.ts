@@ -16,3 +16,4 @@ export * from './Toggle';
 export * from './Touchable';
 export * from './useLeaveGuard';
 export * from './Words';
+export * from './useSteadyCallback';

@@ -7,6 +7,7 @@ export const baseStrings = {
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',
+    labelled: '{{label}}: {{text}}',
     loading: 'Loading',
     never: 'Never',
     notRecorded: 'Not recorded',

@@ -1,0 +1,95 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+import {advertises, type Advert} from '../../models';
+import {
+  pairComputer,
+  scanForComputers,
+  scanStopped,
+  selectPairedDevices,
+  selectRadio,
+  selectScan,
+  useAppDispatch,
+  useAppSelector,
+  useCommand,
+} from '../../store';
+import {layout, usePalette} from '../../stylesheets';
+import {Button, LinkRow, Page, Words} from '../generic';
+import type {ScreenProps} from '../navigation/routes';
+import {RadioBanner} from './RadioBanner';
+
+export const AddDevice = ({
+  navigation,
+}: ScreenProps<'AddDevice'>): ReactElement => {
+  const {t} = useTranslation();
+  const {accent} = usePalette();
+  const dispatch = useAppDispatch();
+  const {running, found, failure} = useAppSelector(selectScan);
+  const radioUsable = useAppSelector(state =>
+    ['on', 'unknown'].includes(selectRadio(state)),
+  );
+  const paired = useAppSelector(selectPairedDevices);
+  const pairing = useCommand(pairComputer);
+  const [chosen, setChosen] = useState<string | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (radioUsable) {
+        dispatch(scanForComputers());
+      }
+      return () => dispatch(scanStopped());
+    }, [dispatch, radioUsable]),
+  );
+
+  const pair = async ({address}: Advert): Promise<void> => {
+    if (!pairing.busy) {
+      setChosen(address);
+      if ((await pairing.run(address)).ok && navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+  };
+  const stateOf = (advert: Advert): 'pairing' | 'paired' | 'tapToPair' => {
+    if (pairing.busy && chosen === advert.address) {
+      return 'pairing';
+    }
+    return paired.some(device => advertises(advert, device.serial))
+      ? 'paired'
+      : 'tapToPair';
+  };
+
+  return (
+    <Page>
+      <RadioBanner failure={failure ?? pairing.failure} />
+      <Words>{t('devices.scan.hint')}</Words>
+      <View>
+        {found.map(advert => (
+          <LinkRow
+            key={advert.address}
+            icon="bluetooth"
+            title={advert.name}
+            onPress={() => pair(advert)}>
+            <Words kind="small" aria-live="polite">
+              {t(`devices.scan.${stateOf(advert)}`)}
+            </Words>
+          </LinkRow>
+        ))}
+      </View>
+      {running ? (
+        <View style={layout.row}>
+          <ActivityIndicator color={accent} aria-hidden />
+          <Words colour="muted" style={layout.fill}>
+            {t('devices.scan.running')}
+          </Words>
+        </View>
+      ) : (
+        <Button
+          icon="sync"
+          label={t('devices.scan.again')}
+          onPress={() => dispatch(scanForComputers())}
+        />
+      )}
+    </Page>
+  );
+};

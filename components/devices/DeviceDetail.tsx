@@ -1,0 +1,113 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  removeComputer,
+  selectDevice,
+  selectIsPushingTo,
+  selectNotes,
+  useAppSelector,
+  useCommand,
+} from '../../store';
+import {WarrantyStatus} from '../benefits/WarrantyStatus';
+import {useFormat} from '../common/useFormat';
+import {
+  Button,
+  ConfirmSheet,
+  FailureBanner,
+  LabelledRow,
+  LinkRow,
+  Page,
+  Words,
+} from '../generic';
+import type {ScreenProps} from '../navigation/routes';
+import {deviceName} from './deviceName';
+import {HeldSetup} from './HeldSetup';
+
+export const DeviceDetail = ({
+  route: {params},
+  navigation,
+}: ScreenProps<'DeviceDetail'>): ReactElement | null => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {deviceId} = params;
+  const device = useAppSelector(state => selectDevice(state, deviceId));
+  const {reading, pending} = useAppSelector(state =>
+    selectNotes(state, deviceId),
+  );
+  const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
+  const removal = useCommand(removeComputer);
+  const [asking, setAsking] = useState(false);
+  if (!device) {
+    return null;
+  }
+  const name = deviceName(t, device);
+  const battery = reading?.battery ?? null;
+  return (
+    <Page>
+      <Words kind="heading">{name}</Words>
+      <HeldSetup deviceId={deviceId} />
+      <View>
+        <LinkRow
+          icon="sync"
+          title={t('devices.syncDives')}
+          onPress={() => navigation.navigate('DiveImport', params)}
+        />
+        <LinkRow
+          icon="sliders"
+          title={t(
+            Object.keys(pending).length > 0
+              ? 'devices.settingsPending'
+              : 'devices.settings',
+          )}
+          onPress={() => navigation.navigate('ComputerSettings', params)}
+        />
+        <LinkRow
+          icon="cylinder"
+          title={t('profiles.title')}
+          onPress={() => navigation.navigate('Profiles', params)}
+        />
+        <LabelledRow
+          label={t('devices.battery')}
+          value={
+            battery === null
+              ? t('common.notRecorded')
+              : format.amount(battery, 'percent')
+          }
+        />
+        <LabelledRow label={t('devices.firmware')} value={device.firmware} />
+        <LabelledRow
+          label={t('devices.lastSync')}
+          value={
+            device.lastSyncAt
+              ? format.dateTime(device.lastSyncAt)
+              : t('common.never')
+          }
+        />
+        <WarrantyStatus deviceId={deviceId} />
+      </View>
+      <Button
+        kind="danger"
+        icon="trash"
+        label={t('devices.remove')}
+        disabled={sending}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={t('devices.removeTitle', {name})}
+          text={t('devices.removeText')}
+          confirmLabel={t('devices.removeConfirm')}
+          busy={removal.busy}
+          onConfirm={() =>
+            removal
+              .run(deviceId)
+              .then(result => result.ok && navigation.goBack())
+          }
+          onClose={() => setAsking(false)}>
+          <FailureBanner failure={removal.failure} />
+        </ConfirmSheet>
+      )}
+    </Page>
+  );
+};

@@ -1,0 +1,98 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Device} from '../../models';
+import {selectNotes, selectPairedDevices, useAppSelector} from '../../store';
+import {useFormat} from '../common/useFormat';
+import {Button, EmptyState, LinkRow, Page, Section, Words} from '../generic';
+import type {ScreenProps} from '../navigation/routes';
+import {deviceIcons, deviceName} from './deviceName';
+import {HoldingNote} from './HoldingNote';
+import {RadioBanner} from './RadioBanner';
+
+const DeviceRow = ({
+  device,
+  onPress,
+}: {
+  device: Device;
+  onPress: () => void;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const battery = useAppSelector(
+    state => selectNotes(state, device.id).reading?.battery ?? null,
+  );
+  const {firmware, lastSyncAt} = device;
+  return (
+    <LinkRow
+      icon={deviceIcons[device.model]}
+      title={deviceName(t, device)}
+      onPress={onPress}>
+      <Words kind="small">
+        {t('devices.vitals', {
+          battery: battery === null ? '–' : format.amount(battery, 'percent'),
+          firmware,
+        })}
+      </Words>
+      <Words kind="small">
+        {t('common.labelled', {
+          label: t('devices.lastSync'),
+          text: lastSyncAt ? format.dateTime(lastSyncAt) : t('common.never'),
+        })}
+      </Words>
+      <HoldingNote deviceId={device.id} />
+    </LinkRow>
+  );
+};
+
+export const DeviceList = ({
+  navigation,
+}: ScreenProps<'Devices'>): ReactElement => {
+  const {t} = useTranslation();
+  const devices = useAppSelector(selectPairedDevices);
+  const paired = devices.length > 0;
+  return (
+    <Page
+      footer={
+        <Button
+          kind={paired ? 'plain' : 'main'}
+          icon="plus"
+          label={t('devices.add')}
+          onPress={() => navigation.navigate('AddDevice')}
+        />
+      }>
+      {paired && <RadioBanner />}
+      <View>
+        <LinkRow
+          icon="cylinder"
+          title={t('profiles.title')}
+          onPress={() => navigation.navigate('Profiles')}>
+          <Words kind="small">{t('devices.profilesHint')}</Words>
+        </LinkRow>
+        <LinkRow
+          icon="play"
+          title={t('devices.simulator')}
+          onPress={() => navigation.navigate('Simulator')}>
+          <Words kind="small">{t('devices.simulatorHint')}</Words>
+        </LinkRow>
+      </View>
+      {paired ? (
+        <Section title={t('devices.yours')}>
+          <View>
+            {devices.map(device => (
+              <DeviceRow
+                key={device.id}
+                device={device}
+                onPress={() =>
+                  navigation.navigate('DeviceDetail', {deviceId: device.id})
+                }
+              />
+            ))}
+          </View>
+        </Section>
+      ) : (
+        <EmptyState icon="computer" text={t('devices.empty')} />
+      )}
+    </Page>
+  );
+};

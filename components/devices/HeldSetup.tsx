@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {readSlots} from '../../diving';
+import {
+  selectIsPushing,
+  selectIsPushingTo,
+  selectNotes,
+  useAppSelector,
+} from '../../store';
+import {layout} from '../../stylesheets';
+import {useFormat} from '../common/useFormat';
+import {Button, LabelledRow, Section, Words} from '../generic';
+import {useAppNavigation} from '../navigation/routes';
+import {OutcomeReport} from '../push/OutcomeReport';
+import {useStartPush} from '../push/useStartPush';
+import {slotText} from '../settings/settingText';
+import {FreshReading} from './FreshReading';
+import {HoldingNote} from './HoldingNote';
+
+/** What is on the computer, and how the last write ended unless it was verified. */
+export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const start = useStartPush();
+  const {reading, lastOutcome, unconfirmed, undo} = useAppSelector(state =>
+    selectNotes(state, deviceId),
+  );
+  const pushing = useAppSelector(selectIsPushing);
+  const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
+  // During a doubt the last reading may no longer be what the computer holds.
+  const known = unconfirmed ? null : reading;
+  return (
+    <Section title={t('devices.onIt')}>
+      <HoldingNote deviceId={deviceId} />
+      <View>
+        {readSlots(known?.values ?? {}).map(
+          (slot, index) =>
+            slot.enabled && (
+              <LabelledRow
+                key={index}
+                label={t('gas.number', {number: index + 1})}
+                value={slotText(t, format, slot)}
+              />
+            ),
+        )}
+      </View>
+      <FreshReading deviceId={deviceId} />
+      {lastOutcome && lastOutcome.kind !== 'verified' && !sending && (
+        <>
+          <Words kind="strong">{t('devices.lastWrite')}</Words>
+          <OutcomeReport outcome={lastOutcome} />
+        </>
+      )}
+      {known && (
+        <View style={layout.columns}>
+          <Button
+            icon="copy"
+            label={t('devices.capture')}
+            onPress={() =>
+              navigation.navigate('ProfileEditor', {
+                captureFrom: deviceId,
+                deviceId,
+              })
+            }
+            style={layout.wideColumn}
+          />
+          {undo && (
+            <Button
+              icon="undo"
+              label={t('push.undo')}
+              disabled={pushing}
+              onPress={() => start({kind: 'undo', deviceIds: [deviceId]})}
+              style={layout.wideColumn}
+            />
+          )}
+        </View>
+      )}
+    </Section>
+  );
+};

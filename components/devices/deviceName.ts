@@ -1,0 +1,15 @@
+import type {TFunction} from 'i18next';
+import type {IconName} from '../../assets/icons';
+import type {Device, DeviceModel} from '../../models';
+
+export const deviceName = (
+  t: TFunction,
+  {model, serial}: Pick<Device, 'model' | 'serial'>,
+): string => t(`devices.names.${model}`, {serial});
+
+export const deviceIcons: Record<DeviceModel, IconName> = {
+  handset: 'computer',
+  hud: 'mask',
+  rebreather: 'rebreather',
+  other: 'computer',
+};

@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Finding} from '../../models';
+import {useFormat} from '../common/useFormat';
+import {Banner} from '../generic';
+import {findingText} from './findingText';
+
+const isCaution = (finding: Finding): number =>
+  Number(finding.level === 'caution');
+
+/** Red ones first. */
+export const Findings = ({findings}: {findings: Finding[]}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      {[...findings]
+        .sort((a, b) => isCaution(a) - isCaution(b))
+        .map((finding, place) => (
+          <Banner
+            key={place}
+            tone={isCaution(finding) ? 'caution' : 'danger'}
+            text={findingText(t, format, finding)}
+          />
+        ))}
+    </>
+  );
+};

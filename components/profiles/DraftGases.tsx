@@ -1,0 +1,108 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {depthGaps, gasReport} from '../../diving';
+import {
+  maxGases,
+  mixFault,
+  type Finding,
+  type ProfileContent,
+} from '../../models';
+import {useFormat} from '../common/useFormat';
+import {BandChart} from '../gases/BandChart';
+import {Findings} from '../gases/Findings';
+import {GasFields} from '../gases/GasFields';
+import {Button, Panel, Section, Words} from '../generic';
+import {isShownBesideSetting} from '../settings/SettingsForm';
+import {GasHeading} from './GasHeading';
+import type {DraftActions} from './useDraft';
+
+type Props = {
+  content: ProfileContent;
+  gasKeys: number[];
+  findings: Finding[];
+  actions: DraftActions;
+};
+
+const AddGas = memo(({full, onPress}: {full: boolean; onPress: () => void}) => {
+  const {t} = useTranslation();
+  return full ? (
+    <Words kind="small">{t('profiles.full', {limit: maxGases})}</Words>
+  ) : (
+    <Button icon="plus" label={t('profiles.addGas')} onPress={onPress} />
+  );
+});
+
+/** The chart, the warnings about the whole set, and a box for each gas. */
+export const DraftGases = ({
+  content,
+  gasKeys,
+  findings,
+  actions,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {gases, values} = content;
+  const depthUnusable = findings.some(
+    finding =>
+      finding.code === 'settingRange' && finding.key === 'plannedDepthM',
+  );
+  const plannedDepthM = depthUnusable ? null : content.plannedDepthM;
+  const rows = gases.map(gas => ({
+    gas,
+    ...gasReport(gas, {gases, values, plannedDepthM}),
+  }));
+  return (
+    <Section title={t('profiles.gases')}>
+      {gases.length === 0 && (
+        <Words colour="muted">{t('profiles.noGases')}</Words>
+      )}
+      {gases.length > 0 && plannedDepthM !== null && (
+        <>
+          <BandChart
+            columns={rows.map(({gas, band}) => ({mix: gas, band}))}
+            gaps={
+              rows.every(row => row.band)
+                ? depthGaps(gases, values, plannedDepthM)
+                : []
+            }
+            plannedDepthM={plannedDepthM}
+          />
+          <Words kind="small">
+            {t('profiles.chart.legend', {depth: format.depth(plannedDepthM)})}
+          </Words>
+        </>
+      )}
+      <Findings
+        findings={findings.filter(
+          finding =>
+            finding.gas === undefined && !isShownBesideSetting(finding),
+        )}
+      />
+      {rows.map((row, index) => (
+        <Panel
+          key={`${gasKeys[index]} ${format.units}`}
+          role="group"
+          aria-label={t('gas.number', {number: index + 1})}>
+          <GasHeading
+            index={index}
+            last={index === gases.length - 1}
+            name={mixFault(row.gas) ? '–' : format.mix(row.gas)}
+            actions={actions}
+          />
+          <GasFields
+            {...row}
+            index={index}
+            findings={findings.filter(finding => finding.gas === index)}
+            need={
+              plannedDepthM === null || row.gas.role === 'deco'
+                ? null
+                : {values, plannedDepthM}
+            }
+            onChange={actions.setGas}
+          />
+        </Panel>
+      ))}
+      <AddGas full={gases.length >= maxGases} onPress={actions.addGas} />
+    </Section>
+  );
+};

@@ -1,0 +1,40 @@
+import {expect} from '@playwright/test';
+import {button, openTab} from './app';
+
+/** What each virtual computer advertises, and what the app then calls it. */
+export const computers = {
+  handset: {advert: 'Handset H-2041', name: 'Handset H-2041'},
+  hud: {advert: 'HUD U-0773', name: 'Head-up display U-0773'},
+  rebreather: {advert: 'Rebreather R-0158', name: 'Rebreather R-0158'},
+  olderHandset: {advert: 'Handset H-0312', name: 'Handset H-0312'},
+};
+
+export const row = (page, start) =>
+  page.getByRole('button', {name: start}).first();
+
+/** Pairs a virtual computer, and ends on the Devices list. */
+export const pair = async (page, computer = 'handset') => {
+  await openTab(page, 'Devices');
+  await button(page, 'Add device').click();
+  await row(page, `${computers[computer].advert} Tap to pair`).click();
+  await expect(row(page, `${computers[computer].name} Battery`)).toBeVisible();
+};
+
+/** From the Devices list to Device Detail. */
+export const openComputer = (page, computer = 'handset') =>
+  row(page, `${computers[computer].name} Battery`).click();
+
+export const heldBy = (page, computer = 'handset') =>
+  page.evaluate(
+    name => globalThis.fleet.computers[name].state.values,
+    computer,
+  );
+
+export const setFaults = (page, faults, computer = 'handset') =>
+  page.evaluate(
+    ([name, given]) => {
+      globalThis.fleet.computers[name].faults = given;
+      globalThis.fleet.computers[name].update({});
+    },
+    [computer, faults],
+  );
