@@ -22,7 +22,9 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/phone/'],
-      moduleNameMapper: {'^jose$': '<rootDir>/__tests__/support/jose.js'},
+      moduleNameMapper: {
+        '^(jose|content-disposition)$': '<rootDir>/__tests__/support/esm/$1.js',
+      },
     },
     phoneProject('ios'),
     phoneProject('android'),
