@@ -14,20 +14,29 @@
       }
       body {
         display: flex;
-        justify-content: center;
+        flex-direction: column-reverse;
         overflow: hidden;
       }
       #app {
         display: flex;
         flex: 1;
         min-width: 0;
-        max-width: 600px;
+        min-height: 0;
+      }
+      @media (min-width: 900px) {
+        body {
+          flex-direction: row;
+          justify-content: center;
+        }
+        #app {
+          max-width: 480px;
+        }
       }
     </style>
   </head>
   <body>
     <main id="app"></main>
-    <div id="panel"></div>
+    <aside id="panel"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

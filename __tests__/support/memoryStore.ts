@@ -51,7 +51,8 @@ export const createPhotoFolders = () => {
     }
     const files = folders.get(ownerId);
     return {
-      pick: async () => [],
+      pick: async () => ({keys: [], overLimit: 0, unreadable: 0}),
+      keptBefore: async () => [],
       uri: async key => (files.has(key) ? `memory:${key}` : null),
       formPart: async key =>
         files.has(key)

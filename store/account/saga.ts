@@ -12,6 +12,7 @@ import {failureCode} from '../../models';
 import {serveCommands} from '../core/command';
 import {getServices} from '../core/context';
 import {loadComputerNotes} from '../devices/notes';
+import {tidyPhotos} from '../photos/saga';
 import {openRecords} from '../records/load';
 import {storeName, type Vault} from '../records/vault';
 import type {RootState} from '../reducer';
@@ -50,7 +51,12 @@ function* runAccount(
   try {
     const keys = yield* openRecords();
     yield* loadComputerNotes(keys);
-    yield* all([serveCommands('account'), call(syncSaga), call(announceOpen)]);
+    yield* all([
+      serveCommands('account'),
+      call(syncSaga),
+      call(tidyPhotos),
+      call(announceOpen),
+    ]);
   } catch (error) {
     services.reportCrash(error);
     yield* put(accountFailed(failureCode(error)));

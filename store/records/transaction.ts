@@ -132,8 +132,6 @@ export class Transaction {
 
   private stampAfter(before: Entry | undefined, minor: boolean): string {
     const next = before ? Date.parse(before.updatedAt) + 1 : 0;
-    return new Date(
-      before && minor ? next : Math.max(next, this.nowMs),
-    ).toISOString();
+    return new Date(minor ? next : Math.max(next, this.nowMs)).toISOString();
   }
 }

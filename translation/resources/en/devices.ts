@@ -300,6 +300,20 @@ export const deviceStrings = {
       'Before you dive, analyse every cylinder and compare it with the computer.',
     undo: 'Undo last write',
   },
+  demo: {
+    title: 'Demo: virtual computers',
+    bluetooth: 'Bluetooth',
+    diving: 'Dive in progress',
+    faults: {
+      outOfRange: 'Out of range',
+      vanishAfterWrite: 'Leave range after the next write',
+      ignoreKey: 'Ignore the O₂ of gas 1',
+      dropAfterDives: 'Drop the link after 2 dives',
+    },
+    reset: 'Restore factory settings',
+    more: 'All settings and faults',
+    less: 'Show less',
+  },
   devices: {
     names: {
       handset: 'Handset {{serial}}',

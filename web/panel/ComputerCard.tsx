@@ -1,0 +1,91 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createFormat} from '../../components/common/format';
+import {Button, Panel, Toggle, Words} from '../../components/generic';
+import {
+  settingName,
+  settingText,
+  slotText,
+} from '../../components/settings/settingText';
+import {isGasKey, readSlots} from '../../diving';
+import {advertOf, type Faults, type VirtualComputer} from '../../virtual';
+
+const faultSwitches = {
+  outOfRange: {outOfRange: true},
+  vanishAfterWrite: {vanishAfterWrite: true},
+  ignoreKey: {ignoreKey: 'gas1.o2'},
+  dropAfterDives: {dropAfterDives: 2},
+} satisfies Partial<Record<keyof Faults, Faults>>;
+
+export const ComputerCard = ({
+  computer,
+}: {
+  computer: VirtualComputer;
+}): ReactElement => {
+  const {t, i18n} = useTranslation();
+  const format = createFormat(t, i18n.language, 'metric');
+  const [open, setOpen] = useState(false);
+  const {values, diveInProgress} = computer.state;
+  const {name} = advertOf(computer);
+  const line = (label: string, text: string): ReactElement => (
+    <Words key={label} kind="small" colour="text">
+      {t('common.labelled', {label, text})}
+    </Words>
+  );
+  const setFault = (fault: keyof typeof faultSwitches, on: boolean): void => {
+    computer.faults = {
+      ...computer.faults,
+      ...(on ? faultSwitches[fault] : {[fault]: undefined}),
+    };
+    computer.onChange?.();
+  };
+  return (
+    <Panel role="region" aria-label={name}>
+      <Words kind="strong">{name}</Words>
+      {readSlots(values).map(
+        (slot, index) =>
+          slot.enabled &&
+          line(t('gas.number', {number: index + 1}), slotText(t, format, slot)),
+      )}
+      {Object.entries(values)
+        .filter(
+          ([key, value]) =>
+            !isGasKey(key) &&
+            (open || value !== computer.model.factoryValues[key]),
+        )
+        .map(([key, value]) =>
+          line(settingName(t, key), settingText(t, format, key, value)),
+        )}
+      {open && (
+        <>
+          <Toggle
+            label={t('demo.diving')}
+            value={diveInProgress}
+            onChange={on => computer.update({diveInProgress: on})}
+          />
+          {(Object.keys(faultSwitches) as (keyof typeof faultSwitches)[]).map(
+            fault => (
+              <Toggle
+                key={fault}
+                label={t(`demo.faults.${fault}`)}
+                value={Boolean(computer.faults[fault])}
+                onChange={on => setFault(fault, on)}
+              />
+            ),
+          )}
+          <Button
+            label={t('demo.reset')}
+            onPress={() =>
+              computer.update({values: computer.model.factoryValues})
+            }
+          />
+        </>
+      )}
+      <Button
+        kind="quiet"
+        label={t(open ? 'demo.less' : 'demo.more')}
+        onPress={() => setOpen(!open)}
+      />
+    </Panel>
+  );
+};
