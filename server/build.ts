@@ -2,20 +2,29 @@ import rateLimit from '@fastify/rate-limit';
 import {sql} from 'drizzle-orm';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {accountRoutes} from '../protocol/http';
+import type {RevokeApple} from './accounts/purge';
+import {serveAccounts} from './accounts/routes';
 import {seedTips, serveCommunity} from './community';
 import type {Context} from './context';
 import type {Database} from './database';
 import {createLimiter, usualMaxBytes} from './http/limits';
 import {answerFailures} from './http/refusal';
 import {createServe, type Serve} from './http/serve';
+import {serveMedia} from './media/routes';
 import type {Settings} from './settings';
+import {serveSync} from './sync/routes';
 
 /** What sets production and the demo apart: above all, the sign-in routes. */
-export type Edition = (
-  serve: Serve,
-  context: Context,
-  app: FastifyInstance,
-) => Promise<void>;
+export type Edition = {
+  name: string;
+  install: (
+    serve: Serve,
+    context: Context,
+    app: FastifyInstance,
+  ) => Promise<void>;
+  /** Ends a deleted account's link with Apple. */
+  revokeApple?: RevokeApple;
+};
 
 type Parts = {
   settings: Settings;
@@ -48,7 +57,14 @@ export const buildServer = async ({
       serializers: {req: ({method, url}) => ({method, url: url.split('?')[0]})},
     },
   });
-  const context: Context = {db, listen, settings, now, log: app.log};
+  const context: Context = {
+    db,
+    listen,
+    edition: edition.name,
+    settings,
+    now,
+    log: app.log,
+  };
   const routes: string[] = [];
   app.addHook('onRoute', ({method, url}) => {
     routes.push(`${method} ${url}`);
@@ -64,11 +80,14 @@ export const buildServer = async ({
 
   const serve = createServe(app, context);
   await seedTips(context);
-  await edition(serve, context, app);
+  await edition.install(serve, context, app);
   serve(accountRoutes.health, async () => {
     await db.execute(sql`select 1`);
     return {ok: true as const};
   });
+  serveAccounts(serve, context);
+  serveSync(serve, context);
+  await serveMedia(serve, context, app);
   await serveCommunity(serve, context, app);
   return {app, context, routes};
 };

@@ -5,6 +5,8 @@ import type {Settings} from './settings';
 
 /** What every subject of the server works with. */
 export type Context = Pick<Database, 'db' | 'listen'> & {
+  /** A session holds only in the edition that granted it. */
+  edition: string;
   settings: Settings;
   now: () => Date;
   log: FastifyInstance['log'];

@@ -4,6 +4,7 @@ import {
   recordSchemas,
   sampleSchema,
   userSchema,
+  type Dive,
   type RecordKind,
   type Route,
 } from '../../models';
@@ -28,7 +29,7 @@ const versionOf = <Kind extends RecordKind>(kind: Kind) =>
     kind: z.literal(kind),
     id: idSchema,
     updatedAt: instantSchema,
-    record: recordSchemas[kind].nullable(),
+    record: z.nullable(recordSchemas[kind]),
   });
 
 const versionSchema = z.discriminatedUnion('kind', [
@@ -38,6 +39,23 @@ const versionSchema = z.discriminatedUnion('kind', [
   versionOf('device'),
 ]);
 export type Version = z.infer<typeof versionSchema>;
+
+type Held = {record: object | null};
+
+export const sampleCountOf = (version: Held | undefined): number =>
+  (version?.record as Partial<Dive> | null)?.sampleCount ?? 0;
+
+/** Samples travel once, and again only if a dive is read more fully. */
+export const lacksSamples = (held: Held | undefined, next: Held): boolean =>
+  sampleCountOf(next) > 0 && sampleCountOf(next) !== sampleCountOf(held);
+
+/** As many from the front as one page can carry. */
+export const firstPage = <Item extends Held>(items: Item[]): Item[] => {
+  let samples = 0;
+  return items
+    .slice(0, maxChangesPerPage)
+    .filter(item => (samples += sampleCountOf(item)) <= maxSamplesPerPage);
+};
 
 const receiptSchema = z.discriminatedUnion('outcome', [
   z.object({

@@ -1,6 +1,6 @@
 import {and, eq, gt, isNull} from 'drizzle-orm';
 import {createHash, randomBytes} from 'node:crypto';
-import type {User} from '../../models';
+import {userSchema, type User} from '../../models';
 import type {Grant} from '../../protocol/http';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
@@ -14,17 +14,18 @@ const sessionLifeMs = 365 * dayMs;
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('hex');
 
-export const asUser = (row: UserRow): User => ({
-  ...row,
-  createdAt: row.createdAt.toISOString(),
-});
+const sessionKey = (edition: string, token: string): string =>
+  hashToken(`${edition}:${token}`);
+
+export const asUser = (row: UserRow): User =>
+  userSchema.parse({...row, createdAt: row.createdAt.toISOString()});
 
 /** Null for a token that is unknown, expired or of a deleted account. */
 export const authenticate = async (
-  {db, now}: Context,
+  {db, now, edition}: Context,
   token: string,
 ): Promise<UserRow | null> => {
-  const isThisSession = eq(sessions.tokenHash, hashToken(token));
+  const isThisSession = eq(sessions.tokenHash, sessionKey(edition, token));
   const [found] = await db
     .select({user: users, expiresAt: sessions.expiresAt})
     .from(sessions)
@@ -44,7 +45,7 @@ export const authenticate = async (
 };
 
 export const grantSession = async (
-  {db, now}: Context,
+  {db, now, edition}: Context,
   userId: string,
 ): Promise<Grant> => {
   const [row] = await db.select().from(users).where(eq(users.id, userId));
@@ -53,7 +54,7 @@ export const grantSession = async (
   }
   const token = randomBytes(32).toString('base64url');
   await db.insert(sessions).values({
-    tokenHash: hashToken(token),
+    tokenHash: sessionKey(edition, token),
     userId,
     expiresAt: new Date(now().getTime() + sessionLifeMs),
   });
@@ -63,4 +64,13 @@ export const grantSession = async (
     user: row.onboarded ? asUser(row) : null,
     serverTime: now().toISOString(),
   };
+};
+
+export const endSession = async (
+  {db, edition}: Context,
+  token: string,
+): Promise<void> => {
+  await db
+    .delete(sessions)
+    .where(eq(sessions.tokenHash, sessionKey(edition, token)));
 };

@@ -70,7 +70,7 @@ export const createBackend = (
         signal: stop.signal,
       });
       if (response.status === 401 && route.access !== 'signIn') {
-        if (bearer && bearer === token) {
+        if (bearer === token) {
           refusalListeners.forEach(listener => listener());
         }
         throw new Failure('signedOut');

@@ -8,8 +8,12 @@ import {users} from '../../../server/accounts/schema';
 import {grantSession} from '../../../server/accounts/sessions';
 import {buildServer} from '../../../server/build';
 import {openDatabase} from '../../../server/database';
+import {production} from '../../../server/production';
 import {readSettings} from '../../../server/settings';
 import {createBackend} from '../../../services/backend';
+
+// The sync sweep gives each phone a false Date.now.
+const trueNow = Date.now;
 
 export const makerToken = 'the-maker-token-of-the-tests';
 
@@ -39,7 +43,7 @@ export const jpeg = (width = 32, height = 24) =>
  */
 export const startServer = async ({
   env = {},
-  edition = async () => {},
+  edition = undefined,
   logger = undefined,
 } = {}) => {
   const folder = mkdtempSync(join(tmpdir(), 'dive-server-'));
@@ -60,8 +64,13 @@ export const startServer = async ({
     {onError: () => {}, logger},
   );
   const clock = {aheadMs: 0};
-  const now = () => new Date(Date.now() + clock.aheadMs);
-  const server = await buildServer({settings, database, edition, now});
+  const now = () => new Date(trueNow() + clock.aheadMs);
+  const server = await buildServer({
+    settings,
+    database,
+    edition: edition ?? production(settings),
+    now,
+  });
   const address = await server.app.listen({host: '127.0.0.1', port: 0});
 
   /** The app's own client, and `send` for a raw request. */

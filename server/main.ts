@@ -1,0 +1,8 @@
+import {production} from './production';
+import {runServer} from './run';
+import {readSettings} from './settings';
+
+runServer(() => {
+  const settings = readSettings(process.env);
+  return {settings, edition: production(settings)};
+});

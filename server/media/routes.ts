@@ -1,0 +1,110 @@
+import multipart from '@fastify/multipart';
+import {and, eq, isNull} from 'drizzle-orm';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import sharp from 'sharp';
+import {photoLongEdgePx, photoQualityPct} from '../../models';
+import {maxPhotoBytes, mediaRoutes} from '../../protocol/http';
+import {users} from '../accounts/schema';
+import type {Context} from '../context';
+import {Refusal} from '../http/refusal';
+import type {Serve} from '../http/serve';
+import {maySeePhoto} from '../privacy';
+import {readPhoto, removePhoto, writePhoto} from './files';
+import {media} from './schema';
+
+const maxPixels = 50_000_000;
+
+// No other decoder ever sees an upload.
+sharp.block({operation: ['VipsForeignLoad']});
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp'].map(
+    format => `VipsForeignLoad${format}Buffer`,
+  ),
+});
+
+const fileOf = async (request: FastifyRequest): Promise<Buffer> => {
+  try {
+    const bytes = await (await request.file())?.toBuffer();
+    if (bytes) {
+      return bytes;
+    }
+  } catch (error) {
+    if ((error as {statusCode?: number}).statusCode === 413) {
+      throw new Refusal(413, 'tooLarge', `One file of ${maxPhotoBytes} bytes`);
+    }
+  }
+  throw new Refusal(400, 'badRequest', 'Send a multipart form with one file');
+};
+
+/** Encoding it afresh proves that it is an image, and drops its metadata. */
+const asCleanJpeg = async (upload: Buffer): Promise<Buffer> => {
+  try {
+    return await sharp(upload, {limitInputPixels: maxPixels})
+      .rotate()
+      .resize(photoLongEdgePx, photoLongEdgePx, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .jpeg({quality: photoQualityPct})
+      .toBuffer();
+  } catch {
+    const detail = `Send a JPEG, PNG or WebP of at most ${maxPixels} pixels`;
+    throw new Refusal(415, 'notAnImage', detail);
+  }
+};
+
+export const serveMedia = async (
+  serve: Serve,
+  context: Context,
+  app: FastifyInstance,
+): Promise<void> => {
+  const {db} = context;
+  await app.register(multipart, {
+    limits: {fileSize: maxPhotoBytes, files: 1, fields: 0},
+  });
+
+  serve(mediaRoutes.uploadPhoto, async ({user, query, request}) => {
+    const key = query.key.toLowerCase();
+    const jpeg = await asCleanJpeg(await fileOf(request));
+    const claim = {key, ownerId: user.id, touchedAt: context.now()};
+    await db.insert(media).values(claim).onConflictDoNothing();
+    const [photo] = await db.select().from(media).where(eq(media.key, key));
+    if (photo?.ownerId !== user.id) {
+      throw new Refusal(403, 'notYourPhoto');
+    }
+    if (!photo.stored) {
+      await writePhoto(context, key, jpeg);
+      const [kept] = await db
+        .update(media)
+        .set({stored: true})
+        .where(and(eq(media.key, key), eq(media.trashed, false)))
+        .returning();
+      if (!kept) {
+        // Its dive was deleted meanwhile.
+        await removePhoto(context, key);
+      }
+    }
+    return {key};
+  });
+
+  serve(mediaRoutes.downloadPhoto, async ({user, params, reply}) => {
+    const [photo] = await db
+      .select({key: media.key, ownerId: media.ownerId})
+      .from(media)
+      .innerJoin(users, eq(users.id, media.ownerId))
+      .where(
+        and(
+          eq(media.key, params.key),
+          eq(media.stored, true),
+          eq(media.trashed, false),
+          isNull(users.deletedAt),
+        ),
+      );
+    if (!photo || !(await maySeePhoto(db, user?.id ?? null, photo))) {
+      throw new Refusal(404, 'missing');
+    }
+    const jpeg = await readPhoto(context, photo.key);
+    reply.type('image/jpeg');
+    return jpeg;
+  });
+};

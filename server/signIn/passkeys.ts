@@ -1,0 +1,140 @@
+import {
+  generateAuthenticationOptions,
+  generateRegistrationOptions,
+  verifyAuthenticationResponse,
+  verifyRegistrationResponse,
+  type AuthenticationResponseJSON,
+  type RegistrationResponseJSON,
+} from '@simplewebauthn/server';
+import {eq} from 'drizzle-orm';
+import type {PasskeyJson} from '../../models';
+import {passkeys, users} from '../accounts/schema';
+import type {Context} from '../context';
+import {challengeLifeMs, notAccepted, type Challenge} from './challenges';
+
+const appName = 'Dive Logging';
+
+/** ES256 and RS256, which every platform's passkeys offer. */
+const supportedAlgorithmIDs = [-7, -257];
+
+const bytesOf = (base64url: string): Uint8Array<ArrayBuffer> =>
+  new Uint8Array(Buffer.from(base64url, 'base64url'));
+
+/** An Android app's origin is the hash of its signing certificate. */
+const androidOrigin = (fingerprint: string): string => {
+  const hash = Buffer.from(fingerprint.replaceAll(':', ''), 'hex');
+  return `android:apk-key-hash:${hash.toString('base64url')}`;
+};
+
+const refuse = (error: Error): never => {
+  throw notAccepted(error.message.slice(0, 200));
+};
+
+export type Passkeys = {
+  options: (challenge: Challenge) => Promise<PasskeyJson>;
+  /** Each returns the user's id. */
+  register: (challenge: Challenge, credential: object) => Promise<string>;
+  verify: (challenge: Challenge, credential: object) => Promise<string>;
+};
+
+export const createPasskeys = (
+  {db, now, settings}: Context,
+  publicUrl: () => URL,
+): Passkeys => {
+  const expectations = (challenge: Challenge) => ({
+    expectedChallenge: challenge.value,
+    expectedRPID: publicUrl().hostname,
+    expectedOrigin: [
+      publicUrl().origin,
+      ...settings.ANDROID_CERT_SHA256.map(androidOrigin),
+    ],
+    requireUserVerification: true,
+  });
+
+  return {
+    options: async ({purpose, value, userId}) => {
+      const common = {
+        rpID: publicUrl().hostname,
+        challenge: bytesOf(value),
+        timeout: challengeLifeMs,
+      };
+      // The date tells apart the passkeys of several accounts.
+      const name = `${appName} ${now().toISOString().slice(0, 10)}`;
+      const options =
+        purpose === 'register'
+          ? await generateRegistrationOptions({
+              ...common,
+              supportedAlgorithmIDs,
+              rpName: appName,
+              userID: new TextEncoder().encode(userId),
+              userName: name,
+              userDisplayName: name,
+              authenticatorSelection: {
+                residentKey: 'required',
+                userVerification: 'required',
+              },
+            })
+          : await generateAuthenticationOptions({
+              ...common,
+              userVerification: 'required',
+            });
+      return {...options};
+    },
+
+    register: async (challenge, credential) => {
+      const {registrationInfo} = await verifyRegistrationResponse({
+        ...expectations(challenge),
+        supportedAlgorithmIDs,
+        response: credential as RegistrationResponseJSON,
+      }).catch(refuse);
+      if (!registrationInfo) {
+        throw notAccepted('The passkey is not valid');
+      }
+      const {id, publicKey, counter} = registrationInfo.credential;
+      const {userId} = challenge;
+      await db.transaction(async transaction => {
+        await transaction.insert(users).values({id: userId, createdAt: now()});
+        const [added] = await transaction
+          .insert(passkeys)
+          .values({
+            id,
+            userId,
+            counter,
+            publicKey: Buffer.from(publicKey).toString('base64url'),
+          })
+          .onConflictDoNothing()
+          .returning();
+        if (!added) {
+          throw notAccepted('The passkey is already registered');
+        }
+      });
+      return userId;
+    },
+
+    verify: async (challenge, credential) => {
+      const response = credential as AuthenticationResponseJSON;
+      const [known] =
+        typeof response.id === 'string'
+          ? await db.select().from(passkeys).where(eq(passkeys.id, response.id))
+          : [];
+      if (!known) {
+        throw notAccepted('The passkey is not registered');
+      }
+      const {verified, authenticationInfo} = await verifyAuthenticationResponse(
+        {
+          ...expectations(challenge),
+          response,
+          credential: {...known, publicKey: bytesOf(known.publicKey)},
+        },
+      ).catch(refuse);
+      if (!verified) {
+        throw notAccepted('The signature is wrong');
+      }
+      await db
+        .update(passkeys)
+        .set({counter: authenticationInfo.newCounter})
+        .where(eq(passkeys.id, known.id));
+      return known.userId;
+    },
+  };
+};
