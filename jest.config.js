@@ -1,6 +1,18 @@
 // West of Greenwich, with summer time, so that a date taken as UTC shows up.
 process.env.TZ ??= 'America/Los_Angeles';
 
+/** Jest runs neither ES modules nor `import()`, and the server's libraries use both. */
+const toCommonJs = {
+  configFile: false,
+  compact: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-dynamic-import',
+    '@babel/plugin-transform-modules-commonjs',
+  ],
+};
+
 /** The phone's tests run twice, each time with that system's source files. */
 const phoneProject = platform => ({
   displayName: platform,
@@ -22,9 +34,10 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/phone/'],
-      moduleNameMapper: {
-        '^(jose|content-disposition)$': '<rootDir>/__tests__/support/esm/$1.js',
-      },
+      transform: {'\\.c?[jt]s$': ['babel-jest', toCommonJs]},
+      transformIgnorePatterns: [
+        '/node_modules/(?!(.*/)?(jose|cookie|content-disposition|@electric-sql/pglite)/)',
+      ],
     },
     phoneProject('ios'),
     phoneProject('android'),
