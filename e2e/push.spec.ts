@@ -48,7 +48,7 @@ test('check 7: a two-gas profile is pushed over five gases, and lastPushedAt mov
   await newProfile(page, 'Nitrox');
   await addGas(page, 2, 'EAN50');
   await button(page, 'Save').click();
-  await expect(row(page, /^Nitrox/)).toContainText('Not pushed yet');
+  await expect(row(page, /^Nitrox/)).toContainText('No verified push yet');
   await page.evaluate(() => {
     globalThis.heard = [];
     globalThis.fleet.computers.handset.onRequest = ({op}) =>
@@ -196,7 +196,7 @@ test('a range refusal and a dropped value each say what to do, and set no lastPu
   ).toBeVisible();
   await expect(text(page, 'Holds Trimix 21/45')).toBeVisible();
   await button(page, 'Done').click();
-  await expect(text(page, 'Not pushed yet')).toBeVisible();
+  await expect(text(page, 'No verified push yet')).toBeVisible();
 });
 
 test('a computer says when its profile was edited or changed, and can be captured and removed', async ({

@@ -25,7 +25,7 @@ export type Column = {mix: Mix; band: GasBand | null};
 
 type Props = {columns: Column[]; gaps: DepthSpan[]; plannedDepthM: number};
 
-const frame = {height: 200, top: 26, bottom: 6, left: 34};
+const frame = {height: 196, top: 26, bottom: 18, left: 34};
 const gridSteps = [1, 2, 5, 10, 20, 50, 100, 200, 500];
 const label = {fontFamily: chartFont, fontSize: 12} as const;
 
@@ -84,13 +84,8 @@ const Band = memo(
     ) as [number, number, number];
     const barWidth = Math.min(width - 8, 72);
     const bar = {x: x - barWidth / 2, width: barWidth};
-    const roomInside = foot - top > 20;
-    // The figure keeps off the planned depth's line.
-    const figureY = roomInside
-      ? Math.abs(foot - 10 - planned) < 9
-        ? planned - 5
-        : foot - 6
-      : foot + 14;
+    // The MOD stands below its band, unless the planned depth's line runs there.
+    const inside = planned > foot && planned < foot + 18;
     return (
       <G>
         <Text
@@ -126,10 +121,10 @@ const Band = memo(
         <Text
           {...label}
           x={x}
-          y={figureY}
+          y={inside ? foot - 6 : foot + 14}
           textAnchor="middle"
           fontWeight="600"
-          fill={roomInside ? palette.onBrand : palette.text}>
+          fill={inside ? palette.onBrand : palette.text}>
           {format.maxDepth(band.modM)}
         </Text>
       </G>
@@ -145,7 +140,7 @@ export const BandChart = memo(
     const palette = usePalette();
     const format = useFormat();
     const [width, setWidth] = useState(0);
-    const bottomM = plannedDepthM * 1.3;
+    const bottomM = plannedDepthM * 1.2;
     const columnWidth = (width - frame.left) / columns.length;
     const plannedY = yOf(plannedDepthM, bottomM);
     const spoken = columns.flatMap(({mix, band}) =>

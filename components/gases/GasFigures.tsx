@@ -20,7 +20,7 @@ export const GasFigures = memo(({band, load}: GasReport): ReactElement => {
     <View style={styles.figures}>
       <Figure
         label={
-          band
+          band && band.modM === band.fullModM
             ? t('gas.figures.modAt', {limit: format.bar(band.ppo2Limit)})
             : t('gas.figures.mod')
         }

@@ -57,7 +57,7 @@ const useStyles = themed(palette => ({
     ...layout.centred,
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     borderWidth: 1,
     borderRadius: radius.button,
     borderColor: palette.hairline,

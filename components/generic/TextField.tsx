@@ -95,7 +95,7 @@ export const NumberField = ({
   <TextField
     keyboardType={keypads[keypad]}
     autoCorrect={false}
-    selectTextOnFocus
+
     maxLength={20}
     {...field}
   />

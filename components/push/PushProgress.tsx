@@ -1,6 +1,7 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isPartial} from '../../diving';
 import {
   pushCancelled,
   selectProfile,
@@ -85,6 +86,11 @@ export const PushProgress = ({
           ? profile?.name
           : t(`push.headings.${order.kind}`)}
       </Words>
+      {runs.length > 1 &&
+        runs.some(
+          ([, {outcome}]) =>
+            outcome?.kind === 'verified' && isPartial(outcome.shortfall),
+        ) && <Banner tone="caution" text={t('push.tallyPartly')} />}
       {runs.length > 1 && underWay.length === 0 && (
         <Banner
           tone={unverified.length > 0 ? 'danger' : 'success'}

@@ -154,7 +154,7 @@ export const deviceStrings = {
     },
     gasTable: 'Gas table',
     leaveOut: 'Leave out {{name}}',
-    pendingOver: 'Not sent yet. The computer holds: {{value}}',
+    pendingOver: 'Pending. Last read from the computer: {{value}}',
     checkedAt:
       'Gases are checked at {{depth}}, the planned depth last pushed to this computer.',
     send: 'Send to computer',
@@ -186,7 +186,7 @@ export const deviceStrings = {
     summary: '{{gases}} to {{depth}}',
     settingsOnly: 'Settings only, to {{depth}}',
     lastPushed: 'Last pushed {{when}}',
-    neverPushed: 'Not pushed yet',
+    neverPushed: 'No verified push yet',
     redWarnings_one: '{{count}} red warning',
     redWarnings_other: '{{count}} red warnings',
     name: 'Name',
@@ -202,7 +202,7 @@ export const deviceStrings = {
     chart: {
       planned: 'Planned depth {{depth}}',
       band: '{{gas}} from {{from}} to {{to}}',
-      legend: 'Where each gas can be breathed. Dashed: the planned {{depth}}.',
+      legend: 'Where each gas can be breathed, against the planned {{depth}}',
     },
     settings: 'Settings',
     settingsHint:
@@ -294,6 +294,8 @@ export const deviceStrings = {
     unchanged: 'It held all of this already.',
     refusedChanges: 'What it did not take',
     tally: 'Verified on {{verified}} of {{total}} computers.',
+    tallyPartly:
+      'Some computers could not take everything. See below what was left out.',
     depthUnknown:
       'No profile has given this computer a planned depth, so the checks that need a depth are skipped.',
     analyse:
@@ -339,7 +341,7 @@ export const deviceStrings = {
     },
     openSettings: 'Open system settings',
     holding: {
-      none: 'No profile pushed from this phone',
+      none: 'No profile is known to be on it',
       exactly: '“{{name}}” is on this computer',
       partly: '“{{name}}” is partly on this computer',
       edited: '“{{name}}” was edited since it was pushed',

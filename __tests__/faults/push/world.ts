@@ -1,0 +1,175 @@
+import {Failure} from '../../../models';
+import {pairComputer} from '../../../store/devices';
+import {keepProfile} from '../../../store/profiles';
+import {startPush, warningsAccepted} from '../../../store/push';
+import {
+  advertOf,
+  createVirtualLink,
+  VirtualComputer,
+  virtualModelNames,
+} from '../../../virtual';
+import {startApp} from '../../support/app';
+import {createDisk} from '../../support/memoryStore';
+import {profiles} from './orders';
+
+const never = new Promise(() => {});
+
+/** Accepts every warning that the check puts to the diver. */
+export const acceptAllWarnings = store => {
+  const seen = new WeakSet();
+  store.subscribe(() => {
+    for (const [deviceId, {asking}] of Object.entries(
+      store.getState().push?.runs ?? {},
+    )) {
+      if (asking && !seen.has(asking)) {
+        seen.add(asking);
+        setTimeout(() => store.dispatch(warningsAccepted(deviceId)), 2000);
+      }
+    }
+  });
+};
+
+/** A phone with four paired computers, each holding a verified profile. */
+export const prepare = async () => {
+  const computers = virtualModelNames.map(name => new VirtualComputer(name));
+  const app = await startApp({link: createVirtualLink(computers)});
+  acceptAllWarnings(app.store);
+  const profileIds = {};
+  const deviceIds = {};
+  for (const [name, profile] of Object.entries(profiles)) {
+    profileIds[name] = await app.run(keepProfile(profile));
+  }
+  for (const computer of computers) {
+    const deviceId = await app.run(pairComputer(advertOf(computer).address));
+    const profileId =
+      profileIds[computer.name === 'rebreather' ? 'loop' : 'five'];
+    deviceIds[computer.name] = deviceId;
+    await app.run(
+      startPush({kind: 'profile', profileId, deviceIds: [deviceId]}),
+    );
+  }
+  app.store.stop();
+  return {
+    profileIds,
+    deviceIds,
+    databases: app.disk.databases,
+    states: computers.map(computer => computer.state),
+  };
+};
+
+/** A fresh copy of the prepared phone and computers, which notes what really happens. */
+export const createWorld = (prepared, mtu) => {
+  const disk = createDisk();
+  prepared.databases.forEach((rows, name) =>
+    disk.databases.set(name, new Map(rows)),
+  );
+  const world = {
+    ...prepared,
+    disk,
+    computers: {},
+    /** By computer: how many writes the phone has begun. */
+    writesBegun: {},
+    bytes: {in: 0, out: 0},
+    open: new Set(),
+    breaches: [],
+    /** Hears each moment at which the app could be killed. */
+    onMoment: () => {},
+    onConnect: () => {},
+    storeFails: () => false,
+  };
+  const reportedDive = {};
+  virtualModelNames.forEach((name, index) => {
+    const computer = new VirtualComputer(name);
+    computer.state = prepared.states[index];
+    computer.onRequest = ({op}) => {
+      if (op === 'readSettings') {
+        reportedDive[name] = computer.state.diveInProgress;
+      }
+    };
+    world.computers[name] = computer;
+    world.writesBegun[name] = 0;
+  });
+  const radio = createVirtualLink(Object.values(world.computers), {
+    mtu,
+    latencyMs: 30,
+  });
+
+  const noteWrite = name => {
+    const {state, model} = world.computers[name];
+    world.writesBegun[name] += 1;
+    if (reportedDive[name]) {
+      world.breaches.push(`wrote to ${name}, which reported a dive`);
+    }
+    if (state.serial !== model.serial) {
+      world.breaches.push(`wrote to a stranger in place of ${name}`);
+    }
+  };
+
+  /** Starts an app. Once killed, it reaches neither the disk nor the radio again. */
+  world.launch = async () => {
+    let alive = true;
+    let died;
+    const death = new Promise(resolve => (died = resolve));
+    const step = async (moment, work) => {
+      world.onMoment(`before ${moment}`);
+      const result = await (alive ? work() : never);
+      world.onMoment(`after ${moment}`);
+      return alive ? result : never;
+    };
+    const link = {
+      ...radio,
+      connect: async (address, listener) => {
+        const name = address.replace('virtual-', '');
+        world.onConnect(name);
+        const connection = await step('connect', async () => {
+          const opened = await radio.connect(address, {
+            onLost: () => alive && listener.onLost(),
+            onChunk: chunk => {
+              world.bytes.out += chunk.length;
+              world.onMoment('chunk');
+              return alive && listener.onChunk(chunk);
+            },
+          });
+          world.open.add(opened);
+          return alive ? opened : close(opened);
+        });
+        return {
+          close: () => close(connection),
+          send: bytes =>
+            step('send', () => {
+              world.bytes.in += bytes.length;
+              if (Buffer.from(bytes).includes('writeSettings')) {
+                noteWrite(name);
+              }
+              return connection.send(bytes);
+            }),
+        };
+      },
+    };
+    const close = connection => {
+      world.open.delete(connection);
+      return connection.close();
+    };
+    const open = name => {
+      const store = disk.open(name);
+      const write = entries =>
+        world.storeFails()
+          ? Promise.reject(new Failure('storeFailed'))
+          : store.write(entries);
+      return {
+        ...store,
+        write: entries => step('storing', () => write(entries)),
+      };
+    };
+    const app = await startApp({disk: {...disk, open}, link});
+    acceptAllWarnings(app.store);
+    const kill = () => {
+      alive = false;
+      world.open.forEach(close);
+      queueMicrotask(app.store.stop);
+      died();
+    };
+    return {...app, kill, death, isAlive: () => alive};
+  };
+  return world;
+};
