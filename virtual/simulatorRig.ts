@@ -1,6 +1,10 @@
 import type {SimulatorRig} from '../models';
-import {createVirtualLink} from './link';
+import {VirtualComputer} from './computer';
+import {advertOf, createVirtualLink} from './link';
+import {virtualModelNames} from './models';
 
-export const createSimulatorRig = (): SimulatorRig => ({
-  link: createVirtualLink([]),
-});
+/** One new computer of each model, on a radio that nothing else hears. */
+export const createSimulatorRig = (): SimulatorRig => {
+  const computers = virtualModelNames.map(name => new VirtualComputer(name));
+  return {link: createVirtualLink(computers), adverts: computers.map(advertOf)};
+};

@@ -1,19 +1,8 @@
-import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Page} from '../generic';
 import {BlueStack, Stack} from '../navigation/Stack';
-
-const Empty = (): ReactElement => {
-  const {t} = useTranslation();
-  return (
-    <Page>
-      <EmptyState icon="cylinder" text={t('common.tabs.gear')} />
-    </Page>
-  );
-};
-
-export const gearScreens = (_t: TFunction): ReactElement | null => null;
+import {GearEditor} from './GearEditor';
+import {GearList} from './GearList';
 
 export const GearStack = (): ReactElement => {
   const {t} = useTranslation();
@@ -21,8 +10,15 @@ export const GearStack = (): ReactElement => {
     <BlueStack>
       <Stack.Screen
         name="GearList"
-        component={Empty}
+        component={GearList}
         options={{title: t('common.tabs.gear')}}
+      />
+      <Stack.Screen
+        name="GearEditor"
+        component={GearEditor}
+        options={({route}) => ({
+          title: t(route.params ? 'gear.editTitle' : 'gear.newTitle'),
+        })}
       />
     </BlueStack>
   );

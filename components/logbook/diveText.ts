@@ -26,3 +26,17 @@ export const achievementText = (
   format: Format,
   code: AchievementCode,
 ): string => t(`achievements.${code}`, {depth: format.depth(deepDiveM)});
+
+/** Null stays null, which is shown as not recorded. */
+export const shown = (
+  value: number | null,
+  text: (value: number) => string,
+): string | null => (value === null ? null : text(value));
+
+const highestPercent = 999;
+
+/** CNS grows exponentially on a gas far below its MOD. */
+export const percentText = (format: Format, value: number): string =>
+  value > highestPercent
+    ? `>\u00a0${format.amount(highestPercent, 'percent')}`
+    : format.amount(value, 'percent');

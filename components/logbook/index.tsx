@@ -1,29 +1,48 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Page} from '../generic';
 import {BlueStack, Stack} from '../navigation/Stack';
+import {Progress} from '../progress/Progress';
+import {DiveDetail} from './detail/DiveDetail';
+import {DiveImport} from './DiveImport';
+import {DiveEditor} from './editor/DiveEditor';
+import {Logbook} from './Logbook';
 
-const Empty = (): ReactElement => {
-  const {t} = useTranslation();
-  return (
-    <Page>
-      <EmptyState icon="logbook" text={t('common.tabs.logbook')} />
-    </Page>
-  );
-};
+const diveScreens = (t: TFunction): ReactElement => (
+  <Stack.Group>
+    <Stack.Screen
+      name="Logbook"
+      component={Logbook}
+      options={{title: t('common.tabs.logbook')}}
+    />
+    <Stack.Screen name="DiveDetail" component={DiveDetail} />
+    <Stack.Screen
+      name="DiveEditor"
+      component={DiveEditor}
+      options={({route}) => ({
+        title: t(`logbook.editor.${route.params ? 'editTitle' : 'newTitle'}`),
+      })}
+    />
+    <Stack.Screen
+      name="Progress"
+      component={Progress}
+      options={{title: t('progress.title')}}
+    />
+  </Stack.Group>
+);
 
-export const logbookScreens = (_t: TFunction): ReactElement | null => null;
+export const logbookScreens = (t: TFunction): ReactElement => (
+  <>
+    {diveScreens(t)}
+    <Stack.Screen
+      name="DiveImport"
+      component={DiveImport}
+      options={{headerShown: false, gestureEnabled: false}}
+    />
+  </>
+);
 
 export const LogbookStack = (): ReactElement => {
   const {t} = useTranslation();
-  return (
-    <BlueStack>
-      <Stack.Screen
-        name="Logbook"
-        component={Empty}
-        options={{title: t('common.tabs.logbook')}}
-      />
-    </BlueStack>
-  );
+  return <BlueStack>{diveScreens(t)}</BlueStack>;
 };

@@ -1,1 +1,44 @@
-export {};
+import {createSelector} from '@reduxjs/toolkit';
+import {Failure, type GearItem} from '../../models';
+import {newId} from '../../protocol';
+import {command} from '../core/command';
+import {selectGearById} from '../records';
+import {transact} from '../records/vault';
+
+const blankGear = {
+  type: 'other',
+  brand: '',
+  model: '',
+  serial: '',
+  purchasedAt: null,
+  serviceIntervalMonths: null,
+  lastServiceAt: null,
+  notes: '',
+};
+
+/** With no id it is a new item. */
+export type GearEdit = {gearId?: string; changes: Partial<GearItem>};
+
+export const saveGearEdit = command(
+  'gear/save',
+  ({gearId, changes}: GearEdit) =>
+    transact(async transaction => {
+      const before = gearId
+        ? (await transaction.get('gear', gearId))?.record
+        : {...blankGear, id: newId()};
+      if (!before) {
+        throw new Failure('recordDeleted');
+      }
+      if (!gearId || Object.keys(changes).length > 0) {
+        await transaction.save('gear', {...before, ...changes});
+      }
+    }),
+);
+
+export const removeGear = command('gear/remove', (gearId: string) =>
+  transact(transaction => transaction.delete('gear', gearId)),
+);
+
+export const selectGearList = createSelector(selectGearById, items =>
+  Object.values(items),
+);

@@ -1,1 +1,5 @@
-export {};
+export * from './dives';
+export * from './guestDives';
+export * from './importDives';
+export * from './selectors';
+export {importDismissed, importSteps, type DiveImport} from './slice';

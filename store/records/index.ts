@@ -1,3 +1,5 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {newestFirst} from '../../diving';
 import type {Dive, GearItem} from '../../models';
 import type {RootState} from '../reducer';
 
@@ -6,3 +8,11 @@ export const selectDivesById = (state: RootState): Record<string, Dive> =>
 
 export const selectGearById = (state: RootState): Record<string, GearItem> =>
   state.records.byKind.gear;
+
+/** False while older dives are still being read. */
+export const selectRecordsComplete = (state: RootState): boolean =>
+  state.records.complete;
+
+export const selectDivesNewestFirst = createSelector(selectDivesById, dives =>
+  newestFirst(Object.values(dives)),
+);

@@ -1,20 +1,37 @@
-import {call, type SagaGenerator} from 'typed-redux-saga';
-import {recordKinds, recordSchemas, type Entry} from '../../models';
+import {call, fork, put, take, type SagaGenerator} from 'typed-redux-saga';
+import {
+  failureCode,
+  recordKinds,
+  recordSchemas,
+  type Entry,
+} from '../../models';
+import {accountFailed, accountOpened} from '../account/slice';
 import {noticeRaised} from '../notices/slice';
-import {entriesLoaded} from './slice';
+import {selectDivesNewestFirst} from '.';
+import {entriesLoaded, entriesStored, entryKey} from './slice';
 import {upgradeStore} from './upgrades';
 import {getVault, type Vault} from './vault';
 
-const keysPerRead = 500;
+const keysPerRead = 250;
+
+/** A logbook up to this size is read before the first screen. */
+const smallLogbook = 100;
+/** A larger one starts with the keys listed here. They are only a hint. */
+const firstRowsKey = 'firstRows';
+const firstRowCount = 30;
 
 const parseEntry = (text: string): Entry => {
   const entry: Entry = JSON.parse(text);
+  if (!recordKinds.includes(entry.kind)) {
+    throw new TypeError('Not an entry');
+  }
   if (entry.record !== null) {
     recordSchemas[entry.kind].parse(entry.record);
   }
   return entry;
 };
 
+// Under the lock, so that what is dispatched is never older than an edit.
 const loadKeys = (vault: Vault, keys: string[], complete: boolean) =>
   vault.lock.runExclusive(async () => {
     const entries: Entry[] = [];
@@ -25,7 +42,9 @@ const loadKeys = (vault: Vault, keys: string[], complete: boolean) =>
       );
       for (const [key, text] of Object.entries(texts)) {
         try {
-          entries.push(parseEntry(text ?? ''));
+          if (text !== null) {
+            entries.push(parseEntry(text));
+          }
         } catch {
           unreadable.push(key);
         }
@@ -37,14 +56,62 @@ const loadKeys = (vault: Vault, keys: string[], complete: boolean) =>
     }
   });
 
+/** Keeps the hint up to date. If it can't be written, the next start is only slower. */
+function* noteFirstRows(vault: Vault, stored: string): SagaGenerator<void> {
+  let hint = stored;
+  while (true) {
+    const dives = selectDivesNewestFirst(vault.getState());
+    if (dives.length > smallLogbook) {
+      const newest = dives
+        .slice(0, firstRowCount)
+        .map(dive => entryKey('dive', dive.id))
+        .join(' ');
+      if (newest !== hint) {
+        hint = newest;
+        vault.lock
+          .runExclusive(() => vault.store.write({[firstRowsKey]: newest}))
+          .catch(() => {});
+      }
+    }
+    yield* take(entriesStored.type);
+  }
+}
+
+function* loadOlder(
+  vault: Vault,
+  keys: string[],
+  hint: string,
+): SagaGenerator<void> {
+  yield* take(accountOpened.type);
+  try {
+    for (let from = 0; from < keys.length; from += keysPerRead) {
+      const to = from + keysPerRead;
+      yield* call(loadKeys, vault, keys.slice(from, to), to >= keys.length);
+    }
+  } catch (error) {
+    yield* put(accountFailed(failureCode(error)));
+    return;
+  }
+  yield* noteFirstRows(vault, hint);
+}
+
 /** Reads what the first screen needs, and returns every key in the store. */
 export function* openRecords(): SagaGenerator<string[]> {
   const vault = yield* getVault();
   yield* call(() => vault.lock.runExclusive(() => upgradeStore(vault.store)));
   const keys = yield* call(vault.store.keys);
-  const entryKeys = keys.filter(key =>
-    recordKinds.some(kind => key.startsWith(`${kind}/`)),
+  const hint =
+    (yield* call(vault.store.read, [firstRowsKey]))[firstRowsKey] ?? '';
+  const dives = keys.filter(key => key.startsWith(entryKey('dive', '')));
+  const firstRows = new Set(hint.split(' '));
+  const older = new Set(
+    dives.length > smallLogbook ? dives.filter(key => !firstRows.has(key)) : [],
   );
-  yield* call(loadKeys, vault, entryKeys, true);
+  const prefixes = recordKinds.map(kind => entryKey(kind, ''));
+  const first = keys.filter(
+    key => !older.has(key) && prefixes.some(prefix => key.startsWith(prefix)),
+  );
+  yield* call(loadKeys, vault, first, older.size === 0);
+  yield* fork(loadOlder, vault, [...older], hint);
   return keys;
 }

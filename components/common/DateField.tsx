@@ -1,0 +1,71 @@
+import moment from 'moment';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, View} from 'react-native';
+import {localDay, readDate} from '../../diving';
+import {layout} from '../../stylesheets';
+import {Button, TextField, type TextFieldProps} from '../generic';
+import {exampleDate} from './fieldReader';
+import {useFormat} from './useFormat';
+
+/** Digits first, with separators and letters one tap away. */
+export const dateKeyboard =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
+
+type Props = TextFieldProps & {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Offers today and yesterday. */
+  recent?: boolean;
+};
+
+/** Holds a date as typed, and says how `readDate` understands it. */
+export const DateField = ({recent, style, ...field}: Props): ReactElement => {
+  const {t, i18n} = useTranslation();
+  const format = useFormat();
+  const typed = readDate(field.value, i18n.language);
+  const readings = typed.fault === 'ambiguous' ? (typed.readings ?? []) : [];
+  const shortcuts = recent
+    ? [
+        {label: t('dateField.today'), day: localDay()},
+        {label: t('dateField.yesterday'), day: localDay(1)},
+      ]
+    : [];
+  const offers =
+    readings.length > 0
+      ? readings.map(day => ({label: format.date(day), day}))
+      : shortcuts;
+  const help =
+    readings.length > 0
+      ? t('dateField.ambiguous')
+      : t('dateField.example', {example: exampleDate(format)});
+  return (
+    <View style={[layout.tight, style]}>
+      <TextField
+        keyboardType={dateKeyboard}
+        autoCorrect={false}
+        autoCapitalize="none"
+        selectTextOnFocus
+        maxLength={40}
+        hint={
+          typed.value
+            ? moment.utc(typed.value).locale(i18n.language).format('dddd, LL')
+            : help
+        }
+        {...field}
+      />
+      {offers.length > 0 && (
+        <View style={layout.columns}>
+          {offers.map(({label, day}) => (
+            <Button
+              key={day}
+              label={label}
+              onPress={() => field.onChangeText(format.date(day))}
+              style={layout.column}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};

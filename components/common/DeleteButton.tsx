@@ -1,0 +1,53 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {CommandHandle} from '../../store';
+import {Button, ConfirmSheet, FailureBanner} from '../generic';
+
+type Props = {
+  label: string;
+  title: string;
+  text: string;
+  id: string;
+  removal: CommandHandle<string, void>;
+  onDeleted: () => void;
+};
+
+/** Deletes a record after asking. */
+export const DeleteButton = ({
+  label,
+  title,
+  text,
+  id,
+  removal,
+  onDeleted,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const confirm = async (): Promise<void> => {
+    if ((await removal.run(id)).ok) {
+      setAsking(false);
+      onDeleted();
+    }
+  };
+  return (
+    <>
+      <Button
+        kind="danger"
+        icon="trash"
+        label={label}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={title}
+          text={text}
+          confirmLabel={t('common.delete')}
+          busy={removal.busy}
+          onConfirm={confirm}
+          onClose={() => setAsking(false)}>
+          <FailureBanner failure={removal.failure} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+};

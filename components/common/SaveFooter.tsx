@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {FailureCode} from '../../models';
+import {Banner, Button, FailureBanner} from '../generic';
+
+type Props = {
+  /** The form's messages, by field. */
+  errors: object;
+  failure: FailureCode | null;
+  busy: boolean;
+  onSave: () => void;
+};
+
+/** A form's Save button, below the reason why the last try saved nothing. */
+export const SaveFooter = ({
+  errors,
+  failure,
+  busy,
+  onSave,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <>
+      {Object.keys(errors).length > 0 ? (
+        <Banner tone="danger" text={t('logbook.notSaved')} />
+      ) : (
+        <FailureBanner failure={failure} />
+      )}
+      <Button
+        kind="main"
+        label={t('common.save')}
+        busy={busy}
+        onPress={onSave}
+      />
+    </>
+  );
+};

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {themed} from '../../stylesheets';
+import {Words} from '../generic';
+
+/** A null value shows as not recorded. */
+export type Figure = {label: string; value: string | null};
+
+/** Labelled values in two columns. */
+export const Figures = ({figures}: {figures: Figure[]}): ReactElement => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {figures.map(({label, value}) => (
+        <View key={label} accessible testID={label} style={styles.cell}>
+          <Words kind="label">{label}</Words>
+          <Words
+            kind={value === null ? 'body' : 'strong'}
+            colour={value === null ? 'muted' : 'text'}
+            style={styles.value}>
+            {value ?? t('common.notRecorded')}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const useStyles = themed(palette => ({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
+  cell: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    justifyContent: 'space-between',
+    paddingVertical: 8,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
+  },
+  value: {fontSize: 18},
+}));

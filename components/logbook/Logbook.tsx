@@ -1,0 +1,204 @@
+import {FlashList} from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {findDives} from '../../diving';
+import {diveLimits} from '../../models';
+import {
+  selectDiveNumbers,
+  selectDivesNewestFirst,
+  selectProgress,
+  selectRecordsComplete,
+  selectUser,
+  useAppSelector,
+} from '../../store';
+import {gutter, layout, themed} from '../../stylesheets';
+import {useFormat} from '../common/useFormat';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Loading,
+  Page,
+  TextField,
+  Words,
+} from '../generic';
+import {useAppNavigation, type ScreenProps} from '../navigation/routes';
+import {DiveRow} from './DiveRow';
+import {totalTimeText} from './diveText';
+import {countFilters, noFilters} from './filterDraft';
+import {FilterSheet} from './FilterSheet';
+import {GuestOffer} from './GuestOffer';
+
+/** `found` is given while a search or a filter narrows the list. */
+const TotalsBar = ({found}: {found: number | null}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const totals = useAppSelector(state =>
+    selectRecordsComplete(state) ? selectProgress(state).totals : null,
+  );
+  const summary =
+    totals &&
+    (found === null
+      ? t('logbook.totals', {
+          count: totals.dives,
+          time: totalTimeText(t, format, totals.bottomSec),
+        })
+      : t('logbook.found', {count: found}));
+  return (
+    <View style={styles.totals}>
+      <Words aria-live="polite" style={layout.fill}>
+        {summary ?? t('logbook.readingOlder')}
+      </Words>
+      <Button
+        kind="quiet"
+        icon="chart"
+        label={t('progress.title')}
+        onPress={() => navigation.navigate('Progress')}
+      />
+    </View>
+  );
+};
+
+// A dive that is added at the top must come into view, and not push the view down.
+const followTop = {disabled: true};
+
+export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const signedIn = useAppSelector(state => selectUser(state) !== null);
+  const dives = useAppSelector(selectDivesNewestFirst);
+  const numbers = useAppSelector(selectDiveNumbers);
+  const complete = useAppSelector(selectRecordsComplete);
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState(noFilters);
+  const [filtering, setFiltering] = useState(false);
+  const query = useDeferredValue(typed).trim();
+  const active = countFilters(filters);
+  const narrowed = active > 0 || query !== '';
+  const found = useMemo(
+    () => (narrowed ? findDives(dives, filters.filter, query) : dives),
+    [dives, filters, narrowed, query],
+  );
+  const open = useCallback(
+    (diveId: string) => navigation.navigate('DiveDetail', {diveId}),
+    [navigation],
+  );
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        signedIn && (
+          <IconButton
+            icon="plus"
+            colour="onBrand"
+            label={t('logbook.add')}
+            onPress={() => navigation.navigate('DiveEditor')}
+          />
+        ),
+    });
+  }, [navigation, signedIn, t]);
+
+  const nothing =
+    dives.length > 0 ? (
+      <EmptyState icon="search" text={t('logbook.noMatch')}>
+        <Button
+          label={t('logbook.showAll')}
+          onPress={() => {
+            setTyped('');
+            setFilters(noFilters);
+          }}
+        />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="logbook"
+        text={t(signedIn ? 'logbook.empty' : 'logbook.emptyGuest')}
+      />
+    );
+
+  return (
+    <Page list>
+      {dives.length > 0 && (
+        <View style={styles.search}>
+          <TextField
+            label={t('logbook.search')}
+            placeholder={t('logbook.searchHint')}
+            returnKeyType="search"
+            clearButtonMode="while-editing"
+            autoCorrect={false}
+            maxLength={diveLimits.nameLength}
+            value={typed}
+            onChangeText={setTyped}
+            style={layout.fill}
+          />
+          <Button
+            kind={active > 0 ? 'main' : 'plain'}
+            icon="filter"
+            label={
+              active > 0
+                ? t('logbook.filters.active', {number: active})
+                : t('logbook.filters.title')
+            }
+            onPress={() => setFiltering(true)}
+            style={styles.filter}
+          />
+        </View>
+      )}
+      <FlashList
+        data={found}
+        extraData={numbers}
+        keyExtractor={dive => dive.id}
+        maintainVisibleContentPosition={followTop}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.rows}
+        ListHeaderComponent={signedIn ? GuestOffer : null}
+        ListEmptyComponent={complete ? nothing : Loading}
+        renderItem={({item}) => (
+          <DiveRow dive={item} number={numbers.get(item.id)} onPress={open} />
+        )}
+      />
+      <TotalsBar found={narrowed ? found.length : null} />
+      {filtering && (
+        <FilterSheet
+          filters={filters}
+          onClose={() => setFiltering(false)}
+          onApply={applied => {
+            setFilters(applied);
+            setFiltering(false);
+          }}
+        />
+      )}
+    </Page>
+  );
+};
+
+const useStyles = themed(palette => ({
+  search: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 8,
+    paddingHorizontal: gutter,
+    paddingTop: 8,
+  },
+  filter: {minHeight: 50, maxWidth: '50%'},
+  rows: {paddingHorizontal: gutter, paddingVertical: 8},
+  totals: {
+    ...layout.row,
+    paddingLeft: gutter,
+    paddingRight: 4,
+    backgroundColor: palette.panel,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
+  },
+}));

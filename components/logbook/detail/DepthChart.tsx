@@ -1,0 +1,245 @@
+import {
+  Fragment,
+  memo,
+  useId,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  Line,
+  LinearGradient,
+  Polygon,
+  Polyline,
+  Stop,
+  Text,
+} from 'react-native-svg';
+import {depthUnit} from '../../../diving';
+import type {Mix, Sample} from '../../../models';
+import {
+  chartFont,
+  gutter,
+  layout,
+  themed,
+  usePalette,
+} from '../../../stylesheets';
+import {useFormat} from '../../common/useFormat';
+import {Words} from '../../generic';
+import {minutesText} from '../diveText';
+import {margin, plotDive, type Plot} from './chartPlot';
+
+const lettering = {fontFamily: chartFont, fontSize: 11};
+
+type DrawingProps = {plot: Plot; width: number; height: number};
+
+const Grid = ({plot, width, height}: DrawingProps): ReactElement => {
+  const format = useFormat();
+  const {muted, outline} = usePalette();
+  const line = {stroke: outline, strokeOpacity: 0.4, strokeWidth: 0.7};
+  const label = {...lettering, fill: muted};
+  const right = width - margin.right;
+  const floor = height - margin.bottom;
+  return (
+    <G>
+      <Text {...label} x={margin.left - 5} y={margin.top + 4} textAnchor="end">
+        {format.unit(depthUnit(format.units))}
+      </Text>
+      {plot.depthTicks.map(({at, value}) => (
+        <Fragment key={value}>
+          <Line {...line} x1={margin.left} x2={right} y1={at} y2={at} />
+          <Text {...label} x={margin.left - 5} y={at + 4} textAnchor="end">
+            {value}
+          </Text>
+        </Fragment>
+      ))}
+      <Text {...label} x={margin.left} y={height - 4} textAnchor="middle">
+        {format.unit('min')}
+      </Text>
+      {plot.minuteTicks.map(({at, value}) => (
+        <Fragment key={value}>
+          <Line {...line} x1={at} x2={at} y1={margin.top} y2={floor} />
+          <Text {...label} x={at} y={height - 4} textAnchor="middle">
+            {value}
+          </Text>
+        </Fragment>
+      ))}
+    </G>
+  );
+};
+
+const Drawing = memo(({plot, width, height}: DrawingProps): ReactElement => {
+  const palette = usePalette();
+  const dark = useColorScheme() === 'dark';
+  const water = `water${useId().replace(/\W/g, '')}`;
+  const surface = (x: number): string => `${x},${margin.top}`;
+  return (
+    <G>
+      <Defs>
+        <LinearGradient id={water} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={palette.chartShallow} />
+          <Stop offset={1} stopColor={palette.chartDeep} />
+        </LinearGradient>
+      </Defs>
+      <Polygon
+        testID="depth-curve"
+        points={[
+          surface(margin.left),
+          ...plot.depthPoints,
+          surface(width - margin.right),
+        ].join(' ')}
+        fill={`url(#${water})`}
+        fillOpacity={dark ? 0.25 : 1}
+        stroke={dark ? palette.chartDeep : palette.chartOutline}
+        strokeLinejoin="round"
+      />
+      <Grid plot={plot} width={width} height={height} />
+      {plot.waterC && (
+        <Polyline
+          testID="temperature-line"
+          points={plot.temperaturePoints.join(' ')}
+          fill="none"
+          stroke={palette.danger}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+      )}
+      {plot.switches.map(({gas, tSec, depthM}, i) => (
+        <Fragment key={i}>
+          <Circle
+            cx={plot.x(tSec)}
+            cy={plot.y(depthM)}
+            r={9}
+            fill={palette.accent}
+          />
+          <Text
+            {...lettering}
+            x={plot.x(tSec)}
+            y={plot.y(depthM) + 4}
+            fill={palette.page}
+            fontWeight="700"
+            textAnchor="middle">
+            {gas + 1}
+          </Text>
+        </Fragment>
+      ))}
+    </G>
+  );
+});
+
+const Legend = memo(
+  ({plot, gases}: {plot: Plot; gases: Mix[]}): ReactElement => {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const styles = useStyles();
+    return (
+      <>
+        {plot.waterC && (
+          <View style={layout.row}>
+            <View style={styles.temperatureKey} />
+            <Words kind="small" style={layout.fill}>
+              {t('logbook.chart.temperature', {
+                low: format.temperature(plot.waterC.low),
+                high: format.temperature(plot.waterC.high),
+              })}
+            </Words>
+          </View>
+        )}
+        {plot.switches.map(({gas, tSec, depthM}, i) => {
+          const mix = gases[gas];
+          return (
+            <View key={i} style={layout.row}>
+              <View style={styles.switchKey}>
+                <Words allowFontScaling={false} style={styles.switchNumber}>
+                  {gas + 1}
+                </Words>
+              </View>
+              <Words kind="small" style={layout.fill}>
+                {t('logbook.chart.switch', {
+                  gas: mix
+                    ? format.mix(mix)
+                    : t('gas.number', {number: gas + 1}),
+                  time: minutesText(format, tSec),
+                  depth: format.depth(depthM),
+                })}
+              </Words>
+            </View>
+          );
+        })}
+      </>
+    );
+  },
+);
+
+type Props = {
+  samples: Sample[];
+  gases: Mix[];
+  height?: number;
+  /** Where the Simulator's diver is. */
+  diver?: {tSec: number; depthM: number};
+};
+
+export const DepthChart = ({
+  samples,
+  gases,
+  height = 230,
+  diver,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * gutter);
+  const plot = useMemo(
+    () => plotDive(samples, format.units, width, height),
+    [samples, format.units, width, height],
+  );
+  const spoken = t('logbook.chart.spoken', {
+    duration: minutesText(format, samples[samples.length - 1]?.[0] ?? 0),
+    depth: format.depth(
+      samples.reduce((most, each) => Math.max(most, each[1]), 0),
+    ),
+  });
+  return (
+    <View
+      style={layout.tight}
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
+      <View accessible role="img" aria-label={spoken} style={{height}}>
+        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+          <Drawing plot={plot} width={width} height={height} />
+          {diver && (
+            <Circle
+              cx={plot.x(diver.tSec)}
+              cy={plot.y(diver.depthM)}
+              r={6}
+              fill={palette.caution}
+              stroke={palette.page}
+              strokeWidth={2}
+            />
+          )}
+        </Svg>
+      </View>
+      <Legend plot={plot} gases={gases} />
+    </View>
+  );
+};
+
+const useStyles = themed(palette => ({
+  temperatureKey: {width: 18, height: 2, backgroundColor: palette.danger},
+  switchKey: {
+    ...layout.centred,
+    width: 18,
+    height: 18,
+    borderRadius: 9,
+    backgroundColor: palette.accent,
+  },
+  switchNumber: {fontSize: 11, fontWeight: '700', color: palette.page},
+}));

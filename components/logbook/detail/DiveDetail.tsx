@@ -1,0 +1,235 @@
+import moment from 'moment';
+import {useLayoutEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Dive} from '../../../models';
+import {
+  removeDive,
+  selectDiveNumbers,
+  selectOwnDive,
+  selectRecordsComplete,
+  selectUser,
+  useAppSelector,
+  useCommand,
+} from '../../../store';
+import {layout} from '../../../stylesheets';
+import {DeleteButton} from '../../common/DeleteButton';
+import {useFormat} from '../../common/useFormat';
+import {
+  Button,
+  EmptyState,
+  FailureBanner,
+  Icon,
+  IconButton,
+  LabelledRow,
+  Loading,
+  Page,
+  Panel,
+  Pill,
+  Section,
+  Words,
+} from '../../generic';
+import type {ScreenProps} from '../../navigation/routes';
+import {PhotoStrip} from '../../photos';
+import {minutesText, shown} from '../diveText';
+import {Figures} from '../Figures';
+import {useDiveSamples} from '../useDiveSamples';
+import {usePositionText} from '../usePositionText';
+import {DepthChart} from './DepthChart';
+import {Metrics} from './Metrics';
+
+type PartProps = {dive: Dive};
+
+const Heading = ({dive}: PartProps): ReactElement => {
+  const {t, i18n} = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={layout.columns}>
+      <View style={styles.title}>
+        <Words kind="heading">{dive.siteName || t('logbook.noSite')}</Words>
+        {dive.source === 'simulated' ? (
+          <Pill tone="caution" text={t('logbook.practice')} />
+        ) : (
+          <Words kind="small">{t(`logbook.sources.${dive.source}`)}</Words>
+        )}
+      </View>
+      <Panel accessible style={styles.date}>
+        <Words kind="strong">{format.date(dive.startAt)}</Words>
+        <Words>
+          {moment.utc(dive.startAt).locale(i18n.language).format('LT')}
+        </Words>
+      </Panel>
+    </View>
+  );
+};
+
+const Chart = ({dive}: PartProps): ReactElement => {
+  const samples = useDiveSamples(dive);
+  if (!samples) {
+    return (
+      <View style={styles.chartRoom}>
+        <Loading />
+      </View>
+    );
+  }
+  return samples.ok ? (
+    <DepthChart samples={samples.value} gases={dive.gases} />
+  ) : (
+    <FailureBanner failure={samples.failure} />
+  );
+};
+
+const Gases = ({dive}: PartProps): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <Section title={t('logbook.fields.gases')}>
+      <View style={layout.columns}>
+        {dive.gases.map((gas, index) => (
+          <View key={index} accessible style={[layout.row, styles.gas]}>
+            <Icon name="cylinder" size={40} />
+            <View style={layout.fill}>
+              <Words kind="strong">{format.mix(gas)}</Words>
+              <Words kind="small">{t(`gas.roles.${gas.role}`)}</Words>
+            </View>
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+};
+
+const Story = ({dive}: PartProps): ReactElement => {
+  const {t} = useTranslation();
+  const positionText = usePositionText();
+  const captionOf = (key: string): string | undefined =>
+    Object.values(dive.photoTags[key] ?? {})
+      .filter(Boolean)
+      .join(' · ') || undefined;
+  return (
+    <>
+      {dive.notes !== '' && (
+        <Section title={t('logbook.fields.notes')}>
+          <Words selectable>{dive.notes}</Words>
+        </Section>
+      )}
+      {dive.photoKeys.length > 0 && (
+        <Section title={t('logbook.fields.photos')}>
+          <PhotoStrip keys={dive.photoKeys} captionOf={captionOf} />
+        </Section>
+      )}
+      <View>
+        {dive.buddies.length > 0 && (
+          <LabelledRow
+            label={t('logbook.fields.buddies')}
+            value={dive.buddies.join(', ')}
+          />
+        )}
+        {dive.sitePosition && (
+          <LabelledRow
+            label={t('logbook.fields.position')}
+            value={positionText(dive.sitePosition)}
+          />
+        )}
+        <LabelledRow
+          label={t('logbook.fields.privacy')}
+          value={t(`logbook.privacy.${dive.privacy}`)}
+        />
+      </View>
+    </>
+  );
+};
+
+export const DiveDetail = ({
+  route,
+  navigation,
+}: ScreenProps<'DiveDetail'>): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {diveId} = route.params;
+  const dive = useAppSelector(state => selectOwnDive(state, diveId));
+  const number = useAppSelector(state => selectDiveNumbers(state).get(diveId));
+  const complete = useAppSelector(selectRecordsComplete);
+  const signedIn = useAppSelector(state => selectUser(state) !== null);
+  const removal = useCommand(removeDive);
+  const exists = dive !== undefined;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: number
+        ? t('logbook.detail.numbered', {number})
+        : t('logbook.detail.title'),
+      headerRight: () =>
+        exists && (
+          <IconButton
+            icon="edit"
+            colour="onBrand"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('DiveEditor', {diveId})}
+          />
+        ),
+    });
+  }, [diveId, exists, navigation, number, t]);
+
+  if (!dive) {
+    return (
+      <Page>
+        {complete && !removal.busy ? (
+          <EmptyState icon="logbook" text={t('logbook.detail.gone')} />
+        ) : (
+          <Loading />
+        )}
+      </Page>
+    );
+  }
+  const figures = [
+    {label: t('logbook.fields.maxDepth'), value: format.depth(dive.maxDepthM)},
+    {
+      label: t('logbook.fields.duration'),
+      value: minutesText(format, dive.durationSec),
+    },
+    {
+      label: t('logbook.fields.temperature'),
+      value: shown(dive.minTempC, format.temperature),
+    },
+    {
+      label: t('logbook.fields.visibility'),
+      value: shown(dive.visibilityM, format.depth),
+    },
+  ];
+  return (
+    <Page
+      footer={
+        signedIn && (
+          <Button
+            kind="main"
+            icon="send"
+            label={t('logbook.detail.share')}
+            onPress={() => navigation.navigate('Composer', {diveId})}
+          />
+        )
+      }>
+      <Heading dive={dive} />
+      {dive.sampleCount > 0 && <Chart dive={dive} />}
+      <Figures figures={figures} />
+      <Metrics dive={dive} />
+      {dive.gases.length > 0 && <Gases dive={dive} />}
+      <Story dive={dive} />
+      <DeleteButton
+        label={t('logbook.detail.delete')}
+        title={t('logbook.detail.deleteTitle')}
+        text={t('logbook.detail.deleteText')}
+        id={diveId}
+        removal={removal}
+        onDeleted={navigation.goBack}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  title: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 4},
+  date: {gap: 0, alignItems: 'center', paddingVertical: 8},
+  chartRoom: {height: 250, justifyContent: 'center'},
+  gas: {flexGrow: 1, flexBasis: 140},
+});

@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {diveLimits, maxPhotosPerDive} from '../../../models';
+import {layout} from '../../../stylesheets';
+import {Panel, TextField} from '../../generic';
+import {Photo, PhotoPicker} from '../../photos';
+import type {PartProps} from './types';
+
+type Props = PartProps & {
+  /** Photographers tag each photo. */
+  tagged: boolean;
+  onBusyChange: (busy: boolean) => void;
+};
+
+export const PhotoFields = ({
+  control,
+  tagged,
+  onBusyChange,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const {field: keys} = useController({control, name: 'photoKeys'});
+  const {field: tags} = useController({control, name: 'photoTags'});
+  return (
+    <>
+      <PhotoPicker
+        keys={keys.value}
+        max={maxPhotosPerDive}
+        onChange={keys.onChange}
+        onBusyChange={onBusyChange}
+      />
+      {(tagged ? keys.value : []).map((key, index) => {
+        const own = tags.value[key] ?? {species: '', rig: ''};
+        return (
+          <Panel key={key} style={layout.row}>
+            <Photo photoKey={key} />
+            <View style={[layout.fill, layout.tight]}>
+              {(['species', 'rig'] as const).map(name => (
+                <TextField
+                  key={name}
+                  label={t(`logbook.editor.${name}`)}
+                  spoken={t('logbook.editor.photoField', {
+                    number: index + 1,
+                    field: t(`logbook.editor.${name}`),
+                  })}
+                  maxLength={diveLimits.nameLength}
+                  value={own[name]}
+                  onChangeText={text =>
+                    tags.onChange({
+                      ...tags.value,
+                      [key]: {...own, [name]: text},
+                    })
+                  }
+                />
+              ))}
+            </View>
+          </Panel>
+        );
+      })}
+    </>
+  );
+};

@@ -1,0 +1,162 @@
+import {blankDive} from '../../diving';
+import {Failure} from '../../models';
+import {derivedId} from '../../protocol';
+import {entryKey, samplesKey} from '../records/slice';
+import type {Transaction} from '../records/transaction';
+import {importedDiveId, type Arrival, type SoundDive} from './arrivals';
+import {arrivalsStored, type RejectedDive} from './slice';
+
+/** One reading of a computer's log. A later one is `rereading` what was in doubt. */
+export type Pass = {deviceId: string; logId: string | null; rereading: boolean};
+
+/** Holds the index from which a computer's dives are to be read once more. */
+export const doubtKey = (deviceId: string): string => `doubt/${deviceId}`;
+
+/** A rejected dive is kept as it came, in slices that fit a row. */
+type Rejection = RejectedDive & {digest: string; slices: number};
+const sliceLength = 300_000;
+
+const rejectionKey = ({deviceId, logId}: Pass, {slot}: Arrival): string =>
+  `rejected/${derivedId(deviceId, logId ?? '')}/${slot}`;
+
+type Kept = {added: boolean; doubted: boolean};
+
+const keepSound = async (
+  transaction: Transaction,
+  {deviceId, rereading}: Pass,
+  {id, index, startAt, measured, suspect}: SoundDive,
+  {text, skips}: Arrival,
+): Promise<Kept> => {
+  const entry = await transaction.get('dive', id);
+  if (!entry) {
+    const origin = {deviceId, deviceDiveIndex: index, startAt};
+    await transaction.save(
+      'dive',
+      {...blankDive, ...measured, ...origin, id, source: 'computer'},
+      {minor: true},
+    );
+    transaction.writes[samplesKey(id)] = text;
+    return {added: true, doubted: suspect || skips};
+  }
+  const held =
+    rereading && entry.record && (await transaction.getValue(samplesKey(id)));
+  const heldText = held ? JSON.stringify(held) : text;
+  if (!entry.record || heldText === text) {
+    return {added: false, doubted: false};
+  }
+  // A lost chunk only ever shortens a dive.
+  if (!suspect || text.length > heldText.length) {
+    await transaction.save('dive', {...entry.record, ...measured});
+    transaction.writes[samplesKey(id)] = text;
+  }
+  return {added: false, doubted: suspect};
+};
+
+const forgetRejection = async (
+  transaction: Transaction,
+  key: string,
+): Promise<Rejection | undefined> => {
+  const held = await transaction.getValue<Rejection>(key);
+  if (held) {
+    transaction.removeValue(key);
+    for (let slice = 0; slice < held.slices; slice += 1) {
+      transaction.removeValue(`${key}/${slice}`);
+    }
+  }
+  return held;
+};
+
+/** Returns whether an earlier reading was the same, so that the fault is the dive's own. */
+const keepRejected = async (
+  transaction: Transaction,
+  key: string,
+  dive: RejectedDive,
+  text: string,
+): Promise<boolean> => {
+  const held = await forgetRejection(transaction, key);
+  const digest = derivedId(text);
+  const slices = Math.ceil(text.length / sliceLength);
+  transaction.setValue(key, {...dive, digest, slices} satisfies Rejection);
+  for (let slice = 0; slice < slices; slice += 1) {
+    const from = slice * sliceLength;
+    transaction.setValue(
+      `${key}/${slice}`,
+      text.slice(from, from + sliceLength),
+    );
+  }
+  return held?.digest === digest;
+};
+
+const isInLogbook = async (
+  transaction: Transaction,
+  deviceId: string,
+  {index, startAt}: RejectedDive,
+): Promise<boolean> =>
+  index !== null &&
+  startAt !== null &&
+  Boolean(
+    await transaction.get('dive', importedDiveId(deviceId, index, startAt)),
+  );
+
+export const noteDoubt = async (
+  transaction: Transaction,
+  deviceId: string,
+  since: number,
+): Promise<void> => {
+  const earlier = await transaction.getValue<number | null>(doubtKey(deviceId));
+  transaction.setValue(doubtKey(deviceId), Math.min(since, earlier ?? since));
+};
+
+/**
+ * Stores dives with their samples, the cursor and any doubt, all or nothing.
+ * Returns the index before the first dive that should be read again.
+ */
+export const keepArrivals = async (
+  transaction: Transaction,
+  pass: Pass,
+  arrivals: Arrival[],
+): Promise<number | null> => {
+  const {deviceId, rereading} = pass;
+  await transaction.prefetch(
+    arrivals.flatMap(arrival => [
+      rejectionKey(pass, arrival),
+      ...(arrival.dive.fault ? [] : [entryKey('dive', arrival.dive.id)]),
+    ]),
+  );
+  const rejected: Record<string, RejectedDive | null> = {};
+  let added = 0;
+  let doubt: number | null = null;
+  for (const arrival of arrivals) {
+    const {dive, text, before} = arrival;
+    const key = rejectionKey(pass, arrival);
+    if (!dive.fault) {
+      const kept = await keepSound(transaction, pass, dive, arrival);
+      added += Number(kept.added);
+      doubt ??= kept.doubted ? before : null;
+      if (await forgetRejection(transaction, key)) {
+        rejected[key] = null;
+      }
+    } else {
+      const confirmed = await keepRejected(transaction, key, dive, text);
+      doubt ??= confirmed ? null : before;
+      rejected[key] = (await isInLogbook(transaction, deviceId, dive))
+        ? null
+        : dive;
+    }
+  }
+
+  const device = (await transaction.get('device', deviceId))?.record;
+  if (!device) {
+    throw new Failure('recordDeleted');
+  }
+  const lastDiveIndex = arrivals[arrivals.length - 1]?.through ?? -1;
+  if (lastDiveIndex > device.lastDiveIndex) {
+    await transaction.save('device', {...device, lastDiveIndex}, {minor: true});
+  }
+  if (doubt !== null) {
+    await noteDoubt(transaction, deviceId, doubt);
+  }
+  const received = rereading ? 0 : arrivals.length;
+  transaction.announce(arrivalsStored({deviceId, received, added, rejected}));
+  return doubt;
+};
