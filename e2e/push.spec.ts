@@ -161,7 +161,7 @@ test('an unconfirmed push survives a reload and settles at the next read', async
   await button(page, 'Save and push').click();
   await expect(
     text(page, 'Unconfirmed: check the computer before diving'),
-  ).toBeVisible({timeout: 20_000});
+  ).toBeVisible({timeout: 30_000});
 
   await page.reload();
   await openTab(page, 'Devices');

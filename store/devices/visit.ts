@@ -22,7 +22,7 @@ import {noteFact, noteReading} from './notes';
 import {selectDevice, selectNotes} from './selectors';
 import {phaseChanged} from './slice';
 
-const searchLimitMs = 6000;
+const searchLimitMs = 10_000;
 
 /** An open conversation with a paired computer, known to be the right one. */
 export type Visit = {

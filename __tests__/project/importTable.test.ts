@@ -1,0 +1,35 @@
+import {ESLint} from 'eslint';
+
+const brokenRules = async (filePath, source) => {
+  const [{messages}] = await new ESLint().lintText(`import '${source}';\n`, {
+    filePath,
+  });
+  return messages.map(message => message.ruleId);
+};
+
+test.each([
+  ['models/new.ts', '../diving/units'],
+  ['diving/new.ts', '../protocol/gatt'],
+  ['store/new.ts', '../services/localStore'],
+  ['server/new.ts', '../store/notices/slice'],
+  ['components/new.ts', '../store/notices/slice'],
+  ['components/new.ts', '../protocol/gatt'],
+])(
+  '%s may not import %s',
+  async (file, source) => {
+    expect(await brokenRules(file, source)).toContain(
+      'import/no-restricted-paths',
+    );
+  },
+  60_000,
+);
+
+test('the shared rules import nothing from React Native or Node', async () => {
+  expect(await brokenRules('diving/new.ts', 'react-native')).toContain(
+    'no-restricted-imports',
+  );
+  expect(await brokenRules('protocol/new.ts', 'node:fs')).toContain(
+    'import/no-nodejs-modules',
+  );
+  expect(await brokenRules('protocol/new.ts', '../diving/units')).toEqual([]);
+}, 60_000);

@@ -1,0 +1,170 @@
+import {readComputer} from '../../store/devices';
+import {keepProfile, selectProfiles} from '../../store/profiles';
+import {gasesIn} from '../faults/push/orders';
+import {startApp} from '../support/app';
+import {installClock} from '../support/clock';
+import {gas, nitrox, trimix, withComputer} from './support';
+
+const settingsOnly = values => ({
+  name: 'Settings',
+  plannedDepthM: 18,
+  values,
+  gases: [],
+});
+
+test('a push is a read, one write of all five slots, and a read', async () => {
+  const {push, requests, writes, app} = await withComputer();
+  expect((await push(nitrox)).kind).toBe('verified');
+  expect(requests.map(request => request.op)).toEqual([
+    'readSettings',
+    'writeSettings',
+    'readSettings',
+  ]);
+  expect(
+    Object.keys(writes()[0].values).filter(key => key.endsWith('.enabled')),
+  ).toHaveLength(5);
+  expect(selectProfiles(app.state())[0].lastPushedAt).not.toBeNull();
+});
+
+test('GF low 80 over the computer’s GF high 70 stops at the check', async () => {
+  const {push, writes} = await withComputer('handset', {gfHigh: 70});
+  expect(await push(settingsOnly({gfLow: 80}))).toMatchObject({
+    kind: 'notSent',
+    step: 'check',
+    blocks: [{code: 'settingOrder'}],
+  });
+  expect(writes()).toEqual([]);
+});
+
+test('open circuit is never written to the rebreather', async () => {
+  const {push, writes} = await withComputer('rebreather');
+  expect((await push(nitrox)).blocks).toMatchObject([
+    {code: 'modeUnsupported'},
+  ]);
+  expect(writes()).toEqual([]);
+});
+
+test('a handset with no deco limit gets shallower deco MODs, and they are listed', async () => {
+  const {push, held, holding} = await withComputer('olderHandset');
+  expect((await push(trimix)).shortfall).toMatchObject({
+    keysLeftOut: ['ppo2MaxDeco'],
+    loweredMods: [
+      {gas: 1, fromM: 22, toM: 18},
+      {gas: 2, fromM: 6, toM: 4},
+    ],
+  });
+  expect(gasesIn(held())).toEqual([
+    '18/45 bottom 67',
+    '50/0 deco 18',
+    '100/0 deco 4',
+  ]);
+  expect(holding()).toBe('partly');
+});
+
+test('a computer’s higher deco limit never deepens a MOD that the editor showed', async () => {
+  const {push, held} = await withComputer();
+  await push({...nitrox, gases: [gas(32), gas(50, 0, 'deco')]});
+  expect(held()['gas2.mod']).toBe(18);
+});
+
+test('a profile without gases keeps the mixes, and lowers their MODs with the limit', async () => {
+  const {push, held} = await withComputer();
+  await push(trimix);
+  await push(settingsOnly({ppo2Max: 1.2}));
+  expect(gasesIn(held())).toEqual([
+    '18/45 bottom 56',
+    '50/0 deco 22',
+    '100/0 deco 6',
+  ]);
+});
+
+test('EAN36 left on the computer is put to a diver who plans 40 m, and nothing is written on "no"', async () => {
+  const {push, diver, writes} = await withComputer('handset', {
+    'gas1.o2': 36,
+    'gas1.mod': 28,
+  });
+  diver.accepts = false;
+  expect(
+    await push({...settingsOnly({gfLow: 35}), plannedDepthM: 40}),
+  ).toMatchObject({kind: 'notSent', reason: 'cancelled'});
+  expect(diver.asked).toContain('modShallow');
+  expect(writes()).toEqual([]);
+});
+
+test('a dive that begins while the diver reads a warning stops the write', async () => {
+  const {push, computer, writes} = await withComputer();
+  computer.faults = {diveStartsAfterRead: true};
+  expect(await push({...nitrox, plannedDepthM: 35})).toMatchObject({
+    kind: 'notSent',
+    step: 'check',
+    reason: 'diving',
+  });
+  expect(writes()).toEqual([]);
+});
+
+test('a profile can’t write a read-only key or a gas behind the editor’s back', async () => {
+  const {push, writes} = await withComputer();
+  await push(settingsOnly({serial: 'X', 'gas1.o2': 100, gfLow: 40}));
+  expect(writes()[0].values).toEqual({gfLow: 40});
+});
+
+test('a value that firmware allows beyond the catalogue does not stand in the way', async () => {
+  const {push, computer, app, deviceId} = await withComputer();
+  computer.update({values: {...computer.state.values, brightness: 'auto'}});
+  await app.run(readComputer(deviceId));
+  expect((await push(nitrox)).step).not.toBe('check');
+});
+
+test('a mismatch warns across restarts and retries, until the computer holds the old or the new', async () => {
+  const {push, computer, holding, app, link, deviceId} = await withComputer();
+  computer.faults = {ignoreKey: 'gas1.he'};
+  expect([(await push(trimix)).kind, (await push(trimix)).kind]).toEqual([
+    'mismatch',
+    'mismatch',
+  ]);
+  await app.run(readComputer(deviceId));
+  expect(holding()).toBe('inDoubt');
+
+  app.store.stop();
+  const restarted = await startApp({disk: app.disk, link});
+  expect(restarted.state().devices.notes[deviceId].mismatched).not.toBeNull();
+  computer.update({values: {...computer.state.values, 'gas1.he': 45}});
+  await restarted.run(readComputer(deviceId));
+  expect(restarted.state().devices.notes[deviceId]).toMatchObject({
+    mismatched: null,
+    held: {name: 'Trimix'},
+  });
+});
+
+test('nothing is written when the intent can’t be stored', async () => {
+  const {app, send, writes, holding} = await withComputer();
+  const profileId = await app.run(keepProfile(nitrox));
+  app.disk.full = true;
+  expect(await send({kind: 'profile', profileId})).toMatchObject({
+    kind: 'notSent',
+    reason: 'storeFailed',
+  });
+  expect([writes(), holding()]).toEqual([[], 'none']);
+});
+
+test('a computer whose address is unknown is found by its serial; an absent one is not', async () => {
+  const clock = installClock();
+  try {
+    const {computer, push, notes} = await clock.settle(withComputer());
+    computer.update({serial: 'H-9999'});
+    expect((await clock.settle(push(nitrox))).reason).toBe('wrongComputer');
+    expect(notes().address).toBeNull();
+    expect((await clock.settle(push(nitrox))).reason).toBe('notFound');
+    computer.update({serial: computer.model.serial});
+    expect((await clock.settle(push(nitrox))).kind).toBe('verified');
+  } finally {
+    clock.uninstall();
+  }
+});
+
+test('a profile that blocks is not saved', async () => {
+  const app = await startApp();
+  expect(
+    await app.store.dispatch(keepProfile({...nitrox, gases: [gas(60, 50)]})),
+  ).toEqual({ok: false, failure: 'recordInvalid'});
+});
