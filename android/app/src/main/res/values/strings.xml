@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DiveLogging</string>
+    <string name="app_name">Dive Logging</string>
 </resources>

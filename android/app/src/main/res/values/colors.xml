@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#3fb9f2</color>
+</resources>
