@@ -1,4 +1,12 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
+import {Stack} from '../navigation/Stack';
+import {Simulator} from './Simulator';
 
-export const simulatorScreens = (_t: TFunction): ReactElement | null => null;
+export const simulatorScreens = (t: TFunction): ReactElement => (
+  <Stack.Screen
+    name="Simulator"
+    component={Simulator}
+    options={{title: t('simulator.title')}}
+  />
+);

@@ -1,0 +1,127 @@
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {simulateDive} from '../../diving';
+import type {Result} from '../../models';
+import {
+  savePracticeDive,
+  selectUser,
+  startPracticeComputers,
+  useAppDispatch,
+  useAppSelector,
+  useCommand,
+  type PracticeComputer,
+} from '../../store';
+import {useFormat} from '../common/useFormat';
+import {
+  Banner,
+  Button,
+  FailureBanner,
+  LinkRow,
+  Loading,
+  Note,
+  Page,
+  useLeaveGuard,
+} from '../generic';
+import {useAppNavigation} from '../navigation/routes';
+import {ComputerSetup} from './ComputerSetup';
+import {Player} from './Player';
+import {firstRoute, readRoute} from './waypointDraft';
+import {Waypoints} from './Waypoints';
+
+const Bench = ({factory}: {factory: PracticeComputer[]}): ReactElement => {
+  const {t, i18n} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const guest = useAppSelector(state => selectUser(state) === null);
+  const save = useCommand(savePracticeDive);
+  const [computers, setComputers] = useState(factory);
+  const [chosen, setChosen] = useState(factory[0] as PracticeComputer);
+  const [typed, setTyped] = useState(() => firstRoute(format));
+  const [saved, setSaved] = useState(typed);
+  const {question} = useLeaveGuard(typed !== saved);
+
+  const route = useMemo(
+    () => readRoute({t, format, language: i18n.language}, typed),
+    [t, format, i18n.language, typed],
+  );
+  // While a waypoint is half typed, the last sound dive stays on the screen.
+  const [waypoints, setWaypoints] = useState(route.waypoints ?? []);
+  if (route.waypoints && route.waypoints !== waypoints) {
+    setWaypoints(route.waypoints);
+  }
+  const {values} = chosen.reading;
+  const dive = useMemo(
+    () => simulateDive(waypoints, values),
+    [waypoints, values],
+  );
+
+  const keep = async (): Promise<void> => {
+    const result = await save.run(dive);
+    if (result.ok) {
+      setSaved(typed);
+      navigation.navigate('DiveDetail', {diveId: result.value});
+    }
+  };
+
+  return (
+    <Page
+      footer={
+        <>
+          <FailureBanner failure={save.failure} />
+          {!route.waypoints && (
+            <Note tone="danger" text={t('simulator.fixWaypoints')} />
+          )}
+          <Button
+            label={t('simulator.save')}
+            disabled={!route.waypoints}
+            busy={save.busy}
+            onPress={keep}
+          />
+        </>
+      }>
+      <Banner tone="caution" text={t('simulator.warning')} />
+      <Player dive={dive} values={values} disabled={!route.waypoints} />
+      <ComputerSetup
+        computers={computers}
+        chosen={chosen}
+        plannedDepthM={Math.max(...waypoints.map(each => each.depthM))}
+        onChange={computer => {
+          setChosen(computer);
+          setComputers(
+            computers.map(each =>
+              each.address === computer.address ? computer : each,
+            ),
+          );
+        }}
+      />
+      <Waypoints typed={typed} route={route} onChange={setTyped} />
+      {guest && (
+        <LinkRow
+          icon="logbook"
+          title={t('simulator.practiceDives')}
+          onPress={() => navigation.navigate('Logbook')}
+        />
+      )}
+      {question}
+    </Page>
+  );
+};
+
+export const Simulator = (): ReactElement => {
+  const dispatch = useAppDispatch();
+  const {units} = useFormat();
+  const [started, setStarted] = useState<Result<PracticeComputer[]> | null>(
+    null,
+  );
+  useEffect(() => {
+    setStarted(null);
+    dispatch(startPracticeComputers({units})).then(setStarted);
+  }, [dispatch, units]);
+  return started?.ok ? (
+    <Bench factory={started.value} />
+  ) : (
+    <Page>
+      {started ? <FailureBanner failure={started.failure} /> : <Loading />}
+    </Page>
+  );
+};

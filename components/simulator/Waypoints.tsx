@@ -1,0 +1,93 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {depthUnit, waypointLimits} from '../../diving';
+import {layout} from '../../stylesheets';
+import {useFormat} from '../common/useFormat';
+import {Button, IconButton, NumberField, Section, Words} from '../generic';
+import type {Route, WaypointText} from './waypointDraft';
+
+const laterMin = 5;
+
+type Props = {
+  typed: WaypointText[];
+  route: Route;
+  onChange: (typed: WaypointText[]) => void;
+};
+
+export const Waypoints = memo(
+  ({typed, route, onChange}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const columns = [
+      {
+        name: 'depth',
+        label: t('simulator.display.depth'),
+        unit: depthUnit(format.units),
+      },
+      {name: 'minute', label: t('simulator.display.time'), unit: 'min'},
+    ] as const;
+    const add = (): void => {
+      const last = route.waypoints?.[route.waypoints.length - 1];
+      const minute = last ? format.number(last.tSec / 60 + laterMin, 2) : '';
+      onChange([
+        ...typed,
+        {depth: typed[typed.length - 1]?.depth ?? '', minute},
+      ]);
+    };
+    return (
+      <Section title={t('simulator.waypoints')}>
+        <Words kind="small">{t('simulator.waypointsHint')}</Words>
+        {typed.map((waypoint, index) => (
+          <View key={index} style={styles.waypoint}>
+            <View style={[layout.fill, layout.columns]}>
+              {columns.map(({name, label, unit}) => (
+                <NumberField
+                  key={name}
+                  label={label}
+                  spoken={t('simulator.waypointField', {
+                    number: index + 1,
+                    field: label,
+                  })}
+                  keypad="decimal"
+                  unit={format.unit(unit)}
+                  value={waypoint[name]}
+                  error={route.errors[index]?.[name]}
+                  onChangeText={text =>
+                    onChange(
+                      typed.map((each, i) =>
+                        i === index ? {...each, [name]: text} : each,
+                      ),
+                    )
+                  }
+                  style={layout.column}
+                />
+              ))}
+            </View>
+            <View style={styles.remove}>
+              <IconButton
+                icon="trash"
+                colour="danger"
+                label={t('simulator.removeWaypoint', {number: index + 1})}
+                disabled={typed.length === 1}
+                onPress={() => onChange(typed.filter((_, i) => i !== index))}
+              />
+            </View>
+          </View>
+        ))}
+        {typed.length < waypointLimits.count && (
+          <Button
+            icon="plus"
+            label={t('simulator.addWaypoint')}
+            onPress={add}
+          />
+        )}
+      </Section>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  waypoint: {flexDirection: 'row'},
+  remove: {paddingTop: 22},
+});
