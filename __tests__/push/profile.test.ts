@@ -1,3 +1,4 @@
+import {writeBlocks} from '../../diving';
 import {readComputer} from '../../store/devices';
 import {keepProfile, selectProfiles} from '../../store/profiles';
 import {gasesIn} from '../faults/push/orders';
@@ -108,11 +109,13 @@ test('a profile can’t write a read-only key or a gas behind the editor’s bac
   expect(writes()[0].values).toEqual({gfLow: 40});
 });
 
-test('a value that firmware allows beyond the catalogue does not stand in the way', async () => {
-  const {push, computer, app, deviceId} = await withComputer();
-  computer.update({values: {...computer.state.values, brightness: 'auto'}});
-  await app.run(readComputer(deviceId));
-  expect((await push(nitrox)).step).not.toBe('check');
+test('a value that firmware allows beyond the catalogue may stay, but is never written', () => {
+  expect(
+    writeBlocks('handset', {brightness: 'auto', gfLow: 30}, {gfLow: 40}),
+  ).toEqual([]);
+  expect(
+    writeBlocks('handset', {brightness: 'low'}, {brightness: 'auto'}),
+  ).toMatchObject([{code: 'settingRange'}]);
 });
 
 test('a mismatch warns across restarts and retries, until the computer holds the old or the new', async () => {
