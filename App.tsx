@@ -2,12 +2,17 @@ import type {ComponentType} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {serverUrl} from './app.json';
 import {Navigator} from './components';
 import type {Services} from './models';
 import {createBackend} from './services/backend';
 import {createBluetoothLink} from './services/bluetooth';
+import {reportCrash} from './services/crashes';
+import {keychain} from './services/keychain';
 import {openStore} from './services/localStore';
+import {watchChances} from './services/network';
 import {openPhotos} from './services/photos';
+import {authenticator} from './services/signIn';
 import {createAppStore} from './store';
 import {createSimulatorRig} from './virtual/simulatorRig';
 
@@ -15,11 +20,14 @@ import {createSimulatorRig} from './virtual/simulatorRig';
 export const buildApp = (standIns: Partial<Services> = {}): ComponentType => {
   const store = createAppStore({
     link: createBluetoothLink(),
-    backend: createBackend('http://localhost:4000'),
+    backend: createBackend(serverUrl),
+    authenticator,
+    keychain,
+    watchChances,
     openStore,
     openPhotos,
     createSimulatorRig,
-    reportCrash: console.error,
+    reportCrash,
     ...standIns,
   });
   return () => (

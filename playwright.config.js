@@ -1,5 +1,6 @@
 const {defineConfig} = require('@playwright/test');
 const {launchOptions} = require('./e2e/support/chromium');
+const {makerToken} = require('./e2e/support/maker');
 
 const port = Number(process.env.E2E_PORT ?? 4310);
 
@@ -20,7 +21,13 @@ module.exports = defineConfig({
   },
   webServer: {
     command: 'npm run demo',
-    env: {PORT: String(port)},
+    // Playwright empties test-results before each run.
+    env: {
+      PORT: String(port),
+      DATA_DIR: 'test-results/server',
+      MAKER_TOKEN: makerToken,
+    },
+    gracefulShutdown: {signal: 'SIGTERM', timeout: 5000},
     url: `http://localhost:${port}`,
     timeout: 180_000,
   },

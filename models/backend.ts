@@ -88,5 +88,10 @@ export type Keychain = {
   clear: () => Promise<void>;
 };
 
-/** Tells when the network or the app comes back. Returns the way to stop. */
-export type WatchReturns = (listener: () => void) => () => void;
+/**
+ * Tells when the network or the app comes back, and ticks between those
+ * moments. Returns the way to stop.
+ */
+export type WatchChances = (
+  listener: (chance: 'return' | 'tick') => void,
+) => () => void;

@@ -1,4 +1,4 @@
-import type {Backend} from './backend';
+import type {Authenticator, Backend, Keychain, WatchChances} from './backend';
 import type {DeviceLink} from './deviceLink';
 import type {LocalStore} from './localStore';
 import type {PhotoFolder} from './photos';
@@ -8,6 +8,9 @@ import type {SimulatorRig} from './simulator';
 export type Services = {
   link: DeviceLink;
   backend: Backend;
+  authenticator: Authenticator;
+  keychain: Keychain;
+  watchChances: WatchChances;
   openStore: (name: string) => LocalStore;
   openPhotos: (ownerId: string) => PhotoFolder;
   createSimulatorRig: () => SimulatorRig;

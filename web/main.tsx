@@ -4,6 +4,7 @@ import {buildApp} from '../App';
 import {createBackend} from '../services/backend';
 import {openFleet} from './fleet';
 import {mountPanel} from './panel';
+import {isDemo, standInAuthenticator} from './standInSignIn';
 
 const showLanguage = (): void => {
   document.documentElement.lang = i18next.language;
@@ -16,6 +17,7 @@ openFleet().then(fleet => {
   const App = buildApp({
     link: fleet.link,
     backend: createBackend(window.location.origin),
+    ...(isDemo() && {authenticator: standInAuthenticator}),
   });
   createRoot(document.getElementById('app') as HTMLElement).render(<App />);
   mountPanel(fleet);

@@ -1,5 +1,7 @@
+import {Failure} from '../../models';
+import {accountRoutes} from '../../protocol/http';
 import {createAppStore} from '../../store/create';
-import {signInAs} from '../../store/session';
+import {signInWith, signOutOfAccount} from '../../store/session';
 import {createVirtualLink} from '../../virtual';
 import {createSimulatorRig} from '../../virtual/simulatorRig';
 import {createDisk, createPhotoFolders} from './memoryStore';
@@ -28,6 +30,59 @@ export const until = (store, condition) =>
     check();
   });
 
+const offline = () => Promise.reject(new Failure('offline'));
+
+const offlineBackend = () => {
+  let token = null;
+  return {
+    address: 'http://127.0.0.1',
+    token: () => token,
+    setToken: next => (token = next),
+    watchRefusals: () => () => {},
+    call: offline,
+    uploadPhoto: offline,
+    downloadPhoto: offline,
+  };
+};
+
+/** Its token lies on the disk, so that it outlives a restart. */
+const keychainOn = disk => ({
+  read: async () => disk.token ?? null,
+  write: async token => {
+    disk.token = token;
+  },
+  clear: async () => {
+    disk.token = null;
+  },
+});
+
+const whenLoaded = store =>
+  until(store, ({account, records}) => records.complete || account.failure);
+
+/** Signs in with no server. `user.token` is the token that it is granted. */
+export const signIn = async (app, {token = 'offline', ...user} = diver) => {
+  const {backend} = app;
+  const {call} = backend;
+  const serverTime = new Date(app.serverNow()).toISOString();
+  const replies = new Map([
+    [accountRoutes.challenge, {challenge: 'test', options: {}}],
+    [
+      accountRoutes.signInWithPasskey,
+      {token, userId: user.id, user, serverTime},
+    ],
+  ]);
+  backend.call = async (route, ...rest) =>
+    replies.get(route) ?? call(route, ...rest);
+  await app.run(signInWith('passkey'));
+  backend.call = call;
+  await whenLoaded(app.store);
+};
+
+export const signOut = async app => {
+  await app.run(signOutOfAccount());
+  await whenLoaded(app.store);
+};
+
 /**
  * Starts the real store and sagas, offline and signed in as `diver`. Pass an
  * earlier app's `disk` to restart it, and `user: null` for a guest.
@@ -37,11 +92,17 @@ export const startApp = async ({
   photos = createPhotoFolders(),
   link = createVirtualLink([]),
   user = diver,
+  backend = offlineBackend(),
+  serverNow = () => Date.now(),
   ...services
 } = {}) => {
   const crashes = [];
   const store = createAppStore({
     link,
+    backend,
+    keychain: keychainOn(disk),
+    authenticator: {signWithPasskey: async () => ({}), signWithApple: null},
+    watchChances: () => () => {},
     openStore: disk.open,
     openPhotos: photos.open,
     createSimulatorRig,
@@ -49,13 +110,6 @@ export const startApp = async ({
     ...services,
   });
   await until(store, ({account}) => account.ready || account.failure);
-  if (store.getState().session.user?.id !== user?.id) {
-    await store.dispatch(signInAs(user));
-  }
-  await until(
-    store,
-    ({account, records}) => records.complete || account.failure,
-  );
   /** Runs a command that is meant to succeed. */
   const run = async action => {
     const result = await store.dispatch(action);
@@ -64,5 +118,15 @@ export const startApp = async ({
     }
     return result.value;
   };
-  return {store, disk, photos, crashes, run, state: store.getState};
+  const state = store.getState;
+  const app = {store, disk, photos, backend, serverNow, crashes, run, state};
+  const present = state().session.user;
+  if (present && present.id !== user?.id) {
+    await signOut(app);
+  }
+  if (user && present?.id !== user.id) {
+    await signIn(app, user);
+  }
+  await whenLoaded(store);
+  return app;
 };

@@ -1,19 +1,8 @@
-import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Page} from '../generic';
 import {BlueStack, Stack} from '../navigation/Stack';
-
-const Empty = (): ReactElement => {
-  const {t} = useTranslation();
-  return (
-    <Page>
-      <EmptyState icon="person" text={t('common.tabs.account')} />
-    </Page>
-  );
-};
-
-export const accountScreens = (_t: TFunction): ReactElement | null => null;
+import {AccountEditor} from './AccountEditor';
+import {AccountScreen} from './AccountScreen';
 
 export const AccountStack = (): ReactElement => {
   const {t} = useTranslation();
@@ -21,8 +10,13 @@ export const AccountStack = (): ReactElement => {
     <BlueStack>
       <Stack.Screen
         name="Account"
-        component={Empty}
+        component={AccountScreen}
         options={{title: t('common.tabs.account')}}
+      />
+      <Stack.Screen
+        name="AccountEditor"
+        component={AccountEditor}
+        options={{title: t('onboarding.title')}}
       />
     </BlueStack>
   );

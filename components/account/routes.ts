@@ -1,1 +1,6 @@
-export type AccountRoutes = {Welcome: undefined; Account: undefined};
+export type AccountRoutes = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Account: undefined;
+  AccountEditor: undefined;
+};

@@ -3,6 +3,12 @@ import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import {Client, Pool, escapeIdentifier} from 'pg';
 import type {Database, DatabaseOptions} from './types';
 
+type Hearer = {
+  channel: string;
+  hear: (payload: string) => void;
+  onResumed?: () => void;
+};
+
 const migrationLock = 4_711_001;
 const reconnectMs = 1000;
 
@@ -11,7 +17,7 @@ const createListener = (
   connectionString: string,
   onError: (error: unknown) => void,
 ): Omit<Database, 'db'> => {
-  const hearers: {channel: string; hear: (payload: string) => void}[] = [];
+  const hearers: Hearer[] = [];
   let connection: Promise<Client> | undefined;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
@@ -36,16 +42,17 @@ const createListener = (
         .forEach(({hear}) => hear(payload)),
     );
     await client.connect();
-    for (const {channel} of hearers) {
+    for (const {channel, onResumed} of hearers) {
       await subscribe(client, channel);
+      onResumed?.();
     }
     return client;
   };
 
   return {
-    listen: async (channel, hear) => {
+    listen: async (channel, hear, onResumed) => {
       const client = await (connection ??= connect());
-      hearers.push({channel, hear});
+      hearers.push({channel, hear, onResumed});
       await subscribe(client, channel);
     },
     close: async () => {

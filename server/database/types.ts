@@ -6,8 +6,12 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 
 export type Database = {
   db: Db;
-  /** Hears `notify` from every server process. */
-  listen: (channel: string, hear: (payload: string) => void) => Promise<void>;
+  /** Hears `notify` from every server process. `onResumed` follows a gap in hearing. */
+  listen: (
+    channel: string,
+    hear: (payload: string) => void,
+    onResumed?: () => void,
+  ) => Promise<void>;
   close: () => Promise<void>;
 };
 

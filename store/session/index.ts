@@ -1,7 +1,8 @@
 import type {Language, Units, User} from '../../models';
 import type {RootState} from '../reducer';
 
-export {signInAs} from './saga';
+export * from './account';
+export * from './signIn';
 
 export const selectUser = (state: RootState): User | null => state.session.user;
 export const selectUnits = (state: RootState): Units => state.session.units;

@@ -1,29 +1,89 @@
-import {call, put, type SagaGenerator} from 'typed-redux-saga';
-import {guestId, type User} from '../../models';
-import {command} from '../core/command';
-import {getServices} from '../core/context';
+import {buffers, eventChannel} from 'redux-saga';
+import {call, put, select, take, type SagaGenerator} from 'typed-redux-saga';
+import {guestId} from '../../models';
 import {switchAccount} from '../account/switch';
-import {sessionChanged} from './slice';
+import {getServices} from '../core/context';
+import {noticeRaised} from '../notices/slice';
+import {storeName} from '../records/vault';
+import {changeSession, loadSession, selectSession} from './kept';
+import {sessionChanged, type SessionState} from './slice';
 
-function* enter(user: User | null): SagaGenerator<void> {
-  yield* switchAccount(user?.id ?? guestId, function* () {
-    yield* put(sessionChanged({user, units: user?.units ?? 'metric'}));
+/** For storage whose failure is shown but must not keep a diver out. */
+export function* tryStoring(
+  work: () => SagaGenerator<void>,
+): SagaGenerator<void> {
+  try {
+    yield* work();
+  } catch (error) {
+    (yield* getServices()).reportCrash(error);
+    yield* put(noticeRaised('storeFailed'));
+  }
+}
+
+/** Runs with another account open, so that no write to these is under way. */
+function* eraseDeletedAccounts(): SagaGenerator<void> {
+  const {openStore, openPhotos} = yield* getServices();
+  for (const id of (yield* select(selectSession)).toErase) {
+    yield* call(openStore(storeName(id)).clear);
+    yield* call(openPhotos(id).clear);
+    yield* changeSession(({toErase, unsentFields}) => ({
+      toErase: toErase.filter(each => each !== id),
+      unsentFields: Object.fromEntries(
+        Object.entries(unsentFields).filter(([each]) => each !== id),
+      ),
+    }));
+  }
+}
+
+/** Returns to Welcome. The account's data stays, unless it is in `toErase`. */
+export function* leaveAccount(
+  change: Partial<SessionState> = {},
+): SagaGenerator<void> {
+  const {backend, keychain} = yield* getServices();
+  yield* switchAccount(guestId, function* () {
+    backend.setToken(null);
+    yield* tryStoring(() => changeSession(() => ({...change, user: null})));
+    yield* tryStoring(function* () {
+      yield* call(keychain.clear);
+    });
   });
+  yield* tryStoring(eraseDeletedAccounts);
 }
 
-/** Opens the account that was open last. */
+/** Asks nothing of the server: on a boat there is none. */
+function* reopen(): SagaGenerator<void> {
+  const {authenticator, backend, keychain} = yield* getServices();
+  const appleOffered = authenticator.signWithApple !== null;
+  yield* tryStoring(function* () {
+    yield* put(sessionChanged({appleOffered, ...(yield* loadSession())}));
+    if ((yield* select(selectSession)).user) {
+      backend.setToken(yield* call(keychain.read));
+    } else {
+      // iOS keeps keychain items after an uninstall.
+      yield* call(keychain.clear);
+    }
+  });
+  const {user} = yield* select(selectSession);
+  yield* switchAccount(user?.id ?? guestId, function* () {});
+  yield* tryStoring(eraseDeletedAccounts);
+}
+
+/** Opens the account that was open last, and leaves it when the server answers 401. */
 export function* sessionSaga(): SagaGenerator<void> {
-  const store = (yield* getServices()).openStore('app');
-  const {user} = yield* call(store.read, ['user']);
-  yield* enter(JSON.parse(user ?? 'null'));
+  const {backend} = yield* getServices();
+  const refusals = eventChannel<{token: string | null}>(
+    emit => backend.watchRefusals(() => emit({token: backend.token()})),
+    buffers.sliding(1),
+  );
+  try {
+    yield* reopen();
+    while (true) {
+      const {token} = yield* take(refusals);
+      if (token === backend.token() && (yield* select(selectSession)).user) {
+        yield* leaveAccount({refused: true});
+      }
+    }
+  } finally {
+    refusals.close();
+  }
 }
-
-export const signInAs = command(
-  'session/signInAs',
-  function* (user: User | null) {
-    const store = (yield* getServices()).openStore('app');
-    yield* call(store.write, {user: JSON.stringify(user)});
-    yield* enter(user);
-  },
-  'app',
-);

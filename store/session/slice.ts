@@ -1,13 +1,27 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Language, Units, User} from '../../models';
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Language, Units, User, UserFields} from '../../models';
 
-export type SessionState = {
+/** What outlives a restart, beside the token in the keychain. */
+export type KeptSession = {
+  /** With the unsent fields applied. */
   user: User | null;
   /** Null follows the system. */
   language: Language | null;
   units: Units;
   /** The server's clock less the phone's. */
   clockOffsetMs: number;
+  /** Edits to an account that the server has not taken yet, by user id. */
+  unsentFields: Record<string, Partial<UserFields>>;
+  /** Deleted accounts whose data is still to be erased from this phone. */
+  toErase: string[];
+};
+
+export type SessionState = KeptSession & {
+  appleOffered: boolean;
+  /** A language chosen on Welcome goes to the account that signs in next. */
+  languageChosen: boolean;
+  /** The server refused the token, which is why Welcome shows. */
+  refused: boolean;
 };
 
 const initialState: SessionState = {
@@ -15,6 +29,11 @@ const initialState: SessionState = {
   language: null,
   units: 'metric',
   clockOffsetMs: 0,
+  unsentFields: {},
+  toErase: [],
+  appleOffered: false,
+  languageChosen: false,
+  refused: false,
 };
 
 export const sessionSlice = createSlice({
@@ -32,3 +51,5 @@ export const sessionSlice = createSlice({
 });
 
 export const {sessionChanged} = sessionSlice.actions;
+
+export const accountEdited = createAction('session/accountEdited');

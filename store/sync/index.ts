@@ -1,1 +1,2 @@
-export {};
+export {syncNow} from './now';
+export * from './selectors';

@@ -1,3 +1,97 @@
-import type {SagaGenerator} from 'typed-redux-saga';
+import {buffers} from 'redux-saga';
+import {
+  actionChannel,
+  flush,
+  put,
+  take,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import {failureCode, guestId} from '../../models';
+import {getServices} from '../core/context';
+import {entriesLoaded, entriesStored} from '../records/slice';
+import {getVault, transact, type Vault} from '../records/vault';
+import {accountEdited} from '../session/slice';
+import {readPhotoQueue, sendNextPhoto} from './photos';
+import {pullChanges} from './pull';
+import {sendAccountEdits, sendNextBatch} from './send';
+import {
+  photoQueueChanged,
+  roundEnded,
+  roundStarted,
+  syncRequested,
+} from './slice';
 
-export function* syncSaga(): SagaGenerator<void> {}
+/** How often an idle app looks for what other phones have changed. */
+const idlePullMs = 5 * 60 * 1000;
+
+const callsForRound = (action: {type: string}): boolean =>
+  syncRequested.match(action) ||
+  accountEdited.match(action) ||
+  (entriesStored.match(action) &&
+    action.payload.some(entry => entry.unsent && !entry.parked));
+
+const isDue = ({getState, nowMs}: Vault): boolean => {
+  const {running, failure, syncedAt} = getState().sync;
+  const idleMs = Math.abs(nowMs() - Date.parse(syncedAt ?? ''));
+  return !running && (failure !== null || idleMs > idlePullMs);
+};
+
+/** Pulls first, which also sets the clock. Records always go before photos. */
+function* round(): SagaGenerator<void> {
+  yield* put(roundStarted());
+  try {
+    yield* pullChanges();
+    let sent = false;
+    while (
+      (yield* sendNextBatch()) ||
+      (yield* sendAccountEdits()) ||
+      (yield* sendNextPhoto())
+    ) {
+      sent = true;
+    }
+    if (sent) {
+      // Moves the cursor past this phone's own changes.
+      yield* pullChanges();
+    }
+    const syncedAt = new Date((yield* getVault()).nowMs()).toISOString();
+    yield* put(roundEnded({failure: null, syncedAt}));
+  } catch (error) {
+    const failure = failureCode(error);
+    if (failure === 'unexpected') {
+      (yield* getServices()).reportCrash(error);
+    }
+    yield* put(roundEnded({failure}));
+  }
+}
+
+/** One round at a time, for as long as a user's account is open. */
+export function* syncSaga(): SagaGenerator<void> {
+  const vault = yield* getVault();
+  if (vault.ownerId === guestId) {
+    return;
+  }
+  const {watchChances} = yield* getServices();
+  const calls = yield* actionChannel(callsForRound, buffers.sliding(1));
+  const stopWatching = watchChances(chance => {
+    if (chance === 'return' || isDue(vault)) {
+      vault.dispatch(syncRequested());
+    }
+  });
+  try {
+    while (!vault.getState().records.complete) {
+      yield* take(entriesLoaded.type);
+    }
+    const photos = yield* transact(transaction =>
+      readPhotoQueue(transaction).catch(() => ({})),
+    );
+    yield* put(photoQueueChanged(photos));
+    yield* flush(calls);
+    while (true) {
+      yield* round();
+      yield* take(calls);
+    }
+  } finally {
+    stopWatching();
+    calls.close();
+  }
+}

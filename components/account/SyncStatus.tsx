@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  selectQueue,
+  syncNow,
+  useAppSelector,
+  useCommand,
+  type QueuedItem,
+} from '../../store';
+import {useFormat} from '../common/useFormat';
+import {Banner, Button, LabelledRow, Note, Section, Words} from '../generic';
+
+const mostListed = 20;
+
+const ParkedItem = ({item}: {item: QueuedItem}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {kind, id, parked = 'unexpected'} = item;
+  const records = useAppSelector(state => state.records.byKind);
+  const {[id]: dive} = records.dive;
+  const {[id]: gear} = records.gear;
+  const name =
+    (dive && `${format.dateTime(dive.startAt)} ${dive.siteName}`) ??
+    (gear && `${gear.brand} ${gear.model}`) ??
+    records.profile[id]?.name ??
+    records.device[id]?.serial;
+  return (
+    <View>
+      <Words kind="strong">
+        {name === undefined || kind === 'account'
+          ? t('sync.item.deleted')
+          : t(`sync.item.${kind}`, {name})}
+      </Words>
+      <Words>{t(`failure.${parked}`)}</Words>
+    </View>
+  );
+};
+
+export const SyncStatus = (): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {running, failure, syncedAt} = useAppSelector(state => state.sync);
+  const queue = useAppSelector(selectQueue);
+  const {run, busy} = useCommand(syncNow);
+  const parked = queue.filter(item => item.parked);
+  const waiting = queue.length - parked.length;
+  return (
+    <Section title={t('sync.title')}>
+      {failure && <Note tone="caution" text={t(`failure.${failure}`)} />}
+      {waiting > 0 && (
+        <Note tone="info" text={t('sync.waiting', {count: waiting})} />
+      )}
+      {queue.length === 0 &&
+        (syncedAt && !failure ? (
+          <Note tone="success" text={t('sync.upToDate')} />
+        ) : (
+          <Note tone="info" text={t('sync.noneWaiting')} />
+        ))}
+      {parked.length > 0 && (
+        <Banner tone="caution" text={t('sync.parked', {count: parked.length})}>
+          {parked.slice(0, mostListed).map(item => (
+            <ParkedItem key={item.key} item={item} />
+          ))}
+        </Banner>
+      )}
+      {syncedAt && (
+        <LabelledRow
+          label={t('sync.lastSync')}
+          value={format.dateTime(syncedAt)}
+        />
+      )}
+      <Button
+        icon="sync"
+        label={t(parked.length > 0 ? 'common.retry' : 'sync.now')}
+        busy={busy || running}
+        onPress={() => run()}
+      />
+    </Section>
+  );
+};

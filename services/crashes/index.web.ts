@@ -1,0 +1,1 @@
+export const reportCrash = (error: unknown): void => console.error(error);

@@ -1,0 +1,53 @@
+import {put, select} from 'typed-redux-saga';
+import {Failure, userFieldsSchema, type UserFields} from '../../models';
+import {accountRoutes} from '../../protocol/http';
+import {command} from '../core/command';
+import {getServices} from '../core/context';
+import {changeSession, selectSession, withUser} from './kept';
+import {leaveAccount} from './saga';
+import {callServer} from './server';
+import {accountEdited} from './slice';
+
+/** Works offline, and for a guest's language. Sync takes it to the server. */
+export const editAccount = command(
+  'session/editAccount',
+  function* (edits: Partial<UserFields>) {
+    const {data: fields} = userFieldsSchema.partial().safeParse(edits);
+    if (!fields) {
+      throw new Failure('recordInvalid');
+    }
+    yield* changeSession(({user, unsentFields, language, units}) =>
+      user
+        ? withUser(user, {
+            ...unsentFields,
+            [user.id]: {...unsentFields[user.id], ...fields},
+          })
+        : {language, units, ...fields, languageChosen: 'language' in fields},
+    );
+    yield* put(accountEdited());
+  },
+  'app',
+);
+
+export const signOutOfAccount = command(
+  'session/signOut',
+  function* () {
+    const {backend} = yield* getServices();
+    // The token leaves the phone either way, and unused it expires.
+    backend.call(accountRoutes.signOut, {}).catch(() => {});
+    yield* leaveAccount({refused: false});
+  },
+  'app',
+);
+
+export const deleteAccount = command(
+  'session/deleteAccount',
+  function* () {
+    const {user, toErase} = yield* select(selectSession);
+    if (user) {
+      yield* callServer(accountRoutes.deleteAccount, {});
+      yield* leaveAccount({toErase: [...toErase, user.id], refused: false});
+    }
+  },
+  'app',
+);

@@ -1,0 +1,168 @@
+import {select, type SagaGenerator} from 'typed-redux-saga';
+import {Failure, type Entry, type FailureCode, type Sample} from '../../models';
+import {
+  accountRoutes,
+  sampleCountOf,
+  uploadRoutes,
+  type Receipt,
+  type Upload,
+} from '../../protocol/http';
+import {entryKey, samplesKey} from '../records/slice';
+import type {Transaction} from '../records/transaction';
+import {getVault, transact} from '../records/vault';
+import {changeSession, selectSession} from '../session/kept';
+import {callServer} from '../session/server';
+import {adopt, fetchSamples, type SamplesById} from './adopt';
+import {nextBatch, restamped} from './batch';
+import {changePhotoQueue} from './photos';
+import {reasonToPark} from './refusals';
+
+type Answer = {upload: Upload; receipt: Receipt};
+
+function* upload(changes: Upload[]): SagaGenerator<Answer[]> {
+  const [first] = changes;
+  if (!first) {
+    return [];
+  }
+  const {receipts} = yield* callServer(uploadRoutes[first.kind], {
+    body: {changes} as never,
+  });
+  if (receipts.length !== changes.length) {
+    throw new Failure('serverUnreachable');
+  }
+  return changes.map((change, index) => ({
+    upload: change,
+    receipt: receipts[index] as Receipt,
+  }));
+}
+
+/** The entry, if it is still the revision that was sent. */
+const sameRevision = async (
+  transaction: Transaction,
+  {kind, id, updatedAt}: Upload,
+): Promise<Entry | null> => {
+  const entry = await transaction.get(kind, id);
+  return entry?.updatedAt === updatedAt ? entry : null;
+};
+
+const settleOne = async (
+  transaction: Transaction,
+  {upload: sent, receipt}: Answer,
+  samples: SamplesById,
+): Promise<void> => {
+  if (receipt.outcome === 'needsSamples') {
+    return;
+  }
+  const entry = await sameRevision(transaction, sent);
+  if (entry && receipt.outcome === 'stored') {
+    await transaction.put({
+      ...restamped(entry, receipt.updatedAt),
+      unsent: false,
+    });
+  } else if (entry && receipt.outcome === 'superseded') {
+    if (!(await adopt(transaction, entry, receipt.by, samples))) {
+      await transaction.put({...entry, unsent: false});
+    }
+  }
+  if (receipt.missingPhotos.length > 0) {
+    await changePhotoQueue(transaction, queue => ({
+      ...Object.fromEntries(
+        receipt.missingPhotos.map(key => [key, {diveId: sent.id}]),
+      ),
+      ...queue,
+    }));
+  }
+};
+
+function* settle(answers: Answer[]): SagaGenerator<void> {
+  const samples = yield* fetchSamples(
+    answers.flatMap(({receipt}) => ('by' in receipt ? [receipt.by] : [])),
+  );
+  yield* transact(async transaction => {
+    await transaction.prefetch(
+      answers.map(({upload: {kind, id}}) => entryKey(kind, id)),
+    );
+    for (const answer of answers) {
+      await settleOne(transaction, answer, samples);
+    }
+  });
+}
+
+const withSamples = async (
+  transaction: Transaction,
+  dives: Upload[],
+): Promise<Upload[]> => {
+  await transaction.prefetch(dives.map(({id}) => samplesKey(id)));
+  return Promise.all(
+    dives.map(async dive => {
+      const samples = await transaction.getValue<Sample[]>(samplesKey(dive.id));
+      if (samples?.length !== sampleCountOf(dive)) {
+        throw new Failure('recordUnreadable');
+      }
+      return {...dive, samples};
+    }),
+  );
+};
+
+function* park(sent: Upload, parked: FailureCode): SagaGenerator<void> {
+  yield* transact(async transaction => {
+    const entry = await sameRevision(transaction, sent);
+    if (entry) {
+      await transaction.put({...entry, parked});
+    }
+  });
+}
+
+/** A refused batch is halved until the one at fault is alone. */
+function* send(batch: Upload[]): SagaGenerator<void> {
+  try {
+    const answers = yield* upload(batch);
+    const needy = answers
+      .filter(({receipt}) => receipt.outcome === 'needsSamples')
+      .map(answer => answer.upload);
+    const sampled = yield* transact(each => withSamples(each, needy));
+    yield* settle([...answers, ...(yield* upload(sampled))]);
+  } catch (error) {
+    const reason = reasonToPark(error);
+    const [only] = batch;
+    if (only && batch.length === 1) {
+      yield* park(only, reason);
+    } else {
+      const half = Math.ceil(batch.length / 2);
+      yield* send(batch.slice(0, half));
+      yield* send(batch.slice(half));
+    }
+  }
+}
+
+/** Gives false when no record waits. */
+export function* sendNextBatch(): SagaGenerator<boolean> {
+  const vault = yield* getVault();
+  const batch = yield* transact(transaction => nextBatch(transaction, vault));
+  if (batch.length > 0) {
+    yield* send(batch);
+  }
+  return batch.length > 0;
+}
+
+/** Gives false when no edit of the account waits. */
+export function* sendAccountEdits(): SagaGenerator<boolean> {
+  const {ownerId} = yield* getVault();
+  const body = (yield* select(selectSession)).unsentFields[ownerId] ?? {};
+  if (Object.keys(body).length === 0) {
+    return false;
+  }
+  yield* callServer(accountRoutes.editAccount, {body});
+  const sent = new Map(Object.entries(body));
+  yield* changeSession(({unsentFields}) => ({
+    unsentFields: {
+      ...unsentFields,
+      [ownerId]: Object.fromEntries(
+        Object.entries(unsentFields[ownerId] ?? {}).filter(
+          ([name, value]) => sent.get(name) !== value,
+        ),
+      ),
+    },
+  }));
+  return true;
+}
