@@ -9,6 +9,7 @@ import {createBackend} from './services/backend';
 import {createBluetoothLink} from './services/bluetooth';
 import {reportCrash} from './services/crashes';
 import {keychain} from './services/keychain';
+import {openLiveLine} from './services/live';
 import {openStore} from './services/localStore';
 import {watchChances} from './services/network';
 import {openPhotos} from './services/photos';
@@ -24,6 +25,7 @@ export const buildApp = (standIns: Partial<Services> = {}): ComponentType => {
     authenticator,
     keychain,
     watchChances,
+    live: openLiveLine,
     openStore,
     openPhotos,
     createSimulatorRig,

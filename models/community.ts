@@ -1,29 +1,24 @@
 import {z} from 'zod';
 import {deviceModels} from './device';
-import {coordinatesSchema, photoTagsSchema} from './dive';
+import {coordinatesSchema, diveSources, photoTagsSchema} from './dive';
 import {idSchema, instantSchema} from './fields';
 import {accountTypes, experienceLevels} from './user';
 
-export const communityFailureCodes = [
-  'postGone',
-  'postEmpty',
-  'textTooLong',
-  'tooManyPhotos',
-  'photoNotYours',
-  'diveNotOnServer',
-  'divePrivate',
-  'spotGone',
-  'spotNeeded',
-  'tooManySpots',
-  'personGone',
-  'tooManyFollows',
-  'followingSelf',
-  'shopsOnly',
-  'tipGone',
-  'notRegistered',
-  'ticketGone',
-] as const;
-export type CommunityFailure = (typeof communityFailureCodes)[number];
+export type CommunityFailure =
+  | 'postGone'
+  | 'postEmpty'
+  | 'diveNotOnServer'
+  | 'divePrivate'
+  | 'spotGone'
+  | 'spotNeeded'
+  | 'tooManySpots'
+  | 'personGone'
+  | 'tooManyFollows'
+  | 'followingSelf'
+  | 'shopsOnly'
+  | 'tipGone'
+  | 'notRegistered'
+  | 'ticketGone';
 
 /** Lengths are in UTF-16 units, as a text field counts them. */
 export const communityLimits = {
@@ -40,23 +35,25 @@ export const communityLimits = {
   spotDepthM: 350,
   spotsPerUser: 500,
   follows: 5000,
+  registrations: 100,
   reportsToHide: 3,
   pageSize: 20,
   largestPage: 50,
 } as const;
 
-/** PostgreSQL's text can't hold a NUL, which no keyboard types. */
 export const typedText = (max: number, min = 1): z.ZodString =>
   z
     .string()
     .trim()
-    .min(min)
-    .max(max, 'textTooLong')
-    .refine(text => !text.includes('\0'), 'holds a NUL character');
+    .min(min, 'is empty')
+    .max(max, `is longer than ${max} characters`);
 
 const photoKeysSchema = z
   .array(idSchema)
-  .max(communityLimits.photos, 'tooManyPhotos')
+  .max(
+    communityLimits.photos,
+    `holds more than ${communityLimits.photos} photos`,
+  )
   .refine(keys => new Set(keys).size === keys.length, 'repeats a photo');
 
 export const authorSchema = z.object({
@@ -69,7 +66,7 @@ export type Author = z.infer<typeof authorSchema>;
 /** All that others ever get of a dive: no notes, buddies, position or computer. */
 export const sharedDiveSchema = z.object({
   id: idSchema,
-  practice: z.boolean(),
+  source: z.enum(diveSources),
   startAt: z.string(),
   durationSec: z.number(),
   maxDepthM: z.number(),
@@ -109,26 +106,24 @@ export const postSchema = z.object({
 export type Post = z.infer<typeof postSchema>;
 
 /** Drafts bring their own id, so that sending one twice makes one record. */
-export const postDraftSchema = z
-  .object({
-    id: idSchema,
-    kind: z.enum(['story', 'tip', 'spot']).default('story'),
-    text: typedText(communityLimits.postText, 0),
-    photoKeys: photoKeysSchema.default([]),
-    diveId: idSchema.nullable().default(null),
-    spotId: idSchema.nullable().default(null),
-    achievement: z.string().max(40).nullable().default(null),
-  })
-  .refine(
-    draft =>
-      draft.text || draft.photoKeys.length || draft.diveId || draft.achievement,
-    {error: 'postEmpty', path: ['text']},
-  )
-  .refine(draft => draft.kind !== 'spot' || draft.spotId, {
-    error: 'spotNeeded',
-    path: ['spotId'],
-  });
+export const postDraftSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['story', 'tip', 'spot']).default('story'),
+  text: typedText(communityLimits.postText, 0),
+  photoKeys: photoKeysSchema.default([]),
+  diveId: idSchema.nullable().default(null),
+  spotId: idSchema.nullable().default(null),
+  achievement: z.string().max(40).nullable().default(null),
+});
 export type PostDraft = z.infer<typeof postDraftSchema>;
+
+export const postFault = (draft: PostDraft): CommunityFailure | null => {
+  const {text, photoKeys, diveId, achievement} = draft;
+  if (!text.trim() && photoKeys.length === 0 && !diveId && !achievement) {
+    return 'postEmpty';
+  }
+  return draft.kind === 'spot' && !draft.spotId ? 'spotNeeded' : null;
+};
 
 export const commentSchema = z.object({
   id: idSchema,
@@ -165,9 +160,12 @@ export const liveBeatMs = 25_000;
 
 /** Opens one socket to a post, and returns the function that closes it. */
 export type LiveLine = (
+  serverAddress: string,
   postId: string,
   listener: {onEvent: (event: LiveEvent) => void; onDrop: () => void},
 ) => () => void;
+
+export type PlaceKind = 'spot' | 'shop';
 
 export const placeSchema = coordinatesSchema.extend({
   id: idSchema,
@@ -218,9 +216,9 @@ export const personSchema = authorSchema.extend({
   certCount: z.int(),
   /** Of the shared dives that the reader may see, practice left out. */
   figures: z.object({
-    diveCount: z.int(),
-    bottomTimeSec: z.number(),
-    deepestM: z.number().nullable(),
+    dives: z.int(),
+    bottomSec: z.number(),
+    deepestM: z.number(),
   }),
   followerCount: z.int(),
   followingCount: z.int(),
@@ -261,6 +259,12 @@ export const registrationSchema = z.object({
 });
 export type Registration = z.infer<typeof registrationSchema>;
 
+export const benefitsSchema = z.object({
+  registrations: z.array(registrationSchema),
+  offers: z.array(offerSchema),
+});
+export type Benefits = z.infer<typeof benefitsSchema>;
+
 export const ticketDraftSchema = z.object({
   id: idSchema,
   deviceId: idSchema,
@@ -289,3 +293,15 @@ export type Ticket = z.infer<typeof ticketSchema>;
 
 /** One page of a list. `next` asks for the one after it. */
 export type Paged<Item> = {items: Item[]; next: string | null};
+
+/** One of the feed's tabs, an author's posts, or those of one kind at a spot. */
+export type PostFilter = {limit?: number} & (
+  {tab: FeedTab} | {authorId: string} | {spotId: string; kind: 'tip' | 'spot'}
+);
+
+/** A diver's shared dives, those with photos, or those at a spot or with a shop. */
+export type SharedDiveFilter = {
+  of: 'diver' | 'gallery' | 'spot' | 'shop';
+  id: string;
+  limit?: number;
+};

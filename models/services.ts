@@ -1,4 +1,5 @@
 import type {Authenticator, Backend, Keychain, WatchChances} from './backend';
+import type {LiveLine} from './community';
 import type {DeviceLink} from './deviceLink';
 import type {LocalStore} from './localStore';
 import type {PhotoFolder} from './photos';
@@ -8,6 +9,7 @@ import type {SimulatorRig} from './simulator';
 export type Services = {
   link: DeviceLink;
   backend: Backend;
+  live: LiveLine;
   authenticator: Authenticator;
   keychain: Keychain;
   watchChances: WatchChances;

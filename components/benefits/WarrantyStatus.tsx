@@ -1,5 +1,43 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../stylesheets';
+import {selectIsWaiting, useAppSelector, useBenefitsQuery} from '../../store';
+import {useFormat} from '../common/useFormat';
+import {LabelledRow, Words} from '../generic';
+import {warrantyText} from './warrantyText';
 
-export const WarrantyStatus = (_props: {
+export const WarrantyStatus = ({
+  deviceId,
+}: {
   deviceId: string;
-}): ReactElement | null => null;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {data, error, isFetching} = useBenefitsQuery();
+  const waiting = useAppSelector(state =>
+    selectIsWaiting(state, 'device', deviceId),
+  );
+  const registration = data?.registrations.find(
+    own => own.deviceId === deviceId,
+  );
+  const claimed = !registration && !waiting && !isFetching && !error;
+  const status = (): string => {
+    if (registration) {
+      return warrantyText(t, format, registration);
+    }
+    if (claimed) {
+      return t('benefits.notYours');
+    }
+    if (waiting) {
+      return t('benefits.waiting');
+    }
+    return error ? t('benefits.unknown') : t('common.loading');
+  };
+  return (
+    <View style={layout.tight}>
+      <LabelledRow label={t('benefits.warranty')} value={status()} />
+      {claimed && <Words kind="small">{t('benefits.notYoursHint')}</Words>}
+    </View>
+  );
+};

@@ -1,7 +1,75 @@
-import type {ReactElement} from 'react';
-import {selectUser, useAppSelector} from '../../store';
-import {Words} from '../generic';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {diveTotals} from '../../diving';
+import type {User} from '../../models';
+import {
+  selectDivesById,
+  selectUser,
+  useAppSelector,
+  useBenefitsQuery,
+  usePersonQuery,
+} from '../../store';
+import {Remote} from '../community/Remote';
+import {useRefetchOnReturn} from '../community/useRefetchOnReturn';
+import {Button, LinkRow, Note} from '../generic';
+import {useAppNavigation} from '../navigation/routes';
+import {Figures, PersonHead, SharedByPerson, ShopDetails} from './PersonPage';
 
-export const OwnPage = (): ReactElement => (
-  <Words kind="heading">{useAppSelector(selectUser)?.displayName}</Words>
-);
+const UserPage = ({user}: {user: User}): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const dives = useAppSelector(selectDivesById);
+  const totals = useMemo(() => diveTotals(Object.values(dives)), [dives]);
+  const query = usePersonQuery(user.id);
+  const benefits = useBenefitsQuery();
+  useRefetchOnReturn(query);
+  useRefetchOnReturn(benefits);
+  return (
+    <>
+      <PersonHead person={user} />
+      {benefits.data?.registrations.length ? (
+        <LinkRow
+          icon="gift"
+          title={t('benefits.title')}
+          onPress={() => navigation.push('Benefits')}
+        />
+      ) : null}
+      <Figures
+        divesLabel={t('people.dives')}
+        totals={totals}
+        certCount={user.certCount}
+        follows={query.data}
+      />
+      <Note tone="info" text={t('people.anyoneFollows')} />
+      <Remote query={query}>
+        {person => (
+          <>
+            {user.accountType === 'shop' && (
+              <>
+                {person.shop ? (
+                  <ShopDetails id={user.id} shop={person.shop} />
+                ) : (
+                  <Note tone="caution" text={t('people.shop.missing')} />
+                )}
+                <Button
+                  icon="edit"
+                  label={t('people.shop.edit')}
+                  onPress={() =>
+                    navigation.push('ShopEditor', {shop: person.shop})
+                  }
+                />
+              </>
+            )}
+            <SharedByPerson person={person} />
+          </>
+        )}
+      </Remote>
+    </>
+  );
+};
+
+/** The top of the Profile tab. Its figures come from the phone, private dives included. */
+export const OwnPage = (): ReactElement | null => {
+  const user = useAppSelector(selectUser);
+  return user && <UserPage user={user} />;
+};

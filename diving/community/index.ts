@@ -1,3 +1,4 @@
+export * from './achievements';
 export * from './benefits';
 export * from './shippedTips';
 export * from './shopInput';

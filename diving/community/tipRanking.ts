@@ -6,21 +6,19 @@ import {
   type Tip,
   type TipTag,
 } from '../../models';
+import {countedDives, deepDiveM} from '../logbook';
 
 const recentDiveCount = 10;
 
 const earnsTag: Record<TipTag, (dive: Dive) => boolean> = {
-  deep: dive => dive.maxDepthM > 30,
+  deep: dive => dive.maxDepthM > deepDiveM,
   cold: dive => dive.minTempC !== null && dive.minTempC < 12,
   photo: dive => dive.photoKeys.length > 0,
 };
 
 /** What the last ten real dives were like. */
 export const recentPattern = (dives: Dive[]): TipTag[] => {
-  const recent = dives
-    .filter(dive => dive.source !== 'simulated')
-    .sort((a, b) => (a.startAt < b.startAt ? 1 : -1))
-    .slice(0, recentDiveCount);
+  const recent = countedDives(dives).slice(-recentDiveCount);
   return tipTags.filter(tag => recent.some(earnsTag[tag]));
 };
 

@@ -1,19 +1,29 @@
 import type {FastifyInstance} from 'fastify';
-import type {CommunityHooks, Context} from '../context';
+import {serveBenefits} from '../benefits/routes';
+import type {Context} from '../context';
 import type {Serve} from '../http/serve';
+import {serveLive} from '../live/sockets';
+import {serveMaker} from '../maker/routes';
+import {servePeople} from '../people/routes';
+import {serveReactions} from '../posts/reactions';
+import {servePosts} from '../posts/routes';
+import {serveSpots} from '../spots/routes';
+import {serveTips} from '../tips/routes';
+
+export {seedTips} from '../tips/routes';
+export {communityHooks} from './hooks';
 
 export const serveCommunity = async (
-  _serve: Serve,
-  _context: Context,
-  _app: FastifyInstance,
-): Promise<void> => {};
-
-export const communityHooks: CommunityHooks = {
-  divesDeleted: async () => {},
-  deviceStored: async () => {},
-  accountDeleted: async () => {},
-  accountPurged: async () => {},
+  serve: Serve,
+  context: Context,
+  app: FastifyInstance,
+): Promise<void> => {
+  servePosts(serve, context);
+  serveReactions(serve, context);
+  servePeople(serve, context);
+  serveSpots(serve, context);
+  serveTips(serve, context);
+  serveBenefits(serve, context);
+  serveMaker(serve, context);
+  await serveLive(app, context);
 };
-
-/** Runs at every start of every server, so it must be repeatable. */
-export const seedTips = async (_context: Context): Promise<void> => {};

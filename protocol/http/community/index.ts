@@ -1,3 +1,4 @@
-import type {Route} from '../../../models';
-
-export const communityRoutes = {} satisfies Record<string, Route>;
+export * from './benefits';
+export * from './maker';
+export * from './people';
+export * from './posts';

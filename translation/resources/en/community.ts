@@ -23,16 +23,14 @@ export const communityStrings = {
     trends: 'Most dived in the last 30 days',
     diveCount_one: '{{count}} dive',
     diveCount_other: '{{count}} dives',
+    checkFields: 'Check the marked fields.',
     required: 'Fill this in.',
     tooLong:
       'This is too long: {{length}} characters, and the most is {{max}}.',
-    practice: 'Practice',
-    unnamedSite: 'Unnamed site',
     kind: {story: 'Story', tip: 'Tip', spot: 'Spot update', news: 'News'},
     post: {
       title: 'Post',
       maker: 'The maker',
-      open: 'Open the post',
       like_one: 'Like, {{count}} like',
       like_other: 'Like, {{count}} likes',
       unlike_one: 'Take back your like, {{count}} like',
@@ -77,8 +75,6 @@ export const communityStrings = {
       noDives: 'Your logbook has no dives yet.',
       followersOnly:
         'This dive is for followers. Everyone else sees the post without it.',
-      chooseSpot: 'Choose a spot',
-      removeSpot: 'Remove the spot',
       publish: 'Publish',
       privateTitle: 'Make this dive public?',
       privateText:
@@ -89,13 +85,13 @@ export const communityStrings = {
   spots: {
     map: 'Spots Map',
     spot: 'Spot',
-    shop: 'Shop',
-    none: 'No spots yet. Add the first one on the Spots Map.',
+    none: 'No spots yet. Add the first one.',
     add: 'Add a spot',
     name: 'Name',
     narrow: 'Filter by name',
     noMatch: 'None has that name. Try fewer letters.',
     position: 'Position',
+    coordinates: '{{latitude}}, {{longitude}}',
     positionNeeded: 'Tap the map to mark the position.',
     shallowest: 'Shallowest depth',
     deepest: 'Deepest depth',
@@ -111,11 +107,20 @@ export const communityStrings = {
     updates: 'Updates from shops',
     noUpdates: 'No shop has posted an update yet.',
     write: 'Post about this spot',
-    shopTag: 'Dive shop',
-    chooseShop: 'Tag a shop',
-    removeShop: 'Remove the shop',
-    taggedShop: 'A tagged shop',
-    noShops: 'No shop has a page yet.',
+    field: {
+      spot: {
+        choose: 'Choose a spot',
+        remove: 'Remove the spot',
+        chosen: 'A chosen spot',
+        none: 'No spots yet. Add the first one on the Spots Map.',
+      },
+      shop: {
+        choose: 'Tag a shop',
+        remove: 'Remove the shop',
+        chosen: 'A tagged shop',
+        none: 'No shop has a page yet.',
+      },
+    },
   },
   people: {
     title: 'Profile',
@@ -149,7 +154,6 @@ export const communityStrings = {
       edit: 'Edit shop details',
       missing: 'Add your shop’s details to put it on the Spots Map.',
       name: 'Shop name',
-      location: 'Location',
       services: 'Services',
       servicesHint: 'One to a line, such as nitrox fills or boat trips.',
       servicesFault:
@@ -202,10 +206,6 @@ export const communityStrings = {
 export const communityFailures = {
   postGone: 'This post has been deleted, or is hidden until it is reviewed.',
   postEmpty: 'Write something, or add a photo or a dive.',
-  textTooLong: 'The text is too long. Shorten it and try again.',
-  tooManyPhotos: 'The most is 10 photos. Remove some and try again.',
-  photoNotYours:
-    'One of the photos did not reach the server. Remove it, add it again and retry.',
   diveNotOnServer:
     'The dive has not reached the server yet. Check the sync status in Profile and try again.',
   divePrivate: 'This dive is private. Make it public to share it.',

@@ -1,0 +1,14 @@
+import type {TFunction} from 'i18next';
+import {localDay, stillValid} from '../../diving/community';
+import type {Registration} from '../../models';
+import type {Format} from '../common/format';
+
+export const warrantyText = (
+  t: TFunction,
+  format: Format,
+  {warrantyEnd, extendedWarranty}: Registration,
+): string => {
+  const running = extendedWarranty ? 'extended' : 'covered';
+  const state = stillValid(warrantyEnd, localDay()) ? running : 'ended';
+  return t(`benefits.${state}`, {date: format.date(warrantyEnd)});
+};

@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {IconName} from '../../assets/icons';
+import type {AccountType, Author} from '../../models';
+import {selectUser, useAppSelector} from '../../store';
+import {layout} from '../../stylesheets';
+import {useFormat} from '../common/useFormat';
+import {Icon, Touchable, Words} from '../generic';
+import {useAppNavigation} from '../navigation/routes';
+
+export const accountIcons: Record<AccountType, IconName> = {
+  diver: 'person',
+  photographer: 'camera',
+  shop: 'shop',
+};
+
+type NameProps = {
+  icon: IconName;
+  name: string;
+  detail?: string;
+  onPress?: () => void;
+};
+
+/** Guests read posts and nothing else, so for them a name leads nowhere. */
+const Name = ({icon, name, detail, onPress}: NameProps): ReactElement => {
+  const signedIn = useAppSelector(state => selectUser(state) !== null);
+  const linked = signedIn && onPress;
+  const Frame = linked ? Touchable : View;
+  return (
+    <Frame {...(linked && {onPress})} style={[layout.row, layout.fill]}>
+      <Icon name={icon} />
+      <View style={layout.fill}>
+        <Words kind="strong" colour={linked ? 'accent' : 'text'}>
+          {name}
+        </Words>
+        {detail ? <Words kind="small">{detail}</Words> : null}
+      </View>
+    </Frame>
+  );
+};
+
+type AuthorProps = {author: Author | null; at?: string};
+
+export const AuthorLink = ({author, at}: AuthorProps): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const detail = at && format.dateTime(at);
+  return author ? (
+    <Name
+      icon={accountIcons[author.accountType]}
+      name={author.displayName}
+      detail={detail}
+      onPress={() => navigation.push('Person', {userId: author.id})}
+    />
+  ) : (
+    <Name icon="computer" name={t('community.post.maker')} detail={detail} />
+  );
+};
+
+type SpotProps = {spot: {id: string; name: string}};
+
+export const SpotLink = ({spot}: SpotProps): ReactElement => {
+  const navigation = useAppNavigation();
+  return (
+    <View style={layout.row}>
+      <Name
+        icon="pin"
+        name={spot.name}
+        onPress={() => navigation.push('Spot', {spotId: spot.id})}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,81 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {isAchievementCode} from '../../diving/community';
+import type {Post} from '../../models';
+import {layout, themed} from '../../stylesheets';
+import {useFormat} from '../common/useFormat';
+import {Icon, Panel, Pill, Touchable, Words} from '../generic';
+import {achievementText} from '../logbook/diveText';
+import {useAppNavigation} from '../navigation/routes';
+import {PhotoStrip} from '../photos';
+import {AuthorLink, SpotLink} from './Links';
+import {PostActions} from './PostActions';
+import {SharedDiveRow} from './SharedDives';
+
+export const Achievement = ({code}: {code: string}): ReactElement | null => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return isAchievementCode(code) ? (
+    <Panel style={layout.row}>
+      <Icon name="award" size={36} />
+      <Words kind="strong" style={layout.fill}>
+        {achievementText(t, format, code)}
+      </Words>
+    </Panel>
+  ) : null;
+};
+
+const linesInFeed = 8;
+
+/** `open` shows all of it, on the post's own screen. */
+type Props = {post: Post; open?: boolean};
+
+export const PostCard = memo(({post, open}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const onOpen = () => navigation.push('Post', {postId: post.id});
+  return (
+    <View role="article" style={styles.card}>
+      <View style={layout.row}>
+        <AuthorLink author={post.author} at={post.createdAt} />
+        {post.kind !== 'story' && (
+          <View style={layout.shrink}>
+            <Pill text={t(`community.kind.${post.kind}`)} />
+          </View>
+        )}
+      </View>
+      {post.achievement && <Achievement code={post.achievement} />}
+      {post.text !== '' &&
+        (open ? (
+          <Words selectable>{post.text}</Words>
+        ) : (
+          <Touchable onPress={onOpen} style={styles.text}>
+            <Words numberOfLines={linesInFeed}>{post.text}</Words>
+          </Touchable>
+        ))}
+      {post.photoKeys.length > 0 && (
+        <PhotoStrip key={post.id} keys={post.photoKeys} />
+      )}
+      {post.dive && <SharedDiveRow dive={post.dive} withTags={open} />}
+      {post.spot && <SpotLink spot={post.spot} />}
+      {/* A recycled row must not keep another post's sheet or failure. */}
+      <PostActions
+        key={`actions-${post.id}`}
+        post={post}
+        onOpen={open ? undefined : onOpen}
+      />
+    </View>
+  );
+});
+
+const useStyles = themed(palette => ({
+  card: {
+    gap: 6,
+    paddingTop: 8,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
+  },
+  text: {justifyContent: 'center'},
+}));

@@ -1,0 +1,148 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, View} from 'react-native';
+import type {Totals} from '../../diving';
+import {websiteSchema, type Person, type Shop} from '../../models';
+import {layout} from '../../stylesheets';
+import {useFormat} from '../common/useFormat';
+import {accountIcons} from '../community/Links';
+import {PostsPreview} from '../community/PostLists';
+import {DivesPreview} from '../community/SharedDives';
+import {Icon, LabelledRow, LinkRow, Pill, Section, Words} from '../generic';
+import {totalTimeText} from '../logbook/diveText';
+import {PositionRow} from '../spots/PositionRow';
+
+type HeadProps = {
+  person: Pick<Person, 'displayName' | 'accountType' | 'experienceLevel'>;
+};
+
+export const PersonHead = ({person}: HeadProps): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <View style={layout.row}>
+      <Icon name={accountIcons[person.accountType]} size={48} />
+      <View style={[layout.fill, layout.tight]}>
+        <Words kind="heading">{person.displayName}</Words>
+        <View style={layout.wrap}>
+          <Pill text={t(`people.type.${person.accountType}`)} />
+          <Pill text={t(`people.level.${person.experienceLevel}`)} />
+        </View>
+      </View>
+    </View>
+  );
+};
+
+type FiguresProps = {
+  divesLabel: string;
+  totals: Totals;
+  certCount: number;
+  follows?: Pick<Person, 'followerCount' | 'followingCount'>;
+};
+
+export const Figures = ({
+  divesLabel,
+  totals,
+  certCount,
+  follows,
+}: FiguresProps): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <View>
+      <LabelledRow label={divesLabel} value={format.number(totals.dives)} />
+      {totals.dives > 0 && (
+        <>
+          <LabelledRow
+            label={t('people.bottomTime')}
+            value={totalTimeText(t, format, totals.bottomSec)}
+          />
+          <LabelledRow
+            label={t('people.deepest')}
+            value={format.depth(totals.deepestM)}
+          />
+        </>
+      )}
+      <LabelledRow
+        label={t('people.certifications')}
+        value={format.number(certCount)}
+      />
+      {follows && (
+        <>
+          <LabelledRow
+            label={t('people.followers')}
+            value={format.number(follows.followerCount)}
+          />
+          <LabelledRow
+            label={t('people.following')}
+            value={format.number(follows.followingCount)}
+          />
+        </>
+      )}
+    </View>
+  );
+};
+
+export const ShopDetails = ({
+  id,
+  shop,
+}: {
+  id: string;
+  shop: Shop;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const website = websiteSchema.safeParse(shop.website).data;
+  return (
+    <Section title={shop.name}>
+      {shop.services.length > 0 && (
+        <View style={layout.tight}>
+          <Words kind="label">{t('people.shop.services')}</Words>
+          {shop.services.map((service, index) => (
+            <Words key={index}>{service}</Words>
+          ))}
+        </View>
+      )}
+      <PositionRow kind="shop" place={{...shop, id}} />
+      {website && (
+        <LinkRow
+          icon="globe"
+          title={website}
+          onPress={() => Linking.openURL(website)}
+        />
+      )}
+    </Section>
+  );
+};
+
+/** What a person has shared, as far as the reader may see it. */
+export const SharedByPerson = ({person}: {person: Person}): ReactElement => {
+  const {t} = useTranslation();
+  const {id, accountType} = person;
+  return (
+    <>
+      {accountType === 'shop' && (
+        <DivesPreview
+          title={t('people.shop.dives')}
+          empty={t('people.shop.noDives')}
+          filter={{of: 'shop', id}}
+        />
+      )}
+      {accountType === 'photographer' && (
+        <DivesPreview
+          title={t('people.gallery')}
+          empty={t('people.noPhotos')}
+          filter={{of: 'gallery', id}}
+        />
+      )}
+      <DivesPreview
+        title={t('people.sharedDives')}
+        empty={t('people.noDives')}
+        filter={{of: 'diver', id}}
+      />
+      <PostsPreview
+        title={t('people.posts')}
+        empty={t('people.noPosts')}
+        filter={{authorId: id}}
+      />
+    </>
+  );
+};

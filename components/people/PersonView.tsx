@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  failureOf,
+  selectUser,
+  useAppSelector,
+  useFollowMutation,
+  usePersonQuery,
+} from '../../store';
+import {Remote} from '../community/Remote';
+import {Button, FailureBanner, Page} from '../generic';
+import type {ScreenProps} from '../navigation/routes';
+import {Figures, PersonHead, SharedByPerson, ShopDetails} from './PersonPage';
+
+export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
+  const {t} = useTranslation();
+  const {userId} = route.params;
+  const own = useAppSelector(selectUser)?.id === userId;
+  const query = usePersonQuery(userId);
+  const [follow, {isLoading, error}] = useFollowMutation();
+  const followed = query.currentData?.followed;
+  return (
+    <Page
+      footer={
+        !own &&
+        followed !== undefined && (
+          <>
+            <FailureBanner failure={failureOf(error)} />
+            <Button
+              kind={followed ? 'plain' : 'main'}
+              label={t(followed ? 'people.unfollow' : 'people.follow')}
+              busy={isLoading || query.isFetching}
+              onPress={() => follow({userId, followed: !followed})}
+            />
+          </>
+        )
+      }>
+      <Remote query={query}>
+        {person => (
+          <>
+            <PersonHead person={person} />
+            {person.shop && <ShopDetails id={person.id} shop={person.shop} />}
+            <Figures
+              divesLabel={t('people.sharedDives')}
+              totals={person.figures}
+              certCount={person.certCount}
+              follows={person}
+            />
+            <SharedByPerson person={person} />
+          </>
+        )}
+      </Remote>
+    </Page>
+  );
+};

@@ -1,0 +1,40 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Place, PlaceKind} from '../../models';
+import {LinkRow, Sheet} from '../generic';
+import {PinMap} from '../map';
+import {useDegrees} from '../map/useDegrees';
+import {asPins} from './useSpotPins';
+
+type Props = {kind: PlaceKind; place: Place};
+
+/** Where a spot or a shop lies. A tap shows it on the map. */
+export const PositionRow = ({kind, place}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const degrees = useDegrees();
+  const [open, setOpen] = useState(false);
+  const pins = useMemo(() => asPins(kind, [place]), [kind, place]);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <LinkRow
+        icon="pin"
+        title={t('spots.coordinates', {
+          latitude: degrees.lat(place.lat),
+          longitude: degrees.lng(place.lng),
+        })}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={place.name} onClose={close}>
+          <View style={styles.map}>
+            <PinMap pins={pins} onPinPress={close} />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({map: {height: 360}});

@@ -1,0 +1,80 @@
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {isShippedTip, rankTips, recentPattern} from '../../diving/community';
+import type {Tip} from '../../models';
+import {
+  failureOf,
+  selectDivesById,
+  selectUser,
+  useAppSelector,
+  useRateTipMutation,
+  useTipsQuery,
+} from '../../store';
+import {layout} from '../../stylesheets';
+import {Remote} from '../community/Remote';
+import {
+  Button,
+  EmptyState,
+  FailureBanner,
+  Page,
+  Panel,
+  Pill,
+  Words,
+} from '../generic';
+
+const TipCard = ({tip}: {tip: Tip}): ReactElement => {
+  const {t} = useTranslation();
+  const [rate, {error}] = useRateTipMutation();
+  const {id, level, tags, text, helpful} = tip;
+  return (
+    <Panel role="article">
+      <View style={layout.wrap}>
+        <Pill text={t(`people.level.${level}`)} />
+        {tags.map(tag => (
+          <Pill key={tag} text={t(`tips.tag.${tag}`)} />
+        ))}
+      </View>
+      <Words>{isShippedTip(id) ? t(`tips.text.${id}`) : text}</Words>
+      <View style={layout.columns}>
+        <Button
+          icon={helpful ? 'success' : 'pending'}
+          label={t(helpful ? 'tips.markedHelpful' : 'tips.helpful')}
+          style={layout.column}
+          onPress={() => rate({id, helpful: !helpful})}
+        />
+        <Button
+          kind="quiet"
+          label={t('tips.dismiss')}
+          style={layout.column}
+          onPress={() => rate({id, dismissed: true})}
+        />
+      </View>
+      <FailureBanner failure={failureOf(error)} />
+    </Panel>
+  );
+};
+
+export const TipsView = (): ReactElement => {
+  const {t} = useTranslation();
+  const level = useAppSelector(selectUser)?.experienceLevel ?? 'beginner';
+  const dives = useAppSelector(selectDivesById);
+  const pattern = useMemo(() => recentPattern(Object.values(dives)), [dives]);
+  return (
+    <Page>
+      <Words colour="muted">{t('tips.intro')}</Words>
+      <Remote query={useTipsQuery()}>
+        {tips => {
+          // A newer server may ship tips whose text this app lacks.
+          const readable = tips.filter(tip => tip.text || isShippedTip(tip.id));
+          const ranked = rankTips(readable, level, pattern);
+          return ranked.length > 0 ? (
+            ranked.map(tip => <TipCard key={tip.id} tip={tip} />)
+          ) : (
+            <EmptyState icon="tip" text={t('tips.none')} />
+          );
+        }}
+      </Remote>
+    </Page>
+  );
+};

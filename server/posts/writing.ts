@@ -1,0 +1,99 @@
+import {and, eq, type SQL} from 'drizzle-orm';
+import {isAchievementCode} from '../../diving/community';
+import {postFault, type PostDraft} from '../../models';
+import type {UserRow} from '../accounts/schema';
+import {idTaken} from '../community/shared';
+import type {Db} from '../database';
+import {Refusal} from '../http/refusal';
+import {announce} from '../live/events';
+import {attachPhotos, releasePhotos} from '../media/uses';
+import {spots} from '../spots/schema';
+import {dives} from '../sync/schema';
+import {posts} from './schema';
+
+const checkDraft = async (tx: Db, author: UserRow, draft: PostDraft) => {
+  const {kind, diveId, spotId, achievement} = draft;
+  const fault = postFault(draft);
+  if (fault) {
+    throw new Refusal(400, fault);
+  }
+  if (achievement !== null && !isAchievementCode(achievement)) {
+    throw new Refusal(400, 'badRequest', 'body.achievement: is unknown');
+  }
+  if (kind === 'spot' && author.accountType !== 'shop') {
+    throw new Refusal(403, 'shopsOnly');
+  }
+  if (spotId && (await tx.$count(spots, eq(spots.id, spotId))) === 0) {
+    throw new Refusal(404, 'spotGone');
+  }
+  if (diveId) {
+    const [dive] = await tx
+      .select({privacy: dives.privacy})
+      .from(dives)
+      .where(and(eq(dives.ownerId, author.id), eq(dives.id, diveId)));
+    if (!dive) {
+      throw new Refusal(404, 'diveNotOnServer');
+    }
+    if (dive.privacy === 'private') {
+      throw new Refusal(409, 'divePrivate');
+    }
+  }
+};
+
+export const storePost = async (
+  tx: Db,
+  author: UserRow,
+  draft: PostDraft,
+  createdAt: Date,
+): Promise<void> => {
+  await checkDraft(tx, author, draft);
+  const [fresh] = await tx
+    .insert(posts)
+    .values({...draft, authorId: author.id, createdAt})
+    .onConflictDoNothing()
+    .returning({id: posts.id});
+  const isOwn = and(eq(posts.id, draft.id), eq(posts.authorId, author.id));
+  if (fresh) {
+    await attachPhotos(tx, author.id, draft.photoKeys, {
+      holder: 'post',
+      holderId: draft.id,
+    });
+  } else if ((await tx.$count(posts, isOwn)) === 0) {
+    throw idTaken();
+  }
+};
+
+/** Deletes the post that meets the condition, with its photos. */
+export const dropPost = async (
+  tx: Db,
+  condition: SQL | undefined,
+): Promise<void> => {
+  const [dropped] = await tx
+    .delete(posts)
+    .where(condition)
+    .returning({id: posts.id});
+  if (!dropped) {
+    throw new Refusal(404, 'postGone');
+  }
+  await releasePhotos(tx, {holder: 'post', holderId: dropped.id});
+  await announce(tx, dropped.id, {type: 'gone'});
+};
+
+export const isShown = (postId: string): SQL | undefined =>
+  and(eq(posts.id, postId), eq(posts.hidden, false));
+
+/** Locks a shown post, so that its counts and their events keep one order. */
+export const holdPost = async (
+  tx: Db,
+  postId: string,
+): Promise<{likeCount: number; commentCount: number}> => {
+  const [post] = await tx
+    .select({likeCount: posts.likeCount, commentCount: posts.commentCount})
+    .from(posts)
+    .where(isShown(postId))
+    .for('no key update');
+  if (!post) {
+    throw new Refusal(404, 'postGone');
+  }
+  return post;
+};

@@ -1,0 +1,82 @@
+import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import {liveBeatMs, type LiveEvent, type Services} from '../../models';
+import type {RootState} from '../reducer';
+import {
+  addComment,
+  amendPost,
+  forgetPost,
+  refetchPost,
+  type CacheChange,
+} from './postCache';
+import {postQueries} from './postQueries';
+
+const firstPauseMs = 1000;
+const longestPauseMs = 30_000;
+
+/** Doubles with each failure. The random half keeps a crowd from returning at once. */
+const pauseAfter = (failures: number): number =>
+  Math.min(longestPauseMs, firstPauseMs * 2 ** failures) *
+  (0.5 + Math.random() / 2);
+
+const changeFor = (postId: string, event: LiveEvent): CacheChange | null => {
+  switch (event.type) {
+    case 'ready':
+      return refetchPost(postId);
+    case 'likes':
+      return amendPost(postId, {likeCount: event.likeCount});
+    case 'comment':
+      return addComment(postId, event);
+    case 'gone':
+      return forgetPost(postId);
+    case 'beat':
+      return null;
+  }
+};
+
+/** Keeps an open post up to date, until the function that it returns is called. */
+export const watchPost =
+  (
+    postId: string,
+  ): ThunkAction<() => void, RootState, Services, UnknownAction> =>
+  (dispatch, getState, {live, backend}) => {
+    let failures = 0;
+    let close = (): void => {};
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const after = (delayMs: number, next: () => void) => {
+      clearTimeout(timer);
+      timer = setTimeout(next, delayMs);
+    };
+    const stop = () => {
+      clearTimeout(timer);
+      close();
+    };
+    const onDrop = () => {
+      stop();
+      // The reply tells a hidden post from a lost connection.
+      dispatch(refetchPost(postId));
+      after(pauseAfter(failures++), connect);
+    };
+    const expectBeat = () => after(2 * liveBeatMs, onDrop);
+    const onEvent = (event: LiveEvent) => {
+      expectBeat();
+      // A line that opens and falls at once is still failing.
+      failures = event.type === 'ready' ? failures : 0;
+      const change = changeFor(postId, event);
+      if (change) {
+        dispatch(change);
+      }
+    };
+    const connect = () => {
+      if (
+        postQueries.endpoints.post.select(postId)(getState()).error ===
+        'postGone'
+      ) {
+        dispatch(forgetPost(postId));
+      } else {
+        expectBeat();
+        close = live(backend.address, postId, {onEvent, onDrop});
+      }
+    };
+    connect();
+    return stop;
+  };

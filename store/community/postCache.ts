@@ -1,0 +1,79 @@
+import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import type {Post, PostComment} from '../../models';
+import {postQueries} from './postQueries';
+
+const {util, endpoints} = postQueries;
+
+type State = Parameters<typeof util.selectCachedArgsForQuery>[0];
+export type CacheChange = ThunkAction<void, State, unknown, UnknownAction>;
+
+const changeLists =
+  (change: (posts: Post[]) => void): CacheChange =>
+  (dispatch, getState) => {
+    for (const filter of util.selectCachedArgsForQuery(getState(), 'posts')) {
+      dispatch(
+        util.updateQueryData('posts', filter, ({pages}) =>
+          pages.forEach(page => change(page.items)),
+        ),
+      );
+    }
+  };
+
+export const refetchPost =
+  (id: string): CacheChange =>
+  dispatch => {
+    dispatch(util.invalidateTags([{type: 'post', id}]));
+  };
+
+/** Changes a post wherever it is shown, so that no list loses its place. */
+export const amendPost =
+  (id: string, fields: Partial<Post>): CacheChange =>
+  (dispatch, getState) => {
+    const amend = (post?: Post) => {
+      Object.assign(post ?? {}, fields);
+    };
+    dispatch(changeLists(posts => amend(posts.find(post => post.id === id))));
+    dispatch(util.updateQueryData('post', id, amend));
+    // A reply that is on its way may be older than this change.
+    const queries = [endpoints.post, endpoints.comments];
+    if (queries.some(({select}) => select(id)(getState()).isLoading)) {
+      dispatch(refetchPost(id));
+    }
+  };
+
+export const forgetPost =
+  (id: string): CacheChange =>
+  dispatch => {
+    dispatch(
+      changeLists(posts => {
+        const index = posts.findIndex(post => post.id === id);
+        if (index >= 0) {
+          posts.splice(index, 1);
+        }
+      }),
+    );
+    dispatch(refetchPost(id));
+  };
+
+/** One's own comment arrives twice: as the reply, and by the socket. */
+export const addComment =
+  (
+    postId: string,
+    {comment, commentCount}: {comment: PostComment; commentCount: number},
+  ): CacheChange =>
+  dispatch => {
+    let known = false;
+    dispatch(
+      util.updateQueryData('comments', postId, ({pages}) => {
+        known = pages.some(page =>
+          page.items.some(({id}) => id === comment.id),
+        );
+        if (!known) {
+          pages[0]?.items.unshift(comment);
+        }
+      }),
+    );
+    if (!known) {
+      dispatch(amendPost(postId, {commentCount}));
+    }
+  };

@@ -1,0 +1,36 @@
+import type {Paged, Post, PostComment, PostFilter} from '../../models';
+import {postRoutes} from '../../protocol/http';
+import {ask, byCursor, communityApi, type Cursor} from './api';
+
+export const postQueries = communityApi.injectEndpoints({
+  endpoints: build => ({
+    posts: build.infiniteQuery<Paged<Post>, PostFilter, Cursor>({
+      infiniteQueryOptions: byCursor,
+      queryFn: ({queryArg: filter, pageParam}, api) => {
+        const query = {...pageParam, limit: filter.limit};
+        if ('tab' in filter) {
+          return ask(api, postRoutes.feed, {
+            query: {...query, tab: filter.tab},
+          });
+        }
+        return 'authorId' in filter
+          ? ask(api, postRoutes.postsBy, {params: {id: filter.authorId}, query})
+          : ask(api, postRoutes.postsAt, {
+              params: {id: filter.spotId},
+              query: {...query, kind: filter.kind},
+            });
+      },
+      providesTags: ['posts'],
+    }),
+    post: build.query<Post, string>({
+      queryFn: (id, api) => ask(api, postRoutes.post, {params: {id}}),
+      providesTags: (_post, _error, id) => [{type: 'post', id}],
+    }),
+    comments: build.infiniteQuery<Paged<PostComment>, string, Cursor>({
+      infiniteQueryOptions: byCursor,
+      queryFn: ({queryArg: id, pageParam: query}, api) =>
+        ask(api, postRoutes.comments, {params: {id}, query}),
+      providesTags: (_pages, _error, id) => [{type: 'post', id}],
+    }),
+  }),
+});

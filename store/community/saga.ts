@@ -1,0 +1,110 @@
+import {
+  call,
+  debounce,
+  all,
+  put,
+  select,
+  take,
+  takeEvery,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import {
+  Failure,
+  postFault,
+  type PostDraft,
+  type TicketDraft,
+} from '../../models';
+import {accountRoutes, benefitRoutes, postRoutes} from '../../protocol/http';
+import {command} from '../core/command';
+import {getServices} from '../core/context';
+import {entriesStored, entryKey} from '../records/slice';
+import {getVault, transact} from '../records/vault';
+import type {RootState} from '../reducer';
+import {callServer} from '../session/server';
+import {communityApi} from './api';
+
+const {invalidateTags} = communityApi.util;
+
+function* sendPhotos(keys: string[]): SagaGenerator<void> {
+  const {backend} = yield* getServices();
+  const {photos} = yield* getVault();
+  for (const key of keys) {
+    const formPart = yield* call(photos.formPart, key);
+    if (!formPart) {
+      throw new Failure('photoUnreadable');
+    }
+    yield* call(backend.uploadPhoto, key, formPart);
+  }
+}
+
+function* sendRecordNow(kind: 'dive', id: string): SagaGenerator<void> {
+  while (
+    yield* select(
+      (state: RootState) => state.records.waiting[entryKey(kind, id)],
+    )
+  ) {
+    yield* take(entriesStored.type);
+  }
+}
+
+function* shareDive(id: string, mayUnveil: boolean): SagaGenerator<void> {
+  // Offline, nothing may be queued, least of all a dive made public.
+  yield* callServer(accountRoutes.health, {});
+  yield* transact(async transaction => {
+    const dive = (await transaction.get('dive', id))?.record;
+    if (!dive) {
+      throw new Failure('recordDeleted');
+    }
+    if (dive.privacy === 'private') {
+      if (!mayUnveil) {
+        throw new Failure('divePrivate');
+      }
+      await transaction.save('dive', {...dive, privacy: 'public'});
+    }
+  });
+  yield* sendRecordNow('dive', id);
+}
+
+/** `mayUnveil` is the diver's consent to make a private dive public. */
+export const publishPost = command(
+  'community/publish',
+  function* ({draft, mayUnveil}: {draft: PostDraft; mayUnveil: boolean}) {
+    const fault = postFault(draft);
+    if (fault) {
+      throw new Failure(fault);
+    }
+    yield* sendPhotos(draft.photoKeys);
+    if (draft.diveId) {
+      yield* shareDive(draft.diveId, mayUnveil);
+    }
+    yield* callServer(postRoutes.publish, {body: draft});
+    yield* put(invalidateTags(['posts']));
+  },
+);
+
+export const sendTicket = command(
+  'community/ticket',
+  function* (draft: TicketDraft) {
+    yield* sendPhotos(draft.photoKeys);
+    yield* callServer(benefitRoutes.openTicket, {body: draft});
+    yield* put(invalidateTags(['tickets']));
+  },
+);
+
+const settleMs = 300;
+
+const isSynced = (kind: 'dive' | 'device') => (action: {type: string}) =>
+  entriesStored.match(action) &&
+  action.payload.some(entry => entry.kind === kind && !entry.unsent);
+
+/** A synced dive changes what is shared, and a synced computer may now be registered. */
+export function* communitySaga(): SagaGenerator<void> {
+  yield* all([
+    debounce(settleMs, isSynced('dive'), function* () {
+      yield* put(invalidateTags(['posts', 'post', 'people', 'trends']));
+    }),
+    takeEvery(isSynced('device'), function* () {
+      yield* put(invalidateTags(['benefits']));
+    }),
+  ]);
+}
