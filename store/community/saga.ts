@@ -3,8 +3,6 @@ import {
   debounce,
   all,
   put,
-  select,
-  take,
   takeEvery,
   type SagaGenerator,
 } from 'typed-redux-saga';
@@ -17,10 +15,10 @@ import {
 import {accountRoutes, benefitRoutes, postRoutes} from '../../protocol/http';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
-import {entriesStored, entryKey} from '../records/slice';
+import {entriesStored} from '../records/slice';
 import {getVault, transact} from '../records/vault';
-import type {RootState} from '../reducer';
 import {callServer} from '../session/server';
+import {sendRecordNow} from '../sync/now';
 import {communityApi} from './api';
 
 const {invalidateTags} = communityApi.util;
@@ -34,16 +32,6 @@ function* sendPhotos(keys: string[]): SagaGenerator<void> {
       throw new Failure('photoUnreadable');
     }
     yield* call(backend.uploadPhoto, key, formPart);
-  }
-}
-
-function* sendRecordNow(kind: 'dive', id: string): SagaGenerator<void> {
-  while (
-    yield* select(
-      (state: RootState) => state.records.waiting[entryKey(kind, id)],
-    )
-  ) {
-    yield* take(entriesStored.type);
   }
 }
 
