@@ -34,17 +34,20 @@ const fault = fc.oneof(
   fc.record({loseChunkOut: fc.oneof(fc.nat(10), fc.nat(105))}),
   fc.record({dropAfterBytesIn: fc.nat(700)}),
   fc.record({dropAfterBytesOut: fc.nat(2100)}),
-  fc.record({
-    ignoreKey: fc.constantFrom(
-      'gfLow',
-      'gfHigh',
-      'brightness',
-      'gas1.o2',
-      'gas2.mod',
-      'gas3.enabled',
-      'diveMode',
-    ),
-  }),
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      ignoreKey: fc.constantFrom(
+        'gfLow',
+        'gfHigh',
+        'brightness',
+        'gas1.o2',
+        'gas2.mod',
+        'gas3.enabled',
+        'diveMode',
+      ),
+    }),
+  },
   fc.constantFrom(
     {diveStartsAfterRead: true},
     {vanishAfterWrite: true},
