@@ -48,6 +48,7 @@ export const FormText = <Values extends FieldValues>({
   return (
     <TextField
       {...input}
+      ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
       error={fieldState.error?.message}

@@ -52,12 +52,17 @@ export const serveLive = async (
     }
   }, liveBeatMs).unref();
 
-  await listen(liveChannel, payload => {
-    const text = payload.slice(idLength);
-    readers
-      .get(payload.slice(0, idLength))
-      ?.forEach(socket => send(socket, text));
-  });
+  await listen(
+    liveChannel,
+    payload => {
+      const text = payload.slice(idLength);
+      readers
+        .get(payload.slice(0, idLength))
+        ?.forEach(socket => send(socket, text));
+    },
+    // Events were missed while the database was away, so every reader refetches.
+    () => clients.forEach(socket => send(socket, signal('ready'))),
+  );
 
   app.get<{Params: {id: string}}>(
     livePath,

@@ -19,7 +19,8 @@ import {entriesStored} from '../records/slice';
 import {getVault, transact} from '../records/vault';
 import {callServer} from '../session/server';
 import {sendRecordNow} from '../sync/now';
-import {communityApi} from './api';
+import {roundEnded} from '../sync/slice';
+import {communityApi, tagTypes} from './api';
 
 const {invalidateTags} = communityApi.util;
 
@@ -85,6 +86,17 @@ const isSynced = (kind: 'dive' | 'device') => (action: {type: string}) =>
   entriesStored.match(action) &&
   action.payload.some(entry => entry.kind === kind && !entry.unsent);
 
+/** The sync notices first when the connection is back. */
+function* retryOnceOnline(): SagaGenerator<void> {
+  const {sync, community} = (yield* getVault()).getState();
+  const stranded = Object.values(community.queries).some(query =>
+    ['offline', 'serverUnreachable'].includes(String(query?.error)),
+  );
+  if (stranded && !sync.failure) {
+    yield* put(invalidateTags([...tagTypes]));
+  }
+}
+
 /** A synced dive changes what is shared, and a synced computer may now be registered. */
 export function* communitySaga(): SagaGenerator<void> {
   yield* all([
@@ -94,5 +106,6 @@ export function* communitySaga(): SagaGenerator<void> {
     takeEvery(isSynced('device'), function* () {
       yield* put(invalidateTags(['benefits']));
     }),
+    takeEvery(roundEnded, retryOnceOnline),
   ]);
 }

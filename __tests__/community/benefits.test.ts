@@ -1,0 +1,266 @@
+import {execFile} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {warrantyEndOf} from '../../diving/community';
+import {
+  benefitRoutes,
+  makerRoutes,
+  postRoutes,
+  tipRoutes,
+} from '../../protocol/http';
+import {seedTips} from '../../server/community';
+import {commands} from '../../server/maker/commands';
+import {putRecord} from '../server/support/records';
+import {makerToken, startServer} from '../server/support/server';
+import {feedIds, hide, openTicket, publish, ticketBody} from './support';
+
+let server, owner, other;
+beforeAll(async () => {
+  server = await startServer();
+}, 60_000);
+beforeEach(async () => {
+  server.clock.aheadMs = 0;
+  [owner, other] = [await server.addUser(), await server.addUser()];
+});
+afterAll(() => server.close());
+
+const benefits = user => user.call(benefitRoutes.benefits);
+const registered = async user => (await benefits(user)).registrations;
+const maker = (name, ...values) =>
+  commands[name].run(server.maker.call, ...values);
+const endAfter = ({registeredAt}, months) =>
+  warrantyEndOf(new Date(registeredAt), months);
+
+describe('registration', () => {
+  test('the first to pair a computer owns it, for 24 months of warranty', async () => {
+    expect(await benefits(owner)).toEqual({registrations: [], offers: []});
+    const device = await putRecord(owner, 'device');
+    const theirs = await putRecord(other, 'device', {
+      serial: ` ${device.serial.toUpperCase()}`,
+    });
+    const [registration] = await registered(owner);
+    expect(registration).toMatchObject({
+      deviceId: device.id,
+      extendedWarranty: false,
+      warrantyEnd: endAfter(registration, 24),
+    });
+    expect(await registered(other)).toEqual([]);
+    await expect(
+      other.call(benefitRoutes.openTicket, {body: ticketBody(theirs)}),
+    ).rejects.toThrow('notRegistered');
+
+    await putRecord(other, 'device', {serial: device.serial, model: 'hud'});
+    expect(await registered(other)).toHaveLength(1);
+  });
+
+  test('removing a computer and pairing it later does not restart its warranty', async () => {
+    const device = await putRecord(owner, 'device');
+    const before = await registered(owner);
+    server.clock.aheadMs = 100 * 86_400_000;
+    await putRecord(owner, 'device', {...device, paired: false});
+    await putRecord(owner, 'device', {
+      ...device,
+      extendedWarranty: true,
+      warrantyEnd: '2099-01-01',
+    });
+    expect(await registered(owner)).toEqual(before);
+  });
+
+  test('an extension gives 36 months from registration, however often it is given', async () => {
+    const {serial} = await putRecord(owner, 'device');
+    server.clock.aheadMs = 100 * 86_400_000;
+    await maker('extend', 'Handset', serial);
+    await maker('extend', 'handset', ` ${serial.toUpperCase()} `);
+    const [registration] = await registered(owner);
+    expect(registration).toMatchObject({
+      extendedWarranty: true,
+      warrantyEnd: endAfter(registration, 36),
+    });
+    await expect(maker('extend', 'hud', serial)).rejects.toThrow(
+      'notRegistered',
+    );
+  });
+
+  test('both lengths are settings', async () => {
+    const generous = await startServer({
+      env: {WARRANTY_MONTHS: '30', EXTENDED_WARRANTY_MONTHS: '60'},
+    });
+    const user = await generous.addUser();
+    const body = await putRecord(user, 'device');
+    const [plain] = await registered(user);
+    const extended = await generous.maker.call(makerRoutes.extend, {body});
+    await generous.close();
+    expect([plain.warrantyEnd, extended.warrantyEnd]).toEqual([
+      endAfter(plain, 30),
+      endAfter(plain, 60),
+    ]);
+  }, 60_000);
+
+  test('a released computer goes to the buyer, not back to the seller’s next sync', async () => {
+    const sold = await putRecord(owner, 'device');
+    await maker('release', 'handset', sold.serial);
+    await putRecord(owner, 'device', {...sold, firmware: '1.1'});
+    expect(await registered(owner)).toEqual([]);
+    await putRecord(other, 'device', {serial: sold.serial});
+    expect(await registered(other)).toHaveLength(1);
+  });
+
+  test('after a release by mistake, the owner removes the computer and pairs it again', async () => {
+    const device = await putRecord(owner, 'device');
+    await maker('release', 'handset', device.serial);
+    await putRecord(owner, 'device', {...device, paired: false});
+    await putRecord(owner, 'device', device);
+    expect(await registered(owner)).toHaveLength(1);
+  });
+});
+
+test('offers match the owner’s models until their last day', async () => {
+  const day = days =>
+    new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+  await maker('offer', 'Rebreather, hud', day(0), 'Ends today', 'Text');
+  await maker('offer', 'rebreather', day(-2), 'Over', 'Text');
+  await maker('offer', 'handset', day(9), 'For another model', 'Text');
+  await putRecord(owner, 'device', {model: 'rebreather'});
+  expect((await benefits(owner)).offers).toMatchObject([{title: 'Ends today'}]);
+  expect((await benefits(other)).offers).toEqual([]);
+  await expect(
+    maker('offer', 'hud', '2027-02-30', 'No such day', 'Text'),
+  ).rejects.toThrow('badRequest');
+});
+
+test('a ticket has priority whatever the phone says, and gets the maker’s answer', async () => {
+  const key = await owner.addPhoto();
+  const ticket = await openTicket(owner, {
+    priority: false,
+    status: 'closed',
+    photoKeys: [key],
+  });
+  await owner.call(benefitRoutes.openTicket, {
+    body: ticketBody({id: ticket.deviceId}, {id: ticket.id}),
+  });
+  const list = async user =>
+    (await user.call(benefitRoutes.tickets, {query: {}})).items;
+  expect(await list(owner)).toMatchObject([
+    {priority: true, status: 'open', answer: null},
+  ]);
+  expect(await list(other)).toEqual([]);
+  expect(await maker('tickets')).toMatchObject([
+    {id: ticket.id, owner: 'Test diver', photoKeys: [key]},
+  ]);
+
+  const file = join(server.context.settings.DATA_DIR, 'ticket.jpg');
+  await maker('photo', key, file);
+  expect(readFileSync(file)).toEqual(
+    Buffer.from(await owner.backend.downloadPhoto(key)),
+  );
+  await expect(maker('photo', key, file)).rejects.toMatchObject({
+    code: 'EEXIST',
+  });
+
+  await maker('answer', ticket.id, 'Soak it in fresh water.');
+  expect(await list(owner)).toMatchObject([
+    {status: 'answered', answer: 'Soak it in fresh water.'},
+  ]);
+  expect(await maker('tickets')).toEqual([]);
+  await maker('close', ticket.id, 'Replaced.');
+  expect(await list(owner)).toMatchObject([{status: 'closed'}]);
+  await expect(maker('answer', randomUUID(), 'Hello')).rejects.toThrow(
+    'ticketGone',
+  );
+});
+
+test('a dismissed tip never returns, and feedback is each diver’s own', async () => {
+  const {published: id} = await maker(
+    'tip',
+    'Advanced',
+    'Rinse it.',
+    'cold photo',
+  );
+  const rate = (tipId, body) =>
+    owner.call(tipRoutes.rateTip, {params: {id: tipId}, body});
+  const find = async (user, tipId) =>
+    (await user.call(tipRoutes.tips)).find(tip => tip.id === tipId);
+  await rate(id, {helpful: true});
+  await rate('flying', {dismissed: true});
+  await rate('flying', {helpful: true, dismissed: false});
+  await seedTips(server.context);
+  expect(await find(owner, id)).toEqual({
+    id,
+    level: 'advanced',
+    tags: ['cold', 'photo'],
+    text: 'Rinse it.',
+    helpful: true,
+  });
+  expect(await find(owner, 'flying')).toBeUndefined();
+  expect([await find(other, id), await find(other, 'flying')]).toMatchObject([
+    {helpful: false},
+    {text: null},
+  ]);
+  await expect(rate('nonsense', {helpful: true})).rejects.toThrow('tipGone');
+});
+
+test('the maker reviews hidden posts, and restores or removes each', async () => {
+  const [fair, foul] = [await publish(owner), await publish(owner)];
+  await hide(server, fair.id);
+  await hide(server, foul.id);
+  expect(await maker('hidden')).toMatchObject([
+    {id: fair.id, reasons: ['spam', 'spam', 'spam']},
+    {id: foul.id},
+  ]);
+  await maker('restore', fair.id);
+  await maker('remove', foul.id);
+  expect(await maker('hidden')).toEqual([]);
+  expect(await feedIds(other)).toEqual([fair.id]);
+});
+
+describe('the maker’s command, beside a running server', () => {
+  const run = (args, env = {}) =>
+    new Promise(resolve =>
+      execFile(
+        process.execPath,
+        ['--import', 'tsx', 'server/maker/main.ts', ...args],
+        {
+          env: {
+            ...process.env,
+            SERVER_URL: server.address,
+            MAKER_TOKEN: makerToken,
+            ...env,
+          },
+        },
+        (error, stdout, stderr) =>
+          resolve({code: error?.code ?? 0, stdout, stderr}),
+      ),
+    );
+
+  test('publishes news, and prints users’ control characters harmlessly', async () => {
+    const {stdout} = await run(['news', 'Firmware 3 is out']);
+    const {items} = await other.call(postRoutes.feed, {query: {tab: 'news'}});
+    expect(items).toMatchObject([
+      {id: JSON.parse(stdout).published, text: 'Firmware 3 is out'},
+    ]);
+
+    await openTicket(owner, {subject: 'a\u001b[2Jb\u009bc'});
+    expect((await run(['tickets'])).stdout).toContain('a\\u001b[2Jb\\u009bc');
+  }, 60_000);
+
+  test.each([
+    [
+      ['news', 'Text'],
+      {MAKER_TOKEN: 'wrong'},
+      /does not have this MAKER_TOKEN/,
+    ],
+    [['news', 'Text'], {MAKER_TOKEN: ''}, /Set MAKER_TOKEN/],
+    [['news', 'Two', 'words'], {}, /in quotes/],
+    [['tip', 'expert', 'Text'], {}, /body\.level/],
+  ])(
+    '%j with %j fails and says why',
+    async (args, env, reason) => {
+      expect(await run(args, env)).toMatchObject({
+        code: 1,
+        stderr: expect.stringMatching(reason),
+      });
+    },
+    60_000,
+  );
+});
