@@ -9,7 +9,8 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 import {failureCode} from '../../models';
-import {serveCommands} from '../core/command';
+import {communitySaga} from '../community/saga';
+import {refuseCommandsWhile, serveCommands} from '../core/command';
 import {getServices} from '../core/context';
 import {loadComputerNotes} from '../devices/notes';
 import {tidyPhotos} from '../photos/saga';
@@ -54,6 +55,7 @@ function* runAccount(
     yield* all([
       serveCommands('account'),
       call(syncSaga),
+      call(communitySaga),
       call(tidyPhotos),
       call(announceOpen),
     ]);
@@ -68,6 +70,7 @@ function* runAccount(
 /** Runs the open account's work, and stops all of it when the account closes. */
 export function* accountSaga(store: StoreAccess): SagaGenerator<void> {
   const lock = new Mutex();
+  yield* refuseCommandsWhile('account', () => !store.getState().account.ready);
   yield* takeLatest(
     [accountRequested.type, accountClosed.type],
     function* (action) {

@@ -47,8 +47,23 @@ function* runCommand({meta}: CommandAction): SagaGenerator<void> {
   }
 }
 
-export function* serveCommands(scope: Scope): SagaGenerator<void> {
-  const inScope = (action: {type: string}): action is CommandAction =>
+const inScope =
+  (scope: Scope) =>
+  (action: {type: string}): action is CommandAction =>
     (action as Partial<CommandAction>).meta?.scope === scope;
-  yield* takeEvery(inScope, runCommand);
+
+export function* serveCommands(scope: Scope): SagaGenerator<void> {
+  yield* takeEvery(inScope(scope), runCommand);
+}
+
+/** Answers the commands that come while nothing serves them, lest their senders wait for ever. */
+export function* refuseCommandsWhile(
+  scope: Scope,
+  unserved: () => boolean,
+): SagaGenerator<void> {
+  yield* takeEvery(inScope(scope), ({meta}: CommandAction) => {
+    if (unserved()) {
+      meta.settle({ok: false, failure: 'cancelled'});
+    }
+  });
 }
