@@ -45,13 +45,7 @@ export const FormText = <Values extends FieldValues>({
     name,
     rules: {validate: text => faultOf(text) ?? true},
   });
-  return (
-    <TextField
-      {...input}
-      ref={field.ref}
-      value={field.value}
-      onChangeText={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  const {ref, value, onChange: onChangeText} = field;
+  const binding = {ref, value, onChangeText, error: fieldState.error?.message};
+  return <TextField {...input} {...binding} />;
 };
