@@ -6,6 +6,8 @@ import {Banner, Button, FailureBanner} from '../generic';
 type Props = {
   /** The form's messages, by field. */
   errors: object;
+  /** Said in place of the usual words, for a fault that takes no focus. */
+  message?: string;
   failure: FailureCode | null;
   busy: boolean;
   onSave: () => void;
@@ -14,6 +16,7 @@ type Props = {
 /** A form's Save button, below the reason why the last try saved nothing. */
 export const SaveFooter = ({
   errors,
+  message,
   failure,
   busy,
   onSave,
@@ -22,7 +25,7 @@ export const SaveFooter = ({
   return (
     <>
       {Object.keys(errors).length > 0 ? (
-        <Banner tone="danger" text={t('logbook.notSaved')} />
+        <Banner tone="danger" text={message ?? t('logbook.notSaved')} />
       ) : (
         <FailureBanner failure={failure} />
       )}

@@ -10,12 +10,12 @@ import {Button, Icon, Pill, Touchable, Words} from '../generic';
 import {gearName, knownType} from './gearDraft';
 
 const typeIcons: Record<GearType, IconName> = {
-  regulator: 'mask',
-  bcd: 'mask',
+  regulator: 'regulator',
+  bcd: 'bcd',
   cylinder: 'cylinder',
   computer: 'computer',
   rebreather: 'rebreather',
-  suit: 'person',
+  suit: 'suit',
   light: 'tip',
   camera: 'camera',
   other: 'mask',

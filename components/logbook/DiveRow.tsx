@@ -33,7 +33,9 @@ export const DiveRow = memo(({dive, number, onPress}: Props): ReactElement => {
       <DiveThumbnail outlineM={dive.outlineM} number={number} />
       <View style={styles.lines}>
         <View style={styles.place}>
-          <Words kind="small">{format.dateTime(dive.startAt)}</Words>
+          <Words kind="small">
+            {format.dateTime(dive.startAt).replace(/ (?=[AP]M$)/, '\u00a0')}
+          </Words>
           {dive.source === 'simulated' && (
             <Pill tone="caution" text={t('logbook.practice')} />
           )}

@@ -80,6 +80,8 @@ export const SettingsSheet = (props: Props): ReactElement => {
   const {t} = useTranslation();
   const {plan, write, busy, refusal} = useWriter(props);
   const [edits, setEdits] = useState<SettingValues>({});
+  // Closing with edits first offers to apply or discard them.
+  const [leaving, setLeaving] = useState(false);
   const onEdits = useSteadyCallback((more: SettingValues) =>
     setEdits(before => ({...before, ...more})),
   );
@@ -91,13 +93,21 @@ export const SettingsSheet = (props: Props): ReactElement => {
   const findings = [...blocks, ...warnings];
   const held = props.computer.reading.values;
   const values = {...held, ...edits};
+  const edited = Object.keys(edits).length > 0;
   return (
     <Sheet
       title={t('simulator.settings')}
-      onClose={props.onClose}
+      onClose={edited && !leaving ? () => setLeaving(true) : props.onClose}
       footer={
         <>
           {refusal}
+          {leaving && (
+            <Button
+              kind="danger"
+              label={t('common.unsaved.discard')}
+              onPress={props.onClose}
+            />
+          )}
           <Button
             kind="main"
             label={t('simulator.apply')}

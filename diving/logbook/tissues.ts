@@ -1,5 +1,5 @@
 // Bühlmann ZHL-16C with compartment 1b. Half-times are in minutes, `a` in bar.
-const nitrogen = {
+export const nitrogen = {
   halfTimes: [
     5, 8, 12.5, 18.5, 27, 38.3, 54.3, 77, 109, 146, 187, 239, 305, 390, 498,
     635,
@@ -41,7 +41,7 @@ const nitrogen = {
     0.9653,
   ),
 };
-const helium = {
+export const helium = {
   halfTimes: [
     1.88, 3.02, 4.72, 6.99, 10.21, 14.48, 20.53, 29.11, 41.2, 55.19, 70.69,
     90.34, 115.29, 147.42, 188.24, 240.03,

@@ -24,8 +24,9 @@ export type Arrival = {
   text: string;
   /** Its place in the log, which is the same at every reading. */
   slot: string;
-  /** The last believable index before it, and up to it. */
-  before: number;
+  /** Listing from this index brings it again, with any that it skipped. */
+  relistFrom: number;
+  /** The last believable index, its own included. */
   through: number;
   /** Its index leaves out dives that should have come before it. */
   skips: boolean;
@@ -57,7 +58,8 @@ export const createExaminer = (
     through = advances ? index : before;
     strays = advances ? 0 : strays + 1;
     const skips = seen.size > 0 && through > before + 1;
-    const place = {slot, before, through, skips};
+    const relistFrom = Math.min(before, (index ?? Infinity) - 1);
+    const place = {slot, relistFrom, through, skips};
     if (read.fault || repeated) {
       const {startAt, fault = 'index'} = read;
       return {

@@ -30,7 +30,7 @@ function* readLog(
   {conversation, reading}: Visit,
   pass: Pass,
   since: number,
-): SagaGenerator<{through: number; doubt: number | null}> {
+): SagaGenerator<{through: number; doubt: number}> {
   const examine = createExaminer(pass.deviceId, since, reading.newestDiveIndex);
   const queue: Arrival[] = [];
   let ended = false;
@@ -46,14 +46,14 @@ function* readLog(
   listing.then(end, end);
 
   let through = since;
-  let doubt: number | null = null;
+  let doubt = Infinity;
   while (queue.length > 0 || !ended) {
     const batch = takeBatch(queue);
     if (batch.length === 0) {
       yield* call(() => new Promise<void>(resolve => (wake = resolve)));
     } else {
       const found = yield* transact(each => keepArrivals(each, pass, batch));
-      doubt ??= found;
+      doubt = Math.min(doubt, found);
       through = batch[batch.length - 1]?.through ?? through;
     }
   }
@@ -100,8 +100,9 @@ function* settleDoubt(open: Visit, pass: Pass): SagaGenerator<void> {
       throw new Failure('garbled');
     }
     const {doubt} = yield* readLog(open, {...pass, rereading: true}, since);
-    yield* transact(transaction => transaction.setValue(key, doubt));
-    since = doubt;
+    const next: number | null = doubt < Infinity ? doubt : null;
+    yield* transact(transaction => transaction.setValue(key, next));
+    since = next;
   }
 }
 

@@ -109,13 +109,13 @@ export const noteDoubt = async (
 
 /**
  * Stores dives with their samples, the cursor and any doubt, all or nothing.
- * Returns the index before the first dive that should be read again.
+ * Returns the index from which to list again, or Infinity.
  */
 export const keepArrivals = async (
   transaction: Transaction,
   pass: Pass,
   arrivals: Arrival[],
-): Promise<number | null> => {
+): Promise<number> => {
   const {deviceId, rereading} = pass;
   await transaction.prefetch(
     arrivals.flatMap(arrival => [
@@ -125,20 +125,20 @@ export const keepArrivals = async (
   );
   const rejected: Record<string, RejectedDive | null> = {};
   let added = 0;
-  let doubt: number | null = null;
+  let doubt = Infinity;
   for (const arrival of arrivals) {
-    const {dive, text, before} = arrival;
+    const {dive, text, relistFrom} = arrival;
     const key = rejectionKey(pass, arrival);
     if (!dive.fault) {
       const kept = await keepSound(transaction, pass, dive, arrival);
       added += Number(kept.added);
-      doubt ??= kept.doubted ? before : null;
+      doubt = kept.doubted ? Math.min(doubt, relistFrom) : doubt;
       if (await forgetRejection(transaction, key)) {
         rejected[key] = null;
       }
     } else {
       const confirmed = await keepRejected(transaction, key, dive, text);
-      doubt ??= confirmed ? null : before;
+      doubt = confirmed ? doubt : Math.min(doubt, relistFrom);
       rejected[key] = (await isInLogbook(transaction, deviceId, dive))
         ? null
         : dive;
@@ -153,7 +153,7 @@ export const keepArrivals = async (
   if (lastDiveIndex > device.lastDiveIndex) {
     await transaction.save('device', {...device, lastDiveIndex}, {minor: true});
   }
-  if (doubt !== null) {
+  if (doubt < Infinity) {
     await noteDoubt(transaction, deviceId, doubt);
   }
   const received = rereading ? 0 : arrivals.length;

@@ -51,7 +51,7 @@ const Grid = ({plot, width, height}: DrawingProps): ReactElement => {
   const floor = height - margin.bottom;
   return (
     <G>
-      <Text {...label} x={margin.left - 5} y={margin.top + 4} textAnchor="end">
+      <Text {...label} x={margin.left - 10} y={margin.top + 4} textAnchor="end">
         {format.unit(depthUnit(format.units))}
       </Text>
       {plot.depthTicks.map(({at, value}) => (
@@ -86,8 +86,14 @@ const Drawing = memo(({plot, width, height}: DrawingProps): ReactElement => {
     <G>
       <Defs>
         <LinearGradient id={water} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={palette.chartShallow} />
-          <Stop offset={1} stopColor={palette.chartDeep} />
+          <Stop
+            offset={0}
+            stopColor={dark ? palette.brand : palette.chartShallow}
+          />
+          <Stop
+            offset={1}
+            stopColor={dark ? palette.brand : palette.chartDeep}
+          />
         </LinearGradient>
       </Defs>
       <Polygon

@@ -11,6 +11,7 @@ import {
   selectUser,
   useAppSelector,
   useCommand,
+  usePlacesQuery,
 } from '../../../store';
 import {layout} from '../../../stylesheets';
 import {DeleteButton} from '../../common/DeleteButton';
@@ -99,6 +100,18 @@ const Gases = ({dive}: PartProps): ReactElement => {
   );
 };
 
+/** Its name needs a connection. */
+const TaggedShop = ({shopId}: {shopId: string}): ReactElement => {
+  const {t} = useTranslation();
+  const shop = usePlacesQuery('shop').data?.find(({id}) => id === shopId);
+  return (
+    <LabelledRow
+      label={t('logbook.fields.shop')}
+      value={shop?.name ?? t('logbook.detail.shopTagged')}
+    />
+  );
+};
+
 const Story = ({dive}: PartProps): ReactElement => {
   const {t} = useTranslation();
   const positionText = usePositionText();
@@ -125,6 +138,7 @@ const Story = ({dive}: PartProps): ReactElement => {
             value={dive.buddies.join(', ')}
           />
         )}
+        {dive.shopId && <TaggedShop shopId={dive.shopId} />}
         {dive.sitePosition && (
           <LabelledRow
             label={t('logbook.fields.position')}

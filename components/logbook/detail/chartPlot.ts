@@ -59,7 +59,7 @@ export const plotDive = (
   const low = Math.min(...warmth.map(point => point[1]));
   const high = Math.max(...warmth.map(point => point[1]));
   const warmthY = (tempC: number) =>
-    y(floorM * (0.95 - (0.35 * (tempC - low)) / Math.max(3, high - low)));
+    y(floorM * (0.88 - (0.35 * (tempC - low)) / Math.max(3, high - low)));
 
   const gridStep = units === 'metric' ? 10 : 30;
   return {

@@ -13,6 +13,7 @@ import {SaveFooter} from '../../common/SaveFooter';
 import {useDraftForm, useTextBinding} from '../../common/useDraftForm';
 import {Choice, Page, TextField, useLeaveGuard} from '../../generic';
 import type {ScreenProps} from '../../navigation/routes';
+import {ShopTagField} from '../../spots/ShopTagField';
 import {draftOfDive, readDiveDraft, type DiveDraft} from './diveDraft';
 import {FigureFields} from './FigureFields';
 import {GasFields} from './GasFields';
@@ -43,8 +44,10 @@ const StoryFields = ({control}: PartProps): ReactElement => {
 const SharingFields = ({control}: PartProps): ReactElement => {
   const {t} = useTranslation();
   const {field: privacy} = useController({control, name: 'privacy'});
+  const {field: shop} = useController({control, name: 'shopId'});
   return (
     <>
+      <ShopTagField value={shop.value} onChange={shop.onChange} />
       <Choice
         label={t('logbook.fields.privacy')}
         options={privacyLevels.map(value => ({
@@ -95,6 +98,7 @@ export const DiveEditor = ({
       footer={
         <SaveFooter
           errors={formState.errors}
+          message={formState.errors.gases?.message}
           failure={save.failure}
           busy={save.busy || resizing}
           onSave={submit}

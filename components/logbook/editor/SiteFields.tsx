@@ -7,6 +7,7 @@ import {layout} from '../../../stylesheets';
 import {useTextBinding} from '../../common/useDraftForm';
 import {Button, IconButton, Sheet, TextField, Words} from '../../generic';
 import {PositionPicker, type Pin} from '../../map';
+import {useSpotPins} from '../../spots/useSpotPins';
 import {usePositionText} from '../usePositionText';
 import type {PartProps} from './types';
 
@@ -27,6 +28,7 @@ const SiteMap = ({position, onChoose, onClose}: MapProps): ReactElement => {
       }>
       <PositionPicker
         value={position}
+        pins={useSpotPins()}
         onChange={onChoose}
         onPinPress={pin => {
           onChoose({lat: pin.lat, lng: pin.lng}, pin);

@@ -163,8 +163,7 @@ export const readDiveDraft = (
     const gases = readGases(draft.gases, saved?.gases ?? []);
     changes.gases = gases ?? [];
     if (!gases) {
-      // Each gas shows its own message.
-      fields.errors.gases = t('logbook.notSaved');
+      fields.errors.gases = t('logbook.editor.impossibleGas');
     }
   }
   if (fields.touched('photoTags') || fields.touched('photoKeys')) {

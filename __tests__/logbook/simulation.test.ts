@@ -1,0 +1,142 @@
+import {
+  diveMetrics,
+  displayAt,
+  simulateDive,
+  slotsFor,
+  tableValues,
+} from '../../diving';
+import {
+  answerGuestOffer,
+  countGuestDives,
+  savePracticeDive,
+  selectPairedDevices,
+  setUpPracticeComputer,
+  startPracticeComputers,
+} from '../../store';
+import {virtualModels} from '../../virtual';
+import {startApp} from '../support/app';
+import {divesOf, storedSamples} from '../support/importing';
+
+const handset = virtualModels.handset.factoryValues;
+const route = (...pairs) =>
+  pairs.map(([minutes, depthM]) => ({tSec: minutes * 60, depthM}));
+const withGases = (...gases) => ({
+  ...handset,
+  ...tableValues(slotsFor(gases, handset)),
+});
+const shownAt = (minute, waypoints, values = handset) =>
+  displayAt(simulateDive(waypoints, values), values, minute * 60);
+
+test('air at 30 m gives about a quarter of an hour at GF 100, and less at GF 70', () => {
+  const at = gfHigh =>
+    shownAt(1, route([1, 30], [40, 30]), {...handset, gfHigh}).noStopMin;
+  expect(at(100)).toBeGreaterThanOrEqual(14);
+  expect(at(100)).toBeLessThanOrEqual(17);
+  expect(at(70)).toBeLessThan(10);
+});
+
+test('the ceiling appears when the no-stop time runs out', () => {
+  const waypoints = route([1, 30], [40, 30]);
+  const {noStopMin} = shownAt(1, waypoints);
+  expect(shownAt(1 + noStopMin, waypoints)).toMatchObject({
+    ceilingM: null,
+    noStopMin: 0,
+  });
+  expect(shownAt(2 + noStopMin, waypoints).ceilingM).toBeGreaterThan(0);
+});
+
+test('the screen ends on the CNS that the logbook shows', () => {
+  const dive = simulateDive(route([2, 40], [30, 40]), handset);
+  const {cnsPct} = displayAt(dive, handset, dive.samples.at(-1)[0]);
+  expect(cnsPct).toBeCloseTo(diveMetrics(dive).cnsPct, 2);
+});
+
+test('deco gases are taken on the way up, each at its MOD, with no alarm for oxygen at 6 m', () => {
+  const values = withGases(
+    {o2: 18, he: 45, role: 'bottom'},
+    {o2: 50, he: 0, role: 'deco'},
+    {o2: 100, he: 0, role: 'deco'},
+  );
+  const waypoints = route([3, 60], [10, 60], [15, 21], [30, 6], [50, 6]);
+  expect(
+    [0.5, 10, 15, 40].map(minute => shownAt(minute, waypoints, values).gas.o2),
+  ).toEqual([18, 18, 50, 100]);
+  expect(shownAt(40, waypoints, values).alarms).toEqual([]);
+});
+
+test.each([
+  [
+    ['ppo2High', 'mod'],
+    3,
+    route([2, 40], [5, 40]),
+    withGases({o2: 32, he: 0, role: 'bottom'}),
+  ],
+  [['ppo2Low'], 0, route([2, 40]), withGases({o2: 10, he: 70, role: 'bottom'})],
+  [['ascent'], 5.5, route([2, 18], [5, 18], [6, 0]), handset],
+  [['ceiling'], 45, route([2, 40], [40, 40], [45, 3], [50, 3]), handset],
+  [
+    ['time'],
+    10,
+    route([2, 9], [20, 9]),
+    {...handset, timeAlarmOn: true, timeAlarmMin: 10},
+  ],
+  [
+    [],
+    45,
+    route([2, 40], [40, 40], [45, 3], [50, 3]),
+    {...handset, diveMode: 'gauge'},
+  ],
+])('the alarms are %j at minute %d', (alarms, minute, waypoints, values) =>
+  expect(shownAt(minute, waypoints, values).alarms).toEqual(alarms),
+);
+
+test('a rebreather holds its high setpoint at depth', () =>
+  expect(
+    shownAt(
+      10,
+      route([2, 30], [20, 30]),
+      virtualModels.rebreather.factoryValues,
+    ).ppo2,
+  ).toBe(1.3));
+
+test('the safety stop counts down at 5 m', () =>
+  expect(
+    shownAt(23, route([2, 18], [20, 18], [22, 5], [26, 5])).safetyStopSec,
+  ).toBeCloseTo(115, -1.5));
+
+test('the Simulator’s computers keep their own limits, and are never paired', async () => {
+  const app = await startApp();
+  const older = (await app.run(startPracticeComputers({units: 'imperial'}))).at(
+    -1,
+  );
+  const set = gfHigh =>
+    app.store.dispatch(
+      setUpPracticeComputer({computer: older, values: {gfHigh}}),
+    );
+  expect(await set(40)).toEqual({ok: false, failure: 'recordInvalid'});
+  expect((await set(50)).value.reading.values).toMatchObject({
+    gfHigh: 50,
+    units: 'imperial',
+  });
+  expect(selectPairedDevices(app.state())).toEqual([]);
+  expect(app.state().records.waiting).toEqual({});
+});
+
+test.each([true, false])(
+  'a guest’s practice dive is offered once (accepted: %s)',
+  async accepted => {
+    const guest = await startApp({user: null});
+    const dive = simulateDive(route([2, 18], [20, 18]), handset);
+    await guest.run(savePracticeDive(dive));
+    expect(await guest.run(countGuestDives())).toBe(0);
+    guest.store.stop();
+
+    const app = await startApp({disk: guest.disk});
+    expect(await app.run(countGuestDives())).toBe(1);
+    await app.run(answerGuestOffer(accepted));
+    expect(await app.run(countGuestDives())).toBe(0);
+    expect(
+      divesOf(app).map(each => [each.source, storedSamples(app, each)]),
+    ).toEqual(accepted ? [['simulated', dive.samples]] : []);
+  },
+);

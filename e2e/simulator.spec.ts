@@ -1,0 +1,105 @@
+import {expect, test} from '@playwright/test';
+import {button, field, signIn, text} from './support/app';
+import {row} from './support/devices';
+import {
+  choose,
+  diveRows,
+  figure,
+  fill,
+  inspect,
+  openSimulator,
+} from './support/logbook';
+import {newProfile, openProfiles} from './support/profiles';
+
+const savePracticeAsGuest = async page => {
+  await page.goto('/');
+  await button(page, 'Try dry-diving').click();
+  await expect(text(page, 'Not for planning real dives')).toBeVisible();
+  await button(page, 'Play').click();
+  await expect(figure(page, 'depth')).toContainText(/18\sm/);
+  await button(page, 'Save as practice dive').click();
+  await expect(text(page, 'Practice', true)).toBeVisible();
+};
+
+test('check 8: a guest’s practice dive shows "Practice" and stays out of Progress', async ({
+  page,
+}) => {
+  await savePracticeAsGuest(page);
+  await expect(button(page, 'Share to community')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await button(page, 'Practice dives').click();
+  await expect(diveRows(page)).toHaveText([/Practice/]);
+  await expect(button(page, 'Add a dive')).toHaveCount(0);
+  await button(page, 'Progress').click();
+  await expect(figure(page, 'Dives')).toHaveText('Dives0');
+  await expect(text(page, 'Not yet unlocked')).toHaveCount(6);
+});
+
+test('the guest’s practice dive is offered once after signing in', async ({
+  page,
+}) => {
+  await savePracticeAsGuest(page);
+  await signIn(page);
+  await expect(text(page, 'You saved 1 practice dive')).toBeVisible();
+  await inspect(page, 'guest-offer');
+  await button(page, 'Add to my logbook').click();
+  await expect(text(page, 'You saved')).toHaveCount(0);
+  await page.reload();
+  await diveRows(page).click();
+  await expect(page.getByRole('img', {name: /^Depth chart/})).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, 'You saved')).toHaveCount(0);
+});
+
+test('a changed setting sounds its alarm, and playing saves and pairs nothing', async ({
+  page,
+}) => {
+  await signIn(page);
+  await openSimulator(page);
+  await inspect(page, 'simulator');
+  await button(page, 'Change settings').click();
+  await page.getByRole('switch', {name: 'Depth alarm'}).click();
+  await page
+    .getByRole('textbox', {name: /^(Depth alarm|Alarm depth).*\(m\)/i})
+    .fill('15');
+  await inspect(page, 'simulator-settings');
+  await button(page, 'Apply settings').click();
+  await button(page, 'Play').click();
+  await expect(text(page, 'Depth alarm', true)).toBeVisible();
+  await button(page, 'Pause').click();
+  const paused = await figure(page, 'time').textContent();
+  await page.waitForTimeout(500);
+  await expect(figure(page, 'time')).toHaveText(paused);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', {name: /Battery/})).toHaveCount(0);
+  await page.reload();
+  await expect(text(page, 'No dives yet')).toBeVisible();
+});
+
+test('a saved trimix profile runs into deco on a deep dive', async ({page}) => {
+  await signIn(page);
+  await openProfiles(page);
+  await newProfile(page, 'Trimix');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await openSimulator(page);
+  await button(page, 'Try a saved profile').click();
+  await row(page.getByRole('dialog'), /^Trimix/).click();
+  await expect(text(page, 'now runs “Trimix')).toBeVisible();
+  await field(page, 'Waypoint 2: Dive time (min)').fill('1');
+  await expect(text(page, 'Must be later')).toBeVisible();
+  await expect(button(page, 'Save as practice dive')).toBeDisabled();
+  await inspect(page, 'simulator-waypoints');
+  await fill(page, {
+    'Waypoint 1: Depth (m)': '60',
+    'Waypoint 2: Depth (m)': '60',
+    'Waypoint 2: Dive time (min)': '25',
+  });
+  await choose(page, '300×');
+  await button(page, 'Play').click();
+  await expect(figure(page, 'gas')).toContainText('Trimix 18/45');
+  await expect(text(page, 'Above the ceiling')).toBeVisible({timeout: 20_000});
+  await button(page, 'Pause').click();
+  await expect(figure(page, 'ceiling')).toBeVisible();
+  await inspect(page, 'simulator-deco');
+});

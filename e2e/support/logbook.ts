@@ -1,0 +1,70 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect} from '@playwright/test';
+import {button, field, openTab, text} from './app';
+
+export const diveRows = page => page.getByRole('button', {name: /\d\smin$/});
+export const figure = (page, label) =>
+  page.getByTestId(label).filter({visible: true});
+export const choose = (page, name) =>
+  page.getByRole('radio', {name, exact: true}).click();
+
+export const fill = async (page, fields) => {
+  for (const [name, value] of Object.entries(fields)) {
+    await field(page, name).fill(value);
+  }
+};
+
+/** From the Logbook to the new dive's page. */
+export const addDive = async (page, fields) => {
+  await button(page, 'Add a dive').click();
+  await fill(page, {
+    'Maximum depth (m)': '18',
+    'Duration (min)': '45',
+    ...fields,
+  });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Share to community')).toBeVisible();
+};
+
+export const setLog = (page, dives) =>
+  page.evaluate(
+    given => globalThis.fleet.computers.handset.update({dives: given}),
+    dives,
+  );
+
+/** From Device Detail to the Logbook. */
+export const syncDives = async (page, report) => {
+  await button(page, 'Sync dives').click();
+  await expect(text(page, report)).toBeVisible();
+  await button(page, 'Open the logbook').click();
+  await expect(button(page, 'Add a dive')).toBeVisible();
+};
+
+export const openSimulator = async page => {
+  await openTab(page, 'Devices');
+  await page.getByRole('button', {name: /^Simulator/}).click();
+  await expect(button(page, 'Play')).toBeVisible();
+};
+
+/** No serious axe finding in light or dark. With SCREENSHOTS set to a folder, it keeps pictures. */
+export const inspect = async (page, name) => {
+  const folder = process.env.SCREENSHOTS;
+  for (const [colorScheme, width] of [
+    ['dark', 320],
+    ['light', 390],
+  ]) {
+    await page.emulateMedia({colorScheme});
+    await page.setViewportSize({width, height: 844});
+    // A sheet fades in, and axe would measure its contrast half way.
+    await page.waitForTimeout(350);
+    if (folder) {
+      await page.screenshot({path: `${folder}/${name}-${colorScheme}.png`});
+    }
+    const {violations} = await new AxeBuilder({page}).analyze();
+    expect(
+      violations
+        .filter(({impact}) => impact === 'serious' || impact === 'critical')
+        .map(({id, nodes}) => `${name} ${colorScheme} ${id}: ${nodes[0].html}`),
+    ).toEqual([]);
+  }
+};
