@@ -19,10 +19,11 @@ const phoneProject = platform => ({
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   testMatch: ['<rootDir>/__tests__/phone/**/*.test.ts?(x)'],
+  resolver: '<rootDir>/__tests__/support/phone/resolver.js',
   setupFiles: ['<rootDir>/__tests__/support/phone/setup.ts'],
   transform: {'\\.[cm]?[jt]sx?$': 'babel-jest'},
   transformIgnorePatterns: [
-    '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@shopify|@reduxjs|react-redux|redux-saga|immer|uuid|standard-navigation))',
+    '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@shopify|@reduxjs|react-redux|react-freeze|redux-saga|immer|uuid|standard-navigation))',
   ],
 });
 

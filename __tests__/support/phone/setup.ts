@@ -1,4 +1,10 @@
-// Libraries look their native module up once, as they load. Tests fill these in.
-import {NativeModules} from 'react-native';
+import './natives';
+import './hermes';
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
 
-Object.assign(NativeModules, {BlePlx: {}, RNPermissions: {}});
+// It renders nothing until the system has measured the screen.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
