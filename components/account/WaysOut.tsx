@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   deleteAccount,
   selectQueue,
@@ -8,8 +7,7 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
-import {layout} from '../../stylesheets';
-import {Banner, Button, ConfirmSheet, FailureBanner} from '../generic';
+import {Banner, Button, ConfirmSheet, FailureBanner, Section} from '../generic';
 
 type QuestionProps = {onClose: () => void};
 
@@ -55,7 +53,7 @@ export const WaysOut = (): ReactElement => {
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const close = (): void => setAsking(null);
   return (
-    <View style={layout.stack}>
+    <Section title={t('account.title')}>
       <Button
         label={t('account.signOut')}
         onPress={() => setAsking('signOut')}
@@ -68,6 +66,6 @@ export const WaysOut = (): ReactElement => {
       />
       {asking === 'signOut' && <SignOutQuestion onClose={close} />}
       {asking === 'delete' && <DeleteQuestion onClose={close} />}
-    </View>
+    </Section>
   );
 };

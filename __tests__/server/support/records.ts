@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {uploadRoutes} from '../../../protocol/http';
+import {syncRoutes, uploadRoutes} from '../../../protocol/http';
 
 export const samplesOf = count =>
   Array.from({length: count}, (_, step) => [
@@ -102,3 +102,15 @@ export const putRecord = async (user, kind, fields = {}) => {
 
 export const deleteRecord = (user, kind, id) =>
   upload(user, {kind, id, updatedAt: nextStamp(), record: null});
+
+/** Every version that the server holds for the user, page by page. */
+export const pullAll = async user => {
+  const changes = [];
+  for (let page = {cursor: 0, more: true}; page.more;) {
+    page = await user.call(syncRoutes.pullChanges, {
+      query: {after: page.cursor},
+    });
+    changes.push(...page.changes);
+  }
+  return changes;
+};

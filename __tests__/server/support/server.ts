@@ -43,7 +43,7 @@ export const jpeg = (width = 32, height = 24) =>
  */
 export const startServer = async ({
   env = {},
-  edition = undefined,
+  edition = production,
   logger = undefined,
 } = {}) => {
   const folder = mkdtempSync(join(tmpdir(), 'dive-server-'));
@@ -68,7 +68,7 @@ export const startServer = async ({
   const server = await buildServer({
     settings,
     database,
-    edition: edition ?? production(settings),
+    edition: edition(settings),
     now,
   });
   const address = await server.app.listen({host: '127.0.0.1', port: 0});
@@ -129,4 +129,13 @@ export const startServer = async ({
       rmSync(folder, {recursive: true, force: true});
     },
   };
+};
+
+/** The parts of `send` for a multipart upload. */
+export const formOf = async bytes => {
+  const form = new FormData();
+  form.append('photo', new Blob([bytes]));
+  const encoded = new Response(form);
+  const headers = {'content-type': encoded.headers.get('content-type')};
+  return {body: Buffer.from(await encoded.arrayBuffer()), headers};
 };

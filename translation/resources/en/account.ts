@@ -21,6 +21,7 @@ export const accountStrings = {
     finish: 'Start my logbook',
   },
   account: {
+    title: 'Account',
     settings: 'Settings',
     edit: 'Edit your details',
     language: 'Language',

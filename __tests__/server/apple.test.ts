@@ -1,0 +1,149 @@
+import Fastify from 'fastify';
+import {jwtVerify, SignJWT} from 'jose';
+import {createHash, generateKeyPairSync, randomUUID} from 'node:crypto';
+import {accountRoutes} from '../../protocol/http';
+import {users} from '../../server/accounts/schema';
+import {keepHouse} from '../../server/housekeeping';
+import {production} from '../../server/production';
+import {startServer} from './support/server';
+
+const issuer = 'https://appleid.apple.com';
+const bundle = 'app.divelogging';
+const rsa = () => generateKeyPairSync('rsa', {modulusLength: 2048});
+const appleKeys = rsa();
+const teamKeys = generateKeyPairSync('ec', {namedCurve: 'P-256'});
+
+const tokenOf = (claims, key = appleKeys.privateKey) =>
+  new SignJWT({
+    iss: issuer,
+    aud: bundle,
+    exp: Date.now() / 1000 + 600,
+    ...claims,
+  })
+    .setProtectedHeader({alg: 'RS256', kid: 'apple'})
+    .sign(key);
+
+/** A mock of Apple's three endpoints, on loopback. */
+const startApple = async () => {
+  const app = Fastify();
+  const apple = {codes: new Map(), revoked: [], down: false, app};
+  app.addContentTypeParser('*', {parseAs: 'string'}, async (_, form) => {
+    const fields = Object.fromEntries(new URLSearchParams(form));
+    await jwtVerify(fields.client_secret, teamKeys.publicKey, {
+      issuer: 'TEAM123456',
+      audience: issuer,
+      subject: fields.client_id,
+    });
+    if (apple.down) {
+      throw new Error('down');
+    }
+    return fields;
+  });
+  app.get('/auth/keys', async () => ({
+    keys: [{...appleKeys.publicKey.export({format: 'jwk'}), kid: 'apple'}],
+  }));
+  app.post('/auth/token', async ({body: {code}}, reply) => {
+    const sub = apple.codes.get(code);
+    return apple.codes.delete(code)
+      ? {refresh_token: `refresh-${sub}`, id_token: await tokenOf({sub})}
+      : reply.status(400).send({error: 'invalid_grant'});
+  });
+  app.post('/auth/revoke', async ({body: {token}}) => {
+    apple.revoked.push(token);
+    return '';
+  });
+  apple.address = await app.listen({host: '127.0.0.1', port: 0});
+  return apple;
+};
+
+let apple;
+let server;
+let edition;
+beforeAll(async () => {
+  apple = await startApple();
+  server = await startServer({
+    edition: settings => (edition = production(settings, apple.address)),
+    env: {
+      LOG_LEVEL: 'silent',
+      APPLE_TEAM_ID: 'TEAM123456',
+      APPLE_BUNDLE_ID: bundle,
+      APPLE_KEY_ID: 'KEY1234567',
+      APPLE_PRIVATE_KEY: teamKeys.privateKey.export({
+        format: 'pem',
+        type: 'pkcs8',
+      }),
+    },
+  });
+});
+afterEach(() => {
+  apple.down = false;
+  server.clock.aheadMs = 0;
+});
+afterAll(() => Promise.all([server.close(), apple.app.close()]));
+
+const signIn = async (sub, {claims, key, codeOf = sub} = {}) => {
+  const {challenge} = await server.guest.call(accountRoutes.challenge, {
+    body: {purpose: 'apple'},
+  });
+  const nonce = createHash('sha256').update(challenge).digest('hex');
+  const authorizationCode = randomUUID();
+  if (codeOf) {
+    apple.codes.set(authorizationCode, codeOf);
+  }
+  const identityToken = await tokenOf({sub, nonce, ...claims}, key);
+  return server.guest.call(accountRoutes.signInWithApple, {
+    body: {challenge, identityToken, authorizationCode},
+  });
+};
+
+const deleteAccountOf = ({token}) =>
+  server.clientWith(token).call(accountRoutes.deleteAccount);
+const isStillHeld = async ({userId}) => {
+  await keepHouse(server.context, edition.revokeApple);
+  return (await server.db.select().from(users)).some(({id}) => id === userId);
+};
+
+test('the account is keyed on Apple’s subject', async () => {
+  const first = await signIn('one');
+  expect(first.user).toBeNull();
+  expect((await signIn('one')).userId).toBe(first.userId);
+  expect((await signIn('two')).userId).not.toBe(first.userId);
+});
+
+test.each([
+  ['another signature', {key: rsa().privateKey}],
+  ['another issuer', {claims: {iss: 'https://apple.example'}}],
+  ['another app', {claims: {aud: 'app.other'}}],
+  ['a past expiry', {claims: {exp: Date.now() / 1000 - 5}}],
+  ['no expiry', {claims: {exp: undefined}}],
+  ['another nonce', {claims: {nonce: 'replayed'}}],
+  ['no nonce', {claims: {nonce: undefined}}],
+  ['an unknown code', {codeOf: null}],
+  ['another user’s code', {codeOf: 'two'}],
+])('a token with %s is refused', async (_, fault) => {
+  await expect(signIn('one', fault)).rejects.toThrow('signInFailed');
+});
+
+test('while Apple is down, the diver is asked to try again', async () => {
+  apple.down = true;
+  await expect(signIn('one')).rejects.toThrow('serverUnreachable');
+});
+
+test('deleting the account revokes it at Apple, as soon as Apple answers', async () => {
+  const grant = await signIn('leaving');
+  await deleteAccountOf(grant);
+  apple.down = true;
+  expect(await isStillHeld(grant)).toBe(true);
+  apple.down = false;
+  expect(await isStillHeld(grant)).toBe(false);
+  expect(apple.revoked).toEqual(['refresh-leaving']);
+});
+
+test('the same Apple ID starts afresh, and Apple can’t delay a purge past 30 days', async () => {
+  const grant = await signIn('returning');
+  await deleteAccountOf(grant);
+  expect((await signIn('returning')).userId).not.toBe(grant.userId);
+  apple.down = true;
+  server.clock.aheadMs = 26 * 86_400_000;
+  expect(await isStillHeld(grant)).toBe(false);
+});

@@ -1,0 +1,103 @@
+import {accountRoutes} from '../../protocol/http';
+import {createPasskey, enrol} from './support/passkey';
+import {startServer} from './support/server';
+
+const origin = 'https://dives.example';
+const fingerprint = Array(32).fill('FB').join(':');
+
+let server;
+let passkey;
+let user;
+beforeAll(async () => {
+  server = await startServer({
+    env: {
+      PUBLIC_URL: origin,
+      APPLE_TEAM_ID: 'TEAM123456',
+      APPLE_BUNDLE_ID: 'app.divelogging',
+      ANDROID_PACKAGE: 'app.divelogging',
+      ANDROID_CERT_SHA256: fingerprint.toLowerCase(),
+    },
+  });
+});
+beforeEach(async () => {
+  passkey = createPasskey(origin);
+  user = await enrol(server.address, passkey);
+});
+afterAll(() => server.close());
+
+const proof = async (sign = passkey.get, purpose = 'passkey') => {
+  const {challenge, options} = await server.guest.call(
+    accountRoutes.challenge,
+    {body: {purpose}},
+  );
+  return {challenge, credential: sign({rpId: 'dives.example', ...options})};
+};
+const signIn = body =>
+  server.guest.call(accountRoutes.signInWithPasskey, {body});
+
+test('a registered passkey signs in to its own account', async () => {
+  expect(await signIn(await proof())).toMatchObject({
+    userId: user.id,
+    user: {displayName: 'Test diver'},
+  });
+});
+
+test('the Android app signs in by the hash of its certificate', async () => {
+  const from = `android:apk-key-hash:${'-_v7'.repeat(10)}-_s`;
+  const body = await proof(options => passkey.get(options, {from}));
+  expect((await signIn(body)).userId).toBe(user.id);
+});
+
+test.each([
+  [
+    'another site',
+    options => passkey.get(options, {from: 'https://a.example'}),
+  ],
+  ['another domain', options => passkey.get({...options, rpId: 'a.example'})],
+  ['a locked phone', options => passkey.get(options, {unlocked: false})],
+  ['another challenge', options => passkey.get({...options, challenge: 'AA'})],
+  ['another key', options => createPasskey(origin, passkey.id).get(options)],
+  ['an unknown passkey', options => createPasskey(origin).get(options)],
+  ['a torn credential', options => ({...passkey.get(options), response: 7})],
+  ['the demo’s stand-in', () => ({standInUser: ''})],
+])('an assertion from %s is refused', async (_, sign) => {
+  await expect(signIn(await proof(sign))).rejects.toThrow('signInFailed');
+});
+
+test('a challenge works once, for five minutes, for its own purpose', async () => {
+  const [used, late] = [await proof(), await proof()];
+  await signIn(used);
+  await expect(signIn(used)).rejects.toThrow('signInFailed');
+  await expect(signIn(await proof(passkey.get, 'register'))).rejects.toThrow(
+    'signInFailed',
+  );
+  server.clock.aheadMs += 301_000;
+  await expect(signIn(late)).rejects.toThrow('signInFailed');
+});
+
+test('registering another’s credential id takes nothing over', async () => {
+  await expect(
+    enrol(server.address, createPasskey(origin, passkey.id)),
+  ).rejects.toThrow('signInFailed');
+  expect((await signIn(await proof())).userId).toBe(user.id);
+});
+
+test('a deleted account’s passkey opens nothing', async () => {
+  await user.call(accountRoutes.deleteAccount, {});
+  await expect(signIn(await proof())).rejects.toThrow('signInFailed');
+});
+
+test('the association files name the two apps', async () => {
+  const file = async name =>
+    (await server.guest.send('GET', `/.well-known/${name}`)).body;
+  expect(await file('apple-app-site-association')).toEqual({
+    webcredentials: {apps: ['TEAM123456.app.divelogging']},
+  });
+  const [{relation, target}] = await file('assetlinks.json');
+  expect(relation).toContain('delegate_permission/common.get_login_creds');
+  expect(target).toEqual({
+    namespace: 'android_app',
+    package_name: 'app.divelogging',
+    sha256_cert_fingerprints: [fingerprint],
+  });
+});

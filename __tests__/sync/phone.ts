@@ -1,0 +1,75 @@
+import {command} from '../../store/core/command';
+import {samplesKey} from '../../store/records/slice';
+import {transact} from '../../store/records/vault';
+import {createBackend} from '../../services/backend';
+import {syncNow} from '../../store/sync';
+import {blank, samplesOf} from '../server/support/records';
+import {startApp, until} from '../support/app';
+import {createDisk, createPhotoFolders} from '../support/memoryStore';
+
+const inTransaction = command('test/transact', transact);
+
+/** The real store and client, signed in to a real server, on a link that a test controls. */
+export const startPhone = async (address, {user, token}) => {
+  const phone = {
+    disk: createDisk(),
+    photos: createPhotoFolders(),
+    /** Each as "PUT /dives", with the bytes of both bodies. */
+    requests: [],
+    offline: false,
+    /** Replace it to drop, delay or answer a request. `forward` reaches the server. */
+    intercept: (name, forward) => forward(),
+
+    start: async () => {
+      phone.app?.store.stop();
+      phone.app = await startApp({
+        disk: phone.disk,
+        photos: phone.photos,
+        user: {...user, token},
+        backend: createBackend(address, send),
+        watchChances: listener => {
+          phone.chance = listener;
+          return () => {};
+        },
+      });
+      await phone.idle();
+    },
+    /** Resolves when no round runs and none is about to. */
+    idle: async () => {
+      const {store, state} = phone.app;
+      do {
+        await until(store, ({sync}) => !sync.running);
+        await new Promise(setImmediate);
+      } while (state().sync.running);
+    },
+    sync: () => phone.app.store.dispatch(syncNow()),
+    transact: work => phone.app.run(inTransaction(work)),
+    held: (kind, id) => phone.app.state().records.byKind[kind][id],
+    /** Adds a record, or edits the one whose id is among the fields. */
+    save: (kind, fields = {}, options = {}) =>
+      phone.transact(transaction => {
+        const record = blank[kind]({...phone.held(kind, fields.id), ...fields});
+        if (fields.sampleCount) {
+          const samples = samplesOf(fields.sampleCount);
+          transaction.setValue(samplesKey(record.id), samples);
+        }
+        return transaction.save(kind, record, options);
+      }),
+    delete: (kind, id) => phone.transact(each => each.delete(kind, id)),
+    samples: id => phone.transact(each => each.getValue(samplesKey(id))),
+  };
+
+  const send = async (url, request) => {
+    if (phone.offline) {
+      throw new TypeError('Network request failed');
+    }
+    const name = `${request.method} ${new URL(url).pathname}`;
+    const response = await phone.intercept(name, () => fetch(url, request));
+    const received = Number(response.headers.get('content-length'));
+    phone.requests.push({name, bytes: (request.body?.length ?? 0) + received});
+    return response;
+  };
+
+  await phone.start();
+  return phone;
+};
