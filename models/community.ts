@@ -117,7 +117,9 @@ export const postDraftSchema = z.object({
 });
 export type PostDraft = z.infer<typeof postDraftSchema>;
 
-export const postFault = (draft: PostDraft): CommunityFailure | null => {
+export const postFault = (
+  draft: Omit<PostDraft, 'id'>,
+): CommunityFailure | null => {
   const {text, photoKeys, diveId, achievement} = draft;
   if (!text.trim() && photoKeys.length === 0 && !diveId && !achievement) {
     return 'postEmpty';

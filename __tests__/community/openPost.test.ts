@@ -91,6 +91,7 @@ test('after a drop it reconnects, and fetches what it missed', async () => {
   line.emit({type: 'ready'});
   await wait(100);
   expect([shown().data.likeCount, commentIds()]).toEqual([3, ['missed']]);
+  expect(inFeed()).toMatchObject([{likeCount: 3}]);
 });
 
 test('a slow reply does not undo a like that overtook it', async () => {

@@ -1,7 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {communityLimits, postDraftSchema, type PostDraft} from '../../models';
+import {
+  communityLimits,
+  postDraftSchema,
+  postFault,
+  type PostDraft,
+} from '../../models';
 import {
   publishPost,
   selectDivesById,
@@ -48,6 +53,9 @@ export const ComposerView = ({
 
   const publish = (mayUnveil: boolean) =>
     handleSubmit(async typed => {
+      if (postFault(typed)) {
+        return;
+      }
       const ask = dive?.privacy === 'private' && !mayUnveil;
       setAsking(ask);
       if (!ask) {
@@ -74,7 +82,7 @@ export const ComposerView = ({
       action={t('community.composer.publish')}
       busy={busy}
       disabled={resizing}
-      failure={failure}
+      failure={formState.isSubmitted ? (postFault(watch()) ?? failure) : null}
       formState={formState}
       onSubmit={() => publish(false)}>
       <Choice

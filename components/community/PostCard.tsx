@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {isAchievementCode} from '../../diving/community';
 import type {Post} from '../../models';
 import {layout, themed} from '../../stylesheets';
@@ -55,10 +55,8 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
             <Words numberOfLines={linesInFeed}>{post.text}</Words>
           </Touchable>
         ))}
-      {post.photoKeys.length > 0 && (
-        <PhotoStrip key={post.id} keys={post.photoKeys} />
-      )}
-      {post.dive && <SharedDiveRow dive={post.dive} withTags={open} />}
+      <PhotoStrip key={post.id} keys={post.photoKeys} />
+      {post.dive && <SharedDiveRow dive={post.dive} />}
       {post.spot && <SpotLink spot={post.spot} />}
       {/* A recycled row must not keep another post's sheet or failure. */}
       <PostActions
@@ -72,10 +70,10 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
 
 const useStyles = themed(palette => ({
   card: {
-    gap: 6,
+    gap: 4,
     paddingTop: 8,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.hairline,
+    borderBottomWidth: 4,
+    borderColor: palette.panel,
   },
   text: {justifyContent: 'center'},
 }));

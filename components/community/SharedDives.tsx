@@ -1,9 +1,11 @@
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {ListedDive, SharedDive, SharedDiveFilter} from '../../models';
 import {useSharedDivesInfiniteQuery} from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../common/useFormat';
 import {EmptyState, Page, Words} from '../generic';
 import {DiveRow} from '../logbook/DiveRow';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
@@ -11,49 +13,68 @@ import {PhotoStrip} from '../photos';
 import {AuthorLink} from './Links';
 import {PagedList, Preview, previewSize} from './Paging';
 
-const Tags = ({dive}: {dive: SharedDive}): ReactElement => {
-  const {t} = useTranslation();
+/** The species and the camera rigs of these photos, each once. */
+const tagLines = (t: TFunction, dive: SharedDive, keys: string[]): string[] => {
   const all = (tag: 'species' | 'rig') => [
-    ...new Set(dive.photoKeys.flatMap(key => dive.photoTags[key]?.[tag] || [])),
+    ...new Set(keys.flatMap(key => dive.photoTags[key]?.[tag] || [])),
   ];
+  return [
+    ...all('species').map(species => t('people.species', {species})),
+    ...all('rig').map(rig => t('people.rig', {rig})),
+  ];
+};
+
+const DivePhotos = ({dive}: {dive: SharedDive}): ReactElement => {
+  const {t} = useTranslation();
   return (
-    <View>
-      {all('species').map(species => (
-        <Words key={species}>{t('people.species', {species})}</Words>
-      ))}
-      {all('rig').map(rig => (
-        <Words key={rig} kind="small">
-          {t('people.rig', {rig})}
+    <PhotoStrip
+      key={dive.id}
+      keys={dive.photoKeys}
+      captionOf={key => tagLines(t, dive, [key]).join('\n')}
+    />
+  );
+};
+
+export const SharedDiveRow = ({dive}: {dive: SharedDive}): ReactElement => (
+  <View style={layout.tight}>
+    <DiveRow dive={dive} />
+    <DivePhotos dive={dive} />
+  </View>
+);
+
+const GalleryRow = ({dive}: {dive: SharedDive}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={styles.album}>
+      {dive.siteName ? <Words kind="strong">{dive.siteName}</Words> : null}
+      <Words kind="small">{format.date(dive.startAt)}</Words>
+      <DivePhotos dive={dive} />
+      {tagLines(t, dive, dive.photoKeys).map(line => (
+        <Words key={line} kind="small">
+          {line}
         </Words>
       ))}
     </View>
   );
 };
 
-type RowProps = {dive: SharedDive; withTags?: boolean};
-
-export const SharedDiveRow = ({dive, withTags}: RowProps): ReactElement => (
-  <View style={layout.tight}>
-    <DiveRow dive={dive} />
-    {dive.photoKeys.length > 0 && (
-      <PhotoStrip key={dive.id} keys={dive.photoKeys} />
-    )}
-    {withTags && <Tags dive={dive} />}
+const withDiver = (dive: ListedDive): ReactElement => (
+  <View>
+    <View style={layout.row}>
+      <AuthorLink author={dive.diver} />
+    </View>
+    <SharedDiveRow dive={dive} />
   </View>
 );
 
-const rowFor =
-  ({of}: SharedDiveFilter) =>
-  (dive: ListedDive): ReactElement => (
-    <View>
-      {(of === 'spot' || of === 'shop') && (
-        <View style={layout.row}>
-          <AuthorLink author={dive.diver} />
-        </View>
-      )}
-      <SharedDiveRow dive={dive} withTags />
-    </View>
-  );
+const rows: Record<SharedDiveFilter['of'], (dive: ListedDive) => ReactElement> =
+  {
+    diver: dive => <SharedDiveRow dive={dive} />,
+    gallery: dive => <GalleryRow dive={dive} />,
+    spot: withDiver,
+    shop: withDiver,
+  };
 
 type PreviewProps = {title: string; empty: string; filter: SharedDiveFilter};
 
@@ -66,7 +87,7 @@ export const DivesPreview = ({
     <Preview
       {...texts}
       query={useSharedDivesInfiniteQuery({...filter, limit: previewSize})}
-      render={rowFor(filter)}
+      render={rows[filter.of]}
       onSeeAll={() =>
         navigation.push('SharedDives', {title: texts.title, filter})
       }
@@ -82,9 +103,11 @@ export const SharedDivesView = ({
     <Page list>
       <PagedList
         query={useSharedDivesInfiniteQuery(params.filter)}
-        render={rowFor(params.filter)}
+        render={rows[params.filter.of]}
         empty={<EmptyState icon="logbook" text={t('people.noDives')} />}
       />
     </Page>
   );
 };
+
+const styles = StyleSheet.create({album: {gap: 4, paddingBottom: 12}});

@@ -67,12 +67,8 @@ export const watchPost =
       }
     };
     const connect = () => {
-      if (
-        postQueries.endpoints.post.select(postId)(getState()).error ===
-        'postGone'
-      ) {
-        dispatch(forgetPost(postId));
-      } else {
+      const {error} = postQueries.endpoints.post.select(postId)(getState());
+      if (error !== 'postGone') {
         expectBeat();
         close = live(backend.address, postId, {onEvent, onDrop});
       }

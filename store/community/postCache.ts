@@ -25,15 +25,29 @@ export const refetchPost =
     dispatch(util.invalidateTags([{type: 'post', id}]));
   };
 
-/** Changes a post wherever it is shown, so that no list loses its place. */
+/** In place, so that no list loses the reader's position. */
+export const amendInLists = (id: string, fields: Partial<Post>): CacheChange =>
+  changeLists(posts =>
+    Object.assign(posts.find(post => post.id === id) ?? {}, fields),
+  );
+
+export const dropFromLists = (id: string): CacheChange =>
+  changeLists(posts => {
+    const index = posts.findIndex(post => post.id === id);
+    if (index >= 0) {
+      posts.splice(index, 1);
+    }
+  });
+
 export const amendPost =
   (id: string, fields: Partial<Post>): CacheChange =>
   (dispatch, getState) => {
-    const amend = (post?: Post) => {
-      Object.assign(post ?? {}, fields);
-    };
-    dispatch(changeLists(posts => amend(posts.find(post => post.id === id))));
-    dispatch(util.updateQueryData('post', id, amend));
+    dispatch(amendInLists(id, fields));
+    dispatch(
+      util.updateQueryData('post', id, post => {
+        Object.assign(post ?? {}, fields);
+      }),
+    );
     // A reply that is on its way may be older than this change.
     const queries = [endpoints.post, endpoints.comments];
     if (queries.some(({select}) => select(id)(getState()).isLoading)) {
@@ -44,14 +58,7 @@ export const amendPost =
 export const forgetPost =
   (id: string): CacheChange =>
   dispatch => {
-    dispatch(
-      changeLists(posts => {
-        const index = posts.findIndex(post => post.id === id);
-        if (index >= 0) {
-          posts.splice(index, 1);
-        }
-      }),
-    );
+    dispatch(dropFromLists(id));
     dispatch(refetchPost(id));
   };
 

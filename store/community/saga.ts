@@ -1,3 +1,4 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {
   call,
   debounce,
@@ -21,8 +22,11 @@ import {callServer} from '../session/server';
 import {sendRecordNow} from '../sync/now';
 import {roundEnded} from '../sync/slice';
 import {communityApi, tagTypes} from './api';
+import {amendInLists, dropFromLists, type CacheChange} from './postCache';
+import {postQueries} from './postQueries';
 
 const {invalidateTags} = communityApi.util;
+const {post} = postQueries.endpoints;
 
 function* sendPhotos(keys: string[]): SagaGenerator<void> {
   const {backend} = yield* getServices();
@@ -80,6 +84,10 @@ export const sendTicket = command(
   },
 );
 
+/** The store takes thunks, though the type of `put` knows only actions. */
+const changeCache = (change: CacheChange) =>
+  put(change as unknown as UnknownAction);
+
 const settleMs = 300;
 
 const isSynced = (kind: 'dive' | 'device') => (action: {type: string}) =>
@@ -107,5 +115,14 @@ export function* communitySaga(): SagaGenerator<void> {
       yield* put(invalidateTags(['benefits']));
     }),
     takeEvery(roundEnded, retryOnceOnline),
+    // The lists behind an open post learn what it learns.
+    takeEvery(post.matchFulfilled, function* ({payload}) {
+      yield* changeCache(amendInLists(payload.id, payload));
+    }),
+    takeEvery(post.matchRejected, function* ({payload, meta}) {
+      if (payload === 'postGone') {
+        yield* changeCache(dropFromLists(meta.arg.originalArgs));
+      }
+    }),
   ]);
 }

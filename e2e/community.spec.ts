@@ -1,0 +1,232 @@
+import {expect, test} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+import {
+  apiOf,
+  button,
+  createUser,
+  field,
+  openTab,
+  signIn,
+  signOut,
+  text,
+} from './support/app';
+import {
+  addPhotos,
+  card,
+  choose,
+  expectAccessible,
+  post,
+  syncDive,
+  unique,
+} from './support/community';
+import {row} from './support/devices';
+
+// Each test looks for its posts at the top of the Global feed.
+test.describe.configure({mode: 'default'});
+
+test('check 12: a post that three users report leaves the Global feed', async ({
+  page,
+}) => {
+  const [kept, words] = [unique('A fine dive'), unique('Buy my fins')];
+  const author = await createUser(page);
+  await post(author, {text: kept});
+  await post(author, {text: words});
+
+  for (const reporter of [1, 2, 3]) {
+    await signIn(page);
+    await openTab(page, 'Community');
+    await button(card(page, words), 'Report').click();
+    await choose(page, 'Spam');
+    await button(page, 'Send report').click();
+    if (reporter < 3) {
+      await expect(card(page, words)).toContainText('Your report was sent');
+    } else {
+      await expect(card(page, words)).toHaveCount(0);
+    }
+    await signOut(page);
+  }
+
+  await button(page, 'Read public posts').click();
+  await expect(card(page, kept)).toBeVisible();
+  await expect(card(page, words)).toHaveCount(0);
+});
+
+test('a guest reads posts and their comments, with markup as text', async ({
+  page,
+}) => {
+  const words = unique('<b>Bold</b> <img src=x>');
+  const author = await createUser(page, {name: '<i>Name</i>'});
+  const {id} = await post(author, {text: words});
+  await author.api('POST', `/posts/${id}/comments`, {
+    id: randomUUID(),
+    text: 'First',
+  });
+  await page.goto('/');
+  await button(page, 'Read public posts').click();
+  await expect(card(page, words)).toContainText('<i>Name</i>');
+  await expect(button(page, 'Write a post')).toHaveCount(0);
+  await expectAccessible(page);
+  await button(card(page, words), '1 comment').click();
+  await expect(text(page, 'First', true)).toBeVisible();
+  await expect(field(page, 'Your comment')).toHaveCount(0);
+});
+
+test('an open post gets likes and comments as they happen, also after a drop', async ({
+  page,
+}) => {
+  const sockets = [];
+  let reachable = true;
+  await page.routeWebSocket(/\/live$/, socket => {
+    sockets.push(socket);
+    return reachable ? socket.connectToServer() : socket.close();
+  });
+  const words = unique('Seahorse');
+  const friend = await createUser(page, {name: 'Test friend'});
+  const {id} = await post(friend, {text: words});
+  const say = comment =>
+    friend.api('POST', `/posts/${id}/comments`, {
+      id: randomUUID(),
+      text: comment,
+    });
+  await signIn(page);
+  await openTab(page, 'Community');
+  await button(page, words).click();
+  await expect(text(page, 'No comments yet.')).toBeVisible();
+
+  await friend.api('PUT', `/posts/${id}/like`, {liked: true});
+  await button(page, 'Like, 1 like').first().click();
+  await field(page, 'Your comment').fill('Where was it?');
+  await button(page, 'Send comment').click();
+  await expect(field(page, 'Your comment')).toHaveValue('');
+  await say('By the mooring');
+  await expect(text(page, 'By the mooring')).toBeVisible();
+  await expect(text(page, 'Where was it?')).toHaveCount(1);
+  await expectAccessible(page);
+
+  reachable = false;
+  await sockets[0].close();
+  await expect.poll(() => sockets.length).toBeGreaterThan(1);
+  await say('Said during the drop');
+  reachable = true;
+  await expect(text(page, 'Said during the drop')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(
+    button(card(page, words), 'Take back your like, 2 likes'),
+  ).toBeVisible();
+  await button(card(page, words), '3 comments').click();
+  await expect(text(page, 'By the mooring')).toBeVisible();
+  await friend.api('DELETE', `/posts/${id}`);
+  await expect(text(page, 'This post has been deleted')).toBeVisible();
+});
+
+test('the Composer refuses what is too much, keeps the text offline and queues nothing', async ({
+  page,
+  context,
+}) => {
+  const words = unique('Night dive');
+  const user = await signIn(page);
+  await openTab(page, 'Community');
+  await button(page, 'Write a post').click();
+  await button(page, 'Publish').click();
+  await expect(text(page, 'Write something')).toBeVisible();
+  await field(page, 'Your post').fill('x'.repeat(5001));
+  await button(page, 'Publish').click();
+  await expect(
+    text(page, '5001 characters, and the most is 5000'),
+  ).toBeVisible();
+
+  await field(page, 'Your post').fill(words);
+  await choose(page, 'Tip');
+  await addPhotos(page, 11);
+  await expect(
+    page
+      .getByRole('alert')
+      .or(page.locator('[aria-live]'))
+      .filter({hasText: /10 photos/}),
+  ).toBeVisible();
+  await button(page, 'Choose a spot').click();
+  await button(page, 'Sample reef').click();
+  await expectAccessible(page);
+
+  await context.setOffline(true);
+  await button(page, 'Publish').click();
+  await expect(
+    text(page, 'You’re offline').or(text(page, "You're offline")),
+  ).toBeVisible();
+  await expect(field(page, 'Your post')).toHaveValue(words);
+  await context.setOffline(false);
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  const own = async () =>
+    (await user.api('GET', `/people/${user.id}/posts`)).items;
+  expect(await own()).toEqual([]);
+
+  await button(page, 'Publish').click();
+  await expect(text(page, 'No comments yet.')).toBeVisible();
+  const [sent] = await own();
+  expect([sent.kind, sent.photoKeys.length, sent.spot.name]).toEqual([
+    'tip',
+    10,
+    'Sample reef',
+  ]);
+  await button(page, 'Back').click();
+  await button(card(page, words), 'Delete post').click();
+  await button(page, 'Delete').click();
+  await expect(card(page, words)).toHaveCount(0);
+  expect(await own()).toEqual([]);
+});
+
+test('sharing a private practice dive asks first and labels it, and an achievement is shared too', async ({
+  page,
+}) => {
+  const siteName = unique('Pool');
+  const user = await createUser(page, {units: 'imperial'});
+  await syncDive(user, {siteName, source: 'simulated', notes: 'Mine alone'});
+  await syncDive(user, {startAt: '2026-01-02T10:00:00'});
+  await signIn(page, {as: user.as});
+  await row(page, siteName).click();
+  await button(page, 'Share to community').click();
+  await button(page, 'Publish').click();
+  await button(page, 'Cancel').click();
+  const shared = async () =>
+    (await user.api('GET', `/shared-dives?of=diver&id=${user.id}`)).items;
+  expect(await shared()).toEqual([]);
+
+  await button(page, 'Publish').click();
+  await button(page, 'Make public and publish').click();
+  await expect(card(page, siteName)).toContainText(/Practice.*59\sft/);
+  const feed = JSON.stringify(await apiOf(page)('GET', '/feed'));
+  expect([feed.includes(siteName), feed.includes('Mine alone')]).toEqual([
+    true,
+    false,
+  ]);
+
+  await page.reload();
+  await button(page, 'Progress').click();
+  await row(page, /^Share “/).click();
+  await button(page, 'Publish').click();
+  await expect(card(page, 'First dive')).toBeVisible();
+});
+
+test('the feed pages as it scrolls, and says when it is offline', async ({
+  page,
+  context,
+}) => {
+  const author = await createUser(page);
+  for (let number = 1; number <= 45; number++) {
+    await post(author, {text: `Day ${number} of the trip`});
+  }
+  const user = await signIn(page);
+  await user.api('PUT', `/people/${author.id}/follow`, {followed: true});
+  await openTab(page, 'Community');
+  await context.setOffline(true);
+  await choose(page, 'Following');
+  await expect(text(page, /You.re offline/)).toBeVisible();
+  await context.setOffline(false);
+  await card(page, 'Day 45 of').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(card(page, 'Day 1 of')).toBeInViewport({timeout: 300});
+  }).toPass();
+});

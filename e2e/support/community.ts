@@ -1,0 +1,73 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+import sharp from 'sharp';
+import {blank} from '../../__tests__/server/support/records';
+import {apiOf, button, makerToken, openTab} from './app';
+import {row} from './devices';
+
+/** Every test shares one server, so each names its own things. */
+export const unique = name => `${name} ${randomUUID().slice(0, 6)}`;
+
+export const asMaker = page => apiOf(page, makerToken);
+
+export const card = (page, words) =>
+  page.getByRole('article').filter({hasText: words, visible: true});
+
+export const choose = (page, name) =>
+  page.getByRole('radio', {name, exact: true}).click();
+
+export const post = (user, fields) =>
+  user.api('POST', '/posts', {id: randomUUID(), ...fields});
+
+export const syncDive = async (user, fields) => {
+  const updatedAt = new Date().toISOString();
+  const record = {...blank.dive(fields), ownerId: user.id, updatedAt};
+  await user.api('PUT', '/dives', {
+    changes: [{kind: 'dive', id: record.id, updatedAt, record}],
+  });
+  return record;
+};
+
+export const picture = background =>
+  sharp({create: {width: 400, height: 300, channels: 3, background}})
+    .jpeg()
+    .toBuffer();
+
+export const addPhotos = async (page, count) => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photos').click();
+  const file = {
+    name: 'reef.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await picture('teal'),
+  };
+  await (await chooser).setFiles(Array(count).fill(file));
+};
+
+/** Pairs the handset under a serial of its own, or under the one given. */
+export const pairOwnHandset = async (
+  page,
+  serial = `H-${randomUUID().slice(0, 6).toUpperCase()}`,
+) => {
+  await page.evaluate(
+    given => globalThis.fleet.computers.handset.update({serial: given}),
+    serial,
+  );
+  await openTab(page, 'Devices');
+  await button(page, 'Add device').click();
+  await row(page, `Handset ${serial} Tap to pair`).click();
+  await expect(row(page, `Handset ${serial} Battery`)).toBeVisible();
+  return serial;
+};
+
+export const expectAccessible = async page => {
+  const {violations} = await new AxeBuilder({page}).analyze();
+  expect(
+    violations
+      .filter(({impact}) => ['serious', 'critical'].includes(impact))
+      .map(({id, nodes}) => `${id}: ${nodes[0].html}`),
+  ).toEqual([]);
+    path: `/tmp/community-shots/${Date.now()}.png`,
+  });
+};
