@@ -105,8 +105,9 @@ export const ConfirmSheet = ({
 };
 
 const useStyles = themed(palette => ({
-  modal: {margin: 0, justifyContent: 'flex-end', alignItems: 'center'},
+  modal: {margin: 0, justifyContent: 'flex-end'},
   sheet: {
+    alignSelf: 'center',
     width: '100%',
     maxWidth: 600,
     maxHeight: '90%',

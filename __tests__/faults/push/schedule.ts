@@ -194,6 +194,11 @@ export const play = async (prepared, schedule) => {
   crashes.push(...(await recover(world, names, lastPushedBefore, everHeld)));
   return {
     ...met,
-    breaches: [...world.breaches, ...crashes.map(error => `crashed: ${error}`)],
+    breaches: [
+      ...world.breaches, // The schedule's own failing store is reported too, and is no crash.
+      ...crashes
+        .filter(error => error.code !== 'storeFailed')
+        .map(error => `crashed: ${error}`),
+    ],
   };
 };
