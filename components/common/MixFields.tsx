@@ -70,7 +70,7 @@ export const MixFields = memo(
               style={layout.narrowColumn}
             />
           ))}
-          {children}{' '}
+          {children}
         </View>
         {fields.map(
           ({name, message}) =>

@@ -1,12 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {gutter, layout, radius, themed} from '../../stylesheets';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
 import {Words} from './Words';
+
+const orientations: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
 
 type SheetProps = {
   title: string;
@@ -28,32 +30,36 @@ export const Sheet = ({
   return (
     <Modal
       isVisible
-      avoidKeyboard
+      statusBarTranslucent
+      supportedOrientations={orientations}
       aria-label={title}
       animationInTiming={180}
       backdropOpacity={0.55}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       style={styles.modal}>
-      <View style={[styles.sheet, {paddingBottom: insets.bottom + 10}]}>
-        <View style={styles.head}>
-          <Words kind="section" style={layout.fill}>
-            {title}
-          </Words>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
+      {/* The modal's own keyboard handling is for iOS alone. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.holder}>
+        <View style={[styles.sheet, {paddingBottom: insets.bottom + 10}]}>
+          <View style={styles.head}>
+            <Words kind="section" style={layout.fill}>
+              {title}
+            </Words>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 };
@@ -105,9 +111,11 @@ export const ConfirmSheet = ({
 };
 
 const useStyles = themed(palette => ({
-  modal: {margin: 0, justifyContent: 'flex-end'},
+  modal: {margin: 0},
+  holder: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   sheet: {
     alignSelf: 'center',
+    flexShrink: 1,
     width: '100%',
     maxWidth: 600,
     maxHeight: '90%',

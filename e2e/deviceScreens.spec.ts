@@ -1,0 +1,52 @@
+import {expect, test} from '@playwright/test';
+import {button, field, signIn, text} from './support/app';
+import {openComputer, pair, setFaults} from './support/devices';
+import {inspect} from './support/logbook';
+import {newProfile, openProfiles, sheet} from './support/profiles';
+
+test('the builder and the push pass axe, light and dark', async ({page}) => {
+  await signIn(page);
+  await pair(page);
+  await openProfiles(page);
+  await inspect(page, 'profiles-empty');
+  await button(page, 'New profile').click();
+  await inspect(page, 'starters');
+  await page.mouse.click(5, 100);
+  await expect(sheet(page)).toHaveCount(0);
+  await newProfile(page, 'Trimix');
+  await field(page, 'Planned depth (m)').fill('70');
+  await inspect(page, 'builder');
+  await button(page, 'Choose settings').click();
+  await inspect(page, 'choose-settings');
+  await button(page, 'Done').click();
+  await button(page, 'Save and push').click();
+  await page.getByRole('checkbox', {name: /I understand/}).click();
+  await inspect(page, 'push-sheet');
+  await button(page, 'Push to 1 computer').click();
+  await expect(text(page, 'Verified', true)).toBeVisible();
+  await inspect(page, 'push-verified');
+  await button(page, 'Undo last write').click();
+  await expect(button(page, 'Accept and write')).toBeVisible();
+  await inspect(page, 'push-asking');
+  await setFaults(page, {ignoreKey: 'gas2.enabled'});
+  await button(page, 'Accept and write').click();
+  await expect(text(page, 'Mismatch')).toBeVisible();
+  await inspect(page, 'push-mismatch');
+  await button(page, 'Done').click();
+  await inspect(page, 'profiles');
+});
+
+test('the device screens pass axe, light and dark', async ({page}) => {
+  await signIn(page);
+  await pair(page);
+  await inspect(page, 'devices');
+  await button(page, 'Add device').click();
+  await expect(text(page, 'Already paired')).toBeVisible();
+  await inspect(page, 'add-device');
+  await button(page, 'Back').click();
+  await openComputer(page);
+  await inspect(page, 'device-detail');
+  await button(page, 'Settings').click();
+  await field(page, 'GF low (%)').fill('90');
+  await inspect(page, 'computer-settings');
+});
