@@ -68,6 +68,4 @@ export const expectAccessible = async page => {
       .filter(({impact}) => ['serious', 'critical'].includes(impact))
       .map(({id, nodes}) => `${id}: ${nodes[0].html}`),
   ).toEqual([]);
-    path: `/tmp/community-shots/${Date.now()}.png`,
-  });
 };
