@@ -10,12 +10,14 @@ import {createDisk, createPhotoFolders} from '../support/memoryStore';
 const inTransaction = command('test/transact', transact);
 
 /** The real store and client, signed in to a real server, on a link that a test controls. */
-export const startPhone = async (address, {user, token}) => {
+export const startPhone = async (address, {user, token}, serverNow) => {
   const phone = {
     disk: createDisk(),
     photos: createPhotoFolders(),
     /** Each as "PUT /dives", with the bytes of both bodies. */
     requests: [],
+    /** For the next sign-in. */
+    token,
     offline: false,
     /** Replace it to drop, delay or answer a request. `forward` reaches the server. */
     intercept: (name, forward) => forward(),
@@ -25,8 +27,9 @@ export const startPhone = async (address, {user, token}) => {
       phone.app = await startApp({
         disk: phone.disk,
         photos: phone.photos,
-        user: {...user, token},
+        user: {...user, token: phone.token},
         backend: createBackend(address, send),
+        serverNow,
         watchChances: listener => {
           phone.chance = listener;
           return () => {};
@@ -64,7 +67,9 @@ export const startPhone = async (address, {user, token}) => {
       throw new TypeError('Network request failed');
     }
     const name = `${request.method} ${new URL(url).pathname}`;
-    const response = await phone.intercept(name, () => fetch(url, request));
+    const response = await phone.intercept(name, () =>
+      fetch(url, {...request, signal: undefined}),
+    );
     const received = Number(response.headers.get('content-length'));
     phone.requests.push({name, bytes: (request.body?.length ?? 0) + received});
     return response;
