@@ -1,3 +1,5 @@
+import {useSyncExternalStore} from 'react';
+
 export * from 'react-native-web';
 
 /** A browser has no back button to handle, and the stock one complains. */
@@ -10,3 +12,15 @@ export const InteractionManager = {
   createInteractionHandle: (): number => 0,
   clearInteractionHandle: (): void => {},
 };
+
+const darkMode = matchMedia('(prefers-color-scheme: dark)');
+const watchDarkMode = (listener: () => void): (() => void) => {
+  darkMode.addEventListener('change', listener);
+  return () => darkMode.removeEventListener('change', listener);
+};
+
+/** The stock hook resubscribes at each render, and so can miss a change. */
+export const useColorScheme = (): 'dark' | 'light' =>
+  useSyncExternalStore(watchDarkMode, () =>
+    darkMode.matches ? 'dark' : 'light',
+  );
