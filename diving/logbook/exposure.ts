@@ -1,6 +1,11 @@
 import type {Gas, Recording} from '../../models';
 import {switchOf} from './samples';
-import {ambientBar, Tissues, vapourBar} from './tissues';
+import {pressures, Tissues} from './tissues';
+
+const {surfaceBar, vapourBar, barPerMetre} = pressures;
+
+export const ambientBar = (depthM: number): number =>
+  surfaceBar + depthM * barPerMetre;
 
 export const defaultGfHigh = 85;
 
@@ -68,10 +73,16 @@ export const exposureOf = ({
   }
   const diveEnd = Math.min(lastSubmerged + 1, samples.length - 1);
 
-  const tissues = new Tissues();
+  const tissues = new Tissues(gfHigh / 100);
   let gas = gases[0];
-  let [ppo2, ppo2Min, ppo2Max] = [0, Infinity, 0];
-  let [cns, decoSec, gfEnd, inert] = [0, 0, 0, 0];
+  let heShare = heliumShare(gas);
+  let ppo2 = 0;
+  let ppo2Min = Infinity;
+  let ppo2Max = 0;
+  let inert = 0;
+  let cns = 0;
+  let decoSec = 0;
+  let gfEnd = 0;
   let inDeco = false;
   let lastSec = samples[0]![0];
 
@@ -87,23 +98,27 @@ export const exposureOf = ({
     const seconds = (sample[0] - lastSec) / parts;
     const rise = (toInert - inert) / parts;
     for (let part = 0; part < parts; part += 1) {
-      tissues.breathe(seconds, inert, inert + rise, heliumShare(gas));
+      tissues.breathe(seconds, inert, rise, heShare);
       inert += rise;
       cns +=
         seconds * cnsPerSec(ppo2 + ((toPpo2 - ppo2) * (part + 0.5)) / parts);
       const wasInDeco: boolean = inDeco;
-      inDeco = tissues.needsStop(gfHigh / 100);
+      inDeco = tissues.needsStop();
       decoSec += (seconds * (Number(wasInDeco) + Number(inDeco))) / 2;
     }
     if (i === diveEnd) {
       gfEnd = tissues.surfacingGf() * 100;
     }
 
+    ppo2 = toPpo2;
+    inert = toInert;
     // A switch takes effect at its sample.
-    const switched = switchOf(sample);
-    gas = switched === undefined ? gas : (gases[switched] ?? gas);
-    ppo2 = ppo2Of(gas, bar, recorded);
-    inert = inertBar(gas, bar, recorded);
+    if (sample.length > 4) {
+      gas = gases[switchOf(sample) ?? gases.length] ?? gas;
+      heShare = heliumShare(gas);
+      ppo2 = ppo2Of(gas, bar, recorded);
+      inert = inertBar(gas, bar, recorded);
+    }
     ppo2Min = Math.min(ppo2Min, ppo2);
     ppo2Max = Math.max(ppo2Max, ppo2);
     lastSec = sample[0];

@@ -9,10 +9,16 @@ import {enabledGases, readSlots} from '../gasTable';
 import {air} from '../mixes';
 import {numberSetting} from '../settingsCatalogue';
 import {roundTo} from '../units';
-import {exposureOf, heliumShare, inertBar, type Exposure} from './exposure';
+import {
+  ambientBar,
+  exposureOf,
+  heliumShare,
+  inertBar,
+  type Exposure,
+} from './exposure';
 import {ascentWindowSec} from './metrics';
 import {depthReader, switchEvent} from './samples';
-import {ambientBar, vapourBar} from './tissues';
+import {pressures} from './tissues';
 
 export const waypointLimits = {count: 30, depthM: 150, minutes: 300} as const;
 export const longestNoStopMin = 99;
@@ -63,7 +69,7 @@ const loopPpo2 = (gas: Gas, depthM: number, values: SettingValues): number => {
     values,
     depthM > highSetpointBelowM ? 'setpointHigh' : 'setpointLow',
   );
-  const held = Math.min(setpoint, bar - vapourBar);
+  const held = Math.min(setpoint, bar - pressures.vapourBar);
   return roundTo(Math.max(held, (bar * gas.o2) / 100), 2);
 };
 
@@ -126,13 +132,12 @@ export type Display = {
 const noStopMinutes = (
   {tissues, gas}: Exposure,
   [, depthM, , ppo2]: Sample,
-  gf: number,
 ): number => {
   const ahead = tissues.copy();
   const inert = inertBar(gas, ambientBar(depthM), ppo2);
   for (let minutes = 0; minutes < longestNoStopMin; minutes += 1) {
-    ahead.breathe(60, inert, inert, heliumShare(gas));
-    if (ahead.needsStop(gf)) {
+    ahead.breathe(60, inert, 0, heliumShare(gas));
+    if (ahead.needsStop()) {
       return minutes;
     }
   }
@@ -165,10 +170,8 @@ export const displayAt = (
   const exposure = exposureOf({...dive, samples})!;
   const {ppo2, cnsPct, tissues} = exposure;
   const gas = exposure.gas!;
-  const gf = dive.gfHigh / 100;
   const computes = values.diveMode !== 'gauge';
-  const ceilingM =
-    computes && tissues.needsStop(gf) ? tissues.ceilingM(gf) : null;
+  const ceilingM = computes && tissues.needsStop() ? tissues.ceilingM() : null;
   const setting = numberSetting.bind(null, values);
   const ppo2Limit =
     gas.role === 'bottom' ||
@@ -196,7 +199,7 @@ export const displayAt = (
     cnsPct,
     ceilingM,
     noStopMin:
-      computes && ceilingM === null ? noStopMinutes(exposure, now, gf) : null,
+      computes && ceilingM === null ? noStopMinutes(exposure, now) : null,
     safetyStopSec: atStopDepth ? safetyStopLeft(samples, values) : 0,
     alarms: (Object.keys(sounding) as Alarm[]).filter(alarm => sounding[alarm]),
   };

@@ -85,66 +85,46 @@ export const helium = {
 };
 const compartments = 16;
 
-export const surfaceBar = 1.01325;
-export const vapourBar = 0.0627;
-/** Water of 1,020 kg/m³. */
-const barPerMetre = (1020 * 9.80665) / 1e5;
+export const pressures = {
+  surfaceBar: 1.01325,
+  vapourBar: 0.0627,
+  /** Water of 1,020 kg/m³. */
+  barPerMetre: (1020 * 9.80665) / 1e5,
+};
+const {surfaceBar, vapourBar, barPerMetre} = pressures;
 const nitrogenInAir = 0.79;
 
-export const ambientBar = (depthM: number): number =>
-  surfaceBar + depthM * barPerMetre;
-
 /**
- * Schreiner's equation for one length of step, as three weights a compartment:
- * on its own pressure, and on what is breathed at the start and at the end.
+ * Schreiner's equation for one length of step, as four weights a compartment.
+ * For nitrogen, then helium: the share of the gap to the gas breathed that is
+ * closed, and the share of a steady rise in that gas that is taken up.
  */
-const weightsFor = (halfTimes: number[], seconds: number): Float64Array => {
-  const weights = new Float64Array(compartments * 3);
-  halfTimes.forEach((halfTime, i) => {
-    const decay = (Math.LN2 * seconds) / (halfTime * 60);
-    const taken = -Math.expm1(-decay);
-    weights.set(
-      [1 - taken, taken / decay - 1 + taken, 1 - taken / decay],
-      i * 3,
-    );
-  });
+const weightsFor = (seconds: number): Float64Array => {
+  const weights = new Float64Array(compartments * 4);
+  [nitrogen, helium].forEach(({halfTimes}, gas) =>
+    halfTimes.forEach((halfTime, i) => {
+      const decay = (Math.LN2 * seconds) / (halfTime * 60);
+      const closed = -Math.expm1(-decay);
+      weights.set([closed, 1 - closed / decay], i * 4 + gas * 2);
+    }),
+  );
   return weights;
 };
 
-type Step = {seconds: number; n2: Float64Array; he: Float64Array};
-
 /** Logs use few step lengths, so the exponentials are worked out once. */
-const steps = new Map<number, Step>();
-const stepsKept = 256;
+const knownWeights = new Map<number, Float64Array>();
+const mostKnown = 256;
 
-const stepOf = (seconds: number): Step => {
-  let step = steps.get(seconds);
-  if (!step) {
-    if (steps.size >= stepsKept) {
-      steps.clear();
+const weightsOf = (seconds: number): Float64Array => {
+  let weights = knownWeights.get(seconds);
+  if (!weights) {
+    if (knownWeights.size >= mostKnown) {
+      knownWeights.clear();
     }
-    step = {
-      seconds,
-      n2: weightsFor(nitrogen.halfTimes, seconds),
-      he: weightsFor(helium.halfTimes, seconds),
-    };
-    steps.set(seconds, step);
+    weights = weightsFor(seconds);
+    knownWeights.set(seconds, weights);
   }
-  return step;
-};
-
-const load = (
-  held: Float64Array,
-  weights: Float64Array,
-  fromBar: number,
-  toBar: number,
-): void => {
-  for (let i = 0, w = 0; i < compartments; i += 1, w += 3) {
-    held[i] =
-      held[i]! * weights[w]! +
-      fromBar * weights[w + 1]! +
-      toBar * weights[w + 2]!;
-  }
+  return weights;
 };
 
 /** The inert gas in a diver who starts saturated on air. */
@@ -153,38 +133,62 @@ export class Tissues {
     (surfaceBar - vapourBar) * nitrogenInAir,
   );
   private readonly he = new Float64Array(compartments);
+  /** What each may hold at the surface as nitrogen. With helium it may hold more. */
+  private readonly leastLimits: Float64Array;
   private holdsHelium = false;
-  private step = stepOf(1);
+  private stepSec = 1;
+  private weights = weightsOf(1);
   /** The compartment last found over its limit, and so the first to ask. */
   private leading = 0;
 
+  /** `gf` is the gradient factor for surfacing; 1 is the M-value. */
+  constructor(private readonly gf: number) {
+    this.leastLimits = nitrogen.a.map(
+      (a, i) =>
+        surfaceBar + gf * (a + surfaceBar / nitrogen.b[i]! - surfaceBar),
+    );
+  }
+
   copy(): Tissues {
-    const copy = new Tissues();
+    const copy = new Tissues(this.gf);
     copy.n2.set(this.n2);
     copy.he.set(this.he);
     copy.holdsHelium = this.holdsHelium;
     return copy;
   }
 
-  /** Breathes inert gas whose pressure runs linearly, of which `heShare` is helium. */
+  /** Breathes inert gas whose pressure rises steadily, of which `heShare` is helium. */
   breathe(
     seconds: number,
     fromBar: number,
-    toBar: number,
+    riseBar: number,
     heShare: number,
   ): void {
-    if (seconds !== this.step.seconds) {
-      this.step = stepOf(seconds);
+    if (seconds !== this.stepSec) {
+      this.stepSec = seconds;
+      this.weights = weightsOf(seconds);
     }
-    const n2Share = 1 - heShare;
-    load(this.n2, this.step.n2, fromBar * n2Share, toBar * n2Share);
-    this.holdsHelium ||= heShare > 0;
-    if (this.holdsHelium) {
-      load(this.he, this.step.he, fromBar * heShare, toBar * heShare);
+    const {n2, he, weights} = this;
+    const heFrom = fromBar * heShare;
+    const heRise = riseBar * heShare;
+    const n2From = fromBar - heFrom;
+    const n2Rise = riseBar - heRise;
+    const withHelium = (this.holdsHelium ||= heShare > 0);
+    for (let i = 0, w = 0; i < compartments; i += 1, w += 4) {
+      const n2Held = n2[i]!;
+      n2[i] =
+        n2Held + (n2From - n2Held) * weights[w]! + n2Rise * weights[w + 1]!;
+      if (withHelium) {
+        const heHeld = he[i]!;
+        he[i] =
+          heHeld +
+          (heFrom - heHeld) * weights[w + 2]! +
+          heRise * weights[w + 3]!;
+      }
     }
   }
 
-  /** The share of the allowed supersaturation that surfacing now would use; 1 is the M-value. */
+  /** The share of the allowed supersaturation that surfacing now would use. */
   surfacingGf(): number {
     let highest = 0;
     for (let i = 0; i < compartments; i += 1) {
@@ -193,11 +197,15 @@ export class Tissues {
     return highest;
   }
 
-  /** Whether the ceiling at this gradient factor lies below the surface. */
-  needsStop(gf: number): boolean {
+  /** Whether the ceiling lies below the surface. */
+  needsStop(): boolean {
+    const {n2, he, leastLimits, leading} = this;
     for (let n = 0; n < compartments; n += 1) {
-      const i = (this.leading + n) % compartments;
-      if (this.surfacingGfOf(i) > gf) {
+      const i = (leading + n) % compartments;
+      if (
+        n2[i]! + he[i]! > leastLimits[i]! &&
+        (!this.holdsHelium || this.surfacingGfOf(i) > this.gf)
+      ) {
         this.leading = i;
         return true;
       }
@@ -205,7 +213,8 @@ export class Tissues {
     return false;
   }
 
-  ceilingM(gf: number): number {
+  ceilingM(): number {
+    const {gf} = this;
     let deepestBar = surfaceBar;
     for (let i = 0; i < compartments; i += 1) {
       const a = this.blend(nitrogen.a, helium.a, i);

@@ -37,3 +37,6 @@ export const selectDiveImport = (
   state: RootState,
   deviceId: string,
 ): DiveImport | undefined => state.logbook.imports[deviceId];
+
+export const selectIsImporting = (state: RootState): boolean =>
+  Object.values(state.logbook.imports).some(each => each.outcome === null);

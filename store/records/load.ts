@@ -6,6 +6,8 @@ import {
   type Entry,
 } from '../../models';
 import {accountFailed, accountOpened} from '../account/slice';
+import {selectIsImporting} from '../logbook/selectors';
+import {importChanged, importDismissed} from '../logbook/slice';
 import {noticeRaised} from '../notices/slice';
 import {selectDivesNewestFirst} from '.';
 import {entriesLoaded, entriesStored, entryKey} from './slice';
@@ -60,7 +62,9 @@ const loadKeys = (vault: Vault, keys: string[], complete: boolean) =>
 function* noteFirstRows(vault: Vault, stored: string): SagaGenerator<void> {
   let hint = stored;
   while (true) {
-    const dives = selectDivesNewestFirst(vault.getState());
+    const state = vault.getState();
+    // An import would change it with every dive, so its end is awaited.
+    const dives = selectIsImporting(state) ? [] : selectDivesNewestFirst(state);
     if (dives.length > smallLogbook) {
       const newest = dives
         .slice(0, firstRowCount)
@@ -73,7 +77,7 @@ function* noteFirstRows(vault: Vault, stored: string): SagaGenerator<void> {
           .catch(() => {});
       }
     }
-    yield* take(entriesStored.type);
+    yield* take([entriesStored.type, importChanged.type, importDismissed.type]);
   }
 }
 
