@@ -14,13 +14,14 @@ export const InteractionManager = {
 };
 
 const darkMode = matchMedia('(prefers-color-scheme: dark)');
+let isDark = darkMode.matches;
+darkMode.addEventListener('change', event => (isDark = event.matches));
+
 const watchDarkMode = (listener: () => void): (() => void) => {
   darkMode.addEventListener('change', listener);
   return () => darkMode.removeEventListener('change', listener);
 };
 
-/** The stock hook resubscribes at each render, and so can miss a change. */
+/** The stock hook reads `matches` at each render, which can swallow Chromium's change event. */
 export const useColorScheme = (): 'dark' | 'light' =>
-  useSyncExternalStore(watchDarkMode, () =>
-    darkMode.matches ? 'dark' : 'light',
-  );
+  useSyncExternalStore(watchDarkMode, () => (isDark ? 'dark' : 'light'));
