@@ -36,7 +36,7 @@ const stepOf = (...actions) =>
     ),
   });
 const usual = [
-  ...['add', 'add', 'edit', 'edit', 'edit', 'edit', 'minor', 'photo'],
+  ...['add', 'edit', 'edit', 'edit', 'edit', 'minor', 'photo', 'photo'],
   ...['delete', 'sync', 'sync', 'restart', 'revoke', 'flightMode'],
 ];
 
@@ -76,7 +76,10 @@ const runSchedule = async (server, seed, photo) => {
   };
 
   const act = async (phone, {action, kind, pick, phone: index}, label) => {
-    const ids = Object.keys(phone.app.state().records.byKind[kind]);
+    // The two oldest, so that the phones' edits often meet.
+    const ids = [...typed.keys()]
+      .filter(id => phone.held(kind, id))
+      .slice(0, 2);
     const id = action === 'add' ? randomUUID() : ids[pick % ids.length];
     const type = async fields => {
       await phone.save(kind, {id, [labels[kind]]: label, ...fields});
@@ -120,6 +123,14 @@ const runSchedule = async (server, seed, photo) => {
     }
     phone.disk.full = false;
   };
+
+  holdPhone(1);
+  for (const kind of ['dive', ...Object.keys(labels)]) {
+    await act(phones[1], {action: 'add', kind, pick: 7}, 'first');
+  }
+  await phones[1].sync();
+  holdPhone(0);
+  await phones[0].sync();
 
   for (const [number, step] of steps.entries()) {
     const phone = phones[step.phone];
@@ -205,7 +216,7 @@ const runSchedule = async (server, seed, photo) => {
 };
 
 export const sweep = async ({quick}) => {
-  const schedules = quick ? 4 : 100;
+  const schedules = quick ? 8 : 150;
   const trueNow = Date.now;
   const server = await startServer();
   const photo = await jpeg();

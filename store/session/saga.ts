@@ -53,9 +53,11 @@ export function* leaveAccount(
 /** Asks nothing of the server: on a boat there is none. */
 function* reopen(): SagaGenerator<void> {
   const {authenticator, backend, keychain} = yield* getServices();
-  const appleOffered = authenticator.signWithApple !== null;
+  yield* put(
+    sessionChanged({appleOffered: Boolean(authenticator.signWithApple)}),
+  );
   yield* tryStoring(function* () {
-    yield* put(sessionChanged({appleOffered, ...(yield* loadSession())}));
+    yield* put(sessionChanged(yield* loadSession()));
     if ((yield* select(selectSession)).user) {
       backend.setToken(yield* call(keychain.read));
     } else {

@@ -11,7 +11,7 @@ const queueKey = 'sync/photos';
 export const readPhotoQueue = async (
   transaction: Transaction,
 ): Promise<PhotoQueue> =>
-  (await transaction.getValue<PhotoQueue>(queueKey)) ?? {};
+  (await transaction.getValue<PhotoQueue>(queueKey).catch(() => null)) ?? {};
 
 export const changePhotoQueue = async (
   transaction: Transaction,

@@ -81,10 +81,7 @@ export function* syncSaga(): SagaGenerator<void> {
     while (!vault.getState().records.complete) {
       yield* take(entriesLoaded.type);
     }
-    const photos = yield* transact(transaction =>
-      readPhotoQueue(transaction).catch(() => ({})),
-    );
-    yield* put(photoQueueChanged(photos));
+    yield* put(photoQueueChanged(yield* transact(readPhotoQueue)));
     yield* flush(calls);
     while (true) {
       yield* round();

@@ -3,7 +3,6 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {Client} from 'pg';
-import sharp from 'sharp';
 import {users} from '../../../server/accounts/schema';
 import {grantSession} from '../../../server/accounts/sessions';
 import {buildServer} from '../../../server/build';
@@ -11,6 +10,9 @@ import {openDatabase} from '../../../server/database';
 import {production} from '../../../server/production';
 import {readSettings} from '../../../server/settings';
 import {createBackend} from '../../../services/backend';
+import {jpeg} from './photo';
+
+export {jpeg};
 
 // The sync sweep gives each phone a false Date.now.
 const trueNow = Date.now;
@@ -30,11 +32,6 @@ export const createDatabase = async serverUrl => {
   url.pathname = name;
   return {url: url.href, drop: () => run(`drop database ${name} with (force)`)};
 };
-
-export const jpeg = (width = 32, height = 24) =>
-  sharp({create: {width, height, channels: 3, background: 'teal'}})
-    .jpeg()
-    .toBuffer();
 
 /**
  * The real server on a free loopback port: on PGlite in memory, or on a

@@ -1,0 +1,96 @@
+import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {reportCrash} from '../../services/crashes';
+import {keychain} from '../../services/keychain';
+import {watchChances} from '../../services/network';
+import {authenticator} from '../../services/signIn';
+import {phone} from '../support/phone/natives';
+
+const mockRecordError = jest.fn();
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: () => 'crashlytics',
+  recordError: (...parts) => mockRecordError(...parts),
+}));
+
+const {Passkey, RNAppleAuthModule} = NativeModules;
+const options = {challenge: 'Y2hhbGxlbmdl', rpId: 'dives.example'};
+
+test('the token lies in the keychain, on this device only', async () => {
+  await keychain.write('secret');
+  expect([...phone.keychain.values()]).toMatchObject([
+    {
+      password: 'secret',
+      accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+    },
+  ]);
+  expect(await keychain.read()).toBe('secret');
+  await keychain.clear();
+  expect(await keychain.read()).toBeNull();
+});
+
+test('a passkey signs the server’s challenge, in the form that the server reads', async () => {
+  const signed = {id: 'aWQ', response: {signature: 'c2ln'}};
+  Passkey.get.mockResolvedValue(
+    Platform.select({ios: signed, android: JSON.stringify(signed)}),
+  );
+  expect(await authenticator.signWithPasskey(options)).toEqual({
+    ...signed,
+    rawId: 'aWQ',
+    type: 'public-key',
+  });
+  expect(JSON.parse(Passkey.get.mock.lastCall[0])).toMatchObject(options);
+});
+
+test.each([
+  ['UserCancelled', 'cancelled'],
+  ['NoCredentials', 'signInFailed'],
+  ['BadConfiguration', 'signInUnavailable'],
+])('a passkey sheet that ends with %s is %s', async (code, failure) => {
+  Passkey.get.mockRejectedValue({code});
+  await expect(authenticator.signWithPasskey(options)).rejects.toThrow(failure);
+});
+
+if (Platform.OS === 'ios') {
+  test('Apple is given the nonce, and closing its sheet is no failure', async () => {
+    const credential = {identityToken: 'token', authorizationCode: 'code'};
+    RNAppleAuthModule.performRequest.mockResolvedValue(credential);
+    expect(await authenticator.signWithApple('nonce')).toEqual(credential);
+    expect(RNAppleAuthModule.performRequest).toHaveBeenCalledWith(
+      expect.objectContaining({nonce: 'nonce', requestedScopes: []}),
+    );
+    RNAppleAuthModule.performRequest.mockRejectedValue({code: '1001'});
+    await expect(authenticator.signWithApple('n')).rejects.toThrow('cancelled');
+  });
+} else {
+  test('Sign in with Apple is not offered', () => {
+    expect(authenticator.signWithApple).toBeNull();
+  });
+}
+
+test('leaving airplane mode is a chance to sync, and asks no third party', async () => {
+  const fetched = jest.spyOn(globalThis, 'fetch').mockResolvedValue({});
+  const chances = [];
+  const stop = watchChances(chance => chances.push(chance));
+  await new Promise(resolve => setTimeout(resolve));
+  for (const isConnected of [true, false, true, true]) {
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
+      type: isConnected ? 'wifi' : 'none',
+      isConnected,
+    });
+  }
+  stop();
+  expect(chances).toEqual(['return']);
+  expect(fetched).not.toHaveBeenCalled();
+});
+
+test('a crash is reported only where Crashlytics is linked, and its failure is silent', () => {
+  const error = new Error('Lost the buoy');
+  reportCrash(error);
+  expect(mockRecordError).not.toHaveBeenCalled();
+
+  NativeModules.NativeRNFBTurboCrashlytics = {};
+  mockRecordError.mockImplementation(() => {
+    throw new Error('No Firebase app');
+  });
+  expect(() => reportCrash(error)).not.toThrow();
+  expect(mockRecordError).toHaveBeenCalledWith('crashlytics', error);
+});

@@ -1,0 +1,41 @@
+import {expect, test} from '@playwright/test';
+import {spawnServer} from '../__tests__/server/support/process';
+import {button, field, openTab, signOut, text} from './support/app';
+
+test('a passkey is registered and used against the production server', async ({
+  page,
+}, {outputDir}) => {
+  const server = spawnServer('server/main.ts', {
+    DATA_DIR: outputDir,
+    WEB_DIR: 'dist/web',
+  });
+  try {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('WebAuthn.enable');
+    await devTools.send('WebAuthn.addVirtualAuthenticator', {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
+    // Naming a user, as in the demo, gets nobody in.
+    await page.goto(`${await server.address}/?user=anyone`);
+    await button(page, 'Sign in with a passkey').click();
+    await expect(text(page, 'That sign-in was not accepted')).toBeVisible();
+
+    await button(page, 'New here? Create a passkey').click();
+    await field(page, 'Display name').fill('Passkey diver');
+    await button(page, 'Start my logbook').click();
+    await signOut(page);
+
+    await button(page, 'Sign in with a passkey').click();
+    await openTab(page, 'Profile');
+    await expect(text(page, 'Passkey diver', true)).toBeVisible();
+    await expect(text(page, 'Everything is saved on the server')).toBeVisible();
+  } finally {
+    await server.stop();
+  }
+});
