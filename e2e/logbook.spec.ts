@@ -12,6 +12,20 @@ import {
 
 const empty = 'No dives yet – add one or sync your computer.';
 
+const addPhoto = async page => {
+  const buffer = await sharp({
+    create: {width: 64, height: 48, channels: 3, background: 'teal'},
+  })
+    .jpeg()
+    .toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photos').click();
+  await (
+    await chooser
+  ).setFiles({name: 'reef.jpg', mimeType: 'image/jpeg', buffer});
+  await expect(page.getByRole('button', {name: /^Remove photo/})).toBeVisible();
+};
+
 test('check 1: a new logbook shows its empty state and "+"', async ({page}) => {
   await signIn(page);
   await expect(text(page, empty)).toBeVisible();
@@ -116,17 +130,7 @@ test('a dive takes a position and a photo, and is deleted after a question', asy
   await button(page, 'Use the centre of the map').click();
   await inspect(page, 'editor-map');
   await button(page, 'Done').click();
-  const buffer = await sharp({
-    create: {width: 64, height: 48, channels: 3, background: 'teal'},
-  })
-    .jpeg()
-    .toBuffer();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photos').click();
-  await (
-    await chooser
-  ).setFiles({name: 'reef.jpg', mimeType: 'image/jpeg', buffer});
-  await expect(page.getByRole('button', {name: /^Remove photo/})).toBeVisible();
+  await addPhoto(page);
   await inspect(page, 'editor-photos');
   await button(page, 'Save').click();
   await expect(text(page, 'Sample diver, Sample guide')).toBeVisible();
@@ -150,6 +154,32 @@ test('feet and Fahrenheit are typed and shown', async ({page}) => {
   await expect(figure(page, 'Water temperature')).toContainText(/68\s°F/);
   await button(page, 'Edit').click();
   await expect(field(page, 'Maximum depth (ft)')).toHaveValue('140.4');
+});
+
+test('a photographer tags a photo, a spot and a shop, and the server gets them', async ({
+  page,
+}) => {
+  const user = await signIn(page, {accountType: 'photographer'});
+  await button(page, 'Add a dive').click();
+  await fill(page, {'Maximum depth (m)': '18', 'Duration (min)': '45'});
+  await button(page, 'Pick on the map').click();
+  await button(page, 'Sample wreck').click();
+  await expect(field(page, 'Site')).toHaveValue('Sample wreck');
+  await addPhoto(page);
+  await fill(page, {
+    'Photo 1: Species': 'Moray',
+    'Photo 1: Camera rig': 'Compact',
+  });
+  await button(page, 'Tag a shop').click();
+  await button(page, 'Sample shop').click();
+  await inspect(page, 'editor-tags');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Sample shop', true)).toBeVisible();
+  await button(page, 'Photo 1 of 1').click();
+  await expect(text(page, 'Moray · Compact')).toBeVisible();
+  await expect
+    .poll(async () => JSON.stringify(await user.api('GET', '/dives')))
+    .toContain('"species":"Moray"');
 });
 
 test('a full store says so and keeps the form', async ({page}) => {

@@ -1,20 +1,29 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {themed} from '../../stylesheets';
 import {Words} from '../generic';
 
 /** A null value shows as not recorded. */
 export type Figure = {label: string; value: string | null};
 
-/** Labelled values in two columns. */
+/** Whether the text is so large that half a screen would break its words. */
+export const useLargeText = (): boolean =>
+  useWindowDimensions().fontScale > 1.4;
+
+/** Labelled values in two columns, or in one for large text. */
 export const Figures = ({figures}: {figures: Figure[]}): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const single = useLargeText();
   return (
     <View style={styles.grid}>
       {figures.map(({label, value}) => (
-        <View key={label} accessible testID={label} style={styles.cell}>
+        <View
+          key={label}
+          accessible
+          testID={label}
+          style={[styles.cell, single && styles.whole]}>
           <Words kind="label">{label}</Words>
           <Words
             kind={value === null ? 'body' : 'strong'}
@@ -38,5 +47,6 @@ const useStyles = themed(palette => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: palette.hairline,
   },
+  whole: {flexBasis: '100%'},
   value: {fontSize: 18},
 }));

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {findDives} from '../../diving';
+import {findDives, prepareSearch} from '../../diving';
 import {diveLimits} from '../../models';
 import {
   selectDiveNumbers,
@@ -90,7 +90,7 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
     [dives, filters, narrowed, query],
   );
   const open = useCallback(
-    (diveId: string) => navigation.navigate('DiveDetail', {diveId}),
+    (diveId: string) => navigation.navigate('LoggedDive', {diveId}),
     [navigation],
   );
 
@@ -138,6 +138,7 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
             autoCorrect={false}
             maxLength={diveLimits.nameLength}
             value={typed}
+            onFocus={() => prepareSearch(dives)}
             onChangeText={setTyped}
             style={layout.fill}
           />

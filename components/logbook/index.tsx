@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BlueStack, Stack} from '../navigation/Stack';
 import {Progress} from '../progress/Progress';
-import {DiveDetail} from './detail/DiveDetail';
+import {LoggedDive} from './detail/LoggedDive';
 import {DiveImport} from './DiveImport';
 import {DiveEditor} from './editor/DiveEditor';
 import {Logbook} from './Logbook';
@@ -15,7 +15,7 @@ const diveScreens = (t: TFunction): ReactElement => (
       component={Logbook}
       options={{title: t('common.tabs.logbook')}}
     />
-    <Stack.Screen name="DiveDetail" component={DiveDetail} />
+    <Stack.Screen name="LoggedDive" component={LoggedDive} />
     <Stack.Screen
       name="DiveEditor"
       component={DiveEditor}

@@ -1,6 +1,6 @@
 export type LogbookRoutes = {
   Logbook: undefined;
-  DiveDetail: {diveId: string};
+  LoggedDive: {diveId: string};
   /** With no id, a new dive. */
   DiveEditor: {diveId: string} | undefined;
   DiveImport: {deviceId: string};

@@ -6,6 +6,7 @@ import type {SettingValues} from '../../models';
 import {createFormat} from '../common/format';
 import {Note, Panel, Words} from '../generic';
 import {percentText} from '../logbook/diveText';
+import {useLargeText} from '../logbook/Figures';
 
 const clockText = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
@@ -34,6 +35,7 @@ export const ComputerScreen = ({
     safetyStopSec,
     alarms,
   } = display;
+  const single = useLargeText();
   const noStop =
     noStopMin === null
       ? t('simulator.display.gauge')
@@ -55,7 +57,11 @@ export const ComputerScreen = ({
     <Panel>
       <View style={styles.readouts}>
         {readouts.map(({name, text}, place) => (
-          <View key={name} accessible testID={name} style={styles.readout}>
+          <View
+            key={name}
+            accessible
+            testID={name}
+            style={single ? styles.whole : styles.readout}>
             <Words kind="label">{t(`simulator.display.${name}`)}</Words>
             <Words
               colour={name === 'ceiling' ? 'caution' : 'text'}
@@ -92,6 +98,7 @@ export const ComputerScreen = ({
 const styles = StyleSheet.create({
   readouts: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 6},
   readout: {width: '50%', paddingRight: 4},
+  whole: {width: '100%'},
   figure: {fontSize: 18, fontWeight: '700', fontVariant: ['tabular-nums']},
   large: {fontSize: 32},
 });

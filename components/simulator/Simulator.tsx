@@ -59,7 +59,7 @@ const Bench = ({factory}: {factory: PracticeComputer[]}): ReactElement => {
     const result = await save.run(dive);
     if (result.ok) {
       setSaved(typed);
-      navigation.navigate('DiveDetail', {diveId: result.value});
+      navigation.navigate('LoggedDive', {diveId: result.value});
     }
   };
 

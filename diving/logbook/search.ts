@@ -49,6 +49,9 @@ const textsOf = (dive: Dive): {site: string; all: string} => {
   return texts;
 };
 
+/** Does the folding ahead of the first keystroke. */
+export const prepareSearch = (dives: Dive[]): void => dives.forEach(textsOf);
+
 const wordsOf = (text: string): string[] => foldText(text).match(/\S+/g) ?? [];
 
 /** Every word of the query must occur in the site, buddies, notes or species. */

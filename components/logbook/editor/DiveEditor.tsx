@@ -88,7 +88,7 @@ export const DiveEditor = ({
       leave(() =>
         diveId
           ? navigation.goBack()
-          : navigation.replace('DiveDetail', {diveId: result.value}),
+          : navigation.replace('LoggedDive', {diveId: result.value}),
       );
     }
   });

@@ -154,10 +154,10 @@ const Story = ({dive}: PartProps): ReactElement => {
   );
 };
 
-export const DiveDetail = ({
+export const LoggedDive = ({
   route,
   navigation,
-}: ScreenProps<'DiveDetail'>): ReactElement => {
+}: ScreenProps<'LoggedDive'>): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
   const {diveId} = route.params;
