@@ -11,7 +11,15 @@ import {
 import {purgeDeletedAccounts} from '../../server/accounts/purge';
 import {putRecord} from '../server/support/records';
 import {startServer} from '../server/support/server';
-import {addSpot, feedIds, hide, openTicket, publish, shopBody} from './support';
+import {
+  addSpot,
+  feedIds,
+  follow,
+  hide,
+  openTicket,
+  publish,
+  shopBody,
+} from './support';
 
 let server;
 beforeAll(async () => {
@@ -20,8 +28,6 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const yesterday = new Date(Date.now() - 86_400_000).toISOString().slice(0, 19);
-const follow = (user, {id}, followed = true) =>
-  user.call(peopleRoutes.follow, {params: {id}, body: {followed}});
 const photoStatus = async (user, key) =>
   (await user.send('GET', `/media/${key}`)).status;
 

@@ -4,7 +4,7 @@ import {postRoutes} from '../../protocol/http';
 import {openLiveLine} from '../../services/live';
 import {putRecord} from '../server/support/records';
 import {createDatabase, startServer} from '../server/support/server';
-import {hide, publish} from './support';
+import {hide, like, publish} from './support';
 
 globalThis.WebSocket = WebSocket;
 
@@ -33,9 +33,6 @@ const listen = (postId, {address} = server) => {
     },
   };
 };
-
-const like = (liker, params) =>
-  liker.call(postRoutes.like, {params, body: {liked: true}});
 
 test('an open post hears its own likes and comments, and nothing of its dive', async () => {
   const dive = await putRecord(user, 'dive', {privacy: 'followers'});

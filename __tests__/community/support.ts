@@ -1,5 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {benefitRoutes, postRoutes, spotRoutes} from '../../protocol/http';
+import {
+  benefitRoutes,
+  peopleRoutes,
+  postRoutes,
+  spotRoutes,
+} from '../../protocol/http';
 import {putRecord} from '../server/support/records';
 
 export const publish = (user, fields = {}) =>
@@ -58,3 +63,17 @@ export const feedIds = async (reader, tab = 'global') =>
   (await reader.call(postRoutes.feed, {query: {tab, limit: 50}})).items.map(
     post => post.id,
   );
+
+export const read = (user, {id}) => user.call(postRoutes.post, {params: {id}});
+
+export const like = (user, {id}, liked = true) =>
+  user.call(postRoutes.like, {params: {id}, body: {liked}});
+
+export const comment = (
+  user,
+  {id},
+  body = {id: randomUUID(), text: 'Lovely'},
+) => user.call(postRoutes.comment, {params: {id}, body});
+
+export const follow = (user, {id}, followed = true) =>
+  user.call(peopleRoutes.follow, {params: {id}, body: {followed}});

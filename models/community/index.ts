@@ -1,0 +1,4 @@
+export * from './benefits';
+export * from './limits';
+export * from './people';
+export * from './posts';

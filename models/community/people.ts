@@ -1,0 +1,99 @@
+import {z} from 'zod';
+import {coordinatesSchema, diveSources, photoTagsSchema} from '../dive';
+import {idSchema} from '../fields';
+import {accountTypes, experienceLevels} from '../user';
+import {communityLimits, typedText} from './limits';
+
+export const authorSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  accountType: z.enum(accountTypes),
+});
+export type Author = z.infer<typeof authorSchema>;
+
+/** All that others ever get of a dive: no notes, buddies, position or computer. */
+export const sharedDiveSchema = z.object({
+  id: idSchema,
+  source: z.enum(diveSources),
+  startAt: z.string(),
+  durationSec: z.number(),
+  maxDepthM: z.number(),
+  minTempC: z.number().nullable(),
+  siteName: z.string(),
+  outlineM: z.array(z.number()),
+  photoKeys: z.array(idSchema),
+  photoTags: z.record(z.string(), photoTagsSchema),
+});
+export type SharedDive = z.infer<typeof sharedDiveSchema>;
+
+export const listedDiveSchema = sharedDiveSchema.extend({diver: authorSchema});
+export type ListedDive = z.infer<typeof listedDiveSchema>;
+
+/** A diver's shared dives, those with photos, or those at a spot or with a shop. */
+export type SharedDiveFilter = {
+  of: 'diver' | 'gallery' | 'spot' | 'shop';
+  id: string;
+  limit?: number;
+};
+
+export type PlaceKind = 'spot' | 'shop';
+
+export const placeSchema = coordinatesSchema.extend({
+  id: idSchema,
+  name: z.string(),
+});
+/** A spot or a shop, as the map needs it. */
+export type Place = z.infer<typeof placeSchema>;
+
+const spotDepthSchema = z.number().min(0).max(communityLimits.spotDepthM);
+
+export const spotSchema = placeSchema
+  .extend({
+    name: typedText(communityLimits.name),
+    depthMinM: spotDepthSchema,
+    depthMaxM: spotDepthSchema,
+    description: typedText(communityLimits.description, 0),
+  })
+  .refine(spot => spot.depthMinM <= spot.depthMaxM, {
+    error: 'is shallower than depthMinM',
+    path: ['depthMaxM'],
+  });
+export type Spot = z.infer<typeof spotSchema>;
+
+export const trendSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  diveCount: z.int(),
+});
+export type Trend = z.infer<typeof trendSchema>;
+
+// A pattern, since Hermes's URL accepts anything. A user name before the host would disguise it.
+export const websiteSchema = typedText(communityLimits.website).regex(
+  /^https?:\/\/[^\s/?#@\\:.]+(\.[^\s/?#@\\:.]+)+(:\d{1,5})?([/?#]\S*)?$/,
+  'must be an http or https address',
+);
+
+export const shopSchema = coordinatesSchema.extend({
+  name: typedText(communityLimits.name),
+  services: z
+    .array(typedText(communityLimits.name))
+    .max(communityLimits.services),
+  website: websiteSchema.nullable(),
+});
+export type Shop = z.infer<typeof shopSchema>;
+
+export const personSchema = authorSchema.extend({
+  experienceLevel: z.enum(experienceLevels),
+  certCount: z.int(),
+  /** Of the shared dives that the reader may see, practice left out. */
+  figures: z.object({
+    dives: z.int(),
+    bottomSec: z.number(),
+    deepestM: z.number(),
+  }),
+  followerCount: z.int(),
+  followingCount: z.int(),
+  followed: z.boolean(),
+  shop: shopSchema.nullable(),
+});
+export type Person = z.infer<typeof personSchema>;
