@@ -31,12 +31,21 @@ export const entriesLoaded = createAction<{
 }>('records/loaded');
 export const entriesStored = createAction<Entry[]>('records/stored');
 
+/** Spreading builds a new hidden class for each id, at several times the cost. */
+const copyOf = <Value>(byId: Record<string, Value>): Record<string, Value> => {
+  const copy = Object.create(null);
+  for (const id of Object.keys(byId)) {
+    copy[id] = byId[id];
+  }
+  return copy;
+};
+
 // Plain copies, once for each batch: drafting thousands of dives costs far more.
 const withEntries = (state: RecordsState, entries: Entry[]): RecordsState => {
   const byKind: Record<RecordKind, Record<string, unknown>> = {...state.byKind};
-  const waiting = {...state.waiting};
+  const waiting = copyOf(state.waiting);
   for (const kind of new Set(entries.map(entry => entry.kind))) {
-    byKind[kind] = {...byKind[kind]};
+    byKind[kind] = copyOf(byKind[kind]);
   }
   for (const {kind, id, record, unsent, parked} of entries) {
     if (record) {
