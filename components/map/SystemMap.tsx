@@ -43,19 +43,21 @@ export const SystemMap = ({
   const map = useRef<MapView>(null);
   const framed = chosen ? [chosen] : pins;
   const [initialRegion] = useState(() => regionAround(framed));
+  const [ready, setReady] = useState(false);
   const awaitingPins = useRef(framed.length === 0);
   useEffect(() => {
-    if (awaitingPins.current && pins.length > 0 && !chosen) {
+    if (ready && awaitingPins.current && pins.length > 0 && !chosen) {
       awaitingPins.current = false;
       map.current?.animateToRegion(regionAround(pins));
     }
-  }, [chosen, pins]);
+  }, [chosen, pins, ready]);
   return (
     <MapView
       ref={map}
       aria-label={t('map.label')}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
+      onMapReady={() => setReady(true)}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onRegionChangeComplete={region => onCentreChange?.(fromLatLng(region))}

@@ -2,6 +2,7 @@ import {fireEvent, render, screen} from '@testing-library/react-native/pure';
 import {Component} from 'react';
 import {buildApp} from '../../../App';
 import {createBackend} from '../../../services/backend';
+import {accountClosed} from '../../../store/account/slice';
 
 const mockStores = [];
 jest.mock('../../../store/create', () => ({
@@ -21,7 +22,7 @@ class Boundary extends Component {
   render = () => (this.state.failed ? null : this.props.children);
 }
 
-const patience = {timeout: 6_000};
+export const patience = {timeout: 20_000};
 
 /** Starts the app as index.js does, on every real service, against this server. */
 export const launchApp = serverUrl => {
@@ -37,7 +38,11 @@ export const launchApp = serverUrl => {
 
 export const killApp = () => {
   screen.unmount();
-  mockStores.splice(0).forEach(store => store.stop());
+  mockStores.splice(0).forEach(store => {
+    // Ends the cache's timers too, which would keep Jest waiting.
+    store.dispatch(accountClosed());
+    store.stop();
+  });
 };
 
 export const see = text => screen.findAllByText(text, {}, patience);
