@@ -46,7 +46,11 @@ const keepSound = async (
   }
   // A lost chunk only ever shortens a dive.
   if (!suspect || text.length > heldText.length) {
-    await transaction.save('dive', {...entry.record, ...measured});
+    await transaction.save(
+      'dive',
+      {...entry.record, ...measured},
+      {minor: true},
+    );
     transaction.writes[samplesKey(id)] = text;
   }
   return {added: false, doubted: suspect};
