@@ -5,11 +5,11 @@ import {
   addPhotos,
   asMaker,
   card,
-  expectAccessible,
   pairOwnHandset,
   unique,
 } from './support/community';
 import {row} from './support/devices';
+import {inspect} from './support/logbook';
 
 const yearIn = years => new Date().getUTCFullYear() + years;
 
@@ -46,7 +46,7 @@ test('check 11: Owner Benefits appears with a registered device, and its ticket 
   await field(page, 'Subject').fill('A button sticks');
   await field(page, 'Message').fill('The left one, since a shore dive.');
   await addPhotos(page, 1);
-  await expectAccessible(page);
+  await inspect(page, 'ticket');
   await button(page, 'Send request').click();
   await expect(card(page, 'A button sticks')).toContainText('OpenPriority');
   const {items} = await user.api('GET', '/tickets');
@@ -65,7 +65,7 @@ test('check 11: Owner Benefits appears with a registered device, and its ticket 
   await expect(
     text(page, new RegExp(`^Extended, until .*${yearIn(3)}`)),
   ).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'benefits');
 });
 
 test('a computer that is paired offline registers once online, and to one account only', async ({

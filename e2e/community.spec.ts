@@ -10,16 +10,9 @@ import {
   signOut,
   text,
 } from './support/app';
-import {
-  addPhotos,
-  card,
-  choose,
-  expectAccessible,
-  post,
-  syncDive,
-  unique,
-} from './support/community';
+import {addPhotos, card, post, syncDive, unique} from './support/community';
 import {row} from './support/devices';
+import {choose, inspect} from './support/logbook';
 
 // Each test looks for its posts at the top of the Global feed.
 test.describe.configure({mode: 'default'});
@@ -37,6 +30,9 @@ test('check 12: a post that three users report leaves the Global feed', async ({
     await openTab(page, 'Community');
     await button(card(page, words), 'Report').click();
     await choose(page, 'Spam');
+    if (reporter === 1) {
+      await inspect(page, 'report');
+    }
     await button(page, 'Send report').click();
     if (reporter < 3) {
       await expect(card(page, words)).toContainText('Your report was sent');
@@ -65,7 +61,7 @@ test('a guest reads posts and their comments, with markup as text', async ({
   await button(page, 'Read public posts').click();
   await expect(card(page, words)).toContainText('<i>Name</i>');
   await expect(button(page, 'Write a post')).toHaveCount(0);
-  await expectAccessible(page);
+  await inspect(page, 'guest-feed');
   await button(card(page, words), '1 comment').click();
   await expect(text(page, 'First', true)).toBeVisible();
   await expect(field(page, 'Your comment')).toHaveCount(0);
@@ -101,7 +97,7 @@ test('an open post gets likes and comments as they happen, also after a drop', a
   await say('By the mooring');
   await expect(text(page, 'By the mooring')).toBeVisible();
   await expect(text(page, 'Where was it?')).toHaveCount(1);
-  await expectAccessible(page);
+  await inspect(page, 'post');
 
   reachable = false;
   await sockets[0].close();
@@ -147,7 +143,7 @@ test('the Composer refuses what is too much, keeps the text offline and queues n
   ).toBeVisible();
   await button(page, 'Choose a spot').click();
   await button(page, 'Sample reef').click();
-  await expectAccessible(page);
+  await inspect(page, 'composer');
 
   await context.setOffline(true);
   await button(page, 'Publish').click();
@@ -188,6 +184,7 @@ test('sharing a private practice dive asks first and labels it, and an achieveme
   await row(page, siteName).click();
   await button(page, 'Share to community').click();
   await button(page, 'Publish').click();
+  await inspect(page, 'private-dive');
   await button(page, 'Cancel').click();
   const shared = async () =>
     (await user.api('GET', `/shared-dives?of=diver&id=${user.id}`)).items;
@@ -229,4 +226,9 @@ test('the feed pages as it scrolls, and says when it is offline', async ({
     await page.mouse.wheel(0, 1500);
     await expect(card(page, 'Day 1 of')).toBeInViewport({timeout: 300});
   }).toPass();
+
+  await row(card(page, 'Day 1 of'), 'Test diver').click();
+  await expect(card(page, 'of the trip')).toHaveCount(3);
+  await button(page, 'See all').click();
+  await expect(card(page, 'Day 42 of')).toBeVisible();
 });

@@ -2,15 +2,15 @@ import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {button, createUser, field, openTab, signIn, text} from './support/app';
 import {
+  addPhotos,
   card,
-  choose,
-  expectAccessible,
   picture,
   post,
   syncDive,
   unique,
 } from './support/community';
 import {row} from './support/devices';
+import {choose, fill, inspect} from './support/logbook';
 
 const yesterday = new Date(Date.now() - 86_400_000).toISOString().slice(0, 19);
 
@@ -54,7 +54,7 @@ test('following a photographer opens the dives and the gallery that are for foll
   await expect(text(page, 'Turtle bay').first()).toBeVisible();
   await expect(text(page, 'Hidden cave')).toHaveCount(0);
   await expect(text(page, /55\sm/)).toHaveCount(0);
-  await expectAccessible(page);
+  await inspect(page, 'photographer');
   await row(page, 'Photo 1 of 1').click();
   await expect(
     text(page.getByRole('dialog').first(), 'Species: Green turtle'),
@@ -77,15 +77,15 @@ test('a shop describes itself, and posts an update on a spot that it adds in fee
   await expect(text(page, 'Tap the map to mark the position.')).toBeVisible();
   await field(page, 'Website').fill(' example.com');
   await map.click({position: {x: 30, y: 200}});
-  await expectAccessible(page);
+  await inspect(page, 'shop-editor');
   await button(page, 'Save').click();
   await expect(button(page, 'https://example.com')).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'own-shop');
 
   await openTab(page, 'Community');
   await button(page, 'Spots Map').click();
   await expect(map).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'spots-map');
   await button(page, 'Add a spot').click();
   await field(page, 'Name').fill(spotName);
   await field(page, 'Shallowest depth (ft)').fill('100');
@@ -94,7 +94,7 @@ test('a shop describes itself, and posts an update on a spot that it adds in fee
   await button(page, 'Save').click();
   await expect(text(page, 'can’t be less than the shallowest')).toBeVisible();
   await field(page, 'Deepest depth (ft)').fill('130,0 ft');
-  await expectAccessible(page);
+  await inspect(page, 'spot-editor');
   await button(page, 'Save').click();
   await expect(text(page, /100\sft to 130\sft/)).toBeVisible();
   const {id} = (await shop.api('GET', '/spots')).items.find(
@@ -126,10 +126,10 @@ test('a shop describes itself, and posts an update on a spot that it adds in fee
   await button(page, 'Back').click();
   await choose(page, 'Spots');
   await expect(row(page, `${spotName} 1 dive`)).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'spots-tab');
   await row(page, `${spotName} 1 dive`).click();
   await expect(row(page, 'Test visitor')).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'spot');
 });
 
 test('tips follow the level and the recent dives, and a dismissed one stays away', async ({
@@ -148,7 +148,7 @@ test('tips follow the level and the recent dives, and a dismissed one stays away
   await expect(card(page, 'Technical')).toHaveCount(0);
   await button(card(page, 'nitrox cylinder'), 'Helpful').click();
   await expect(button(page, 'Marked helpful')).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'tips');
   await button(card(page, 'free flow'), 'Dismiss').click();
   await expect(card(page, 'free flow')).toHaveCount(0);
 
@@ -158,4 +158,35 @@ test('tips follow the level and the recent dives, and a dismissed one stays away
     button(card(page, 'nitrox cylinder'), 'Marked helpful'),
   ).toBeVisible();
   await expect(card(page, 'free flow')).toHaveCount(0);
+});
+
+test('a dive that is tagged in the Dive Editor reaches its spot, its shop and the gallery', async ({
+  page,
+}) => {
+  const name = unique('Test photographer');
+  await signIn(page, {name, accountType: 'photographer'});
+  await button(page, 'Add a dive').click();
+  await fill(page, {'Maximum depth (m)': '18', 'Duration (min)': '45'});
+  await button(page, 'Pick on the map').click();
+  await button(page, 'Sample wreck').click();
+  await button(page, 'Tag a shop').click();
+  await button(page, 'Sample shop').click();
+  await addPhotos(page, 1);
+  await field(page, 'Photo 1: Species').fill('Dusky grouper');
+  await choose(page, 'Public');
+  await button(page, 'Save').click();
+
+  await openTab(page, 'Profile');
+  await expect(text(page, 'Species: Dusky grouper')).toBeVisible();
+  await inspect(page, 'own-page');
+  await openTab(page, 'Community');
+  await button(page, 'Spots Map').click();
+  for (const pin of ['Sample wreck', 'Sample shop']) {
+    await button(page, pin).click();
+    await expect(button(page, name)).toBeVisible();
+    await row(page, /° N/).click();
+    await inspect(page, `position-${pin}`);
+    await button(page, 'Close').click();
+    await button(page, 'Back').click();
+  }
 });
