@@ -40,6 +40,15 @@ export type Server = {
   routes: string[];
 };
 
+/** A connection that is busy as the server closes would be kept alive after its reply. */
+const closeWithoutLingering = (app: FastifyInstance): void => {
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+};
+
 export const buildServer = async ({
   settings,
   database: {db, listen},
@@ -70,6 +79,7 @@ export const buildServer = async ({
     routes.push(`${method} ${url}`);
   });
   answerFailures(app);
+  closeWithoutLingering(app);
   await app.register(rateLimit, {global: false});
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('x-content-type-options', 'nosniff');

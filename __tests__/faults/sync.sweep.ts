@@ -60,7 +60,7 @@ const runSchedule = async (server, seed, photo) => {
   for (const index of [0, 1]) {
     holdPhone(index);
     const session = {user: user.user, token: await newToken()};
-    phones.push(await startPhone(server.address, session, serverNow));
+    phones.push(await startPhone(server.address, session, {serverNow}));
   }
   /** By id: each label that was typed, in true order. */
   const typed = new Map();

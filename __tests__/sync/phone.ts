@@ -10,7 +10,7 @@ import {createDisk, createPhotoFolders} from '../support/memoryStore';
 const inTransaction = command('test/transact', transact);
 
 /** The real store and client, signed in to a real server, on a link that a test controls. */
-export const startPhone = async (address, {user, token}, serverNow) => {
+export const startPhone = async (address, {user, token}, extras = {}) => {
   const phone = {
     disk: createDisk(),
     photos: createPhotoFolders(),
@@ -29,7 +29,7 @@ export const startPhone = async (address, {user, token}, serverNow) => {
         photos: phone.photos,
         user: {...user, token: phone.token},
         backend: createBackend(address, send),
-        serverNow,
+        ...extras,
         watchChances: listener => {
           phone.chance = listener;
           return () => {};

@@ -1,11 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {accountRoutes} from '../../protocol/http';
 import {grantSession} from '../../server/accounts/sessions';
+import {importDives, pairComputer} from '../../store';
 import {deleteAccount, editAccount} from '../../store/session';
 import {selectQueue} from '../../store/sync';
+import {advertOf, createVirtualLink, VirtualComputer} from '../../virtual';
 import {pullAll, samplesOf} from '../server/support/records';
 import {jpeg, startServer} from '../server/support/server';
 import {signIn, signOut, until} from '../support/app';
+import {listedDives} from '../support/dives';
 import {startPhone} from './phone';
 
 let server;
@@ -15,7 +18,8 @@ const newSession = async () => {
   const {token} = await grantSession(server.context, user.id);
   return {user: user.user, token};
 };
-const anotherPhone = async () => startPhone(server.address, await newSession());
+const anotherPhone = async extras =>
+  startPhone(server.address, await newSession(), extras);
 const signInAgain = async () =>
   signIn(phone.app, {...user.user, token: (await newSession()).token});
 
@@ -101,6 +105,29 @@ test('a fresh import on a second phone does not wipe the notes of the first', as
   await second.save('dive', imported, {minor: true});
   await second.idle();
   expect(second.held('dive', imported.id).notes).toBe('Mantas');
+});
+
+test('a second phone resumes a computer’s log, and sync never writes to the computer', async () => {
+  const computer = new VirtualComputer('handset');
+  const requests = [];
+  computer.onRequest = request => requests.push(request);
+  const link = createVirtualLink([computer]);
+  const importOn = async (each, dives) => {
+    computer.update({dives: listedDives(dives)});
+    const id = await each.app.run(pairComputer(advertOf(computer).address));
+    await each.app.run(importDives(id));
+    await each.sync();
+  };
+  const first = await anotherPhone({link});
+  await importOn(first, 3);
+  await importOn(await anotherPhone({link}), 5);
+  await first.sync();
+  const dives = Object.values(first.app.state().records.byKind.dive);
+  expect(dives.map(dive => dive.deviceDiveIndex)).toEqual([0, 1, 2, 3, 4]);
+  expect(requests.filter(({op}) => op !== 'readSettings')).toMatchObject([
+    {op: 'listDives', since: -1},
+    {op: 'listDives', since: 2},
+  ]);
 });
 
 describe('a refused dive', () => {

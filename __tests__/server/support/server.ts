@@ -42,10 +42,11 @@ export const startServer = async ({
   env = {},
   edition = production,
   logger = undefined,
+  place = undefined,
 } = {}) => {
   const folder = mkdtempSync(join(tmpdir(), 'dive-server-'));
   const own =
-    !env.DATABASE_URL && process.env.TEST_DATABASE_URL
+    !place && !env.DATABASE_URL && process.env.TEST_DATABASE_URL
       ? await createDatabase(process.env.TEST_DATABASE_URL)
       : null;
   const settings = readSettings({
@@ -56,10 +57,10 @@ export const startServer = async ({
     MAKER_TOKEN: makerToken,
     ...env,
   });
-  const database = await openDatabase(
-    {url: settings.DATABASE_URL},
-    {onError: () => {}, logger},
-  );
+  const database = await openDatabase(place ?? {url: settings.DATABASE_URL}, {
+    onError: () => {},
+    logger,
+  });
   const clock = {aheadMs: 0};
   const now = () => new Date(trueNow() + clock.aheadMs);
   const server = await buildServer({

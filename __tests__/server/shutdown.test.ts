@@ -1,0 +1,16 @@
+import {startServer} from './support/server';
+
+test('closing lets a running request finish, and does not wait on its connection', async () => {
+  let closed;
+  const install = async (_serve, _context, app) => {
+    app.get('/slow', async () => {
+      closed = server.close();
+      await new Promise(resolve => setTimeout(resolve, 200));
+      return 'finished';
+    });
+  };
+  const server = await startServer({edition: () => ({name: 'test', install})});
+  expect(await (await fetch(`${server.address}/slow`)).text()).toBe('finished');
+  await closed;
+  expect(server.app.server.listening).toBe(false);
+});
