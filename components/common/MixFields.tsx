@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {heRule, o2Rule, readMix} from '../../diving';
 import {gasRoles, mixFault, type GasRole} from '../../models';
 import {layout} from '../../stylesheets';
-import {Banner, Choice, NumberField} from '../generic';
+import {Banner, Choice, NumberField, useSteadyCallback} from '../generic';
 import {useFormat} from './useFormat';
 
 /** A gas as typed. `readMix` gives it a meaning. */
@@ -38,24 +38,28 @@ export const MixFields = memo(
   ({index, o2, he, role, onChange, children}: Props): ReactElement => {
     const {t} = useTranslation();
     const format = useFormat();
+    const onO2 = useSteadyCallback((text: string) => onChange({o2: text}));
+    const onHe = useSteadyCallback((text: string) => onChange({he: text}));
     const typed = readMix(o2, he);
     const overfull = typed.mix !== null && mixFault(typed.mix) === 'sum';
     const fields = [
       {
         name: 'o2',
         text: o2,
+        onText: onO2,
         message: format.typingFault(typed.o2.fault, o2Rule),
       },
       {
         name: 'he',
         text: he,
+        onText: onHe,
         message: format.typingFault(typed.he.fault, heRule),
       },
     ] as const;
     return (
       <>
         <View style={layout.columns}>
-          {fields.map(({name, text, message}) => (
+          {fields.map(({name, text, onText, message}) => (
             <NumberField
               key={name}
               label={t(`gas.${name}`)}
@@ -66,7 +70,7 @@ export const MixFields = memo(
               unit={format.unit('percent')}
               value={text}
               error={Boolean(message) || overfull}
-              onChangeText={typedText => onChange({[name]: typedText})}
+              onChangeText={onText}
               style={layout.narrowColumn}
             />
           ))}

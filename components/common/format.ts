@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import type {TFunction} from 'i18next';
 import moment from 'moment';
 import {
@@ -56,8 +57,15 @@ export const createFormat = (
     numberFormats.set(key, numberFormat);
     return numberFormat.format(value);
   };
-  const unit: Format['unit'] = name =>
-    name === 'none' ? '' : t(`common.unit.${name}`);
+  // The builder asks for these dozens of times at each keystroke.
+  const unit = lruMemoize(
+    (name: TypedUnit) => (name === 'none' ? '' : t(`common.unit.${name}`)),
+    {maxSize: 16},
+  );
+  const mixName = lruMemoize(
+    (o2: number, he: number) => t(`gas.name.${mixKind({o2, he})}`, {o2, he}),
+    {maxSize: 32},
+  );
   const amount: Format['amount'] = (value, name, decimals) =>
     `${number(value, decimals)}\u00a0${unit(name)}`.trim();
   const length = depthUnit(units);
@@ -80,7 +88,7 @@ export const createFormat = (
         ? amount(tempC, 'celsius', 1)
         : amount(temperatureIn(units, tempC), 'fahrenheit'),
     bar: pressure => `${number(pressure, 2, 1)}\u00a0${unit('bar')}`,
-    mix: mix => t(`gas.name.${mixKind(mix)}`, {o2: mix.o2, he: mix.he}),
+    mix: ({o2, he}) => mixName(o2, he),
     date: dated('ll'),
     dateTime: dated('lll'),
     typingFault: (fault, rule) =>

@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import isEqual from 'fast-deep-equal';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Finding} from '../../models';
 import {useFormat} from '../common/useFormat';
@@ -8,21 +9,24 @@ import {findingText} from './findingText';
 const isCaution = (finding: Finding): number =>
   Number(finding.level === 'caution');
 
-/** Red ones first. */
-export const Findings = ({findings}: {findings: Finding[]}): ReactElement => {
+const FindingBanner = memo(({finding}: {finding: Finding}) => {
   const {t} = useTranslation();
   const format = useFormat();
   return (
-    <>
-      {[...findings]
-        .sort((a, b) => isCaution(a) - isCaution(b))
-        .map((finding, place) => (
-          <Banner
-            key={place}
-            tone={isCaution(finding) ? 'caution' : 'danger'}
-            text={findingText(t, format, finding)}
-          />
-        ))}
-    </>
+    <Banner
+      tone={isCaution(finding) ? 'caution' : 'danger'}
+      text={findingText(t, format, finding)}
+    />
   );
-};
+}, isEqual);
+
+/** Red ones first. */
+export const Findings = ({findings}: {findings: Finding[]}): ReactElement => (
+  <>
+    {[...findings]
+      .sort((a, b) => isCaution(a) - isCaution(b))
+      .map((finding, place) => (
+        <FindingBanner key={place} finding={finding} />
+      ))}
+  </>
+);

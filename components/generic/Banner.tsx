@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {memo, useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 import type {FailureCode} from '../../models';
@@ -52,26 +52,25 @@ type BannerProps = {
 };
 
 /** A tinted message. All but `info` are announced. */
-export const Banner = ({
-  tone,
-  text,
-  title,
-  children,
-}: BannerProps): ReactElement => {
-  const styles = useStyles();
-  const announced = tone !== 'info';
-  useAnnouncement(announced ? [title, text].filter(Boolean).join('. ') : null);
-  return (
-    <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live={announced ? 'polite' : undefined}
-      style={[styles.banner, styles[tone]]}>
-      <Note tone={tone} text={title ?? text} strong={Boolean(title)} />
-      {title ? <Words>{text}</Words> : null}
-      {children}
-    </View>
-  );
-};
+export const Banner = memo(
+  ({tone, text, title, children}: BannerProps): ReactElement => {
+    const styles = useStyles();
+    const announced = tone !== 'info';
+    useAnnouncement(
+      announced ? [title, text].filter(Boolean).join('. ') : null,
+    );
+    return (
+      <View
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live={announced ? 'polite' : undefined}
+        style={[styles.banner, styles[tone]]}>
+        <Note tone={tone} text={title ?? text} strong={Boolean(title)} />
+        {title ? <Words>{text}</Words> : null}
+        {children}
+      </View>
+    );
+  },
+);
 
 type FailureProps = {
   failure: FailureCode | null | undefined;

@@ -28,11 +28,11 @@ export const Choice = <Value,>({
     <View style={layout.tight}>
       {!bare && <Words kind="label">{label}</Words>}
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map(option => {
+        {options.map((option, index) => {
           const chosen = option.value === value;
           return (
             <Touchable
-              key={String(option.value)}
+              key={index}
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {
   Platform,
   TextInput,
@@ -36,6 +36,7 @@ export const TextField = ({
   hint,
   error,
   style,
+  onFocus,
   onBlur,
   ...input
 }: TextFieldProps): ReactElement => {
@@ -56,7 +57,10 @@ export const TextField = ({
           aria-label={unit ? `${name} (${unit})` : name}
           aria-invalid={Boolean(error)}
           placeholderTextColor={muted}
-          onFocus={() => setFocused(true)}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={event => {
             setFocused(false);
             onBlur?.(event);
@@ -88,17 +92,16 @@ const keypads = {
 } as const;
 
 /** Holds the text as typed; `readNumber` gives it a meaning. */
-export const NumberField = ({
-  keypad = 'whole',
-  ...field
-}: NumberFieldProps): ReactElement => (
-  <TextField
-    keyboardType={keypads[keypad]}
-    autoCorrect={false}
+export const NumberField = memo(
+  ({keypad = 'whole', ...field}: NumberFieldProps): ReactElement => (
+    <TextField
+      keyboardType={keypads[keypad]}
+      autoCorrect={false}
 
-    maxLength={20}
-    {...field}
-  />
+      maxLength={20}
+      {...field}
+    />
+  ),
 );
 
 const useStyles = themed(palette => ({

@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {useRef, useState, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from './Sheet';
 
@@ -21,6 +21,14 @@ export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+
   usePreventRemove(unsaved, ({data}) =>
     released.current ? navigation.dispatch(data.action) : setHeld(data.action),
   );
@@ -28,7 +36,10 @@ export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
   return {
     leave: navigate => {
       released.current = true;
-      navigate();
+      // After a slow save the screen may be gone, and another on top.
+      if (mounted.current) {
+        navigate();
+      }
     },
     question: held && (
       <ConfirmSheet
