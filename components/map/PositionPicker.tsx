@@ -2,7 +2,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Coordinates} from '../../models';
-import {radius} from '../../stylesheets';
+import {radius, themed} from '../../stylesheets';
 import {Button, Words} from '../generic';
 import {DrawnMap} from './DrawnMap';
 import {lacksMapKey, SystemMap} from './SystemMap';
@@ -27,6 +27,7 @@ export const PositionPicker = ({
   onPinPress,
 }: Props): ReactElement => {
   const {t} = useTranslation();
+  const styles = useStyles();
   const degrees = useDegrees();
   const centre = useRef<Coordinates | null>(null);
   const choose = (position: Coordinates): void =>
@@ -62,7 +63,13 @@ export const PositionPicker = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themed(palette => ({
   picker: {gap: 4},
-  frame: {height: 280, overflow: 'hidden', borderRadius: radius.button},
-});
+  frame: {
+    height: 280,
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.outline,
+  },
+}));

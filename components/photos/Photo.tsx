@@ -13,7 +13,8 @@ import {locatePhoto, useAppDispatch} from '../../store';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
 import {Button, FailureBanner, Icon, Words} from '../generic';
 
-export const thumbnailSize = 96;
+/** Three fit across the narrowest phone. */
+const thumbnailSize = 90;
 
 type Located = Result<string> & {photoKey: string};
 
