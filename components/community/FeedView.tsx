@@ -9,6 +9,7 @@ import type {ScreenProps} from '../navigation/routes';
 import {TrendsRow} from '../spots/TrendsRow';
 import {PagedList} from './Paging';
 import {renderPost} from './PostLists';
+import {sharesLine} from './wrapping';
 
 export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
   const {t} = useTranslation();
@@ -71,17 +72,17 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
         header={
           signedIn && (
             <>
-              <View style={layout.columns}>
+              <View style={layout.wrap}>
                 <Button
                   icon="pin"
                   label={t('spots.map')}
-                  style={layout.column}
+                  style={sharesLine}
                   onPress={() => navigation.push('SpotsMap')}
                 />
                 <Button
                   icon="tip"
                   label={t('tips.title')}
-                  style={layout.column}
+                  style={sharesLine}
                   onPress={() => navigation.push('Tips')}
                 />
               </View>

@@ -8,6 +8,7 @@ import {layout} from '../../stylesheets';
 import {useFormat} from '../common/useFormat';
 import {Icon, Touchable, Words} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
+import {sharesLine} from './wrapping';
 
 export const accountIcons: Record<AccountType, IconName> = {
   diver: 'person',
@@ -28,9 +29,9 @@ const Name = ({icon, name, detail, onPress}: NameProps): ReactElement => {
   const linked = signedIn && onPress;
   const Frame = linked ? Touchable : View;
   return (
-    <Frame {...(linked && {onPress})} style={[layout.row, layout.fill]}>
+    <Frame {...(linked && {onPress})} style={[layout.row, sharesLine]}>
       <Icon name={icon} />
-      <View style={layout.fill}>
+      <View style={layout.shrink}>
         <Words kind="strong" colour={linked ? 'accent' : 'text'}>
           {name}
         </Words>

@@ -38,7 +38,7 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
   const onOpen = () => navigation.push('Post', {postId: post.id});
   return (
     <View role="article" style={styles.card}>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <AuthorLink author={post.author} at={post.createdAt} />
         {post.kind !== 'story' && (
           <View style={layout.shrink}>

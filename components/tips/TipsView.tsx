@@ -13,6 +13,7 @@ import {
 } from '../../store';
 import {layout} from '../../stylesheets';
 import {Remote} from '../community/Remote';
+import {sharesLine} from '../community/wrapping';
 import {
   Button,
   EmptyState,
@@ -36,17 +37,17 @@ const TipCard = ({tip}: {tip: Tip}): ReactElement => {
         ))}
       </View>
       <Words>{isShippedTip(id) ? t(`tips.text.${id}`) : text}</Words>
-      <View style={layout.columns}>
+      <View style={layout.wrap}>
         <Button
           icon={helpful ? 'success' : 'pending'}
           label={t(helpful ? 'tips.markedHelpful' : 'tips.helpful')}
-          style={layout.column}
+          style={sharesLine}
           onPress={() => rate({id, helpful: !helpful})}
         />
         <Button
           kind="quiet"
           label={t('tips.dismiss')}
-          style={layout.column}
+          style={sharesLine}
           onPress={() => rate({id, dismissed: true})}
         />
       </View>
