@@ -242,3 +242,35 @@ test('with Bluetooth off there is a banner, and the scan resumes when it is on',
   await page.evaluate(() => globalThis.fleet.link.setRadio('on'));
   await expect(text(page, 'Tap to pair')).toHaveCount(4);
 });
+
+test('what is pushed is what the editor shows, whatever another phone did meanwhile', async ({
+  page,
+  browser,
+}) => {
+  const {as} = await signIn(page);
+  await pair(page);
+  await openProfiles(page);
+  await newProfile(page, 'Nitrox');
+  await button(page, 'Save').click();
+  await row(page, /^Nitrox/).click();
+
+  const other = await browser.newPage();
+  await signIn(other, {as});
+  await openProfiles(other);
+  await row(other, /^Nitrox/).click();
+  await button(other, 'EAN28').click();
+  const uploaded = other.waitForResponse(
+    reply => reply.request().method() === 'PUT',
+  );
+  await button(other, 'Save').click();
+  await uploaded;
+  await other.close();
+  await page.evaluate(() =>
+    globalThis.document.dispatchEvent(new Event('visibilitychange')),
+  );
+  await expect(page.getByText('EAN28 to')).toBeAttached();
+
+  await button(page, 'Save and push').click();
+  await expectVerified(page);
+  expect(gasesIn(await heldBy(page))).toEqual(['32/0 bottom 33']);
+});

@@ -19,9 +19,10 @@ const DeviceRow = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const battery = useAppSelector(
-    state => selectNotes(state, device.id).reading?.battery ?? null,
+  const {reading, readAt, held} = useAppSelector(state =>
+    selectNotes(state, device.id),
   );
+  const battery = reading?.battery ?? null;
   const {firmware, lastSyncAt} = device;
   return (
     <LinkRow
@@ -41,6 +42,11 @@ const DeviceRow = ({
         })}
       </Words>
       <HoldingNote deviceId={device.id} />
+      {held && readAt ? (
+        <Words kind="small">
+          {t('devices.readAt', {when: format.dateTime(readAt)})}
+        </Words>
+      ) : null}
     </LinkRow>
   );
 };

@@ -38,6 +38,8 @@ export const Tabs = (): ReactElement => {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        // Five labels can't grow; iOS enlarges one on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, {height: barHeight + bottom}],
         tabBarLabelStyle: styles.label,

@@ -104,10 +104,12 @@ export const ProfileEditor = ({
       proceed();
     }
   };
+  // What is pushed is what is on screen, even if another phone's edit has arrived since.
+  const sameVersion = (): boolean =>
+    saved !== undefined && profileVersion(saved) === profileVersion(content);
   const saveAndClose = async (): Promise<string | null> => {
-    // Saving what was not edited would only undo another phone's edit.
     const result =
-      saved && !edited
+      saved?.name === name && sameVersion()
         ? ({ok: true, value: saved.id} as const)
         : await saving.run({...content, id: saved?.id});
     if (result.ok) {
@@ -117,17 +119,16 @@ export const ProfileEditor = ({
   };
   const offerPush = (preview: boolean): void =>
     whenSound(() => {
-      const shown = saved && !edited ? saved : content;
-      const sameVersion =
-        saved && profileVersion(saved) === profileVersion(shown);
-      const profile = {
-        ...shown,
-        id: saved?.id ?? '',
-        accepted: sameVersion ? saved.accepted : [],
-      };
-      pushFlow.begin({profile, preview, save: saveAndClose});
+      const accepted = saved && sameVersion() ? saved.accepted : [];
+      pushFlow.begin({
+        profile: {...content, id: saved?.id ?? '', accepted},
+        preview,
+        save: saveAndClose,
+      });
     });
-  const onSave = useSteadyCallback(() => whenSound(saveAndClose));
+  const onSave = useSteadyCallback(() =>
+    saved && !edited ? close() : whenSound(saveAndClose),
+  );
   const onPush = useSteadyCallback(() => offerPush(false));
   const onPreview = useSteadyCallback(() => offerPush(true));
   const onDuplicate = useSteadyCallback(

@@ -1,6 +1,12 @@
 import {useState, type ReactNode} from 'react';
+import {profileVersion} from '../../diving';
 import type {PushableProfile} from '../../models';
-import {selectNotes, selectPairedDevices, useAppStore} from '../../store';
+import {
+  selectNotes,
+  selectPairedDevices,
+  selectProfile,
+  useAppStore,
+} from '../../store';
 import {foresee, warningsToAccept} from './foresee';
 import {PushSheet} from './PushSheet';
 import {useStartPush} from './useStartPush';
@@ -26,6 +32,12 @@ export const usePushFlow = (deviceId: string | undefined): PushFlow => {
     deviceIds: string[],
     accepted: string[],
   ): Promise<void> => {
+    const stored = selectProfile(store.getState(), profile.id);
+    if (!save && stored && profileVersion(stored) !== profileVersion(profile)) {
+      // Another phone's edit arrived behind the sheet, so the diver has not seen it.
+      setOpen({profile: stored, chosen: deviceIds});
+      return;
+    }
     setOpen(null);
     const profileId = save ? await save() : profile.id;
     if (profileId) {
