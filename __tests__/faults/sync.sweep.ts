@@ -208,7 +208,11 @@ const runSchedule = async (server, seed, photo) => {
     }
   }
   for (const {app} of phones) {
-    expectSame('a phone’s records', app.state().records.byKind, byKind);
+    expectSame(
+      'a phone’s records',
+      structuredClone(app.state().records.byKind),
+      byKind,
+    );
     expectSame('a phone’s queue', selectQueue(app.state()), []);
     app.store.stop();
   }

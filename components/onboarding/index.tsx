@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {Stack} from '../navigation/Stack';
-import {Onboarding} from './Onboarding';
+import {AboutYou} from './AboutYou';
 import {Welcome} from './Welcome';
 
 export const onboardingScreens = (t: TFunction): ReactElement => (
@@ -13,7 +13,7 @@ export const onboardingScreens = (t: TFunction): ReactElement => (
     />
     <Stack.Screen
       name="Onboarding"
-      component={Onboarding}
+      component={AboutYou}
       options={{title: t('onboarding.title')}}
     />
   </Stack.Group>

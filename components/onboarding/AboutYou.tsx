@@ -16,7 +16,7 @@ const blank: OnboardingFields = {
   accountType: 'diver',
 };
 
-export const Onboarding = (): ReactElement => {
+export const AboutYou = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {run, busy, failure} = useCommand(finishOnboarding);
