@@ -29,6 +29,8 @@ const phoneProject = platform => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default is one worker on two cores.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   projects: [
     {
       displayName: 'node',

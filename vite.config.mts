@@ -1,6 +1,5 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
-import svgr from 'vite-plugin-svgr';
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -9,7 +8,6 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig(({mode}) => ({
   root: here('web'),
-  plugins: [svgr({include: '**/*.svg'})],
   define: {global: 'globalThis', __DEV__: String(mode === 'development')},
   resolve: {
     extensions: [
