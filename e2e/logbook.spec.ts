@@ -159,6 +159,13 @@ test('feet and Fahrenheit are typed and shown', async ({page}) => {
 test('a photographer tags a photo, a spot and a shop, and the server gets them', async ({
   page,
 }) => {
+  // Other tests add spots, whose pins could gather with this one's.
+  await page.route('**/spots', async route => {
+    const spots = await (await route.fetch()).json();
+    await route.fulfill({
+      json: spots.filter(({name}) => name === 'Sample wreck'),
+    });
+  });
   const user = await signIn(page, {accountType: 'photographer'});
   await button(page, 'Add a dive').click();
   await fill(page, {'Maximum depth (m)': '18', 'Duration (min)': '45'});
