@@ -160,11 +160,10 @@ test('a photographer tags a photo, a spot and a shop, and the server gets them',
   page,
 }) => {
   // Other tests add spots, whose pins could gather with this one's.
-  await page.route('**/spots', async route => {
-    const spots = await (await route.fetch()).json();
-    await route.fulfill({
-      json: spots.filter(({name}) => name === 'Sample wreck'),
-    });
+  await page.route(/\/spots(\?|$)/, async route => {
+    const json = await (await route.fetch()).json();
+    json.items = json.items.filter(({name}) => name === 'Sample wreck');
+    await route.fulfill({json});
   });
   const user = await signIn(page, {accountType: 'photographer'});
   await button(page, 'Add a dive').click();
