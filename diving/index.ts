@@ -8,6 +8,7 @@ export * from './gasReport';
 export * from './gasTable';
 export * from './logbook';
 export * from './mixes';
+export * from './pendingEdits';
 export * from './planWrite';
 export * from './profileContent';
 export * from './settingsCatalogue';

@@ -117,7 +117,11 @@ const setupAfter = (
       name: profile.name,
       version: profileVersion(profile),
       values,
-      partial: isPartial(shortfall),
+      // Without gases, the MODs that were lowered are the computer's own.
+      partial:
+        profile.gases.length > 0
+          ? isPartial(shortfall)
+          : shortfall.keysLeftOut.length > 0,
       verifiedAt: '',
     },
   };

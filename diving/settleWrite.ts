@@ -1,4 +1,5 @@
 import type {
+  Change,
   ComputerNotes,
   Outcome,
   Profile,
@@ -8,8 +9,9 @@ import type {
   WriteIntent,
 } from '../models';
 import {differ, listChanges} from './changes';
+import {isGasKey} from './gasTable';
+import {pendingBeyond} from './pendingEdits';
 import {profileVersion} from './profileContent';
-import {pickValues} from './settingsCatalogue';
 
 export const blankNotes: ComputerNotes = {
   address: null,
@@ -55,6 +57,25 @@ const judge = (
     : {kind: 'mismatch', differences};
 };
 
+/** Where a computer still differs from a write that ended in a mismatch. */
+export const mismatchIn = ({mismatched, reading}: ComputerNotes): Change[] =>
+  mismatched && reading
+    ? listChanges(
+        {...reading.values, ...mismatched.sent.values},
+        reading.values,
+      )
+    : [];
+
+/** A brighter screen, however well verified, says nothing about a wrong gas. */
+const endsMismatch = (
+  notes: ComputerNotes,
+  {kind, sent}: WriteIntent,
+): boolean =>
+  kind === 'undo' ||
+  mismatchIn(notes).every(
+    ({key}) => key in sent.values || (kind === 'profile' && !isGasKey(key)),
+  );
+
 const withVerified = (
   notes: ComputerNotes,
   intent: WriteIntent,
@@ -66,12 +87,22 @@ const withVerified = (
     held: held && intent.kind === 'profile' ? {...held, verifiedAt: at} : held,
     plannedDepthM,
     // An edit made during the send differs from what was sent, and stays.
-    pending: pickValues(
-      notes.pending,
-      (key, value) => intent.edits[key] !== value,
-    ),
-    mismatched: null,
+    pending: pendingBeyond(notes.pending, intent.edits),
+    mismatched: endsMismatch(notes, intent) ? null : notes.mismatched,
   };
+};
+
+/** A second mismatch adds to the first: "as before" still means before both. */
+const withMismatch = (
+  notes: ComputerNotes,
+  intent: WriteIntent,
+): ComputerNotes => {
+  const first = notes.mismatched ?? intent;
+  const sent = {
+    ...intent.sent,
+    values: {...first.sent.values, ...intent.sent.values},
+  };
+  return {...notes, mismatched: {...intent, before: first.before, sent}};
 };
 
 const settleUnconfirmed = (
@@ -81,22 +112,20 @@ const settleUnconfirmed = (
   now: SettingValues,
   at: string,
 ): ComputerNotes => {
-  const landed = outcome.kind === 'verified' || outcome.kind === 'mismatch';
-  const changed = landed && differ(intent.before.values, now);
-  const settled = {
-    ...notes,
-    unconfirmed: null,
-    lastOutcome: outcome,
-    undo: changed ? intent.before : notes.undo,
-  };
-  if (outcome.kind === 'verified') {
-    return withVerified(settled, intent, at);
+  const settled = {...notes, unconfirmed: null, lastOutcome: outcome};
+  const undo = differ(intent.before.values, now) ? intent.before : null;
+  switch (outcome.kind) {
+    case 'verified':
+      return withVerified({...settled, undo: undo ?? notes.undo}, intent, at);
+    case 'mismatch':
+      // Undoing a write that changed nothing must not take back the good one before it.
+      return withMismatch(
+        {...settled, undo: undo ?? (notes.mismatched && notes.undo)},
+        intent,
+      );
+    default:
+      return settled;
   }
-  // After a second mismatch, "as before" still means before the first.
-  const before = notes.mismatched?.before ?? intent.before;
-  return outcome.kind === 'mismatch'
-    ? {...settled, mismatched: {...intent, before}}
-    : settled;
 };
 
 const settleMismatch = (
@@ -109,7 +138,7 @@ const settleMismatch = (
   if (outcome.kind === 'verified') {
     return {...withVerified(notes, intent, at), lastOutcome: outcome};
   }
-  return differ(intent.before.values, now)
+  return outcome.kind === 'mismatch'
     ? notes
     : {...notes, mismatched: null, lastOutcome: null};
 };

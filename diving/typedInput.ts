@@ -68,9 +68,13 @@ export const readNumber = (text: string, rule: NumberRule): Typed => {
   if (unit !== '' && !unitSpellings[rule.unit].test(unit)) {
     return {fault: 'wrongUnit'};
   }
-  // "1,200" is 1.2 or 1200; only a field that could hold both is in doubt.
+  // "1,200" is 1.2 or 1200; it is 1.2 only where decimals fit and 1200 does not.
   const asThousands = Number(whole + fraction);
-  if (fraction.length === 3 && asThousands >= 1000 && asThousands <= rule.max) {
+  if (
+    fraction.length === 3 &&
+    asThousands >= 1000 &&
+    (asThousands <= rule.max || rule.decimals === 0)
+  ) {
     return {fault: 'ambiguous'};
   }
   const value = Number(`${sign}0${whole}.${fraction}0`) + 0;

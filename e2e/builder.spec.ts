@@ -65,7 +65,7 @@ test('an air dive to 18 m shows no warning, and needs no computer to be saved', 
   await field(page, 'Planned depth (m)').fill('18');
   await expect(gasBox(page, 1)).toContainText('56');
   await expect(gasBox(page, 1).locator('[aria-live]')).toHaveCount(0);
-await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await button(page, 'Save').click();
   await expect(text(page, 'Air to 18 m')).toBeVisible();
 

@@ -274,3 +274,20 @@ test('what is pushed is what the editor shows, whatever another phone did meanwh
   await expectVerified(page);
   expect(gasesIn(await heldBy(page))).toEqual(['32/0 bottom 33']);
 });
+
+test('Computer Settings sends the MOD that it shows, also after the limit is raised', async ({
+  page,
+}) => {
+  await signIn(page);
+  await pair(page);
+  await openComputer(page);
+  await button(page, 'Settings').click();
+  await button(page, 'EAN32').click();
+  await field(page, 'ppO₂ max (bar)').fill('1.6');
+  await expect(field(page, 'Gas 1 MOD (m)')).toHaveValue('33');
+  await field(page, 'Gas 1 MOD (m)').fill('');
+  await expect(text(page, 'MOD at 1.6 bar')).toBeVisible();
+  await button(page, 'Send to computer').click();
+  await expectVerified(page);
+  expect(gasesIn(await heldBy(page))).toEqual(['32/0 bottom 40']);
+});

@@ -65,12 +65,20 @@ export type NotSentReason =
   | 'diving'
   | 'blocked'
   | 'nothingToSend'
+  /** The computer lacks all that the profile holds. */
+  | 'nothingFits'
   /** The link broke during the write, and a later read found nothing changed. */
   | 'writeLost';
 
 export type Outcome =
   | {kind: 'verified'; changes: Change[]; shortfall: Shortfall}
-  | {kind: 'notSent'; step: PushStep; reason: NotSentReason; blocks?: Finding[]}
+  | {
+      kind: 'notSent';
+      step: PushStep;
+      reason: NotSentReason;
+      blocks?: Finding[];
+      shortfall?: Shortfall;
+    }
   | {kind: 'refused'; refusal: string; changes: Change[]}
   /** Each difference runs from what was meant to what the computer holds. */
   | {kind: 'mismatch'; differences: Change[]}

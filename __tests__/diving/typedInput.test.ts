@@ -44,12 +44,13 @@ test.each([
   ['30-40', 'notNumber'],
   ['1.2.3', 'notNumber'],
   ['40,5', 'notWhole'],
+  ['1,000', 'ambiguous'],
   ['-40', 'outOfRange'],
 ])('a depth of "%s" gets the message %s', (text, fault) =>
   expect(readNumber(text, metres).fault).toBe(fault),
 );
 
-test('"1,200" is ambiguous only where 1200 would fit', () => {
+test('"1,200" is 1.2 only where 1200 would not fit', () => {
   expect(
     readNumber('1,200', {unit: 'min', min: 1, max: 1440, decimals: 1}).fault,
   ).toBe('ambiguous');

@@ -171,3 +171,12 @@ test('a profile that blocks is not saved', async () => {
     await app.store.dispatch(keepProfile({...nitrox, gases: [gas(60, 50)]})),
   ).toEqual({ok: false, failure: 'recordInvalid'});
 });
+
+test('a display that can take nothing of a profile is not said to hold part of it', async () => {
+  const {push, writes, holding} = await withComputer('hud');
+  expect(await push(trimix)).toMatchObject({
+    reason: 'nothingFits',
+    shortfall: {gasesLeftOut: true},
+  });
+  expect([writes(), holding()]).toEqual([[], 'none']);
+});

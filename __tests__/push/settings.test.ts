@@ -1,5 +1,8 @@
+import {mismatchIn} from '../../diving';
 import {editSettings, readComputer} from '../../store/devices';
+import {keepProfile} from '../../store/profiles';
 import {selectSettingsStatus} from '../../store/push';
+import {installClock} from '../support/clock';
 import {nitrox, trimix, withComputer} from './support';
 
 const withSettings = async (...computer) => {
@@ -103,3 +106,65 @@ test('undo brings back the earlier profile, even after the same push twice', asy
     'exactly',
   ]);
 });
+
+test('EAN32 typed over air is sent as EAN32, even if the computer has helium by then', async () => {
+  const {edit, send, computer, held} = await withSettings();
+  await edit({'gas1.o2': 32, 'gas1.he': 0, 'gas1.mod': 33});
+  computer.update({values: {...held(), 'gas1.o2': 18, 'gas1.he': 45}});
+  await send({kind: 'settings'});
+  expect(held()).toMatchObject({'gas1.o2': 32, 'gas1.he': 0});
+});
+
+test('a gas that is typed back to what the computer holds is no longer pending', async () => {
+  const {edit, status} = await withSettings();
+  await edit({'gas1.o2': 32});
+  await edit({'gas1.o2': 21});
+  expect(status()).toBe('synced');
+});
+
+test('a wrong gas stays in doubt through other writes, until one puts the gases right', async () => {
+  const {push, edit, send, computer, holding, notes} = await withSettings();
+  computer.faults = {ignoreKey: 'gas1.he'};
+  await push(trimix);
+  computer.faults = {};
+  await edit({brightness: 'high'});
+  await send({kind: 'settings'});
+  await push({...nitrox, gases: [], values: {gfLow: 40}});
+  expect(holding()).toBe('inDoubt');
+  expect(mismatchIn(notes())).toContainEqual({key: 'gas1.he', from: 45, to: 0});
+  await push(nitrox);
+  expect(holding()).toBe('exactly');
+});
+
+test('a dropped write that changed nothing offers no undo of the good push before it', async () => {
+  const {push, edit, send, computer, notes} = await withSettings();
+  await push(nitrox);
+  computer.faults = {ignoreKey: 'brightness'};
+  await edit({brightness: 'high'});
+  expect([(await send({kind: 'settings'})).kind, notes().undo]).toEqual([
+    'mismatch',
+    null,
+  ]);
+});
+
+test.each(['settings', 'profile'])(
+  'a retry that finds its unconfirmed %s write on the computer says verified',
+  async kind => {
+    const clock = installClock();
+    try {
+      const {app, edit, send, computer, writes} =
+        await clock.settle(withSettings());
+      const order = {kind, profileId: await app.run(keepProfile(nitrox))};
+      await edit({gfHigh: 70});
+      computer.faults = {vanishAfterWrite: true};
+      expect((await clock.settle(send(order))).kind).toBe('unconfirmed');
+      computer.faults = {};
+      computer.update({diveInProgress: true});
+      expect([(await clock.settle(send(order))).kind, writes().length]).toEqual(
+        ['verified', 1],
+      );
+    } finally {
+      clock.uninstall();
+    }
+  },
+);

@@ -37,10 +37,19 @@ export const FigureField = ({
   const format = useFormat();
   const units = rule.unit === 'm' ? format.units : 'metric';
   const shownRule = units === 'metric' ? rule : inFeet(rule);
+  const show = (metric: number): string => {
+    if (units === 'metric') {
+      return format.number(metric, rule.unit === 'm' ? 2 : 4);
+    }
+    // 120 m rounds to 394 ft, which would be out of range if typed.
+    const feet = depthIn(units, metric);
+    const sound = metric >= rule.min && metric <= rule.max;
+    return format.number(
+      sound ? Math.min(Math.max(feet, shownRule.min), shownRule.max) : feet,
+    );
+  };
   const [{text, touched}, setText] = useTyped(value, metric => ({
-    text: Number.isNaN(metric)
-      ? ''
-      : format.number(depthIn(units, metric), units === 'metric' ? 2 : 0),
+    text: Number.isNaN(metric) ? '' : show(metric),
     touched: false,
   }));
   const {fault} = readNumber(text, shownRule);

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {readSlots} from '../../diving';
+import {mismatchIn, readSlots} from '../../diving';
+import type {Outcome} from '../../models';
 import {
   selectIsPushing,
   selectIsPushingTo,
@@ -24,9 +25,14 @@ export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
   const format = useFormat();
   const navigation = useAppNavigation();
   const start = useStartPush();
-  const {reading, lastOutcome, unconfirmed, undo} = useAppSelector(state =>
-    selectNotes(state, deviceId),
-  );
+  const notes = useAppSelector(state => selectNotes(state, deviceId));
+  const {reading, unconfirmed, undo} = notes;
+  // A standing mismatch matters more than how any later attempt ended.
+  const differences = unconfirmed ? [] : mismatchIn(notes);
+  const lastOutcome: Outcome | null =
+    differences.length > 0
+      ? {kind: 'mismatch', differences}
+      : notes.lastOutcome;
   const pushing = useAppSelector(selectIsPushing);
   const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
   // During a doubt the last reading may no longer be what the computer holds.
@@ -47,12 +53,6 @@ export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
         )}
       </View>
       <FreshReading deviceId={deviceId} />
-      {lastOutcome && lastOutcome.kind !== 'verified' && !sending && (
-        <>
-          <Words kind="strong">{t('devices.lastWrite')}</Words>
-          <OutcomeReport outcome={lastOutcome} />
-        </>
-      )}
       {known && (
         <View style={layout.columns}>
           <Button
@@ -76,6 +76,12 @@ export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
             />
           )}
         </View>
+      )}
+      {lastOutcome && lastOutcome.kind !== 'verified' && !sending && (
+        <>
+          <Words kind="strong">{t('devices.lastWrite')}</Words>
+          <OutcomeReport outcome={lastOutcome} />
+        </>
       )}
     </Section>
   );

@@ -69,7 +69,8 @@ const Ended = ({
     outcome.kind === 'mismatch' ||
     (outcome.kind === 'verified' && outcome.changes.length > 0);
   const earlierDoubt =
-    (outcome.kind === 'notSent' || outcome.kind === 'refused') &&
+    outcome.kind !== 'mismatch' &&
+    outcome.kind !== 'unconfirmed' &&
     (notes.unconfirmed || notes.mismatched);
   return (
     <>

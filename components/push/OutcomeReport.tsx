@@ -19,6 +19,7 @@ const reasonText = (t: TFunction, reason: NotSentReason): string => {
     case 'diving':
     case 'blocked':
     case 'nothingToSend':
+    case 'nothingFits':
     case 'writeLost':
     case 'cancelled':
       return t(`push.reasons.${reason}`);
@@ -69,8 +70,12 @@ export const OutcomeReport = ({outcome}: {outcome: Outcome}): ReactElement => {
     case 'notSent':
       return (
         <>
+          {' '}
+          {outcome.shortfall && (
+            <ShortfallNotes shortfall={outcome.shortfall} />
+          )}
           <Banner
-            tone="danger"
+            tone={outcome.reason === 'nothingFits' ? 'caution' : 'danger'}
             title={t(
               outcome.reason === 'writeLost'
                 ? 'push.outcomes.notApplied'

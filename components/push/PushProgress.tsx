@@ -2,6 +2,7 @@ import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isPartial} from '../../diving';
+import type {Outcome} from '../../models';
 import {
   pushCancelled,
   selectProfile,
@@ -14,6 +15,12 @@ import {Banner, Button, Page, Words} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {ComputerRun} from './ComputerRun';
 import {useStartPush} from './useStartPush';
+
+/** The computer lacks some or all of what was sent, which no retry can change. */
+const fellShort = (outcome: Outcome | null): boolean =>
+  outcome?.kind === 'verified'
+    ? isPartial(outcome.shortfall)
+    : outcome?.kind === 'notSent' && outcome.reason === 'nothingFits';
 
 export const PushProgress = ({
   navigation,
@@ -42,11 +49,15 @@ export const PushProgress = ({
   const {order} = push;
   const runs = Object.entries(push.runs);
   const underWay = runs.filter(([, run]) => !run.outcome);
-  const unverified = runs
-    .filter(([, run]) => run.outcome?.kind !== 'verified')
+  const failed = runs
+    .filter(
+      ([, {outcome}]) => outcome?.kind !== 'verified' && !fellShort(outcome),
+    )
     .map(([deviceId]) => deviceId);
   const blue = underWay.length === runs.length;
-  const verifiedCount = runs.length - unverified.length;
+  const verifiedCount = runs.filter(
+    ([, {outcome}]) => outcome?.kind === 'verified',
+  ).length;
 
   const footer =
     underWay.length > 0 ? (
@@ -62,10 +73,10 @@ export const PushProgress = ({
       <>
         {verifiedCount > 0 && <Banner tone="info" text={t('push.analyse')} />}
         <View style={layout.columns}>
-          {unverified.length > 0 && order.kind !== 'undo' && (
+          {failed.length > 0 && order.kind !== 'undo' && (
             <Button
               label={t('common.retry')}
-              onPress={() => start({...order, deviceIds: unverified})}
+              onPress={() => start({...order, deviceIds: failed})}
               style={layout.column}
             />
           )}
@@ -86,14 +97,12 @@ export const PushProgress = ({
           ? profile?.name
           : t(`push.headings.${order.kind}`)}
       </Words>
-      {runs.length > 1 &&
-        runs.some(
-          ([, {outcome}]) =>
-            outcome?.kind === 'verified' && isPartial(outcome.shortfall),
-        ) && <Banner tone="caution" text={t('push.tallyPartly')} />}
+      {runs.length > 1 && runs.some(([, {outcome}]) => fellShort(outcome)) && (
+        <Banner tone="caution" text={t('push.tallyPartly')} />
+      )}
       {runs.length > 1 && underWay.length === 0 && (
         <Banner
-          tone={unverified.length > 0 ? 'danger' : 'success'}
+          tone={failed.length > 0 ? 'danger' : 'success'}
           text={t('push.tally', {verified: verifiedCount, total: runs.length})}
         />
       )}

@@ -65,7 +65,12 @@ const SlotPanel = ({
   const others = enabledGases(slotsOf(values).filter((_, at) => at !== index));
   const reportOn = (gas: Gas) =>
     gasReport(gas, {gases: [...others, gas], values, plannedDepthM});
-  const [gas, setGas] = useTyped(slot, () =>
+  // When a limit moves, a MOD that was the derived one becomes the diver's own.
+  const meaningOf = (each: Slot) => [
+    each,
+    reportOn(gasOfSlot(each)).band?.fullModM,
+  ];
+  const [gas, setGas] = useTyped(meaningOf(slot), () =>
     withOwnLimit(gasOfSlot(slot), others, values),
   );
   const heldSlot = readSlots(held)[index];
@@ -81,7 +86,7 @@ const SlotPanel = ({
       role,
       mod: reportOn(next).band?.modM ?? modLimitM ?? slot.mod,
     };
-    setGas(next, edited);
+    setGas(next, meaningOf(edited));
     edit(edited);
   });
 

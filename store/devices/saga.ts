@@ -1,5 +1,5 @@
 import {call, put, race, take, type SagaGenerator} from 'typed-redux-saga';
-import {blankNotes, pickValues} from '../../diving';
+import {blankNotes, withEdits} from '../../diving';
 import {failureCode, type SettingValues} from '../../models';
 import {deviceIdFor, openConversation} from '../../protocol';
 import {command} from '../core/command';
@@ -87,17 +87,8 @@ export const readComputer = command('devices/read', (id: string) =>
 
 export const editSettings = command(
   'devices/editSettings',
-  function* ({deviceId, edits}: {deviceId: string; edits: SettingValues}) {
-    yield* changeNotes(deviceId, notes => {
-      // While a write is in doubt, the reading can't say that an edit is no change.
-      const settled = notes.unconfirmed ? {} : (notes.reading?.values ?? {});
-      const pending = pickValues(
-        {...notes.pending, ...edits},
-        (key, value) => !(key in edits) || settled[key] !== value,
-      );
-      return {...notes, pending};
-    });
-  },
+  ({deviceId, edits}: {deviceId: string; edits: SettingValues}) =>
+    changeNotes(deviceId, notes => withEdits(notes, edits)),
 );
 
 export const discardEdits = command(

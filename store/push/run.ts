@@ -9,6 +9,7 @@ import {
 import {
   findingKey,
   planWrite,
+  profileVersion,
   setupOf,
   unaccepted,
   type WriteReply,
@@ -21,6 +22,7 @@ import {
   type NotSentReason,
   type Outcome,
   type PushStep,
+  type Shortfall,
   type WriteIntent,
 } from '../../models';
 import {getServices} from '../core/context';
@@ -38,6 +40,8 @@ type Progress = {
   deviceId: string;
   requestOf: RequestOf;
   accepted: string[];
+  /** An earlier write that was still unconfirmed as this one began. */
+  doubt: WriteIntent | null;
   step: PushStep;
   /** True from just before the first byte of the write. */
   written: boolean;
@@ -49,13 +53,8 @@ type Question = {kind: 'question'; findings: Finding[]; request: WriteRequest};
 const notSent = (
   {step}: Progress,
   reason: NotSentReason,
-  blocks?: Finding[],
-): Outcome => ({
-  kind: 'notSent',
-  step,
-  reason,
-  blocks,
-});
+  details?: {blocks: Finding[]} | {shortfall: Shortfall},
+): Outcome => ({kind: 'notSent', step, reason, ...details});
 
 function* enter(progress: Progress, step: PushStep): SagaGenerator<void> {
   progress.step = step;
@@ -89,24 +88,39 @@ function* writeAndVerify(
   return yield* verdict(progress);
 }
 
+/** Whether this is a retry of the unconfirmed write, which the check may have found to have landed. */
+const repeatsDoubt = (
+  {doubt}: Progress,
+  request: WriteRequest | null,
+): boolean =>
+  request?.kind === 'profile'
+    ? doubt?.kind === 'profile' &&
+      doubt.sent.held?.profileId === request.profile.id &&
+      doubt.sent.held.version === profileVersion(request.profile)
+    : !request && doubt?.kind === 'settings';
+
 function* checkAndWrite(
   progress: Progress,
   open: Visit,
 ): SagaGenerator<Outcome | Question> {
   const {deviceId} = progress;
   const {diveInProgress, model} = open.reading;
-  if (diveInProgress) {
-    return notSent(progress, 'diving');
-  }
   const notes = yield* select(selectNotes, deviceId);
   const request = progress.requestOf(notes);
-  if (!request) {
-    return notSent(progress, 'nothingToSend');
+  if (diveInProgress || !request) {
+    const {lastOutcome} = notes;
+    return lastOutcome?.kind === 'verified' && repeatsDoubt(progress, request)
+      ? lastOutcome
+      : notSent(progress, diveInProgress ? 'diving' : 'nothingToSend');
   }
   const plan = planWrite(request, model, setupOf(notes));
   yield* put(runChanged({deviceId, depthUnknown: plan.checkedAtM === null}));
   if (plan.blocks.length > 0) {
-    return notSent(progress, 'blocked', plan.blocks);
+    return notSent(progress, 'blocked', {blocks: plan.blocks});
+  }
+  const {sent, shortfall} = plan.intent;
+  if (request.kind === 'profile' && Object.keys(sent.values).length === 0) {
+    return notSent(progress, 'nothingFits', {shortfall});
   }
   const findings = unaccepted(plan.toConfirm, progress.accepted);
   return findings.length > 0
@@ -189,11 +203,12 @@ export function* runPush(
     deviceId,
     requestOf,
     accepted: [...accepted],
+    doubt: (yield* select(selectNotes, deviceId)).unconfirmed,
     step: 'connect',
     written: false,
     reply: null,
   };
-  const earlier = yield* select(selectNotes, deviceId);
+
   const {outcome = notSent(progress, 'cancelled')} = yield* race({
     outcome: call(() => takeTurn(deviceId, () => attempt(progress))),
     cancel: call(awaitCancel, progress),
@@ -201,7 +216,7 @@ export function* runPush(
   if (!progress.written) {
     // Withdraws an intent that was stored but never sent; an older doubt stands.
     yield* noteFact(deviceId, notes =>
-      notes.unconfirmed && notes.unconfirmed === earlier.unconfirmed
+      notes.unconfirmed && notes.unconfirmed === progress.doubt
         ? notes
         : {...notes, unconfirmed: null, lastOutcome: outcome},
     );

@@ -285,6 +285,8 @@ export const deviceStrings = {
         'The computer reports a dive in progress. Wait until it has ended the dive, then send again.',
       blocked:
         'Together with what the computer holds, this breaks a rule. Nothing was written.',
+      nothingFits:
+        'The profile holds nothing that this computer can take, so it stays as it is.',
       nothingToSend: 'There was nothing left to send.',
       writeLost:
         'The write was interrupted. The computer was read again and holds what it held before. Send again.',
