@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {realDives} from '../__tests__/support/dives';
+import {listedDives, realDives} from '../__tests__/support/dives';
 import {sampleDives} from '../virtual/sampleDives';
 import {button, openTab, signIn, text} from './support/app';
 import {openComputer, pair, setFaults} from './support/devices';
@@ -109,4 +109,19 @@ test('real dives draw, and show their metrics', async ({page}) => {
     }
     await button(page, 'Back').click();
   }
+});
+
+test('a long logbook draws only the rows in view, also while it is covered', async ({
+  page,
+}) => {
+  const drawn = page.getByText('No site');
+  await setLog(page, listedDives(300));
+  await syncDives(page, '300 new dives imported.');
+  const newest = diveRows(page).filter({hasText: /^300\D/});
+  await expect(newest).toBeInViewport();
+  await newest.click();
+  await expect(chart(page)).toBeVisible();
+  expect(await drawn.count()).toBeLessThan(60);
+  await button(page, 'Back').click();
+  await expect(newest).toBeInViewport();
 });
