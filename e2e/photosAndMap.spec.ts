@@ -15,7 +15,10 @@ const addPhotos = async (page, buffers) => {
 
 /** What the first photo on the screen really holds. */
 const shownPhoto = async page => {
-  const image = page.getByRole('img', {name: /^Photo/}).first();
+  const image = page
+    .getByRole('img', {name: /^Photo/})
+    .locator('img')
+    .first();
   const bytes = await image.evaluate(async ({src}) => [
     ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
   ]);

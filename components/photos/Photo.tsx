@@ -56,14 +56,18 @@ export const Photo = ({photoKey, label, whole, style}: Props): ReactElement => {
       {!located ? (
         <ActivityIndicator color={accent} aria-label={t('common.loading')} />
       ) : located.ok ? (
-        <Image
+        <View
           accessible
+          role="img"
           aria-label={label ?? t('photos.photo')}
-          source={{uri: located.value}}
-          resizeMode={whole ? 'contain' : 'cover'}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
+          style={StyleSheet.absoluteFill}>
+          <Image
+            source={{uri: located.value}}
+            resizeMode={whole ? 'contain' : 'cover'}
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
       ) : whole ? (
         <FailureBanner failure={located.failure}>
           <Button kind="main" label={t('common.retry')} onPress={retry} />
