@@ -41,7 +41,6 @@ export const icons = {
   caution: 'M12 4l9.5 16h-19zM12 10v4.5M12 17.3v.01',
   danger: 'M8.3 3h7.4L21 8.3v7.4L15.7 21H8.3L3 15.7V8.3zM12 7.5V13M12 16.3v.01',
   pending: ring,
-  clock: `${ring}M12 7v5l3 2`,
   chart: 'M4 20h16M7 20v-7M12 20V5M17 20V10',
   award: 'M12 3a6 6 0 1 0 0 12a6 6 0 0 0 0-12zM8.5 14L7 21l5-2.5 5 2.5-1.5-7',
   play: 'M8 5l11 7-11 7z',

@@ -67,7 +67,7 @@ test('an air dive to 18 m shows no warning, and needs no computer to be saved', 
   await expect(gasBox(page, 1).locator('[aria-live]')).toHaveCount(0);
   await expect(page.getByRole('alert')).toHaveCount(0);
   await button(page, 'Save').click();
-  await expect(text(page, 'Air to 18 m')).toBeVisible();
+  await expect(text(page, 'Air · planned 18 m')).toBeVisible();
 
   await page.reload();
   await openProfiles(page);
@@ -78,7 +78,7 @@ test('an air dive to 18 m shows no warning, and needs no computer to be saved', 
   await row(page, /^Recreational air \(copy\)/).click();
   await button(page, 'Delete').click();
   await button(page, 'Delete profile').click();
-  await expect(text(page, 'Air to 18 m')).toHaveCount(1);
+  await expect(text(page, 'Air · planned 18 m')).toHaveCount(1);
 });
 
 test('bad figures get their message and stop the save; leaving asks first', async ({

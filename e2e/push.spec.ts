@@ -208,7 +208,7 @@ test('a computer says when its profile was edited or changed, and can be capture
   await row(page, /^Nitrox/).click();
   await button(page, 'EAN28').click();
   await button(page, 'Save').click();
-  await expect(text(page, 'EAN28 to')).toBeVisible();
+  await expect(text(page, 'EAN28 · planned')).toBeVisible();
   await button(page, 'Back').click();
   await expect(
     text(page, '“Nitrox” was edited since it was pushed'),
@@ -268,7 +268,7 @@ test('what is pushed is what the editor shows, whatever another phone did meanwh
   await page.evaluate(() =>
     globalThis.document.dispatchEvent(new Event('visibilitychange')),
   );
-  await expect(page.getByText('EAN28 to')).toBeAttached();
+  await expect(page.getByText('EAN28 · planned')).toBeAttached();
 
   await button(page, 'Save and push').click();
   await expectVerified(page);

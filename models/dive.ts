@@ -17,7 +17,6 @@ export const diveLimits = {
 export const diveSources = ['manual', 'computer', 'simulated'] as const;
 export type DiveSource = (typeof diveSources)[number];
 export const privacyLevels = ['private', 'followers', 'public'] as const;
-export type Privacy = (typeof privacyLevels)[number];
 
 /** Seconds, metres, °C, bar, and an event such as "gas:2". */
 export const sampleSchema = z.tuple([
@@ -50,7 +49,6 @@ export const photoTagsSchema = z.object({
   species: z.string().max(diveLimits.nameLength),
   rig: z.string().max(diveLimits.nameLength),
 });
-export type PhotoTags = z.infer<typeof photoTagsSchema>;
 
 export const diveSchema = z.object({
   ...recordFields,

@@ -10,7 +10,8 @@ import 'moment/locale/pt';
 import {initReactI18next} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
 import {languages, type Language} from '../models';
-import {en} from './resources/en';
+import {translations} from './resources';
+import type {en} from './resources/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -22,7 +23,12 @@ const systemLanguage = (): Language =>
   findBestLanguageTag(languages)?.languageTag ?? 'en';
 
 i18next.use(initReactI18next).init({
-  resources: {en: {translation: en}},
+  resources: Object.fromEntries(
+    languages.map(language => [
+      language,
+      {translation: translations[language]},
+    ]),
+  ),
   lng: systemLanguage(),
   fallbackLng: 'en',
   initAsync: false,

@@ -5,13 +5,13 @@ import {layout} from '../../stylesheets';
 import {IconButton, Words} from '../generic';
 import type {DraftActions} from './useDraft';
 
-type ButtonsProps = {index: number; last: boolean; actions: DraftActions};
+type PlaceProps = {index: number; last: boolean; actions: DraftActions};
 
-const Buttons = memo(({index, last, actions}: ButtonsProps) => {
+const PlaceControls = memo(({index, last, actions}: PlaceProps) => {
   const {t} = useTranslation();
   const number = index + 1;
   return (
-    <View style={styles.buttons}>
+    <View style={styles.controls}>
       <IconButton
         icon="up"
         label={t('profiles.moveUp', {number})}
@@ -34,19 +34,19 @@ const Buttons = memo(({index, last, actions}: ButtonsProps) => {
 });
 
 export const GasHeading = memo(
-  ({name, ...buttons}: ButtonsProps & {name: string}): ReactElement => {
+  ({name, ...controls}: PlaceProps & {name: string}): ReactElement => {
     const {t} = useTranslation();
     return (
       <View style={styles.heading}>
         <View style={layout.column}>
           <Words kind="label">
-            {buttons.index === 0
+            {controls.index === 0
               ? t('gas.starting')
-              : t('gas.number', {number: buttons.index + 1})}
+              : t('gas.number', {number: controls.index + 1})}
           </Words>
           <Words kind="section">{name}</Words>
         </View>
-        <Buttons {...buttons} />
+        <PlaceControls {...controls} />
       </View>
     );
   },
@@ -54,5 +54,5 @@ export const GasHeading = memo(
 
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  buttons: {flexDirection: 'row', marginRight: -8},
+  controls: {flexDirection: 'row', marginRight: -8},
 });

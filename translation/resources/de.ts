@@ -247,8 +247,8 @@ export const de: Translation = {
       trimix: 'Trimix 18/45, EAN50 und Sauerstoff',
       rebreather: 'Ein Trimix-Diluent und zwei Bailout-Gase',
     },
-    summary: '{{gases}} bis {{depth}}',
-    settingsOnly: 'Nur Einstellungen, bis {{depth}}',
+    summary: '{{gases}} · geplant {{depth}}',
+    settingsOnly: 'Nur Einstellungen · geplant {{depth}}',
     lastPushed: 'Zuletzt übertragen: {{when}}',
     neverPushed: 'Noch keine bestätigte Übertragung',
     redWarnings_one: '{{count}} rote Warnung',
@@ -353,6 +353,8 @@ export const de: Translation = {
         'Der Computer meldet einen laufenden Tauchgang. Warte, bis er den Tauchgang beendet hat, und sende dann erneut.',
       blocked:
         'Zusammen mit den Werten auf dem Computer verletzt das eine Regel. Es wurde nichts geschrieben.',
+      nothingFits:
+        'Das Profil enthält nichts, was dieser Computer übernehmen kann. Er bleibt unverändert.',
       nothingToSend: 'Es gab nichts mehr zu senden.',
       writeLost:
         'Das Schreiben wurde unterbrochen. Der Computer wurde erneut ausgelesen und enthält dasselbe wie zuvor. Sende erneut.',

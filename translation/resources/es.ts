@@ -245,8 +245,8 @@ export const es: Translation = {
       trimix: 'Trimix 18/45, EAN50 y oxígeno',
       rebreather: 'Un diluyente trimix y dos bailouts',
     },
-    summary: '{{gases}} hasta {{depth}}',
-    settingsOnly: 'Solo ajustes, hasta {{depth}}',
+    summary: '{{gases}} · prof. prevista {{depth}}',
+    settingsOnly: 'Solo ajustes · prof. prevista {{depth}}',
     lastPushed: 'Último envío: {{when}}',
     neverPushed: 'Aún sin envío verificado',
     redWarnings_one: '{{count}} aviso rojo',
@@ -352,6 +352,8 @@ export const es: Translation = {
         'El ordenador indica una inmersión en curso. Espera a que la dé por terminada y vuelve a enviar.',
       blocked:
         'Junto con lo que tiene el ordenador, esto incumple una regla. No se ha escrito nada.',
+      nothingFits:
+        'El perfil no contiene nada que este ordenador admita, así que se queda como está.',
       nothingToSend: 'No quedaba nada por enviar.',
       writeLost:
         'La escritura se interrumpió. Se ha vuelto a leer el ordenador y conserva lo que tenía. Vuelve a enviar.',

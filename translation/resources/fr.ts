@@ -358,6 +358,8 @@ export const fr: Translation = {
         'L’ordinateur signale une plongée en cours. Attendez qu’il ait terminé la plongée, puis renvoyez.',
       blocked:
         'Combiné au contenu de l’ordinateur, cet envoi enfreint une règle. Rien n’a été écrit.',
+      nothingFits:
+        'La configuration ne contient rien que cet ordinateur accepte. Il reste donc tel quel.',
       nothingToSend: 'Il ne restait rien à envoyer.',
       writeLost:
         'L’écriture a été interrompue. L’ordinateur a été relu et garde son contenu précédent. Renvoyez.',

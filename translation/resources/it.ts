@@ -354,6 +354,8 @@ export const it: Translation = {
         'Il computer segnala un’immersione in corso. Attendi che l’abbia conclusa, poi invia di nuovo.',
       blocked:
         'Insieme a ciò che contiene il computer, questo invio viola una regola. Non è stato scritto nulla.',
+      nothingFits:
+        'La configurazione non contiene nulla che questo computer accetti, quindi resta com’è.',
       nothingToSend: 'Non restava nulla da inviare.',
       writeLost:
         'La scrittura è stata interrotta. Il computer è stato riletto e contiene ciò che conteneva prima. Invia di nuovo.',

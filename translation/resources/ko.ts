@@ -247,8 +247,8 @@ export const ko: Translation = {
       trimix: '트라이믹스 18/45, EAN50, 산소',
       rebreather: '트라이믹스 딜루언트 1개와 베일아웃 2개',
     },
-    summary: '{{gases}} · {{depth}}까지',
-    settingsOnly: '설정만 · {{depth}}까지',
+    summary: '{{gases}} · 계획 수심 {{depth}}',
+    settingsOnly: '설정만 · 계획 수심 {{depth}}',
     lastPushed: '마지막 전송: {{when}}',
     neverPushed: '아직 검증된 전송 없음',
     redWarnings_one: '빨간색 경고 {{count}}개',
@@ -351,6 +351,8 @@ export const ko: Translation = {
         '컴퓨터가 다이빙 중 상태입니다. 컴퓨터가 다이빙을 종료할 때까지 기다린 뒤 다시 전송하세요.',
       blocked:
         '컴퓨터에 저장된 내용과 합치면 규칙에 어긋납니다. 아무것도 기록하지 않았습니다.',
+      nothingFits:
+        '프로파일에 이 컴퓨터가 받을 수 있는 항목이 없어 컴퓨터는 그대로 유지됩니다.',
       nothingToSend: '전송할 내용이 남아 있지 않았습니다.',
       writeLost:
         '쓰기가 중단되었습니다. 컴퓨터를 다시 읽은 결과 이전 내용 그대로입니다. 다시 전송하세요.',

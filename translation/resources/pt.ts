@@ -246,8 +246,8 @@ export const pt: Translation = {
       trimix: 'Trimix 18/45, EAN50 e oxigênio',
       rebreather: 'Um diluente trimix e dois bailouts',
     },
-    summary: '{{gases}} até {{depth}}',
-    settingsOnly: 'Só ajustes, até {{depth}}',
+    summary: '{{gases}} · prof. planejada {{depth}}',
+    settingsOnly: 'Só ajustes · prof. planejada {{depth}}',
     lastPushed: 'Último envio: {{when}}',
     neverPushed: 'Ainda sem envio verificado',
     redWarnings_one: '{{count}} aviso vermelho',
@@ -353,6 +353,8 @@ export const pt: Translation = {
         'O computador indica um mergulho em curso. Espere até que ele encerre o mergulho e envie de novo.',
       blocked:
         'Em conjunto com o que o computador contém, isto viola uma regra. Nada foi gravado.',
+      nothingFits:
+        'O perfil não contém nada que este computador aceite, por isso ele fica como está.',
       nothingToSend: 'Não restava nada para enviar.',
       writeLost:
         'A gravação foi interrompida. O computador foi relido e mantém o que tinha. Envie de novo.',
