@@ -41,7 +41,9 @@ export const layout = StyleSheet.create({
   },
   column: {flexGrow: 1, flexBasis: 110},
   narrowColumn: {flexGrow: 1, flexBasis: 76},
-  wideColumn: {flexGrow: 2, flexBasis: 160},
+  wideColumn: {flexGrow: 2, flexBasis: 190},
+  /** As wide as its words need, and then its share of the row. */
+  grow: {flexGrow: 1, maxWidth: '100%'},
   bottomRow: {flexDirection: 'row', alignItems: 'flex-end'},
   stack: {gap: 12},
   tight: {gap: 4},

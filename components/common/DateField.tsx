@@ -61,7 +61,7 @@ export const DateField = ({recent, style, ...field}: Props): ReactElement => {
               key={day}
               label={label}
               onPress={() => field.onChangeText(format.date(day))}
-              style={layout.column}
+              style={layout.grow}
             />
           ))}
         </View>

@@ -64,7 +64,7 @@ export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
                 deviceId,
               })
             }
-            style={layout.wideColumn}
+            style={layout.grow}
           />
           {undo && (
             <Button
@@ -72,7 +72,7 @@ export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
               label={t('push.undo')}
               disabled={pushing}
               onPress={() => start({kind: 'undo', deviceIds: [deviceId]})}
-              style={layout.wideColumn}
+              style={layout.grow}
             />
           )}
         </View>

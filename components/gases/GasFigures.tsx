@@ -54,5 +54,5 @@ export const GasFigures = memo(({band, load}: GasReport): ReactElement => {
 
 const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 8},
-  figure: {minWidth: '33%', paddingRight: 8},
+  figure: {minWidth: '33%', maxWidth: '100%', paddingRight: 12},
 });

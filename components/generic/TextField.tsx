@@ -1,5 +1,6 @@
 import {memo, useState, type ReactElement} from 'react';
 import {
+  PixelRatio,
   Platform,
   TextInput,
   View,
@@ -29,6 +30,9 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
+/** With their unit. In less room, large text would show 100% as 10%. */
+const threeDigits = 76;
+
 export const TextField = ({
   label,
   spoken,
@@ -45,7 +49,12 @@ export const TextField = ({
   const [focused, setFocused] = useState(false);
   const name = spoken ?? label;
   return (
-    <View style={[layout.tight, style]}>
+    <View
+      style={[
+        layout.tight,
+        {minWidth: threeDigits * PixelRatio.getFontScale()},
+        style,
+      ]}>
       <Words kind="label">{label}</Words>
       <View
         style={[

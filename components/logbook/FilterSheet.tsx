@@ -47,13 +47,13 @@ export const FilterSheet = ({
           <Button
             label={t('logbook.filters.clear')}
             onPress={() => onApply(noFilters)}
-            style={layout.column}
+            style={layout.grow}
           />
           <Button
             kind="main"
             label={t('logbook.filters.apply')}
             onPress={handleSubmit(read => onApply(read))}
-            style={layout.column}
+            style={layout.grow}
           />
         </View>
       }>

@@ -132,7 +132,6 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
         <View style={styles.search}>
           <TextField
             label={t('logbook.search')}
-            placeholder={t('logbook.searchHint')}
             returnKeyType="search"
             clearButtonMode="while-editing"
             autoCorrect={false}

@@ -42,7 +42,7 @@ export const EditorFooter = memo(
             label={t('common.save')}
             busy={busy}
             onPress={onSave}
-            style={layout.narrowColumn}
+            style={layout.grow}
           />
           <Button
             kind="main"
@@ -50,7 +50,7 @@ export const EditorFooter = memo(
             label={t('profiles.saveAndPush')}
             disabled={busy || pushing}
             onPress={onPush}
-            style={layout.wideColumn}
+            style={layout.grow}
           />
         </View>
       </>

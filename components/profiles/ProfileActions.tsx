@@ -27,14 +27,14 @@ export const ProfileActions = memo(
               icon="copy"
               label={t('profiles.duplicate')}
               onPress={onDuplicate}
-              style={layout.column}
+              style={layout.grow}
             />
             <Button
               kind="danger"
               icon="trash"
               label={t('common.delete')}
               onPress={() => setAsking(true)}
-              style={layout.column}
+              style={layout.grow}
             />
           </View>
         )}

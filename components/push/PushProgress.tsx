@@ -77,14 +77,14 @@ export const PushProgress = ({
             <Button
               label={t('common.retry')}
               onPress={() => start({...order, deviceIds: failed})}
-              style={layout.column}
+              style={layout.grow}
             />
           )}
           <Button
             kind="main"
             label={t('common.done')}
             onPress={navigation.goBack}
-            style={layout.column}
+            style={layout.grow}
           />
         </View>
       </>

@@ -114,7 +114,7 @@ export const ComputerSettings = ({
           label={t('settings.send')}
           disabled={!edited || pushing}
           onPress={send}
-          style={layout.wideColumn}
+          style={layout.grow}
         />
       </View>
     </>

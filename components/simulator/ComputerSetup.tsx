@@ -50,14 +50,14 @@ export const ComputerSetup = ({
           icon="sliders"
           label={t('simulator.settings')}
           onPress={() => setOpen('settings')}
-          style={layout.wideColumn}
+          style={layout.grow}
         />
         {signedIn && (
           <Button
             icon="cylinder"
             label={t('simulator.tryProfile')}
             onPress={() => setOpen('profiles')}
-            style={layout.wideColumn}
+            style={layout.grow}
           />
         )}
       </View>

@@ -468,7 +468,6 @@ export const de: Translation = {
     hoursMinutes: '{{hours}} h {{minutes}} min',
     add: 'Tauchgang eintragen',
     search: 'Suchen',
-    searchHint: 'Tauchplatz, Buddy oder Notizen',
     empty:
       'Noch keine Tauchgänge – trage einen ein oder rufe sie vom Computer ab.',
     emptyGuest: 'Noch keine Übungstauchgänge – speichere einen im Simulator.',

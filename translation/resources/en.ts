@@ -461,7 +461,6 @@ export const en = {
     hoursMinutes: '{{hours}} h {{minutes}} min',
     add: 'Add a dive',
     search: 'Search',
-    searchHint: 'Site, buddy or notes',
     empty: 'No dives yet – add one or sync your computer.',
     emptyGuest: 'No practice dives yet – save one in the Simulator.',
     noMatch: 'No dive matches. Change the search or the filters.',

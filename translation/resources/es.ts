@@ -466,7 +466,6 @@ export const es: Translation = {
     hoursMinutes: '{{hours}} h {{minutes}} min',
     add: 'Añadir inmersión',
     search: 'Buscar',
-    searchHint: 'Lugar, compañero o notas',
     empty: 'Aún no hay inmersiones: añade una o sincroniza tu ordenador.',
     emptyGuest:
       'Aún no hay inmersiones de práctica: guarda una en el Simulador.',

@@ -473,7 +473,6 @@ export const fr: Translation = {
     hoursMinutes: '{{hours}} h {{minutes}} min',
     add: 'Ajouter une plongée',
     search: 'Rechercher',
-    searchHint: 'Site, binôme ou notes',
     empty:
       'Aucune plongée pour l’instant – ajoutez-en une ou importez celles de votre ordinateur.',
     emptyGuest:

@@ -468,7 +468,6 @@ export const it: Translation = {
     hoursMinutes: '{{hours}} h {{minutes}} min',
     add: 'Aggiungi immersione',
     search: 'Cerca',
-    searchHint: 'Sito, compagno o note',
     empty:
       'Ancora nessuna immersione: aggiungine una o scaricale dal tuo computer.',
     emptyGuest:

@@ -464,7 +464,6 @@ export const ko: Translation = {
     hoursMinutes: '{{hours}}시간 {{minutes}}분',
     add: '다이빙 추가',
     search: '검색',
-    searchHint: '장소, 버디 또는 메모',
     empty:
       '아직 다이빙 기록이 없습니다. 직접 추가하거나 컴퓨터를 동기화하세요.',
     emptyGuest: '아직 연습 다이빙이 없습니다. 시뮬레이터에서 저장해 보세요.',

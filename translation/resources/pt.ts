@@ -467,7 +467,6 @@ export const pt: Translation = {
     hoursMinutes: '{{hours}} h {{minutes}} min',
     add: 'Adicionar mergulho',
     search: 'Pesquisar',
-    searchHint: 'Local, companheiro ou notas',
     empty:
       'Ainda não há mergulhos – adicione um ou sincronize o seu computador.',
     emptyGuest: 'Ainda não há mergulhos de treino – guarde um no Simulador.',
