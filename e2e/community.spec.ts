@@ -10,7 +10,14 @@ import {
   signOut,
   text,
 } from './support/app';
-import {addPhotos, card, post, syncDive, unique} from './support/community';
+import {
+  addPhotos,
+  card,
+  picture,
+  post,
+  syncDive,
+  unique,
+} from './support/community';
 import {row} from './support/devices';
 import {choose, inspect} from './support/logbook';
 
@@ -65,6 +72,46 @@ test('a guest reads posts and their comments, with markup as text', async ({
   await button(card(page, words), '1 comment').click();
   await expect(text(page, 'First', true)).toBeVisible();
   await expect(field(page, 'Your comment')).toHaveCount(0);
+});
+
+test('a post of nothing but a dive says so to a reader who may not see the dive', async ({
+  page,
+}) => {
+  const name = unique('Test diver');
+  const author = await createUser(page, {name});
+  const dive = await syncDive(author, {privacy: 'followers'});
+  await post(author, {text: '', diveId: dive.id});
+  await page.goto('/');
+  await button(page, 'Read public posts').click();
+  await expect(card(page, name)).toContainText('isn’t shared with you');
+  await inspect(page, 'unseen-dive');
+});
+
+test('a thumbnail that failed offline loads once the connection is back', async ({
+  page,
+}) => {
+  const words = unique('A manta');
+  const author = await createUser(page);
+  const key = randomUUID();
+  await page.request.post(`/media?key=${key}`, {
+    headers: {authorization: `Bearer ${author.token}`},
+    multipart: {
+      photo: {
+        name: 'reef.jpg',
+        mimeType: 'image/jpeg',
+        buffer: await picture('teal'),
+      },
+    },
+  });
+  await post(author, {text: words, photoKeys: [key]});
+  await page.route('**/media/*', route => route.abort());
+  await page.goto('/');
+  await button(page, 'Read public posts').click();
+  await expect(card(page, words)).toContainText('Not loaded');
+  await page.unroute('**/media/*');
+  await expect(card(page, words).locator('img')).toBeAttached({
+    timeout: 15_000,
+  });
 });
 
 test('an open post gets likes and comments as they happen, also after a drop', async ({

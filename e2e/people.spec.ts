@@ -1,6 +1,14 @@
 import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
-import {button, createUser, field, openTab, signIn, text} from './support/app';
+import {
+  button,
+  createUser,
+  field,
+  openTab,
+  signIn,
+  signOut,
+  text,
+} from './support/app';
 import {
   addPhotos,
   card,
@@ -130,6 +138,18 @@ test('a shop describes itself, and posts an update on a spot that it adds in fee
   await row(page, `${spotName} 1 dive`).click();
   await expect(row(page, 'Test visitor')).toBeVisible();
   await inspect(page, 'spot');
+
+  await signOut(page);
+  await signIn(page);
+  await openTab(page, 'Community');
+  await choose(page, 'Spots');
+  await row(page, `${spotName} 1 dive`).click();
+  await button(page, 'Post about this spot').click();
+  await field(page, 'Your post').fill('Enter by the steps');
+  await button(page, 'Publish').click();
+  await expect(text(page, 'No comments yet.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(card(page, 'Enter by the steps')).toContainText('Tip');
 });
 
 test('tips follow the level and the recent dives, and a dismissed one stays away', async ({

@@ -12,6 +12,7 @@ export type BackendFailure =
   | 'forbidden'
   | 'missing'
   | 'notAnImage'
+  | 'photosOverLimit'
   | 'notYourPhoto';
 
 /**

@@ -21,6 +21,14 @@ export const recordSchemas = {
 } as const;
 export const recordKinds = ['device', 'profile', 'gear', 'dive'] as const;
 
+/** What this phone has done to a dive since the server last had it. */
+export type Trail = {
+  /** The stamp of the server's version, or null if none was ever seen. */
+  basedOn: string | null;
+  /** When each field, or each photo by its key, was last changed. */
+  touched: Record<string, string>;
+};
+
 /** A record as the phone stores it. The unsent ones are the upload queue. */
 export type Entry<Kind extends RecordKind = RecordKind> = {
   kind: Kind;
@@ -32,4 +40,6 @@ export type Entry<Kind extends RecordKind = RecordKind> = {
   unsent: boolean;
   /** Why the server refused this revision for good. */
   parked?: FailureCode;
+  /** Of an unsent dive. */
+  trail?: Trail;
 };

@@ -4,15 +4,16 @@ import {createBackend} from '../../services/backend';
 import {publishPost} from '../../store/community';
 import {command} from '../../store/core/command';
 import {transact} from '../../store/records/vault';
-import {blank} from '../server/support/records';
-import {startServer} from '../server/support/server';
-import {startApp} from '../support/app';
+import {syncNow} from '../../store/sync';
+import {blank, pullAll} from '../server/support/records';
+import {jpeg, startServer} from '../server/support/server';
+import {startApp, until} from '../support/app';
 
 const logDive = command('test/logDive', dive =>
   transact(transaction => transaction.save('dive', dive)),
 );
 
-let server, app, online, dive, draft;
+let server, owner, app, online, intercept, dive, draft;
 beforeAll(async () => {
   server = await startServer();
 }, 60_000);
@@ -20,10 +21,14 @@ afterAll(() => server.close());
 
 /** A private dive that was logged offline, and a post that links it. */
 beforeEach(async () => {
-  const {user, token} = await server.addUser();
+  owner = await server.addUser();
+  const {user, token} = owner;
+  intercept = (_, forward) => forward();
   online = false;
-  const backend = createBackend(server.address, (...request) =>
-    online ? fetch(...request) : Promise.reject(new TypeError('no network')),
+  const backend = createBackend(server.address, (url, request) =>
+    online
+      ? intercept(url, () => fetch(url, request))
+      : Promise.reject(new TypeError('no network')),
   );
   app = await startApp({backend, user: {...user, token}});
   dive = await app.run(logDive(blank.dive({notes: 'Mine alone'})));
@@ -64,6 +69,62 @@ test('without consent, the dive stays private and nothing is posted', async () =
 test('offline, neither the post nor the change of privacy is queued', async () => {
   expect(await share(true)).toEqual({ok: false, failure: 'offline'});
   expect(stored()).toEqual(dive);
+});
+
+const afterSync = async () => {
+  await app.run(syncNow());
+  const [{record}] = await pullAll(owner);
+  return [stored().privacy, record.privacy];
+};
+
+test.each(['/dives', '/posts'])(
+  'when %s can’t be reached, the dive stays private',
+  async path => {
+    online = true;
+    intercept = (url, forward) =>
+      url.endsWith(path) ? Promise.reject(new TypeError()) : forward();
+    expect(await share(true)).toMatchObject({ok: false});
+    intercept = (_, forward) => forward();
+    expect(await afterSync()).toEqual(['private', 'private']);
+  },
+);
+
+test('when the post is refused, the dive stays private', async () => {
+  online = true;
+  draft.spotId = randomUUID();
+  expect(await share(true)).toEqual({ok: false, failure: 'spotGone'});
+  expect(await afterSync()).toEqual(['private', 'private']);
+});
+
+test('when only the reply is lost, the phone learns that the posted dive is public', async () => {
+  online = true;
+  intercept = async (url, forward) => {
+    const response = await forward();
+    return url.endsWith('/posts') ? Promise.reject(new TypeError()) : response;
+  };
+  expect(await share(true)).toMatchObject({ok: false});
+  await until(app.store, () => stored().privacy === 'public');
+  expect((await read()).dive).toMatchObject({id: dive.id});
+});
+
+test('a post waits for its dive’s photos, and not for one that hangs on another dive', async () => {
+  const [own, unrelated] = [randomUUID(), randomUUID()];
+  for (const key of [own, unrelated]) {
+    await app.photos.open(owner.id).write(key, await jpeg());
+  }
+  online = true;
+  let release;
+  await new Promise(hanging => {
+    intercept = (url, forward) =>
+      url.endsWith(unrelated)
+        ? new Promise((_, reject) => hanging((release = reject)))
+        : forward();
+    app.run(logDive(blank.dive({photoKeys: [unrelated]})));
+  });
+  await app.run(logDive({...dive, photoKeys: [own]}));
+  expect(await share(true)).toMatchObject({ok: true});
+  expect((await server.guest.send('GET', `/media/${own}`)).status).toBe(200);
+  release(new TypeError());
 });
 
 test('a dive for followers stays that way', async () => {

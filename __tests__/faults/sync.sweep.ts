@@ -37,6 +37,7 @@ const stepOf = (...actions) =>
   });
 const usual = [
   ...['add', 'edit', 'edit', 'edit', 'edit', 'minor', 'photo', 'photo'],
+  'hide',
   ...['delete', 'sync', 'sync', 'restart', 'revoke', 'flightMode'],
 ];
 
@@ -64,6 +65,9 @@ const runSchedule = async (server, seed, photo) => {
   }
   /** By id: each label that was typed, in true order. */
   const typed = new Map();
+  /** By dive: nobody removes a photo or shares a hidden dive, so both must last. */
+  const photosAdded = new Map();
+  const hidden = new Set();
   const deleted = new Set();
   const late = [];
   const crashes = [];
@@ -86,13 +90,19 @@ const runSchedule = async (server, seed, photo) => {
       typed.set(id, [...(typed.get(id) ?? []), label]);
     };
     if (action === 'add') {
-      await type(kind === 'dive' && {sampleCount: pick % 20});
+      await type(
+        kind === 'dive' && {sampleCount: pick % 20, privacy: 'public'},
+      );
     } else if (action === 'edit' && id) {
       await type();
     } else if (action === 'photo' && id && kind === 'dive') {
       const key = randomUUID();
       await phone.photos.open(user.id).write(key, photo);
       await type({photoKeys: [...phone.held(kind, id).photoKeys, key]});
+      photosAdded.set(id, [...(photosAdded.get(id) ?? []), key]);
+    } else if (action === 'hide' && id && kind === 'dive') {
+      await type({privacy: 'private'});
+      hidden.add(id);
     } else if (action === 'minor' && id && kind === 'dive') {
       await phone.save(kind, {id, buddies: [label]}, {minor: true});
     } else if (action === 'delete' && id) {
@@ -191,6 +201,12 @@ const runSchedule = async (server, seed, photo) => {
     byKind[kind][id] = record;
     const allowed = typed.get(id).slice(clocksJump ? 0 : -1);
     expectSame(`${kind} won`, allowed.includes(record[labels[kind]]), true);
+    expectSame(
+      'photos kept',
+      [...(record.photoKeys ?? [])].sort(),
+      (photosAdded.get(id) ?? []).sort(),
+    );
+    expectSame('hidden', record.privacy === 'private', hidden.has(id));
     for (const key of record.photoKeys ?? []) {
       expectSame(
         'photo',

@@ -60,6 +60,10 @@ const ownAccess = {
     }),
   },
   'DELETE /auth/session': {expect: signedIn, prepare: at('/auth/session')},
+  'GET /accounts/:id': {
+    expect: everyone(200),
+    prepare: async ({owner}) => ({url: `/accounts/${owner.id}`}),
+  },
   'PUT /account': {
     expect: signedIn,
     prepare: async ({owner}) => ({

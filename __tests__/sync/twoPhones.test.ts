@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {Failure} from '../../models';
 import {accountRoutes} from '../../protocol/http';
+import {purgeDeletedAccounts} from '../../server/accounts/purge';
 import {grantSession} from '../../server/accounts/sessions';
 import {importDives, pairComputer} from '../../store';
 import {deleteAccount, editAccount} from '../../store/session';
@@ -198,12 +200,43 @@ describe('a photo', () => {
     expect(await phone.photos.open(user.id).uri(key)).toBeNull();
   });
 
+  test('that keeps failing holds up no other, and stays queued', async () => {
+    const photoKeys = [await pickPhoto(), await pickPhoto()];
+    const {backend} = phone.app;
+    const {uploadPhoto} = backend;
+    backend.uploadPhoto = (key, part) =>
+      key === photoKeys[0]
+        ? Promise.reject(new Failure('serverUnreachable'))
+        : uploadPhoto(key, part);
+    await phone.save('dive', {photoKeys});
+    await phone.idle();
+    phone.chance('tick');
+    await phone.idle();
+    expect(queue()).toEqual([
+      expect.objectContaining({key: photoKeys[0], parked: undefined}),
+    ]);
+    expect((await user.send('GET', `/media/${photoKeys[1]}`)).status).toBe(200);
+  });
+
   test('that the server can’t read is parked, and the next one goes', async () => {
     const photoKeys = [await pickPhoto(Buffer.from('torn')), await pickPhoto()];
     await phone.save('dive', {photoKeys});
     await phone.idle();
     expect(queue()).toMatchObject([{key: photoKeys[0], parked: 'notAnImage'}]);
     expect((await user.send('GET', `/media/${photoKeys[1]}`)).status).toBe(200);
+  });
+});
+
+test('a refused name is dropped with a notice, and holds up nothing', async () => {
+  phone.offline = true;
+  await phone.app.run(editAccount({displayName: '\0', certCount: 7}));
+  await phone.save('dive', {photoKeys: [await pickPhoto()]});
+  phone.offline = false;
+  expect(await phone.sync()).toMatchObject({ok: true});
+  expect(queue()).toEqual([]);
+  expect(phone.app.state()).toMatchObject({
+    notices: ['badRequest'],
+    session: {user: {displayName: user.user.displayName, certCount: 7}},
   });
 });
 
@@ -254,16 +287,62 @@ describe('the session', () => {
     await phone.sync();
     expect((await anotherPhone()).app.state().session.language).toBe('ko');
   });
+});
 
-  test('leaves nothing on the phone once the account is deleted', async () => {
+describe('deleting the account', () => {
+  beforeEach(async () => {
     await phone.save('dive', {photoKeys: [await pickPhoto()], sampleCount: 4});
     await phone.app.run(editAccount({certCount: 7}));
-    await phone.app.run(deleteAccount());
+    await phone.idle();
+  });
+  const ask = () => phone.app.store.dispatch(deleteAccount());
+  const settled = () =>
+    until(
+      phone.app.store,
+      ({session}) => !session.user && session.deleting.length === 0,
+    );
+  const expectErased = () => {
     const stored = [...phone.disk.databases.values()].flatMap(rows => [
       ...rows,
     ]);
     expect(JSON.stringify(stored)).not.toContain(user.id);
     expect(phone.photos.folders.get(user.id).size).toBe(0);
     expect(phone.disk.token).toBeNull();
+  };
+
+  test('leaves nothing on the phone', async () => {
+    await phone.app.run(deleteAccount());
+    expectErased();
+  });
+
+  test.each([
+    ['a retry', ask],
+    ['the next sync', () => phone.chance('return')],
+    [
+      'a retry after the purge',
+      () => purgeDeletedAccounts(server.context).then(ask),
+    ],
+  ])('with its reply lost is finished by %s', async (_, goOn) => {
+    phone.intercept = failing('DELETE /account', loseReply);
+    expect(await ask()).toMatchObject({ok: false});
+    phone.intercept = (_name, forward) => forward();
+    await goOn();
+    await settled();
+    await new Promise(setImmediate);
+    expectErased();
+    expect(phone.app.state().session.refused).toBe(false);
+  });
+
+  test('erases nothing when it is only the session that has ended', async () => {
+    phone.offline = true;
+    const {id} = await phone.save('dive', {notes: 'unsent'});
+    await phone.idle();
+    await server.clientWith(phone.disk.token).call(accountRoutes.signOut);
+    phone.offline = false;
+    expect(await ask()).toMatchObject({failure: 'signedOut'});
+    await settled();
+    await signInAgain();
+    await phone.sync();
+    expect(await onServer(id)).toMatchObject({notes: 'unsent'});
   });
 });

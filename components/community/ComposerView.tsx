@@ -32,9 +32,11 @@ export const ComposerView = ({
 }: ScreenProps<'Composer'>): ReactElement => {
   const {t} = useTranslation();
   const user = useAppSelector(selectUser);
+  // A spot's page lists updates and tips, and no stories.
+  const kindAtSpot = user?.accountType === 'shop' ? 'spot' : 'tip';
   const {control, handleSubmit, watch, setValue, formState} = useForm<Values>({
     defaultValues: {
-      kind: params?.spotId && user?.accountType === 'shop' ? 'spot' : 'story',
+      kind: params?.spotId ? kindAtSpot : 'story',
       text: '',
       photoKeys: [],
       diveId: params?.diveId ?? null,

@@ -5,7 +5,7 @@ import {isAchievementCode} from '../../diving/community';
 import type {Post} from '../../models';
 import {layout, themed} from '../../stylesheets';
 import {useFormat} from '../common/useFormat';
-import {Icon, Panel, Pill, Touchable, Words} from '../generic';
+import {Icon, Note, Panel, Pill, Touchable, Words} from '../generic';
 import {achievementText} from '../logbook/diveText';
 import {useAppNavigation} from '../navigation/routes';
 import {PhotoStrip} from '../photos';
@@ -36,6 +36,12 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const onOpen = () => navigation.push('Post', {postId: post.id});
+  // Such a post was published with a dive and nothing else.
+  const bare =
+    !post.text &&
+    !post.dive &&
+    !post.achievement &&
+    post.photoKeys.length === 0;
   return (
     <View role="article" style={styles.card}>
       <View style={layout.wrap}>
@@ -57,6 +63,7 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
         ))}
       <PhotoStrip key={post.id} keys={post.photoKeys} />
       {post.dive && <SharedDiveRow dive={post.dive} />}
+      {bare && <Note tone="info" text={t('community.diveUnseen')} />}
       {post.spot && <SpotLink spot={post.spot} />}
       {/* A recycled row must not keep another post's sheet or failure. */}
       <PostActions

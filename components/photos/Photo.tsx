@@ -8,13 +8,16 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import type {Result} from '../../models';
+import type {FailureCode, Result} from '../../models';
 import {locatePhoto, useAppDispatch} from '../../store';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
 import {Button, FailureBanner, Icon, Words} from '../generic';
 
 /** Three fit across the narrowest phone. */
 const thumbnailSize = 90;
+
+const passing: FailureCode[] = ['offline', 'serverUnreachable', 'tooFrequent'];
+const retryMs = 5000;
 
 type Located = Result<string> & {photoKey: string};
 
@@ -25,13 +28,19 @@ const usePhoto = (photoKey: string): [Located | null, () => void] => {
   const current = located?.photoKey === photoKey ? located : null;
   useEffect(() => {
     let wanted = true;
-    if (!current) {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const locate = () =>
       dispatch(locatePhoto(photoKey)).then(
         result => wanted && setLocated({...result, photoKey}),
       );
+    if (!current) {
+      locate();
+    } else if (!current.ok && passing.includes(current.failure)) {
+      timer = setTimeout(locate, retryMs);
     }
     return () => {
       wanted = false;
+      clearTimeout(timer);
     };
   }, [current, dispatch, photoKey]);
   return [current, () => setLocated(null)];

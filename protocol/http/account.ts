@@ -79,4 +79,12 @@ export const accountRoutes = {
     access: 'newcomer',
     reply: noReply,
   },
+  /** For a phone that asked for a deletion and never heard the answer. */
+  accountExists: {
+    ...signIn,
+    method: 'GET',
+    path: '/accounts/:id',
+    params: z.object({id: idSchema}),
+    reply: z.object({exists: z.boolean()}),
+  },
 } satisfies Record<string, Route>;

@@ -73,6 +73,12 @@ const receiptSchema = z.discriminatedUnion('outcome', [
 ]);
 export type Receipt = z.infer<typeof receiptSchema>;
 
+const uploadExtras = z.object({
+  samples: samplesSchema.optional(),
+  /** The stamp of the version that was edited, or null for none. Any newer one supersedes the change. */
+  basedOn: instantSchema.nullable().optional(),
+});
+
 const uploadRoute = <Kind extends RecordKind>(kind: Kind, path: string) =>
   ({
     method: 'PUT',
@@ -80,7 +86,7 @@ const uploadRoute = <Kind extends RecordKind>(kind: Kind, path: string) =>
     access: 'user',
     body: z.object({
       changes: z
-        .array(versionOf(kind).extend({samples: samplesSchema.optional()}))
+        .array(versionOf(kind).extend(uploadExtras.shape))
         .min(1)
         .max(maxChangesPerPage),
     }),
@@ -96,7 +102,7 @@ export const uploadRoutes = {
   profile: uploadRoute('profile', '/profiles'),
   device: uploadRoute('device', '/devices'),
 };
-export type Upload = Version & {samples?: z.infer<typeof samplesSchema>};
+export type Upload = Version & z.infer<typeof uploadExtras>;
 
 const pull = {
   method: 'GET',

@@ -1,5 +1,5 @@
 import {eq, isNotNull} from 'drizzle-orm';
-import {communityHooks} from '../community';
+import {communityHooks} from '../community/hooks';
 import type {Context} from '../context';
 import {loggable} from '../http/refusal';
 import {emptyTrash} from '../media/files';

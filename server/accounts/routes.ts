@@ -1,7 +1,7 @@
-import {eq} from 'drizzle-orm';
+import {and, eq, isNull} from 'drizzle-orm';
 import type {User} from '../../models';
 import {accountRoutes} from '../../protocol/http';
-import {communityHooks} from '../community';
+import {communityHooks} from '../community/hooks';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {bearerOf, type Serve} from '../http/serve';
@@ -46,5 +46,9 @@ export const serveAccounts = (serve: Serve, context: Context): void => {
   serve(accountRoutes.deleteAccount, async ({user}) => {
     await closeAccount(context, user.id);
     return {};
+  });
+  serve(accountRoutes.accountExists, async ({params}) => {
+    const isOpen = and(eq(users.id, params.id), isNull(users.deletedAt));
+    return {exists: (await context.db.$count(users, isOpen)) > 0};
   });
 };

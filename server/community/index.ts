@@ -11,7 +11,6 @@ import {serveSpots} from '../spots/routes';
 import {serveTips} from '../tips/routes';
 
 export {seedTips} from '../tips/routes';
-export {communityHooks} from './hooks';
 
 export const serveCommunity = async (
   serve: Serve,

@@ -6,9 +6,10 @@ import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {createPostReader} from './reader';
 import {posts} from './schema';
-import {dropPost, storePost} from './writing';
+import {dropPost, storePost, unveilDive} from './writing';
 
-export const servePosts = (serve: Serve, {db, now}: Context): void => {
+export const servePosts = (serve: Serve, context: Context): void => {
+  const {db, now} = context;
   const reader = createPostReader(db);
 
   serve(postRoutes.feed, async ({query: {tab, ...query}, user}) => {
@@ -30,9 +31,14 @@ export const servePosts = (serve: Serve, {db, now}: Context): void => {
     reader.one(user?.id ?? null, params.id),
   );
 
-  serve(postRoutes.publish, async ({body, user}) => {
-    await writeAs(db, user.id, tx => storePost(tx, user, body, now()));
-    return reader.one(user.id, body.id);
+  serve(postRoutes.publish, async ({body: {mayUnveil, ...draft}, user}) => {
+    await writeAs(db, user.id, async tx => {
+      if (mayUnveil && draft.diveId) {
+        await unveilDive({...context, db: tx}, user.id, draft.diveId);
+      }
+      await storePost(tx, user, draft, now());
+    });
+    return reader.one(user.id, draft.id);
   });
 
   serve(postRoutes.removePost, async ({params, user}) => {

@@ -3,12 +3,14 @@ import {isAchievementCode} from '../../diving/community';
 import {postFault, type PostDraft} from '../../models';
 import type {UserRow} from '../accounts/schema';
 import {idTaken} from '../community/shared';
+import type {Context} from '../context';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
 import {announce} from '../live/events';
 import {attachPhotos, releasePhotos} from '../media/uses';
 import {spots} from '../spots/schema';
 import {dives} from '../sync/schema';
+import {storeChanges} from '../sync/store';
 import {posts} from './schema';
 
 const checkDraft = async (tx: Db, author: UserRow, draft: PostDraft) => {
@@ -37,6 +39,29 @@ const checkDraft = async (tx: Db, author: UserRow, draft: PostDraft) => {
     if (dive.privacy === 'private') {
       throw new Refusal(409, 'divePrivate');
     }
+  }
+};
+
+/** Makes a private dive public, as an edit that its owner's phones will pull. */
+export const unveilDive = async (
+  context: Context,
+  ownerId: string,
+  diveId: string,
+): Promise<void> => {
+  const [held] = await context.db
+    .select({record: dives.record})
+    .from(dives)
+    .where(and(eq(dives.ownerId, ownerId), eq(dives.id, diveId)));
+  if (held?.record.privacy === 'private') {
+    await storeChanges(context, ownerId, 'dive', [
+      {
+        kind: 'dive',
+        id: held.record.id,
+        basedOn: held.record.updatedAt,
+        updatedAt: context.now().toISOString(),
+        record: {...held.record, privacy: 'public'},
+      },
+    ]);
   }
 };
 

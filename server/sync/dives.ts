@@ -2,7 +2,7 @@ import {and, eq, getTableColumns, inArray, sql, type SQL} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {PgTable} from 'drizzle-orm/pg-core';
 import type {Upload} from '../../protocol/http';
-import {communityHooks} from '../community';
+import {communityHooks} from '../community/hooks';
 import type {Context} from '../context';
 import {setDivePhotos, trashDivePhotos} from '../media/divePhotos';
 import {dives, diveSamples} from './schema';

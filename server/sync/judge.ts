@@ -37,7 +37,10 @@ export const checkChanges = (changes: Upload[]): void => {
   });
 };
 
-/** A delete beats any edit, and otherwise the later stamp wins. A tie keeps what is held. */
+/**
+ * A delete beats any edit, and otherwise the later stamp wins; a tie keeps what
+ * is held. An edit that names its base must have seen what is held.
+ */
 export const judge = (
   change: Upload,
   held: Version | undefined,
@@ -48,13 +51,20 @@ export const judge = (
   const stampMs = isFromFuture(change.updatedAt, nowMs)
     ? Math.max(nowMs, heldMs + 1)
     : Math.max(0, Date.parse(change.updatedAt));
-  if (held && (!held.record || (change.record && stampMs <= heldMs))) {
+  const {basedOn} = change;
+  const stale =
+    basedOn === undefined
+      ? stampMs <= heldMs
+      : basedOn === null || Date.parse(basedOn) < heldMs;
+  if (held && (!held.record || (change.record && stale))) {
     return {outcome: 'superseded', version: held};
   }
   if (!change.samples && lacksSamples(held, change)) {
     return {outcome: 'needsSamples'};
   }
-  const updatedAt = new Date(stampMs).toISOString();
+  const updatedAt = new Date(
+    basedOn ? Math.max(stampMs, heldMs + 1) : stampMs,
+  ).toISOString();
   const record = change.record && {...change.record, ownerId, updatedAt};
   return {outcome: 'stored', version: {...change, updatedAt, record} as Upload};
 };

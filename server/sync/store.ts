@@ -2,7 +2,7 @@ import {and, eq, inArray, isNull} from 'drizzle-orm';
 import type {RecordKind} from '../../models';
 import type {Receipt, Upload, Version} from '../../protocol/http';
 import {users} from '../accounts/schema';
-import {communityHooks} from '../community';
+import {communityHooks} from '../community/hooks';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {awaitedPhotos} from '../media/divePhotos';

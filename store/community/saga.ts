@@ -13,14 +13,14 @@ import {
   type PostDraft,
   type TicketDraft,
 } from '../../models';
-import {accountRoutes, benefitRoutes, postRoutes} from '../../protocol/http';
+import {benefitRoutes, postRoutes} from '../../protocol/http';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {entriesStored} from '../records/slice';
-import {getVault, transact} from '../records/vault';
+import {getVault} from '../records/vault';
 import {callServer} from '../session/server';
-import {sendRecordNow} from '../sync/now';
-import {roundEnded} from '../sync/slice';
+import {pullNow, sendDiveNow} from '../sync/now';
+import {roundEnded, syncRequested} from '../sync/slice';
 import {communityApi, tagTypes} from './api';
 import {amendInLists, dropFromLists, type CacheChange} from './postCache';
 import {postQueries} from './postQueries';
@@ -40,25 +40,10 @@ function* sendPhotos(keys: string[]): SagaGenerator<void> {
   }
 }
 
-function* shareDive(id: string, mayUnveil: boolean): SagaGenerator<void> {
-  // Offline, nothing may be queued, least of all a dive made public.
-  yield* callServer(accountRoutes.health, {});
-  yield* transact(async transaction => {
-    const dive = (await transaction.get('dive', id))?.record;
-    if (!dive) {
-      throw new Failure('recordDeleted');
-    }
-    if (dive.privacy === 'private') {
-      if (!mayUnveil) {
-        throw new Failure('divePrivate');
-      }
-      await transaction.save('dive', {...dive, privacy: 'public'});
-    }
-  });
-  yield* sendRecordNow('dive', id);
-}
-
-/** `mayUnveil` is the diver's consent to make a private dive public. */
+/**
+ * `mayUnveil` is the diver's consent to make a private dive public. The server
+ * does that together with storing the post, so neither happens alone.
+ */
 export const publishPost = command(
   'community/publish',
   function* ({draft, mayUnveil}: {draft: PostDraft; mayUnveil: boolean}) {
@@ -68,9 +53,18 @@ export const publishPost = command(
     }
     yield* sendPhotos(draft.photoKeys);
     if (draft.diveId) {
-      yield* shareDive(draft.diveId, mayUnveil);
+      yield* sendDiveNow(draft.diveId);
     }
-    yield* callServer(postRoutes.publish, {body: draft});
+    try {
+      yield* callServer(postRoutes.publish, {body: {...draft, mayUnveil}});
+    } catch (error) {
+      // Perhaps only the reply was lost.
+      yield* put(syncRequested());
+      throw error;
+    }
+    if (mayUnveil) {
+      yield* pullNow();
+    }
     yield* put(invalidateTags(['posts']));
   },
 );

@@ -2,11 +2,13 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {
   Failure,
   recordSchemas,
+  type Dive,
   type Entry,
   type LocalStore,
   type RecordKind,
   type RecordTypes,
 } from '../../models';
+import {extendTrail} from './diveEdits';
 import {entriesStored, entryKey, samplesKey} from './slice';
 
 export type Unstamped<Kind extends RecordKind> = Omit<
@@ -121,7 +123,18 @@ export class Transaction {
       throw new Failure('recordInvalid', parsed.error);
     }
     const record = parsed.data as RecordTypes[Kind];
-    await this.put({kind, id: record.id, updatedAt, record, unsent: true});
+    const trail =
+      kind === 'dive'
+        ? extendTrail(before as Entry<'dive'> | undefined, record as Dive)
+        : undefined;
+    await this.put({
+      kind,
+      id: record.id,
+      updatedAt,
+      record,
+      unsent: true,
+      trail,
+    });
     return record;
   }
 

@@ -4,7 +4,7 @@ import {accountRoutes} from '../../protocol/http';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {changeSession, selectSession, withUser} from './kept';
-import {leaveAccount} from './saga';
+import {leaveAccount, tryStoring} from './saga';
 import {callServer} from './server';
 import {accountEdited} from './slice';
 
@@ -45,6 +45,11 @@ export const deleteAccount = command(
   function* () {
     const {user, toErase} = yield* select(selectSession);
     if (user) {
+      yield* tryStoring(() =>
+        changeSession(({deleting}) => ({
+          deleting: [...new Set([...deleting, user.id])],
+        })),
+      );
       yield* callServer(accountRoutes.deleteAccount, {});
       yield* leaveAccount({toErase: [...toErase, user.id], refused: false});
     }

@@ -27,8 +27,17 @@ export function* changeSession(
   const after = {...before, ...change(before)};
   if (!isEqual(after, before)) {
     yield* put(sessionChanged(after));
-    const {user, language, units, clockOffsetMs, unsentFields, toErase} = after;
-    const kept = {user, language, units, clockOffsetMs, unsentFields, toErase};
+    const {user, language, units, clockOffsetMs, unsentFields} = after;
+    const {toErase, deleting} = after;
+    const kept = {
+      user,
+      language,
+      units,
+      clockOffsetMs,
+      unsentFields,
+      toErase,
+      deleting,
+    };
     yield* call((yield* appStore()).write, {
       session: JSON.stringify(kept satisfies KeptSession),
     });

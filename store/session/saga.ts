@@ -1,11 +1,21 @@
 import {buffers, eventChannel} from 'redux-saga';
-import {call, put, select, take, type SagaGenerator} from 'typed-redux-saga';
+import {
+  call,
+  put,
+  select,
+  take,
+  takeEvery,
+  type SagaGenerator,
+} from 'typed-redux-saga';
 import {guestId} from '../../models';
+import {accountRoutes} from '../../protocol/http';
+import {accountOpened} from '../account/slice';
 import {switchAccount} from '../account/switch';
 import {getServices} from '../core/context';
 import {noticeRaised} from '../notices/slice';
 import {storeName} from '../records/vault';
 import {changeSession, loadSession, selectSession} from './kept';
+import {callServer} from './server';
 import {sessionChanged, type SessionState} from './slice';
 
 /** For storage whose failure is shown but must not keep a diver out. */
@@ -26,12 +36,38 @@ function* eraseDeletedAccounts(): SagaGenerator<void> {
   for (const id of (yield* select(selectSession)).toErase) {
     yield* call(openStore(storeName(id)).clear);
     yield* call(openPhotos(id).clear);
-    yield* changeSession(({toErase, unsentFields}) => ({
+    yield* changeSession(({toErase, deleting, unsentFields}) => ({
+      deleting: deleting.filter(each => each !== id),
       toErase: toErase.filter(each => each !== id),
       unsentFields: Object.fromEntries(
         Object.entries(unsentFields).filter(([each]) => each !== id),
       ),
     }));
+  }
+}
+
+/** A 401 doesn't tell a deleted account from an ended session, so the server is asked. */
+function* settleDeletions(): SagaGenerator<void> {
+  const {user, deleting, toErase} = yield* select(selectSession);
+  for (const id of deleting) {
+    if (id === user?.id || toErase.includes(id)) {
+      continue;
+    }
+    let exists: boolean;
+    try {
+      ({exists} = yield* callServer(accountRoutes.accountExists, {
+        params: {id},
+      }));
+    } catch {
+      // It is asked again when an account next opens, as at every start.
+      return;
+    }
+    yield* changeSession(session =>
+      exists
+        ? {deleting: session.deleting.filter(each => each !== id)}
+        : {toErase: [...session.toErase, id], refused: false},
+    );
+    yield* eraseDeletedAccounts();
   }
 }
 
@@ -78,6 +114,7 @@ export function* sessionSaga(): SagaGenerator<void> {
     buffers.sliding(1),
   );
   try {
+    yield* takeEvery(accountOpened.type, () => tryStoring(settleDeletions));
     yield* reopen();
     while (true) {
       const {token} = yield* take(refusals);

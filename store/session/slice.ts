@@ -14,6 +14,8 @@ export type KeptSession = {
   unsentFields: Record<string, Partial<UserFields>>;
   /** Deleted accounts whose data is still to be erased from this phone. */
   toErase: string[];
+  /** Accounts whose deletion was asked for here, with no answer yet. */
+  deleting: string[];
 };
 
 export type SessionState = KeptSession & {
@@ -31,6 +33,7 @@ const initialState: SessionState = {
   clockOffsetMs: 0,
   unsentFields: {},
   toErase: [],
+  deleting: [],
   appleOffered: false,
   languageChosen: false,
   refused: false,

@@ -1,5 +1,10 @@
 import type {SagaGenerator} from 'typed-redux-saga';
-import type {Entry, Sample} from '../../models';
+import {
+  maxPhotosPerDive,
+  type Dive,
+  type Entry,
+  type Sample,
+} from '../../models';
 import {
   firstPage,
   lacksSamples,
@@ -7,6 +12,7 @@ import {
   syncRoutes,
   type Version,
 } from '../../protocol/http';
+import {carryOver} from '../records/diveEdits';
 import {samplesKey} from '../records/slice';
 import type {Transaction} from '../records/transaction';
 import {getVault} from '../records/vault';
@@ -32,9 +38,25 @@ export function* fetchSamples(versions: Version[]): SagaGenerator<SamplesById> {
   return samples;
 }
 
+const successor = (local: Entry | undefined, version: Version): Entry => {
+  const carried =
+    local?.trail && version.kind === 'dive' && version.record
+      ? carryOver(local.record as Dive, local.trail, version.record)
+      : null;
+  if (!local || !carried) {
+    return {...version, unsent: false};
+  }
+  const {updatedAt, photoKeys} = carried.record;
+  // Only the diver may choose which photos go.
+  return photoKeys.length > maxPhotosPerDive
+    ? {...local, parked: 'photosOverLimit'}
+    : {...version, ...carried, updatedAt, unsent: true};
+};
+
 /**
- * Replaces the phone's entry with the server's version. It gives false when the
- * samples did not come: the dive has changed again, and a later pull brings that.
+ * Replaces the phone's entry with the server's version, under those of a dive's
+ * unsent edits that stand. It gives false when the samples did not come: the
+ * dive has changed again since.
  */
 export const adopt = async (
   transaction: Transaction,
@@ -42,13 +64,14 @@ export const adopt = async (
   version: Version,
   fetched: SamplesById,
 ): Promise<boolean> => {
-  if (lacksSamples(local, version)) {
+  const next = successor(local, version);
+  if (lacksSamples(local, next)) {
     const samples = fetched[version.id];
-    if (samples?.length !== sampleCountOf(version)) {
+    if (samples?.length !== sampleCountOf(next)) {
       return false;
     }
     transaction.setValue(samplesKey(version.id), samples);
   }
-  await transaction.put({...version, unsent: false});
+  await transaction.put(next);
   return true;
 };

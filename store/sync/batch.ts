@@ -17,7 +17,7 @@ const sendingOrder: RecordKind[] = ['profile', 'gear', 'dive', 'device'];
  * its log, or another phone would resume from there and skip the dive.
  */
 const asUpload = (entry: Entry, {waiting, byKind}: RecordsState): Upload => {
-  const {kind, id, updatedAt, record} = entry;
+  const {kind, id, updatedAt, record, trail} = entry;
   const heldBack =
     kind === 'device' &&
     record &&
@@ -26,6 +26,7 @@ const asUpload = (entry: Entry, {waiting, byKind}: RecordsState): Upload => {
     kind,
     id,
     updatedAt,
+    basedOn: trail?.basedOn,
     record: heldBack ? {...record, lastDiveIndex: -1} : record,
   } as Upload;
 };
@@ -53,13 +54,16 @@ export const restamped = (entry: Entry, updatedAt: string): Entry => ({
   record: entry.record && {...entry.record, updatedAt},
 });
 
-/** The next page of the queue, all of one kind. */
+/** The next page of the queue, all of one kind, or just the record `onlyId`. */
 export const nextBatch = async (
   transaction: Transaction,
   {getState, nowMs}: Vault,
+  onlyId?: string,
 ): Promise<Upload[]> => {
   const {records} = getState();
-  const ready = Object.values(records.waiting).filter(({parked}) => !parked);
+  const ready = Object.values(records.waiting).filter(
+    ({id, parked}) => !parked && id === (onlyId ?? id),
+  );
   const kind = sendingOrder.find(each =>
     ready.some(item => item.kind === each),
   );

@@ -2,9 +2,12 @@ import {put, select, take, type SagaGenerator} from 'typed-redux-saga';
 import {Failure, guestId} from '../../models';
 import {command} from '../core/command';
 import {getVault, transact} from '../records/vault';
-import {changePhotoQueue} from './photos';
-import {selectQueue, type QueuedItem} from './selectors';
+import {changePhotoQueue, sendNextPhoto} from './photos';
+import {pullChanges} from './pull';
+import {selectQueue} from './selectors';
+import {sendNextBatch} from './send';
 import {roundEnded, roundStarted, syncRequested} from './slice';
+import {inTurn} from './turn';
 
 /** Waits for a round that begins after this call, and throws what stopped it. */
 function* runRound(): SagaGenerator<void> {
@@ -21,21 +24,24 @@ function* runRound(): SagaGenerator<void> {
   }
 }
 
-/** Returns once the server has the record and its photos, or throws why not. */
-export function* sendRecordNow(
-  kind: QueuedItem['kind'],
-  id: string,
-): SagaGenerator<void> {
-  const isPart = (item: QueuedItem): boolean =>
-    item.id === id && (item.kind === kind || item.kind === 'photo');
-  const {getState} = yield* getVault();
-  const loaded = getState().records.complete;
-  if (!loaded || (yield* select(selectQueue)).some(isPart)) {
-    yield* runRound();
+/** Sends a dive and its photos past the rest of the queue, or throws why not. */
+export function* sendDiveNow(id: string): SagaGenerator<void> {
+  let sending = true;
+  while (sending) {
+    sending = (yield* inTurn(sendNextBatch(id))) || (yield* sendNextPhoto(id));
   }
-  const left = (yield* select(selectQueue)).find(isPart);
+  const left = (yield* select(selectQueue)).find(item => item.id === id);
   if (left?.parked) {
     throw new Failure(left.parked);
+  }
+}
+
+/** Learns what the server has changed. If that fails, the rounds keep trying. */
+export function* pullNow(): SagaGenerator<void> {
+  try {
+    yield* inTurn(pullChanges());
+  } catch {
+    yield* put(syncRequested());
   }
 }
 

@@ -22,17 +22,23 @@ export const changePhotoQueue = async (
   transaction.announce(photoQueueChanged(queue));
 };
 
-/** Gives false when no photo waits. */
-export function* sendNextPhoto(): SagaGenerator<boolean> {
+/** Gives false when no photo waits: of the dive `onlyDiveId`, if that is given. */
+export function* sendNextPhoto(onlyDiveId?: string): SagaGenerator<boolean> {
   const {photos, getState} = yield* getVault();
   const {backend} = yield* getServices();
   const [key] =
-    Object.entries(getState().sync.photos).find(([, {parked}]) => !parked) ??
-    [];
+    Object.entries(getState().sync.photos).find(
+      ([, {diveId, parked}]) => !parked && diveId === (onlyDiveId ?? diveId),
+    ) ?? [];
   if (!key) {
     return false;
   }
-  let parked: FailureCode | undefined;
+  const requeue = (change: {parked?: FailureCode} | null) =>
+    transact(transaction =>
+      changePhotoQueue(transaction, ({[key]: sent, ...rest}) =>
+        sent && change ? {...rest, [key]: {...sent, ...change}} : rest,
+      ),
+    );
   try {
     // With no file it was deleted, or is for another phone to send.
     const part = yield* call(photos.formPart, key);
@@ -40,12 +46,11 @@ export function* sendNextPhoto(): SagaGenerator<boolean> {
       yield* call(backend.uploadPhoto, key, part);
     }
   } catch (error) {
-    parked = reasonToPark(error);
+    // To the back, so that the next round begins with the others.
+    yield* requeue({});
+    yield* requeue({parked: reasonToPark(error)});
+    return true;
   }
-  yield* transact(transaction =>
-    changePhotoQueue(transaction, ({[key]: sent, ...rest}) =>
-      sent && parked ? {...rest, [key]: {...sent, parked}} : rest,
-    ),
-  );
+  yield* requeue(null);
   return true;
 }

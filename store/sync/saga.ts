@@ -13,13 +13,14 @@ import {getVault, transact, type Vault} from '../records/vault';
 import {accountEdited} from '../session/slice';
 import {readPhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
-import {sendAccountEdits, sendNextBatch} from './send';
+import {sendAccountEdit, sendNextBatch} from './send';
 import {
   photoQueueChanged,
   roundEnded,
   roundStarted,
   syncRequested,
 } from './slice';
+import {inTurn} from './turn';
 
 /** How often an idle app looks for what other phones have changed. */
 const idlePullMs = 5 * 60 * 1000;
@@ -40,18 +41,18 @@ const isDue = ({getState, nowMs}: Vault): boolean => {
 function* round(): SagaGenerator<void> {
   yield* put(roundStarted());
   try {
-    yield* pullChanges();
+    yield* inTurn(pullChanges());
     let sent = false;
     while (
-      (yield* sendNextBatch()) ||
-      (yield* sendAccountEdits()) ||
+      (yield* inTurn(sendNextBatch())) ||
+      (yield* sendAccountEdit()) ||
       (yield* sendNextPhoto())
     ) {
       sent = true;
     }
     if (sent) {
       // Moves the cursor past this phone's own changes.
-      yield* pullChanges();
+      yield* inTurn(pullChanges());
     }
     const syncedAt = new Date((yield* getVault()).nowMs()).toISOString();
     yield* put(roundEnded({failure: null, syncedAt}));

@@ -1,4 +1,4 @@
-import {select, type SagaGenerator} from 'typed-redux-saga';
+import {put, select, type SagaGenerator} from 'typed-redux-saga';
 import {Failure, type Entry, type FailureCode, type Sample} from '../../models';
 import {
   accountRoutes,
@@ -7,6 +7,7 @@ import {
   type Receipt,
   type Upload,
 } from '../../protocol/http';
+import {noticeRaised} from '../notices/slice';
 import {entryKey, samplesKey} from '../records/slice';
 import type {Transaction} from '../records/transaction';
 import {getVault, transact} from '../records/vault';
@@ -58,10 +59,12 @@ const settleOne = async (
     await transaction.put({
       ...restamped(entry, receipt.updatedAt),
       unsent: false,
+      trail: undefined,
     });
   } else if (entry && receipt.outcome === 'superseded') {
     if (!(await adopt(transaction, entry, receipt.by, samples))) {
-      await transaction.put({...entry, unsent: false});
+      // The edit stays queued, for the next round to meet the newer version.
+      throw new Failure('serverUnreachable');
     }
   }
   if (receipt.missingPhotos.length > 0) {
@@ -136,24 +139,33 @@ function* send(batch: Upload[]): SagaGenerator<void> {
 }
 
 /** Gives false when no record waits. */
-export function* sendNextBatch(): SagaGenerator<boolean> {
+export function* sendNextBatch(onlyId?: string): SagaGenerator<boolean> {
   const vault = yield* getVault();
-  const batch = yield* transact(transaction => nextBatch(transaction, vault));
+  const batch = yield* transact(transaction =>
+    nextBatch(transaction, vault, onlyId),
+  );
   if (batch.length > 0) {
     yield* send(batch);
   }
   return batch.length > 0;
 }
 
-/** Gives false when no edit of the account waits. */
-export function* sendAccountEdits(): SagaGenerator<boolean> {
+/** Sends one field, so that a refusal costs no other. Gives false when none waits. */
+export function* sendAccountEdit(): SagaGenerator<boolean> {
   const {ownerId} = yield* getVault();
-  const body = (yield* select(selectSession)).unsentFields[ownerId] ?? {};
-  if (Object.keys(body).length === 0) {
+  const unsent = (yield* select(selectSession)).unsentFields[ownerId] ?? {};
+  const sent = new Map(Object.entries(unsent).slice(0, 1));
+  if (sent.size === 0) {
     return false;
   }
-  yield* callServer(accountRoutes.editAccount, {body});
-  const sent = new Map(Object.entries(body));
+  try {
+    yield* callServer(accountRoutes.editAccount, {
+      body: Object.fromEntries(sent),
+    });
+  } catch (error) {
+    // The next pull brings back the value that the server holds.
+    yield* put(noticeRaised(reasonToPark(error)));
+  }
   yield* changeSession(({unsentFields}) => ({
     unsentFields: {
       ...unsentFields,

@@ -814,6 +814,8 @@ export const de: Translation = {
     },
   },
   community: {
+    diveUnseen:
+      'Der Tauchgang dieses Beitrags ist nicht mit dir geteilt oder wurde gelöscht.',
     tabs: {
       label: 'Feed',
       following: 'Gefolgt',
@@ -1181,6 +1183,8 @@ export const de: Translation = {
     forbidden: 'Dein Konto ist dazu nicht berechtigt.',
     missing: 'Das ist nicht mehr verfügbar.',
     notAnImage: 'Der Server konnte dieses Foto nicht lesen. Wähle ein anderes.',
+    photosOverLimit:
+      'Mit den Fotos von deinem anderen Handy hat dieser Tauchgang zu viele. Entferne einige auf einem der Handys und versuche es erneut.',
     notYourPhoto: 'Du kannst nur eigene Fotos anhängen.',
     postGone:
       'Dieser Beitrag wurde gelöscht oder ist bis zur Prüfung ausgeblendet.',

@@ -797,6 +797,7 @@ export const en = {
     },
   },
   community: {
+    diveUnseen: 'This post’s dive isn’t shared with you, or has been deleted.',
     tabs: {
       label: 'Feed',
       following: 'Following',
@@ -1154,6 +1155,8 @@ export const en = {
     forbidden: 'Your account is not allowed to do that.',
     missing: 'This is no longer available.',
     notAnImage: 'The server could not read that photo. Choose another.',
+    photosOverLimit:
+      'With the photos from your other phone, this dive has too many. Remove some on either phone, then try again.',
     notYourPhoto: 'Only your own photos can be attached.',
     postGone: 'This post has been deleted, or is hidden until it is reviewed.',
     postEmpty: 'Write something, or add a photo or a dive.',

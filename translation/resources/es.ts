@@ -810,6 +810,8 @@ export const es: Translation = {
     },
   },
   community: {
+    diveUnseen:
+      'La inmersión de esta publicación no se comparte contigo o se ha eliminado.',
     tabs: {
       label: 'Muro',
       following: 'Siguiendo',
@@ -1177,6 +1179,8 @@ export const es: Translation = {
     forbidden: 'Tu cuenta no tiene permiso para hacer eso.',
     missing: 'Esto ya no está disponible.',
     notAnImage: 'El servidor no ha podido leer esa foto. Elige otra.',
+    photosOverLimit:
+      'Con las fotos de tu otro teléfono, esta inmersión tiene demasiadas. Quita algunas en cualquiera de los dos y vuelve a intentarlo.',
     notYourPhoto: 'Solo puedes adjuntar tus propias fotos.',
     postGone:
       'Esta publicación se ha eliminado o está oculta hasta que se revise.',

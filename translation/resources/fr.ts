@@ -823,6 +823,8 @@ export const fr: Translation = {
     },
   },
   community: {
+    diveUnseen:
+      'La plongée de cette publication n’est pas partagée avec vous, ou a été supprimée.',
     tabs: {
       label: 'Fil',
       following: 'Suivis',
@@ -1192,6 +1194,8 @@ export const fr: Translation = {
     missing: 'Cet élément n’est plus disponible.',
     notAnImage:
       'Le serveur n’a pas pu lire cette photo. Choisissez-en une autre.',
+    photosOverLimit:
+      'Avec les photos de votre autre téléphone, cette plongée en compte trop. Retirez-en sur l’un des deux, puis réessayez.',
     notYourPhoto: 'Vous ne pouvez joindre que vos propres photos.',
     postGone:
       'Cette publication a été supprimée, ou est masquée jusqu’à son examen.',

@@ -816,6 +816,8 @@ export const it: Translation = {
     },
   },
   community: {
+    diveUnseen:
+      'L’immersione di questo post non è condivisa con te, o è stata eliminata.',
     tabs: {
       label: 'Feed',
       following: 'Seguiti',
@@ -1181,6 +1183,8 @@ export const it: Translation = {
     missing: 'Questo elemento non è più disponibile.',
     notAnImage:
       'Il server non ha potuto leggere questa foto. Scegline un’altra.',
+    photosOverLimit:
+      'Con le foto dell’altro tuo telefono, questa immersione ne ha troppe. Rimuovine alcune su uno dei due, poi riprova.',
     notYourPhoto: 'Puoi allegare solo le tue foto.',
     postGone:
       'Questo post è stato eliminato, o è nascosto finché non viene esaminato.',

@@ -802,6 +802,7 @@ export const ko: Translation = {
     },
   },
   community: {
+    diveUnseen: '이 게시물의 다이빙은 공유되지 않았거나 삭제되었습니다.',
     tabs: {
       label: '피드',
       following: '팔로잉',
@@ -1159,6 +1160,8 @@ export const ko: Translation = {
     forbidden: '이 계정에는 해당 권한이 없습니다.',
     missing: '더 이상 이용할 수 없습니다.',
     notAnImage: '서버가 사진을 읽지 못했습니다. 다른 사진을 선택하세요.',
+    photosOverLimit:
+      '다른 휴대폰의 사진과 합치면 이 다이빙의 사진이 너무 많습니다. 어느 한쪽에서 일부를 삭제한 후 다시 시도하세요.',
     notYourPhoto: '본인의 사진만 첨부할 수 있습니다.',
     postGone: '삭제되었거나 검토가 끝날 때까지 숨겨진 게시물입니다.',
     postEmpty: '내용을 쓰거나 사진 또는 다이빙을 추가하세요.',

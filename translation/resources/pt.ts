@@ -809,6 +809,8 @@ export const pt: Translation = {
     },
   },
   community: {
+    diveUnseen:
+      'O mergulho desta publicação tem visibilidade restrita ou foi apagado.',
     tabs: {
       label: 'Feed',
       following: 'Seguindo',
@@ -1173,6 +1175,8 @@ export const pt: Translation = {
     forbidden: 'A sua conta não tem permissão para fazer isso.',
     missing: 'Isto já não está disponível.',
     notAnImage: 'O servidor não conseguiu ler essa foto. Escolha outra.',
+    photosOverLimit:
+      'Com as fotos do seu outro telefone, este mergulho tem fotos a mais. Remova algumas num dos dois e tente novamente.',
     notYourPhoto: 'Só pode anexar as suas próprias fotos.',
     postGone: 'Esta publicação foi apagada ou está oculta até ser analisada.',
     postEmpty: 'Escreva algo, ou adicione uma foto ou um mergulho.',

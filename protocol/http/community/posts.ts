@@ -51,7 +51,8 @@ export const postRoutes = {
     method: 'POST',
     path: '/posts',
     access: 'user',
-    body: postDraftSchema,
+    /** `mayUnveil` makes a private dive public together with its post. */
+    body: postDraftSchema.extend({mayUnveil: z.boolean().default(false)}),
     reply: postSchema,
     perMinute: 20,
   },
