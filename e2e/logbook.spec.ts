@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import sharp from 'sharp';
-import {button, field, signIn, text} from './support/app';
+import {button, field, openTab, signIn, text} from './support/app';
 import {
   addDive,
   choose,
@@ -210,4 +210,16 @@ test('a full store says so and keeps the form', async ({page}) => {
   await page.evaluate(() => globalThis.freeSpace());
   await button(page, 'Save').click();
   await expect(button(page, 'Share to community')).toBeVisible();
+});
+
+test('30 m typed before a change to feet is still 30 m', async ({page}) => {
+  await signIn(page);
+  await addDive(page, {});
+  await button(page, 'Edit').click();
+  await fill(page, {'Maximum depth (m)': '30'});
+  await openTab(page, 'Profile');
+  await choose(page, 'Imperial (ft, °F)');
+  await openTab(page, 'Logbook');
+  await button(page, 'Save').click();
+  await expect(text(page, '98 ft').first()).toBeVisible();
 });

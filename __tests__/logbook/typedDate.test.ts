@@ -112,3 +112,18 @@ test.each([
   ['9:3', null],
   ['14 pm', null],
 ])('the time "%s" is %s', (text, time) => expect(readTime(text)).toBe(time));
+
+test('a service sticker’s "05/24" is not taken for 24 May', () => {
+  expect(readDate('05/24', 'en', '2027-01-06', true).fault).toBe('notDate');
+  expect(readDate('24 May 2024', 'en', '2027-01-06', true).value).toBe(
+    '2024-05-24',
+  );
+});
+
+test('minutes may follow a word for the hour', () => {
+  expect(['오후 2시 5분', '9 Uhr 30', '9h5'].map(readTime)).toEqual([
+    '14:05',
+    '09:30',
+    '09:05',
+  ]);
+});

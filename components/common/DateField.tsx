@@ -17,13 +17,19 @@ type Props = TextFieldProps & {
   onChangeText: (text: string) => void;
   /** Offers today and yesterday. */
   recent?: boolean;
+  needsYear?: boolean;
 };
 
 /** Holds a date as typed, and says how `readDate` understands it. */
-export const DateField = ({recent, style, ...field}: Props): ReactElement => {
+export const DateField = ({
+  recent,
+  needsYear,
+  style,
+  ...field
+}: Props): ReactElement => {
   const {t, i18n} = useTranslation();
   const format = useFormat();
-  const typed = readDate(field.value, i18n.language);
+  const typed = readDate(field.value, i18n.language, localDay(), needsYear);
   const readings = typed.fault === 'ambiguous' ? (typed.readings ?? []) : [];
   const shortcuts = recent
     ? [

@@ -5,6 +5,7 @@ import {
   depthToMetres,
   depthUnit,
   earliestYear,
+  localDay,
   readDate,
   readNumber,
   type NumberRule,
@@ -88,12 +89,14 @@ export class FieldReader<Draft> {
 
   date(
     name: TextKey<Draft>,
-    {required = false, ahead = false} = {},
+    {required = false, ahead = false, needsYear = false} = {},
   ): string | null {
     const {t, format, language} = this.wording;
     const {value, fault, ...rest} = readDate(
       String(this.draft[name]),
       language,
+      localDay(),
+      needsYear,
     );
     if (ahead && fault === 'future' && 'readings' in rest) {
       return rest.readings?.[0] ?? null;

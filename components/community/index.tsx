@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BenefitsView} from '../benefits/BenefitsView';
 import {TicketEditor} from '../benefits/TicketEditor';
+import {inOpeningUnits} from '../common/useFormat';
 import {BlueStack, Stack} from '../navigation/Stack';
 import {PersonView} from '../people/PersonView';
 import {ShopEditor} from '../people/ShopEditor';
@@ -15,6 +16,8 @@ import {FeedView} from './FeedView';
 import {PostListView} from './PostLists';
 import {PostView} from './PostView';
 import {SharedDivesView} from './SharedDives';
+
+const SpotEditorForm = inOpeningUnits(SpotEditor);
 
 type Titled = {route: {params: {title: string}}};
 const titleOfRoute = ({route}: Titled) => ({title: route.params.title});
@@ -58,7 +61,7 @@ export const communityScreens = (t: TFunction): ReactElement => (
     />
     <Stack.Screen
       name="SpotEditor"
-      component={SpotEditor}
+      component={SpotEditorForm}
       options={{title: t('spots.add')}}
     />
     <Stack.Screen

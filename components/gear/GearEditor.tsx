@@ -85,6 +85,7 @@ export const GearEditor = ({
         {...useTextBinding(control, 'serial')}
       />
       <DateField
+        needsYear
         label={t('gear.fields.purchasedAt')}
         {...useTextBinding(control, 'purchasedAt', ['lastServiceAt'])}
       />
@@ -95,6 +96,7 @@ export const GearEditor = ({
         {...useTextBinding(control, 'interval', ['lastServiceAt'])}
       />
       <DateField
+        needsYear
         recent
         label={t('gear.fields.lastServiceAt')}
         {...useTextBinding(control, 'lastServiceAt')}

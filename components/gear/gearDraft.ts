@@ -59,7 +59,7 @@ export const readGearDraft = (
   ]);
   for (const name of ['purchasedAt', 'lastServiceAt'] as const) {
     if (fields.touched(name)) {
-      changes[name] = fields.date(name);
+      changes[name] = fields.date(name, {needsYear: true});
     }
   }
   if (fields.touched('interval')) {

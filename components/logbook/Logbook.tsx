@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {
   useCallback,
   useDeferredValue,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useState,
@@ -81,6 +82,9 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
   const complete = useAppSelector(selectRecordsComplete);
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState(noFilters);
+  const {units} = useFormat();
+  // Their depths were typed in the old units.
+  useEffect(() => setFilters(noFilters), [units]);
   const [filtering, setFiltering] = useState(false);
   const query = useDeferredValue(typed).trim();
   const active = countFilters(filters);

@@ -1,12 +1,15 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {inOpeningUnits} from '../common/useFormat';
 import {BlueStack, Stack} from '../navigation/Stack';
 import {Progress} from '../progress/Progress';
 import {LoggedDive} from './detail/LoggedDive';
 import {DiveImport} from './DiveImport';
 import {DiveEditor} from './editor/DiveEditor';
 import {Logbook} from './Logbook';
+
+const DiveEditorForm = inOpeningUnits(DiveEditor);
 
 const diveScreens = (t: TFunction): ReactElement => (
   <Stack.Group>
@@ -18,7 +21,7 @@ const diveScreens = (t: TFunction): ReactElement => (
     <Stack.Screen name="LoggedDive" component={LoggedDive} />
     <Stack.Screen
       name="DiveEditor"
-      component={DiveEditor}
+      component={DiveEditorForm}
       options={({route}) => ({
         title: t(`logbook.editor.${route.params ? 'editTitle' : 'newTitle'}`),
       })}

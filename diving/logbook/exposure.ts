@@ -1,5 +1,5 @@
 import type {Gas, Recording} from '../../models';
-import {switchOf} from './samples';
+import {surfacingIndex, switchOf} from './samples';
 import {pressures, Tissues} from './tissues';
 
 const {surfaceBar, vapourBar, barPerMetre} = pressures;
@@ -11,8 +11,6 @@ export const defaultGfHigh = 85;
 
 /** The ceiling is looked at no less often than this. */
 const longestStepSec = 10;
-/** Logs run on at the surface; the dive ends where it leaves this depth. */
-const submergedM = 1;
 
 /** The share of the NOAA oxygen limit used in a second, by the usual exponential fit. */
 const cnsPerSec = (ppo2: number): number => {
@@ -67,11 +65,7 @@ export const exposureOf = ({
   if (samples.length === 0 || (gases.length === 0 && lastRecorded === null)) {
     return null;
   }
-  let lastSubmerged = samples.length - 1;
-  while (lastSubmerged > 0 && samples[lastSubmerged]![1] < submergedM) {
-    lastSubmerged -= 1;
-  }
-  const diveEnd = Math.min(lastSubmerged + 1, samples.length - 1);
+  const diveEnd = surfacingIndex(samples);
 
   const tissues = new Tissues(gfHigh / 100);
   let gas = gases[0];

@@ -31,18 +31,37 @@ export const waterRangeC = {min: -5, max: 50} as const;
 const surfaceNoiseM = 2;
 const sensorRange = {tempC: {min: -50, max: 70}, ppo2: {min: 0.01, max: 40}};
 
+const percent = z
+  .number()
+  .nullish()
+  .transform(value => value ?? 0);
+
 const gasesSchema = z
   .array(
-    z
-      .object({
-        o2: z.number().transform(Math.round),
-        he: z.number().transform(Math.round).default(0),
-        role: z.enum(gasRoles).catch('bottom'),
-      })
-      .refine(gas => mixFault(gas) === null),
+    z.object({
+      o2: percent,
+      he: percent,
+      role: z.enum(gasRoles).catch('bottom'),
+    }),
   )
   .max(diveLimits.gases)
-  .nullish();
+  .nullish()
+  .transform(listed => {
+    const gases = [...(listed ?? [])];
+    // Some computers list their unused slots as zeros.
+    while (gases[gases.length - 1]?.o2 === 0) {
+      gases.pop();
+    }
+    // Heliox 10.5/89.5 must not round to 101%.
+    return gases.map(({o2, he, role}) => ({
+      o2: Math.round(o2),
+      he: Math.round(o2 + he) - Math.round(o2),
+      role,
+    }));
+  })
+  .refine(gases => gases.every(gas => mixFault(gas) === null));
+
+const zoneAtEnd = / ?(Z|[+-]\d\d(:?\d\d)?)$/;
 
 const listedSchema = z.object({
   index: z.int().min(0).nullable().catch(null),
@@ -51,7 +70,9 @@ const listedSchema = z.object({
     .string()
     .regex(/^\d{4}-?\d\d-?\d\d[T ]\d\d/)
     .transform(text =>
-      moment.parseZone(text, moment.ISO_8601, true).format(clockFormat),
+      moment
+        .utc(text.replace(zoneAtEnd, ''), moment.ISO_8601, true)
+        .format(clockFormat),
     )
     .pipe(diveSchema.shape.startAt)
     .nullable()

@@ -7,7 +7,13 @@ import {
 } from '../../models';
 import {roundTo} from '../units';
 import {exposureOf} from './exposure';
-import {depthReader, outlineOf, thinSamples} from './samples';
+import {
+  depthReader,
+  isSubmerged,
+  outlineOf,
+  surfacingIndex,
+  thinSamples,
+} from './samples';
 
 export const ascentWindowSec = 10;
 
@@ -65,6 +71,14 @@ export const diveMetrics = (
   ...gasMetrics(recording),
 });
 
+const coldestC = (samples: Sample[]): number | null => {
+  const coldest = samples.reduce(
+    (least, sample) => Math.min(least, sample[2] ?? Infinity),
+    Infinity,
+  );
+  return coldest === Infinity ? null : coldest;
+};
+
 export type Measured = Pick<
   Dive,
   | 'durationSec'
@@ -85,17 +99,13 @@ export const measureDive = (
   const {samples: all, gases = [], gfHigh} = recording;
   const {avgDepthM, ...metrics} = diveMetrics(recording);
   const samples = thinSamples(all, maxSamplesPerDive);
-  const coldest = all.reduce(
-    (least, sample) => Math.min(least, sample[2] ?? Infinity),
-    Infinity,
-  );
   return {
     samples,
     measured: {
-      durationSec: Math.round(all[all.length - 1]?.[0] ?? 0),
+      durationSec: Math.round(all[surfacingIndex(all)]?.[0] ?? 0),
       maxDepthM: all.reduce((most, sample) => Math.max(most, sample[1]), 0),
       avgDepthM,
-      minTempC: coldest === Infinity ? null : coldest,
+      minTempC: coldestC(all.filter(isSubmerged)) ?? coldestC(all),
       gases,
       gfHigh,
       metrics,

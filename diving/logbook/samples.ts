@@ -67,3 +67,16 @@ export const outlineOf = (samples: Sample[]): number[] => {
     roundTo(depthAt((step * endSec) / (outlinePoints - 1)), 1),
   );
 };
+
+/** Logs run on at the surface; the dive ends where it leaves this depth. */
+export const isSubmerged = (sample: Sample): boolean => sample[1] >= 1;
+
+/** The sample that ends the dive's last interval under water. */
+export const surfacingIndex = (samples: Sample[]): number => {
+  for (let i = samples.length - 2; i >= 0; i -= 1) {
+    if (isSubmerged(samples[i]!) || isSubmerged(samples[i + 1]!)) {
+      return i + 1;
+    }
+  }
+  return samples.length - 1;
+};

@@ -107,6 +107,8 @@ export const readDate = (
   typed: string,
   language: string,
   today = localDay(),
+  /** Where "05/24" could be a sticker's month and year. */
+  needsYear = false,
 ): TypedDate => {
   const text = typed.normalize('NFKC').replace(/\s+/g, ' ').trim();
   if (text === '') {
@@ -119,7 +121,9 @@ export const readDate = (
   if (daysAgo >= 0) {
     return {value: dayFromToday(-daysAgo)};
   }
-  const orders = readingsOf(text, language);
+  const orders = readingsOf(text, language).filter(
+    ([year]) => year || !needsYear,
+  );
   const days = [...new Set(orders.flatMap(parts => dayOf(parts, today) ?? []))];
   // Where the dive was made it may be tomorrow already.
   const readings = days.filter(day => day <= dayFromToday(1));
@@ -138,9 +142,17 @@ export const readDate = (
 
 /** Reads "9:30", "9.30 pm", "9h30", "0930" or "오후 2:30" as HH:mm; null if it is no time. */
 export const readTime = (typed: string): string | null => {
-  const text = typed.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const text = typed
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s/g, '')
+    // After a word for the hour, the minutes may have one digit.
+    .replace(
+      /(?:uhr|h|시)(\d\d?)(?!\d)/,
+      (_, minute) => `:${minute.padStart(2, '0')}`,
+    );
   const [, before, hours, minutes = '00', after] =
-    /^(오전|오후)?(\d\d?)(?:[:.,h시]?(\d\d))?(?::\d\d)?(?:h|uhr|분|시|([ap])\.?m?\.?)?$/.exec(
+    /^(오전|오후)?(\d\d?)(?:[:.,]?(\d\d))?(?::\d\d)?(?:h|uhr|분|시|([ap])\.?m?\.?)?$/.exec(
       text,
     ) ?? [];
   const half = before ?? after;

@@ -1,5 +1,6 @@
-import {blankDive} from '../../diving';
-import {Failure} from '../../models';
+import equal from 'fast-deep-equal';
+import {blankDive, gasMetrics, measureDive, type Measured} from '../../diving';
+import {Failure, type Dive, type Sample} from '../../models';
 import {derivedId} from '../../protocol';
 import {entryKey, samplesKey} from '../records/slice';
 import type {Transaction} from '../records/transaction';
@@ -21,6 +22,29 @@ const rejectionKey = ({deviceId, logId}: Pass, {slot}: Arrival): string =>
 
 type Kept = {added: boolean; doubted: boolean};
 
+/** A better reading of a dive, under the diver's own corrections. */
+const remeasured = (
+  dive: Dive,
+  held: Sample[],
+  samples: Sample[],
+  measured: Measured,
+): Dive => {
+  const gases = dive.gases.length > 0 ? dive.gases : measured.gases;
+  const corrected =
+    dive.minTempC !== measureDive({samples: held}).measured.minTempC;
+  return {
+    ...dive,
+    ...measured,
+    gases,
+    metrics: {
+      ...measured.metrics,
+      ...(!equal(gases, measured.gases) &&
+        gasMetrics({...measured, gases, samples})),
+    },
+    minTempC: corrected ? dive.minTempC : measured.minTempC,
+  };
+};
+
 const keepSound = async (
   transaction: Transaction,
   {deviceId, rereading}: Pass,
@@ -39,16 +63,18 @@ const keepSound = async (
     return {added: true, doubted: suspect || skips};
   }
   const held =
-    rereading && entry.record && (await transaction.getValue(samplesKey(id)));
+    rereading &&
+    entry.record &&
+    (await transaction.getValue<Sample[]>(samplesKey(id)));
   const heldText = held ? JSON.stringify(held) : text;
-  if (!entry.record || heldText === text) {
+  if (!entry.record || !held || heldText === text) {
     return {added: false, doubted: false};
   }
   // A lost chunk only ever shortens a dive.
   if (!suspect || text.length > heldText.length) {
     await transaction.save(
       'dive',
-      {...entry.record, ...measured},
+      remeasured(entry.record, held, JSON.parse(text), measured),
       {minor: true},
     );
     transaction.writes[samplesKey(id)] = text;

@@ -61,6 +61,11 @@ export const SiteFields = ({control}: PartProps): ReactElement => {
         autoCapitalize="words"
         maxLength={diveLimits.nameLength}
         {...name}
+        onChangeText={typed => {
+          name.onChangeText(typed);
+          // Under another name it is no longer the community's spot.
+          spotId.onChange(null);
+        }}
       />
       {position.value && (
         <View style={layout.row}>
