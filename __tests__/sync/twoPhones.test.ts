@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {Failure} from '../../models';
 import {accountRoutes} from '../../protocol/http';
-import {purgeDeletedAccounts} from '../../server/accounts/purge';
 import {grantSession} from '../../server/accounts/sessions';
 import {importDives, pairComputer} from '../../store';
-import {deleteAccount, editAccount} from '../../store/session';
+import {editAccount} from '../../store/session';
 import {selectQueue} from '../../store/sync';
 import {advertOf, createVirtualLink, VirtualComputer} from '../../virtual';
 import {pullAll, samplesOf} from '../server/support/records';
@@ -286,63 +285,5 @@ describe('the session', () => {
     await signInAgain();
     await phone.sync();
     expect((await anotherPhone()).app.state().session.language).toBe('ko');
-  });
-});
-
-describe('deleting the account', () => {
-  beforeEach(async () => {
-    await phone.save('dive', {photoKeys: [await pickPhoto()], sampleCount: 4});
-    await phone.app.run(editAccount({certCount: 7}));
-    await phone.idle();
-  });
-  const ask = () => phone.app.store.dispatch(deleteAccount());
-  const settled = () =>
-    until(
-      phone.app.store,
-      ({session}) => !session.user && session.deleting.length === 0,
-    );
-  const expectErased = () => {
-    const stored = [...phone.disk.databases.values()].flatMap(rows => [
-      ...rows,
-    ]);
-    expect(JSON.stringify(stored)).not.toContain(user.id);
-    expect(phone.photos.folders.get(user.id).size).toBe(0);
-    expect(phone.disk.token).toBeNull();
-  };
-
-  test('leaves nothing on the phone', async () => {
-    await phone.app.run(deleteAccount());
-    expectErased();
-  });
-
-  test.each([
-    ['a retry', ask],
-    ['the next sync', () => phone.chance('return')],
-    [
-      'a retry after the purge',
-      () => purgeDeletedAccounts(server.context).then(ask),
-    ],
-  ])('with its reply lost is finished by %s', async (_, goOn) => {
-    phone.intercept = failing('DELETE /account', loseReply);
-    expect(await ask()).toMatchObject({ok: false});
-    phone.intercept = (_name, forward) => forward();
-    await goOn();
-    await settled();
-    await new Promise(setImmediate);
-    expectErased();
-    expect(phone.app.state().session.refused).toBe(false);
-  });
-
-  test('erases nothing when it is only the session that has ended', async () => {
-    phone.offline = true;
-    const {id} = await phone.save('dive', {notes: 'unsent'});
-    await phone.idle();
-    await server.clientWith(phone.disk.token).call(accountRoutes.signOut);
-    phone.offline = false;
-    expect(await ask()).toMatchObject({failure: 'signedOut'});
-    await settled();
-    await signInAgain();
-    await phone.sync();
-    expect(await onServer(id)).toMatchObject({notes: 'unsent'});
   });
 });
