@@ -73,6 +73,7 @@ test('units, language and details change offline and follow later', async ({
   await context.setOffline(true);
   await choose(page, 'Imperial (ft, °F)');
   await button(page, 'Edit your details').click();
+  await inspect(page, 'account-editor');
   await field(page, 'Display name').fill('Renamed diver');
   await button(page, 'Save').click();
   await expect(text(page, '1 change is waiting')).toBeVisible();

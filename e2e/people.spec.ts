@@ -210,3 +210,22 @@ test('a dive that is tagged in the Dive Editor reaches its spot, its shop and th
     await button(page, 'Back').click();
   }
 });
+
+test('all of a diver’s shared dives and posts can be opened', async ({
+  page,
+}) => {
+  const user = await signIn(page);
+  for (let count = 1; count <= 6; count++) {
+    await syncDive(user, {privacy: 'public', siteName: `Reef ${count}`});
+    await post(user, {kind: 'story', text: `Story number ${count}`});
+  }
+  await openTab(page, 'Profile');
+  await expect(button(page, 'See all')).toHaveCount(2);
+  await button(page, 'See all').first().click();
+  await expect(text(page, /^Reef \d$/)).toHaveCount(6);
+  await inspect(page, 'shared-dives');
+  await button(page, 'Back').click();
+  await button(page, 'See all').last().click();
+  await expect(text(page, 'Story number 6')).toBeVisible();
+  await inspect(page, 'posts');
+});

@@ -7,6 +7,8 @@ type Props = {
   label: string;
   title: string;
   text: string;
+  confirmLabel?: string;
+  disabled?: boolean;
   id: string;
   removal: CommandHandle<string, void>;
   onDeleted: () => void;
@@ -17,6 +19,8 @@ export const DeleteButton = ({
   label,
   title,
   text,
+  confirmLabel,
+  disabled,
   id,
   removal,
   onDeleted,
@@ -35,13 +39,14 @@ export const DeleteButton = ({
         kind="danger"
         icon="trash"
         label={label}
+        disabled={disabled}
         onPress={() => setAsking(true)}
       />
       {asking && (
         <ConfirmSheet
           title={title}
           text={text}
-          confirmLabel={t('common.delete')}
+          confirmLabel={confirmLabel ?? t('common.delete')}
           busy={removal.busy}
           onConfirm={confirm}
           onClose={() => setAsking(false)}>

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -10,16 +10,9 @@ import {
   useCommand,
 } from '../../store';
 import {WarrantyStatus} from '../benefits/WarrantyStatus';
+import {DeleteButton} from '../common/DeleteButton';
 import {useFormat} from '../common/useFormat';
-import {
-  Button,
-  ConfirmSheet,
-  FailureBanner,
-  LabelledRow,
-  LinkRow,
-  Page,
-  Words,
-} from '../generic';
+import {LabelledRow, LinkRow, Page, Words} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {deviceName} from './deviceName';
 import {HeldSetup} from './HeldSetup';
@@ -37,7 +30,7 @@ export const DeviceDetail = ({
   );
   const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
   const removal = useCommand(removeComputer);
-  const [asking, setAsking] = useState(false);
+
   if (!device) {
     return null;
   }
@@ -86,28 +79,16 @@ export const DeviceDetail = ({
         />
         <WarrantyStatus deviceId={deviceId} />
       </View>
-      <Button
-        kind="danger"
-        icon="trash"
+      <DeleteButton
         label={t('devices.remove')}
+        title={t('devices.removeTitle', {name})}
+        text={t('devices.removeText')}
+        confirmLabel={t('devices.removeConfirm')}
         disabled={sending}
-        onPress={() => setAsking(true)}
+        id={deviceId}
+        removal={removal}
+        onDeleted={navigation.goBack}
       />
-      {asking && (
-        <ConfirmSheet
-          title={t('devices.removeTitle', {name})}
-          text={t('devices.removeText')}
-          confirmLabel={t('devices.removeConfirm')}
-          busy={removal.busy}
-          onConfirm={() =>
-            removal
-              .run(deviceId)
-              .then(result => result.ok && navigation.goBack())
-          }
-          onClose={() => setAsking(false)}>
-          <FailureBanner failure={removal.failure} />
-        </ConfirmSheet>
-      )}
     </Page>
   );
 };

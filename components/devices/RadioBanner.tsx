@@ -1,6 +1,4 @@
 import {useEffect, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Linking, Platform} from 'react-native';
 import type {FailureCode, RadioState} from '../../models';
 import {
   selectRadio,
@@ -8,19 +6,7 @@ import {
   useAppSelector,
   watchRadio,
 } from '../../store';
-import {Button, FailureBanner} from '../generic';
-
-/** A browser has no such settings. */
-export const PermissionButton = (): ReactElement | null => {
-  const {t} = useTranslation();
-  return Platform.OS === 'web' ? null : (
-    <Button
-      kind="danger"
-      label={t('devices.openSettings')}
-      onPress={() => Linking.openSettings()}
-    />
-  );
-};
+import {FailureBanner, SystemSettingsButton} from '../generic';
 
 const radioFailures: Partial<Record<RadioState, FailureCode>> = {
   off: 'bluetoothOff',
@@ -41,7 +27,7 @@ export const RadioBanner = ({
   const shown = radioFailures[useAppSelector(selectRadio)] ?? failure;
   return (
     <FailureBanner failure={shown}>
-      {shown === 'permissionDenied' && <PermissionButton />}
+      {shown === 'permissionDenied' && <SystemSettingsButton />}
     </FailureBanner>
   );
 };

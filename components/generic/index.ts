@@ -11,6 +11,7 @@ export * from './Rows';
 export * from './Section';
 export * from './Sheet';
 export * from './Steps';
+export * from './SystemSettingsButton';
 export * from './TextField';
 export * from './Toggle';
 export * from './Touchable';

@@ -1,6 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {
   importDismissed,
   importDives,
@@ -11,7 +10,14 @@ import {
   type DiveImport as ImportState,
 } from '../../store';
 import {useFormat} from '../common/useFormat';
-import {Banner, Button, Page, Steps, Words} from '../generic';
+import {
+  Banner,
+  Button,
+  Page,
+  Steps,
+  Words,
+  SystemSettingsButton,
+} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 
 const mostListed = 20;
@@ -89,13 +95,7 @@ const Report = ({state}: {state: ImportState}): ReactElement => {
           })}
           text={t(`failure.${outcome}`)}>
           {added > 0 && <Words>{t('diveImport.kept', {count: added})}</Words>}
-          {outcome === 'permissionDenied' && (
-            <Button
-              kind="danger"
-              label={t('diveImport.openSettings')}
-              onPress={() => Linking.openSettings()}
-            />
-          )}
+          {outcome === 'permissionDenied' && <SystemSettingsButton />}
         </Banner>
       )}
       <Rejected rejected={state.rejected} />

@@ -1,9 +1,16 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 import {pickPhotos, useCommand} from '../../store';
 import {layout, radius, themed} from '../../stylesheets';
-import {Banner, Button, FailureBanner, IconButton, Words} from '../generic';
+import {
+  Banner,
+  Button,
+  FailureBanner,
+  IconButton,
+  Words,
+  SystemSettingsButton,
+} from '../generic';
 import {Photo} from './Photo';
 
 type Props = {
@@ -84,12 +91,7 @@ export const PhotoPicker = (props: Props): ReactElement => {
         <Banner key={text} tone="caution" text={text} />
       ))}
       <FailureBanner failure={failure}>
-        {failure === 'photoPermission' && (
-          <Button
-            label={t('photos.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
-        )}
+        {failure === 'photoPermission' && <SystemSettingsButton />}
       </FailureBanner>
       <Button icon="camera" label={t('photos.add')} busy={busy} onPress={add} />
     </View>

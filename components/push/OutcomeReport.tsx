@@ -8,9 +8,8 @@ import {
   type Outcome,
   type PushStep,
 } from '../../models';
-import {PermissionButton} from '../devices/RadioBanner';
 import {Findings} from '../gases/Findings';
-import {Banner, Words} from '../generic';
+import {Banner, Words, SystemSettingsButton} from '../generic';
 import {ChangeList} from './ChangeList';
 import {ShortfallNotes} from './ShortfallNotes';
 
@@ -83,7 +82,7 @@ export const OutcomeReport = ({outcome}: {outcome: Outcome}): ReactElement => {
             )}
             text={reasonText(t, outcome.reason)}>
             <StoppedAt step={outcome.step} />
-            {outcome.reason === 'permissionDenied' && <PermissionButton />}
+            {outcome.reason === 'permissionDenied' && <SystemSettingsButton />}
           </Banner>
           <Findings findings={outcome.blocks ?? []} />
         </>

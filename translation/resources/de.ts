@@ -605,7 +605,6 @@ export const de: Translation = {
     kept_other:
       '{{count}} Tauchgänge wurden gespeichert. Der nächste Abruf macht dort weiter.',
     openLogbook: 'Logbuch öffnen',
-    openSettings: 'Systemeinstellungen öffnen',
     rejected_one: '{{count}} Tauchgang konnte nicht importiert werden',
     rejected_other: '{{count}} Tauchgänge konnten nicht importiert werden',
     rejectedText:
@@ -1106,7 +1105,6 @@ export const de: Translation = {
     remove: 'Foto {{number}} entfernen',
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
-    openSettings: 'Systemeinstellungen öffnen',
     missing: 'Nicht geladen',
     full: 'Erlaubt sind höchstens {{max}} Fotos. Entferne eines, um ein anderes hinzuzufügen.',
     overLimit_one:

@@ -594,7 +594,6 @@ export const en = {
     kept_other:
       '{{count}} dives were kept. The next sync carries on from there.',
     openLogbook: 'Open the logbook',
-    openSettings: 'Open system settings',
     rejected_one: '{{count}} dive could not be imported',
     rejected_other: '{{count}} dives could not be imported',
     rejectedText:
@@ -1083,7 +1082,6 @@ export const en = {
     remove: 'Remove photo {{number}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    openSettings: 'Open system settings',
     missing: 'Not loaded',
     full: 'The limit is {{max}} photos. Remove one to add another.',
     overLimit_one: 'The limit is {{max}} photos, so {{count}} was not added.',

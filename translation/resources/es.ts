@@ -602,7 +602,6 @@ export const es: Translation = {
     kept_other:
       'Se han conservado {{count}} inmersiones. La próxima importación seguirá desde ahí.',
     openLogbook: 'Abrir el diario',
-    openSettings: 'Abrir ajustes del sistema',
     rejected_one: 'No se pudo importar {{count}} inmersión',
     rejected_other: 'No se pudieron importar {{count}} inmersiones',
     rejectedText:
@@ -1102,7 +1101,6 @@ export const es: Translation = {
     remove: 'Quitar la foto {{number}}',
     previous: 'Foto anterior',
     next: 'Foto siguiente',
-    openSettings: 'Abrir ajustes del sistema',
     missing: 'Sin cargar',
     full: 'El límite es de {{max}} fotos. Quita una para añadir otra.',
     overLimit_one:

@@ -611,7 +611,6 @@ export const fr: Translation = {
     kept_other:
       '{{count}} plongées ont été conservées. Le prochain import reprendra de là.',
     openLogbook: 'Ouvrir le carnet',
-    openSettings: 'Ouvrir les réglages système',
     rejected_one: '{{count}} plongée n’a pas pu être importée',
     rejected_other: '{{count}} plongées n’ont pas pu être importées',
     rejectedText:
@@ -1116,7 +1115,6 @@ export const fr: Translation = {
     remove: 'Retirer la photo {{number}}',
     previous: 'Photo précédente',
     next: 'Photo suivante',
-    openSettings: 'Ouvrir les réglages système',
     missing: 'Non chargée',
     full: 'La limite est de {{max}} photos. Retirez-en une pour en ajouter une autre.',
     overLimit_one:

@@ -606,7 +606,6 @@ export const it: Translation = {
     kept_other:
       '{{count}} immersioni sono state conservate. Il prossimo scaricamento riprenderà da lì.',
     openLogbook: 'Apri il logbook',
-    openSettings: 'Apri impostazioni di sistema',
     rejected_one: 'Impossibile importare {{count}} immersione',
     rejected_other: 'Impossibile importare {{count}} immersioni',
     rejectedText:
@@ -1107,7 +1106,6 @@ export const it: Translation = {
     remove: 'Rimuovi la foto {{number}}',
     previous: 'Foto precedente',
     next: 'Foto successiva',
-    openSettings: 'Apri impostazioni di sistema',
     missing: 'Non caricata',
     full: 'Il limite è di {{max}} foto. Rimuovine una per aggiungerne un’altra.',
     overLimit_one:

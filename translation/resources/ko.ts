@@ -599,7 +599,6 @@ export const ko: Translation = {
     kept_other:
       '다이빙 {{count}}개를 저장했습니다. 다음 동기화 때 이어서 가져옵니다.',
     openLogbook: '로그북 열기',
-    openSettings: '시스템 설정 열기',
     rejected_one: '다이빙 {{count}}개를 가져오지 못했습니다',
     rejected_other: '다이빙 {{count}}개를 가져오지 못했습니다',
     rejectedText:
@@ -1089,7 +1088,6 @@ export const ko: Translation = {
     remove: '사진 {{number}} 제거',
     previous: '이전 사진',
     next: '다음 사진',
-    openSettings: '시스템 설정 열기',
     missing: '불러오지 못함',
     full: '사진은 최대 {{max}}장입니다. 더 추가하려면 한 장을 제거하세요.',
     overLimit_one:

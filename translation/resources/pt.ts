@@ -602,7 +602,6 @@ export const pt: Translation = {
     kept_other:
       '{{count}} mergulhos foram guardados. A próxima importação continua a partir daí.',
     openLogbook: 'Abrir o diário',
-    openSettings: 'Abrir ajustes do sistema',
     rejected_one: 'Não foi possível importar {{count}} mergulho',
     rejected_other: 'Não foi possível importar {{count}} mergulhos',
     rejectedText:
@@ -1100,7 +1099,6 @@ export const pt: Translation = {
     remove: 'Remover a foto {{number}}',
     previous: 'Foto anterior',
     next: 'Foto seguinte',
-    openSettings: 'Abrir ajustes do sistema',
     missing: 'Não carregada',
     full: 'O limite é de {{max}} fotos. Remova uma para adicionar outra.',
     overLimit_one:
