@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {memo, useState, type ReactElement} from 'react';
+import {memo, useDeferredValue, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {
@@ -133,79 +133,83 @@ const Band = memo(
   isEqual,
 );
 
-/** Where each gas can be breathed, against the planned depth. Red is where none can. */
-export const BandChart = memo(
-  ({columns, gaps, plannedDepthM}: Props): ReactElement => {
-    const {t} = useTranslation();
-    const palette = usePalette();
-    const format = useFormat();
-    const [width, setWidth] = useState(0);
-    const bottomM = plannedDepthM * 1.2;
-    const columnWidth = (width - frame.left) / columns.length;
-    const plannedY = yOf(plannedDepthM, bottomM);
-    const spoken = columns.flatMap(({mix, band}) =>
-      band
-        ? t('profiles.chart.band', {
-            gas: format.mix(mix),
-            from: format.minDepth(band.minDepthM),
-            to: format.maxDepth(band.modM),
-          })
-        : [],
-    );
-    return (
-      <View
-        accessible
-        role="img"
-        aria-label={[
-          t('profiles.chart.planned', {depth: format.depth(plannedDepthM)}),
-          ...spoken,
-        ].join('. ')}
-        onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
-        style={{height: frame.height}}>
-        {width > 0 && (
-          <Svg width={width} height={frame.height}>
-            <Defs>
-              <LinearGradient id="band" x1="0" y1="0" x2="0" y2="1">
-                <Stop offset="0" stopColor={palette.chartShallow} />
-                <Stop offset="1" stopColor={palette.chartDeep} />
-              </LinearGradient>
-            </Defs>
-            <Grid width={width} bottomM={bottomM} />
-            {gaps.map(({fromM, toM}) => (
-              <Rect
-                key={fromM}
-                x={frame.left}
-                width={width - frame.left}
-                y={yOf(fromM, bottomM)}
-                height={yOf(toM, bottomM) - yOf(fromM, bottomM)}
-                fill={palette.danger}
-                fillOpacity={0.35}
-                stroke={palette.danger}
-              />
-            ))}
-            {columns.map((column, index) => (
-              <Band
-                key={index}
-                {...column}
-                x={frame.left + (index + 0.5) * columnWidth}
-                width={columnWidth}
-                bottomM={bottomM}
-                plannedDepthM={plannedDepthM}
-              />
-            ))}
-            <Line
-              x1={frame.left}
-              x2={width}
-              y1={plannedY}
-              y2={plannedY}
-              stroke={palette.accent}
-              strokeWidth={2}
-              strokeDasharray="6 4"
+const Drawing = memo(({columns, gaps, plannedDepthM}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const bottomM = plannedDepthM * 1.2;
+  const columnWidth = (width - frame.left) / columns.length;
+  const plannedY = yOf(plannedDepthM, bottomM);
+  const spoken = columns.flatMap(({mix, band}) =>
+    band
+      ? t('profiles.chart.band', {
+          gas: format.mix(mix),
+          from: format.minDepth(band.minDepthM),
+          to: format.maxDepth(band.modM),
+        })
+      : [],
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[
+        t('profiles.chart.planned', {depth: format.depth(plannedDepthM)}),
+        ...spoken,
+      ].join('. ')}
+      onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
+      style={{height: frame.height}}>
+      {width > 0 && (
+        <Svg width={width} height={frame.height}>
+          <Defs>
+            <LinearGradient id="band" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={palette.chartShallow} />
+              <Stop offset="1" stopColor={palette.chartDeep} />
+            </LinearGradient>
+          </Defs>
+          <Grid width={width} bottomM={bottomM} />
+          {gaps.map(({fromM, toM}) => (
+            <Rect
+              key={fromM}
+              x={frame.left}
+              width={width - frame.left}
+              y={yOf(fromM, bottomM)}
+              height={yOf(toM, bottomM) - yOf(fromM, bottomM)}
+              fill={palette.danger}
+              fillOpacity={0.35}
+              stroke={palette.danger}
             />
-          </Svg>
-        )}
-      </View>
-    );
-  },
-  isEqual,
+          ))}
+          {columns.map((column, index) => (
+            <Band
+              key={index}
+              {...column}
+              x={frame.left + (index + 0.5) * columnWidth}
+              width={columnWidth}
+              bottomM={bottomM}
+              plannedDepthM={plannedDepthM}
+            />
+          ))}
+          <Line
+            x1={frame.left}
+            x2={width}
+            y1={plannedY}
+            y2={plannedY}
+            stroke={palette.accent}
+            strokeWidth={2}
+            strokeDasharray="6 4"
+          />
+        </Svg>
+      )}
+    </View>
+  );
+}, isEqual);
+
+/**
+ * Where each gas can be breathed, against the planned depth. Red is where none
+ * can. It is redrawn after the warnings, which must keep up with typing.
+ */
+export const BandChart = (props: Props): ReactElement => (
+  <Drawing {...useDeferredValue(props)} />
 );

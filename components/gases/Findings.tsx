@@ -9,24 +9,24 @@ import {findingText} from './findingText';
 const isCaution = (finding: Finding): number =>
   Number(finding.level === 'caution');
 
-const FindingBanner = memo(({finding}: {finding: Finding}) => {
-  const {t} = useTranslation();
-  const format = useFormat();
-  return (
-    <Banner
-      tone={isCaution(finding) ? 'caution' : 'danger'}
-      text={findingText(t, format, finding)}
-    />
-  );
-}, isEqual);
-
 /** Red ones first. */
-export const Findings = ({findings}: {findings: Finding[]}): ReactElement => (
-  <>
-    {[...findings]
-      .sort((a, b) => isCaution(a) - isCaution(b))
-      .map((finding, place) => (
-        <FindingBanner key={place} finding={finding} />
-      ))}
-  </>
+export const Findings = memo(
+  ({findings}: {findings: Finding[]}): ReactElement => {
+    const {t} = useTranslation();
+    const format = useFormat();
+    return (
+      <>
+        {[...findings]
+          .sort((a, b) => isCaution(a) - isCaution(b))
+          .map((finding, place) => (
+            <Banner
+              key={place}
+              tone={isCaution(finding) ? 'caution' : 'danger'}
+              text={findingText(t, format, finding)}
+            />
+          ))}
+      </>
+    );
+  },
+  isEqual,
 );

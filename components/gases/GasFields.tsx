@@ -1,5 +1,4 @@
-import isEqual from 'fast-deep-equal';
-import {memo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   bestNitrox,
@@ -28,63 +27,66 @@ type Props = GasReport & {
 const proposers = {nitrox: bestNitrox, trimix: bestTrimix};
 
 /** The fields, live figures and warnings of one gas. */
-export const GasFields = memo(
-  ({index, gas, band, load, findings, need, onChange}: Props): ReactElement => {
-    const {t} = useTranslation();
-    const format = useFormat();
-    const [unreached, setUnreached] = useState<{
-      kind: BestKind;
-      depthM: number;
-    } | null>(null);
+export const GasFields = ({
+  index,
+  gas,
+  band,
+  load,
+  findings,
+  need,
+  onChange,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [unreached, setUnreached] = useState<{
+    kind: BestKind;
+    depthM: number;
+  } | null>(null);
 
-    const change = useSteadyCallback((changed: Partial<Gas>) => {
-      setUnreached(null);
-      onChange(index, {...gas, ...changed});
-    });
-    // A switch depth belongs to the mix that it was chosen for.
-    const onMix = useSteadyCallback((mix: Mix) =>
-      change({...mix, modLimitM: undefined}),
-    );
-    const onBest = useSteadyCallback((kind: BestKind) => {
-      const mix =
-        need &&
-        gas.role !== 'deco' &&
-        proposers[kind]({...need, role: gas.role});
-      if (mix) {
-        onMix(mix);
-      } else if (need) {
-        setUnreached({kind, depthM: need.plannedDepthM});
-      }
-    });
+  const change = useSteadyCallback((changed: Partial<Gas>) => {
+    setUnreached(null);
+    onChange(index, {...gas, ...changed});
+  });
+  // A switch depth belongs to the mix that it was chosen for.
+  const onMix = useSteadyCallback((mix: Mix) =>
+    change({...mix, modLimitM: undefined}),
+  );
+  const onBest = useSteadyCallback((kind: BestKind) => {
+    const mix =
+      need && gas.role !== 'deco' && proposers[kind]({...need, role: gas.role});
+    if (mix) {
+      onMix(mix);
+    } else if (need) {
+      setUnreached({kind, depthM: need.plannedDepthM});
+    }
+  });
 
-    return (
-      <>
-        <MixShortcuts
-          onMix={onMix}
-          onBest={gas.role !== 'deco' && need ? onBest : undefined}
+  return (
+    <>
+      <MixShortcuts
+        onMix={onMix}
+        onBest={gas.role !== 'deco' && need ? onBest : undefined}
+      />
+      {unreached && unreached.depthM === need?.plannedDepthM && (
+        <Banner
+          tone="caution"
+          text={t(`gas.noBest.${unreached.kind}`, {
+            depth: format.depth(unreached.depthM),
+          })}
         />
-        {unreached && unreached.depthM === need?.plannedDepthM && (
-          <Banner
-            tone="caution"
-            text={t(`gas.noBest.${unreached.kind}`, {
-              depth: format.depth(unreached.depthM),
-            })}
-          />
+      )}
+      <GasInputs
+        index={index}
+        gas={gas}
+        fullModM={band?.fullModM}
+        onChange={change}
+      />
+      <GasFigures band={band} load={load} />
+      <Findings
+        findings={findings.filter(
+          ({code}) => code !== 'mixInvalid' && code !== 'settingRange',
         )}
-        <GasInputs
-          index={index}
-          gas={gas}
-          fullModM={band?.fullModM}
-          onChange={change}
-        />
-        <GasFigures band={band} load={load} />
-        <Findings
-          findings={findings.filter(
-            ({code}) => code !== 'mixInvalid' && code !== 'settingRange',
-          )}
-        />
-      </>
-    );
-  },
-  isEqual,
-);
+      />
+    </>
+  );
+};

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
@@ -28,40 +28,42 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export const Button = ({
-  label,
-  onPress,
-  kind = 'plain',
-  icon,
-  busy,
-  disabled,
-  spoken,
-  style,
-}: Props): ReactElement => {
-  const styles = useStyles();
-  const color = usePalette()[textColours[kind]];
-  return (
-    <Touchable
-      aria-label={spoken ?? label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={[styles.button, styles[kind], style]}>
-      {busy ? (
-        <ActivityIndicator color={color} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} size={20} color={color} />
-      )}
-      <Words
-        kind="strong"
-        colour={textColours[kind]}
-        centred
-        style={layout.shrink}>
-        {label}
-      </Words>
-    </Touchable>
-  );
-};
+export const Button = memo(
+  ({
+    label,
+    onPress,
+    kind = 'plain',
+    icon,
+    busy,
+    disabled,
+    spoken,
+    style,
+  }: Props): ReactElement => {
+    const styles = useStyles();
+    const color = usePalette()[textColours[kind]];
+    return (
+      <Touchable
+        aria-label={spoken ?? label}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        onPress={() => onPress()}
+        style={[styles.button, styles[kind], style]}>
+        {busy ? (
+          <ActivityIndicator color={color} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} size={20} color={color} />
+        )}
+        <Words
+          kind="strong"
+          colour={textColours[kind]}
+          centred
+          style={layout.shrink}>
+          {label}
+        </Words>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = themed(palette => ({
   button: {

@@ -33,61 +33,65 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
 /** With their unit. In less room, large text would show 100% as 10%. */
 const threeDigits = 76;
 
-export const TextField = ({
-  label,
-  spoken,
-  unit,
-  hint,
-  error,
-  style,
-  onFocus,
-  onBlur,
-  ...input
-}: TextFieldProps): ReactElement => {
-  const styles = useStyles();
-  const {muted} = usePalette();
-  const [focused, setFocused] = useState(false);
-  const name = spoken ?? label;
-  return (
-    <View
-      style={[
-        layout.tight,
-        {minWidth: threeDigits * PixelRatio.getFontScale()},
-        style,
-      ]}>
-      <Words kind="label">{label}</Words>
+export const TextField = memo(
+  ({
+    label,
+    spoken,
+    unit,
+    hint,
+    error,
+    style,
+    onFocus,
+    onBlur,
+    ...input
+  }: TextFieldProps): ReactElement => {
+    const styles = useStyles();
+    const {muted} = usePalette();
+    const [focused, setFocused] = useState(false);
+    const name = spoken ?? label;
+    return (
       <View
         style={[
-          styles.frame,
-          focused && styles.focused,
-          Boolean(error) && styles.invalid,
+          layout.tight,
+          {minWidth: threeDigits * PixelRatio.getFontScale()},
+          style,
         ]}>
-        <TextInput
-          aria-label={unit ? `${name} (${unit})` : name}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={muted}
-          onFocus={event => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, input.multiline && styles.multiline]}
-          {...input}
-        />
-        {unit ? (
-          <Words kind="small" style={styles.unit}>
-            {unit}
-          </Words>
+        <Words kind="label">{label}</Words>
+        <View
+          style={[
+            styles.frame,
+            focused && styles.focused,
+            Boolean(error) && styles.invalid,
+          ]}>
+          <TextInput
+            aria-label={unit ? `${name} (${unit})` : name}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={muted}
+            onFocus={event => {
+              setFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, input.multiline && styles.multiline]}
+            {...input}
+          />
+          {unit ? (
+            <Words kind="small" style={styles.unit}>
+              {unit}
+            </Words>
+          ) : null}
+        </View>
+        {typeof error === 'string' ? (
+          <Banner tone="danger" text={error} />
         ) : null}
+        {hint && !error ? <Words kind="small">{hint}</Words> : null}
       </View>
-      {typeof error === 'string' ? <Banner tone="danger" text={error} /> : null}
-      {hint && !error ? <Words kind="small">{hint}</Words> : null}
-    </View>
-  );
-};
+    );
+  },
+);
 
 type NumberFieldProps = TextFieldProps & {
   keypad?: 'whole' | 'decimal' | 'signed';

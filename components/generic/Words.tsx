@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {usePalette} from '../../stylesheets';
 
@@ -37,21 +37,17 @@ type Props = TextProps & {
 };
 
 /** All of the app's text. */
-export const Words = ({
-  kind = 'body',
-  colour,
-  centred,
-  style,
-  ...props
-}: Props): ReactElement => {
-  const color = usePalette()[colour ?? colourOfKind[kind]];
-  return (
-    <Text
-      role={kind === 'heading' || kind === 'section' ? 'heading' : undefined}
-      style={[kinds[kind], {color}, centred && styles.centred, style]}
-      {...props}
-    />
-  );
-};
+export const Words = memo(
+  ({kind = 'body', colour, centred, style, ...props}: Props): ReactElement => {
+    const color = usePalette()[colour ?? colourOfKind[kind]];
+    return (
+      <Text
+        role={kind === 'heading' || kind === 'section' ? 'heading' : undefined}
+        style={[kinds[kind], {color}, centred && styles.centred, style]}
+        {...props}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({centred: {textAlign: 'center'}});

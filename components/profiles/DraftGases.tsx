@@ -1,4 +1,5 @@
-import {memo, type ReactElement} from 'react';
+import isEqual from 'fast-deep-equal';
+import {memo, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {depthGaps, gasReport} from '../../diving';
 import {
@@ -31,6 +32,28 @@ const AddGas = memo(({full, onPress}: {full: boolean; onPress: () => void}) => {
     <Button icon="plus" label={t('profiles.addGas')} onPress={onPress} />
   );
 });
+
+type BoxProps = Omit<ComponentProps<typeof GasFields>, 'onChange'> & {
+  last: boolean;
+  actions: DraftActions;
+};
+
+const GasBox = memo(({last, actions, ...fields}: BoxProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {index, gas} = fields;
+  return (
+    <Panel role="group" aria-label={t('gas.number', {number: index + 1})}>
+      <GasHeading
+        index={index}
+        last={last}
+        name={mixFault(gas) ? '–' : format.mix(gas)}
+        actions={actions}
+      />
+      <GasFields {...fields} onChange={actions.setGas} />
+    </Panel>
+  );
+}, isEqual);
 
 /** The chart, the warnings about the whole set, and a box for each gas. */
 export const DraftGases = ({
@@ -79,28 +102,19 @@ export const DraftGases = ({
         )}
       />
       {rows.map((row, index) => (
-        <Panel
+        <GasBox
           key={`${gasKeys[index]} ${format.units}`}
-          role="group"
-          aria-label={t('gas.number', {number: index + 1})}>
-          <GasHeading
-            index={index}
-            last={index === gases.length - 1}
-            name={mixFault(row.gas) ? '–' : format.mix(row.gas)}
-            actions={actions}
-          />
-          <GasFields
-            {...row}
-            index={index}
-            findings={findings.filter(finding => finding.gas === index)}
-            need={
-              plannedDepthM === null || row.gas.role === 'deco'
-                ? null
-                : {values, plannedDepthM}
-            }
-            onChange={actions.setGas}
-          />
-        </Panel>
+          {...row}
+          index={index}
+          last={index === gases.length - 1}
+          findings={findings.filter(finding => finding.gas === index)}
+          need={
+            plannedDepthM === null || row.gas.role === 'deco'
+              ? null
+              : {values, plannedDepthM}
+          }
+          actions={actions}
+        />
       ))}
       <AddGas full={gases.length >= maxGases} onPress={actions.addGas} />
     </Section>
