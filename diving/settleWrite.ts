@@ -69,11 +69,12 @@ export const mismatchIn = ({mismatched, reading}: ComputerNotes): Change[] =>
 /** A brighter screen, however well verified, says nothing about a wrong gas. */
 const endsMismatch = (
   notes: ComputerNotes,
-  {kind, sent}: WriteIntent,
+  {kind, sent, edits}: WriteIntent,
 ): boolean =>
   kind === 'undo' ||
-  mismatchIn(notes).every(
-    ({key}) => key in sent.values || (kind === 'profile' && !isGasKey(key)),
+  mismatchIn(notes).every(({key}) =>
+    // An edit of one gas sends the others back as they are, right or wrong.
+    kind === 'settings' ? key in edits : key in sent.values || !isGasKey(key),
   );
 
 const withVerified = (

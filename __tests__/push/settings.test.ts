@@ -168,3 +168,20 @@ test.each(['settings', 'profile'])(
     }
   },
 );
+
+test('editing gas 2 leaves a wrong gas 1 in doubt, and editing gas 1 ends it', async () => {
+  const {push, edit, send, computer, holding} = await withSettings();
+  computer.faults = {ignoreKey: 'gas1.he'};
+  await push(trimix);
+  computer.faults = {};
+  await edit({'gas2.mod': 21});
+  expect([(await send({kind: 'settings'})).kind, holding()]).toEqual([
+    'verified',
+    'inDoubt',
+  ]);
+  await edit({'gas1.he': 44});
+  expect([(await send({kind: 'settings'})).kind, holding()]).toEqual([
+    'verified',
+    'none',
+  ]);
+});
