@@ -13,6 +13,13 @@ export type LinkFailure =
 
 export type RadioState = 'unknown' | 'on' | 'off' | 'denied' | 'unsupported';
 
+/** Why the radio can't be used, in the states in which it can't. */
+export const radioFailures: Partial<Record<RadioState, LinkFailure>> = {
+  off: 'bluetoothOff',
+  denied: 'permissionDenied',
+  unsupported: 'bluetoothUnsupported',
+};
+
 /** `address` differs from phone to phone. `name` ends in the computer's serial. */
 export type Advert = {address: string; name: string};
 

@@ -1,5 +1,6 @@
 import {
   Failure,
+  radioFailures,
   type Advert,
   type DeviceLink,
   type RadioState,
@@ -15,12 +16,6 @@ export const advertOf = (computer: VirtualComputer): Advert => ({
   name: `${computer.model.label} ${computer.state.serial}`,
 });
 
-const radioFailures = {
-  off: 'bluetoothOff',
-  denied: 'permissionDenied',
-  unsupported: 'bluetoothUnsupported',
-} as const;
-
 const pause = (ms: number): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, ms));
 
@@ -35,8 +30,9 @@ export const createVirtualLink = (
 
   const inRange = async (): Promise<VirtualComputer[]> => {
     await pause(latencyMs);
-    if (radio !== 'on' && radio !== 'unknown') {
-      throw new Failure(radioFailures[radio]);
+    const failure = radioFailures[radio];
+    if (failure) {
+      throw new Failure(failure);
     }
     return computers.filter(computer => !computer.faults.outOfRange);
   };

@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
-import type {FailureCode, RadioState} from '../../models';
+import {radioFailures, type FailureCode} from '../../models';
 import {
   selectRadio,
   useAppDispatch,
@@ -7,12 +7,6 @@ import {
   watchRadio,
 } from '../../store';
 import {FailureBanner, SystemSettingsButton} from '../generic';
-
-const radioFailures: Partial<Record<RadioState, FailureCode>> = {
-  off: 'bluetoothOff',
-  denied: 'permissionDenied',
-  unsupported: 'bluetoothUnsupported',
-};
 
 /** What is wrong with Bluetooth, or else the given failure. */
 export const RadioBanner = ({

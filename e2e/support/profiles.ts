@@ -2,6 +2,8 @@ import {expect} from '@playwright/test';
 import {button, field, openTab, text} from './app';
 import {row} from './devices';
 
+export {gasesIn} from '../../__tests__/faults/push/orders';
+
 export const gasBox = (page, number) =>
   page.getByRole('group', {name: `Gas ${number}`, exact: true});
 export const sheet = page => page.getByRole('dialog');
@@ -35,12 +37,3 @@ export const includeSettings = async (page, ...names) => {
 
 export const expectVerified = page =>
   expect(text(page, 'holds exactly what was sent')).toBeVisible();
-
-/** The gases that are switched on, as "18/45 bottom 67". */
-export const gasesIn = values =>
-  [1, 2, 3, 4, 5]
-    .filter(slot => values[`gas${slot}.enabled`])
-    .map(slot =>
-      ['o2', 'he', 'role', 'mod'].map(name => values[`gas${slot}.${name}`]),
-    )
-    .map(([o2, he, role, mod]) => `${o2}/${he} ${role} ${mod}`);

@@ -1,6 +1,6 @@
 import {AppState} from 'react-native';
 import {BleManager, State} from 'react-native-ble-plx';
-import {Failure, type FailureCode, type RadioState} from '../../models';
+import {Failure, radioFailures, type RadioState} from '../../models';
 import {quietly, toFailure} from './nativeCall';
 import {askPermission, isPermitted} from './permission';
 
@@ -20,12 +20,6 @@ const radioStates: Record<State, RadioState> = {
   [State.Unauthorized]: 'denied',
   [State.PoweredOff]: 'off',
   [State.PoweredOn]: 'on',
-};
-
-const failures: Partial<Record<RadioState, FailureCode>> = {
-  unsupported: 'bluetoothUnsupported',
-  denied: 'permissionDenied',
-  off: 'bluetoothOff',
 };
 
 /** iOS shows its permission prompt as soon as this is called. */
@@ -90,7 +84,7 @@ export const openRadio = (): Radio => {
       });
       change(() => (refused = !permitted));
       await known();
-      const failure = failures[present()];
+      const failure = radioFailures[present()];
       if (failure) {
         throw new Failure(failure);
       }

@@ -42,7 +42,7 @@ function* runAccount(
     ownerId,
     lock,
     getState,
-    linkLocks: new Map(),
+    turns: new Map(),
     store: services.openStore(storeName(ownerId)),
     photos: services.openPhotos(ownerId),
     dispatch: action => open && dispatch(action),

@@ -3,7 +3,7 @@ import {blankNotes, withReading, type WriteReply} from '../../diving';
 import {failureCode, type ComputerNotes, type Reading} from '../../models';
 import {noticeRaised} from '../notices/slice';
 import type {Transaction} from '../records/transaction';
-import {getVault, transact} from '../records/vault';
+import {getVault, stampNow, transact} from '../records/vault';
 import {selectNotes} from './selectors';
 import {notesChanged} from './slice';
 
@@ -61,7 +61,7 @@ export function* noteReading(
   reading: Reading,
   write?: {reply: WriteReply | null},
 ): SagaGenerator<void> {
-  const at = new Date((yield* getVault()).nowMs()).toISOString();
+  const at = yield* stampNow();
   const before = yield* select(selectNotes, deviceId);
   const {held} = withReading(before, reading, at, write);
   yield* noteFact(

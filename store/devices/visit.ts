@@ -1,4 +1,3 @@
-import {Mutex} from 'async-mutex';
 import {
   call,
   cancelled,
@@ -17,7 +16,7 @@ import {
 } from '../../models';
 import {openConversation, type Conversation} from '../../protocol';
 import {getServices} from '../core/context';
-import {getVault} from '../records/vault';
+import {takeTurn} from '../records/turn';
 import {noteFact, noteReading} from './notes';
 import {selectDevice, selectNotes} from './selectors';
 import {phaseChanged} from './slice';
@@ -173,27 +172,8 @@ export function* visit<Value>(
   }
 }
 
-/** Waits until no other work has this computer, so that operations never interleave. */
-export function* takeTurn<Value>(
-  deviceId: string,
-  work: () => SagaGenerator<Value>,
-): SagaGenerator<Value> {
-  const {linkLocks} = yield* getVault();
-  const lock = linkLocks.get(deviceId) ?? new Mutex();
-  linkLocks.set(deviceId, lock);
-  const turn = lock.acquire();
-  try {
-    yield* call(() => turn);
-    return yield* work();
-  } finally {
-    turn.then(release => release());
-  }
-}
-
-/** One visit, in its turn. */
+/** One visit, in its turn, so that operations on a computer never interleave. */
 export const withComputer = <Value>(
   deviceId: string,
   work: (open: Visit) => SagaGenerator<Value>,
-  options?: VisitOptions,
-): SagaGenerator<Value> =>
-  takeTurn(deviceId, () => visit(deviceId, work, options));
+): SagaGenerator<Value> => takeTurn(deviceId, visit(deviceId, work));

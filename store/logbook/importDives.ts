@@ -3,7 +3,7 @@ import {Failure, failureCode, type Device, type Reading} from '../../models';
 import {command} from '../core/command';
 import {withComputer, type Visit} from '../devices/visit';
 import type {Transaction} from '../records/transaction';
-import {getVault, transact} from '../records/vault';
+import {stampNow, transact} from '../records/vault';
 import {createExaminer, type Arrival} from './arrivals';
 import {doubtKey, keepArrivals, noteDoubt, type Pass} from './keepArrivals';
 import {importChanged, importDismissed, importStarted} from './slice';
@@ -119,7 +119,7 @@ function* transfer(deviceId: string, open: Visit): SagaGenerator<void> {
     yield* transact(each => noteDoubt(each, deviceId, through));
   }
   yield* settleDoubt(open, pass);
-  const lastSyncAt = new Date((yield* getVault()).nowMs()).toISOString();
+  const lastSyncAt = yield* stampNow();
   yield* transact(each => changeDevice(each, deviceId, {lastSyncAt}));
 }
 

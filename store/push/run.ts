@@ -28,8 +28,9 @@ import {
 import {getServices} from '../core/context';
 import {changeNotes, noteFact} from '../devices/notes';
 import {selectNotes} from '../devices/selectors';
-import {takeTurn, visit, type Visit} from '../devices/visit';
+import {visit, type Visit} from '../devices/visit';
 import {acceptWarnings} from '../profiles/saga';
+import {takeTurn} from '../records/turn';
 import {pushCancelled, runChanged, warningsAccepted} from './slice';
 
 /** Asked only after the check's reading, which may settle an earlier write. */
@@ -210,7 +211,7 @@ export function* runPush(
   };
 
   const {outcome = notSent(progress, 'cancelled')} = yield* race({
-    outcome: call(() => takeTurn(deviceId, () => attempt(progress))),
+    outcome: call(() => takeTurn(deviceId, attempt(progress))),
     cancel: call(awaitCancel, progress),
   });
   if (!progress.written) {

@@ -15,8 +15,8 @@ export type Vault = {
   /** Does nothing once the account has closed. */
   dispatch: (action: UnknownAction) => void;
   getState: () => RootState;
-  /** One for each computer, by device id. */
-  linkLocks: Map<string, Mutex>;
+  /** For `takeTurn`, by subject. */
+  turns: Map<string, Mutex>;
   /** The server's clock, as far as it is known. */
   nowMs: () => number;
 };
@@ -24,6 +24,11 @@ export type Vault = {
 export const storeName = (ownerId: string): string => `account-${ownerId}`;
 
 export const getVault = (): SagaGenerator<Vault> => getContext<Vault>('vault');
+
+/** The server's time, as a record holds it. */
+export function* stampNow(): SagaGenerator<string> {
+  return new Date((yield* getVault()).nowMs()).toISOString();
+}
 
 export const transactIn = <Value>(
   vault: Vault,

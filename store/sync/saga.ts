@@ -9,7 +9,7 @@ import {
 import {failureCode, guestId} from '../../models';
 import {getServices} from '../core/context';
 import {entriesLoaded, entriesStored} from '../records/slice';
-import {getVault, transact, type Vault} from '../records/vault';
+import {getVault, stampNow, transact, type Vault} from '../records/vault';
 import {accountEdited} from '../session/slice';
 import {readPhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
@@ -54,7 +54,7 @@ function* round(): SagaGenerator<void> {
       // Moves the cursor past this phone's own changes.
       yield* inTurn(pullChanges());
     }
-    const syncedAt = new Date((yield* getVault()).nowMs()).toISOString();
+    const syncedAt = yield* stampNow();
     yield* put(roundEnded({failure: null, syncedAt}));
   } catch (error) {
     const failure = failureCode(error);

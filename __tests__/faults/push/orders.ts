@@ -69,6 +69,7 @@ const outcomes = {
 
 const slots = [1, 2, 3, 4, 5];
 
+/** The gases that are switched on, as "18/45 bottom 67". */
 export const gasesIn = values =>
   slots
     .filter(slot => values[`gas${slot}.enabled`])
