@@ -12,6 +12,7 @@ import {differ, listChanges} from './changes';
 import {isGasKey} from './gasTable';
 import {pendingBeyond} from './pendingEdits';
 import {profileVersion} from './profileContent';
+import {pickValues} from './settingsCatalogue';
 
 export const blankNotes: ComputerNotes = {
   address: null,
@@ -66,16 +67,32 @@ export const mismatchIn = ({mismatched, reading}: ComputerNotes): Change[] =>
       )
     : [];
 
-/** A brighter screen, however well verified, says nothing about a wrong gas. */
-const endsMismatch = (
+/**
+ * What is left of a mismatch after a verified write, which settles only what it
+ * replaced: a brighter screen says nothing about a wrong gas.
+ */
+const mismatchAfter = (
   notes: ComputerNotes,
   {kind, sent, edits}: WriteIntent,
-): boolean =>
-  kind === 'undo' ||
-  mismatchIn(notes).every(({key}) =>
-    // An edit of one gas sends the others back as they are, right or wrong.
-    kind === 'settings' ? key in edits : key in sent.values || !isGasKey(key),
+): WriteIntent | null => {
+  const old = notes.mismatched;
+  if (!old || kind === 'undo') {
+    return null;
+  }
+  // An edit of one gas sends the others back as they are, right or wrong.
+  const replaced = pickValues(
+    sent.values,
+    key => key in old.sent.values && (kind === 'profile' || key in edits),
   );
+  const mismatched = {
+    ...old,
+    sent: {...old.sent, values: {...old.sent.values, ...replaced}},
+  };
+  const stands = mismatchIn({...notes, mismatched}).some(
+    ({key}) => kind === 'settings' || isGasKey(key),
+  );
+  return stands ? mismatched : null;
+};
 
 const withVerified = (
   notes: ComputerNotes,
@@ -89,7 +106,7 @@ const withVerified = (
     plannedDepthM,
     // An edit made during the send differs from what was sent, and stays.
     pending: pendingBeyond(notes.pending, intent.edits),
-    mismatched: endsMismatch(notes, intent) ? null : notes.mismatched,
+    mismatched: mismatchAfter(notes, intent),
   };
 };
 
