@@ -10,7 +10,8 @@ export type MixNeed = {
   plannedDepthM: number;
 };
 
-const richestO2 = 40;
+/** The richest nitrox that recreational training covers. */
+const richestNitrox = 40;
 
 const raises = (mix: Mix, need: MixNeed, codes: Finding['code'][]): boolean => {
   const gas = {...mix, role: need.role};
@@ -21,8 +22,8 @@ const raises = (mix: Mix, need: MixNeed, codes: Finding['code'][]): boolean => {
 };
 
 const bestO2 = (need: MixNeed, leanest: number): number | null => {
-  for (let o2 = richestO2; o2 >= leanest; o2--) {
-    if (!raises({o2, he: 0}, need, ['modShallow', 'diluentRich'])) {
+  for (let o2 = richestNitrox; o2 >= leanest; o2--) {
+    if (!raises({o2, he: 0}, need, ['modShallow', 'ppo2High', 'diluentRich'])) {
       return o2;
     }
   }

@@ -8,8 +8,8 @@ import {
   type GasRole,
   type SettingValues,
 } from '../models';
-import {depthGaps, gasBand} from './gasFigures';
-import {gasWarnings, mixOf} from './gasWarnings';
+import {depthGaps, gasBand, richestO2} from './gasFigures';
+import {gasWarnings, mixOf, workingPpo2} from './gasWarnings';
 import {isInRange, numberSetting, orderedSettings} from './settingsCatalogue';
 
 /** With no planned depth, the rules that need one are skipped. */
@@ -44,7 +44,7 @@ export const gasBlocks = (gases: Gas[], limit = maxGases): Finding[] => {
     if (!gasRoles.includes(gas.role)) {
       return [{...place, code: 'settingRange', key: 'role'}];
     }
-    return (gas.modLimitM ?? 0) >= 0
+    return (gas.modLimitM ?? 1) >= 1
       ? []
       : [{...place, code: 'settingRange', key: 'mod'}];
   });
@@ -58,19 +58,29 @@ const depthBlocks = (depthM: number | null): Finding[] =>
     ? []
     : [{code: 'settingRange', level: 'block', key: 'plannedDepthM'}];
 
+/** Our choice: a richer gas is too easily taken below its MOD on the way down. */
+const richestTravelO2 = 50;
+
+/** The least cautious of the usual presets. */
+export const highestUsualGf = 95;
+
 const startGasWarnings = ({gases, values}: Checkable): Finding[] => {
   const [first] = gases;
   const wanted = gases.some(gas => gas.role === 'diluent')
     ? 'diluent'
     : 'bottom';
   const candidates = gases.filter(gas => gas.role === wanted);
-  const needsTravelGas =
+  const isTravelGas = (gas: Gas): boolean =>
     wanted === 'bottom' &&
-    candidates.some(gas => gasBand(gas, gases, values).minDepthM > 0);
+    richestO2(gas) <= richestTravelO2 &&
+    candidates.some(bottom => {
+      const {minDepthM} = gasBand(bottom, gases, values);
+      return minDepthM > 0 && gasBand(gas, gases, values).modM >= minDepthM;
+    });
   return first &&
     first.role !== wanted &&
     candidates.length > 0 &&
-    !needsTravelGas
+    !isTravelGas(first)
     ? [{code: 'startGas', level: 'confirm', gas: 0, mix: mixOf(first), wanted}]
     : [];
 };
@@ -83,9 +93,9 @@ const wholeSetWarnings = ({
   const findings: Finding[] = [];
   const level = 'confirm';
   const has = (role: GasRole): boolean => gases.some(gas => gas.role === role);
-  const [gap] =
-    plannedDepthM === null ? [] : depthGaps(gases, values, plannedDepthM);
-  if (gap) {
+  for (const gap of plannedDepthM === null
+    ? []
+    : depthGaps(gases, values, plannedDepthM)) {
     findings.push({code: 'depthGap', level, ...gap});
   }
   if (gases.length > 0 && !has('bottom') && !has('diluent')) {
@@ -99,6 +109,10 @@ const wholeSetWarnings = ({
   if (has('diluent') && setpoint > limit) {
     findings.push({code: 'setpointOverLimit', level, setpoint, limit});
   }
+  const gfHigh = numberSetting(values, 'gfHigh');
+  if (gfHigh > highestUsualGf) {
+    findings.push({code: 'thinMargin', level, gfHigh, limit: highestUsualGf});
+  }
   if (values.diveMode === 'gauge') {
     findings.push({code: 'gaugeMode', level});
   }
@@ -106,11 +120,21 @@ const wholeSetWarnings = ({
 };
 
 /** The warnings for a set in which nothing blocks. */
-export const warningsOf = (profile: Checkable): Finding[] => [
-  ...startGasWarnings(profile),
-  ...gasWarnings(profile.gases, profile.values, profile.plannedDepthM),
-  ...wholeSetWarnings(profile),
-];
+export const warningsOf = (profile: Checkable): Finding[] => {
+  const findings = [
+    ...startGasWarnings(profile),
+    ...gasWarnings(profile.gases, profile.values, profile.plannedDepthM),
+    ...wholeSetWarnings(profile),
+  ];
+  const setting = numberSetting(profile.values, 'ppo2Max');
+  return setting > workingPpo2 &&
+    !findings.some(({code}) => code === 'ppo2High')
+    ? [
+        ...findings,
+        {code: 'ppo2High', level: 'caution', setting, limit: workingPpo2},
+      ]
+    : findings;
+};
 
 /** Every finding; where anything blocks, only the blocks. */
 export const checkProfile = (profile: Checkable): Finding[] => {
@@ -126,6 +150,7 @@ export const checkProfile = (profile: Checkable): Finding[] => {
 export const findingKey = (finding: Finding): string =>
   JSON.stringify(
     Object.entries(finding)
+      .filter(([name]) => name !== 'detail')
       .sort()
       .map(([, fact]) => fact),
   );

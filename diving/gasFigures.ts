@@ -4,10 +4,17 @@ import {numberSetting} from './settingsCatalogue';
 import {roundTo} from './units';
 
 // Pressure is 1 bar at the surface and 1 bar more per 10 m. Limits are worked
-// in whole centibar: in floating point, EAN40 at 1.4 bar comes out 1 m short.
+// in whole numbers: in floating point, EAN40 at 1.4 bar comes out 1 m short.
 const centibar = (bar: number): number => Math.round(bar * 100);
-const depthAtPpo2 = (o2: number, ppo2: number): number =>
-  (10 * (centibar(ppo2) - o2)) / o2;
+
+const depthAtPpo2 = (o2: number, ppo2: number): number => {
+  const permille = Math.round(o2 * 10);
+  return (10 * (10 * centibar(ppo2) - permille)) / permille;
+};
+
+/** The larger of the whole percent and the analysis: the safe side for oxygen. */
+export const richestO2 = (gas: Gas): number =>
+  Math.max(gas.o2, gas.analysedO2 ?? 0);
 
 /** Maximum operating depth, rounded down. */
 export const modMeters = (o2: number, ppo2Max: number): number =>
@@ -21,9 +28,9 @@ export const ppo2At = (o2: number, depthM: number): number =>
 
 /** Equivalent narcotic depth. Oxygen counts as narcotic. */
 const endMeters = ({he}: Mix, depthM: number): number =>
-  Math.max(0, Math.round(((depthM + 10) * (100 - he)) / 100 - 10));
+  Math.max(0, ((depthM + 10) * (100 - he)) / 100 - 10);
 
-/** In g/L, from the gases' densities at 0 °C. */
+/** In g/L, from the gases' densities at 0 °C, the more cautious of the two sets in use. */
 const densityAt = (mix: Mix, depthM: number): number =>
   roundTo(
     ((depthM + 10) * (1428 * mix.o2 + 1251 * nitrogenOf(mix) + 179 * mix.he)) /
@@ -40,7 +47,7 @@ const loopMix = (diluent: Mix, setpoint: number, depthM: number): Mix => {
 };
 
 /** Bottom gases, diluents and the leanest bailouts are breathed at the planned depth. */
-const isDeep = (gas: Gas, gases: Gas[]): boolean =>
+export const isDeep = (gas: Gas, gases: Gas[]): boolean =>
   gas.role === 'bailout'
     ? !gases.some(other => other.role === 'bailout' && other.o2 < gas.o2)
     : gas.role !== 'deco';
@@ -50,7 +57,10 @@ export type GasBand = {
   ppo2Limit: number;
   /** The MOD at that limit, before the diver's own. */
   fullModM: number;
+  /** In the whole metres that a computer takes. */
   modM: number;
+  /** As the diver typed it, so that 70 ft still reads 70 ft. */
+  exactModM: number;
   minDepthM: number;
 };
 
@@ -65,12 +75,14 @@ export const gasBand = (
     values,
     !deep && 'ppo2MaxDeco' in values ? 'ppo2MaxDeco' : 'ppo2Max',
   );
-  const fullModM = modMeters(gas.o2, ppo2Limit);
+  const fullModM = modMeters(richestO2(gas), ppo2Limit);
+  const exactModM = Math.min(fullModM, gas.modLimitM ?? Infinity);
   return {
     deep,
     ppo2Limit,
     fullModM,
-    modM: Math.min(fullModM, Math.floor(gas.modLimitM ?? Infinity)),
+    modM: Math.floor(exactModM),
+    exactModM,
     minDepthM: minDepthMeters(gas.o2, numberSetting(values, 'ppo2Min')),
   };
 };
@@ -78,7 +90,9 @@ export const gasBand = (
 export type GasLoad = {
   depthM: number;
   ppo2: number;
+  /** To the metre, as it is compared. */
   endM: number;
+  exactEndM: number;
   density: number;
 };
 
@@ -89,15 +103,19 @@ export const gasLoad = (
   values: SettingValues,
   plannedDepthM: number,
 ): GasLoad => {
-  const depthM = band.deep ? plannedDepthM : Math.min(plannedDepthM, band.modM);
+  const depthM = band.deep
+    ? plannedDepthM
+    : Math.min(plannedDepthM, band.exactModM);
   const breathed =
     gas.role === 'diluent'
       ? loopMix(gas, numberSetting(values, 'setpointHigh'), depthM)
       : gas;
+  const exactEndM = endMeters(breathed, depthM);
   return {
     depthM,
-    ppo2: ppo2At(gas.o2, depthM),
-    endM: endMeters(breathed, depthM),
+    ppo2: ppo2At(richestO2(gas), depthM),
+    endM: Math.round(exactEndM),
+    exactEndM,
     density: densityAt(breathed, depthM),
   };
 };

@@ -1,12 +1,17 @@
-import type {Finding, Gas, Mix, SettingValues} from '../models';
-import {gasBand, gasLoad, type GasBand} from './gasFigures';
+import type {Finding, Gas, Mix, ModCause, SettingValues} from '../models';
+import {gasBand, gasLoad, type GasBand, type GasLoad} from './gasFigures';
 import {nitrogenOf, sameMix} from './mixes';
 import {numberSetting} from './settingsCatalogue';
 
-/** Over the first figure is a caution; a deep gas over the second needs confirming. */
+// Over the first figure is a caution; a deep gas over the second needs confirming.
+/** 30 m is usual in open-source planners; 40 m is our choice. */
 export const endLimitsM = {caution: 30, confirm: 40} as const;
+/** In g/L. Both are usual in open-source planners. */
 export const densityLimits = {caution: 5.2, confirm: 6.2} as const;
+/** Our choice: a flush with a richer diluent hardly lowers the loop's ppO2. */
 export const diluentPpo2Caution = 1.1;
+/** The usual limit for the working part of a dive, and the catalogue's default. */
+export const workingPpo2 = 1.4;
 
 export const mixOf = ({o2, he}: Mix): Mix => ({o2, he});
 
@@ -21,6 +26,25 @@ const levelOver = (
   return value > limits.caution ? 'caution' : null;
 };
 
+const modCause = (
+  gas: Gas,
+  band: GasBand,
+  {depthM, ppo2}: GasLoad,
+): ModCause => {
+  if (!band.deep) {
+    return 'switchDepth';
+  }
+  if (band.exactModM < band.fullModM && depthM > band.exactModM) {
+    return 'ownLimit';
+  }
+  // In feet, a depth can lie between the whole metre and the true limit.
+  const onlyRounding =
+    depthM < band.modM + 1 &&
+    depthM <= (gas.modLimitM ?? Infinity) &&
+    ppo2 <= band.ppo2Limit;
+  return onlyRounding ? 'rounding' : 'oxygen';
+};
+
 /** What is wrong with breathing this gas on a dive to the planned depth. */
 export const depthWarnings = (
   gas: Gas,
@@ -30,20 +54,29 @@ export const depthWarnings = (
 ): Finding[] => {
   const findings: Finding[] = [];
   const mix = mixOf(gas);
-  const {depthM, ppo2, endM, density} = gasLoad(
-    gas,
-    band,
-    values,
-    plannedDepthM,
-  );
-  if (band.modM < plannedDepthM) {
-    const level = band.deep ? 'confirm' : 'caution';
+  const load = gasLoad(gas, band, values, plannedDepthM);
+  const {depthM, ppo2, endM, exactEndM, density} = load;
+
+  const cause = band.modM < plannedDepthM ? modCause(gas, band, load) : null;
+  const pastMod = cause === 'oxygen' || cause === 'ownLimit';
+  if (cause) {
     findings.push({
       code: 'modShallow',
-      level,
+      level: pastMod ? 'confirm' : 'caution',
       mix,
       modM: band.modM,
       depthM: plannedDepthM,
+      detail: {cause, exactModM: band.exactModM},
+    });
+  }
+  if (gas.role === 'bottom' && !pastMod && ppo2 > workingPpo2) {
+    findings.push({
+      code: 'ppo2High',
+      level: 'confirm',
+      mix,
+      ppo2,
+      depthM,
+      limit: workingPpo2,
     });
   }
   if (gas.role === 'diluent') {
@@ -64,6 +97,7 @@ export const depthWarnings = (
       endM,
       depthM,
       limitM: endLimitsM[narcosis],
+      detail: {exactEndM},
     });
   }
   const dense = levelOver(density, densityLimits, band.deep);
@@ -80,7 +114,7 @@ export const depthWarnings = (
   return findings;
 };
 
-/** The rule of fifths, on each switch of the ascent. */
+/** On each switch of the ascent, nitrogen should rise by at most a fifth of the fall in helium. The rule is disputed. */
 const counterdiffusion = (gases: Gas[], values: SettingValues): Finding[] => {
   const ascent = gases
     .map((gas, index) => ({gas, index, ...gasBand(gas, gases, values)}))

@@ -4,7 +4,10 @@ import type {SettingValue} from './settings';
 /** `block` stops a save or a send, `confirm` is accepted once, `caution` asks for nothing. */
 export type FindingLevel = 'block' | 'confirm' | 'caution';
 
-/** Each rule, with the figures that its message names. */
+/** Why a MOD is shallower than the planned depth. */
+export type ModCause = 'switchDepth' | 'rounding' | 'ownLimit' | 'oxygen';
+
+/** Each rule, with the figures that its message names. `detail` only words it. */
 export type FindingFacts =
   | {code: 'mixInvalid'; fault: MixFault}
   | {code: 'tooManyGases'; limit: number}
@@ -16,7 +19,16 @@ export type FindingFacts =
       upperKey: string;
       upper: number;
     }
-  | {code: 'modShallow'; mix: Mix; modM: number; depthM: number}
+  | {
+      code: 'modShallow';
+      mix: Mix;
+      modM: number;
+      depthM: number;
+      detail: {cause: ModCause; exactModM: number};
+    }
+  | {code: 'ppo2High'; mix: Mix; ppo2: number; limit: number; depthM: number}
+  | {code: 'ppo2High'; setting: number; limit: number}
+  | {code: 'thinMargin'; gfHigh: number; limit: number}
   | {code: 'hypoxic'; mix: Mix; minDepthM: number}
   | {code: 'depthGap'; fromM: number; toM: number}
   | {code: 'startGas'; mix: Mix; wanted: 'diluent' | 'bottom'}
@@ -25,7 +37,14 @@ export type FindingFacts =
   | {code: 'diluentRich'; mix: Mix; ppo2: number; limit: number; depthM: number}
   | {code: 'setpointOverLimit'; setpoint: number; limit: number}
   | {code: 'gaugeMode'}
-  | {code: 'narcosis'; mix: Mix; endM: number; depthM: number; limitM: number}
+  | {
+      code: 'narcosis';
+      mix: Mix;
+      endM: number;
+      depthM: number;
+      limitM: number;
+      detail: {exactEndM: number};
+    }
   | {code: 'density'; mix: Mix; density: number; depthM: number; limit: number}
   | {
       code: 'counterdiffusion';

@@ -24,14 +24,20 @@ export const mixFault = ({o2, he}: Mix): MixFault | null => {
   return o2 + he > 100 ? 'sum' : null;
 };
 
-export const gasSchema = z
-  .object({
-    o2: z.number(),
-    he: z.number(),
-    role: z.enum(gasRoles),
-    /** A switch depth that the diver chose. The MOD itself is always derived. */
-    modLimitM: z.number().min(0).max(1000).optional(),
-  })
-  .refine(gas => mixFault(gas) === null, 'impossible gas mix');
+export const gasFieldsSchema = z.object({
+  o2: z.number(),
+  he: z.number(),
+  role: z.enum(gasRoles),
+  /** A switch depth that the diver chose. The MOD itself is always derived. */
+  modLimitM: z.number().min(0).max(1000).optional(),
+  /** What the analyser showed, to 0.1%. `o2` is the whole percent that a computer takes. */
+  analysedO2: z.number().min(o2Range.min).max(o2Range.max).optional(),
+  analysedOn: z.iso.date().optional(),
+});
+
+export const gasSchema = gasFieldsSchema.refine(
+  gas => mixFault(gas) === null,
+  'impossible gas mix',
+);
 
 export type Gas = z.infer<typeof gasSchema>;

@@ -37,6 +37,23 @@ export const findingText = (
         depth,
         mod: format.maxDepth(finding.modM),
       });
+    case 'ppo2High':
+      return 'mix' in finding
+        ? t('findings.ppo2High.confirm', {
+            gas,
+            depth,
+            ppo2: format.bar(finding.ppo2),
+            limit: format.bar(finding.limit),
+          })
+        : t('findings.ppo2High.caution', {
+            setting: format.bar(finding.setting),
+            limit: format.bar(finding.limit),
+          });
+    case 'thinMargin':
+      return t('findings.thinMargin', {
+        gfHigh: finding.gfHigh,
+        limit: finding.limit,
+      });
     case 'hypoxic':
       return t(`findings.hypoxic.${level}`, {
         gas,

@@ -17,15 +17,16 @@ import {
 
 export const ascentWindowSec = 10;
 
+/** Over the same span as the duration: a log runs on after surfacing. */
 const averageDepthM = (samples: Sample[]): number | null => {
+  const last = surfacingIndex(samples);
   let area = 0;
-  for (let i = 1; i < samples.length; i += 1) {
+  for (let i = 1; i <= last; i += 1) {
     const from = samples[i - 1]!;
     const to = samples[i]!;
     area += ((to[0] - from[0]) * (from[1] + to[1])) / 2;
   }
-  const seconds =
-    (samples[samples.length - 1]?.[0] ?? 0) - (samples[0]?.[0] ?? 0);
+  const seconds = (samples[last]?.[0] ?? 0) - (samples[0]?.[0] ?? 0);
   return seconds > 0 ? roundTo(area / seconds, 3) : null;
 };
 

@@ -159,6 +159,14 @@ export const de: Translation = {
       ccr: 'Der Computer wird auf geschlossenem Kreislauf stehen, aber ohne Diluent. Ändere den Tauchmodus oder die Gase.',
     },
     startGasOff: 'Gas 1 ist das Startgas und muss eingeschaltet bleiben.',
+    ppo2High: {
+      confirm:
+        '{{gas}} ergibt auf {{depth}} einen ppO₂ von {{ppo2}}, mehr als die üblichen {{limit}}. Nimm weniger Sauerstoff oder plane flacher.',
+      caution:
+        'Eine ppO₂-Grenze von {{setting}} liegt über den üblichen {{limit}}. Der Computer warnt also später.',
+    },
+    thinMargin:
+      'GF High {{gfHigh}} lässt fast keine Deko-Reserve. Übliche Vorgaben enden bei {{limit}}.',
   },
   settings: {
     title: 'Computereinstellungen',

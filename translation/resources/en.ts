@@ -155,6 +155,14 @@ export const en = {
       ccr: 'The computer will be in closed circuit with no diluent. Change the dive mode or the gases.',
     },
     startGasOff: 'Gas 1 is the starting gas and must stay on.',
+    ppo2High: {
+      confirm:
+        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, over the usual {{limit}}. Use less oxygen or plan shallower.',
+      caution:
+        'A ppO₂ limit of {{setting}} is over the usual {{limit}}, so the computer will warn later.',
+    },
+    thinMargin:
+      'GF high {{gfHigh}} leaves almost no decompression margin. The usual presets end at {{limit}}.',
   },
   settings: {
     title: 'Computer Settings',

@@ -157,6 +157,14 @@ export const es: Translation = {
       ccr: 'El ordenador quedará en circuito cerrado sin diluyente. Cambia el modo de buceo o los gases.',
     },
     startGasOff: 'El gas 1 es el gas inicial y debe seguir activado.',
+    ppo2High: {
+      confirm:
+        '{{gas}} da una ppO₂ de {{ppo2}} a {{depth}}, más que los {{limit}} habituales. Usa menos oxígeno o menos profundidad.',
+      caution:
+        'Un límite de ppO₂ de {{setting}} supera los {{limit}} habituales, así que el ordenador avisará más tarde.',
+    },
+    thinMargin:
+      'Un GF alto de {{gfHigh}} casi no deja margen de descompresión. Los ajustes habituales llegan a {{limit}}.',
   },
   settings: {
     title: 'Ajustes del ordenador',

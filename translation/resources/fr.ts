@@ -161,6 +161,14 @@ export const fr: Translation = {
       ccr: 'L’ordinateur sera en circuit fermé sans diluant. Changez le mode de plongée ou les gaz.',
     },
     startGasOff: 'Le gaz 1 est le gaz de départ et doit rester activé.',
+    ppo2High: {
+      confirm:
+        '{{gas}} donne une ppO₂ de {{ppo2}} à {{depth}}, au-delà des {{limit}} habituels. Réduisez l’oxygène ou la profondeur.',
+      caution:
+        'Une limite de ppO₂ de {{setting}} dépasse les {{limit}} habituels\u00a0: l’ordinateur alertera plus tard.',
+    },
+    thinMargin:
+      'Un GF haut de {{gfHigh}} ne laisse presque aucune marge de décompression. Les préréglages courants s’arrêtent à {{limit}}.',
   },
   settings: {
     title: 'Réglages de l’ordinateur',

@@ -158,6 +158,14 @@ export const it: Translation = {
       ccr: 'Il computer sarà in circuito chiuso senza diluente. Cambia la modalità di immersione o i gas.',
     },
     startGasOff: 'Il gas 1 è il gas iniziale e deve restare attivato.',
+    ppo2High: {
+      confirm:
+        '{{gas}} dà una ppO₂ di {{ppo2}} a {{depth}}, oltre i consueti {{limit}}. Usa meno ossigeno o riduci la profondità.',
+      caution:
+        'Un limite di ppO₂ di {{setting}} supera i consueti {{limit}}, quindi il computer avviserà più tardi.',
+    },
+    thinMargin:
+      'Un GF alto di {{gfHigh}} non lascia quasi margine di decompressione. Le impostazioni consuete arrivano a {{limit}}.',
   },
   settings: {
     title: 'Impostazioni computer',

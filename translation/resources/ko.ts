@@ -159,6 +159,14 @@ export const ko: Translation = {
       ccr: '딜루언트 없이 컴퓨터가 폐쇄회로 모드가 됩니다. 다이빙 모드나 기체를 바꾸세요.',
     },
     startGasOff: '기체 1은 시작 기체이므로 켜 두어야 합니다.',
+    ppo2High: {
+      confirm:
+        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}로 통상 한계 {{limit}}를 넘습니다. 산소를 줄이거나 더 얕게 계획하세요.',
+      caution:
+        'ppO₂ 한계 {{setting}}는 통상 값 {{limit}}보다 높아 컴퓨터가 더 늦게 경고합니다.',
+    },
+    thinMargin:
+      'GF High {{gfHigh}}에서는 감압 여유가 거의 없습니다. 통상 프리셋은 {{limit}}까지입니다.',
   },
   settings: {
     title: '컴퓨터 설정',

@@ -158,6 +158,14 @@ export const pt: Translation = {
       ccr: 'O computador ficará em circuito fechado sem diluente. Mude o modo de mergulho ou os gases.',
     },
     startGasOff: 'O gás 1 é o gás inicial e tem de ficar ligado.',
+    ppo2High: {
+      confirm:
+        '{{gas}} dá uma ppO₂ de {{ppo2}} a {{depth}}, acima dos {{limit}} habituais. Use menos oxigênio ou menos profundidade.',
+      caution:
+        'Um limite de ppO₂ de {{setting}} supera os {{limit}} habituais, por isso o computador avisará mais tarde.',
+    },
+    thinMargin:
+      'Um GF alto de {{gfHigh}} quase não deixa margem de descompressão. Os ajustes habituais vão até {{limit}}.',
   },
   settings: {
     title: 'Ajustes do computador',
