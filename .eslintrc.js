@@ -27,6 +27,40 @@ const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
   except: [folder, 'node_modules', ...allowed].map(path => `./${path}`),
 }));
 
+/** The folders of components/, lowest first. Each may import only those before it. */
+const componentOrder = [
+  'generic',
+  'format',
+  'forms',
+  'navigation',
+  'remote',
+  'map',
+  'photos',
+  'places',
+  'gases',
+  'settings',
+  'push',
+  'profiles',
+  'logbook',
+  'progress',
+  'simulator',
+  'gear',
+  'community',
+  'spots',
+  'tips',
+  'benefits',
+  'devices',
+  'people',
+  'account',
+  'onboarding',
+];
+
+const componentZones = componentOrder.map((folder, index) => ({
+  target: `./components/${folder}`,
+  from: './components',
+  except: componentOrder.slice(0, index + 1).map(name => `./${name}`),
+}));
+
 const tests = ['__tests__/**', 'e2e/**', 'benchmarks/**'];
 
 module.exports = {
@@ -47,6 +81,7 @@ module.exports = {
         basePath: __dirname,
         zones: [
           ...zones,
+          ...componentZones,
           {
             target: './components/generic',
             from: './store',
@@ -57,6 +92,7 @@ module.exports = {
     ],
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'react-native/no-color-literals': 'error',
+
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [

@@ -9,13 +9,13 @@ import {createBackend} from './services/backend';
 import {createBluetoothLink} from './services/bluetooth';
 import {reportCrash} from './services/crashes';
 import {keychain} from './services/keychain';
-import {openLiveLine} from './services/live';
+import {openPostSocket} from './services/live';
 import {openStore} from './services/localStore';
-import {watchChances} from './services/network';
+import {watchSyncTriggers} from './services/network';
 import {openPhotos} from './services/photos';
 import {authenticator} from './services/signIn';
 import {createAppStore} from './store';
-import {createSimulatorRig} from './virtual/simulatorRig';
+import {createSimulatorLink} from './virtual/simulatorLink';
 
 /** Builds the app on the real services, except where a stand-in is given. */
 export const buildApp = (standIns: Partial<Services> = {}): ComponentType => {
@@ -24,11 +24,11 @@ export const buildApp = (standIns: Partial<Services> = {}): ComponentType => {
     backend: createBackend(serverUrl),
     authenticator,
     keychain,
-    watchChances,
-    live: openLiveLine,
+    watchSyncTriggers,
+    live: openPostSocket,
     openStore,
     openPhotos,
-    createSimulatorRig,
+    createSimulatorLink,
     reportCrash,
     ...standIns,
   });

@@ -11,16 +11,16 @@ import {
 } from '../store';
 import {usePalette} from '../stylesheets';
 import {applyLanguage} from '../translation';
-import {FormatProvider} from './common/useFormat';
-import {communityScreens} from './community';
+import {FormatProvider} from './format';
 import {Button, FailureBanner, Page} from './generic';
-import {logbookScreens} from './logbook';
-import {Notices} from './navigation/Notices';
+import {importScreens} from './logbook';
 import {BlueStack, Stack} from './navigation/Stack';
-import {Tabs} from './navigation/Tabs';
+import {Notices} from './Notices';
 import {onboardingScreens} from './onboarding';
 import {pushScreens} from './push';
 import {simulatorScreens} from './simulator';
+import {communityScreens, logbookScreens} from './stacks';
+import {Tabs} from './Tabs';
 
 const Screens = (): ReactElement => {
   const {t} = useTranslation();
@@ -48,6 +48,7 @@ const Screens = (): ReactElement => {
           onboardingScreens(t)
         )}
         {logbookScreens(t)}
+        {importScreens()}
         {simulatorScreens(t)}
         {communityScreens(t)}
         {pushScreens(t)}
@@ -56,7 +57,7 @@ const Screens = (): ReactElement => {
   );
 };
 
-const Opening = (): ReactElement => {
+const LoadingScreen = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {ownerId, failure} = useAppSelector(state => state.account);
@@ -81,7 +82,7 @@ export const Navigator = (): ReactElement => {
   return (
     <FormatProvider>
       <StatusBar barStyle="dark-content" />
-      {ready ? <Screens /> : <Opening />}
+      {ready ? <Screens /> : <LoadingScreen />}
       <Notices />
     </FormatProvider>
   );

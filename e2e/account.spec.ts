@@ -1,9 +1,10 @@
-import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
+import {expect, test} from '@playwright/test';
 import {
   button,
   createUser,
   field,
+  openApp,
   openTab,
   signIn,
   signOut,
@@ -17,7 +18,7 @@ test('the first sign-in leads to Onboarding, which saves to the account', async 
   page,
 }) => {
   const as = randomUUID();
-  await page.goto(`/?user=${as}`);
+  await openApp(page, `/?user=${as}`);
   await button(page, 'Sign in with Apple').click();
   await field(page, 'Number of certifications').fill('2,5');
   await button(page, 'Start my logbook').click();
@@ -47,7 +48,7 @@ test('with no server, sign-in asks to try again and the Simulator opens', async 
   page,
   context,
 }) => {
-  await page.goto('/');
+  await openApp(page, '/');
   await expect(button(page, 'Try dry-diving')).toBeVisible();
   await context.setOffline(true);
   await button(page, 'Sign in with a passkey').click();
@@ -129,7 +130,7 @@ test('deleting the account needs the server, and ends its sessions', async ({
 });
 
 test('the account’s screens pass axe', async ({page}) => {
-  await page.goto(`/?user=${randomUUID()}`);
+  await openApp(page, `/?user=${randomUUID()}`);
   await expect(button(page, 'Try dry-diving')).toBeVisible();
   await inspect(page, 'welcome');
   await button(page, 'Language: English').click();

@@ -1,10 +1,11 @@
-import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
+import {expect, test} from '@playwright/test';
 import {
   apiOf,
   button,
   createUser,
   field,
+  openApp,
   openTab,
   signIn,
   signOut,
@@ -64,7 +65,7 @@ test('a guest reads posts and their comments, with markup as text', async ({
     id: randomUUID(),
     text: 'First',
   });
-  await page.goto('/');
+  await openApp(page, '/');
   await button(page, 'Read public posts').click();
   await expect(card(page, words)).toContainText('<i>Name</i>');
   await expect(button(page, 'Write a post')).toHaveCount(0);
@@ -81,7 +82,7 @@ test('a post of nothing but a dive says so to a reader who may not see the dive'
   const author = await createUser(page, {name});
   const dive = await syncDive(author, {privacy: 'followers'});
   await post(author, {text: '', diveId: dive.id});
-  await page.goto('/');
+  await openApp(page, '/');
   await button(page, 'Read public posts').click();
   await expect(card(page, name)).toContainText('isn’t shared with you');
   await inspect(page, 'unseen-dive');
@@ -105,7 +106,7 @@ test('a thumbnail that failed offline loads once the connection is back', async 
   });
   await post(author, {text: words, photoKeys: [key]});
   await page.route('**/media/*', route => route.abort());
-  await page.goto('/');
+  await openApp(page, '/');
   await button(page, 'Read public posts').click();
   await expect(card(page, words)).toContainText('Not loaded');
   await page.unroute('**/media/*');

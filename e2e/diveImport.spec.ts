@@ -57,7 +57,7 @@ test('check 5: a link dropped after dive 2 keeps 2, and the next sync brings onl
   await setFaults(page, {});
   await page.evaluate(() => {
     globalThis.asked = [];
-    globalThis.fleet.computers.handset.onRequest = request =>
+    globalThis.virtualComputers.computers.handset.onRequest = request =>
       globalThis.asked.push(request);
   });
   await openTab(page, 'Devices');

@@ -1,8 +1,8 @@
 import {expect, test} from '@playwright/test';
 import {translations} from '../translation/resources';
-import {button, field, openTab, signIn, text} from './support/app';
-import {cutOff, doubleText} from './support/fit';
+import {button, field, openApp, openTab, signIn, text} from './support/app';
 import {row} from './support/devices';
+import {cutOff, doubleText} from './support/fit';
 
 const settings = [
   ...Object.keys(translations).map(language => ({
@@ -92,7 +92,7 @@ test.describe('on a German phone', () => {
   test('the app follows the system until Welcome’s picker overrides it', async ({
     page,
   }) => {
-    await page.goto('/');
+    await openApp(page, '/');
     await expect(page.locator('html')).toHaveAttribute('lang', 'de');
     await page.getByRole('button', {name: /Deutsch/}).click();
     await page.getByText('한국어').click();

@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {spawnServer} from '../__tests__/server/support/process';
-import {button, field, openTab, signOut, text} from './support/app';
+import {button, field, openApp, openTab, signOut, text} from './support/app';
 
 test('a passkey is registered and used against the production server', async ({
   page,
@@ -22,7 +22,7 @@ test('a passkey is registered and used against the production server', async ({
       },
     });
     // Naming a user, as in the demo, gets nobody in.
-    await page.goto(`${await server.address}/?user=anyone`);
+    await openApp(page, `${await server.address}/?user=anyone`);
     await button(page, 'Sign in with a passkey').click();
     await expect(text(page, 'That sign-in was not accepted')).toBeVisible();
 

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {button, field, openTab, signIn, text} from './support/app';
+import {button, field, openTab, signIn, tapTwice, text} from './support/app';
 import {
   computers,
   heldBy,
@@ -51,10 +51,10 @@ test('check 7: a two-gas profile is pushed over five gases, and lastPushedAt mov
   await expect(row(page, /^Nitrox/)).toContainText('No verified push yet');
   await page.evaluate(() => {
     globalThis.heard = [];
-    globalThis.fleet.computers.handset.onRequest = ({op}) =>
+    globalThis.virtualComputers.computers.handset.onRequest = ({op}) =>
       globalThis.heard.push(op);
   });
-  await button(page, 'Push Nitrox').dblclick();
+  await tapTwice(button(page, 'Push Nitrox'));
   await expectVerified(page);
 
   expect(await page.evaluate(() => globalThis.heard)).toEqual([
@@ -215,7 +215,7 @@ test('a computer says when its profile was edited or changed, and can be capture
   ).toBeVisible();
 
   await page.evaluate(() => {
-    const {handset} = globalThis.fleet.computers;
+    const {handset} = globalThis.virtualComputers.computers;
     handset.update({values: {...handset.state.values, 'gas1.o2': 30}});
   });
   await openComputer(page);
@@ -235,11 +235,11 @@ test('with Bluetooth off there is a banner, and the scan resumes when it is on',
   page,
 }) => {
   await signIn(page);
-  await page.evaluate(() => globalThis.fleet.link.setRadio('off'));
+  await page.evaluate(() => globalThis.virtualComputers.link.setRadio('off'));
   await openTab(page, 'Devices');
   await button(page, 'Add device').click();
   await expect(text(page, 'Bluetooth is off')).toBeVisible();
-  await page.evaluate(() => globalThis.fleet.link.setRadio('on'));
+  await page.evaluate(() => globalThis.virtualComputers.link.setRadio('on'));
   await expect(text(page, 'Tap to pair')).toHaveCount(4);
 });
 

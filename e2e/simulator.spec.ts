@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {button, field, signIn, text} from './support/app';
+import {button, field, openApp, signIn, text} from './support/app';
 import {row} from './support/devices';
 import {
   choose,
@@ -12,7 +12,7 @@ import {
 import {newProfile, openProfiles} from './support/profiles';
 
 const savePracticeAsGuest = async page => {
-  await page.goto('/');
+  await openApp(page, '/');
   await button(page, 'Try dry-diving').click();
   await expect(text(page, 'Not for planning real dives')).toBeVisible();
   await button(page, 'Play').click();

@@ -90,9 +90,9 @@ export type Keychain = {
 };
 
 /**
- * Tells when the network or the app comes back, and ticks between those
- * moments. Returns the way to stop.
+ * Calls the listener with `return` when the network or the app comes back, and
+ * with `tick` at intervals. Returns the function that stops it.
  */
-export type WatchChances = (
-  listener: (chance: 'return' | 'tick') => void,
+export type WatchSyncTriggers = (
+  listener: (trigger: 'return' | 'tick') => void,
 ) => () => void;

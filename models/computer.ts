@@ -21,7 +21,7 @@ export type Reading = {
 export type Change = {key: string; from?: SettingValue; to?: SettingValue};
 
 /** What a computer can't take of a profile. */
-export type Shortfall = {
+export type PushLimitations = {
   gasesLeftOut: boolean;
   keysLeftOut: string[];
   loweredMods: {gas: number; mix: Mix; fromM: number; toM: number}[];
@@ -54,7 +54,7 @@ export type WriteIntent = {
   sent: Setup;
   /** The pending edits that it carries. */
   edits: SettingValues;
-  shortfall: Shortfall;
+  shortfall: PushLimitations;
 };
 
 export const pushSteps = ['connect', 'check', 'write', 'verify'] as const;
@@ -71,13 +71,13 @@ export type NotSentReason =
   | 'writeLost';
 
 export type Outcome =
-  | {kind: 'verified'; changes: Change[]; shortfall: Shortfall}
+  | {kind: 'verified'; changes: Change[]; shortfall: PushLimitations}
   | {
       kind: 'notSent';
       step: PushStep;
       reason: NotSentReason;
       blocks?: Finding[];
-      shortfall?: Shortfall;
+      shortfall?: PushLimitations;
     }
   | {kind: 'refused'; refusal: string; changes: Change[]}
   /** Each difference runs from what was meant to what the computer holds. */
@@ -85,7 +85,7 @@ export type Outcome =
   | {kind: 'unconfirmed'; step: PushStep};
 
 /** What this phone knows of one computer. It is never synced. */
-export type ComputerNotes = {
+export type ComputerState = {
   /** Only a hint for reconnecting. */
   address: string | null;
   reading: Reading | null;

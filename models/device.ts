@@ -1,11 +1,11 @@
 import {z} from 'zod';
-import {instantSchema, recordFields} from './fields';
+import {extensibleObject, instantSchema, recordFields} from './fields';
 
 export const deviceModels = ['handset', 'hud', 'rebreather', 'other'] as const;
 export type DeviceModel = (typeof deviceModels)[number];
 
 /** Its id derives from owner, model and serial. */
-export const deviceSchema = z.object({
+export const deviceSchema = extensibleObject({
   ...recordFields,
   model: z.enum(deviceModels),
   serial: z.string().min(1).max(200),

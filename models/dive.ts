@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema, recordFields} from './fields';
+import {extensibleObject, idSchema, recordFields} from './fields';
 import {gasSchema} from './gas';
 
 export const maxSamplesPerDive = 10_000;
@@ -18,18 +18,25 @@ export const diveSources = ['manual', 'computer', 'simulated'] as const;
 export type DiveSource = (typeof diveSources)[number];
 export const privacyLevels = ['private', 'followers', 'public'] as const;
 
-/** Seconds, metres, °C, bar, and an event such as "gas:2". */
-export const sampleSchema = z.tuple([
+/** An event is such as "gas:2", a switch to the second gas. */
+export type Sample = [
+  tSec: number,
+  depthM: number,
+  tempC: number | null,
+  ppo2: number | null,
+  event?: string,
+];
+
+export const sampleSchema: z.ZodType<Sample, Sample> = z.tuple([
   z.number(),
   z.number(),
   z.number().nullable(),
   z.number().nullable(),
   z.string().max(40).optional(),
 ]);
-export type Sample = z.infer<typeof sampleSchema>;
 
 /** Null is "not recorded". */
-export const diveMetricsSchema = z.object({
+export const diveMetricsSchema = extensibleObject({
   maxAscentMpm: z.number().nullable(),
   decoSec: z.number().nullable(),
   cnsPct: z.number().nullable(),
@@ -50,7 +57,7 @@ export const photoTagsSchema = z.object({
   rig: z.string().max(diveLimits.nameLength),
 });
 
-export const diveSchema = z.object({
+export const diveSchema = extensibleObject({
   ...recordFields,
   source: z.enum(diveSources),
   deviceId: idSchema.nullable(),
@@ -79,6 +86,8 @@ export const diveSchema = z.object({
   metrics: diveMetricsSchema,
   /** Its samples lie under their own key. Only a fuller copy from the computer replaces them. */
   sampleCount: z.int().min(0).max(maxSamplesPerDive),
+  /** Changes whenever the samples do. */
+  samplesDigest: z.string().max(64).optional(),
   /** Depths at even steps of time, for the thumbnail. */
   outlineM: z.array(z.number()).max(64),
 });

@@ -9,3 +9,11 @@ export const recordFields = {
   ownerId: z.string().min(1).max(64),
   updatedAt: instantSchema,
 };
+
+/**
+ * An object that keeps the fields of later versions, so that an edit on an older
+ * phone doesn't erase them. Its type names only the known ones.
+ */
+export const extensibleObject = <Shape extends z.ZodRawShape>(
+  shape: Shape,
+): z.ZodObject<Shape> => z.looseObject(shape) as z.ZodObject<Shape>;

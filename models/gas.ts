@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {extensibleObject} from './fields';
 
 export const gasRoles = ['bottom', 'deco', 'diluent', 'bailout'] as const;
 export type GasRole = (typeof gasRoles)[number];
@@ -24,7 +25,7 @@ export const mixFault = ({o2, he}: Mix): MixFault | null => {
   return o2 + he > 100 ? 'sum' : null;
 };
 
-export const gasFieldsSchema = z.object({
+export const gasFieldsSchema = extensibleObject({
   o2: z.number(),
   he: z.number(),
   role: z.enum(gasRoles),

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {recordFields} from './fields';
+import {extensibleObject, recordFields} from './fields';
 
 export const gearLimits = {
   nameLength: 100,
@@ -7,7 +7,7 @@ export const gearLimits = {
   intervalMonths: 240,
 } as const;
 
-export const gearItemSchema = z.object({
+export const gearItemSchema = extensibleObject({
   ...recordFields,
   type: z.string().min(1).max(60),
   brand: z.string().max(gearLimits.nameLength),

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {instantSchema, recordFields} from './fields';
+import {extensibleObject, instantSchema, recordFields} from './fields';
 import {gasSchema} from './gas';
 import {settingValuesSchema} from './settings';
 
@@ -7,7 +7,7 @@ export const maxGases = 5;
 export const maxProfileNameLength = 80;
 export const plannedDepthRangeM = {min: 1, max: 300} as const;
 
-export const profileSchema = z.object({
+export const profileSchema = extensibleObject({
   ...recordFields,
   name: z.string().min(1).max(maxProfileNameLength),
   plannedDepthM: z

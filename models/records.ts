@@ -22,7 +22,7 @@ export const recordSchemas = {
 export const recordKinds = ['device', 'profile', 'gear', 'dive'] as const;
 
 /** What this phone has done to a dive since the server last had it. */
-export type Trail = {
+export type EditLog = {
   /** The stamp of the server's version, or null if none was ever seen. */
   basedOn: string | null;
   /** When each field, or each photo by its key, was last changed. */
@@ -41,5 +41,5 @@ export type Entry<Kind extends RecordKind = RecordKind> = {
   /** Why the server refused this revision for good. */
   parked?: FailureCode;
   /** Of an unsent dive. */
-  trail?: Trail;
+  trail?: EditLog;
 };

@@ -1,20 +1,25 @@
-import type {Authenticator, Backend, Keychain, WatchChances} from './backend';
-import type {LiveLine} from './community';
+import type {
+  Authenticator,
+  Backend,
+  Keychain,
+  WatchSyncTriggers,
+} from './backend';
+import type {OpenPostSocket} from './community';
 import type {DeviceLink} from './deviceLink';
 import type {LocalStore} from './localStore';
 import type {PhotoFolder} from './photos';
-import type {SimulatorRig} from './simulator';
+import type {SimulatorLink} from './simulator';
 
 /** The ports through which sagas reach the platform. */
 export type Services = {
   link: DeviceLink;
   backend: Backend;
-  live: LiveLine;
+  live: OpenPostSocket;
   authenticator: Authenticator;
   keychain: Keychain;
-  watchChances: WatchChances;
+  watchSyncTriggers: WatchSyncTriggers;
   openStore: (name: string) => LocalStore;
   openPhotos: (ownerId: string) => PhotoFolder;
-  createSimulatorRig: () => SimulatorRig;
+  createSimulatorLink: () => SimulatorLink;
   reportCrash: (error: unknown) => void;
 };

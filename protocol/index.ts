@@ -1,4 +1,4 @@
-export * from './conversation';
+export * from './deviceClient';
 export * from './frames';
 export * from './gatt';
 export * from './ids';

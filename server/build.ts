@@ -15,7 +15,7 @@ import type {Settings} from './settings';
 import {serveSync} from './sync/routes';
 
 /** What sets production and the demo apart: above all, the sign-in routes. */
-export type Edition = {
+export type ServerVariant = {
   name: string;
   install: (
     serve: Serve,
@@ -29,7 +29,7 @@ export type Edition = {
 type Parts = {
   settings: Settings;
   database: Database;
-  edition: Edition;
+  variant: ServerVariant;
   now?: () => Date;
 };
 
@@ -41,7 +41,7 @@ export type Server = {
 };
 
 /** A connection that is busy as the server closes would be kept alive after its reply. */
-const closeWithoutLingering = (app: FastifyInstance): void => {
+const closeConnectionsOnShutdown = (app: FastifyInstance): void => {
   let timer: NodeJS.Timeout | undefined;
   app.addHook('preClose', async () => {
     timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
@@ -52,7 +52,7 @@ const closeWithoutLingering = (app: FastifyInstance): void => {
 export const buildServer = async ({
   settings,
   database: {db, listen},
-  edition,
+  variant,
   now = () => new Date(),
 }: Parts): Promise<Server> => {
   const app = Fastify({
@@ -69,7 +69,7 @@ export const buildServer = async ({
   const context: Context = {
     db,
     listen,
-    edition: edition.name,
+    variant: variant.name,
     settings,
     now,
     log: app.log,
@@ -79,7 +79,7 @@ export const buildServer = async ({
     routes.push(`${method} ${url}`);
   });
   answerFailures(app);
-  closeWithoutLingering(app);
+  closeConnectionsOnShutdown(app);
   await app.register(rateLimit, {global: false});
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('x-content-type-options', 'nosniff');
@@ -90,7 +90,7 @@ export const buildServer = async ({
 
   const serve = createServe(app, context);
   await seedTips(context);
-  await edition.install(serve, context, app);
+  await variant.install(serve, context, app);
   serve(accountRoutes.health, async () => {
     await db.execute(sql`select 1`);
     return {ok: true as const};

@@ -11,7 +11,7 @@ import {isUnused} from './media/uses';
 const unusedPhotoLifeMs = 30 * dayMs;
 
 /** Safe to run from several servers at once. */
-export const keepHouse = async (
+export const runHousekeeping = async (
   context: Context,
   revokeApple?: RevokeApple,
 ): Promise<void> => {

@@ -4,5 +4,5 @@ import {readSettings} from './settings';
 
 runServer(() => {
   const settings = readSettings(process.env);
-  return {settings, edition: production(settings)};
+  return {settings, variant: production(settings)};
 });

@@ -1,4 +1,4 @@
-import type {Edition} from './build';
+import type {ServerVariant} from './build';
 import {localUrl, serveWeb} from './http/web';
 import type {Settings} from './settings';
 import {appleIssuer, createApple} from './signIn/apple';
@@ -10,7 +10,7 @@ import {serveSignIn} from './signIn/routes';
 export const production = (
   settings: Settings,
   appleAddress = appleIssuer,
-): Edition => {
+): ServerVariant => {
   const apple = createApple(settings, appleAddress);
   return {
     name: 'production',

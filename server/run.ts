@@ -1,9 +1,9 @@
 import {mkdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import {lock} from 'proper-lockfile';
-import {buildServer, type Edition} from './build';
+import {buildServer, type ServerVariant} from './build';
 import {openDatabase} from './database';
-import {keepHouse} from './housekeeping';
+import {runHousekeeping} from './housekeeping';
 import {loggable} from './http/refusal';
 import {localUrl} from './http/web';
 import type {Settings} from './settings';
@@ -25,7 +25,10 @@ const lockFolder = (folder: string): Promise<() => Promise<void>> =>
       : error;
   });
 
-const start = async (settings: Settings, edition: Edition): Promise<string> => {
+const start = async (
+  settings: Settings,
+  variant: ServerVariant,
+): Promise<string> => {
   const {DATA_DIR, DATABASE_URL} = settings;
   await mkdir(DATA_DIR, {recursive: true, mode: 0o700});
   const unlock = DATABASE_URL ? undefined : await lockFolder(DATA_DIR);
@@ -34,14 +37,14 @@ const start = async (settings: Settings, edition: Edition): Promise<string> => {
     {url: DATABASE_URL, folder: join(DATA_DIR, 'database')},
     {onError: error => report(error)},
   );
-  const {app, context} = await buildServer({settings, database, edition});
+  const {app, context} = await buildServer({settings, database, variant});
   report = error => app.log.error(loggable(error), 'background work failed');
   await app.listen({host: settings.HOST, port: settings.PORT});
 
   let chores = Promise.resolve();
   const doChores = (): void => {
     chores = chores
-      .then(() => keepHouse(context, edition.revokeApple))
+      .then(() => runHousekeeping(context, variant.revokeApple))
       .catch(report);
   };
   doChores();
@@ -66,11 +69,11 @@ const start = async (settings: Settings, edition: Edition): Promise<string> => {
 
 /** Runs a server until a signal stops it. If it can't start, the process ends and says why. */
 export const runServer = async (
-  prepare: () => {settings: Settings; edition: Edition},
+  prepare: () => {settings: Settings; variant: ServerVariant},
 ): Promise<string> => {
   try {
-    const {settings, edition} = prepare();
-    return await start(settings, edition);
+    const {settings, variant} = prepare();
+    return await start(settings, variant);
   } catch (error) {
     const {message, code, cause} = error as NodeJS.ErrnoException;
     console.error('The server did not start.', message || code, cause ?? '');

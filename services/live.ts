@@ -1,4 +1,4 @@
-import {liveEventSchema, type LiveEvent, type LiveLine} from '../models';
+import {liveEventSchema, type LiveEvent, type OpenPostSocket} from '../models';
 import {livePath} from '../protocol/http';
 
 /** What is no event, or one of a newer server, is passed over. */
@@ -10,7 +10,11 @@ const readEvent = (data: unknown): LiveEvent | undefined => {
   }
 };
 
-export const openLiveLine: LiveLine = (address, postId, {onEvent, onDrop}) => {
+export const openPostSocket: OpenPostSocket = (
+  address,
+  postId,
+  {onEvent, onDrop},
+) => {
   const socket = new WebSocket(
     address.replace(/^http/, 'ws') +
       livePath.replace(':id', encodeURIComponent(postId)),

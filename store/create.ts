@@ -22,7 +22,7 @@ export type AppStore = Store<RootState> & {
   stop: () => void;
 };
 
-/** Drops the requests in flight too, lest one account's reply reach the next. */
+/** Also drops the requests in flight, so that one account's reply can't reach the next. */
 const forgetCommunityOnClose: Middleware = store => next => action => {
   if (accountClosed.match(action)) {
     store.dispatch(communityApi.util.resetApiState());

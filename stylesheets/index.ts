@@ -44,6 +44,8 @@ export const layout = StyleSheet.create({
   wideColumn: {flexGrow: 2, flexBasis: 190},
   /** As wide as its words need, and then its share of the row. */
   grow: {flexGrow: 1, maxWidth: '100%'},
+  /** Within `wrap`: shares a line while its words fit, else takes its own. */
+  share: {flexGrow: 1, flexShrink: 1, maxWidth: '100%'},
   bottomRow: {flexDirection: 'row', alignItems: 'flex-end'},
   stack: {gap: 12},
   tight: {gap: 4},

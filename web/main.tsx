@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import {createRoot} from 'react-dom/client';
 import {buildApp} from '../App';
 import {createBackend} from '../services/backend';
-import {openFleet} from './fleet';
+import {openVirtualComputers} from './virtualComputers';
 import {mountPanel} from './panel';
 import {isDemo, standInAuthenticator} from './standInSignIn';
 
@@ -12,13 +12,13 @@ const showLanguage = (): void => {
 showLanguage();
 i18next.on('languageChanged', showLanguage);
 
-openFleet().then(fleet => {
-  globalThis.fleet = fleet;
+openVirtualComputers().then(virtualComputers => {
+  globalThis.virtualComputers = virtualComputers;
   const App = buildApp({
-    link: fleet.link,
+    link: virtualComputers.link,
     backend: createBackend(window.location.origin),
     ...(isDemo() && {authenticator: standInAuthenticator}),
   });
   createRoot(document.getElementById('app') as HTMLElement).render(<App />);
-  mountPanel(fleet);
+  mountPanel(virtualComputers);
 });

@@ -4,7 +4,7 @@ import {watchPost} from '../../store/community/live';
 import {postMutations} from '../../store/community/postMutations';
 import {postQueries} from '../../store/community/postQueries';
 import {startApp} from '../support/app';
-import {createScriptedLine} from '../support/scriptedLine';
+import {createScriptedSocket} from '../support/scriptedSocket';
 
 const {post, posts, comments} = postQueries.endpoints;
 const id = 'the-post';
@@ -20,7 +20,7 @@ const commentIds = () =>
     .data.pages[0].items.map(item => item.id);
 
 beforeEach(async () => {
-  line = createScriptedLine();
+  line = createScriptedSocket();
   app = await startApp({live: line.open});
   jest.useFakeTimers();
   held = {

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
+import {readServices, readWebsite} from '../../diving';
 import {
   currentOffers,
   rankTips,
-  readServices,
-  readWebsite,
   recentPattern,
   shippedTips,
   warrantyEndOf,

@@ -3,7 +3,7 @@ import {postRoutes} from '../../protocol/http';
 import {createBackend} from '../../services/backend';
 import {publishPost} from '../../store/community';
 import {command} from '../../store/core/command';
-import {transact} from '../../store/records/vault';
+import {transact} from '../../store/records/accountContext';
 import {syncNow} from '../../store/sync';
 import {blank, pullAll} from '../server/support/records';
 import {jpeg, startServer} from '../server/support/server';

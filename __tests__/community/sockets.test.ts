@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {WebSocket} from 'ws';
 import {postRoutes} from '../../protocol/http';
-import {openLiveLine} from '../../services/live';
+import {openPostSocket} from '../../services/live';
 import {putRecord} from '../server/support/records';
 import {createDatabase, startServer} from '../server/support/server';
 import {hide, like, publish} from './support';
@@ -23,7 +23,10 @@ const listen = (postId, {address} = server) => {
     heard.push(event);
     wake();
   };
-  openLiveLine(address, postId, {onEvent: hear, onDrop: () => hear('dropped')});
+  openPostSocket(address, postId, {
+    onEvent: hear,
+    onDrop: () => hear('dropped'),
+  });
   return {
     next: async () => {
       if (heard.length === 0) {

@@ -5,7 +5,7 @@ import {cpSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {benefitRoutes, postRoutes} from '../../protocol/http';
-import {readDiveSamples, selectNotes, selectQueue} from '../../store';
+import {readDiveSamples, selectComputerState, selectQueue} from '../../store';
 import {pullAll} from '../server/support/records';
 import {startServer} from '../server/support/server';
 import {startApp} from '../support/app';
@@ -58,7 +58,7 @@ test('a phone’s store opens whole, signed in, with its unsent edits', async ()
     {kind: 'account'},
   ]);
   const [[deviceId, notes]] = storedUnder('computer');
-  expect(selectNotes(app.state(), deviceId)).toMatchObject({
+  expect(selectComputerState(app.state(), deviceId)).toMatchObject({
     ...notes,
     held: {name: 'Trimix'},
     pending: {gfHigh: 75},

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {
   dragged,
-  frame,
-  huddle,
-  tidyPosition,
+  fitViewport,
+  clusterPins,
+  roundPosition,
   toPoint,
   toPosition,
 } from '../../components/map/viewport';
@@ -18,10 +18,10 @@ const check = property => fc.assert(property, {seed: 11});
 test('the map opens on every pin, and a tap on one gives its position', () => {
   check(
     fc.property(positions, pins => {
-      const view = frame(pins, size, 24);
-      expect(huddle(view, pins, 48).flatMap(({items}) => items)).toHaveLength(
-        pins.length,
-      );
+      const view = fitViewport(pins, size, 24);
+      expect(
+        clusterPins(view, pins, 48).flatMap(({items}) => items),
+      ).toHaveLength(pins.length);
       const tapped = toPosition(view, toPoint(view, pins[0]));
       expect(tapped.lat).toBeCloseTo(pins[0].lat, 6);
       expect(tapped.lng).toBeCloseTo(pins[0].lng, 6);
@@ -32,10 +32,10 @@ test('the map opens on every pin, and a tap on one gives its position', () => {
 test('no drag or tap leaves the globe', () => {
   check(
     fc.property(position, fc.integer(), fc.integer(), (pin, x, y) => {
-      const view = dragged(frame([pin], size, 24), {x, y});
+      const view = dragged(fitViewport([pin], size, 24), {x, y});
       for (const {lat, lng} of [
         view.centre,
-        tidyPosition(toPosition(view, {x, y})),
+        roundPosition(toPosition(view, {x, y})),
       ]) {
         expect(Math.abs(lat)).toBeLessThanOrEqual(90);
         expect(Math.abs(lng)).toBeLessThanOrEqual(180);
@@ -46,7 +46,7 @@ test('no drag or tap leaves the globe', () => {
 
 test('a shop and a spot at the very same place can each be reached', () => {
   const pins = ['shop', 'spot'].map(id => ({id, lat: 28.5, lng: 34.5}));
-  expect(huddle(frame(pins, size, 24), pins, 48)).toHaveLength(1);
-  const [shop, spot] = huddle(frame(pins, size, 1e-6), pins, 48);
+  expect(clusterPins(fitViewport(pins, size, 24), pins, 48)).toHaveLength(1);
+  const [shop, spot] = clusterPins(fitViewport(pins, size, 1e-6), pins, 48);
   expect(spot.x - shop.x).toBe(48);
 });

@@ -1,7 +1,7 @@
 import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {reportCrash} from '../../services/crashes';
 import {keychain} from '../../services/keychain';
-import {watchChances} from '../../services/network';
+import {watchSyncTriggers} from '../../services/network';
 import {authenticator} from '../../services/signIn';
 import {phone} from '../support/phone/natives';
 
@@ -69,7 +69,7 @@ if (Platform.OS === 'ios') {
 test('leaving airplane mode is a chance to sync, and asks no third party', async () => {
   const fetched = jest.spyOn(globalThis, 'fetch').mockResolvedValue({});
   const chances = [];
-  const stop = watchChances(chance => chances.push(chance));
+  const stop = watchSyncTriggers(chance => chances.push(chance));
   await new Promise(resolve => setTimeout(resolve));
   for (const isConnected of [true, false, true, true]) {
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {

@@ -8,12 +8,14 @@ const brokenRules = async (filePath, source) => {
 };
 
 test.each([
-  ['models/new.ts', '../diving/units'],
+  ['models/new.ts', '../diving/input/units'],
   ['diving/new.ts', '../protocol/gatt'],
   ['store/new.ts', '../services/localStore'],
   ['server/new.ts', '../store/notices/slice'],
   ['components/new.ts', '../store/notices/slice'],
   ['components/new.ts', '../protocol/gatt'],
+  ['components/gases/new.ts', '../profiles/ProfileList'],
+  ['components/logbook/new.ts', '../community/FeedView'],
 ])(
   '%s may not import %s',
   async (file, source) => {
@@ -31,5 +33,7 @@ test('the shared rules import nothing from React Native or Node', async () => {
   expect(await brokenRules('protocol/new.ts', 'node:fs')).toContain(
     'import/no-nodejs-modules',
   );
-  expect(await brokenRules('protocol/new.ts', '../diving/units')).toEqual([]);
+  expect(await brokenRules('protocol/new.ts', '../diving/input/units')).toEqual(
+    [],
+  );
 }, 60_000);

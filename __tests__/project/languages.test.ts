@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import {createFormat} from '../../components/common/format';
+import {createFormat} from '../../components/format/format';
 import {languages} from '../../models';
 import {translations} from '../../translation/resources';
 

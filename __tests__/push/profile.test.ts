@@ -1,6 +1,6 @@
 import {writeBlocks} from '../../diving';
 import {readComputer} from '../../store/devices';
-import {keepProfile, selectProfiles} from '../../store/profiles';
+import {storeProfile, selectProfiles} from '../../store/profiles';
 import {gasesIn} from '../faults/push/orders';
 import {startApp} from '../support/app';
 import {installClock} from '../support/clock';
@@ -141,7 +141,7 @@ test('a mismatch warns across restarts and retries, until the computer holds the
 
 test('nothing is written when the intent can’t be stored', async () => {
   const {app, send, writes, holding} = await withComputer();
-  const profileId = await app.run(keepProfile(nitrox));
+  const profileId = await app.run(storeProfile(nitrox));
   app.disk.full = true;
   expect(await send({kind: 'profile', profileId})).toMatchObject({
     kind: 'notSent',
@@ -168,7 +168,7 @@ test('a computer whose address is unknown is found by its serial; an absent one 
 test('a profile that blocks is not saved', async () => {
   const app = await startApp();
   expect(
-    await app.store.dispatch(keepProfile({...nitrox, gases: [gas(60, 50)]})),
+    await app.store.dispatch(storeProfile({...nitrox, gases: [gas(60, 50)]})),
   ).toEqual({ok: false, failure: 'recordInvalid'});
 });
 

@@ -1,6 +1,6 @@
 import {mismatchIn} from '../../diving';
 import {editSettings, readComputer} from '../../store/devices';
-import {keepProfile} from '../../store/profiles';
+import {storeProfile} from '../../store/profiles';
 import {selectSettingsStatus} from '../../store/push';
 import {installClock} from '../support/clock';
 import {nitrox, trimix, withComputer} from './support';
@@ -154,7 +154,7 @@ test.each(['settings', 'profile'])(
     try {
       const {app, edit, send, computer, writes} =
         await clock.settle(withSettings());
-      const order = {kind, profileId: await app.run(keepProfile(nitrox))};
+      const order = {kind, profileId: await app.run(storeProfile(nitrox))};
       await edit({gfHigh: 70});
       computer.faults = {vanishAfterWrite: true};
       expect((await clock.settle(send(order))).kind).toBe('unconfirmed');

@@ -1,6 +1,6 @@
 import {holdingOf} from '../../diving';
-import {pairComputer, selectNotes} from '../../store/devices';
-import {keepProfile, selectProfile} from '../../store/profiles';
+import {pairComputer, selectComputerState} from '../../store/devices';
+import {storeProfile, selectProfile} from '../../store/profiles';
 import {pushCancelled, startPush, warningsAccepted} from '../../store/push';
 import {advertOf, createVirtualLink, VirtualComputer} from '../../virtual';
 import {startApp} from '../support/app';
@@ -47,7 +47,7 @@ export const withComputer = async (model = 'handset', values = {}) => {
     await app.run(startPush({...order, deviceIds: [deviceId]}));
     return app.state().push.runs[deviceId].outcome;
   };
-  const notes = () => selectNotes(app.state(), deviceId);
+  const notes = () => selectComputerState(app.state(), deviceId);
   return {
     app,
     link,
@@ -58,7 +58,7 @@ export const withComputer = async (model = 'handset', values = {}) => {
     send,
     notes,
     push: async profile =>
-      send({kind: 'profile', profileId: await app.run(keepProfile(profile))}),
+      send({kind: 'profile', profileId: await app.run(storeProfile(profile))}),
     held: () => computer.state.values,
     holding: () =>
       holdingOf(notes(), selectProfile(app.state(), notes().held?.profileId)),

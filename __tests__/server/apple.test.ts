@@ -3,7 +3,7 @@ import {jwtVerify, SignJWT} from 'jose';
 import {createHash, generateKeyPairSync, randomUUID} from 'node:crypto';
 import {accountRoutes} from '../../protocol/http';
 import {users} from '../../server/accounts/schema';
-import {keepHouse} from '../../server/housekeeping';
+import {runHousekeeping} from '../../server/housekeeping';
 import {production} from '../../server/production';
 import {startServer} from './support/server';
 
@@ -58,11 +58,11 @@ const startApple = async () => {
 
 let apple;
 let server;
-let edition;
+let variant;
 beforeAll(async () => {
   apple = await startApple();
   server = await startServer({
-    edition: settings => (edition = production(settings, apple.address)),
+    variant: settings => (variant = production(settings, apple.address)),
     env: {
       LOG_LEVEL: 'silent',
       APPLE_TEAM_ID: 'TEAM123456',
@@ -99,7 +99,7 @@ const signIn = async (sub, {claims, key, codeOf = sub} = {}) => {
 const deleteAccountOf = ({token}) =>
   server.clientWith(token).call(accountRoutes.deleteAccount);
 const isStillHeld = async ({userId}) => {
-  await keepHouse(server.context, edition.revokeApple);
+  await runHousekeeping(server.context, variant.revokeApple);
   return (await server.db.select().from(users)).some(({id}) => id === userId);
 };
 

@@ -4,7 +4,7 @@ import {readdirSync} from 'node:fs';
 import sharp from 'sharp';
 import {accountRoutes, maxPhotoBytes} from '../../protocol/http';
 import {grantSession} from '../../server/accounts/sessions';
-import {keepHouse} from '../../server/housekeeping';
+import {runHousekeeping} from '../../server/housekeeping';
 import {changeOf, deleteRecord, putRecord, upload} from './support/records';
 import {formOf, jpeg, startServer} from './support/server';
 
@@ -28,7 +28,7 @@ const isOnDisk = key =>
 
 const daysLater = async days => {
   server.clock.aheadMs += days * dayMs;
-  await keepHouse(server.context);
+  await runHousekeeping(server.context);
 };
 
 describe('a photo', () => {

@@ -9,7 +9,7 @@ test('closing lets a running request finish, and does not wait on its connection
       return 'finished';
     });
   };
-  const server = await startServer({edition: () => ({name: 'test', install})});
+  const server = await startServer({variant: () => ({name: 'test', install})});
   expect(await (await fetch(`${server.address}/slow`)).text()).toBe('finished');
   await closed;
   expect(server.app.server.listening).toBe(false);

@@ -3,7 +3,7 @@ import {accountRoutes} from '../../protocol/http';
 import {createAppStore} from '../../store/create';
 import {signInWith, signOutOfAccount} from '../../store/session';
 import {createVirtualLink} from '../../virtual';
-import {createSimulatorRig} from '../../virtual/simulatorRig';
+import {createSimulatorLink} from '../../virtual/simulatorLink';
 import {createDisk, createPhotoFolders} from './memoryStore';
 
 export const diver = {
@@ -102,10 +102,10 @@ export const startApp = async ({
     backend,
     keychain: keychainOn(disk),
     authenticator: {signWithPasskey: async () => ({}), signWithApple: null},
-    watchChances: () => () => {},
+    watchSyncTriggers: () => () => {},
     openStore: disk.open,
     openPhotos: photos.open,
-    createSimulatorRig,
+    createSimulatorLink,
     reportCrash: error => crashes.push(error),
     ...services,
   });

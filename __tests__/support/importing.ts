@@ -4,8 +4,8 @@ import {
   selectDiveImport,
   selectDivesNewestFirst,
 } from '../../store';
+import {storeName} from '../../store/records/accountContext';
 import {samplesKey} from '../../store/records/slice';
-import {storeName} from '../../store/records/vault';
 import {advertOf, createVirtualLink, VirtualComputer} from '../../virtual';
 import {startApp} from './app';
 

@@ -1,7 +1,7 @@
-import {command} from '../../store/core/command';
-import {samplesKey} from '../../store/records/slice';
-import {transact} from '../../store/records/vault';
 import {createBackend} from '../../services/backend';
+import {command} from '../../store/core/command';
+import {transact} from '../../store/records/accountContext';
+import {samplesKey} from '../../store/records/slice';
 import {syncNow} from '../../store/sync';
 import {blank, samplesOf} from '../server/support/records';
 import {startApp, until} from '../support/app';
@@ -30,7 +30,7 @@ export const startPhone = async (address, {user, token}, extras = {}) => {
         user: {...user, token: phone.token},
         backend: createBackend(address, send),
         ...extras,
-        watchChances: listener => {
+        watchSyncTriggers: listener => {
           phone.chance = listener;
           return () => {};
         },

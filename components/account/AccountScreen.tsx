@@ -1,27 +1,21 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {unitSystems} from '../../models';
-import {
-  editAccount,
-  selectLanguage,
-  selectUnits,
-  useAppSelector,
-  useCommand,
-} from '../../store';
-import {Choice, FailureBanner, LinkRow, Page, Section, Words} from '../generic';
+import {selectLanguage, useAppSelector} from '../../store';
+import {AppText, LinkRow, Page, Section} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {OwnPage} from '../people/OwnPage';
+import {AccountActions} from './AccountActions';
 import {languageNames, LanguageSheet} from './LanguageSheet';
 import {SyncStatus} from './SyncStatus';
-import {WaysOut} from './WaysOut';
+import {UnitsChoice} from './UnitsChoice';
 
 export const AccountScreen = ({
   navigation,
 }: ScreenProps<'Account'>): ReactElement => {
   const {t} = useTranslation();
   const language = useAppSelector(selectLanguage);
-  const {run, failure} = useCommand(editAccount);
+
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   return (
     <Page>
@@ -35,24 +29,15 @@ export const AccountScreen = ({
           <LinkRow
             title={t('account.language')}
             onPress={() => setChoosingLanguage(true)}>
-            <Words kind="small">
+            <AppText kind="small">
               {language ? languageNames[language] : t('account.systemLanguage')}
-            </Words>
+            </AppText>
           </LinkRow>
         </View>
-        <Choice
-          label={t('account.units')}
-          options={unitSystems.map(value => ({
-            value,
-            label: t(`account.${value}`),
-          }))}
-          value={useAppSelector(selectUnits)}
-          onChange={units => run({units})}
-        />
-        <FailureBanner failure={failure} />
+        <UnitsChoice />
       </Section>
       <SyncStatus />
-      <WaysOut />
+      <AccountActions />
       {choosingLanguage && (
         <LanguageSheet onClose={() => setChoosingLanguage(false)} />
       )}

@@ -1,156 +1,104 @@
-import type {ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {readNumber, type NumberRule} from '../../diving';
+import type {NumberRule} from '../../diving';
 import {
   accountTypes,
   certCountRange,
   experienceLevels,
-  maxDisplayNameLength,
   userFieldsSchema,
+  type AccountType,
+  type ExperienceLevel,
   type FailureCode,
 } from '../../models';
 import type {OnboardingFields} from '../../store';
-import {useFormat} from '../common/useFormat';
 import {
-  Button,
-  Choice,
-  FailureBanner,
-  NumberField,
-  Page,
-  TextField,
-  useLeaveGuard,
-  Words,
-} from '../generic';
+  asIs,
+  FormChoice,
+  FormField,
+  FormScreen,
+  useCodecs,
+  useEditForm,
+  type LeaveGuard,
+} from '../forms';
+import {AppText} from '../generic';
 
 const certRule: NumberRule = {...certCountRange, unit: 'none', decimals: 0};
-
-/** An empty field is no certification. */
-const readCertCount = (text: string) =>
-  readNumber(text.trim() || '0', certRule);
 
 type Props = {
   initial: OnboardingFields;
   intro?: string;
-  action: string;
+  action?: string;
   busy: boolean;
   failure: FailureCode | null;
   /** `leave` navigates without the question about unsaved edits. */
   onSubmit: (
-    fields: OnboardingFields,
-    leave: (navigate: () => void) => void,
+    submitted: {values: OnboardingFields; changes: Partial<OnboardingFields>},
+    leave: LeaveGuard['leave'],
   ) => void;
+  /** More fields, below these. */
+  children?: ReactNode;
 };
 
 /** What Onboarding asks, and the Profile tab lets one change. */
 export const DetailsForm = ({
   initial,
   intro,
-  action,
-  busy,
-  failure,
   onSubmit,
+  children,
+  ...screen
 }: Props): ReactElement => {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {displayName, experienceLevel, accountType} = initial;
-  const {control, handleSubmit, formState} = useForm({
-    defaultValues: {
-      displayName,
-      experienceLevel,
-      accountType,
-      certCount: String(initial.certCount),
+  const codecs = useCodecs();
+  const count = codecs.number(certRule);
+  const form = useEditForm({
+    initial,
+    fields: {
+      displayName: codecs.text(
+        userFieldsSchema.shape.displayName,
+        t('onboarding.nameMissing'),
+      ),
+      experienceLevel: asIs<ExperienceLevel>(),
+      certCount: {
+        ...count,
+        read: (text: string) => count.read(text.trim() || '0'),
+      },
+      accountType: asIs<AccountType>(),
     },
   });
-  const {question, leave} = useLeaveGuard(formState.isDirty);
-
-  const checkName = (name: string): string | true =>
-    userFieldsSchema.shape.displayName.safeParse(name).success ||
-    (name.trim() === ''
-      ? t('onboarding.nameMissing')
-      : t('onboarding.nameTooLong', {max: maxDisplayNameLength}));
-  const checkCertCount = (text: string): string | true =>
-    format.typingFault(readCertCount(text).fault, certRule) ?? true;
-
-  const submit = handleSubmit(typed =>
-    onSubmit(
-      {
-        ...typed,
-        displayName: typed.displayName.trim(),
-        certCount: readCertCount(typed.certCount).value ?? 0,
-      },
-      leave,
-    ),
-  );
 
   return (
-    <Page
-      footer={
-        <>
-          <FailureBanner failure={failure} />
-          <Button kind="main" label={action} busy={busy} onPress={submit} />
-        </>
-      }>
-      {intro ? <Words colour="muted">{intro}</Words> : null}
-      <Controller
-        control={control}
+    <FormScreen
+      {...screen}
+      form={form}
+      onSubmit={submitted => onSubmit(submitted, form.leave)}>
+      {intro ? <AppText colour="muted">{intro}</AppText> : null}
+      <FormField
+        form={form}
         name="displayName"
-        rules={{validate: checkName}}
-        render={({field, fieldState}) => (
-          <TextField
-            label={t('onboarding.name')}
-            autoCapitalize="words"
-            autoCorrect={false}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('onboarding.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
       />
-      <Controller
-        control={control}
+      <FormChoice
+        form={form}
         name="experienceLevel"
-        render={({field}) => (
-          <Choice
-            label={t('onboarding.level')}
-            options={experienceLevels.map(value => ({
-              value,
-              label: t(`people.level.${value}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('onboarding.level')}
+        values={experienceLevels}
+        labelOf={level => t(`people.level.${level}`)}
       />
-      <Controller
-        control={control}
+      <FormField
+        form={form}
         name="certCount"
-        rules={{validate: checkCertCount}}
-        render={({field, fieldState}) => (
-          <NumberField
-            label={t('onboarding.certCount')}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('onboarding.certCount')}
       />
-      <Controller
-        control={control}
+      <FormChoice
+        form={form}
         name="accountType"
-        render={({field}) => (
-          <Choice
-            label={t('onboarding.type')}
-            options={accountTypes.map(value => ({
-              value,
-              label: t(`people.type.${value}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('onboarding.type')}
+        values={accountTypes}
+        labelOf={type => t(`people.type.${type}`)}
       />
-      {question}
-    </Page>
+      {children}
+    </FormScreen>
   );
 };

@@ -8,8 +8,8 @@ import {
   useCommand,
   type QueuedItem,
 } from '../../store';
-import {useFormat} from '../common/useFormat';
-import {Banner, Button, LabelledRow, Note, Section, Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText, Banner, Button, LabelledRow, Note, Section} from '../generic';
 
 const mostListed = 20;
 
@@ -27,12 +27,12 @@ const ParkedItem = ({item}: {item: QueuedItem}): ReactElement => {
     records.device[id]?.serial;
   return (
     <View>
-      <Words kind="strong">
+      <AppText kind="strong">
         {name === undefined || kind === 'account'
           ? t('sync.item.deleted')
           : t(`sync.item.${kind}`, {name})}
-      </Words>
-      <Words>{t(`failure.${parked}`)}</Words>
+      </AppText>
+      <AppText>{t(`failure.${parked}`)}</AppText>
     </View>
   );
 };

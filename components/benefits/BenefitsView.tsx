@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {currentOffers, localDay} from '../../diving/community';
+import {localDay} from '../../diving';
+import {currentOffers} from '../../diving/community';
 import type {Benefits, Ticket} from '../../models';
 import {useBenefitsQuery, useTicketsInfiniteQuery} from '../../store';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {PagedList} from '../community/Paging';
-import {QueryStatus} from '../community/Remote';
+import {deviceName, useFormat} from '../format';
 import {
+  AppText,
   Button,
   EmptyState,
   LabelledRow,
@@ -16,14 +16,16 @@ import {
   Panel,
   Pill,
   Section,
-  Words,
 } from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {PhotoStrip} from '../photos';
-import {deviceName} from '../devices/deviceName';
+import {PagedList, QueryStatus} from '../remote';
 import {warrantyText} from './warrantyText';
 
-const Cover = ({registrations, offers}: Benefits): ReactElement => {
+const WarrantiesAndOffers = ({
+  registrations,
+  offers,
+}: Benefits): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
   const owned = registrations.map(({model}) => model);
@@ -43,19 +45,19 @@ const Cover = ({registrations, offers}: Benefits): ReactElement => {
       </Section>
       <Section title={t('benefits.offers')}>
         {current.length === 0 && (
-          <Words colour="muted">{t('benefits.noOffers')}</Words>
+          <AppText colour="muted">{t('benefits.noOffers')}</AppText>
         )}
         {current.map(({id, title, body, validUntil}) => (
           <Panel key={id}>
-            <Words kind="strong">{title}</Words>
-            <Words selectable>{body}</Words>
-            <Words kind="small">
+            <AppText kind="strong">{title}</AppText>
+            <AppText selectable>{body}</AppText>
+            <AppText kind="small">
               {t('benefits.validUntil', {date: format.date(validUntil)})}
-            </Words>
+            </AppText>
           </Panel>
         ))}
       </Section>
-      <Words kind="section">{t('benefits.tickets')}</Words>
+      <AppText kind="section">{t('benefits.tickets')}</AppText>
     </View>
   );
 };
@@ -79,18 +81,18 @@ const TicketRow = ({ticket}: {ticket: Ticket}): ReactElement => {
         {ticket.priority && <Pill text={t('benefits.priority')} />}
       </View>
       <View>
-        <Words kind="strong">{ticket.subject}</Words>
-        <Words kind="small">{deviceName(t, ticket)}</Words>
-        <Words kind="small">{format.dateTime(ticket.createdAt)}</Words>
+        <AppText kind="strong">{ticket.subject}</AppText>
+        <AppText kind="small">{deviceName(t, ticket)}</AppText>
+        <AppText kind="small">{format.dateTime(ticket.createdAt)}</AppText>
       </View>
-      <Words selectable>{ticket.message}</Words>
+      <AppText selectable>{ticket.message}</AppText>
       {ticket.photoKeys.length > 0 && (
         <PhotoStrip key={ticket.id} keys={ticket.photoKeys} />
       )}
       {ticket.answer ? (
         <View>
-          <Words kind="label">{t('benefits.answer')}</Words>
-          <Words selectable>{ticket.answer}</Words>
+          <AppText kind="label">{t('benefits.answer')}</AppText>
+          <AppText selectable>{ticket.answer}</AppText>
         </View>
       ) : null}
     </Panel>
@@ -126,9 +128,9 @@ export const BenefitsView = ({
       }>
       <PagedList
         query={tickets}
-        header={<Cover {...data} />}
+        header={<WarrantiesAndOffers {...data} />}
         render={ticket => <TicketRow ticket={ticket} />}
-        empty={<Words colour="muted">{t('benefits.noTickets')}</Words>}
+        empty={<AppText colour="muted">{t('benefits.noTickets')}</AppText>}
       />
     </Page>
   );

@@ -1,80 +1,79 @@
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  communityLimits,
-  ticketDraftSchema,
-  type TicketDraft,
-} from '../../models';
+import {communityLimits, ticketDraftSchema} from '../../models';
 import {sendTicket, useCommand, useDraftId} from '../../store';
-import {FormPage} from '../community/FormPage';
-import {FormText} from '../community/FormText';
-import {Choice, useLeaveGuard} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
+import {deviceName} from '../format';
+import {
+  asIs,
+  FormField,
+  FormScreen,
+  useCodecs,
+  useEditForm,
+  useField,
+} from '../forms';
+import {Choice} from '../generic';
+import type {ScreenProps} from '../navigation';
 import {PhotoPicker} from '../photos';
-import {deviceName} from '../devices/deviceName';
 
 export const TicketEditor = ({
   navigation,
   route,
 }: ScreenProps<'TicketEditor'>): ReactElement => {
   const {t} = useTranslation();
+  const codecs = useCodecs();
   const {registrations} = route.params;
-  const {control, handleSubmit, watch, setValue, formState} = useForm<
-    Omit<TicketDraft, 'id'>
-  >({
-    defaultValues: {
+  const form = useEditForm({
+    fields: {
+      deviceId: asIs<string>(),
+      subject: codecs.text(ticketDraftSchema.shape.subject),
+      message: codecs.text(ticketDraftSchema.shape.message),
+      photoKeys: asIs<string[]>(),
+    },
+    initial: {
       deviceId: registrations[0]?.deviceId,
-      subject: '',
-      message: '',
+      subject: undefined,
+      message: undefined,
       photoKeys: [],
     },
   });
+  const device = useField(form, 'deviceId');
+  const photos = useField(form, 'photoKeys');
   const {run, busy, failure} = useCommand(sendTicket);
   const [resizing, setResizing] = useState(false);
   const {idFor} = useDraftId();
-  const {question, leave} = useLeaveGuard(formState.isDirty);
+
   return (
-    <FormPage
+    <FormScreen
+      form={form}
       action={t('benefits.send')}
-      busy={busy}
-      disabled={resizing}
+      busy={busy || resizing}
       failure={failure}
-      formState={formState}
-      onSubmit={handleSubmit(async values => {
-        if ((await run({...values, id: idFor(values)})).ok) {
-          leave(navigation.goBack);
-        }
-      })}>
+      onSubmit={async ({values}) =>
+        (await run({...values, id: idFor(values)})).ok &&
+        form.leave(navigation.goBack)
+      }>
       <Choice
         label={t('benefits.device')}
         options={registrations.map(registration => ({
           value: registration.deviceId,
           label: deviceName(t, registration),
         }))}
-        value={watch('deviceId')}
-        onChange={deviceId => setValue('deviceId', deviceId)}
+        value={device.value}
+        onChange={device.onChange}
       />
-      <FormText
-        control={control}
-        name="subject"
-        rule={ticketDraftSchema.shape.subject}
-        label={t('benefits.subject')}
-      />
-      <FormText
+      <FormField form={form} name="subject" label={t('benefits.subject')} />
+      <FormField
         multiline
-        control={control}
+        form={form}
         name="message"
-        rule={ticketDraftSchema.shape.message}
         label={t('benefits.message')}
       />
       <PhotoPicker
-        keys={watch('photoKeys')}
+        keys={photos.value}
         max={communityLimits.photos}
         onBusyChange={setResizing}
-        onChange={keys => setValue('photoKeys', keys, {shouldDirty: true})}
+        onChange={photos.onChange}
       />
-      {question}
-    </FormPage>
+    </FormScreen>
   );
 };

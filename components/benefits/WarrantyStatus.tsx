@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {layout} from '../../stylesheets';
 import {selectIsWaiting, useAppSelector, useBenefitsQuery} from '../../store';
-import {useFormat} from '../common/useFormat';
-import {LabelledRow, Words} from '../generic';
+import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
+import {AppText, LabelledRow} from '../generic';
 import {warrantyText} from './warrantyText';
 
 export const WarrantyStatus = ({
@@ -37,7 +37,7 @@ export const WarrantyStatus = ({
   return (
     <View style={layout.tight}>
       <LabelledRow label={t('benefits.warranty')} value={status()} />
-      {claimed && <Words kind="small">{t('benefits.notYoursHint')}</Words>}
+      {claimed && <AppText kind="small">{t('benefits.notYoursHint')}</AppText>}
     </View>
   );
 };

@@ -1,7 +1,8 @@
 import type {TFunction} from 'i18next';
-import {localDay, stillValid} from '../../diving/community';
+import {localDay} from '../../diving';
+import {stillValid} from '../../diving/community';
 import type {Registration} from '../../models';
-import type {Format} from '../common/format';
+import type {Format} from '../format';
 
 export const warrantyText = (
   t: TFunction,

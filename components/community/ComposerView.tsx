@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   communityLimits,
@@ -15,16 +14,22 @@ import {
   useCommand,
   useDraftId,
 } from '../../store';
-import {Choice, ConfirmSheet, Note, Page, useLeaveGuard} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
+import {
+  asIs,
+  FormChoice,
+  FormField,
+  FormScreen,
+  useCodecs,
+  useEditForm,
+  useField,
+  type ValuesOf,
+} from '../forms';
+import {ConfirmSheet, Note, Page} from '../generic';
+import type {ScreenProps} from '../navigation';
 import {PhotoPicker} from '../photos';
-import {PlaceField} from '../spots/PlaceField';
+import {PlaceField} from '../places/PlaceField';
 import {DiveField} from './DiveField';
-import {FormPage} from './FormPage';
-import {FormText} from './FormText';
 import {Achievement} from './PostCard';
-
-type Values = Omit<PostDraft, 'id'>;
 
 export const ComposerView = ({
   navigation,
@@ -32,45 +37,54 @@ export const ComposerView = ({
 }: ScreenProps<'Composer'>): ReactElement => {
   const {t} = useTranslation();
   const user = useAppSelector(selectUser);
-  // A spot's page lists updates and tips, and no stories.
-  const kindAtSpot = user?.accountType === 'shop' ? 'spot' : 'tip';
-  const {control, handleSubmit, watch, setValue, formState} = useForm<Values>({
-    defaultValues: {
-      kind: params?.spotId ? kindAtSpot : 'story',
+  const isShop = user?.accountType === 'shop';
+  const achievement = params?.achievement ?? null;
+  const form = useEditForm({
+    fields: {
+      kind: asIs<PostDraft['kind']>(),
+      text: useCodecs().text(postDraftSchema.shape.text),
+      photoKeys: asIs<string[]>(),
+      diveId: asIs<string | null>(),
+      spotId: asIs<string | null>(),
+    },
+    initial: {
+      // A spot's page lists updates and tips, and no stories.
+      kind: !params?.spotId ? 'story' : isShop ? 'spot' : 'tip',
       text: '',
       photoKeys: [],
       diveId: params?.diveId ?? null,
       spotId: params?.spotId ?? null,
-      achievement: params?.achievement ?? null,
+    },
+    check: values => {
+      const fault = postFault({...values, achievement});
+      return {kind: fault !== null && t(`failure.${fault}`)};
     },
   });
-  const {kind, photoKeys, diveId, spotId, achievement} = watch();
-  const dive = useAppSelector(state => selectDivesById(state)[diveId ?? '']);
+  const photos = useField(form, 'photoKeys');
+  const linked = useField(form, 'diveId');
+  const spot = useField(form, 'spotId');
+  const dive = useAppSelector(
+    state => selectDivesById(state)[linked.value ?? ''],
+  );
   const {run, busy, failure} = useCommand(publishPost);
   const [resizing, setResizing] = useState(false);
   const {idFor} = useDraftId();
-  const {question, leave} = useLeaveGuard(formState.isDirty);
   const [asking, setAsking] = useState(false);
-  const edited = {shouldDirty: true};
 
-  const publish = (mayUnveil: boolean) =>
-    handleSubmit(async typed => {
-      if (postFault(typed)) {
-        return;
+  const publish = async (
+    typed: ValuesOf<typeof form.fields>,
+    makePublic: boolean,
+  ): Promise<void> => {
+    const ask = dive?.privacy === 'private' && !makePublic;
+    setAsking(ask);
+    if (!ask) {
+      const values = {...typed, achievement, diveId: dive?.id ?? null};
+      const draft = {...values, id: idFor(values)};
+      if ((await run({draft, mayUnveil: makePublic})).ok) {
+        form.leave(() => navigation.replace('Post', {postId: draft.id}));
       }
-      const ask = dive?.privacy === 'private' && !mayUnveil;
-      setAsking(ask);
-      if (!ask) {
-        const values = {...typed, diveId: dive?.id ?? null};
-        const draft = {...values, id: idFor(values)};
-        if ((await run({draft, mayUnveil})).ok) {
-          leave(() => navigation.replace('Post', {postId: draft.id}));
-        }
-      }
-    })();
-
-  const kinds: Values['kind'][] =
-    user?.accountType === 'shop' ? ['story', 'tip', 'spot'] : ['story', 'tip'];
+    }
+  };
 
   if (!user) {
     return (
@@ -80,55 +94,47 @@ export const ComposerView = ({
     );
   }
   return (
-    <FormPage
+    <FormScreen
+      form={form}
       action={t('community.composer.publish')}
-      busy={busy}
-      disabled={resizing}
-      failure={formState.isSubmitted ? (postFault(watch()) ?? failure) : null}
-      formState={formState}
-      onSubmit={() => publish(false)}>
-      <Choice
+      busy={busy || resizing}
+      failure={failure}
+      message={form.errors.kind}
+      onSubmit={({values}) => publish(values, false)}>
+      <FormChoice
+        form={form}
+        name="kind"
         label={t('community.composer.kind')}
-        options={kinds.map(value => ({
-          value,
-          label: t(`community.kind.${value}`),
-        }))}
-        value={kind}
-        onChange={value => setValue('kind', value)}
+        values={isShop ? ['story', 'tip', 'spot'] : ['story', 'tip']}
+        labelOf={kind => t(`community.kind.${kind}`)}
       />
-      {achievement && <Achievement code={achievement} />}
-      <FormText
+      {achievement ? <Achievement code={achievement} /> : null}
+      <FormField
         multiline
-        control={control}
+        form={form}
         name="text"
-        rule={postDraftSchema.shape.text}
         label={t('community.composer.text')}
         hint={t('community.composer.public')}
         editable={!busy}
       />
       <PhotoPicker
-        keys={photoKeys}
+        keys={photos.value}
         max={communityLimits.photos}
         onBusyChange={setResizing}
-        onChange={keys => setValue('photoKeys', keys, edited)}
+        onChange={photos.onChange}
       />
-      <DiveField dive={dive} onChange={id => setValue('diveId', id, edited)} />
-      <PlaceField
-        kind="spot"
-        value={spotId}
-        onChange={id => setValue('spotId', id, edited)}
-      />
+      <DiveField dive={dive} onChange={linked.onChange} />
+      <PlaceField kind="spot" value={spot.value} onChange={spot.onChange} />
       {asking && (
         <ConfirmSheet
           destructive={false}
           title={t('community.composer.privateTitle')}
           text={t('community.composer.privateText')}
           confirmLabel={t('community.composer.privateConfirm')}
-          onConfirm={() => publish(true)}
+          onConfirm={() => form.submit(({values}) => publish(values, true))}
           onClose={() => setAsking(false)}
         />
       )}
-      {question}
-    </FormPage>
+    </FormScreen>
   );
 };

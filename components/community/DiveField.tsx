@@ -4,9 +4,8 @@ import {View} from 'react-native';
 import type {Dive} from '../../models';
 import {selectDivesNewestFirst, useAppSelector} from '../../store';
 import {layout} from '../../stylesheets';
-import {Button, IconButton, Note} from '../generic';
+import {Button, IconButton, Note, PickerSheet} from '../generic';
 import {DiveRow} from '../logbook/DiveRow';
-import {PickerSheet} from './PickerSheet';
 
 type Props = {dive: Dive | undefined; onChange: (id: string | null) => void};
 

@@ -4,12 +4,18 @@ import {StyleSheet, View} from 'react-native';
 import {feedTabs, type FeedTab} from '../../models';
 import {selectUser, useAppSelector, usePostsInfiniteQuery} from '../../store';
 import {gutter, layout} from '../../stylesheets';
-import {Button, Choice, EmptyState, IconButton, Page, Words} from '../generic';
+import {
+  AppText,
+  Button,
+  Choice,
+  EmptyState,
+  IconButton,
+  Page,
+} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {TrendsRow} from '../spots/TrendsRow';
-import {PagedList} from './Paging';
+import {PagedList} from '../remote';
 import {renderPost} from './PostLists';
-import {sharesLine} from './wrapping';
+import {TrendsRow} from './TrendsRow';
 
 export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
   const {t} = useTranslation();
@@ -45,9 +51,9 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
             onPress={() => navigation.push('Composer')}
           />
         ) : (
-          <Words colour="muted" centred>
+          <AppText colour="muted" centred>
             {t('community.guest')}
-          </Words>
+          </AppText>
         )
       }>
       <View style={styles.tabs}>
@@ -76,13 +82,13 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
                 <Button
                   icon="pin"
                   label={t('spots.map')}
-                  style={sharesLine}
+                  style={layout.share}
                   onPress={() => navigation.push('SpotsMap')}
                 />
                 <Button
                   icon="tip"
                   label={t('tips.title')}
-                  style={sharesLine}
+                  style={layout.share}
                   onPress={() => navigation.push('Tips')}
                 />
               </View>

@@ -5,10 +5,9 @@ import type {IconName} from '../../assets/icons';
 import type {AccountType, Author} from '../../models';
 import {selectUser, useAppSelector} from '../../store';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Icon, Touchable, Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText, Icon, Touchable} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
-import {sharesLine} from './wrapping';
 
 export const accountIcons: Record<AccountType, IconName> = {
   diver: 'person',
@@ -29,13 +28,13 @@ const Name = ({icon, name, detail, onPress}: NameProps): ReactElement => {
   const linked = signedIn && onPress;
   const Frame = linked ? Touchable : View;
   return (
-    <Frame {...(linked && {onPress})} style={[layout.row, sharesLine]}>
+    <Frame {...(linked && {onPress})} style={[layout.row, layout.share]}>
       <Icon name={icon} />
       <View style={layout.shrink}>
-        <Words kind="strong" colour={linked ? 'accent' : 'text'}>
+        <AppText kind="strong" colour={linked ? 'accent' : 'text'}>
           {name}
-        </Words>
-        {detail ? <Words kind="small">{detail}</Words> : null}
+        </AppText>
+        {detail ? <AppText kind="small">{detail}</AppText> : null}
       </View>
     </Frame>
   );

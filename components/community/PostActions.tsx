@@ -18,7 +18,7 @@ import {
   Icon,
   IconButton,
   Touchable,
-  Words,
+  AppText,
 } from '../generic';
 import {ReportSheet} from './ReportSheet';
 
@@ -38,9 +38,9 @@ const Count = ({icon, count, label, filled, onPress}: CountProps) => {
       aria-label={label}
       style={styles.count}>
       <Icon name={icon} filled={filled} />
-      <Words kind="strong" colour="accent">
+      <AppText kind="strong" colour="accent">
         {count}
-      </Words>
+      </AppText>
     </Frame>
   );
 };

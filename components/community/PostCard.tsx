@@ -4,9 +4,8 @@ import {View} from 'react-native';
 import {isAchievementCode} from '../../diving/community';
 import type {Post} from '../../models';
 import {layout, themed} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Icon, Note, Panel, Pill, Touchable, Words} from '../generic';
-import {achievementText} from '../logbook/diveText';
+import {achievementText, useFormat} from '../format';
+import {AppText, Icon, Note, Panel, Pill, Touchable} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 import {PhotoStrip} from '../photos';
 import {AuthorLink, SpotLink} from './Links';
@@ -19,9 +18,9 @@ export const Achievement = ({code}: {code: string}): ReactElement | null => {
   return isAchievementCode(code) ? (
     <Panel style={layout.row}>
       <Icon name="award" size={36} />
-      <Words kind="strong" style={layout.fill}>
+      <AppText kind="strong" style={layout.fill}>
         {achievementText(t, format, code)}
-      </Words>
+      </AppText>
     </Panel>
   ) : null;
 };
@@ -55,10 +54,10 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
       {post.achievement && <Achievement code={post.achievement} />}
       {post.text !== '' &&
         (open ? (
-          <Words selectable>{post.text}</Words>
+          <AppText selectable>{post.text}</AppText>
         ) : (
           <Touchable onPress={onOpen} style={styles.text}>
-            <Words numberOfLines={linesInFeed}>{post.text}</Words>
+            <AppText numberOfLines={linesInFeed}>{post.text}</AppText>
           </Touchable>
         ))}
       <PhotoStrip key={post.id} keys={post.photoKeys} />

@@ -4,7 +4,7 @@ import type {Post, PostFilter} from '../../models';
 import {usePostsInfiniteQuery} from '../../store';
 import {EmptyState, Page} from '../generic';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
-import {PagedList, Preview, previewSize} from './Paging';
+import {PagedList, Preview, previewSize} from '../remote';
 import {PostCard} from './PostCard';
 
 export const renderPost = (post: Post): ReactElement => (

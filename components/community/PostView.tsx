@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {commentDraftSchema, type PostComment} from '../../models';
@@ -15,56 +14,49 @@ import {
   usePostQuery,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {
-  FailureBanner,
-  IconButton,
-  Page,
-  useLeaveGuard,
-  Words,
-} from '../generic';
+import {FormField, useCodecs, useEditForm} from '../forms';
+import {AppText, FailureBanner, IconButton, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {FormText} from './FormText';
+import {isGone, PagedList, QueryStatus} from '../remote';
 import {AuthorLink} from './Links';
-import {PagedList} from './Paging';
 import {PostCard} from './PostCard';
-import {isGone, QueryStatus} from './Remote';
 
 const renderComment = ({author, createdAt, text}: PostComment) => (
   <View>
     <View style={layout.row}>
       <AuthorLink author={author} at={createdAt} />
     </View>
-    <Words selectable style={styles.comment}>
+    <AppText selectable style={styles.comment}>
       {text}
-    </Words>
+    </AppText>
   </View>
 );
 
 const CommentForm = ({postId}: {postId: string}): ReactElement => {
   const {t} = useTranslation();
-  const {control, handleSubmit, getValues, reset, formState} = useForm({
-    defaultValues: {text: ''},
+  const form = useEditForm({
+    fields: {text: useCodecs().text(commentDraftSchema.shape.text)},
+    initial: {text: undefined},
   });
   const [comment, {isLoading, error}] = useCommentMutation();
   const draft = useDraftId();
-  const {question} = useLeaveGuard(formState.isDirty);
-  const send = handleSubmit(async ({text}) => {
-    if (!(await comment({postId, id: draft.idFor(text), text})).error) {
-      draft.sent();
-      // What was typed meanwhile is the start of the next comment.
-      if (getValues('text') === text) {
-        reset();
+  const send = () =>
+    form.submit(async ({values: {text}}) => {
+      if (!(await comment({postId, id: draft.idFor(text), text})).error) {
+        draft.sent();
+        // What was typed meanwhile is the start of the next comment.
+        if (form.draft().text.trim() === text) {
+          form.reset();
+        }
       }
-    }
-  });
+    });
   return (
     <>
       <FailureBanner failure={failureOf(error)} />
       <View style={styles.form}>
-        <FormText
-          control={control}
+        <FormField
+          form={form}
           name="text"
-          rule={commentDraftSchema.shape.text}
           label={t('community.comment.label')}
           returnKeyType="send"
           onSubmitEditing={() => send()}
@@ -77,7 +69,7 @@ const CommentForm = ({postId}: {postId: string}): ReactElement => {
           onPress={send}
         />
       </View>
-      {question}
+      {form.question}
     </>
   );
 };
@@ -98,11 +90,13 @@ export const PostView = ({route}: ScreenProps<'Post'>): ReactElement => {
         <PagedList
           query={comments}
           render={renderComment}
-          empty={<Words colour="muted">{t('community.comment.none')}</Words>}
+          empty={
+            <AppText colour="muted">{t('community.comment.none')}</AppText>
+          }
           header={
             <>
               <PostCard post={post} open />
-              <Words kind="section">{t('community.comment.title')}</Words>
+              <AppText kind="section">{t('community.comment.title')}</AppText>
             </>
           }
         />

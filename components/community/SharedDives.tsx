@@ -2,16 +2,20 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ListedDive, SharedDive, SharedDiveFilter} from '../../models';
+import type {
+  SharedDive,
+  SharedDiveFilter,
+  SharedDiveWithDiver,
+} from '../../models';
 import {useSharedDivesInfiniteQuery} from '../../store';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {EmptyState, Page, Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText, EmptyState, Page} from '../generic';
 import {DiveRow} from '../logbook/DiveRow';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {PhotoStrip} from '../photos';
+import {PagedList, Preview, previewSize} from '../remote';
 import {AuthorLink} from './Links';
-import {PagedList, Preview, previewSize} from './Paging';
 
 /** The species and the camera rigs of these photos, each once. */
 const tagLines = (t: TFunction, dive: SharedDive, keys: string[]): string[] => {
@@ -47,19 +51,19 @@ const GalleryRow = ({dive}: {dive: SharedDive}): ReactElement => {
   const format = useFormat();
   return (
     <View style={styles.album}>
-      {dive.siteName ? <Words kind="strong">{dive.siteName}</Words> : null}
-      <Words kind="small">{format.date(dive.startAt)}</Words>
+      {dive.siteName ? <AppText kind="strong">{dive.siteName}</AppText> : null}
+      <AppText kind="small">{format.date(dive.startAt)}</AppText>
       <DivePhotos dive={dive} />
       {tagLines(t, dive, dive.photoKeys).map(line => (
-        <Words key={line} kind="small">
+        <AppText key={line} kind="small">
           {line}
-        </Words>
+        </AppText>
       ))}
     </View>
   );
 };
 
-const withDiver = (dive: ListedDive): ReactElement => (
+const withDiver = (dive: SharedDiveWithDiver): ReactElement => (
   <View>
     <View style={layout.row}>
       <AuthorLink author={dive.diver} />
@@ -68,13 +72,15 @@ const withDiver = (dive: ListedDive): ReactElement => (
   </View>
 );
 
-const rows: Record<SharedDiveFilter['of'], (dive: ListedDive) => ReactElement> =
-  {
-    diver: dive => <SharedDiveRow dive={dive} />,
-    gallery: dive => <GalleryRow dive={dive} />,
-    spot: withDiver,
-    shop: withDiver,
-  };
+const rows: Record<
+  SharedDiveFilter['of'],
+  (dive: SharedDiveWithDiver) => ReactElement
+> = {
+  diver: dive => <SharedDiveRow dive={dive} />,
+  gallery: dive => <GalleryRow dive={dive} />,
+  spot: withDiver,
+  shop: withDiver,
+};
 
 type PreviewProps = {title: string; empty: string; filter: SharedDiveFilter};
 

@@ -15,7 +15,7 @@ import {
   useCommand,
 } from '../../store';
 import {layout, usePalette} from '../../stylesheets';
-import {Button, LinkRow, Page, Words} from '../generic';
+import {Button, LinkRow, Page, AppText} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {RadioBanner} from './RadioBanner';
 
@@ -62,7 +62,7 @@ export const AddDevice = ({
   return (
     <Page>
       <RadioBanner failure={failure ?? pairing.failure} />
-      <Words>{t('devices.scan.hint')}</Words>
+      <AppText>{t('devices.scan.hint')}</AppText>
       <View>
         {found.map(advert => (
           <LinkRow
@@ -70,18 +70,18 @@ export const AddDevice = ({
             icon="bluetooth"
             title={advert.name}
             onPress={() => pair(advert)}>
-            <Words kind="small" aria-live="polite">
+            <AppText kind="small" aria-live="polite">
               {t(`devices.scan.${stateOf(advert)}`)}
-            </Words>
+            </AppText>
           </LinkRow>
         ))}
       </View>
       {running ? (
         <View style={layout.row}>
           <ActivityIndicator color={accent} aria-hidden />
-          <Words colour="muted" style={layout.fill}>
+          <AppText colour="muted" style={layout.fill}>
             {t('devices.scan.running')}
-          </Words>
+          </AppText>
         </View>
       ) : (
         <Button

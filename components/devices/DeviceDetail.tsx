@@ -1,20 +1,18 @@
-import {type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   removeComputer,
+  selectComputerState,
   selectDevice,
   selectIsPushingTo,
-  selectNotes,
   useAppSelector,
   useCommand,
 } from '../../store';
 import {WarrantyStatus} from '../benefits/WarrantyStatus';
-import {DeleteButton} from '../common/DeleteButton';
-import {useFormat} from '../common/useFormat';
-import {LabelledRow, LinkRow, Page, Words} from '../generic';
+import {deviceName, useFormat} from '../format';
+import {AppText, DeleteButton, LabelledRow, LinkRow, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {deviceName} from './deviceName';
 import {HeldSetup} from './HeldSetup';
 
 export const DeviceDetail = ({
@@ -26,7 +24,7 @@ export const DeviceDetail = ({
   const {deviceId} = params;
   const device = useAppSelector(state => selectDevice(state, deviceId));
   const {reading, pending} = useAppSelector(state =>
-    selectNotes(state, deviceId),
+    selectComputerState(state, deviceId),
   );
   const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
   const removal = useCommand(removeComputer);
@@ -38,7 +36,7 @@ export const DeviceDetail = ({
   const battery = reading?.battery ?? null;
   return (
     <Page>
-      <Words kind="heading">{name}</Words>
+      <AppText kind="heading">{name}</AppText>
       <HeldSetup deviceId={deviceId} />
       <View>
         <LinkRow

@@ -2,11 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Device} from '../../models';
-import {selectNotes, selectPairedDevices, useAppSelector} from '../../store';
-import {useFormat} from '../common/useFormat';
-import {Button, EmptyState, LinkRow, Page, Section, Words} from '../generic';
+import {
+  selectComputerState,
+  selectPairedDevices,
+  useAppSelector,
+} from '../../store';
+import {deviceIcons, deviceName, useFormat} from '../format';
+import {AppText, Button, EmptyState, LinkRow, Page, Section} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {deviceIcons, deviceName} from './deviceName';
 import {HoldingNote} from './HoldingNote';
 import {RadioBanner} from './RadioBanner';
 
@@ -20,7 +23,7 @@ const DeviceRow = ({
   const {t} = useTranslation();
   const format = useFormat();
   const {reading, readAt, held} = useAppSelector(state =>
-    selectNotes(state, device.id),
+    selectComputerState(state, device.id),
   );
   const battery = reading?.battery ?? null;
   const {firmware, lastSyncAt} = device;
@@ -29,23 +32,23 @@ const DeviceRow = ({
       icon={deviceIcons[device.model]}
       title={deviceName(t, device)}
       onPress={onPress}>
-      <Words kind="small">
+      <AppText kind="small">
         {t('devices.vitals', {
           battery: battery === null ? '–' : format.amount(battery, 'percent'),
           firmware,
         })}
-      </Words>
-      <Words kind="small">
+      </AppText>
+      <AppText kind="small">
         {t('common.labelled', {
           label: t('devices.lastSync'),
           text: lastSyncAt ? format.dateTime(lastSyncAt) : t('common.never'),
         })}
-      </Words>
+      </AppText>
       <HoldingNote deviceId={device.id} />
       {held && readAt ? (
-        <Words kind="small">
+        <AppText kind="small">
           {t('devices.readAt', {when: format.dateTime(readAt)})}
-        </Words>
+        </AppText>
       ) : null}
     </LinkRow>
   );
@@ -73,13 +76,13 @@ export const DeviceList = ({
           icon="cylinder"
           title={t('profiles.title')}
           onPress={() => navigation.navigate('Profiles')}>
-          <Words kind="small">{t('devices.profilesHint')}</Words>
+          <AppText kind="small">{t('devices.profilesHint')}</AppText>
         </LinkRow>
         <LinkRow
           icon="play"
           title={t('devices.simulator')}
           onPress={() => navigation.navigate('Simulator')}>
-          <Words kind="small">{t('devices.simulatorHint')}</Words>
+          <AppText kind="small">{t('devices.simulatorHint')}</AppText>
         </LinkRow>
       </View>
       {paired ? (

@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   readComputer,
+  selectComputerState,
   selectLinkPhase,
-  selectNotes,
   useAppSelector,
   useCommand,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Banner, IconButton, Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText, Banner, IconButton} from '../generic';
 import {RadioBanner} from './RadioBanner';
 
 /** Reads the computer as its screen opens, and says how old the figures shown are. */
@@ -19,7 +19,7 @@ export const FreshReading = ({deviceId}: {deviceId: string}): ReactElement => {
   const format = useFormat();
   const {run, busy, failure} = useCommand(readComputer);
   const {readAt, reading} = useAppSelector(state =>
-    selectNotes(state, deviceId),
+    selectComputerState(state, deviceId),
   );
   const searching = useAppSelector(
     state => selectLinkPhase(state, deviceId) === 'scanning',
@@ -31,15 +31,15 @@ export const FreshReading = ({deviceId}: {deviceId: string}): ReactElement => {
     <View style={layout.tight}>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <Words kind="small">
+          <AppText kind="small">
             {readAt
               ? t('devices.readAt', {when: format.dateTime(readAt)})
               : t('push.notReadYet')}
-          </Words>
+          </AppText>
           {busy && (
-            <Words kind="label">
+            <AppText kind="label">
               {t(searching ? 'devices.searching' : 'devices.reading')}
-            </Words>
+            </AppText>
           )}
         </View>
         <IconButton

@@ -4,18 +4,17 @@ import {View} from 'react-native';
 import {mismatchIn, readSlots} from '../../diving';
 import type {Outcome} from '../../models';
 import {
+  selectComputerState,
   selectIsPushing,
   selectIsPushingTo,
-  selectNotes,
   useAppSelector,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Button, LabelledRow, Section, Words} from '../generic';
+import {slotText, useFormat} from '../format';
+import {AppText, Button, LabelledRow, Section} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 import {OutcomeReport} from '../push/OutcomeReport';
 import {useStartPush} from '../push/useStartPush';
-import {slotText} from '../settings/settingText';
 import {FreshReading} from './FreshReading';
 import {HoldingNote} from './HoldingNote';
 
@@ -25,7 +24,7 @@ export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
   const format = useFormat();
   const navigation = useAppNavigation();
   const start = useStartPush();
-  const notes = useAppSelector(state => selectNotes(state, deviceId));
+  const notes = useAppSelector(state => selectComputerState(state, deviceId));
   const {reading, unconfirmed, undo} = notes;
   // A standing mismatch matters more than how any later attempt ended.
   const differences = unconfirmed ? [] : mismatchIn(notes);
@@ -79,7 +78,7 @@ export const HeldSetup = ({deviceId}: {deviceId: string}): ReactElement => {
       )}
       {lastOutcome && lastOutcome.kind !== 'verified' && !sending && (
         <>
-          <Words kind="strong">{t('devices.lastWrite')}</Words>
+          <AppText kind="strong">{t('devices.lastWrite')}</AppText>
           <OutcomeReport outcome={lastOutcome} />
         </>
       )}

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {holdingOf, type Holding} from '../../diving';
 import {
   selectIsPushingTo,
-  selectNotes,
+  selectComputerState,
   selectProfile,
   useAppSelector,
 } from '../../store';
-import {Note, Words, type Tone} from '../generic';
+import {Note, AppText, type Tone} from '../generic';
 
 const tones: Record<Exclude<Holding, 'none'>, Tone> = {
   inDoubt: 'danger',
@@ -20,7 +20,7 @@ const tones: Record<Exclude<Holding, 'none'>, Tone> = {
 /** Which profile a computer holds, and how far. */
 export const HoldingNote = ({deviceId}: {deviceId: string}): ReactElement => {
   const {t} = useTranslation();
-  const notes = useAppSelector(state => selectNotes(state, deviceId));
+  const notes = useAppSelector(state => selectComputerState(state, deviceId));
   const profile = useAppSelector(state =>
     selectProfile(state, notes.held?.profileId),
   );
@@ -28,9 +28,9 @@ export const HoldingNote = ({deviceId}: {deviceId: string}): ReactElement => {
   const holding = holdingOf(notes, profile);
   if (sending || holding === 'none') {
     return (
-      <Words kind="small">
+      <AppText kind="small">
         {t(sending ? 'settings.status.sending' : 'devices.holding.none')}
-      </Words>
+      </AppText>
     );
   }
   return (

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BlueStack, Stack} from '../navigation/Stack';
 import {profileScreens} from '../profiles';
-import {ComputerSettings} from '../settings/ComputerSettings';
 import {AddDevice} from './AddDevice';
+import {ComputerSettings} from './ComputerSettings';
 import {DeviceDetail} from './DeviceDetail';
 import {DeviceList} from './DeviceList';
 

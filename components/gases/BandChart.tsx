@@ -19,7 +19,7 @@ import {
 } from '../../diving';
 import type {Mix} from '../../models';
 import {chartFont, usePalette} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
 
 export type Column = {mix: Mix; band: GasBand | null};
 

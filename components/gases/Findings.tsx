@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Finding} from '../../models';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
 import {Banner} from '../generic';
 import {findingText} from './findingText';
 

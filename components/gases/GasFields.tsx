@@ -7,8 +7,8 @@ import {
   type MixNeed,
 } from '../../diving';
 import type {Finding, Gas, Mix} from '../../models';
-import {useFormat} from '../common/useFormat';
-import {Banner, useSteadyCallback} from '../generic';
+import {useFormat} from '../format';
+import {Banner, useStableCallback} from '../generic';
 import {Findings} from './Findings';
 import {GasFigures} from './GasFigures';
 import {GasInputs} from './GasInputs';
@@ -43,15 +43,15 @@ export const GasFields = ({
     depthM: number;
   } | null>(null);
 
-  const change = useSteadyCallback((changed: Partial<Gas>) => {
+  const change = useStableCallback((changed: Partial<Gas>) => {
     setUnreached(null);
     onChange(index, {...gas, ...changed});
   });
   // A switch depth belongs to the mix that it was chosen for.
-  const onMix = useSteadyCallback((mix: Mix) =>
+  const onMix = useStableCallback((mix: Mix) =>
     change({...mix, modLimitM: undefined}),
   );
-  const onBest = useSteadyCallback((kind: BestKind) => {
+  const onBest = useStableCallback((kind: BestKind) => {
     const mix =
       need && gas.role !== 'deco' && proposers[kind]({...need, role: gas.role});
     if (mix) {

@@ -3,13 +3,13 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {GasReport} from '../../diving';
-import {useFormat} from '../common/useFormat';
-import {Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText} from '../generic';
 
 const Figure = memo(({label, value}: {label: string; value: string | null}) => (
   <View accessible style={styles.figure}>
-    <Words kind="label">{label}</Words>
-    <Words kind="strong">{value ?? '–'}</Words>
+    <AppText kind="label">{label}</AppText>
+    <AppText kind="strong">{value ?? '–'}</AppText>
   </View>
 ));
 

@@ -11,10 +11,10 @@ import {
 } from '../../diving';
 import {plannedDepthRangeM, type Gas} from '../../models';
 import {layout} from '../../stylesheets';
-import {MixFields, type MixText} from '../common/MixFields';
-import {useFormat} from '../common/useFormat';
-import {useTyped} from '../common/useTyped';
-import {Banner, NumberField, useSteadyCallback} from '../generic';
+import {useFormat} from '../format';
+import {Banner, NumberField, useStableCallback} from '../generic';
+import {MixFields, type MixText} from './MixFields';
+import {useTyped} from './useTyped';
 
 type Props = {
   index: number;
@@ -48,13 +48,14 @@ export const GasInputs = memo(
       min: 0,
       max: maxDepthIn(units, plannedDepthRangeM.max),
     };
+    const {fault} = readNumber(limitText, limitRule);
     const limitMessage =
-      gas.modLimitM === undefined
-        ? null
-        : format.typingFault(readNumber(limitText, limitRule).fault, limitRule);
+      gas.modLimitM !== undefined && fault
+        ? format.typingFault(fault, limitRule)
+        : null;
     const label = t('gas.figures.mod');
 
-    const onMixText = useSteadyCallback(
+    const onMixText = useStableCallback(
       ({role = gas.role, ...typed}: Partial<MixText>) => {
         const text = {...mixText, ...typed};
         const {o2, he} = readMix(text.o2, text.he);
@@ -63,7 +64,7 @@ export const GasInputs = memo(
         onChange({...mix, role});
       },
     );
-    const onLimitText = useSteadyCallback((text: string) => {
+    const onLimitText = useStableCallback((text: string) => {
       const typed = readNumber(text, limitRule);
       const typedM = typed.fault ? NaN : maxDepthToMetres(units, typed.value);
       const modLimitM = typed.fault === 'empty' ? undefined : typedM;

@@ -4,8 +4,8 @@ import {ScrollView} from 'react-native';
 import {standardMixes} from '../../diving';
 import type {Mix} from '../../models';
 import {layout, radius, themed} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Touchable, Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText, Touchable} from '../generic';
 
 export type BestKind = 'nitrox' | 'trimix';
 
@@ -41,9 +41,9 @@ export const MixShortcuts = memo(({onMix, onBest}: Props): ReactElement => {
       contentContainerStyle={styles.strip}>
       {shortcuts.map(({label, onPress}) => (
         <Touchable key={label} onPress={onPress} style={styles.shortcut}>
-          <Words kind="label" style={styles.text}>
+          <AppText kind="label" style={styles.text}>
             {label}
-          </Words>
+          </AppText>
         </Touchable>
       ))}
     </ScrollView>

@@ -1,7 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {Finding} from '../../models';
-import type {Format} from '../common/format';
-import {settingName, settingText} from '../settings/settingText';
+import {settingName, settingText, type Format} from '../format';
 
 /** A finding in words: the gas, the numbers and the way out. */
 export const findingText = (

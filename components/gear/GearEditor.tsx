@@ -1,8 +1,7 @@
-import {useState, type ReactElement} from 'react';
-import {useController} from 'react-hook-form';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {gearTypes} from '../../diving';
-import {gearLimits, type GearItem} from '../../models';
+import {blankGear, gearTypes, type NumberRule} from '../../diving';
+import {gearItemSchema, gearLimits} from '../../models';
 import {
   removeGear,
   saveGearEdit,
@@ -10,102 +9,110 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
-import {DateField} from '../common/DateField';
-import {DeleteButton} from '../common/DeleteButton';
-import {SaveFooter} from '../common/SaveFooter';
-import {useDraftForm, useTextBinding} from '../common/useDraftForm';
-import {useFormat} from '../common/useFormat';
-import {Choice, NumberField, Page, TextField, useLeaveGuard} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
-import {draftOfGear, readGearDraft, type GearDraft} from './gearDraft';
+import {
+  asIs,
+  DateField,
+  FormChoice,
+  FormField,
+  FormScreen,
+  optional,
+  useCodecs,
+  useEditForm,
+} from '../forms';
+import {DeleteButton} from '../generic';
+import type {ScreenProps} from '../navigation';
+import {knownType} from './gearName';
+
+const intervalRule: NumberRule = {
+  unit: 'months',
+  min: 1,
+  max: gearLimits.intervalMonths,
+  decimals: 0,
+};
 
 export const GearEditor = ({
   route,
   navigation,
 }: ScreenProps<'GearEditor'>): ReactElement => {
   const {t} = useTranslation();
-  const format = useFormat();
+  const codecs = useCodecs();
   const gearId = route.params?.gearId;
-  const [saved] = useState(
-    useAppSelector(state => selectGearById(state)[gearId ?? '']),
-  );
+  const saved = useAppSelector(state => selectGearById(state)[gearId ?? '']);
   const save = useCommand(saveGearEdit);
   const removal = useCommand(removeGear);
-  const {control, handleSubmit, formState} = useDraftForm<
-    GearDraft,
-    Partial<GearItem>
-  >(
-    wording => draftOfGear(wording, saved),
-    (wording, draft, opened) =>
-      readGearDraft(wording, draft, saved ? opened : null),
-  );
-  const {field: type} = useController({control, name: 'type'});
-  const {question, leave} = useLeaveGuard(formState.isDirty);
-  const close = (): void => leave(navigation.goBack);
-  const submit = handleSubmit(async changes => {
-    if ((await save.run({gearId, changes})).ok) {
-      close();
-    }
+  const {shape} = gearItemSchema;
+  const date = optional(codecs.date({needsYear: true}));
+  const form = useEditForm({
+    fields: {
+      type: asIs<string>(),
+      brand: codecs.text(shape.brand),
+      model: codecs.text(shape.model),
+      serial: codecs.text(shape.serial),
+      purchasedAt: date,
+      serviceIntervalMonths: optional(codecs.number(intervalRule)),
+      lastServiceAt: date,
+      notes: codecs.text(shape.notes),
+    },
+    initial: saved ? {...saved, type: knownType(saved)} : blankGear,
+    check: ({serviceIntervalMonths, purchasedAt, lastServiceAt}) => ({
+      lastServiceAt:
+        serviceIntervalMonths !== null &&
+        !purchasedAt &&
+        !lastServiceAt &&
+        t('gear.needsDate'),
+    }),
   });
-  const naming = {autoCorrect: false, maxLength: gearLimits.nameLength};
+  const close = (): void => form.leave(navigation.goBack);
 
   return (
-    <Page
-      footer={
-        <SaveFooter
-          errors={formState.errors}
-          failure={save.failure}
-          busy={save.busy}
-          onSave={submit}
-        />
+    <FormScreen
+      form={form}
+      busy={save.busy}
+      failure={save.failure}
+      onSubmit={async ({changes}) =>
+        (await save.run({gearId, changes})).ok && close()
       }>
-      <Choice
+      <FormChoice
+        form={form}
+        name="type"
         label={t('gear.fields.type')}
-        options={gearTypes.map(value => ({
-          value,
-          label: t(`gear.types.${value}`),
-        }))}
-        value={type.value}
-        onChange={type.onChange}
+        values={gearTypes}
+        labelOf={type => t(`gear.types.${type}`)}
       />
-      <TextField
-        label={t('gear.fields.brand')}
-        {...naming}
-        {...useTextBinding(control, 'brand')}
-      />
-      <TextField
-        label={t('gear.fields.model')}
-        {...naming}
-        {...useTextBinding(control, 'model')}
-      />
-      <TextField
-        label={t('gear.fields.serial')}
-        autoCapitalize="characters"
-        {...naming}
-        {...useTextBinding(control, 'serial')}
-      />
+      {(['brand', 'model', 'serial'] as const).map(name => (
+        <FormField
+          key={name}
+          form={form}
+          name={name}
+          label={t(`gear.fields.${name}`)}
+          autoCorrect={false}
+          autoCapitalize={name === 'serial' ? 'characters' : undefined}
+        />
+      ))}
       <DateField
         needsYear
+        form={form}
+        name="purchasedAt"
         label={t('gear.fields.purchasedAt')}
-        {...useTextBinding(control, 'purchasedAt', ['lastServiceAt'])}
       />
-      <NumberField
+      <FormField
+        form={form}
+        name="serviceIntervalMonths"
         label={t('gear.fields.interval')}
-        unit={format.unit('months')}
         hint={t('gear.intervalHint')}
-        {...useTextBinding(control, 'interval', ['lastServiceAt'])}
       />
       <DateField
         needsYear
         recent
+        form={form}
+        name="lastServiceAt"
         label={t('gear.fields.lastServiceAt')}
-        {...useTextBinding(control, 'lastServiceAt')}
       />
-      <TextField
-        label={t('gear.fields.notes')}
+      <FormField
         multiline
-        maxLength={gearLimits.notesLength}
-        {...useTextBinding(control, 'notes')}
+        form={form}
+        name="notes"
+        label={t('gear.fields.notes')}
       />
       {gearId && (
         <DeleteButton
@@ -117,7 +124,6 @@ export const GearEditor = ({
           onDeleted={close}
         />
       )}
-      {question}
-    </Page>
+    </FormScreen>
   );
 };

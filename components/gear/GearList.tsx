@@ -11,7 +11,7 @@ import {
   useCommand,
 } from '../../store';
 import {gutter} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
 import {
   Button,
   ConfirmSheet,
@@ -20,7 +20,7 @@ import {
   Page,
 } from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {gearName} from './gearDraft';
+import {gearName} from './gearName';
 import {GearRow} from './GearRow';
 import {useToday} from './useToday';
 

@@ -5,9 +5,9 @@ import type {IconName} from '../../assets/icons';
 import type {GearType, ServiceState} from '../../diving';
 import type {GearItem} from '../../models';
 import {layout, themed} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Button, Icon, Pill, Touchable, Words} from '../generic';
-import {gearName, knownType} from './gearDraft';
+import {useFormat} from '../format';
+import {AppText, Button, Icon, Pill, Touchable} from '../generic';
+import {gearName, knownType} from './gearName';
 
 const typeIcons: Record<GearType, IconName> = {
   regulator: 'regulator',
@@ -47,12 +47,12 @@ export const GearRow = ({
       <Touchable onPress={onPress} style={styles.summary}>
         <Icon name={typeIcons[type]} size={iconSize} />
         <View style={styles.lines}>
-          {name !== typeName && <Words kind="label">{typeName}</Words>}
-          <Words kind="strong">{name}</Words>
+          {name !== typeName && <AppText kind="label">{typeName}</AppText>}
+          <AppText kind="strong">{name}</AppText>
           {item.serial !== '' && (
-            <Words kind="small">
+            <AppText kind="small">
               {t('gear.serial', {serial: item.serial})}
-            </Words>
+            </AppText>
           )}
           {service && (
             <View style={layout.wrap}>
@@ -62,7 +62,7 @@ export const GearRow = ({
                   text={t(`gear.${service.status}`)}
                 />
               )}
-              <Words
+              <AppText
                 kind="small"
                 colour={tones[service.status]}
                 style={layout.shrink}>
@@ -74,7 +74,7 @@ export const GearRow = ({
                     date: format.date(service.dueAt),
                   },
                 )}
-              </Words>
+              </AppText>
             </View>
           )}
         </View>

@@ -4,7 +4,7 @@ import {AccessibilityInfo, Platform, View} from 'react-native';
 import type {FailureCode} from '../../models';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
 import {Icon} from './Icon';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 export type Tone = 'info' | 'success' | 'caution' | 'danger';
 
@@ -34,12 +34,12 @@ export const Note = ({tone, text, strong}: NoteProps): ReactElement => {
   return (
     <View style={styles.note}>
       <Icon name={tone} size={strong ? 22 : 18} color={usePalette()[colour]} />
-      <Words
+      <AppText
         kind={strong ? 'strong' : 'small'}
         colour={colour}
         style={layout.fill}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 };
@@ -65,7 +65,7 @@ export const Banner = memo(
         aria-live={announced ? 'polite' : undefined}
         style={[styles.banner, styles[tone]]}>
         <Note tone={tone} text={title ?? text} strong={Boolean(title)} />
-        {title ? <Words>{text}</Words> : null}
+        {title ? <AppText>{text}</AppText> : null}
         {children}
       </View>
     );

@@ -4,7 +4,7 @@ import type {IconName} from '../../assets/icons';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 /** `onBrand` and `onBrandPlain` are for the blue screens. */
 const textColours = {
@@ -53,13 +53,13 @@ export const Button = memo(
         ) : (
           icon && <Icon name={icon} size={20} color={color} />
         )}
-        <Words
+        <AppText
           kind="strong"
           colour={textColours[kind]}
           centred
           style={layout.shrink}>
           {label}
-        </Words>
+        </AppText>
       </Touchable>
     );
   },

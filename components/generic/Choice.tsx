@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {layout, radius, themed} from '../../stylesheets';
 import {Touchable} from './Touchable';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 export type Option<Value> = {value: Value; label: string};
 
@@ -26,7 +26,7 @@ export const Choice = <Value,>({
   const styles = useStyles();
   return (
     <View style={layout.tight}>
-      {!bare && <Words kind="label">{label}</Words>}
+      {!bare && <AppText kind="label">{label}</AppText>}
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option, index) => {
           const chosen = option.value === value;
@@ -37,12 +37,12 @@ export const Choice = <Value,>({
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
               style={[styles.option, chosen && styles.chosen]}>
-              <Words
+              <AppText
                 centred
                 colour={chosen ? 'onBrand' : 'text'}
                 style={[styles.text, chosen && styles.chosenText]}>
                 {option.label}
-              </Words>
+              </AppText>
             </Touchable>
           );
         })}

@@ -4,16 +4,16 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import {usePalette} from '../../stylesheets';
 import {Icon} from './Icon';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 type Props = {icon: IconName; text: string; children?: ReactNode};
 
 export const EmptyState = ({icon, text, children}: Props): ReactElement => (
   <View style={styles.empty}>
     <Icon name={icon} size={56} color={usePalette().muted} />
-    <Words colour="muted" centred style={styles.text}>
+    <AppText colour="muted" centred style={styles.text}>
       {text}
-    </Words>
+    </AppText>
     {children}
   </View>
 );

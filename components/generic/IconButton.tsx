@@ -11,6 +11,7 @@ type Props = {
   /** `onBrand` in a header. */
   colour?: 'accent' | 'danger' | 'onBrand' | 'onScrim';
   disabled?: boolean;
+  repeatable?: boolean;
 };
 
 export const IconButton = ({
@@ -18,11 +19,11 @@ export const IconButton = ({
   label,
   onPress,
   colour = 'accent',
-  disabled,
+  ...props
 }: Props): ReactElement => (
   <Touchable
     aria-label={label}
-    disabled={disabled}
+    {...props}
     onPress={() => onPress()}
     style={layout.centred}>
     <Icon name={icon} color={usePalette()[colour]} />

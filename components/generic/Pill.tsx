@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, themed} from '../../stylesheets';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 type Props = {text: string; tone?: 'brand' | 'success' | 'caution' | 'danger'};
 
@@ -10,12 +10,12 @@ export const Pill = ({text, tone = 'brand'}: Props): ReactElement => {
   const styles = useStyles();
   return (
     <View style={[styles.pill, styles[tone]]}>
-      <Words
+      <AppText
         kind="small"
         colour={tone === 'brand' ? 'onBrand' : tone}
         style={styles.text}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 };

@@ -4,7 +4,7 @@ import type {IconName} from '../../assets/icons';
 import {layout, themed, usePalette} from '../../stylesheets';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 /** A blue label and its value, between hairlines. */
 export const LabelledRow = ({
@@ -17,10 +17,10 @@ export const LabelledRow = ({
   const styles = useStyles();
   return (
     <View accessible style={[styles.row, styles.labelled]}>
-      <Words colour="accent" style={layout.shrink}>
+      <AppText colour="accent" style={layout.shrink}>
         {label}
-      </Words>
-      <Words style={styles.value}>{value}</Words>
+      </AppText>
+      <AppText style={styles.value}>{value}</AppText>
     </View>
   );
 };
@@ -45,7 +45,7 @@ export const LinkRow = ({
     <Touchable onPress={() => onPress()} style={styles.row}>
       {icon && <Icon name={icon} size={children ? 36 : 24} />}
       <View style={styles.lines}>
-        <Words kind="strong">{title}</Words>
+        <AppText kind="strong">{title}</AppText>
         {children}
       </View>
       <Icon name="next" size={20} />
@@ -78,7 +78,7 @@ export const CheckRow = ({
         {checked && <Icon name="check" size={20} color={onBrand} />}
       </View>
       <View style={styles.lines}>
-        <Words>{label}</Words>
+        <AppText>{label}</AppText>
         {children}
       </View>
     </Touchable>

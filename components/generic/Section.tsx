@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 type Props = {title: string; children: ReactNode};
 
 export const Section = ({title, children}: Props): ReactElement => (
   <View style={styles.section}>
-    <Words kind="section">{title}</Words>
+    <AppText kind="section">{title}</AppText>
     {children}
   </View>
 );

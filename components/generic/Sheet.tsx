@@ -1,12 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Pressable, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {gutter, layout, radius, themed} from '../../stylesheets';
+import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
-import {Words} from './Words';
+import {isSecondTap} from './Touchable';
 
 const orientations: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
 
@@ -35,16 +36,23 @@ export const Sheet = ({
       aria-label={title}
       animationInTiming={180}
       backdropOpacity={0.55}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={event => isSecondTap(event) || onClose()}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onClose}
       style={styles.modal}>
       {/* The modal's own keyboard handling is for iOS alone. */}
       <KeyboardAvoidingView behavior="padding" style={styles.holder}>
         <View style={[styles.sheet, {paddingBottom: insets.bottom + 10}]}>
           <View style={styles.head}>
-            <Words kind="section" style={layout.fill}>
+            <AppText kind="section" style={layout.fill}>
               {title}
-            </Words>
+            </AppText>
             <IconButton
               icon="close"
               label={t('common.close')}
@@ -104,7 +112,7 @@ export const ConfirmSheet = ({
           <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         </>
       }>
-      <Words>{text}</Words>
+      <AppText>{text}</AppText>
       {children}
     </Sheet>
   );
@@ -112,6 +120,7 @@ export const ConfirmSheet = ({
 
 const useStyles = themed(palette => ({
   modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: palette.scrim},
   holder: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   sheet: {
     alignSelf: 'center',

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {layout, usePalette} from '../../stylesheets';
 import {Icon} from './Icon';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 type Props = {
   names: string[];
@@ -17,13 +17,13 @@ export const Steps = ({names, current, waiting}: Props): ReactElement => {
   const {onBrand} = usePalette();
   return (
     <View style={styles.steps}>
-      <Words colour="onBrand" aria-live="polite">
+      <AppText colour="onBrand" aria-live="polite">
         {t('common.step', {
           step: current + 1,
           steps: names.length,
           name: names[current] ?? '',
         })}
-      </Words>
+      </AppText>
       {names.map((name, step) => (
         <View key={name} style={layout.row}>
           {step === current && !waiting ? (
@@ -38,12 +38,12 @@ export const Steps = ({names, current, waiting}: Props): ReactElement => {
               color={onBrand}
             />
           )}
-          <Words
+          <AppText
             kind={step === current ? 'strong' : 'body'}
             colour="onBrand"
             style={layout.fill}>
             {name}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

@@ -16,7 +16,7 @@ import {
   usePalette,
 } from '../../stylesheets';
 import {Banner} from './Banner';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -56,7 +56,7 @@ export const TextField = memo(
           {minWidth: threeDigits * PixelRatio.getFontScale()},
           style,
         ]}>
-        <Words kind="label">{label}</Words>
+        <AppText kind="label">{label}</AppText>
         <View
           style={[
             styles.frame,
@@ -79,15 +79,15 @@ export const TextField = memo(
             {...input}
           />
           {unit ? (
-            <Words kind="small" style={styles.unit}>
+            <AppText kind="small" style={styles.unit}>
               {unit}
-            </Words>
+            </AppText>
           ) : null}
         </View>
         {typeof error === 'string' ? (
           <Banner tone="danger" text={error} />
         ) : null}
-        {hint && !error ? <Words kind="small">{hint}</Words> : null}
+        {hint && !error ? <AppText kind="small">{hint}</AppText> : null}
       </View>
     );
   },

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {layout, themed} from '../../stylesheets';
 import {Touchable} from './Touchable';
-import {Words} from './Words';
+import {AppText} from './AppText';
 
 type Props = {
   label: string;
@@ -26,9 +26,9 @@ export const Toggle = ({
       aria-label={spoken ?? label}
       onPress={() => onChange(!value)}
       style={layout.row}>
-      <Words colour="accent" style={layout.fill}>
+      <AppText colour="accent" style={layout.fill}>
         {label}
-      </Words>
+      </AppText>
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.knob, value && styles.knobOn]} />
       </View>

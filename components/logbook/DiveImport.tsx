@@ -9,13 +9,13 @@ import {
   useAppSelector,
   type DiveImport as ImportState,
 } from '../../store';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
 import {
+  AppText,
   Banner,
   Button,
   Page,
   Steps,
-  Words,
   SystemSettingsButton,
 } from '../generic';
 import type {ScreenProps} from '../navigation/routes';
@@ -34,7 +34,7 @@ const Rejected = ({
       title={t('diveImport.rejected', {count: dives.length})}
       text={t('diveImport.rejectedText')}>
       {dives.slice(0, mostListed).map(([key, {index, startAt, fault}]) => (
-        <Words key={key}>
+        <AppText key={key}>
           {t('diveImport.rejectedLine', {
             dive: startAt
               ? format.dateTime(startAt)
@@ -43,12 +43,12 @@ const Rejected = ({
                 : t('diveImport.byIndex', {index}),
             reason: t(`diveImport.faults.${fault}`),
           })}
-        </Words>
+        </AppText>
       ))}
       {dives.length > mostListed && (
-        <Words>
+        <AppText>
           {t('diveImport.rejectedMore', {number: dives.length - mostListed})}
-        </Words>
+        </AppText>
       )}
     </Banner>
   ) : null;
@@ -64,11 +64,11 @@ const Report = ({state}: {state: ImportState}): ReactElement => {
       <>
         <Steps names={names} current={current} />
         {step !== 'connect' && (
-          <Words colour="onBrand">
+          <AppText colour="onBrand">
             {expected !== null && expected >= received && expected > 0
               ? t('diveImport.receivedOf', {received, expected})
               : t('diveImport.received', {received})}
-          </Words>
+          </AppText>
         )}
       </>
     );
@@ -94,7 +94,9 @@ const Report = ({state}: {state: ImportState}): ReactElement => {
             name: names[current] ?? '',
           })}
           text={t(`failure.${outcome}`)}>
-          {added > 0 && <Words>{t('diveImport.kept', {count: added})}</Words>}
+          {added > 0 && (
+            <AppText>{t('diveImport.kept', {count: added})}</AppText>
+          )}
           {outcome === 'permissionDenied' && <SystemSettingsButton />}
         </Banner>
       )}
@@ -152,9 +154,9 @@ export const DiveImport = ({
           />
         </>
       }>
-      <Words kind="heading" colour="onBrand">
+      <AppText kind="heading" colour="onBrand">
         {t('diveImport.title')}
-      </Words>
+      </AppText>
       {state && <Report state={state} />}
     </Page>
   );

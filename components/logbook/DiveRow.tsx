@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Dive} from '../../models';
 import {layout, themed} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Pill, Touchable, Words} from '../generic';
-import {minutesText} from './diveText';
+import {minutesText, useFormat} from '../format';
+import {AppText, Pill, Touchable} from '../generic';
 import {DiveThumbnail} from './DiveThumbnail';
 
 type Props = {
@@ -33,26 +32,26 @@ export const DiveRow = memo(({dive, number, onPress}: Props): ReactElement => {
       <DiveThumbnail outlineM={dive.outlineM} number={number} />
       <View style={styles.lines}>
         <View style={styles.place}>
-          <Words kind="small">
+          <AppText kind="small">
             {format.dateTime(dive.startAt).replace(/ (?=[AP]M$)/, '\u00a0')}
-          </Words>
+          </AppText>
           {dive.source === 'simulated' && (
             <Pill tone="caution" text={t('logbook.practice')} />
           )}
           {(dive.siteName !== '' || dive.source !== 'simulated') && (
-            <Words
+            <AppText
               kind="strong"
               colour={dive.siteName ? 'text' : 'muted'}
               numberOfLines={2}>
               {dive.siteName || t('logbook.noSite')}
-            </Words>
+            </AppText>
           )}
         </View>
         <View style={styles.figures}>
-          <Words kind="strong" colour="accent">
+          <AppText kind="strong" colour="accent">
             {format.depth(dive.maxDepthM)}
-          </Words>
-          <Words>{minutesText(format, dive.durationSec)}</Words>
+          </AppText>
+          <AppText>{minutesText(format, dive.durationSec)}</AppText>
         </View>
       </View>
     </>

@@ -1,43 +1,67 @@
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {depthUnit} from '../../diving';
-import {diveLimits, diveSources} from '../../models';
+import {noFilter, type DiveFilter, type MixKind} from '../../diving';
+import {
+  diveLimits,
+  diveSchema,
+  diveSources,
+  type DiveSource,
+} from '../../models';
 import {layout} from '../../stylesheets';
-import {DateField} from '../common/DateField';
-import {useDraftForm, useTextBinding} from '../common/useDraftForm';
-import {useFormat} from '../common/useFormat';
-import {Button, Choice, NumberField, Sheet, TextField} from '../generic';
-import {noFilters, readFilters, type Filters} from './filterDraft';
+import {
+  asIs,
+  DateField,
+  FormChoice,
+  FormField,
+  optional,
+  useCodecs,
+  useEditForm,
+} from '../forms';
+import {Button, Sheet} from '../generic';
 
 const gasKinds = ['air', 'nitrox', 'trimix', 'heliox', 'oxygen'] as const;
 
 type Props = {
-  filters: Filters;
-  onApply: (filters: Filters) => void;
+  filter: DiveFilter;
+  onApply: (filter: DiveFilter) => void;
   onClose: () => void;
 };
 
 export const FilterSheet = ({
-  filters,
+  filter,
   onApply,
   onClose,
 }: Props): ReactElement => {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {control, handleSubmit} = useDraftForm(
-    () => filters.draft,
-    readFilters,
-  );
-  const {field: source} = useController({control, name: 'source'});
-  const {field: gas} = useController({control, name: 'gas'});
-  const any = {value: null, label: t('logbook.filters.any')};
-  const depth = {
-    keypad: 'decimal',
-    unit: format.unit(depthUnit(format.units)),
-    style: layout.column,
-  } as const;
+  const codecs = useCodecs();
+  const depth = optional(codecs.depth({min: 0, max: diveLimits.depthM}));
+  const form = useEditForm({
+    asksBeforeLeaving: false,
+    initial: {...noFilter, ...filter},
+    fields: {
+      source: asIs<DiveSource | null>(),
+      fromDate: optional(codecs.date()),
+      toDate: optional(codecs.date({allowFuture: true})),
+      site: optional(codecs.text(diveSchema.shape.siteName)),
+      minDepthM: depth,
+      maxDepthM: depth,
+      gas: asIs<MixKind | null>(),
+    },
+    check: ({fromDate, toDate, minDepthM, maxDepthM}) => ({
+      toDate:
+        toDate !== null &&
+        toDate < (fromDate ?? '') &&
+        t('logbook.filters.datesReversed'),
+      maxDepthM:
+        maxDepthM !== null &&
+        maxDepthM < (minDepthM ?? 0) &&
+        t('logbook.filters.depthsReversed'),
+    }),
+  });
+  const any = t('logbook.filters.any');
+  const half = {form, style: layout.column};
+
   return (
     <Sheet
       title={t('logbook.filters.title')}
@@ -46,69 +70,55 @@ export const FilterSheet = ({
         <View style={layout.columns}>
           <Button
             label={t('logbook.filters.clear')}
-            onPress={() => onApply(noFilters)}
+            onPress={() => onApply(noFilter)}
             style={layout.grow}
           />
           <Button
             kind="main"
             label={t('logbook.filters.apply')}
-            onPress={handleSubmit(read => onApply(read))}
+            onPress={() => form.submit(({values}) => onApply(values))}
             style={layout.grow}
           />
         </View>
       }>
-      <Choice
+      <FormChoice
+        form={form}
+        name="source"
         label={t('logbook.fields.source')}
-        options={[
-          any,
-          ...diveSources.map(value => ({
-            value,
-            label: t(`logbook.sources.${value}`),
-          })),
-        ]}
-        value={source.value}
-        onChange={source.onChange}
+        values={[null, ...diveSources]}
+        labelOf={source => (source ? t(`logbook.sources.${source}`) : any)}
       />
       <View style={layout.columns}>
         <DateField
+          {...half}
+          name="fromDate"
           label={t('logbook.filters.fromDate')}
-          style={layout.column}
-          {...useTextBinding(control, 'fromDate')}
         />
         <DateField
+          {...half}
+          name="toDate"
           label={t('logbook.filters.toDate')}
-          style={layout.column}
-          {...useTextBinding(control, 'toDate')}
         />
       </View>
-      <TextField
-        label={t('logbook.fields.site')}
-        maxLength={diveLimits.nameLength}
-        {...useTextBinding(control, 'site')}
-      />
+      <FormField form={form} name="site" label={t('logbook.fields.site')} />
       <View style={layout.columns}>
-        <NumberField
+        <FormField
+          {...half}
+          name="minDepthM"
           label={t('logbook.filters.minDepth')}
-          {...depth}
-          {...useTextBinding(control, 'minDepth')}
         />
-        <NumberField
+        <FormField
+          {...half}
+          name="maxDepthM"
           label={t('logbook.filters.maxDepth')}
-          {...depth}
-          {...useTextBinding(control, 'maxDepth')}
         />
       </View>
-      <Choice
+      <FormChoice
+        form={form}
+        name="gas"
         label={t('logbook.filters.gas')}
-        options={[
-          any,
-          ...gasKinds.map(value => ({
-            value,
-            label: t(`logbook.filters.gases.${value}`),
-          })),
-        ]}
-        value={gas.value}
-        onChange={gas.onChange}
+        values={[null, ...gasKinds]}
+        labelOf={gas => (gas ? t(`logbook.filters.gases.${gas}`) : any)}
       />
     </Sheet>
   );

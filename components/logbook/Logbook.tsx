@@ -2,7 +2,6 @@ import {FlashList} from '@shopify/flash-list';
 import {
   useCallback,
   useDeferredValue,
-  useEffect,
   useLayoutEffect,
   useMemo,
   useState,
@@ -10,7 +9,13 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {findDives, prepareSearch} from '../../diving';
+import {
+  countFilters,
+  findDives,
+  noFilter,
+  prepareSearch,
+  type DiveFilter,
+} from '../../diving';
 import {diveLimits} from '../../models';
 import {
   selectDiveNumbers,
@@ -21,20 +26,18 @@ import {
   useAppSelector,
 } from '../../store';
 import {gutter, layout, themed} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
+import {totalTimeText, useFormat} from '../format';
 import {
+  AppText,
   Button,
   EmptyState,
   IconButton,
   Loading,
   Page,
   TextField,
-  Words,
 } from '../generic';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {DiveRow} from './DiveRow';
-import {totalTimeText} from './diveText';
-import {countFilters, noFilters} from './filterDraft';
 import {FilterSheet} from './FilterSheet';
 import {GuestOffer} from './GuestOffer';
 
@@ -57,9 +60,9 @@ const TotalsBar = ({found}: {found: number | null}): ReactElement => {
       : t('logbook.found', {count: found}));
   return (
     <View style={styles.totals}>
-      <Words aria-live="polite" style={layout.fill}>
+      <AppText aria-live="polite" style={layout.fill}>
         {summary ?? t('logbook.readingOlder')}
-      </Words>
+      </AppText>
       <Button
         kind="quiet"
         icon="chart"
@@ -81,17 +84,16 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
   const numbers = useAppSelector(selectDiveNumbers);
   const complete = useAppSelector(selectRecordsComplete);
   const [typed, setTyped] = useState('');
-  const [filters, setFilters] = useState(noFilters);
+  const [filter, setFilter] = useState<DiveFilter>(noFilter);
   const {units} = useFormat();
-  // Their depths were typed in the old units.
-  useEffect(() => setFilters(noFilters), [units]);
+
   const [filtering, setFiltering] = useState(false);
   const query = useDeferredValue(typed).trim();
-  const active = countFilters(filters);
+  const active = countFilters(filter);
   const narrowed = active > 0 || query !== '';
   const found = useMemo(
-    () => (narrowed ? findDives(dives, filters.filter, query) : dives),
-    [dives, filters, narrowed, query],
+    () => (narrowed ? findDives(dives, filter, query, units) : dives),
+    [dives, filter, narrowed, query, units],
   );
   const open = useCallback(
     (diveId: string) => navigation.navigate('LoggedDive', {diveId}),
@@ -119,7 +121,7 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
           label={t('logbook.showAll')}
           onPress={() => {
             setTyped('');
-            setFilters(noFilters);
+            setFilter(noFilter);
           }}
         />
       </EmptyState>
@@ -175,10 +177,10 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
       <TotalsBar found={narrowed ? found.length : null} />
       {filtering && (
         <FilterSheet
-          filters={filters}
+          filter={filter}
           onClose={() => setFiltering(false)}
           onApply={applied => {
-            setFilters(applied);
+            setFilter(applied);
             setFiltering(false);
           }}
         />

@@ -1,9 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {inOpeningUnits} from '../common/useFormat';
-import {BlueStack, Stack} from '../navigation/Stack';
-import {Progress} from '../progress/Progress';
+import {inOpeningUnits} from '../format';
+import {Stack} from '../navigation/Stack';
 import {LoggedDive} from './detail/LoggedDive';
 import {DiveImport} from './DiveImport';
 import {DiveEditor} from './editor/DiveEditor';
@@ -11,7 +9,7 @@ import {Logbook} from './Logbook';
 
 const DiveEditorForm = inOpeningUnits(DiveEditor);
 
-const diveScreens = (t: TFunction): ReactElement => (
+export const diveScreens = (t: TFunction): ReactElement => (
   <Stack.Group>
     <Stack.Screen
       name="Logbook"
@@ -26,26 +24,13 @@ const diveScreens = (t: TFunction): ReactElement => (
         title: t(`logbook.editor.${route.params ? 'editTitle' : 'newTitle'}`),
       })}
     />
-    <Stack.Screen
-      name="Progress"
-      component={Progress}
-      options={{title: t('progress.title')}}
-    />
   </Stack.Group>
 );
 
-export const logbookScreens = (t: TFunction): ReactElement => (
-  <>
-    {diveScreens(t)}
-    <Stack.Screen
-      name="DiveImport"
-      component={DiveImport}
-      options={{headerShown: false, gestureEnabled: false}}
-    />
-  </>
+export const importScreens = (): ReactElement => (
+  <Stack.Screen
+    name="DiveImport"
+    component={DiveImport}
+    options={{headerShown: false, gestureEnabled: false}}
+  />
 );
-
-export const LogbookStack = (): ReactElement => {
-  const {t} = useTranslation();
-  return <BlueStack>{diveScreens(t)}</BlueStack>;
-};

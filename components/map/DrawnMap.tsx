@@ -13,14 +13,14 @@ import {
   touchTarget,
   usePalette,
 } from '../../stylesheets';
-import {Icon, Touchable, Words} from '../generic';
-import {Backdrop} from './Backdrop';
+import {Icon, Touchable, AppText} from '../generic';
+import {BaseMap} from './BaseMap';
 import {pinIcons, type MapProps} from './types';
 import {
-  confine,
+  clampViewport,
   dragged,
-  frame,
-  huddle,
+  fitViewport,
+  clusterPins,
   maxScale,
   minScale,
   toPoint,
@@ -81,7 +81,7 @@ const SizedMap = ({
     () =>
       moved
         ? {...moved, ...size}
-        : frame(chosen ? [chosen] : pins, size, openingSpanDegrees),
+        : fitViewport(chosen ? [chosen] : pins, size, openingSpanDegrees),
     [chosen, moved, pins, size],
   );
   useEffect(() => onCentreChange?.(view.centre), [onCentreChange, view]);
@@ -105,10 +105,10 @@ const SizedMap = ({
   };
 
   const chosenAt = chosen && toPoint(view, chosen);
-  const chosenInView = chosen && huddle(view, [chosen], 0).length > 0;
+  const chosenInView = chosen && clusterPins(view, [chosen], 0).length > 0;
   const zoom = (factor: number): void =>
     setMoved(
-      confine({
+      clampViewport({
         ...view,
         scale: view.scale * factor,
         centre: chosenInView ? chosen : view.centre,
@@ -117,9 +117,9 @@ const SizedMap = ({
 
   return (
     <>
-      <Backdrop view={view} />
+      <BaseMap view={view} />
       <View
-        style={styles.glass}
+        style={styles.touchLayer}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={event => {
@@ -130,7 +130,7 @@ const SizedMap = ({
         onResponderMove={pan}
         onResponderRelease={release}
       />
-      {huddle(view, pins, touchTarget).map(({x, y, items}) => {
+      {clusterPins(view, pins, touchTarget).map(({x, y, items}) => {
         const [pin] = items;
         const alone = items.length === 1;
         return (
@@ -140,7 +140,9 @@ const SizedMap = ({
               alone ? pin.title : t('map.group', {total: items.length})
             }
             onPress={() =>
-              alone ? onPinPress?.(pin) : setMoved(frame(items, size, 1e-6))
+              alone
+                ? onPinPress?.(pin)
+                : setMoved(fitViewport(items, size, 1e-6))
             }
             style={[styles.pin, {left: x, top: y}]}>
             <View
@@ -155,9 +157,9 @@ const SizedMap = ({
                   color={palette.onBrand}
                 />
               ) : (
-                <Words kind="strong" colour="onBrand">
+                <AppText kind="strong" colour="onBrand">
                   {items.length}
-                </Words>
+                </AppText>
               )}
             </View>
           </Touchable>
@@ -170,6 +172,7 @@ const SizedMap = ({
       )}
       <View style={styles.zoom}>
         <Touchable
+          repeatable
           aria-label={t('map.zoomIn')}
           disabled={view.scale >= maxScale}
           onPress={() => zoom(2.5)}
@@ -177,6 +180,7 @@ const SizedMap = ({
           <Icon name="plus" />
         </Touchable>
         <Touchable
+          repeatable
           aria-label={t('map.zoomOut')}
           disabled={view.scale <= minScale(view)}
           onPress={() => zoom(1 / 2.5)}
@@ -190,7 +194,7 @@ const SizedMap = ({
 
 const useStyles = themed(palette => ({
   sea: {flex: 1, overflow: 'hidden', backgroundColor: palette.panel},
-  glass: {
+  touchLayer: {
     position: 'absolute',
     inset: 0,
     ...Platform.select({web: {touchAction: 'none', userSelect: 'none'}}),

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Coordinates} from '../../models';
 import {radius, themed} from '../../stylesheets';
-import {Button, Words} from '../generic';
+import {Button, AppText} from '../generic';
 import {DrawnMap} from './DrawnMap';
 import {lacksMapKey, SystemMap} from './SystemMap';
 import type {Pin} from './types';
 import {useDegrees} from './useDegrees';
-import {boundsOf, tidyPosition} from './viewport';
+import {boundsOf, roundPosition} from './viewport';
 
 type Props = {
   value: Coordinates | null;
@@ -31,7 +31,7 @@ export const PositionPicker = ({
   const degrees = useDegrees();
   const centre = useRef<Coordinates | null>(null);
   const choose = (position: Coordinates): void =>
-    onChange(tidyPosition(position));
+    onChange(roundPosition(position));
   return (
     <View style={styles.picker}>
       <View style={styles.frame}>
@@ -45,14 +45,14 @@ export const PositionPicker = ({
           }}
         />
       </View>
-      <Words kind="small" aria-live="polite">
+      <AppText kind="small" aria-live="polite">
         {value
           ? t('map.chosen', {
               latitude: degrees.lat(value.lat),
               longitude: degrees.lng(value.lng),
             })
           : t('map.choose')}
-      </Words>
+      </AppText>
       <Button
         kind="quiet"
         icon="pin"

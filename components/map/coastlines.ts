@@ -1,57 +1,30 @@
+import {lruMemoize} from '@reduxjs/toolkit';
+import {feature} from 'topojson-client';
+import type {GeometryCollection, Topology} from 'topojson-specification';
+import land from 'world-atlas/land-110m.json';
 import type {Coordinates} from '../../models';
 
-/** "longitude,latitude" in whole degrees: a sketch for finding one's way. */
-const outlines = {
-  americas: `-168,66 -157,71 -128,70 -108,68 -94,72 -82,68 -94,60 -82,55 -79,51
-    -77,62 -65,60 -56,52 -66,49 -60,46 -70,43 -76,38 -76,35 -81,31 -80,25 -84,30
-    -94,30 -97,27 -97,21 -94,18 -91,19 -90,21 -87,21 -89,16 -83,15 -83,10 -77,9
-    -72,12 -62,11 -51,4 -50,0 -35,-6 -39,-13 -41,-22 -48,-26 -54,-35 -58,-38
-    -65,-41 -69,-51 -66,-55 -74,-53 -73,-37 -70,-18 -76,-14 -81,-5 -77,4 -78,8
-    -85,10 -88,13 -105,19 -106,23 -114,31 -110,23 -115,28 -118,34 -124,40
-    -124,48 -135,58 -148,61 -164,55 -158,59 -166,61`,
-  eurasia: `-9,37 -9,43 -1,44 -4,48 5,53 8,54 9,57 11,54 21,55 24,59 21,61
-    25,65 22,66 17,61 19,60 14,55 11,59 6,58 5,62 15,68 27,71 41,67 60,69 70,73
-    104,78 130,71 143,73 180,69 180,63 164,60 157,51 156,57 160,61 142,59 137,54
-    141,52 135,43 128,40 129,35 126,34 125,39 118,39 122,37 119,35 122,30 117,23
-    106,20 109,13 105,9 100,13 99,10 104,1 98,8 98,16 94,16 91,23 80,15 80,10
-    77,8 73,20 66,25 57,27 48,30 51,24 56,26 60,22 55,17 44,13 39,22 35,29 34,28
-    32,31 35,32 36,37 27,37 26,41 23,40 23,36 19,42 13,46 12,44 18,40 16,38
-    15,40 9,44 3,43 -1,38 -6,36`,
-  africa: `-6,35 10,37 10,34 19,30 22,33 32,31 37,22 39,16 43,11 51,12 48,5
-    39,-5 41,-15 35,-20 35,-24 28,-33 19,-35 12,-18 13,-9 9,-1 9,4 4,6 -8,4
-    -17,13 -17,21 -10,30`,
-  australia: `114,-22 122,-18 126,-14 131,-12 137,-12 136,-15 141,-17 142,-11
-    146,-19 153,-26 150,-37 144,-39 138,-35 131,-31 116,-35`,
-  antarctica: `-180,-90 -180,-78 -130,-74 -75,-73 -58,-63 -62,-75 -35,-78
-    -10,-71 55,-66 135,-66 170,-72 165,-78 180,-78 180,-90`,
-  blackSea: '28,42 31,47 38,45 42,42 35,42',
-  caspianSea: '47,45 53,47 51,44 54,37 49,38',
-  greenland: '-72,78 -35,83 -18,80 -22,70 -40,65 -43,60 -53,66 -58,75',
-  baffin: '-88,73 -77,73 -62,67 -66,62 -78,64 -73,68',
-  iceland: '-24,66 -15,66 -14,65 -19,63',
-  britain: '-5,50 1,51 2,53 -2,56 -3,59 -6,58 -3,54',
-  ireland: '-10,52 -6,52 -6,55 -10,54',
-  sicily: '12,38 15,38 15,37',
-  cuba: '-85,22 -81,23 -74,20 -78,20',
-  hispaniola: '-74,18 -73,20 -68,19',
-  madagascar: '49,-12 50,-16 47,-25 44,-25 44,-17',
-  sriLanka: '80,10 82,7 80,6',
-  sumatra: '95,6 104,-1 106,-6 101,-3',
-  java: '106,-6 116,-8 114,-9 106,-7',
-  borneo: '109,1 117,7 119,5 116,-4 110,-3',
-  sulawesi: '120,1 125,2 121,-1 123,-5 119,-6',
-  newGuinea: '131,-1 144,-4 151,-11 138,-8',
-  philippines: '121,19 122,14 126,11 126,6 122,7 120,15',
-  japan: '130,32 136,37 140,40 142,45 145,43 141,36 135,33',
-  tasmania: '145,-41 148,-41 147,-44',
-  newZealand: '173,-35 178,-38 175,-42 170,-47 166,-46 174,-40',
-  hawaii: '-156,20 -155,20 -156,19',
-  fiji: '177,-18 180,-16 179,-18',
+/** A ring that crosses the date line goes on past 180°, or it would be drawn across the map. */
+const unwrap = (ring: number[][]): Coordinates[] => {
+  let previous = ring[0]?.[0] ?? 0;
+  const points = ring.map(([lng = 0, lat = 0]) => {
+    previous = lng + 360 * Math.round((previous - lng) / 360);
+    return {lat, lng: previous};
+  });
+  const [{lng: start} = {lng: 0}] = points;
+  // Antarctica's goes once around the globe, and closes over the pole.
+  return Math.abs(previous - start) < 180
+    ? points
+    : [...points, {lat: -90, lng: previous}, {lat: -90, lng: start}];
 };
 
-export const coastlines: Coordinates[][] = Object.values(outlines).map(text =>
-  text.split(/\s+/).map(pair => {
-    const [lng = 0, lat = 0] = pair.split(',').map(Number);
-    return {lat, lng};
-  }),
-);
+/** Natural Earth's land at 1:110 million (public domain), from the world-atlas package. */
+export const loadCoastlines = lruMemoize((): Coordinates[][] => {
+  const topology = land as unknown as Topology<{land: GeometryCollection}>;
+  return feature(topology, topology.objects.land).features.flatMap(
+    ({geometry}) =>
+      geometry.type === 'MultiPolygon'
+        ? geometry.coordinates.flat().map(unwrap)
+        : [],
+  );
+});

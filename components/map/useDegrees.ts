@@ -1,7 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Coordinates} from '../../models';
 
-type Degrees = Record<'lat' | 'lng', (degrees: number) => string>;
+type Degrees = Record<'lat' | 'lng', (degrees: number) => string> & {
+  position: (position: Coordinates) => string;
+};
 
 /** Writes a latitude or longitude as "28.572° N". */
 export const useDegrees = (): Degrees => {
@@ -13,9 +16,15 @@ export const useDegrees = (): Degrees => {
     const size = (value: number) => ({
       degrees: numbers.format(Math.abs(value)),
     });
+    const lat = (value: number) =>
+      t(value < 0 ? 'map.south' : 'map.north', size(value));
+    const lng = (value: number) =>
+      t(value < 0 ? 'map.west' : 'map.east', size(value));
     return {
-      lat: value => t(value < 0 ? 'map.south' : 'map.north', size(value)),
-      lng: value => t(value < 0 ? 'map.west' : 'map.east', size(value)),
+      lat,
+      lng,
+      position: at =>
+        t('spots.coordinates', {latitude: lat(at.lat), longitude: lng(at.lng)}),
     };
   }, [i18n.language, t]);
 };

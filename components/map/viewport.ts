@@ -13,7 +13,7 @@ const clamp = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
 
 /** On the globe, and no finer than a metre. */
-export const tidyPosition = ({lat, lng}: Coordinates): Coordinates => ({
+export const roundPosition = ({lat, lng}: Coordinates): Coordinates => ({
   lat: Number(clamp(lat, -90, 90).toFixed(5)),
   lng: Number(clamp(lng, -180, 180).toFixed(5)),
 });
@@ -43,7 +43,7 @@ export const boundsOf = (points: Coordinates[], minSpan = 0.5): Bounds => {
 export const minScale = ({width}: Size): number => width / 400;
 
 /** Keeps the zoom in range and the centre on the globe. */
-export const confine = (view: Viewport): Viewport => ({
+export const clampViewport = (view: Viewport): Viewport => ({
   ...view,
   scale: clamp(view.scale, minScale(view), maxScale),
   centre: {
@@ -52,14 +52,14 @@ export const confine = (view: Viewport): Viewport => ({
   },
 });
 
-export const frame = (
+export const fitViewport = (
   points: Coordinates[],
   {width, height}: Size,
   minSpan: number,
 ): Viewport => {
   const {centre, latSpan, lngSpan} = boundsOf(points, minSpan);
   const scale = Math.min(width / lngSpan, height / latSpan);
-  return confine({width, height, centre, scale});
+  return clampViewport({width, height, centre, scale});
 };
 
 export const toPoint = (view: Viewport, {lat, lng}: Coordinates): Point => ({
@@ -73,7 +73,7 @@ export const toPosition = (view: Viewport, {x, y}: Point): Coordinates => ({
 });
 
 export const dragged = (view: Viewport, by: Point): Viewport =>
-  confine({
+  clampViewport({
     ...view,
     centre: toPosition(view, {
       x: view.width / 2 - by.x,
@@ -81,38 +81,38 @@ export const dragged = (view: Viewport, by: Point): Viewport =>
     }),
   });
 
-export type Huddle<Item> = Point & {items: [Item, ...Item[]]};
+export type Cluster<Item> = Point & {items: [Item, ...Item[]]};
 
 /**
  * The items in view, with those that would cover each other gathered. At the
  * closest zoom they stand side by side instead, so that each can be reached.
  */
-export const huddle = <Item extends Coordinates>(
+export const clusterPins = <Item extends Coordinates>(
   view: Viewport,
   items: Item[],
   gap: number,
-): Huddle<Item>[] => {
-  const huddles: Huddle<Item>[] = [];
+): Cluster<Item>[] => {
+  const clusters: Cluster<Item>[] = [];
   for (const item of items) {
     const {x, y} = toPoint(view, item);
     if (x < 0 || y < 0 || x > view.width || y > view.height) {
       continue;
     }
-    const near = huddles.find(
+    const near = clusters.find(
       other => Math.abs(other.x - x) < gap && Math.abs(other.y - y) < gap,
     );
     if (near) {
       near.items.push(item);
     } else {
-      huddles.push({x, y, items: [item]});
+      clusters.push({x, y, items: [item]});
     }
   }
   return view.scale < maxScale
-    ? huddles
-    : huddles.flatMap(({x, y, items: members}) => {
+    ? clusters
+    : clusters.flatMap(({x, y, items: members}) => {
         const columns = Math.ceil(Math.sqrt(members.length));
         const offset = (place: number) => (place - (columns - 1) / 2) * gap;
-        return members.map((item, index): Huddle<Item> => ({
+        return members.map((item, index): Cluster<Item> => ({
           x: x + offset(index % columns),
           y: y + offset(Math.floor(index / columns)),
           items: [item],

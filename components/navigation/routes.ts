@@ -6,10 +6,64 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {AccountRoutes} from '../account/routes';
-import type {CommunityRoutes} from '../community/routes';
-import type {DeviceRoutes} from '../devices/routes';
-import type {LogbookRoutes} from '../logbook/routes';
+import type {StarterName} from '../../diving';
+import type {
+  PostFilter,
+  Registration,
+  SharedDiveFilter,
+  Shop,
+} from '../../models';
+
+type AccountRoutes = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Account: undefined;
+  AccountEditor: undefined;
+};
+
+type CommunityRoutes = {
+  Feed: undefined;
+  Post: {postId: string};
+  Composer:
+    {diveId?: string; achievement?: string; spotId?: string} | undefined;
+  PostList: {title: string; filter: PostFilter};
+  SharedDives: {title: string; filter: SharedDiveFilter};
+  SpotsMap: undefined;
+  Spot: {spotId: string};
+  SpotEditor: undefined;
+  Tips: undefined;
+  Person: {userId: string};
+  ShopEditor: {shop: Shop | null};
+  Benefits: undefined;
+  TicketEditor: {registrations: Registration[]};
+};
+
+type DeviceRoutes = {
+  Devices: undefined;
+  AddDevice: undefined;
+  DeviceDetail: {deviceId: string};
+  ComputerSettings: {deviceId: string};
+  /** From Device Detail, a push goes to that computer. */
+  Profiles: {deviceId: string} | undefined;
+  ProfileEditor: {deviceId?: string} & (
+    | {profileId: string}
+    | {copyOf: string}
+    | {starter: StarterName}
+    | {captureFrom: string}
+  );
+  Push: undefined;
+};
+type LogbookRoutes = {
+  Logbook: undefined;
+  LoggedDive: {diveId: string};
+  /** With no id, a new dive. */
+  DiveEditor: {diveId: string} | undefined;
+  DiveImport: {deviceId: string};
+  Progress: undefined;
+  Simulator: undefined;
+  GearList: undefined;
+  GearEditor: {gearId: string} | undefined;
+};
 
 type FeatureRoutes = AccountRoutes &
   CommunityRoutes &

@@ -11,7 +11,7 @@ import {
 } from '../../store';
 import {layout, usePalette} from '../../stylesheets';
 import {languageNames, LanguageSheet} from '../account/LanguageSheet';
-import {Banner, Button, FailureBanner, Icon, Page, Words} from '../generic';
+import {Banner, Button, FailureBanner, Icon, Page, AppText} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {AppleSignIn} from './AppleSignIn';
 
@@ -43,12 +43,12 @@ export const Welcome = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
       />
       <View style={styles.title}>
         <Icon name="mask" size={96} color={onBrand} />
-        <Words kind="heading" colour="onBrand" centred style={styles.name}>
+        <AppText kind="heading" colour="onBrand" centred style={styles.name}>
           {t('common.appName')}
-        </Words>
-        <Words colour="onBrand" centred>
+        </AppText>
+        <AppText colour="onBrand" centred>
           {t('welcome.tagline')}
-        </Words>
+        </AppText>
         <ActivityIndicator
           animating={busy}
           aria-hidden={!busy}
@@ -75,9 +75,9 @@ export const Welcome = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
         />
       </View>
       <View style={styles.guest}>
-        <Words kind="label" colour="onBrand" centred>
+        <AppText kind="label" colour="onBrand" centred>
           {t('welcome.withoutAccount')}
-        </Words>
+        </AppText>
         <Button
           kind="onBrandPlain"
           icon="play"

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {Stack} from '../navigation/Stack';
-import {AboutYou} from './AboutYou';
+import {Onboarding} from './Onboarding';
 import {Welcome} from './Welcome';
 
 export const onboardingScreens = (t: TFunction): ReactElement => (
@@ -13,7 +13,7 @@ export const onboardingScreens = (t: TFunction): ReactElement => (
     />
     <Stack.Screen
       name="Onboarding"
-      component={AboutYou}
+      component={Onboarding}
       options={{title: t('onboarding.title')}}
     />
   </Stack.Group>

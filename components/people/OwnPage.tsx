@@ -9,11 +9,15 @@ import {
   useBenefitsQuery,
   usePersonQuery,
 } from '../../store';
-import {Remote} from '../community/Remote';
-import {useRefetchOnReturn} from '../community/useRefetchOnReturn';
 import {Button, LinkRow, Note} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
-import {Figures, PersonHead, SharedByPerson, ShopDetails} from './PersonPage';
+import {Remote, useRefetchOnReturn} from '../remote';
+import {
+  PersonFigures,
+  PersonHead,
+  SharedByPerson,
+  ShopDetails,
+} from './PersonPage';
 
 const UserPage = ({user}: {user: User}): ReactElement => {
   const {t} = useTranslation();
@@ -34,7 +38,7 @@ const UserPage = ({user}: {user: User}): ReactElement => {
           onPress={() => navigation.push('Benefits')}
         />
       ) : null}
-      <Figures
+      <PersonFigures
         divesLabel={t('people.dives')}
         totals={totals}
         certCount={user.certCount}

@@ -4,13 +4,12 @@ import {Linking, View} from 'react-native';
 import type {Totals} from '../../diving';
 import {websiteSchema, type Person, type Shop} from '../../models';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
 import {accountIcons} from '../community/Links';
 import {PostsPreview} from '../community/PostLists';
 import {DivesPreview} from '../community/SharedDives';
-import {Icon, LabelledRow, LinkRow, Pill, Section, Words} from '../generic';
-import {totalTimeText} from '../logbook/diveText';
-import {PositionRow} from '../spots/PositionRow';
+import {totalTimeText, useFormat} from '../format';
+import {AppText, Icon, LabelledRow, LinkRow, Pill, Section} from '../generic';
+import {PositionRow} from '../places/PositionRow';
 
 type HeadProps = {
   person: Pick<Person, 'displayName' | 'accountType' | 'experienceLevel'>;
@@ -22,7 +21,7 @@ export const PersonHead = ({person}: HeadProps): ReactElement => {
     <View style={layout.row}>
       <Icon name={accountIcons[person.accountType]} size={48} />
       <View style={[layout.fill, layout.tight]}>
-        <Words kind="heading">{person.displayName}</Words>
+        <AppText kind="heading">{person.displayName}</AppText>
         <View style={layout.wrap}>
           <Pill text={t(`people.type.${person.accountType}`)} />
           <Pill text={t(`people.level.${person.experienceLevel}`)} />
@@ -39,7 +38,7 @@ type FiguresProps = {
   follows?: Pick<Person, 'followerCount' | 'followingCount'>;
 };
 
-export const Figures = ({
+export const PersonFigures = ({
   divesLabel,
   totals,
   certCount,
@@ -95,9 +94,9 @@ export const ShopDetails = ({
     <Section title={shop.name}>
       {shop.services.length > 0 && (
         <View style={layout.tight}>
-          <Words kind="label">{t('people.shop.services')}</Words>
+          <AppText kind="label">{t('people.shop.services')}</AppText>
           {shop.services.map((service, index) => (
-            <Words key={index}>{service}</Words>
+            <AppText key={index}>{service}</AppText>
           ))}
         </View>
       )}

@@ -7,10 +7,15 @@ import {
   useFollowMutation,
   usePersonQuery,
 } from '../../store';
-import {Remote} from '../community/Remote';
 import {Button, FailureBanner, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {Figures, PersonHead, SharedByPerson, ShopDetails} from './PersonPage';
+import {Remote} from '../remote';
+import {
+  PersonFigures,
+  PersonHead,
+  SharedByPerson,
+  ShopDetails,
+} from './PersonPage';
 
 export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
   const {t} = useTranslation();
@@ -40,7 +45,7 @@ export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
           <>
             <PersonHead person={person} />
             {person.shop && <ShopDetails id={person.id} shop={person.shop} />}
-            <Figures
+            <PersonFigures
               divesLabel={t('people.sharedDives')}
               totals={person.figures}
               certCount={person.certCount}

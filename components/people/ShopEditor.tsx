@@ -1,16 +1,20 @@
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {readServices, readWebsite} from '../../diving/community';
-import {communityLimits, shopSchema, type Coordinates} from '../../models';
+import {readServices, readWebsite} from '../../diving';
+import {communityLimits, shopSchema} from '../../models';
 import {failureOf, useDescribeShopMutation} from '../../store';
-import {FormPage} from '../community/FormPage';
-import {FormText} from '../community/FormText';
-import {useLeaveGuard} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
-import {PositionField} from '../spots/PositionField';
+import {
+  FormField,
+  FormScreen,
+  useCodecs,
+  useEditForm,
+  useField,
+  type Codec,
+} from '../forms';
+import type {ScreenProps} from '../navigation';
+import {positionCodec, PositionField} from '../places/PositionField';
 
-const rules = shopSchema.shape;
+const {shape} = shopSchema;
 
 export const ShopEditor = ({
   navigation,
@@ -18,72 +22,65 @@ export const ShopEditor = ({
 }: ScreenProps<'ShopEditor'>): ReactElement => {
   const {t} = useTranslation();
   const {shop} = route.params;
-  const {control, handleSubmit, formState} = useForm({
-    defaultValues: {
-      name: shop?.name ?? '',
-      services: shop?.services.join('\n') ?? '',
-      website: shop?.website ?? '',
-      position: shop && {lat: shop.lat, lng: shop.lng},
+  const services: Codec<string[]> = {
+    show: list => list.join('\n'),
+    read: text => {
+      const value = readServices(text);
+      return shape.services.safeParse(value).success
+        ? {value}
+        : {
+            error: t('people.shop.servicesFault', {
+              most: communityLimits.services,
+              max: communityLimits.name,
+            }),
+          };
+    },
+  };
+  const website: Codec<string | null> = {
+    show: address => address ?? '',
+    read: text => {
+      const value = readWebsite(text);
+      return shape.website.safeParse(value).success
+        ? {value}
+        : {error: t('people.shop.websiteFault')};
+    },
+    input: {keyboardType: 'url', autoCapitalize: 'none', autoCorrect: false},
+  };
+  const form = useEditForm({
+    fields: {
+      name: useCodecs().text(shape.name),
+      services,
+      website,
+      position: positionCodec(t),
+    },
+    initial: {
+      name: shop?.name,
+      services: shop?.services ?? [],
+      website: shop?.website ?? null,
+      position: shop ? {lat: shop.lat, lng: shop.lng} : undefined,
     },
   });
   const [describeShop, {isLoading, error}] = useDescribeShopMutation();
-  const {question, leave} = useLeaveGuard(formState.isDirty);
-
-  const save = handleSubmit(async ({name, services, website, position}) => {
-    const saved = await describeShop({
-      name,
-      services: readServices(services),
-      website: readWebsite(website),
-      ...(position as Coordinates),
-    });
-    if (!saved.error) {
-      leave(navigation.goBack);
-    }
-  });
 
   return (
-    <FormPage
-      action={t('common.save')}
+    <FormScreen
+      form={form}
       busy={isLoading}
       failure={failureOf(error)}
-      formState={formState}
-      onSubmit={save}>
-      <FormText
-        control={control}
-        name="name"
-        rule={rules.name}
-        label={t('people.shop.name')}
-      />
-      <FormText
+      onSubmit={async ({values: {position, ...details}}) =>
+        !(await describeShop({...details, ...position})).error &&
+        form.leave(navigation.goBack)
+      }>
+      <FormField form={form} name="name" label={t('people.shop.name')} />
+      <FormField
         multiline
-        control={control}
+        form={form}
         name="services"
-        rule={text =>
-          rules.services.safeParse(readServices(text)).success
-            ? null
-            : t('people.shop.servicesFault', {
-                most: communityLimits.services,
-                max: communityLimits.name,
-              })
-        }
         label={t('people.shop.services')}
         hint={t('people.shop.servicesHint')}
       />
-      <FormText
-        control={control}
-        name="website"
-        rule={text =>
-          rules.website.safeParse(readWebsite(text)).success
-            ? null
-            : t('people.shop.websiteFault')
-        }
-        label={t('people.shop.website')}
-        keyboardType="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <PositionField control={control} name="position" />
-      {question}
-    </FormPage>
+      <FormField form={form} name="website" label={t('people.shop.website')} />
+      <PositionField field={useField(form, 'position')} />
+    </FormScreen>
   );
 };

@@ -11,7 +11,7 @@ import {
 import type {FailureCode, Result} from '../../models';
 import {locatePhoto, useAppDispatch} from '../../store';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
-import {Button, FailureBanner, Icon, Words} from '../generic';
+import {Button, FailureBanner, Icon, AppText} from '../generic';
 
 /** Three fit across the narrowest phone. */
 const thumbnailSize = 90;
@@ -84,9 +84,9 @@ export const Photo = ({photoKey, label, whole, style}: Props): ReactElement => {
       ) : (
         <>
           <Icon name="camera" color={muted} />
-          <Words kind="small" centred>
+          <AppText kind="small" centred>
             {t('photos.missing')}
-          </Words>
+          </AppText>
         </>
       )}
     </View>

@@ -8,7 +8,7 @@ import {
   Button,
   FailureBanner,
   IconButton,
-  Words,
+  AppText,
   SystemSettingsButton,
 } from '../generic';
 import {Photo} from './Photo';
@@ -62,7 +62,9 @@ export const PhotoPicker = (props: Props): ReactElement => {
 
   return (
     <View style={styles.picker}>
-      <Words kind="label">{t('photos.count', {total: keys.length, max})}</Words>
+      <AppText kind="label">
+        {t('photos.count', {total: keys.length, max})}
+      </AppText>
       {keys.length > 0 && (
         <View style={layout.wrap}>
           {keys.map((key, index) => (

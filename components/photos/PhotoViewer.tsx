@@ -10,7 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SwiperFlatList} from 'react-native-swiper-flatlist';
 import {layout, themed} from '../../stylesheets';
-import {IconButton, Words} from '../generic';
+import {IconButton, AppText} from '../generic';
 import {Photo} from './Photo';
 
 type Props = {
@@ -94,22 +94,24 @@ export const PhotoViewer = ({
           )}
         </View>
         {caption ? (
-          <Words colour="onScrim" centred style={layout.padded}>
+          <AppText colour="onScrim" centred style={layout.padded}>
             {caption}
-          </Words>
+          </AppText>
         ) : null}
         <View style={layout.row}>
           <IconButton
+            repeatable
             icon="back"
             colour="onScrim"
             label={t('photos.previous')}
             disabled={index === 0}
             onPress={() => turnTo(index - 1)}
           />
-          <Words colour="onScrim" centred style={layout.fill}>
+          <AppText colour="onScrim" centred style={layout.fill}>
             {nameOf(index)}
-          </Words>
+          </AppText>
           <IconButton
+            repeatable
             icon="next"
             colour="onScrim"
             label={t('photos.next')}

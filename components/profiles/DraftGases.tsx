@@ -8,11 +8,11 @@ import {
   type Finding,
   type ProfileContent,
 } from '../../models';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
 import {BandChart} from '../gases/BandChart';
 import {Findings} from '../gases/Findings';
 import {GasFields} from '../gases/GasFields';
-import {Button, Panel, Section, Words} from '../generic';
+import {AppText, Button, Panel, Section} from '../generic';
 import {isShownBesideSetting} from '../settings/SettingsForm';
 import {GasHeading} from './GasHeading';
 import type {DraftActions} from './useDraft';
@@ -27,7 +27,7 @@ type Props = {
 const AddGas = memo(({full, onPress}: {full: boolean; onPress: () => void}) => {
   const {t} = useTranslation();
   return full ? (
-    <Words kind="small">{t('profiles.full', {limit: maxGases})}</Words>
+    <AppText kind="small">{t('profiles.full', {limit: maxGases})}</AppText>
   ) : (
     <Button icon="plus" label={t('profiles.addGas')} onPress={onPress} />
   );
@@ -77,7 +77,7 @@ export const DraftGases = ({
   return (
     <Section title={t('profiles.gases')}>
       {gases.length === 0 && (
-        <Words colour="muted">{t('profiles.noGases')}</Words>
+        <AppText colour="muted">{t('profiles.noGases')}</AppText>
       )}
       {gases.length > 0 && plannedDepthM !== null && (
         <>
@@ -90,9 +90,9 @@ export const DraftGases = ({
             }
             plannedDepthM={plannedDepthM}
           />
-          <Words kind="small">
+          <AppText kind="small">
             {t('profiles.chart.legend', {depth: format.depth(plannedDepthM)})}
-          </Words>
+          </AppText>
         </>
       )}
       <Findings

@@ -9,10 +9,16 @@ import {
   settingsCatalogue,
 } from '../../diving';
 import type {Finding, SettingValues} from '../../models';
-import {useFormat} from '../common/useFormat';
-import {Button, CheckRow, LabelledRow, Section, Sheet, Words} from '../generic';
+import {settingName, settingText, useFormat} from '../format';
+import {
+  AppText,
+  Button,
+  CheckRow,
+  LabelledRow,
+  Section,
+  Sheet,
+} from '../generic';
 import {SettingsForm} from '../settings/SettingsForm';
-import {settingName, settingText} from '../settings/settingText';
 import type {DraftActions} from './useDraft';
 
 type Props = {
@@ -34,7 +40,7 @@ export const DraftSettings = memo(
     const close = (): void => setChoosing(false);
     return (
       <Section title={t('profiles.settings')}>
-        <Words kind="small">{t('profiles.settingsHint')}</Words>
+        <AppText kind="small">{t('profiles.settingsHint')}</AppText>
         {hasGases && (
           <LabelledRow
             label={t('profiles.modeFromGases')}
@@ -62,9 +68,9 @@ export const DraftSettings = memo(
             }>
             {settingGroups.map(group => (
               <View key={group}>
-                <Words kind="strong" colour="accent">
+                <AppText kind="strong" colour="accent">
                   {t(`settings.groups.${group}`)}
-                </Words>
+                </AppText>
                 {settingKeys
                   .filter(
                     key =>

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets';
-import {IconButton, Words} from '../generic';
+import {IconButton, AppText} from '../generic';
 import type {DraftActions} from './useDraft';
 
 type PlaceProps = {index: number; last: boolean; actions: DraftActions};
@@ -39,12 +39,12 @@ export const GasHeading = memo(
     return (
       <View style={styles.heading}>
         <View style={layout.column}>
-          <Words kind="label">
+          <AppText kind="label">
             {controls.index === 0
               ? t('gas.starting')
               : t('gas.number', {number: controls.index + 1})}
-          </Words>
-          <Words kind="section">{name}</Words>
+          </AppText>
+          <AppText kind="section">{name}</AppText>
         </View>
         <PlaceControls {...controls} />
       </View>

@@ -4,8 +4,7 @@ import {View} from 'react-native';
 import type {Profile} from '../../models';
 import {deleteProfile, useCommand} from '../../store';
 import {layout} from '../../stylesheets';
-import {DeleteButton} from '../common/DeleteButton';
-import {Button} from '../generic';
+import {Button, DeleteButton} from '../generic';
 
 type Props = {
   saved: Profile | undefined;

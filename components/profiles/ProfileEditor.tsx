@@ -10,18 +10,19 @@ import {
 } from '../../diving';
 import {maxProfileNameLength, plannedDepthRangeM} from '../../models';
 import {
-  keepProfile,
   selectIsPushing,
   selectProfile,
+  storeProfile,
   useAppSelector,
   useAppStore,
   useCommand,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {FigureField} from '../common/FigureField';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
+import {useLeaveGuard} from '../forms';
+import {FigureField} from '../gases/FigureField';
 import {findingText} from '../gases/findingText';
-import {Page, TextField, useLeaveGuard, useSteadyCallback} from '../generic';
+import {Page, TextField, useStableCallback} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {usePushFlow} from '../push/usePushFlow';
 import {isShownBesideSetting} from '../settings/SettingsForm';
@@ -81,7 +82,7 @@ export const ProfileEditor = ({
     selectProfile(state, 'profileId' in params ? params.profileId : null),
   );
   const pushing = useAppSelector(selectIsPushing);
-  const saving = useCommand(keepProfile);
+  const saving = useCommand(storeProfile);
   const guard = useLeaveGuard(edited);
   const pushFlow = usePushFlow(params.deviceId);
   const [tried, setTried] = useState(false);
@@ -96,8 +97,8 @@ export const ProfileEditor = ({
       ? t('profiles.nameMissing')
       : null;
 
-  const close = useSteadyCallback(() => guard.leave(navigation.goBack));
-  const whenSound = (proceed: () => void): void => {
+  const close = useStableCallback(() => guard.leave(navigation.goBack));
+  const whenValid = (proceed: () => void): void => {
     Keyboard.dismiss();
     setTried(true);
     if (!obstacle) {
@@ -118,7 +119,7 @@ export const ProfileEditor = ({
     return result.ok ? result.value : null;
   };
   const offerPush = (preview: boolean): void =>
-    whenSound(() => {
+    whenValid(() => {
       const accepted = saved && sameVersion() ? saved.accepted : [];
       pushFlow.begin({
         profile: {...content, id: saved?.id ?? '', accepted},
@@ -126,12 +127,12 @@ export const ProfileEditor = ({
         save: saveAndClose,
       });
     });
-  const onSave = useSteadyCallback(() =>
-    saved && !edited ? close() : whenSound(saveAndClose),
+  const onSave = useStableCallback(() =>
+    saved && !edited ? close() : whenValid(saveAndClose),
   );
-  const onPush = useSteadyCallback(() => offerPush(false));
-  const onPreview = useSteadyCallback(() => offerPush(true));
-  const onDuplicate = useSteadyCallback(
+  const onPush = useStableCallback(() => offerPush(false));
+  const onPreview = useStableCallback(() => offerPush(true));
+  const onDuplicate = useStableCallback(
     () =>
       saved &&
       navigation.replace('ProfileEditor', {

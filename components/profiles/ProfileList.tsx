@@ -11,8 +11,8 @@ import {
   LinkRow,
   Page,
   Sheet,
-  useSteadyCallback,
-  Words,
+  useStableCallback,
+  AppText,
 } from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {usePushFlow} from '../push/usePushFlow';
@@ -30,10 +30,10 @@ export const ProfileList = ({
   const pushing = useAppSelector(selectIsPushing);
   const pushFlow = usePushFlow(deviceId);
   const [starting, setStarting] = useState(false);
-  const onOpen = useSteadyCallback(({id}: Profile) =>
+  const onOpen = useStableCallback(({id}: Profile) =>
     navigation.navigate('ProfileEditor', {profileId: id, deviceId}),
   );
-  const onPush = useSteadyCallback((profile: Profile) =>
+  const onPush = useStableCallback((profile: Profile) =>
     pushFlow.begin({profile}),
   );
   return (
@@ -77,9 +77,9 @@ export const ProfileList = ({
                   setStarting(false);
                   navigation.navigate('ProfileEditor', {starter, deviceId});
                 }}>
-                <Words kind="small">
+                <AppText kind="small">
                   {t(`profiles.starterHints.${starter}`)}
-                </Words>
+                </AppText>
               </LinkRow>
             ))}
           </View>

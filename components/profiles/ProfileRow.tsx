@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {checkProfile} from '../../diving';
 import type {Profile} from '../../models';
 import {gutter, layout, themed} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Button, Note, Touchable, Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText, Button, Note, Touchable} from '../generic';
 
 type Props = {
   profile: Profile;
@@ -27,26 +27,26 @@ export const ProfileRow = memo(
     return (
       <View style={styles.row}>
         <Touchable onPress={() => onOpen(profile)} style={styles.lines}>
-          <Words kind="strong">{name}</Words>
-          <Words colour="accent">
+          <AppText kind="strong">{name}</AppText>
+          <AppText colour="accent">
             {gases.length > 0
               ? t('profiles.summary', {
                   gases: gases.map(format.mix).join(', '),
                   depth,
                 })
               : t('profiles.settingsOnly', {depth})}
-          </Words>
+          </AppText>
           {redWarnings > 0 && (
             <Note
               tone="danger"
               text={t('profiles.redWarnings', {count: redWarnings})}
             />
           )}
-          <Words kind="small">
+          <AppText kind="small">
             {lastPushedAt
               ? t('profiles.lastPushed', {when: format.dateTime(lastPushedAt)})
               : t('profiles.neverPushed')}
-          </Words>
+          </AppText>
         </Touchable>
         <Button
           kind="main"

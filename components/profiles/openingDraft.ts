@@ -2,13 +2,13 @@ import type {TFunction} from 'i18next';
 import {captureProfile, starterProfile, startingDepthM} from '../../diving';
 import {maxProfileNameLength} from '../../models';
 import {
+  selectComputerState,
   selectDevice,
-  selectNotes,
   selectProfile,
   selectUser,
   type RootState,
 } from '../../store';
-import {deviceName} from '../devices/deviceName';
+import {deviceName} from '../format';
 import type {Routes} from '../navigation/routes';
 import type {Draft} from './useDraft';
 
@@ -31,7 +31,10 @@ export const openingDraft = (
   }
   if ('captureFrom' in source) {
     const device = selectDevice(state, source.captureFrom);
-    const {reading, plannedDepthM} = selectNotes(state, source.captureFrom);
+    const {reading, plannedDepthM} = selectComputerState(
+      state,
+      source.captureFrom,
+    );
     return {
       ...captureProfile(
         reading?.values ?? {},

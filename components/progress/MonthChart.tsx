@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line, Rect, Text} from 'react-native-svg';
 import {chartFont, layout, usePalette} from '../../stylesheets';
-import {IconButton, Words} from '../generic';
+import {IconButton, AppText} from '../generic';
 
 const column = 30;
 const width = 12 * column;
@@ -35,20 +35,22 @@ export const MonthChart = ({
       t('progress.month', {month: first.format('MMMM'), count}),
     )
     .join(', ');
-  const lettering = {fontFamily: chartFont, textAnchor: 'middle'} as const;
+  const textProps = {fontFamily: chartFont, textAnchor: 'middle'} as const;
   return (
     <View>
       <View style={layout.row}>
         <IconButton
+          repeatable
           icon="back"
           label={t('progress.earlierYear')}
           disabled={back >= years.length - 1}
           onPress={() => setBack(back + 1)}
         />
-        <Words kind="strong" centred aria-live="polite" style={layout.fill}>
+        <AppText kind="strong" centred aria-live="polite" style={layout.fill}>
           {year}
-        </Words>
+        </AppText>
         <IconButton
+          repeatable
           icon="next"
           label={t('progress.laterYear')}
           disabled={back === 0}
@@ -70,7 +72,7 @@ export const MonthChart = ({
                   fill={palette.chartBar}
                 />
                 <Text
-                  {...lettering}
+                  {...textProps}
                   x={middle}
                   y={top - 5}
                   fontSize={13}
@@ -78,7 +80,7 @@ export const MonthChart = ({
                   {count || ''}
                 </Text>
                 <Text
-                  {...lettering}
+                  {...textProps}
                   x={middle}
                   y={height - 5}
                   fontSize={11}

@@ -9,18 +9,17 @@ import {
   useAppSelector,
 } from '../../store';
 import {layout, usePalette} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
+import {achievementText, totalTimeText, useFormat} from '../format';
 import {
+  AppText,
+  Figures,
   Icon,
   IconButton,
   Loading,
   Page,
   Panel,
   Section,
-  Words,
 } from '../generic';
-import {achievementText, totalTimeText} from '../logbook/diveText';
-import {Figures} from '../logbook/Figures';
 import {useAppNavigation} from '../navigation/routes';
 import {MonthChart} from './MonthChart';
 
@@ -41,14 +40,14 @@ const Award = ({code, unlockedAt}: AwardProps): ReactElement => {
         color={unlockedAt ? palette.success : palette.muted}
       />
       <View accessible style={layout.fill}>
-        <Words kind="strong" colour={unlockedAt ? 'text' : 'muted'}>
+        <AppText kind="strong" colour={unlockedAt ? 'text' : 'muted'}>
           {name}
-        </Words>
-        <Words kind="small" colour={unlockedAt ? 'success' : 'muted'}>
+        </AppText>
+        <AppText kind="small" colour={unlockedAt ? 'success' : 'muted'}>
           {unlockedAt
             ? t('progress.unlocked', {date: format.date(unlockedAt)})
             : t('progress.locked')}
-        </Words>
+        </AppText>
       </View>
       {unlockedAt && signedIn ? (
         <IconButton
@@ -90,7 +89,7 @@ export const Progress = (): ReactElement => {
     <Page>
       <Figures figures={figures} />
       {hasPractice && (
-        <Words kind="small">{t('progress.practiceLeftOut')}</Words>
+        <AppText kind="small">{t('progress.practiceLeftOut')}</AppText>
       )}
       <Section title={t('progress.perMonth')}>
         <MonthChart perMonth={perMonth} />

@@ -10,9 +10,8 @@ import {
 } from '../../diving';
 import type {Change} from '../../models';
 import {layout, themed} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Words} from '../generic';
-import {settingName, settingText, slotText} from '../settings/settingText';
+import {settingName, settingText, slotText, useFormat} from '../format';
+import {AppText} from '../generic';
 
 type Props = {
   changes: Change[];
@@ -66,16 +65,16 @@ export const ChangeList = ({changes, mismatch}: Props): ReactElement => {
     <View role="list">
       {[...gasLines, ...settingLines].map(({label, from, to}) => (
         <View key={label} role="listitem" accessible style={styles.line}>
-          <Words colour="accent" style={layout.shrink}>
+          <AppText colour="accent" style={layout.shrink}>
             {label}
-          </Words>
+          </AppText>
           <View style={styles.values}>
-            <Words kind="strong" style={styles.value}>
+            <AppText kind="strong" style={styles.value}>
               {mismatch ? t('push.holds', {value: to}) : to}
-            </Words>
-            <Words kind="small" style={styles.value}>
+            </AppText>
+            <AppText kind="small" style={styles.value}>
               {t(mismatch ? 'push.meant' : 'push.was', {value: from})}
-            </Words>
+            </AppText>
           </View>
         </View>
       ))}

@@ -5,9 +5,9 @@ import {pushSteps, type Outcome} from '../../models';
 import {
   pushCancelled,
   readComputer,
+  selectComputerState,
   selectDevice,
   selectIsPushing,
-  selectNotes,
   useAppDispatch,
   useAppSelector,
   useCommand,
@@ -15,9 +15,9 @@ import {
   type PushRun,
 } from '../../store';
 import {layout, radius, themed} from '../../stylesheets';
-import {deviceName} from '../devices/deviceName';
+import {deviceName} from '../format';
 import {Findings} from '../gases/Findings';
-import {Banner, Button, FailureBanner, Steps, Words} from '../generic';
+import {AppText, Banner, Button, FailureBanner, Steps} from '../generic';
 import {OutcomeReport} from './OutcomeReport';
 import {useStartPush} from './useStartPush';
 
@@ -35,9 +35,9 @@ const UnderWay = ({deviceId, run: {step, asking}}: Props): ReactElement => {
       />
       {asking && (
         <>
-          <Words kind="strong" colour="onBrand">
+          <AppText kind="strong" colour="onBrand">
             {t('push.newWarnings')}
-          </Words>
+          </AppText>
           <Findings findings={asking} />
           <Button
             kind="onBrand"
@@ -64,7 +64,7 @@ const Ended = ({
   const start = useStartPush();
   const reading = useCommand(readComputer);
   const pushing = useAppSelector(selectIsPushing);
-  const notes = useAppSelector(state => selectNotes(state, deviceId));
+  const notes = useAppSelector(state => selectComputerState(state, deviceId));
   const changedIt =
     outcome.kind === 'mismatch' ||
     (outcome.kind === 'verified' && outcome.changes.length > 0);
@@ -115,9 +115,9 @@ export const ComputerRun = ({deviceId, run}: Props): ReactElement => {
       role="group"
       aria-label={name}
       style={[layout.stack, !run.outcome && styles.underWay]}>
-      <Words kind="section" colour={run.outcome ? 'text' : 'onBrand'}>
+      <AppText kind="section" colour={run.outcome ? 'text' : 'onBrand'}>
         {name}
-      </Words>
+      </AppText>
       {run.outcome ? (
         <Ended deviceId={deviceId} run={run} outcome={run.outcome} />
       ) : (

@@ -9,9 +9,9 @@ import {
   type PushStep,
 } from '../../models';
 import {Findings} from '../gases/Findings';
-import {Banner, Words, SystemSettingsButton} from '../generic';
+import {Banner, AppText, SystemSettingsButton} from '../generic';
 import {ChangeList} from './ChangeList';
-import {ShortfallNotes} from './ShortfallNotes';
+import {LimitationNotes} from './LimitationNotes';
 
 const reasonText = (t: TFunction, reason: NotSentReason): string => {
   switch (reason) {
@@ -30,13 +30,13 @@ const reasonText = (t: TFunction, reason: NotSentReason): string => {
 const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Words kind="small" colour="text">
+    <AppText kind="small" colour="text">
       {t('common.stoppedAt', {
         step: pushSteps.indexOf(step) + 1,
         steps: pushSteps.length,
         name: t(`push.steps.${step}`),
       })}
-    </Words>
+    </AppText>
   );
 };
 
@@ -57,11 +57,11 @@ export const OutcomeReport = ({outcome}: {outcome: Outcome}): ReactElement => {
       return (
         <>
           {!shortfall.gasesLeftOut && verdict}
-          <ShortfallNotes shortfall={shortfall} />
+          <LimitationNotes shortfall={shortfall} />
           {shortfall.gasesLeftOut && verdict}
-          <Words kind="strong">
+          <AppText kind="strong">
             {t(changes.length > 0 ? 'push.changed' : 'push.unchanged')}
-          </Words>
+          </AppText>
           <ChangeList changes={changes} />
         </>
       );
@@ -69,9 +69,8 @@ export const OutcomeReport = ({outcome}: {outcome: Outcome}): ReactElement => {
     case 'notSent':
       return (
         <>
-          {' '}
           {outcome.shortfall && (
-            <ShortfallNotes shortfall={outcome.shortfall} />
+            <LimitationNotes shortfall={outcome.shortfall} />
           )}
           <Banner
             tone={outcome.reason === 'nothingFits' ? 'caution' : 'danger'}
@@ -100,7 +99,7 @@ export const OutcomeReport = ({outcome}: {outcome: Outcome}): ReactElement => {
             }>
             <StoppedAt step="write" />
           </Banner>
-          <Words kind="strong">{t('push.refusedChanges')}</Words>
+          <AppText kind="strong">{t('push.refusedChanges')}</AppText>
           <ChangeList
             mismatch
             changes={outcome.changes.map(({key, from, to}) => ({

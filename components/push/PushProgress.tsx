@@ -11,7 +11,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {Banner, Button, Page, Words} from '../generic';
+import {Banner, Button, Page, AppText} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {ComputerRun} from './ComputerRun';
 import {useStartPush} from './useStartPush';
@@ -92,11 +92,11 @@ export const PushProgress = ({
 
   return (
     <Page brand={blue} footer={footer}>
-      <Words kind="heading" colour={blue ? 'onBrand' : 'accent'}>
+      <AppText kind="heading" colour={blue ? 'onBrand' : 'accent'}>
         {order.kind === 'profile'
           ? profile?.name
           : t(`push.headings.${order.kind}`)}
-      </Words>
+      </AppText>
       {runs.length > 1 && runs.some(([, {outcome}]) => fellShort(outcome)) && (
         <Banner tone="caution" text={t('push.tallyPartly')} />
       )}

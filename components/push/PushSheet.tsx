@@ -9,13 +9,13 @@ import {
   useAppSelector,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {deviceName} from '../devices/deviceName';
+import {deviceName} from '../format';
 import {Findings} from '../gases/Findings';
-import {Button, CheckRow, Sheet, Words} from '../generic';
+import {AppText, Button, CheckRow, Sheet} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 import {ChangeList} from './ChangeList';
-import {foresee, warningsToAccept} from './foresee';
-import {ShortfallNotes} from './ShortfallNotes';
+import {LimitationNotes} from './LimitationNotes';
+import {previewPush, warningsToAccept} from './previewPush';
 
 type Props = {
   profile: PushableProfile;
@@ -27,16 +27,16 @@ type Props = {
 const Forecast = ({plan}: {plan: WritePlan | null}): ReactElement => {
   const {t} = useTranslation();
   if (!plan) {
-    return <Words kind="small">{t('push.notReadYet')}</Words>;
+    return <AppText kind="small">{t('push.notReadYet')}</AppText>;
   }
   return plan.blocks.length > 0 ? (
     <Findings findings={plan.blocks} />
   ) : (
     <>
-      <ShortfallNotes shortfall={plan.intent.shortfall} />
-      <Words kind="small">
+      <LimitationNotes shortfall={plan.intent.shortfall} />
+      <AppText kind="small">
         {t(plan.changes.length > 0 ? 'push.willChange' : 'push.willNotChange')}
-      </Words>
+      </AppText>
       <ChangeList changes={plan.changes} />
     </>
   );
@@ -75,7 +75,7 @@ export const PushSheet = ({
             onPress={addDevice}
           />
         }>
-        <Words>{t('push.nonePaired')}</Words>
+        <AppText>{t('push.nonePaired')}</AppText>
       </Sheet>
     );
   }
@@ -83,7 +83,9 @@ export const PushSheet = ({
   const deviceIds = devices
     .map(device => device.id)
     .filter(id => chosen.includes(id));
-  const plans = new Map(deviceIds.map(id => [id, foresee(profile, notes[id])]));
+  const plans = new Map(
+    deviceIds.map(id => [id, previewPush(profile, notes[id])]),
+  );
   const warnings = warningsToAccept(profile, [...plans.values()]);
   const keys = warnings.map(findingKey);
   // Choosing another computer may add a warning, which the earlier tick does not cover.

@@ -2,12 +2,12 @@ import {useState, type ReactNode} from 'react';
 import {profileVersion} from '../../diving';
 import type {PushableProfile} from '../../models';
 import {
-  selectNotes,
+  selectComputerState,
   selectPairedDevices,
   selectProfile,
   useAppStore,
 } from '../../store';
-import {foresee, warningsToAccept} from './foresee';
+import {previewPush, warningsToAccept} from './previewPush';
 import {PushSheet} from './PushSheet';
 import {useStartPush} from './useStartPush';
 
@@ -51,7 +51,7 @@ export const usePushFlow = (deviceId: string | undefined): PushFlow => {
     const target =
       paired.length === 1 ? paired[0] : paired.find(id => id === deviceId);
     const plan = target
-      ? foresee(offer.profile, selectNotes(state, target))
+      ? previewPush(offer.profile, selectComputerState(state, target))
       : null;
     const plain =
       !plan?.blocks.length &&

@@ -16,12 +16,11 @@ import {
   type Gas,
   type SettingValues,
 } from '../../models';
-import {useFormat} from '../common/useFormat';
-import {useTyped} from '../common/useTyped';
+import {slotText, useFormat} from '../format';
 import {Findings} from '../gases/Findings';
 import {GasFields} from '../gases/GasFields';
-import {Panel, Section, Toggle, useSteadyCallback, Words} from '../generic';
-import {slotText} from './settingText';
+import {useTyped} from '../gases/useTyped';
+import {AppText, Panel, Section, Toggle, useStableCallback} from '../generic';
 
 type Props = {
   /** What the computer holds, with the pending edits over it. */
@@ -77,7 +76,7 @@ const SlotPanel = ({
 
   const edit = (next: Slot): void =>
     onChange(storable(slotValues(next, index)));
-  const onGas = useSteadyCallback((_: number, next: Gas) => {
+  const onGas = useStableCallback((_: number, next: Gas) => {
     const {o2, he, role, modLimitM} = next;
     const edited = {
       ...slot,
@@ -104,7 +103,9 @@ const SlotPanel = ({
       />
       {slot.enabled ? (
         <>
-          <Words kind="section">{mixFault(gas) ? '–' : format.mix(gas)}</Words>
+          <AppText kind="section">
+            {mixFault(gas) ? '–' : format.mix(gas)}
+          </AppText>
           <GasFields
             index={index}
             gas={gas}
@@ -118,13 +119,13 @@ const SlotPanel = ({
         <Findings findings={findings} />
       )}
       {heldSlot && !isEqual(heldSlot, slot) && (
-        <Words kind="small" colour="caution">
+        <AppText kind="small" colour="caution">
           {t('settings.pendingOver', {
             value: heldSlot.enabled
               ? slotText(t, format, heldSlot)
               : t('common.off'),
           })}
-        </Words>
+        </AppText>
       )}
     </Panel>
   );

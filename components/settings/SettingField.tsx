@@ -9,10 +9,16 @@ import {
 } from '../../diving';
 import type {SettingValue} from '../../models';
 import {layout} from '../../stylesheets';
-import {FigureField} from '../common/FigureField';
-import {useFormat} from '../common/useFormat';
-import {Banner, Choice, IconButton, TextField, Toggle, Words} from '../generic';
-import {settingName, settingText} from './settingText';
+import {settingName, settingText, useFormat} from '../format';
+import {FigureField} from '../gases/FigureField';
+import {
+  AppText,
+  Banner,
+  Choice,
+  IconButton,
+  TextField,
+  Toggle,
+} from '../generic';
 
 type Props = {
   name: string;
@@ -96,11 +102,11 @@ export const SettingField = memo((props: Props): ReactElement => {
       </View>
       {message ? <Banner tone="danger" text={message} /> : null}
       {held !== undefined && held !== value && (
-        <Words kind="small" colour="caution">
+        <AppText kind="small" colour="caution">
           {t('settings.pendingOver', {
             value: settingText(t, format, name, held),
           })}
-        </Words>
+        </AppText>
       )}
     </View>
   );

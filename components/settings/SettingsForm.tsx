@@ -11,9 +11,9 @@ import {
 } from '../../diving';
 import type {Finding, SettingValue, SettingValues} from '../../models';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
 import {findingText} from '../gases/findingText';
-import {Words} from '../generic';
+import {AppText} from '../generic';
 import {SettingField} from './SettingField';
 
 type Props = {
@@ -72,9 +72,9 @@ export const SettingsForm = memo(
       <>
         {groups.map(({group, keys}) => (
           <View key={group} style={layout.stack}>
-            <Words kind={held ? 'section' : 'strong'}>
+            <AppText kind={held ? 'section' : 'strong'}>
               {t(`settings.groups.${group}`)}
-            </Words>
+            </AppText>
             {keys.map(key => {
               const finding = findings.find(each => keyOf(each) === key);
               return (

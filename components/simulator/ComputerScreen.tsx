@@ -3,10 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {longestNoStopMin, type Display} from '../../diving';
 import type {SettingValues} from '../../models';
-import {createFormat} from '../common/format';
-import {Note, Panel, Words} from '../generic';
-import {percentText} from '../logbook/diveText';
-import {useLargeText} from '../logbook/Figures';
+import {createFormat, percentText} from '../format';
+import {AppText, Note, Panel, useLargeText} from '../generic';
 
 const clockText = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
@@ -62,12 +60,12 @@ export const ComputerScreen = ({
             accessible
             testID={name}
             style={single ? styles.whole : styles.readout}>
-            <Words kind="label">{t(`simulator.display.${name}`)}</Words>
-            <Words
+            <AppText kind="label">{t(`simulator.display.${name}`)}</AppText>
+            <AppText
               colour={name === 'ceiling' ? 'caution' : 'text'}
               style={[styles.figure, place < 2 && styles.large]}>
               {text}
-            </Words>
+            </AppText>
           </View>
         ))}
       </View>

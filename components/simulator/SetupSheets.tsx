@@ -9,17 +9,17 @@ import {
   useCommand,
   type PracticeComputer,
 } from '../../store';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
 import {Findings} from '../gases/Findings';
 import {findingText} from '../gases/findingText';
 import {
+  AppText,
   Banner,
   Button,
   FailureBanner,
   LinkRow,
   Sheet,
-  useSteadyCallback,
-  Words,
+  useStableCallback,
 } from '../generic';
 import {GasTable} from '../settings/GasTable';
 import {isShownBesideSetting, SettingsForm} from '../settings/SettingsForm';
@@ -82,10 +82,10 @@ export const SettingsSheet = (props: Props): ReactElement => {
   const [edits, setEdits] = useState<SettingValues>({});
   // Closing with edits first offers to apply or discard them.
   const [leaving, setLeaving] = useState(false);
-  const onEdits = useSteadyCallback((more: SettingValues) =>
+  const onEdits = useStableCallback((more: SettingValues) =>
     setEdits(before => ({...before, ...more})),
   );
-  const onSetting = useSteadyCallback((key: string, value: SettingValue) =>
+  const onSetting = useStableCallback((key: string, value: SettingValue) =>
     onEdits({[key]: value}),
   );
   const request = {kind: 'settings', edits} as const;
@@ -152,16 +152,16 @@ export const ProfileSheet = (props: Props): ReactElement => {
       onClose={props.onClose}
       footer={refusal}>
       {profiles.length === 0 && (
-        <Words colour="muted">{t('simulator.noProfiles')}</Words>
+        <AppText colour="muted">{t('simulator.noProfiles')}</AppText>
       )}
       {profiles.slice(0, listed).map(profile => (
         <LinkRow
           key={profile.id}
           title={profile.name}
           onPress={() => write({kind: 'profile', profile})}>
-          <Words kind="small">
+          <AppText kind="small">
             {profile.gases.map(format.mix).join(' · ')}
-          </Words>
+          </AppText>
         </LinkRow>
       ))}
       {profiles.length > listed && (

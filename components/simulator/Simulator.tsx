@@ -11,7 +11,8 @@ import {
   useCommand,
   type PracticeComputer,
 } from '../../store';
-import {useFormat} from '../common/useFormat';
+import {useFormat} from '../format';
+import {useCodecs, useLeaveGuard} from '../forms';
 import {
   Banner,
   Button,
@@ -20,7 +21,6 @@ import {
   Loading,
   Note,
   Page,
-  useLeaveGuard,
 } from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 import {ComputerSetup} from './ComputerSetup';
@@ -28,8 +28,13 @@ import {Player} from './Player';
 import {firstRoute, readRoute} from './waypointDraft';
 import {Waypoints} from './Waypoints';
 
-const Bench = ({factory}: {factory: PracticeComputer[]}): ReactElement => {
-  const {t, i18n} = useTranslation();
+const SimulatorView = ({
+  factory,
+}: {
+  factory: PracticeComputer[];
+}): ReactElement => {
+  const {t} = useTranslation();
+  const codecs = useCodecs();
   const format = useFormat();
   const navigation = useAppNavigation();
   const guest = useAppSelector(state => selectUser(state) === null);
@@ -40,11 +45,8 @@ const Bench = ({factory}: {factory: PracticeComputer[]}): ReactElement => {
   const [saved, setSaved] = useState(typed);
   const {question} = useLeaveGuard(typed !== saved);
 
-  const route = useMemo(
-    () => readRoute({t, format, language: i18n.language}, typed),
-    [t, format, i18n.language, typed],
-  );
-  // While a waypoint is half typed, the last sound dive stays on the screen.
+  const route = useMemo(() => readRoute(t, codecs, typed), [t, codecs, typed]);
+  // While a waypoint is half typed, the last valid dive stays on the screen.
   const [waypoints, setWaypoints] = useState(route.waypoints ?? []);
   if (route.waypoints && route.waypoints !== waypoints) {
     setWaypoints(route.waypoints);
@@ -118,7 +120,7 @@ export const Simulator = (): ReactElement => {
     dispatch(startPracticeComputers({units})).then(setStarted);
   }, [dispatch, units]);
   return started?.ok ? (
-    <Bench factory={started.value} />
+    <SimulatorView factory={started.value} />
   ) : (
     <Page>
       {started ? <FailureBanner failure={started.failure} /> : <Loading />}

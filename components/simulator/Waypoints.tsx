@@ -1,11 +1,12 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {depthUnit, waypointLimits} from '../../diving';
+import {waypointLimits} from '../../diving';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../common/useFormat';
-import {Button, IconButton, NumberField, Section, Words} from '../generic';
-import type {Route, WaypointText} from './waypointDraft';
+import {useFormat} from '../format';
+import {LiveField, useCodecs} from '../forms';
+import {AppText, Button, IconButton, Section} from '../generic';
+import {waypointCodecs, type Route, type WaypointText} from './waypointDraft';
 
 const laterMin = 5;
 
@@ -19,13 +20,10 @@ export const Waypoints = memo(
   ({typed, route, onChange}: Props): ReactElement => {
     const {t} = useTranslation();
     const format = useFormat();
+    const fields = waypointCodecs(useCodecs());
     const columns = [
-      {
-        name: 'depth',
-        label: t('simulator.display.depth'),
-        unit: depthUnit(format.units),
-      },
-      {name: 'minute', label: t('simulator.display.time'), unit: 'min'},
+      {name: 'depth', label: t('simulator.display.depth')},
+      {name: 'minute', label: t('simulator.display.time')},
     ] as const;
     const add = (): void => {
       const last = route.waypoints?.[route.waypoints.length - 1];
@@ -37,20 +35,19 @@ export const Waypoints = memo(
     };
     return (
       <Section title={t('simulator.waypoints')}>
-        <Words kind="small">{t('simulator.waypointsHint')}</Words>
+        <AppText kind="small">{t('simulator.waypointsHint')}</AppText>
         {typed.map((waypoint, index) => (
           <View key={index} style={styles.waypoint}>
             <View style={[layout.fill, layout.columns]}>
-              {columns.map(({name, label, unit}) => (
-                <NumberField
+              {columns.map(({name, label}) => (
+                <LiveField
                   key={name}
                   label={label}
                   spoken={t('simulator.waypointField', {
                     number: index + 1,
                     field: label,
                   })}
-                  keypad="decimal"
-                  unit={format.unit(unit)}
+                  codec={fields[name]}
                   value={waypoint[name]}
                   error={route.errors[index]?.[name]}
                   onChangeText={text =>

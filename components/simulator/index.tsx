@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {inOpeningUnits} from '../common/useFormat';
+import {inOpeningUnits} from '../format';
 import {Stack} from '../navigation/Stack';
 import {Simulator} from './Simulator';
 

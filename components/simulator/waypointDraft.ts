@@ -1,7 +1,8 @@
+import type {TFunction} from 'i18next';
 import {waypointLimits, type NumberRule} from '../../diving';
 import type {Waypoint} from '../../models';
-import {FieldReader, type Wording} from '../common/fieldReader';
-import type {Format} from '../common/format';
+import type {Format} from '../format';
+import type {Codec, Codecs} from '../forms';
 
 export type WaypointText = {depth: string; minute: string};
 
@@ -29,26 +30,38 @@ export const firstRoute = ({units}: Format): WaypointText[] => {
   ];
 };
 
-export const readRoute = (wording: Wording, typed: WaypointText[]): Route => {
+export const waypointCodecs = (
+  codecs: Codecs,
+): Record<keyof WaypointText, Codec<number>> => ({
+  depth: codecs.depth({min: 0, max: waypointLimits.depthM}),
+  minute: codecs.number(minuteRule),
+});
+
+export const readRoute = (
+  t: TFunction,
+  codecs: Codecs,
+  typed: WaypointText[],
+): Route => {
+  const fields = waypointCodecs(codecs);
   const waypoints: Waypoint[] = [];
   const errors = typed.map((text, index) => {
-    const fields = new FieldReader(wording, text);
-    const depthM = fields.depthM('depth', 0, waypointLimits.depthM, true);
-    const minute = fields.number('minute', minuteRule, true);
-    if (depthM !== null && minute !== null) {
-      const tSec = Math.round(minute * 60);
+    const depth = fields.depth.read(text.depth);
+    const minute = fields.minute.read(text.minute);
+    const own = {depth: depth.error, minute: minute.error};
+    if (depth.value !== undefined && minute.value !== undefined) {
+      const tSec = Math.round(minute.value * 60);
       if (waypoints.some(earlier => earlier.tSec >= tSec)) {
-        fields.errors.minute = wording.t('simulator.notLater');
+        own.minute = t('simulator.notLater');
       }
-      waypoints.push({tSec, depthM});
+      waypoints.push({tSec, depthM: depth.value});
     }
     const last =
       waypoints.length === typed.length && index === typed.length - 1;
     if (last && waypoints.every(each => each.depthM === 0)) {
-      fields.errors.depth = wording.t('simulator.neverDives');
+      own.depth = t('simulator.neverDives');
     }
-    return fields.errors;
+    return own;
   });
-  const sound = errors.every(each => Object.keys(each).length === 0);
-  return {waypoints: sound ? waypoints : null, errors};
+  const valid = errors.every(({depth, minute}) => !depth && !minute);
+  return {waypoints: valid ? waypoints : null, errors};
 };

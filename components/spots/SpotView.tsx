@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSpotQuery} from '../../store';
-import {useFormat} from '../common/useFormat';
 import {PostsPreview} from '../community/PostLists';
-import {Remote} from '../community/Remote';
 import {DivesPreview} from '../community/SharedDives';
-import {Button, LabelledRow, Page, Words} from '../generic';
+import {useFormat} from '../format';
+import {AppText, Button, LabelledRow, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {PositionRow} from './PositionRow';
+import {PositionRow} from '../places/PositionRow';
+import {Remote} from '../remote';
 
 export const SpotView = ({
   navigation,
@@ -32,8 +32,8 @@ export const SpotView = ({
       <Remote query={query}>
         {spot => (
           <>
-            <Words kind="heading">{spot.name}</Words>
-            {spot.description ? <Words>{spot.description}</Words> : null}
+            <AppText kind="heading">{spot.name}</AppText>
+            {spot.description ? <AppText>{spot.description}</AppText> : null}
             <LabelledRow
               label={t('spots.depthRange')}
               value={t('spots.range', {

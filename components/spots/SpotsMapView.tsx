@@ -1,11 +1,11 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlacesQuery} from '../../store';
-import {QueryStatus} from '../community/Remote';
 import {Button, Loading, Note, Page} from '../generic';
 import {PinMap} from '../map';
 import type {ScreenProps} from '../navigation/routes';
-import {asPins} from './useSpotPins';
+import {asPins} from '../places/useSpotPins';
+import {QueryStatus} from '../remote';
 
 export const SpotsMapView = ({
   navigation,

@@ -12,17 +12,16 @@ import {
   useTipsQuery,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {Remote} from '../community/Remote';
-import {sharesLine} from '../community/wrapping';
 import {
+  AppText,
   Button,
   EmptyState,
   FailureBanner,
   Page,
   Panel,
   Pill,
-  Words,
 } from '../generic';
+import {Remote} from '../remote';
 
 const TipCard = ({tip}: {tip: Tip}): ReactElement => {
   const {t} = useTranslation();
@@ -36,18 +35,18 @@ const TipCard = ({tip}: {tip: Tip}): ReactElement => {
           <Pill key={tag} text={t(`tips.tag.${tag}`)} />
         ))}
       </View>
-      <Words>{isShippedTip(id) ? t(`tips.text.${id}`) : text}</Words>
+      <AppText>{isShippedTip(id) ? t(`tips.text.${id}`) : text}</AppText>
       <View style={layout.wrap}>
         <Button
           icon={helpful ? 'success' : 'pending'}
           label={t(helpful ? 'tips.markedHelpful' : 'tips.helpful')}
-          style={sharesLine}
+          style={layout.share}
           onPress={() => rate({id, helpful: !helpful})}
         />
         <Button
           kind="quiet"
           label={t('tips.dismiss')}
-          style={sharesLine}
+          style={layout.share}
           onPress={() => rate({id, dismissed: true})}
         />
       </View>
@@ -63,7 +62,7 @@ export const TipsView = (): ReactElement => {
   const pattern = useMemo(() => recentPattern(Object.values(dives)), [dives]);
   return (
     <Page>
-      <Words colour="muted">{t('tips.intro')}</Words>
+      <AppText colour="muted">{t('tips.intro')}</AppText>
       <Remote query={useTipsQuery()}>
         {tips => {
           // A newer server may ship tips whose text this app lacks.

@@ -9,9 +9,6 @@ export const warrantyEndOf = (registeredAt: Date, months: number): string =>
     .add(months, 'months')
     .format('YYYY-MM-DD');
 
-export const localDay = (): string =>
-  moment().locale('en').format('YYYY-MM-DD');
-
 /** Days are `YYYY-MM-DD`, and the last one counts. */
 export const stillValid = (lastDay: string, today: string): boolean =>
   lastDay >= today;

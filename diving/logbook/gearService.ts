@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type {GearItem} from '../../models';
-import {dayFormat} from './typedDate';
+import {dayFormat} from '../input/typedDate';
 
 export const gearTypes = [
   'regulator',
@@ -14,6 +14,17 @@ export const gearTypes = [
   'other',
 ] as const;
 export type GearType = (typeof gearTypes)[number];
+
+export const blankGear = {
+  type: gearTypes[0],
+  brand: '',
+  model: '',
+  serial: '',
+  purchasedAt: null,
+  serviceIntervalMonths: null,
+  lastServiceAt: null,
+  notes: '',
+};
 
 const dueSoonDays = 30;
 

@@ -6,4 +6,3 @@ export * from './samples';
 export * from './search';
 export * from './simulation';
 export * from './totals';
-export * from './typedDate';

@@ -86,7 +86,7 @@ const isReading = (value: unknown): value is number | null =>
   value === null || Number.isFinite(value);
 
 /** A failed sensor is no reason to lose the dive: its value counts as not recorded. */
-const believable = (value: number | null, range: {min: number; max: number}) =>
+const plausible = (value: number | null, range: {min: number; max: number}) =>
   value !== null && value >= range.min && value <= range.max ? value : null;
 
 // By hand, since a schema for each of 10,000 tuples costs more than the metrics.
@@ -120,8 +120,8 @@ const readSamples = (listed: unknown): Sample[] | DiveFault => {
     const sample: Sample = [
       tSec,
       Math.max(0, depthM),
-      believable(tempC, sensorRange.tempC),
-      believable(ppo2, sensorRange.ppo2),
+      plausible(tempC, sensorRange.tempC),
+      plausible(ppo2, sensorRange.ppo2),
     ];
     if (event) {
       sample[4] = event.slice(0, 40);

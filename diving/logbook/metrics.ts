@@ -5,7 +5,7 @@ import {
   type Recording,
   type Sample,
 } from '../../models';
-import {roundTo} from '../units';
+import {roundTo} from '../input/units';
 import {exposureOf} from './exposure';
 import {
   depthReader,

@@ -1,5 +1,5 @@
 import type {Sample} from '../../models';
-import {roundTo} from '../units';
+import {roundTo} from '../input/units';
 
 export const switchEvent = (gas: number): string => `gas:${gas + 1}`;
 

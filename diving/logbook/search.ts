@@ -1,35 +1,38 @@
-import type {Dive, DiveSource} from '../../models';
-import {mixKind, type MixKind} from '../mixes';
+import type {Dive, DiveSource, Units} from '../../models';
+import {mixKind, type MixKind} from '../gases/mixes';
+import {foldText} from '../input/foldText';
+import {depthToMetres} from '../input/units';
 
-const plainLetters: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  '’': "'",
-};
-
-/** Without case or accents. Hangul stays in its letters, so a half-typed syllable matches. */
-export const foldText = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđı’]/g, letter => plainLetters[letter] ?? letter);
-
-/** Each limit is inclusive, and one that is left out lets everything through. */
+/** Each limit is inclusive, and one that is null or left out lets everything through. */
 export type DiveFilter = {
-  source?: DiveSource;
-  fromDate?: string;
-  toDate?: string;
-  site?: string;
-  minDepthM?: number;
-  maxDepthM?: number;
-  gas?: MixKind;
+  source?: DiveSource | null;
+  fromDate?: string | null;
+  toDate?: string | null;
+  site?: string | null;
+  minDepthM?: number | null;
+  maxDepthM?: number | null;
+  gas?: MixKind | null;
 };
+
+export const noFilter: Required<DiveFilter> = {
+  source: null,
+  fromDate: null,
+  toDate: null,
+  site: null,
+  minDepthM: null,
+  maxDepthM: null,
+  gas: null,
+};
+
+/** A range counts once. */
+export const countFilters = (filter: DiveFilter): number =>
+  [
+    filter.source,
+    filter.fromDate ?? filter.toDate,
+    filter.site,
+    filter.minDepthM ?? filter.maxDepthM,
+    filter.gas,
+  ].filter(value => value != null).length;
 
 const foldedTexts = new WeakMap<Dive, {site: string; all: string}>();
 
@@ -59,9 +62,13 @@ export const findDives = (
   dives: Dive[],
   filter: DiveFilter,
   query: string,
+  units: Units = 'metric',
 ): Dive[] => {
   const {source, fromDate, toDate, gas} = filter;
-  const {minDepthM = 0, maxDepthM = Infinity} = filter;
+  // A dive that is shown as 60 ft matches a limit of 60 ft.
+  const roundingM = units === 'metric' ? 0.0499 : depthToMetres(units, 0.499);
+  const minDepthM = (filter.minDepthM ?? 0) - roundingM;
+  const maxDepthM = (filter.maxDepthM ?? Infinity) + roundingM;
   const words = wordsOf(query);
   const siteWords = wordsOf(filter.site ?? '');
   return dives.filter(

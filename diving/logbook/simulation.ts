@@ -5,10 +5,10 @@ import type {
   SettingValues,
   Waypoint,
 } from '../../models';
-import {enabledGases, readSlots} from '../gasTable';
-import {air} from '../mixes';
-import {numberSetting} from '../settingsCatalogue';
-import {roundTo} from '../units';
+import {enabledGases, readSlots} from '../computer/gasTable';
+import {numberSetting} from '../computer/settingsCatalogue';
+import {air} from '../gases/mixes';
+import {roundTo} from '../input/units';
 import {
   ambientBar,
   exposureOf,

@@ -13,6 +13,41 @@ export const field = (page, name) =>
 export const openTab = (page, name) =>
   page.getByRole('tab', {name, exact: true}).click();
 
+/** In the page: covers each tapped spot for as long as the app ignores a second tap there. */
+const coverTappedSpots = () =>
+  globalThis.addEventListener(
+    'click',
+    ({clientX, clientY, detail}) => {
+      if (detail > 0 && !globalThis.tapsTwice) {
+        const cover = globalThis.document.createElement('div');
+        cover.style = `position: fixed; z-index: 99999; width: 50px; height: 50px; left: ${clientX - 25}px; top: ${clientY - 25}px`;
+        globalThis.document.body.append(cover);
+        setTimeout(() => cover.remove(), 510);
+      }
+    },
+    true,
+  );
+
+/** Playwright waits while a spot is covered, so a test pauses as a diver does. */
+export const openApp = async (page, path) => {
+  await page.addInitScript(coverTappedSpots);
+  await page.goto(path);
+};
+
+/** A wet finger's double tap: the second lands on whatever is there by then. */
+export const tapTwice = async target => {
+  const page = target.page();
+  await page.evaluate(() => (globalThis.tapsTwice = true));
+  await target.click({trial: true});
+  const {x, y, width, height} = await target.boundingBox();
+  for (const pauseMs of [200, 0]) {
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.waitForTimeout(pauseMs);
+  }
+  await page.waitForTimeout(510);
+  await page.evaluate(() => (globalThis.tapsTwice = false));
+};
+
 /** Calls the API, and fails the test unless it answers 2xx. */
 export const apiOf = (page, token) => async (method, path, data) => {
   const reply = await page.request.fetch(path, {
@@ -57,7 +92,7 @@ export const createUser = async (
 /** From Welcome, opens a new, empty account, or again the one that `as` names. */
 export const signIn = async (page, options = {}) => {
   const user = await createUser(page, options);
-  await page.goto(`/?user=${user.as}`);
+  await openApp(page, `/?user=${user.as}`);
   await button(page, 'Sign in with a passkey').click();
   await expect(page.getByRole('tab').first()).toBeVisible();
   return user;

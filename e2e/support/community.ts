@@ -47,7 +47,8 @@ export const pairOwnHandset = async (
   serial = `H-${randomUUID().slice(0, 6).toUpperCase()}`,
 ) => {
   await page.evaluate(
-    given => globalThis.fleet.computers.handset.update({serial: given}),
+    given =>
+      globalThis.virtualComputers.computers.handset.update({serial: given}),
     serial,
   );
   await openTab(page, 'Devices');

@@ -26,15 +26,15 @@ export const openComputer = (page, computer = 'handset') =>
 
 export const heldBy = (page, computer = 'handset') =>
   page.evaluate(
-    name => globalThis.fleet.computers[name].state.values,
+    name => globalThis.virtualComputers.computers[name].state.values,
     computer,
   );
 
 export const setFaults = (page, faults, computer = 'handset') =>
   page.evaluate(
     ([name, given]) => {
-      globalThis.fleet.computers[name].faults = given;
-      globalThis.fleet.computers[name].update({});
+      globalThis.virtualComputers.computers[name].faults = given;
+      globalThis.virtualComputers.computers[name].update({});
     },
     [computer, faults],
   );

@@ -28,7 +28,8 @@ export const addDive = async (page, fields) => {
 
 export const setLog = (page, dives) =>
   page.evaluate(
-    given => globalThis.fleet.computers.handset.update({dives: given}),
+    given =>
+      globalThis.virtualComputers.computers.handset.update({dives: given}),
     dives,
   );
 

@@ -26,8 +26,10 @@ export const sharedDiveSchema = z.object({
 });
 export type SharedDive = z.infer<typeof sharedDiveSchema>;
 
-export const listedDiveSchema = sharedDiveSchema.extend({diver: authorSchema});
-export type ListedDive = z.infer<typeof listedDiveSchema>;
+export const sharedDiveWithDiverSchema = sharedDiveSchema.extend({
+  diver: authorSchema,
+});
+export type SharedDiveWithDiver = z.infer<typeof sharedDiveWithDiverSchema>;
 
 /** A diver's shared dives, those with photos, or those at a spot or with a shop. */
 export type SharedDiveFilter = {

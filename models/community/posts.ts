@@ -88,7 +88,7 @@ export type LiveEvent = z.infer<typeof liveEventSchema>;
 export const liveBeatMs = 25_000;
 
 /** Opens one socket to a post, and returns the function that closes it. */
-export type LiveLine = (
+export type OpenPostSocket = (
   serverAddress: string,
   postId: string,
   listener: {onEvent: (event: LiveEvent) => void; onDrop: () => void},

@@ -40,17 +40,20 @@ const versionSchema = z.discriminatedUnion('kind', [
 ]);
 export type Version = z.infer<typeof versionSchema>;
 
-type Held = {record: object | null};
+type WithRecord = {record: object | null};
 
-export const sampleCountOf = (version: Held | undefined): number =>
+export const sampleCountOf = (version: WithRecord | undefined): number =>
   (version?.record as Partial<Dive> | null)?.sampleCount ?? 0;
 
 /** Samples travel once, and again only if a dive is read more fully. */
-export const lacksSamples = (held: Held | undefined, next: Held): boolean =>
-  sampleCountOf(next) > 0 && sampleCountOf(next) !== sampleCountOf(held);
+export const lacksSamples = (
+  stored: WithRecord | undefined,
+  next: WithRecord,
+): boolean =>
+  sampleCountOf(next) > 0 && sampleCountOf(next) !== sampleCountOf(stored);
 
 /** As many from the front as one page can carry. */
-export const firstPage = <Item extends Held>(items: Item[]): Item[] => {
+export const firstPage = <Item extends WithRecord>(items: Item[]): Item[] => {
   let samples = 0;
   return items
     .slice(0, maxChangesPerPage)

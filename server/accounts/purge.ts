@@ -1,5 +1,5 @@
 import {eq, isNotNull} from 'drizzle-orm';
-import {communityHooks} from '../community/hooks';
+import {removeUserContent} from '../community/removal';
 import type {Context} from '../context';
 import {loggable} from '../http/refusal';
 import {emptyTrash} from '../media/files';
@@ -10,7 +10,7 @@ import {dayMs} from './sessions';
 export type RevokeApple = (refreshToken: string) => Promise<void>;
 
 /** How long Apple may hold up a purge. The promise to the user is 30 days. */
-const patienceMs = 25 * dayMs;
+const revokeRetryMs = 25 * dayMs;
 
 /** Files go first: once the rows are gone, nothing would name them. */
 export const purgeAccount = async (
@@ -23,7 +23,7 @@ export const purgeAccount = async (
     .where(eq(media.ownerId, userId));
   await emptyTrash(context);
   await context.db.transaction(async db => {
-    await communityHooks.accountPurged({...context, db}, userId);
+    await removeUserContent({...context, db}, userId);
     await db.delete(users).where(eq(users.id, userId));
   });
 };
@@ -47,7 +47,7 @@ export const purgeDeletedAccounts = async (
       const waitedMs = Number(context.now()) - Number(deletedAt);
       if (refreshToken) {
         await revokeApple?.(refreshToken).catch(error => {
-          if (waitedMs < patienceMs) {
+          if (waitedMs < revokeRetryMs) {
             throw error;
           }
         });

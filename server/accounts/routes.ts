@@ -1,7 +1,7 @@
 import {and, eq, isNull} from 'drizzle-orm';
 import type {User} from '../../models';
 import {accountRoutes} from '../../protocol/http';
-import {communityHooks} from '../community/hooks';
+import {removeUserContent} from '../community/removal';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {bearerOf, type Serve} from '../http/serve';
@@ -21,7 +21,7 @@ const closeAccount = (context: Context, userId: string): Promise<void> =>
       .update(appleIdentities)
       .set({subject: null})
       .where(eq(appleIdentities.userId, userId));
-    await communityHooks.accountDeleted({...context, db}, userId);
+    await removeUserContent({...context, db}, userId);
   });
 
 export const serveAccounts = (serve: Serve, context: Context): void => {

@@ -14,18 +14,18 @@ const sessionLifeMs = 365 * dayMs;
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('hex');
 
-const sessionKey = (edition: string, token: string): string =>
-  hashToken(`${edition}:${token}`);
+const sessionKey = (variant: string, token: string): string =>
+  hashToken(`${variant}:${token}`);
 
 export const asUser = (row: UserRow): User =>
   userSchema.parse({...row, createdAt: row.createdAt.toISOString()});
 
 /** Null for a token that is unknown, expired or of a deleted account. */
 export const authenticate = async (
-  {db, now, edition}: Context,
+  {db, now, variant}: Context,
   token: string,
 ): Promise<UserRow | null> => {
-  const isThisSession = eq(sessions.tokenHash, sessionKey(edition, token));
+  const isThisSession = eq(sessions.tokenHash, sessionKey(variant, token));
   const [found] = await db
     .select({user: users, expiresAt: sessions.expiresAt})
     .from(sessions)
@@ -45,7 +45,7 @@ export const authenticate = async (
 };
 
 export const grantSession = async (
-  {db, now, edition}: Context,
+  {db, now, variant}: Context,
   userId: string,
 ): Promise<Grant> => {
   const [row] = await db.select().from(users).where(eq(users.id, userId));
@@ -54,7 +54,7 @@ export const grantSession = async (
   }
   const token = randomBytes(32).toString('base64url');
   await db.insert(sessions).values({
-    tokenHash: sessionKey(edition, token),
+    tokenHash: sessionKey(variant, token),
     userId,
     expiresAt: new Date(now().getTime() + sessionLifeMs),
   });
@@ -67,10 +67,10 @@ export const grantSession = async (
 };
 
 export const endSession = async (
-  {db, edition}: Context,
+  {db, variant}: Context,
   token: string,
 ): Promise<void> => {
   await db
     .delete(sessions)
-    .where(eq(sessions.tokenHash, sessionKey(edition, token)));
+    .where(eq(sessions.tokenHash, sessionKey(variant, token)));
 };

@@ -3,7 +3,7 @@ import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import {Client, Pool, escapeIdentifier} from 'pg';
 import type {Database, DatabaseOptions} from './types';
 
-type Hearer = {
+type ChannelListener = {
   channel: string;
   hear: (payload: string) => void;
   onResumed?: () => void;
@@ -17,7 +17,7 @@ const createListener = (
   connectionString: string,
   onError: (error: unknown) => void,
 ): Omit<Database, 'db'> => {
-  const hearers: Hearer[] = [];
+  const hearers: ChannelListener[] = [];
   let connection: Promise<Client> | undefined;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;

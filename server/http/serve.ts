@@ -35,7 +35,7 @@ const isSameSecret = (given: string, secret: string): boolean =>
     Buffer.from(hashToken(secret)),
   );
 
-const admit = async (
+const authorize = async (
   context: Context,
   access: Access,
   token: string | undefined,
@@ -81,7 +81,7 @@ export const createServe = (app: FastifyInstance, context: Context): Serve => {
       // Before the body is read.
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        const user = await admit(context, route.access, bearerOf(request));
+        const user = await authorize(context, route.access, bearerOf(request));
         callers.set(request, user);
         await limit?.(request, reply);
       },

@@ -47,7 +47,7 @@ const servePublishing = (serve: Serve, {db, now}: Context): void => {
   });
 };
 
-const serveOwnerCare = (serve: Serve, {db, settings}: Context): void => {
+const serveSupport = (serve: Serve, {db, settings}: Context): void => {
   serve(makerRoutes.extend, ({body}) =>
     db.transaction(async tx => {
       const isThis = isComputer(registrations, body);
@@ -169,6 +169,6 @@ const serveModeration = (serve: Serve, context: Context): void => {
 
 export const serveMaker = (serve: Serve, context: Context): void => {
   servePublishing(serve, context);
-  serveOwnerCare(serve, context);
+  serveSupport(serve, context);
   serveModeration(serve, context);
 };

@@ -16,7 +16,7 @@ import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {announce} from '../live/events';
 import {comments, likes, posts, reports} from './schema';
-import {holdPost, isShown} from './writing';
+import {lockPost, isShown} from './writing';
 
 const selectComments = (db: Db) =>
   db
@@ -34,7 +34,7 @@ const selectComments = (db: Db) =>
 export const serveReactions = (serve: Serve, {db, now}: Context): void => {
   serve(postRoutes.like, ({params: {id: postId}, body: {liked}, user}) =>
     writeAs(db, user.id, async tx => {
-      const post = await holdPost(tx, postId);
+      const post = await lockPost(tx, postId);
       const changed = await (
         liked
           ? tx
@@ -67,7 +67,7 @@ export const serveReactions = (serve: Serve, {db, now}: Context): void => {
 
   serve(postRoutes.comment, ({params: {id: postId}, body, user}) =>
     writeAs(db, user.id, async tx => {
-      const post = await holdPost(tx, postId);
+      const post = await lockPost(tx, postId);
       const fresh = await tx
         .insert(comments)
         .values({...body, postId, authorId: user.id, createdAt: now()})
@@ -95,7 +95,7 @@ export const serveReactions = (serve: Serve, {db, now}: Context): void => {
 
   serve(postRoutes.report, ({body: {postId, reason}, user}) =>
     writeAs(db, user.id, async tx => {
-      await holdPost(tx, postId);
+      await lockPost(tx, postId);
       await tx
         .insert(reports)
         .values({postId, reason, reporterId: user.id})

@@ -6,7 +6,7 @@ import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {createPostReader} from './reader';
 import {posts} from './schema';
-import {dropPost, storePost, unveilDive} from './writing';
+import {dropPost, storePost, makeDivePublic} from './writing';
 
 export const servePosts = (serve: Serve, context: Context): void => {
   const {db, now} = context;
@@ -34,7 +34,7 @@ export const servePosts = (serve: Serve, context: Context): void => {
   serve(postRoutes.publish, async ({body: {mayUnveil, ...draft}, user}) => {
     await writeAs(db, user.id, async tx => {
       if (mayUnveil && draft.diveId) {
-        await unveilDive({...context, db: tx}, user.id, draft.diveId);
+        await makeDivePublic({...context, db: tx}, user.id, draft.diveId);
       }
       await storePost(tx, user, draft, now());
     });

@@ -43,7 +43,7 @@ const checkDraft = async (tx: Db, author: UserRow, draft: PostDraft) => {
 };
 
 /** Makes a private dive public, as an edit that its owner's phones will pull. */
-export const unveilDive = async (
+export const makeDivePublic = async (
   context: Context,
   ownerId: string,
   diveId: string,
@@ -108,7 +108,7 @@ export const isShown = (postId: string): SQL | undefined =>
   and(eq(posts.id, postId), eq(posts.hidden, false));
 
 /** Locks a shown post, so that its counts and their events keep one order. */
-export const holdPost = async (
+export const lockPost = async (
   tx: Db,
   postId: string,
 ): Promise<{likeCount: number; commentCount: number}> => {

@@ -33,7 +33,7 @@ const unreachable = (): never => {
 };
 
 /** jose's plain error, like a time-out, means that the keys could not be fetched. */
-const blamesToken = (error: unknown): error is Error =>
+const isTokenError = (error: unknown): error is Error =>
   error instanceof errors.JOSEError &&
   ![errors.JOSEError.code, errors.JWKSTimeout.code].includes(error.code);
 
@@ -83,7 +83,7 @@ export const createApple = (
     }).then(
       ({payload}) => payload,
       error => {
-        throw blamesToken(error) ? notAccepted(error.message) : unreachable();
+        throw isTokenError(error) ? notAccepted(error.message) : unreachable();
       },
     );
 

@@ -26,7 +26,7 @@ export const notAccepted = (detail: string): Refusal =>
   new Refusal(401, 'signInFailed', detail);
 
 /** Uses it up, whether or not the sign-in then succeeds. */
-export const spendChallenge = async (
+export const consumeChallenge = async (
   {db, now}: Context,
   purpose: string,
   value: string,

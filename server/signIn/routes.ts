@@ -6,7 +6,7 @@ import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import type {Apple, AppleIdentity} from './apple';
-import {issueChallenge, spendChallenge} from './challenges';
+import {issueChallenge, consumeChallenge} from './challenges';
 import type {Passkeys} from './passkeys';
 
 /** Returns the id of the identity's user, who is `newId` the first time. */
@@ -52,19 +52,27 @@ export const serveSignIn = (
   });
 
   serve(accountRoutes.registerPasskey, async ({body}) => {
-    const challenge = await spendChallenge(context, 'register', body.challenge);
+    const challenge = await consumeChallenge(
+      context,
+      'register',
+      body.challenge,
+    );
     const userId = await passkeys.register(challenge, body.credential);
     return grantSession(context, userId);
   });
 
   serve(accountRoutes.signInWithPasskey, async ({body}) => {
-    const challenge = await spendChallenge(context, 'passkey', body.challenge);
+    const challenge = await consumeChallenge(
+      context,
+      'passkey',
+      body.challenge,
+    );
     const userId = await passkeys.verify(challenge, body.credential);
     return grantSession(context, userId);
   });
 
   serve(accountRoutes.signInWithApple, async ({body}) => {
-    const challenge = await spendChallenge(context, 'apple', body.challenge);
+    const challenge = await consumeChallenge(context, 'apple', body.challenge);
     const identity = await needApple().verify(
       body,
       challenge.value,

@@ -2,7 +2,7 @@ import {and, eq, getTableColumns, inArray, sql, type SQL} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {PgTable} from 'drizzle-orm/pg-core';
 import type {Upload} from '../../protocol/http';
-import {communityHooks} from '../community/hooks';
+import {unlinkDives} from '../community/removal';
 import type {Context} from '../context';
 import {setDivePhotos, trashDivePhotos} from '../media/divePhotos';
 import {dives, diveSamples} from './schema';
@@ -53,7 +53,7 @@ export const applyDives = async (
   const diveIds = versions.filter(({record}) => !record).map(({id}) => id);
   if (diveIds.length > 0) {
     const photoKeys = await trashDivePhotos(db, ownerId, diveIds);
-    await communityHooks.divesDeleted(context, ownerId, {diveIds, photoKeys});
+    await unlinkDives(db, ownerId, diveIds, photoKeys);
     await db
       .delete(dives)
       .where(and(eq(dives.ownerId, ownerId), inArray(dives.id, diveIds)));

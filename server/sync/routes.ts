@@ -13,7 +13,7 @@ import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {emptyTrash} from '../media/files';
-import {checkChanges} from './judge';
+import {checkChanges} from './resolveUpload';
 import {dives, diveSamples, records} from './schema';
 import {asVersion, storeChanges} from './store';
 

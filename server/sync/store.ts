@@ -2,12 +2,12 @@ import {and, eq, inArray, isNull} from 'drizzle-orm';
 import type {RecordKind} from '../../models';
 import type {Receipt, Upload, Version} from '../../protocol/http';
 import {users} from '../accounts/schema';
-import {communityHooks} from '../community/hooks';
+import {registerDevice} from '../benefits/registration';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {awaitedPhotos} from '../media/divePhotos';
 import {applyDives, incomingRow} from './dives';
-import {judge, type Verdict} from './judge';
+import {resolveUpload, type UploadResult} from './resolveUpload';
 import {records} from './schema';
 
 export const asVersion = ({
@@ -53,22 +53,22 @@ const write = async (
   );
   for (const {kind, record} of versions) {
     if (kind === 'device' && record) {
-      await communityHooks.deviceStored(context, record);
+      await registerDevice(context, record);
     }
   }
 };
 
-const photosOf = (verdict: Verdict): string[] =>
-  'version' in verdict && verdict.version.kind === 'dive'
-    ? (verdict.version.record?.photoKeys ?? [])
+const photosOf = (result: UploadResult): string[] =>
+  'version' in result && result.version.kind === 'dive'
+    ? (result.version.record?.photoKeys ?? [])
     : [];
 
-const receiptFor = (verdict: Verdict, awaited: Set<string>): Receipt => {
-  if (verdict.outcome === 'needsSamples') {
-    return verdict;
+const receiptFor = (result: UploadResult, awaited: Set<string>): Receipt => {
+  if (result.outcome === 'needsSamples') {
+    return result;
   }
-  const {outcome, version} = verdict;
-  const missingPhotos = photosOf(verdict).filter(key => awaited.has(key));
+  const {outcome, version} = result;
+  const missingPhotos = photosOf(result).filter(key => awaited.has(key));
   return outcome === 'stored'
     ? {outcome, updatedAt: version.updatedAt, missingPhotos}
     : {outcome, by: version, missingPhotos};
@@ -101,17 +101,17 @@ export const storeChanges = (
           inArray(records.id, ids),
         ),
       );
-    const held = new Map(rows.map(row => [row.id, asVersion(row)]));
+    const stored = new Map(rows.map(row => [row.id, asVersion(row)]));
     const nowMs = context.now().getTime();
-    const verdicts = changes.map(change =>
-      judge(change, held.get(change.id), ownerId, nowMs),
+    const results = changes.map(change =>
+      resolveUpload(change, stored.get(change.id), ownerId, nowMs),
     );
-    const winners = verdicts.flatMap(verdict =>
-      verdict.outcome === 'stored' ? [verdict.version] : [],
+    const accepted = results.flatMap(result =>
+      result.outcome === 'stored' ? [result.version] : [],
     );
-    if (winners.length > 0) {
-      await write({...context, db}, ownerId, owner.changeSeq, winners);
+    if (accepted.length > 0) {
+      await write({...context, db}, ownerId, owner.changeSeq, accepted);
     }
-    const awaited = await awaitedPhotos(db, verdicts.flatMap(photosOf));
-    return verdicts.map(verdict => receiptFor(verdict, awaited));
+    const awaited = await awaitedPhotos(db, results.flatMap(photosOf));
+    return results.map(result => receiptFor(result, awaited));
   });

@@ -8,7 +8,7 @@ import type {Advert, Failure} from '../../models';
 import {gatt} from '../../protocol/gatt';
 import {hasCode, inTime, quietly, toFailure} from './nativeCall';
 
-export type Seeker = {
+export type ScanListener = {
   onFound: (advert: Advert) => void;
   onFailed: (failure: Failure) => void;
 };
@@ -20,8 +20,8 @@ const mostRetries = 16;
 /** The library has one scan, which all seekers share. Joining returns the way to leave. */
 export const createScanner = (
   manager: BleManager,
-): ((seeker: Seeker) => () => void) => {
-  const seekers = new Set<Seeker>();
+): ((seeker: ScanListener) => () => void) => {
+  const seekers = new Set<ScanListener>();
   const seen = new Map<string, Advert>();
   let retry: ReturnType<typeof setTimeout> | undefined;
   let round = 0;

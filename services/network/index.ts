@@ -1,11 +1,11 @@
 import {AppState} from 'react-native';
-import type {WatchChances} from '../../models';
-import {watchNetworkReturns} from './returns';
+import type {WatchSyncTriggers} from '../../models';
+import {watchReconnects} from './reconnects';
 
 const tickMs = 15_000;
 
-export const watchChances: WatchChances = listener => {
-  const stopNetwork = watchNetworkReturns(() => listener('return'));
+export const watchSyncTriggers: WatchSyncTriggers = listener => {
+  const stopNetwork = watchReconnects(() => listener('return'));
   const foreground = AppState.addEventListener('change', state => {
     if (state === 'active') {
       listener('return');

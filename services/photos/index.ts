@@ -1,5 +1,5 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import * as files from '@dr.pogodin/react-native-fs';
+import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {fromByteArray} from 'base64-js';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {
@@ -8,7 +8,7 @@ import {
   photoQualityPct,
   type PhotoFolder,
 } from '../../models';
-import {asStoreFailure, keepChosen} from './keep';
+import {asStoreFailure, storeChosen} from './storeChosen';
 
 const choose = async (limit: number): Promise<string[]> => {
   const {assets, errorCode, errorMessage} = await launchImageLibrary({
@@ -66,7 +66,7 @@ export const openPhotos = (ownerId: string): PhotoFolder => {
     pick: async limit => {
       const chosen = await choose(limit);
       try {
-        return await keepChosen(chosen, limit, resize, moveIn);
+        return await storeChosen(chosen, limit, resize, moveIn);
       } finally {
         // The picker's full-size copies, which still hold their GPS position.
         await Promise.allSettled(chosen.map(copy => files.unlink(copy)));

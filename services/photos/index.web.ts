@@ -1,6 +1,6 @@
 import {openDB, type DBSchema, type IDBPDatabase} from 'idb';
 import {photoLongEdgePx, photoQualityPct, type PhotoFolder} from '../../models';
-import {asStoreFailure, keepChosen} from './keep';
+import {asStoreFailure, storeChosen} from './storeChosen';
 
 type Schema = DBSchema & {
   photos: {
@@ -90,7 +90,7 @@ export const openPhotos = (ownerId: string): PhotoFolder => {
   return {
     remove,
     formPart: get,
-    pick: async limit => keepChosen(await choose(), limit, resize, put),
+    pick: async limit => storeChosen(await choose(), limit, resize, put),
     uri: async key => {
       const jpeg = await get(key);
       if (jpeg && !urls.has(key)) {

@@ -12,10 +12,10 @@ import {failureCode} from '../../models';
 import {communitySaga} from '../community/saga';
 import {refuseCommandsWhile, serveCommands} from '../core/command';
 import {getServices} from '../core/context';
-import {loadComputerNotes} from '../devices/notes';
-import {tidyPhotos} from '../photos/saga';
+import {loadComputerStates} from '../devices/computerState';
+import {removeUnusedPhotos} from '../photos/saga';
+import {storeName, type AccountContext} from '../records/accountContext';
 import {openRecords} from '../records/load';
-import {storeName, type Vault} from '../records/vault';
 import type {RootState} from '../reducer';
 import {syncSaga} from '../sync/saga';
 import {
@@ -38,25 +38,25 @@ function* runAccount(
 ): SagaGenerator<void> {
   const services = yield* getServices();
   let open = true;
-  const vault: Vault = {
+  const account: AccountContext = {
     ownerId,
     lock,
     getState,
-    turns: new Map(),
+    locks: new Map(),
     store: services.openStore(storeName(ownerId)),
     photos: services.openPhotos(ownerId),
     dispatch: action => open && dispatch(action),
     nowMs: () => Date.now() + getState().session.clockOffsetMs,
   };
-  yield* setContext({vault});
+  yield* setContext({account});
   try {
     const keys = yield* openRecords();
-    yield* loadComputerNotes(keys);
+    yield* loadComputerStates(keys);
     yield* all([
       serveCommands('account'),
       call(syncSaga),
       call(communitySaga),
-      call(tidyPhotos),
+      call(removeUnusedPhotos),
       call(announceOpen),
     ]);
   } catch (error) {

@@ -31,14 +31,14 @@ export const communityApi = createApi({
   endpoints: () => ({}),
 });
 
-export type Answer<Data> =
+export type QueryResult<Data> =
   {data: Data; error?: undefined} | {data?: undefined; error: FailureCode};
 
-export const ask = async <Of extends Route>(
+export const request = async <Of extends Route>(
   {extra, signal}: {extra: unknown; signal: AbortSignal},
   route: Of,
   input: RouteInput<Of>,
-): Promise<Answer<RouteReply<Of>>> => {
+): Promise<QueryResult<RouteReply<Of>>> => {
   const {backend, reportCrash} = extra as Services;
   try {
     return {data: await backend.call(route, input, signal)};

@@ -1,5 +1,5 @@
 import type {
-  ListedDive,
+  SharedDiveWithDiver,
   Paged,
   Person,
   Place,
@@ -10,34 +10,34 @@ import type {
   Trend,
 } from '../../models';
 import {peopleRoutes, spotRoutes} from '../../protocol/http';
-import {ask, byCursor, communityApi, type Cursor} from './api';
+import {request, byCursor, communityApi, type Cursor} from './api';
 
 /** People, shops and spots. */
 export const directory = communityApi.injectEndpoints({
   endpoints: build => ({
     person: build.query<Person, string>({
-      queryFn: (id, api) => ask(api, peopleRoutes.person, {params: {id}}),
+      queryFn: (id, api) => request(api, peopleRoutes.person, {params: {id}}),
       providesTags: ['people'],
     }),
     sharedDives: build.infiniteQuery<
-      Paged<ListedDive>,
+      Paged<SharedDiveWithDiver>,
       SharedDiveFilter,
       Cursor
     >({
       infiniteQueryOptions: byCursor,
       queryFn: ({queryArg, pageParam}, api) =>
-        ask(api, peopleRoutes.sharedDives, {
+        request(api, peopleRoutes.sharedDives, {
           query: {...queryArg, ...pageParam},
         }),
       providesTags: ['people'],
     }),
     follow: build.mutation<unknown, {userId: string; followed: boolean}>({
       queryFn: ({userId: id, ...body}, api) =>
-        ask(api, peopleRoutes.follow, {params: {id}, body}),
+        request(api, peopleRoutes.follow, {params: {id}, body}),
       invalidatesTags: done => (done ? ['people', 'posts', 'post'] : []),
     }),
     describeShop: build.mutation<unknown, Shop>({
-      queryFn: (body, api) => ask(api, peopleRoutes.describeShop, {body}),
+      queryFn: (body, api) => request(api, peopleRoutes.describeShop, {body}),
       invalidatesTags: done => (done ? ['people', 'shops'] : []),
     }),
     places: build.query<Place[], PlaceKind>({
@@ -45,12 +45,12 @@ export const directory = communityApi.injectEndpoints({
         const places: Place[] = [];
         let query: Cursor | null = {};
         while (query) {
-          const answer = await ask(api, spotRoutes[`${kind}s`], {query});
-          if (answer.error !== undefined) {
-            return answer;
+          const result = await request(api, spotRoutes[`${kind}s`], {query});
+          if (result.error !== undefined) {
+            return result;
           }
-          places.push(...answer.data.items);
-          query = byCursor.getNextPageParam(answer.data);
+          places.push(...result.data.items);
+          query = byCursor.getNextPageParam(result.data);
         }
         const {compare} = new Intl.Collator();
         return {data: places.sort((a, b) => compare(a.name, b.name))};
@@ -60,15 +60,15 @@ export const directory = communityApi.injectEndpoints({
       keepUnusedDataFor: 24 * 60 * 60,
     }),
     spot: build.query<Spot, string>({
-      queryFn: (id, api) => ask(api, spotRoutes.spot, {params: {id}}),
+      queryFn: (id, api) => request(api, spotRoutes.spot, {params: {id}}),
       providesTags: ['spots'],
     }),
     addSpot: build.mutation<unknown, Spot>({
-      queryFn: (body, api) => ask(api, spotRoutes.addSpot, {body}),
+      queryFn: (body, api) => request(api, spotRoutes.addSpot, {body}),
       invalidatesTags: done => (done ? ['spots'] : []),
     }),
     trends: build.query<Trend[], void>({
-      queryFn: (_, api) => ask(api, spotRoutes.trends, {}),
+      queryFn: (_, api) => request(api, spotRoutes.trends, {}),
       providesTags: ['trends'],
     }),
   }),

@@ -2,7 +2,7 @@ import type {RecordKind} from '../../models';
 import {entryKey} from '../records/slice';
 import type {RootState} from '../reducer';
 import {directory} from './directory';
-import {fromMaker} from './fromMaker';
+import {makerContent} from './makerContent';
 import {postMutations} from './postMutations';
 import {postQueries} from './postQueries';
 
@@ -36,7 +36,7 @@ export const {
   useRateTipMutation,
   useBenefitsQuery,
   useTicketsInfiniteQuery,
-} = fromMaker;
+} = makerContent;
 
 export const selectIsWaiting = (
   state: RootState,

@@ -3,7 +3,7 @@ import {liveBeatMs, type LiveEvent, type Services} from '../../models';
 import type {RootState} from '../reducer';
 import {
   addComment,
-  amendPost,
+  patchPost,
   forgetPost,
   refetchPost,
   type CacheChange,
@@ -23,7 +23,7 @@ const changeFor = (postId: string, event: LiveEvent): CacheChange | null => {
     case 'ready':
       return refetchPost(postId);
     case 'likes':
-      return amendPost(postId, {likeCount: event.likeCount});
+      return patchPost(postId, {likeCount: event.likeCount});
     case 'comment':
       return addComment(postId, event);
     case 'gone':

@@ -26,7 +26,7 @@ export const refetchPost =
   };
 
 /** In place, so that no list loses the reader's position. */
-export const amendInLists = (id: string, fields: Partial<Post>): CacheChange =>
+export const patchInLists = (id: string, fields: Partial<Post>): CacheChange =>
   changeLists(posts =>
     Object.assign(posts.find(post => post.id === id) ?? {}, fields),
   );
@@ -39,10 +39,10 @@ export const dropFromLists = (id: string): CacheChange =>
     }
   });
 
-export const amendPost =
+export const patchPost =
   (id: string, fields: Partial<Post>): CacheChange =>
   (dispatch, getState) => {
-    dispatch(amendInLists(id, fields));
+    dispatch(patchInLists(id, fields));
     dispatch(
       util.updateQueryData('post', id, post => {
         Object.assign(post ?? {}, fields);
@@ -81,6 +81,6 @@ export const addComment =
       }),
     );
     if (!known) {
-      dispatch(amendPost(postId, {commentCount}));
+      dispatch(patchPost(postId, {commentCount}));
     }
   };

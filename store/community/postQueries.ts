@@ -1,6 +1,6 @@
 import type {Paged, Post, PostComment, PostFilter} from '../../models';
 import {postRoutes} from '../../protocol/http';
-import {ask, byCursor, communityApi, type Cursor} from './api';
+import {request, byCursor, communityApi, type Cursor} from './api';
 
 export const postQueries = communityApi.injectEndpoints({
   endpoints: build => ({
@@ -9,13 +9,16 @@ export const postQueries = communityApi.injectEndpoints({
       queryFn: ({queryArg: filter, pageParam}, api) => {
         const query = {...pageParam, limit: filter.limit};
         if ('tab' in filter) {
-          return ask(api, postRoutes.feed, {
+          return request(api, postRoutes.feed, {
             query: {...query, tab: filter.tab},
           });
         }
         return 'authorId' in filter
-          ? ask(api, postRoutes.postsBy, {params: {id: filter.authorId}, query})
-          : ask(api, postRoutes.postsAt, {
+          ? request(api, postRoutes.postsBy, {
+              params: {id: filter.authorId},
+              query,
+            })
+          : request(api, postRoutes.postsAt, {
               params: {id: filter.spotId},
               query: {...query, kind: filter.kind},
             });
@@ -23,13 +26,13 @@ export const postQueries = communityApi.injectEndpoints({
       providesTags: ['posts'],
     }),
     post: build.query<Post, string>({
-      queryFn: (id, api) => ask(api, postRoutes.post, {params: {id}}),
+      queryFn: (id, api) => request(api, postRoutes.post, {params: {id}}),
       providesTags: (_post, _error, id) => [{type: 'post', id}],
     }),
     comments: build.infiniteQuery<Paged<PostComment>, string, Cursor>({
       infiniteQueryOptions: byCursor,
       queryFn: ({queryArg: id, pageParam: query}, api) =>
-        ask(api, postRoutes.comments, {params: {id}, query}),
+        request(api, postRoutes.comments, {params: {id}, query}),
       providesTags: (_pages, _error, id) => [{type: 'post', id}],
     }),
   }),

@@ -1,8 +1,8 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {
+  all,
   call,
   debounce,
-  all,
   put,
   takeEvery,
   type SagaGenerator,
@@ -16,13 +16,13 @@ import {
 import {benefitRoutes, postRoutes} from '../../protocol/http';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
+import {getAccount} from '../records/accountContext';
 import {entriesStored} from '../records/slice';
-import {getVault} from '../records/vault';
 import {callServer} from '../session/server';
 import {pullNow, sendDiveNow} from '../sync/now';
 import {roundEnded, syncRequested} from '../sync/slice';
 import {communityApi, tagTypes} from './api';
-import {amendInLists, dropFromLists, type CacheChange} from './postCache';
+import {dropFromLists, patchInLists, type CacheChange} from './postCache';
 import {postQueries} from './postQueries';
 
 const {invalidateTags} = communityApi.util;
@@ -30,7 +30,7 @@ const {post} = postQueries.endpoints;
 
 function* sendPhotos(keys: string[]): SagaGenerator<void> {
   const {backend} = yield* getServices();
-  const {photos} = yield* getVault();
+  const {photos} = yield* getAccount();
   for (const key of keys) {
     const formPart = yield* call(photos.formPart, key);
     if (!formPart) {
@@ -90,11 +90,11 @@ const isSynced = (kind: 'dive' | 'device') => (action: {type: string}) =>
 
 /** The sync notices first when the connection is back. */
 function* retryOnceOnline(): SagaGenerator<void> {
-  const {sync, community} = (yield* getVault()).getState();
-  const stranded = Object.values(community.queries).some(query =>
+  const {sync, community} = (yield* getAccount()).getState();
+  const failedOffline = Object.values(community.queries).some(query =>
     ['offline', 'serverUnreachable'].includes(String(query?.error)),
   );
-  if (stranded && !sync.failure) {
+  if (failedOffline && !sync.failure) {
     yield* put(invalidateTags([...tagTypes]));
   }
 }
@@ -111,7 +111,7 @@ export function* communitySaga(): SagaGenerator<void> {
     takeEvery(roundEnded, retryOnceOnline),
     // The lists behind an open post learn what it learns.
     takeEvery(post.matchFulfilled, function* ({payload}) {
-      yield* changeCache(amendInLists(payload.id, payload));
+      yield* changeCache(patchInLists(payload.id, payload));
     }),
     takeEvery(post.matchRejected, function* ({payload, meta}) {
       if (payload === 'postGone') {

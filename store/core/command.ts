@@ -56,7 +56,7 @@ export function* serveCommands(scope: Scope): SagaGenerator<void> {
   yield* takeEvery(inScope(scope), runCommand);
 }
 
-/** Answers the commands that come while nothing serves them, lest their senders wait for ever. */
+/** Rejects commands while no saga handles them, so that their callers don't wait for ever. */
 export function* refuseCommandsWhile(
   scope: Scope,
   unserved: () => boolean,

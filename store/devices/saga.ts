@@ -1,18 +1,19 @@
 import {call, put, race, take, type SagaGenerator} from 'typed-redux-saga';
-import {blankNotes, withEdits} from '../../diving';
+import {blankComputerState, withEdits} from '../../diving';
 import {failureCode, type SettingValues} from '../../models';
-import {deviceIdFor, openConversation} from '../../protocol';
+import {deviceIdFor} from '../../protocol';
+import {openDeviceClient} from '../../protocol/deviceClient';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
-import {getVault, transact} from '../records/vault';
-import {changeNotes, noteReading} from './notes';
+import {getAccount, transact} from '../records/accountContext';
+import {changeComputerState, noteReading} from './computerState';
+import {readWhole, withComputer} from './connection';
 import {advertSeen, radioChanged, scanStarted, scanStopped} from './slice';
-import {readWhole, withComputer} from './visit';
 
 /** Follows the radio until the account closes. Not begun at launch: iOS asks permission then. */
 export const watchRadio = command('devices/watchRadio', function* () {
   const {link} = yield* getServices();
-  const {dispatch} = yield* getVault();
+  const {dispatch} = yield* getAccount();
   const stop = link.watchRadio(state => dispatch(radioChanged(state)));
   try {
     yield* take('devices/watchRadio');
@@ -24,7 +25,7 @@ export const watchRadio = command('devices/watchRadio', function* () {
 /** Runs until `scanStopped`, or until another scan begins. */
 export const scanForComputers = command('devices/scan', function* () {
   const {link} = yield* getServices();
-  const {dispatch} = yield* getVault();
+  const {dispatch} = yield* getAccount();
   const stop = new AbortController();
   yield* put(scanStarted());
   try {
@@ -46,10 +47,10 @@ export const pairComputer = command(
   'devices/pair',
   function* (address: string) {
     const {link} = yield* getServices();
-    const {ownerId} = yield* getVault();
+    const {ownerId} = yield* getAccount();
     const reading = yield* call(async () => {
-      const conversation = await openConversation(link, address);
-      return readWhole(conversation, null).finally(conversation.close);
+      const client = await openDeviceClient(link, address);
+      return readWhole(client, null).finally(client.close);
     });
     const {model, serial, firmware} = reading;
     const id = deviceIdFor(ownerId, reading);
@@ -78,7 +79,10 @@ export const removeComputer = command('devices/remove', function* (id: string) {
       await transaction.save('device', {...device, paired: false});
     }
   });
-  yield* changeNotes(id, notes => ({...notes, pending: blankNotes.pending}));
+  yield* changeComputerState(id, notes => ({
+    ...notes,
+    pending: blankComputerState.pending,
+  }));
 });
 
 export const readComputer = command('devices/read', (id: string) =>
@@ -88,11 +92,14 @@ export const readComputer = command('devices/read', (id: string) =>
 export const editSettings = command(
   'devices/editSettings',
   ({deviceId, edits}: {deviceId: string; edits: SettingValues}) =>
-    changeNotes(deviceId, notes => withEdits(notes, edits)),
+    changeComputerState(deviceId, notes => withEdits(notes, edits)),
 );
 
 export const discardEdits = command(
   'devices/discardEdits',
   (deviceId: string) =>
-    changeNotes(deviceId, notes => ({...notes, pending: blankNotes.pending})),
+    changeComputerState(deviceId, notes => ({
+      ...notes,
+      pending: blankComputerState.pending,
+    })),
 );

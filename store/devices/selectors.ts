@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {blankNotes} from '../../diving';
-import type {ComputerNotes, Device, RadioState} from '../../models';
+import {blankComputerState} from '../../diving';
+import type {ComputerState, Device, RadioState} from '../../models';
 import type {RootState} from '../reducer';
 import type {DevicesState, LinkPhase} from './slice';
 
@@ -19,8 +19,10 @@ export const selectPairedDevices = createSelector(
       ),
 );
 
-export const selectNotes = (state: RootState, id: string): ComputerNotes =>
-  state.devices.notes[id] ?? blankNotes;
+export const selectComputerState = (
+  state: RootState,
+  id: string,
+): ComputerState => state.devices.notes[id] ?? blankComputerState;
 
 export const selectLinkPhase = (state: RootState, id: string): LinkPhase =>
   state.devices.phases[id] ?? 'idle';

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {
   Advert,
-  ComputerNotes,
+  ComputerState,
   FailureCode,
   RadioState,
 } from '../../models';
@@ -10,7 +10,7 @@ export type LinkPhase =
   'idle' | 'scanning' | 'connected' | 'transferring' | 'done' | 'failed';
 
 export type DevicesState = {
-  notes: Record<string, ComputerNotes>;
+  notes: Record<string, ComputerState>;
   /** By device id. */
   phases: Record<string, LinkPhase>;
   radio: RadioState;
@@ -28,9 +28,9 @@ export const devicesSlice = createSlice({
   name: 'devices',
   initialState,
   reducers: {
-    notesChanged: (
+    computerStatesChanged: (
       state,
-      {payload}: PayloadAction<Record<string, ComputerNotes>>,
+      {payload}: PayloadAction<Record<string, ComputerState>>,
     ) => {
       Object.assign(state.notes, payload);
     },
@@ -62,7 +62,7 @@ export const devicesSlice = createSlice({
 });
 
 export const {
-  notesChanged,
+  computerStatesChanged,
   phaseChanged,
   radioChanged,
   scanStarted,

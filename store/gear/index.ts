@@ -1,20 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {blankGear} from '../../diving';
 import {Failure, type GearItem} from '../../models';
 import {newId} from '../../protocol';
 import {command} from '../core/command';
 import {selectGearById} from '../records';
-import {transact} from '../records/vault';
-
-const blankGear = {
-  type: 'other',
-  brand: '',
-  model: '',
-  serial: '',
-  purchasedAt: null,
-  serviceIntervalMonths: null,
-  lastServiceAt: null,
-  notes: '',
-};
+import {transact} from '../records/accountContext';
 
 /** With no id it is a new item. */
 export type GearEdit = {gearId?: string; changes: Partial<GearItem>};

@@ -4,9 +4,9 @@ import {blankDive, gasMetrics} from '../../diving';
 import {Failure, sampleSchema, type Dive, type Sample} from '../../models';
 import {newId} from '../../protocol';
 import {command} from '../core/command';
+import {transact} from '../records/accountContext';
 import {samplesKey} from '../records/slice';
 import type {Transaction, Unstamped} from '../records/transaction';
-import {transact} from '../records/vault';
 
 const samplesSchema = z.array(sampleSchema);
 

@@ -3,9 +3,9 @@ import {diveSchema, guestId, type Dive, type LocalStore} from '../../models';
 import {derivedId} from '../../protocol';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
+import {getAccount, storeName, transact} from '../records/accountContext';
 import {entryKey, samplesKey} from '../records/slice';
 import {Transaction} from '../records/transaction';
-import {getVault, storeName, transact} from '../records/vault';
 
 const offeredKey = 'offeredDives';
 
@@ -14,7 +14,7 @@ type GuestLog = {store: LocalStore; offered: string[]; fresh: Dive[]};
 /** The guest's practice dives that nobody has been offered yet. */
 function* readGuestLog(): SagaGenerator<GuestLog> {
   const store = (yield* getServices()).openStore(storeName(guestId));
-  const {ownerId} = yield* getVault();
+  const {ownerId} = yield* getAccount();
   return yield* call(async () => {
     const guest = new Transaction(store, guestId, 0);
     const offered = (await guest.getValue<string[]>(offeredKey)) ?? [];
@@ -40,7 +40,7 @@ export const countGuestDives = command('logbook/countGuestDives', function* () {
 export const answerGuestOffer = command(
   'logbook/answerGuestOffer',
   function* (accepted: boolean) {
-    const {ownerId} = yield* getVault();
+    const {ownerId} = yield* getAccount();
     const {store, offered, fresh} = yield* readGuestLog();
     if (!accepted) {
       const ids = [...offered, ...fresh.map(dive => dive.id)];

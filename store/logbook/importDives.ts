@@ -1,18 +1,18 @@
 import {call, put, race, take, type SagaGenerator} from 'typed-redux-saga';
 import {Failure, failureCode, type Device, type Reading} from '../../models';
 import {command} from '../core/command';
-import {withComputer, type Visit} from '../devices/visit';
+import {withComputer, type OpenComputer} from '../devices/connection';
+import {stampNow, transact} from '../records/accountContext';
 import type {Transaction} from '../records/transaction';
-import {stampNow, transact} from '../records/vault';
-import {createExaminer, type Arrival} from './arrivals';
-import {doubtKey, keepArrivals, noteDoubt, type Pass} from './keepArrivals';
 import {importChanged, importDismissed, importStarted} from './slice';
+import {doubtKey, noteDoubt, storeDives, type Pass} from './storeDives';
+import {createDiveValidator, type ReceivedDive} from './validateDives';
 
 /** Dives that arrive during a write share the next one, up to these sizes. */
 const batchLimits = {dives: 100, characters: 2_000_000};
 const mostRereadings = 3;
 
-const takeBatch = (queue: Arrival[]): Arrival[] => {
+const takeBatch = (queue: ReceivedDive[]): ReceivedDive[] => {
   let count = 0;
   let characters = 0;
   while (
@@ -27,20 +27,24 @@ const takeBatch = (queue: Arrival[]): Arrival[] => {
 
 /** Stores each dive as it arrives. Returns the last index, and where doubt begins. */
 function* readLog(
-  {conversation, reading}: Visit,
+  {client, reading}: OpenComputer,
   pass: Pass,
   since: number,
 ): SagaGenerator<{through: number; doubt: number}> {
-  const examine = createExaminer(pass.deviceId, since, reading.newestDiveIndex);
-  const queue: Arrival[] = [];
+  const validate = createDiveValidator(
+    pass.deviceId,
+    since,
+    reading.newestDiveIndex,
+  );
+  const queue: ReceivedDive[] = [];
   let ended = false;
   let wake = (): void => {};
   const end = (): void => {
     ended = true;
     wake();
   };
-  const listing = conversation.listDives(since, listed => {
-    queue.push(examine(listed));
+  const listing = client.listDives(since, listed => {
+    queue.push(validate(listed));
     wake();
   });
   listing.then(end, end);
@@ -52,7 +56,7 @@ function* readLog(
     if (batch.length === 0) {
       yield* call(() => new Promise<void>(resolve => (wake = resolve)));
     } else {
-      const found = yield* transact(each => keepArrivals(each, pass, batch));
+      const found = yield* transact(each => storeDives(each, pass, batch));
       doubt = Math.min(doubt, found);
       through = batch[batch.length - 1]?.through ?? through;
     }
@@ -92,7 +96,7 @@ const openLog = async (
 };
 
 /** Reads doubtful dives again, until two readings agree or a sound one comes. */
-function* settleDoubt(open: Visit, pass: Pass): SagaGenerator<void> {
+function* settleDoubt(open: OpenComputer, pass: Pass): SagaGenerator<void> {
   const key = doubtKey(pass.deviceId);
   let since = yield* transact(each => each.getValue<number | null>(key));
   for (let round = 0; typeof since === 'number'; round += 1) {
@@ -106,7 +110,7 @@ function* settleDoubt(open: Visit, pass: Pass): SagaGenerator<void> {
   }
 }
 
-function* transfer(deviceId: string, open: Visit): SagaGenerator<void> {
+function* transfer(deviceId: string, open: OpenComputer): SagaGenerator<void> {
   const {logId, newestDiveIndex} = open.reading;
   const pass = {deviceId, logId, rereading: false};
   const since = yield* transact(each => openLog(each, deviceId, open.reading));

@@ -51,7 +51,7 @@ export const logbookSlice = createSlice({
       const {deviceId, ...change} = payload;
       Object.assign(imports[deviceId] ?? {}, change);
     },
-    arrivalsStored: ({imports}, {payload}: PayloadAction<Stored>) => {
+    divesStored: ({imports}, {payload}: PayloadAction<Stored>) => {
       const running = imports[payload.deviceId];
       if (!running) {
         return;
@@ -73,5 +73,5 @@ export const logbookSlice = createSlice({
   },
 });
 
-export const {importStarted, importChanged, arrivalsStored, importDismissed} =
+export const {importStarted, importChanged, divesStored, importDismissed} =
   logbookSlice.actions;

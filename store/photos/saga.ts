@@ -5,7 +5,7 @@ import type {Backend} from '../../models';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {selectDivesById} from '../records';
-import {getVault, type Vault} from '../records/vault';
+import {getAccount, type AccountContext} from '../records/accountContext';
 import type {RootState} from '../reducer';
 import {RecentPhotos} from './recent';
 
@@ -18,33 +18,33 @@ const selectLogbookPhotos = createSelector(
 );
 
 export const pickPhotos = command('photos/pick', function* (limit: number) {
-  return yield* call((yield* getVault()).photos.pick, limit);
+  return yield* call((yield* getAccount()).photos.pick, limit);
 });
 
-/** By vault, so that what one account saw never shows in the next. */
-const recentByVault = new WeakMap<Vault, RecentPhotos>();
+/** By account context, so that what one account saw never shows in the next. */
+const recentByAccount = new WeakMap<AccountContext, RecentPhotos>();
 
 const download = async (
-  vault: Vault,
+  account: AccountContext,
   backend: Backend,
   key: string,
 ): Promise<string> => {
-  const recent = recentByVault.get(vault) ?? new RecentPhotos();
-  recentByVault.set(vault, recent);
+  const recent = recentByAccount.get(account) ?? new RecentPhotos();
+  recentByAccount.set(account, recent);
   let uri = recent.get(key);
   if (!uri) {
     const jpeg = await backend.downloadPhoto(key);
     uri = `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
     recent.add(key, uri);
     // The logbook works offline, so its photos stay. A full phone still shows them.
-    await vault.lock
+    await account.lock
       .runExclusive(async () => {
-        const state = vault.getState();
+        const state = account.getState();
         if (
-          state.account.ownerId === vault.ownerId &&
+          state.account.ownerId === account.ownerId &&
           selectLogbookPhotos(state).has(key)
         ) {
-          await vault.photos.write(key, jpeg);
+          await account.photos.write(key, jpeg);
         }
       })
       .catch(() => {});
@@ -54,17 +54,17 @@ const download = async (
 
 /** Gives the address that an `Image` takes, from the phone or else the server. */
 export const locatePhoto = command('photos/locate', function* (key: string) {
-  const vault = yield* getVault();
+  const account = yield* getAccount();
   const {backend} = yield* getServices();
   return (
-    (yield* call(vault.photos.uri, key)) ??
-    (yield* call(download, vault, backend, key))
+    (yield* call(account.photos.uri, key)) ??
+    (yield* call(download, account, backend, key))
   );
 });
 
 /** Deletes the photos of abandoned forms and sent posts. Runs as an account opens. */
-export function* tidyPhotos(): SagaGenerator<void> {
-  const {photos} = yield* getVault();
+export function* removeUnusedPhotos(): SagaGenerator<void> {
+  const {photos} = yield* getAccount();
   try {
     const old = yield* call(photos.keptBefore, Date.now() - abandonedAfterMs);
     while (!(yield* select((state: RootState) => state.records.complete))) {

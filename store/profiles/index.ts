@@ -1,2 +1,2 @@
-export {deleteProfile, keepProfile, type ProfileInput} from './saga';
+export {deleteProfile, storeProfile, type ProfileInput} from './saga';
 export * from './selectors';

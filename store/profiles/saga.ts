@@ -8,20 +8,20 @@ import {
 import {
   Failure,
   failureCode,
-  type PushableProfile,
   type ProfileContent,
+  type PushableProfile,
 } from '../../models';
 import {newId} from '../../protocol';
 import {command} from '../core/command';
 import {noticeRaised} from '../notices/slice';
-import {transact} from '../records/vault';
+import {transact} from '../records/accountContext';
 
 export type ProfileInput = ProfileContent & {id?: string; name: string};
 
 const mostAccepted = 200;
 
 /** Returns the profile's id. One that was deleted elsewhere meanwhile is kept as a new one. */
-export const keepProfile = command(
+export const storeProfile = command(
   'profiles/keep',
   function* (input: ProfileInput) {
     const {name, gases, plannedDepthM} = input;

@@ -17,24 +17,24 @@ import {
 } from '../../diving';
 import {
   failureCode,
-  type ComputerNotes,
+  type ComputerState,
   type Finding,
   type NotSentReason,
   type Outcome,
+  type PushLimitations,
   type PushStep,
-  type Shortfall,
   type WriteIntent,
 } from '../../models';
 import {getServices} from '../core/context';
-import {changeNotes, noteFact} from '../devices/notes';
-import {selectNotes} from '../devices/selectors';
-import {visit, type Visit} from '../devices/visit';
+import {changeComputerState, noteFact} from '../devices/computerState';
+import {withConnection, type OpenComputer} from '../devices/connection';
+import {selectComputerState} from '../devices/selectors';
 import {acceptWarnings} from '../profiles/saga';
-import {takeTurn} from '../records/turn';
+import {withLock} from '../records/lock';
 import {pushCancelled, runChanged, warningsAccepted} from './slice';
 
 /** Asked only after the check's reading, which may settle an earlier write. */
-export type RequestOf = (notes: ComputerNotes) => WriteRequest | null;
+export type RequestOf = (notes: ComputerState) => WriteRequest | null;
 
 /** One computer's way through the four steps. */
 type Progress = {
@@ -54,7 +54,7 @@ type Question = {kind: 'question'; findings: Finding[]; request: WriteRequest};
 const notSent = (
   {step}: Progress,
   reason: NotSentReason,
-  details?: {blocks: Finding[]} | {shortfall: Shortfall},
+  details?: {blocks: Finding[]} | {shortfall: PushLimitations},
 ): Outcome => ({kind: 'notSent', step, reason, ...details});
 
 function* enter(progress: Progress, step: PushStep): SagaGenerator<void> {
@@ -64,7 +64,10 @@ function* enter(progress: Progress, step: PushStep): SagaGenerator<void> {
 
 /** The outcome that the last reading gave the write. */
 function* verdict({deviceId, step}: Progress): SagaGenerator<Outcome> {
-  const {unconfirmed, lastOutcome} = yield* select(selectNotes, deviceId);
+  const {unconfirmed, lastOutcome} = yield* select(
+    selectComputerState,
+    deviceId,
+  );
   return !unconfirmed && lastOutcome
     ? lastOutcome
     : {kind: 'unconfirmed', step};
@@ -72,18 +75,18 @@ function* verdict({deviceId, step}: Progress): SagaGenerator<Outcome> {
 
 function* writeAndVerify(
   progress: Progress,
-  {conversation, read}: Visit,
+  {client, read}: OpenComputer,
   intent: WriteIntent,
 ): SagaGenerator<Outcome> {
   // Stored first: if the app dies from here on, it knows to doubt the computer.
-  yield* changeNotes(progress.deviceId, notes => ({
+  yield* changeComputerState(progress.deviceId, notes => ({
     ...notes,
     unconfirmed: intent,
     lastOutcome: {kind: 'unconfirmed', step: 'write'},
   }));
   progress.written = true;
   yield* enter(progress, 'write');
-  progress.reply = yield* call(conversation.writeSettings, intent.sent.values);
+  progress.reply = yield* call(client.writeSettings, intent.sent.values);
   yield* enter(progress, 'verify');
   yield* read(progress);
   return yield* verdict(progress);
@@ -102,11 +105,11 @@ const repeatsDoubt = (
 
 function* checkAndWrite(
   progress: Progress,
-  open: Visit,
+  open: OpenComputer,
 ): SagaGenerator<Outcome | Question> {
   const {deviceId} = progress;
   const {diveInProgress, model} = open.reading;
-  const notes = yield* select(selectNotes, deviceId);
+  const notes = yield* select(selectComputerState, deviceId);
   const request = progress.requestOf(notes);
   if (diveInProgress || !request) {
     const {lastOutcome} = notes;
@@ -150,7 +153,7 @@ function* ask(
 function* reconnectAndVerify(progress: Progress): SagaGenerator<Outcome> {
   try {
     yield* enter(progress, 'verify');
-    return yield* visit(progress.deviceId, () => verdict(progress), {
+    return yield* withConnection(progress.deviceId, () => verdict(progress), {
       write: progress,
     });
   } catch {
@@ -162,7 +165,7 @@ function* attempt(progress: Progress): SagaGenerator<Outcome> {
   try {
     while (true) {
       yield* enter(progress, 'connect');
-      const result = yield* visit(
+      const result = yield* withConnection(
         progress.deviceId,
         open => checkAndWrite(progress, open),
         {
@@ -204,14 +207,14 @@ export function* runPush(
     deviceId,
     requestOf,
     accepted: [...accepted],
-    doubt: (yield* select(selectNotes, deviceId)).unconfirmed,
+    doubt: (yield* select(selectComputerState, deviceId)).unconfirmed,
     step: 'connect',
     written: false,
     reply: null,
   };
 
   const {outcome = notSent(progress, 'cancelled')} = yield* race({
-    outcome: call(() => takeTurn(deviceId, attempt(progress))),
+    outcome: call(() => withLock(deviceId, attempt(progress))),
     cancel: call(awaitCancel, progress),
   });
   if (!progress.written) {

@@ -1,5 +1,5 @@
 import type {SettingsStatus} from '../../models';
-import {selectNotes} from '../devices/selectors';
+import {selectComputerState} from '../devices/selectors';
 import type {RootState} from '../reducer';
 import type {PushState} from './slice';
 
@@ -17,7 +17,7 @@ export const selectSettingsStatus = (
   state: RootState,
   deviceId: string,
 ): SettingsStatus => {
-  const {pending, lastOutcome, unconfirmed, mismatched} = selectNotes(
+  const {pending, lastOutcome, unconfirmed, mismatched} = selectComputerState(
     state,
     deviceId,
   );

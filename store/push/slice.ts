@@ -1,7 +1,7 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Finding, Outcome, PushStep} from '../../models';
 
-import {notesChanged} from '../devices/slice';
+import {computerStatesChanged} from '../devices/slice';
 
 export type PushOrder = {
   deviceIds: string[];
@@ -49,7 +49,7 @@ export const pushSlice = createSlice({
   },
   // A later read settles an unconfirmed run while its result is still shown.
   extraReducers: builder =>
-    builder.addCase(notesChanged, (state, {payload}) => {
+    builder.addCase(computerStatesChanged, (state, {payload}) => {
       for (const [deviceId, {lastOutcome}] of Object.entries(payload)) {
         const run = state?.runs[deviceId];
         if (run?.outcome?.kind === 'unconfirmed' && lastOutcome) {

@@ -10,9 +10,9 @@ import {selectIsImporting} from '../logbook/selectors';
 import {importChanged, importDismissed} from '../logbook/slice';
 import {noticeRaised} from '../notices/slice';
 import {selectDivesNewestFirst} from '.';
+import {getAccount, type AccountContext} from './accountContext';
 import {entriesLoaded, entriesStored, entryKey} from './slice';
 import {upgradeStore} from './upgrades';
-import {getVault, type Vault} from './vault';
 
 const keysPerRead = 250;
 
@@ -27,19 +27,22 @@ const parseEntry = (text: string): Entry => {
   if (!recordKinds.includes(entry.kind)) {
     throw new TypeError('Not an entry');
   }
-  if (entry.record !== null) {
-    recordSchemas[entry.kind].parse(entry.record);
-  }
-  return entry;
+  return {
+    ...entry,
+    record:
+      entry.record === null
+        ? null
+        : recordSchemas[entry.kind].parse(entry.record),
+  };
 };
 
 // Under the lock, so that what is dispatched is never older than an edit.
-const loadKeys = (vault: Vault, keys: string[], complete: boolean) =>
-  vault.lock.runExclusive(async () => {
+const loadKeys = (account: AccountContext, keys: string[], complete: boolean) =>
+  account.lock.runExclusive(async () => {
     const entries: Entry[] = [];
     const unreadable: string[] = [];
     for (let from = 0; from < keys.length; from += keysPerRead) {
-      const texts = await vault.store.read(
+      const texts = await account.store.read(
         keys.slice(from, from + keysPerRead),
       );
       for (const [key, text] of Object.entries(texts)) {
@@ -52,17 +55,20 @@ const loadKeys = (vault: Vault, keys: string[], complete: boolean) =>
         }
       }
     }
-    vault.dispatch(entriesLoaded({entries, unreadable, complete}));
+    account.dispatch(entriesLoaded({entries, unreadable, complete}));
     if (unreadable.length > 0) {
-      vault.dispatch(noticeRaised('recordUnreadable'));
+      account.dispatch(noticeRaised('recordUnreadable'));
     }
   });
 
 /** Keeps the hint up to date. If it can't be written, the next start is only slower. */
-function* noteFirstRows(vault: Vault, stored: string): SagaGenerator<void> {
+function* storeFirstRows(
+  account: AccountContext,
+  stored: string,
+): SagaGenerator<void> {
   let hint = stored;
   while (true) {
-    const state = vault.getState();
+    const state = account.getState();
     // An import would change it with every dive, so its end is awaited.
     const dives = selectIsImporting(state) ? [] : selectDivesNewestFirst(state);
     if (dives.length > smallLogbook) {
@@ -72,8 +78,8 @@ function* noteFirstRows(vault: Vault, stored: string): SagaGenerator<void> {
         .join(' ');
       if (newest !== hint) {
         hint = newest;
-        vault.lock
-          .runExclusive(() => vault.store.write({[firstRowsKey]: newest}))
+        account.lock
+          .runExclusive(() => account.store.write({[firstRowsKey]: newest}))
           .catch(() => {});
       }
     }
@@ -82,7 +88,7 @@ function* noteFirstRows(vault: Vault, stored: string): SagaGenerator<void> {
 }
 
 function* loadOlder(
-  vault: Vault,
+  account: AccountContext,
   keys: string[],
   hint: string,
 ): SagaGenerator<void> {
@@ -90,22 +96,24 @@ function* loadOlder(
   try {
     for (let from = 0; from < keys.length; from += keysPerRead) {
       const to = from + keysPerRead;
-      yield* call(loadKeys, vault, keys.slice(from, to), to >= keys.length);
+      yield* call(loadKeys, account, keys.slice(from, to), to >= keys.length);
     }
   } catch (error) {
     yield* put(accountFailed(failureCode(error)));
     return;
   }
-  yield* noteFirstRows(vault, hint);
+  yield* storeFirstRows(account, hint);
 }
 
 /** Reads what the first screen needs, and returns every key in the store. */
 export function* openRecords(): SagaGenerator<string[]> {
-  const vault = yield* getVault();
-  yield* call(() => vault.lock.runExclusive(() => upgradeStore(vault.store)));
-  const keys = yield* call(vault.store.keys);
+  const account = yield* getAccount();
+  yield* call(() =>
+    account.lock.runExclusive(() => upgradeStore(account.store)),
+  );
+  const keys = yield* call(account.store.keys);
   const hint =
-    (yield* call(vault.store.read, [firstRowsKey]))[firstRowsKey] ?? '';
+    (yield* call(account.store.read, [firstRowsKey]))[firstRowsKey] ?? '';
   const dives = keys.filter(key => key.startsWith(entryKey('dive', '')));
   const firstRows = new Set(hint.split(' '));
   const older = new Set(
@@ -115,7 +123,7 @@ export function* openRecords(): SagaGenerator<string[]> {
   const first = keys.filter(
     key => !older.has(key) && prefixes.some(prefix => key.startsWith(prefix)),
   );
-  yield* call(loadKeys, vault, first, older.size === 0);
-  yield* fork(loadOlder, vault, [...older], hint);
+  yield* call(loadKeys, account, first, older.size === 0);
+  yield* fork(loadOlder, account, [...older], hint);
   return keys;
 }

@@ -8,7 +8,7 @@ import {
   type RecordKind,
   type RecordTypes,
 } from '../../models';
-import {extendTrail} from './diveEdits';
+import {logEdits} from '../sync/merge';
 import {entriesStored, entryKey, samplesKey} from './slice';
 
 export type Unstamped<Kind extends RecordKind> = Omit<
@@ -125,7 +125,7 @@ export class Transaction {
     const record = parsed.data as RecordTypes[Kind];
     const trail =
       kind === 'dive'
-        ? extendTrail(before as Entry<'dive'> | undefined, record as Dive)
+        ? logEdits(before as Entry<'dive'> | undefined, record as Dive)
         : undefined;
     await this.put({
       kind,

@@ -3,10 +3,10 @@ import {Failure, userFieldsSchema, type UserFields} from '../../models';
 import {accountRoutes} from '../../protocol/http';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
-import {changeSession, selectSession, withUser} from './kept';
 import {leaveAccount, tryStoring} from './saga';
 import {callServer} from './server';
 import {accountEdited} from './slice';
+import {changeSession, selectSession, withUser} from './storage';
 
 /** Works offline, and for a guest's language. Sync takes it to the server. */
 export const editAccount = command(

@@ -13,10 +13,10 @@ import {accountOpened} from '../account/slice';
 import {switchAccount} from '../account/switch';
 import {getServices} from '../core/context';
 import {noticeRaised} from '../notices/slice';
-import {storeName} from '../records/vault';
-import {changeSession, loadSession, selectSession} from './kept';
+import {storeName} from '../records/accountContext';
 import {callServer} from './server';
 import {sessionChanged, type SessionState} from './slice';
+import {changeSession, loadSession, selectSession} from './storage';
 
 /** For storage whose failure is shown but must not keep a diver out. */
 export function* tryStoring(
@@ -47,7 +47,7 @@ function* eraseDeletedAccounts(): SagaGenerator<void> {
 }
 
 /** A 401 doesn't tell a deleted account from an ended session, so the server is asked. */
-function* settleDeletions(): SagaGenerator<void> {
+function* confirmDeletions(): SagaGenerator<void> {
   const {user, deleting, toErase} = yield* select(selectSession);
   for (const id of deleting) {
     if (id === user?.id || toErase.includes(id)) {
@@ -87,7 +87,7 @@ export function* leaveAccount(
 }
 
 /** Asks nothing of the server: on a boat there is none. */
-function* reopen(): SagaGenerator<void> {
+function* restoreSession(): SagaGenerator<void> {
   const {authenticator, backend, keychain} = yield* getServices();
   yield* put(
     sessionChanged({appleOffered: Boolean(authenticator.signWithApple)}),
@@ -114,8 +114,8 @@ export function* sessionSaga(): SagaGenerator<void> {
     buffers.sliding(1),
   );
   try {
-    yield* takeEvery(accountOpened.type, () => tryStoring(settleDeletions));
-    yield* reopen();
+    yield* takeEvery(accountOpened.type, () => tryStoring(confirmDeletions));
+    yield* restoreSession();
     while (true) {
       const {token} = yield* take(refusals);
       if (token === backend.token() && (yield* select(selectSession)).user) {

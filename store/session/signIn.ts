@@ -4,16 +4,16 @@ import {accountRoutes, type Grant} from '../../protocol/http';
 import {switchAccount} from '../account/switch';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
-import {changeSession, selectSession, withClock, withUser} from './kept';
 import {tryStoring} from './saga';
 import {callServer} from './server';
 import {sessionChanged} from './slice';
+import {changeSession, selectSession, withClock, withUser} from './storage';
 
 export type SignInWay = 'passkey' | 'register' | 'apple';
 
 export type OnboardingFields = Omit<UserFields, 'units' | 'language'>;
 
-function* prove(purpose: SignInWay): SagaGenerator<Grant> {
+function* authenticate(purpose: SignInWay): SagaGenerator<Grant> {
   const {createPasskey, signWithPasskey, signWithApple} = (yield* getServices())
     .authenticator;
   const {challenge, options} = yield* callServer(accountRoutes.challenge, {
@@ -37,7 +37,7 @@ function* prove(purpose: SignInWay): SagaGenerator<Grant> {
 }
 
 /** A phone can't tell its own lack of a network from a server that is down. */
-function* askingToRetry<Value>(
+function* reportingUnreachable<Value>(
   work: SagaGenerator<Value>,
 ): SagaGenerator<Value> {
   try {
@@ -49,7 +49,7 @@ function* askingToRetry<Value>(
   }
 }
 
-function* enter(user: User, token: string): SagaGenerator<void> {
+function* openSession(user: User, token: string): SagaGenerator<void> {
   const {backend, keychain} = yield* getServices();
   yield* call(keychain.write, token);
   yield* switchAccount(user.id, () =>
@@ -71,13 +71,15 @@ function* enter(user: User, token: string): SagaGenerator<void> {
 export const signInWith = command(
   'session/signIn',
   function* (way: SignInWay) {
-    const {token, user, serverTime} = yield* askingToRetry(prove(way));
+    const {token, user, serverTime} = yield* reportingUnreachable(
+      authenticate(way),
+    );
     const session = yield* select(selectSession);
     yield* put(
       sessionChanged({...withClock(session, serverTime), refused: false}),
     );
     if (user) {
-      yield* enter(user, token);
+      yield* openSession(user, token);
     } else {
       (yield* getServices()).backend.setToken(token);
     }
@@ -94,10 +96,10 @@ export const finishOnboarding = command(
       throw new Failure('signedOut');
     }
     const {units, language} = yield* select(selectSession);
-    const user = yield* askingToRetry(
+    const user = yield* reportingUnreachable(
       callServer(accountRoutes.onboard, {body: {...fields, units, language}}),
     );
-    yield* enter(user, token);
+    yield* openSession(user, token);
   },
   'app',
 );

@@ -2,7 +2,7 @@ import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Language, Units, User, UserFields} from '../../models';
 
 /** What outlives a restart, beside the token in the keychain. */
-export type KeptSession = {
+export type StoredSession = {
   /** With the unsent fields applied. */
   user: User | null;
   /** Null follows the system. */
@@ -18,7 +18,7 @@ export type KeptSession = {
   deleting: string[];
 };
 
-export type SessionState = KeptSession & {
+export type SessionState = StoredSession & {
   appleOffered: boolean;
   /** A language chosen on Welcome goes to the account that signs in next. */
   languageChosen: boolean;

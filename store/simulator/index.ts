@@ -8,11 +8,12 @@ import {
   type Recording,
   type SettingValues,
 } from '../../models';
-import {newId, openConversation} from '../../protocol';
+import {newId} from '../../protocol';
+import {openDeviceClient} from '../../protocol/deviceClient';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
+import {transact} from '../records/accountContext';
 import {samplesKey} from '../records/slice';
-import {transact} from '../records/vault';
 
 /** One of the Simulator's computers. Only the open Simulator holds it. */
 export type PracticeComputer = {
@@ -25,14 +26,14 @@ const writeAndRead = async (
   {link, address}: Omit<PracticeComputer, 'reading'>,
   values: SettingValues,
 ): Promise<PracticeComputer> => {
-  const conversation = await openConversation(link, address);
+  const client = await openDeviceClient(link, address);
   try {
-    if (!(await conversation.writeSettings(values)).ok) {
+    if (!(await client.writeSettings(values)).ok) {
       throw new Failure('recordInvalid');
     }
-    return {link, address, reading: await conversation.readSettings()};
+    return {link, address, reading: await client.readSettings()};
   } finally {
-    await conversation.close();
+    await client.close();
   }
 };
 
@@ -40,7 +41,7 @@ const writeAndRead = async (
 export const startPracticeComputers = command(
   'simulator/start',
   function* (values: SettingValues) {
-    const {link, adverts} = (yield* getServices()).createSimulatorRig();
+    const {link, adverts} = (yield* getServices()).createSimulatorLink();
     return yield* call(() =>
       Promise.all(
         adverts.map(({address}) => writeAndRead({link, address}, values)),

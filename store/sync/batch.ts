@@ -5,9 +5,9 @@ import {
   maxChangesPerPage,
   type Upload,
 } from '../../protocol/http';
+import type {AccountContext} from '../records/accountContext';
 import {entryKey, type RecordsState} from '../records/slice';
 import type {Transaction} from '../records/transaction';
-import type {Vault} from '../records/vault';
 
 /** Computers come last: their place in the log must not get ahead of their dives. */
 const sendingOrder: RecordKind[] = ['profile', 'gear', 'dive', 'device'];
@@ -35,7 +35,7 @@ const asUpload = (entry: Entry, {waiting, byKind}: RecordsState): Upload => {
  * A stamp from a wrong clock is corrected here and kept. Left to the server, each
  * retry would be stamped anew, and could beat an edit that was made after it.
  */
-const withSoundStamp = async (
+const withValidStamp = async (
   transaction: Transaction,
   entry: Entry,
   nowMs: number,
@@ -57,7 +57,7 @@ export const restamped = (entry: Entry, updatedAt: string): Entry => ({
 /** The next page of the queue, all of one kind, or just the record `onlyId`. */
 export const nextBatch = async (
   transaction: Transaction,
-  {getState, nowMs}: Vault,
+  {getState, nowMs}: AccountContext,
   onlyId?: string,
 ): Promise<Upload[]> => {
   const {records} = getState();
@@ -75,7 +75,7 @@ export const nextBatch = async (
   for (const item of items) {
     const entry = await transaction.get(item.kind, item.id);
     if (entry) {
-      const sound = await withSoundStamp(transaction, entry, nowMs());
+      const sound = await withValidStamp(transaction, entry, nowMs());
       uploads.push(asUpload(sound, records));
     }
   }

@@ -1,17 +1,17 @@
 import {put, select, take, type SagaGenerator} from 'typed-redux-saga';
 import {Failure, guestId} from '../../models';
 import {command} from '../core/command';
-import {getVault, transact} from '../records/vault';
+import {getAccount, transact} from '../records/accountContext';
+import {withSyncLock} from './lock';
 import {changePhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
 import {selectQueue} from './selectors';
 import {sendNextBatch} from './send';
 import {roundEnded, roundStarted, syncRequested} from './slice';
-import {inTurn} from './turn';
 
 /** Waits for a round that begins after this call, and throws what stopped it. */
 function* runRound(): SagaGenerator<void> {
-  const {ownerId, getState} = yield* getVault();
+  const {ownerId, getState} = yield* getAccount();
   if (ownerId === guestId) {
     throw new Failure('signedOut');
   }
@@ -28,7 +28,8 @@ function* runRound(): SagaGenerator<void> {
 export function* sendDiveNow(id: string): SagaGenerator<void> {
   let sending = true;
   while (sending) {
-    sending = (yield* inTurn(sendNextBatch(id))) || (yield* sendNextPhoto(id));
+    sending =
+      (yield* withSyncLock(sendNextBatch(id))) || (yield* sendNextPhoto(id));
   }
   const left = (yield* select(selectQueue)).find(item => item.id === id);
   if (left?.parked) {
@@ -39,7 +40,7 @@ export function* sendDiveNow(id: string): SagaGenerator<void> {
 /** Learns what the server has changed. If that fails, the rounds keep trying. */
 export function* pullNow(): SagaGenerator<void> {
   try {
-    yield* inTurn(pullChanges());
+    yield* withSyncLock(pullChanges());
   } catch {
     yield* put(syncRequested());
   }

@@ -1,8 +1,8 @@
 import {call, type SagaGenerator} from 'typed-redux-saga';
 import type {FailureCode} from '../../models';
 import {getServices} from '../core/context';
+import {getAccount, transact} from '../records/accountContext';
 import type {Transaction} from '../records/transaction';
-import {getVault, transact} from '../records/vault';
 import {reasonToPark} from './refusals';
 import {photoQueueChanged, type PhotoQueue} from './slice';
 
@@ -24,7 +24,7 @@ export const changePhotoQueue = async (
 
 /** Gives false when no photo waits: of the dive `onlyDiveId`, if that is given. */
 export function* sendNextPhoto(onlyDiveId?: string): SagaGenerator<boolean> {
-  const {photos, getState} = yield* getVault();
+  const {photos, getState} = yield* getAccount();
   const {backend} = yield* getServices();
   const [key] =
     Object.entries(getState().sync.photos).find(

@@ -1,17 +1,17 @@
 import type {SagaGenerator} from 'typed-redux-saga';
 import type {Entry} from '../../models';
 import {syncRoutes, type Version} from '../../protocol/http';
+import {transact} from '../records/accountContext';
 import {entryKey} from '../records/slice';
 import type {Transaction} from '../records/transaction';
-import {transact} from '../records/vault';
-import {changeSession, withClock, withUser} from '../session/kept';
 import {callServer} from '../session/server';
-import {adopt, fetchSamples, type SamplesById} from './adopt';
+import {changeSession, withClock, withUser} from '../session/storage';
+import {applyVersion, fetchSamples, type SamplesById} from './applyVersion';
 
 const cursorKey = 'sync/cursor';
 
 /** An edit that waits is left for the server to judge when it is sent. */
-const givesWay = (local: Entry | undefined, version: Version): boolean => {
+const shouldReplace = (local: Entry | undefined, version: Version): boolean => {
   if (!local) {
     return true;
   }
@@ -34,8 +34,8 @@ const applyPage = async (
     const local = await transaction
       .get(version.kind, version.id)
       .catch(() => null);
-    if (local !== null && givesWay(local, version)) {
-      await adopt(transaction, local, version, samples);
+    if (local !== null && shouldReplace(local, version)) {
+      await applyVersion(transaction, local, version, samples);
     }
   }
 };

@@ -8,9 +8,15 @@ import {
 } from 'typed-redux-saga';
 import {failureCode, guestId} from '../../models';
 import {getServices} from '../core/context';
+import {
+  getAccount,
+  stampNow,
+  transact,
+  type AccountContext,
+} from '../records/accountContext';
 import {entriesLoaded, entriesStored} from '../records/slice';
-import {getVault, stampNow, transact, type Vault} from '../records/vault';
 import {accountEdited} from '../session/slice';
+import {withSyncLock} from './lock';
 import {readPhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
 import {sendAccountEdit, sendNextBatch} from './send';
@@ -20,18 +26,17 @@ import {
   roundStarted,
   syncRequested,
 } from './slice';
-import {inTurn} from './turn';
 
 /** How often an idle app looks for what other phones have changed. */
 const idlePullMs = 5 * 60 * 1000;
 
-const callsForRound = (action: {type: string}): boolean =>
+const triggersSync = (action: {type: string}): boolean =>
   syncRequested.match(action) ||
   accountEdited.match(action) ||
   (entriesStored.match(action) &&
     action.payload.some(entry => entry.unsent && !entry.parked));
 
-const isDue = ({getState, nowMs}: Vault): boolean => {
+const isDue = ({getState, nowMs}: AccountContext): boolean => {
   const {running, failure, syncedAt} = getState().sync;
   const idleMs = Math.abs(nowMs() - Date.parse(syncedAt ?? ''));
   return !running && (failure !== null || idleMs > idlePullMs);
@@ -41,10 +46,10 @@ const isDue = ({getState, nowMs}: Vault): boolean => {
 function* round(): SagaGenerator<void> {
   yield* put(roundStarted());
   try {
-    yield* inTurn(pullChanges());
+    yield* withSyncLock(pullChanges());
     let sent = false;
     while (
-      (yield* inTurn(sendNextBatch())) ||
+      (yield* withSyncLock(sendNextBatch())) ||
       (yield* sendAccountEdit()) ||
       (yield* sendNextPhoto())
     ) {
@@ -52,7 +57,7 @@ function* round(): SagaGenerator<void> {
     }
     if (sent) {
       // Moves the cursor past this phone's own changes.
-      yield* inTurn(pullChanges());
+      yield* withSyncLock(pullChanges());
     }
     const syncedAt = yield* stampNow();
     yield* put(roundEnded({failure: null, syncedAt}));
@@ -67,19 +72,19 @@ function* round(): SagaGenerator<void> {
 
 /** One round at a time, for as long as a user's account is open. */
 export function* syncSaga(): SagaGenerator<void> {
-  const vault = yield* getVault();
-  if (vault.ownerId === guestId) {
+  const account = yield* getAccount();
+  if (account.ownerId === guestId) {
     return;
   }
-  const {watchChances} = yield* getServices();
-  const calls = yield* actionChannel(callsForRound, buffers.sliding(1));
-  const stopWatching = watchChances(chance => {
-    if (chance === 'return' || isDue(vault)) {
-      vault.dispatch(syncRequested());
+  const {watchSyncTriggers} = yield* getServices();
+  const calls = yield* actionChannel(triggersSync, buffers.sliding(1));
+  const stopWatching = watchSyncTriggers(trigger => {
+    if (trigger === 'return' || isDue(account)) {
+      account.dispatch(syncRequested());
     }
   });
   try {
-    while (!vault.getState().records.complete) {
+    while (!account.getState().records.complete) {
       yield* take(entriesLoaded.type);
     }
     yield* put(photoQueueChanged(yield* transact(readPhotoQueue)));

@@ -8,12 +8,12 @@ import {
   type Upload,
 } from '../../protocol/http';
 import {noticeRaised} from '../notices/slice';
+import {getAccount, transact} from '../records/accountContext';
 import {entryKey, samplesKey} from '../records/slice';
 import type {Transaction} from '../records/transaction';
-import {getVault, transact} from '../records/vault';
-import {changeSession, selectSession} from '../session/kept';
 import {callServer} from '../session/server';
-import {adopt, fetchSamples, type SamplesById} from './adopt';
+import {changeSession, selectSession} from '../session/storage';
+import {applyVersion, fetchSamples, type SamplesById} from './applyVersion';
 import {nextBatch, restamped} from './batch';
 import {changePhotoQueue} from './photos';
 import {reasonToPark} from './refusals';
@@ -46,7 +46,7 @@ const sameRevision = async (
   return entry?.updatedAt === updatedAt ? entry : null;
 };
 
-const settleOne = async (
+const applyReceipt = async (
   transaction: Transaction,
   {upload: sent, receipt}: Answer,
   samples: SamplesById,
@@ -62,7 +62,7 @@ const settleOne = async (
       trail: undefined,
     });
   } else if (entry && receipt.outcome === 'superseded') {
-    if (!(await adopt(transaction, entry, receipt.by, samples))) {
+    if (!(await applyVersion(transaction, entry, receipt.by, samples))) {
       // The edit stays queued, for the next round to meet the newer version.
       throw new Failure('serverUnreachable');
     }
@@ -77,7 +77,7 @@ const settleOne = async (
   }
 };
 
-function* settle(answers: Answer[]): SagaGenerator<void> {
+function* applyReceipts(answers: Answer[]): SagaGenerator<void> {
   const samples = yield* fetchSamples(
     answers.flatMap(({receipt}) => ('by' in receipt ? [receipt.by] : [])),
   );
@@ -86,7 +86,7 @@ function* settle(answers: Answer[]): SagaGenerator<void> {
       answers.map(({upload: {kind, id}}) => entryKey(kind, id)),
     );
     for (const answer of answers) {
-      await settleOne(transaction, answer, samples);
+      await applyReceipt(transaction, answer, samples);
     }
   });
 }
@@ -120,11 +120,11 @@ function* park(sent: Upload, parked: FailureCode): SagaGenerator<void> {
 function* send(batch: Upload[]): SagaGenerator<void> {
   try {
     const answers = yield* upload(batch);
-    const needy = answers
+    const lackingSamples = answers
       .filter(({receipt}) => receipt.outcome === 'needsSamples')
       .map(answer => answer.upload);
-    const sampled = yield* transact(each => withSamples(each, needy));
-    yield* settle([...answers, ...(yield* upload(sampled))]);
+    const sampled = yield* transact(each => withSamples(each, lackingSamples));
+    yield* applyReceipts([...answers, ...(yield* upload(sampled))]);
   } catch (error) {
     const reason = reasonToPark(error);
     const [only] = batch;
@@ -140,9 +140,9 @@ function* send(batch: Upload[]): SagaGenerator<void> {
 
 /** Gives false when no record waits. */
 export function* sendNextBatch(onlyId?: string): SagaGenerator<boolean> {
-  const vault = yield* getVault();
+  const account = yield* getAccount();
   const batch = yield* transact(transaction =>
-    nextBatch(transaction, vault, onlyId),
+    nextBatch(transaction, account, onlyId),
   );
   if (batch.length > 0) {
     yield* send(batch);
@@ -152,7 +152,7 @@ export function* sendNextBatch(onlyId?: string): SagaGenerator<boolean> {
 
 /** Sends one field, so that a refusal costs no other. Gives false when none waits. */
 export function* sendAccountEdit(): SagaGenerator<boolean> {
-  const {ownerId} = yield* getVault();
+  const {ownerId} = yield* getAccount();
   const unsent = (yield* select(selectSession)).unsentFields[ownerId] ?? {};
   const sent = new Map(Object.entries(unsent).slice(0, 1));
   if (sent.size === 0) {

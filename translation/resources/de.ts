@@ -486,7 +486,6 @@ export const de: Translation = {
     totals_other: '{{count}} Tauchgänge, {{time}}',
     found_one: '{{count}} Tauchgang gefunden',
     found_other: '{{count}} Tauchgänge gefunden',
-    notSaved: 'Es wurde nichts gespeichert. Korrigiere die markierten Felder.',
     fields: {
       date: 'Datum',
       time: 'Uhrzeit',
@@ -769,7 +768,6 @@ export const de: Translation = {
       'Andere Taucher sehen das auf deiner Seite. Du kannst es später ändern.',
     name: 'Anzeigename',
     nameMissing: 'Gib den Namen ein, den andere Taucher sehen.',
-    nameTooLong: 'Verwende höchstens {{max}} Zeichen.',
     level: 'Erfahrungsstufe',
     certCount: 'Anzahl der Brevets',
     type: 'Kontotyp',
@@ -846,10 +844,6 @@ export const de: Translation = {
     trends: 'Meistbetaucht in den letzten 30 Tagen',
     diveCount_one: '{{count}} Tauchgang',
     diveCount_other: '{{count}} Tauchgänge',
-    checkFields: 'Prüfe die markierten Felder.',
-    required: 'Fülle dieses Feld aus.',
-    tooLong:
-      'Das ist zu lang: {{length}} Zeichen, erlaubt sind höchstens {{max}}.',
     kind: {
       story: 'Bericht',
       tip: 'Tipp',
@@ -1214,5 +1208,11 @@ export const de: Translation = {
     photoUnreadable: 'Dieses Foto war nicht lesbar. Wähle ein anderes.',
     photoPermission:
       'Die App darf nicht auf deine Fotos zugreifen. Erlaube es in den Systemeinstellungen.',
+  },
+  forms: {
+    required: 'Fülle dieses Feld aus.',
+    tooLong:
+      'Das ist zu lang: {{length}} Zeichen, erlaubt sind höchstens {{max}}.',
+    notSaved: 'Es wurde nichts gespeichert. Korrigiere die markierten Felder.',
   },
 };

@@ -478,7 +478,6 @@ export const en = {
     totals_other: '{{count}} dives, {{time}}',
     found_one: '{{count}} dive found',
     found_other: '{{count}} dives found',
-    notSaved: 'Nothing was saved. Correct the marked fields.',
     fields: {
       date: 'Date',
       time: 'Time',
@@ -752,7 +751,6 @@ export const en = {
     intro: 'Other divers see this on your page. You can change it later.',
     name: 'Display name',
     nameMissing: 'Enter the name that other divers will see.',
-    nameTooLong: 'Use at most {{max}} characters.',
     level: 'Experience level',
     certCount: 'Number of certifications',
     type: 'Account type',
@@ -826,10 +824,6 @@ export const en = {
     trends: 'Most dived in the last 30 days',
     diveCount_one: '{{count}} dive',
     diveCount_other: '{{count}} dives',
-    checkFields: 'Check the marked fields.',
-    required: 'Fill this in.',
-    tooLong:
-      'This is too long: {{length}} characters, and the most is {{max}}.',
     kind: {
       story: 'Story',
       tip: 'Tip',
@@ -1183,6 +1177,12 @@ export const en = {
     photoUnreadable: 'That photo could not be read. Choose another one.',
     photoPermission:
       'The app may not open your photos. Allow it in the system settings.',
+  },
+  forms: {
+    required: 'Fill this in.',
+    tooLong:
+      'This is too long: {{length}} characters, and the most is {{max}}.',
+    notSaved: 'Nothing was saved. Correct the marked fields.',
   },
 } as const satisfies {
   failure: Record<FailureCode, string>;

@@ -484,7 +484,6 @@ export const es: Translation = {
     totals_other: '{{count}} inmersiones, {{time}}',
     found_one: '{{count}} inmersión encontrada',
     found_other: '{{count}} inmersiones encontradas',
-    notSaved: 'No se ha guardado nada. Corrige los campos marcados.',
     fields: {
       date: 'Fecha',
       time: 'Hora',
@@ -765,7 +764,6 @@ export const es: Translation = {
       'Otros buceadores ven esto en tu página. Puedes cambiarlo más tarde.',
     name: 'Nombre visible',
     nameMissing: 'Escribe el nombre que verán otros buceadores.',
-    nameTooLong: 'Usa como máximo {{max}} caracteres.',
     level: 'Nivel de experiencia',
     certCount: 'Número de certificaciones',
     type: 'Tipo de cuenta',
@@ -842,10 +840,6 @@ export const es: Translation = {
     trends: 'Más buceados en los últimos 30 días',
     diveCount_one: '{{count}} inmersión',
     diveCount_other: '{{count}} inmersiones',
-    checkFields: 'Revisa los campos marcados.',
-    required: 'Rellena este campo.',
-    tooLong:
-      'Es demasiado largo: {{length}} caracteres, y el máximo es {{max}}.',
     kind: {
       story: 'Relato',
       tip: 'Consejo',
@@ -1208,5 +1202,11 @@ export const es: Translation = {
     photoUnreadable: 'No se ha podido leer esa foto. Elige otra.',
     photoPermission:
       'La app no tiene permiso para abrir tus fotos. Concédelo en los ajustes del sistema.',
+  },
+  forms: {
+    required: 'Rellena este campo.',
+    tooLong:
+      'Es demasiado largo: {{length}} caracteres, y el máximo es {{max}}.',
+    notSaved: 'No se ha guardado nada. Corrige los campos marcados.',
   },
 };

@@ -493,7 +493,6 @@ export const fr: Translation = {
     totals_other: '{{count}} plongées, {{time}}',
     found_one: '{{count}} plongée trouvée',
     found_other: '{{count}} plongées trouvées',
-    notSaved: 'Rien n’a été enregistré. Corrigez les champs signalés.',
     fields: {
       date: 'Date',
       time: 'Heure',
@@ -776,7 +775,6 @@ export const fr: Translation = {
       'Les autres plongeurs voient ces informations sur votre page. Vous pourrez les modifier plus tard.',
     name: 'Nom affiché',
     nameMissing: 'Saisissez le nom que verront les autres plongeurs.',
-    nameTooLong: 'Utilisez {{max}} caractères au plus.',
     level: 'Niveau d’expérience',
     certCount: 'Nombre de brevets',
     type: 'Type de compte',
@@ -855,10 +853,6 @@ export const fr: Translation = {
     trends: 'Les plus fréquentés ces 30 derniers jours',
     diveCount_one: '{{count}} plongée',
     diveCount_other: '{{count}} plongées',
-    checkFields: 'Vérifiez les champs signalés.',
-    required: 'Remplissez ce champ.',
-    tooLong:
-      'C’est trop long\u00a0: {{length}} caractères, pour un maximum de {{max}}.',
     kind: {
       story: 'Récit',
       tip: 'Conseil',
@@ -1225,5 +1219,11 @@ export const fr: Translation = {
       'Cette photo n’a pas pu être lue. Choisissez-en une autre.',
     photoPermission:
       'L’app n’est pas autorisée à ouvrir vos photos. Autorisez-la dans les réglages système.',
+  },
+  forms: {
+    required: 'Remplissez ce champ.',
+    tooLong:
+      'C’est trop long\u00a0: {{length}} caractères, pour un maximum de {{max}}.',
+    notSaved: 'Rien n’a été enregistré. Corrigez les champs signalés.',
   },
 };

@@ -487,7 +487,6 @@ export const it: Translation = {
     totals_other: '{{count}} immersioni, {{time}}',
     found_one: '{{count}} immersione trovata',
     found_other: '{{count}} immersioni trovate',
-    notSaved: 'Non è stato salvato nulla. Correggi i campi evidenziati.',
     fields: {
       date: 'Data',
       time: 'Ora',
@@ -770,7 +769,6 @@ export const it: Translation = {
       'Gli altri subacquei vedono questi dati sulla tua pagina. Potrai cambiarli in seguito.',
     name: 'Nome visualizzato',
     nameMissing: 'Inserisci il nome che vedranno gli altri subacquei.',
-    nameTooLong: 'Usa al massimo {{max}} caratteri.',
     level: 'Livello di esperienza',
     certCount: 'Numero di brevetti',
     type: 'Tipo di account',
@@ -848,9 +846,6 @@ export const it: Translation = {
     trends: 'I più frequentati negli ultimi 30 giorni',
     diveCount_one: '{{count}} immersione',
     diveCount_other: '{{count}} immersioni',
-    checkFields: 'Controlla i campi evidenziati.',
-    required: 'Compila questo campo.',
-    tooLong: 'È troppo lungo: {{length}} caratteri, e il massimo è {{max}}.',
     kind: {
       story: 'Racconto',
       tip: 'Consiglio',
@@ -1213,5 +1208,10 @@ export const it: Translation = {
     photoUnreadable: 'Impossibile leggere questa foto. Scegline un’altra.',
     photoPermission:
       'L’app non è autorizzata ad aprire le tue foto. Consentilo nelle impostazioni di sistema.',
+  },
+  forms: {
+    required: 'Compila questo campo.',
+    tooLong: 'È troppo lungo: {{length}} caratteri, e il massimo è {{max}}.',
+    notSaved: 'Non è stato salvato nulla. Correggi i campi evidenziati.',
   },
 };

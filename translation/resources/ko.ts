@@ -482,7 +482,6 @@ export const ko: Translation = {
     totals_other: '다이빙 {{count}}회, {{time}}',
     found_one: '다이빙 {{count}}개 찾음',
     found_other: '다이빙 {{count}}개 찾음',
-    notSaved: '저장되지 않았습니다. 표시된 항목을 수정하세요.',
     fields: {
       date: '날짜',
       time: '시각',
@@ -757,7 +756,6 @@ export const ko: Translation = {
     intro: '내 페이지에서 다른 다이버에게 표시됩니다. 나중에 바꿀 수 있습니다.',
     name: '표시 이름',
     nameMissing: '다른 다이버에게 표시될 이름을 입력하세요.',
-    nameTooLong: '{{max}}자 이내로 입력하세요.',
     level: '경험 수준',
     certCount: '자격증 수',
     type: '계정 유형',
@@ -833,9 +831,6 @@ export const ko: Translation = {
     trends: '최근 30일간 다이빙이 가장 많은 곳',
     diveCount_one: '다이빙 {{count}}회',
     diveCount_other: '다이빙 {{count}}회',
-    checkFields: '표시된 항목을 확인하세요.',
-    required: '이 항목을 입력하세요.',
-    tooLong: '너무 깁니다. 현재 {{length}}자이며 최대 {{max}}자입니다.',
     kind: {
       story: '이야기',
       tip: '팁',
@@ -1188,5 +1183,10 @@ export const ko: Translation = {
     photoUnreadable: '사진을 읽지 못했습니다. 다른 사진을 선택하세요.',
     photoPermission:
       '앱에 사진 접근 권한이 없습니다. 시스템 설정에서 허용하세요.',
+  },
+  forms: {
+    required: '이 항목을 입력하세요.',
+    tooLong: '너무 깁니다. 현재 {{length}}자이며 최대 {{max}}자입니다.',
+    notSaved: '저장되지 않았습니다. 표시된 항목을 수정하세요.',
   },
 };

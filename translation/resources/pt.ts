@@ -485,7 +485,6 @@ export const pt: Translation = {
     totals_other: '{{count}} mergulhos, {{time}}',
     found_one: '{{count}} mergulho encontrado',
     found_other: '{{count}} mergulhos encontrados',
-    notSaved: 'Nada foi guardado. Corrija os campos marcados.',
     fields: {
       date: 'Data',
       time: 'Hora',
@@ -764,7 +763,6 @@ export const pt: Translation = {
       'Outros mergulhadores veem isto na sua página. Pode alterar mais tarde.',
     name: 'Nome público',
     nameMissing: 'Digite o nome que os outros mergulhadores vão ver.',
-    nameTooLong: 'Use no máximo {{max}} caracteres.',
     level: 'Nível de experiência',
     certCount: 'Número de certificações',
     type: 'Tipo de conta',
@@ -841,9 +839,6 @@ export const pt: Translation = {
     trends: 'Com mais mergulhos nos últimos 30 dias',
     diveCount_one: '{{count}} mergulho',
     diveCount_other: '{{count}} mergulhos',
-    checkFields: 'Confira os campos marcados.',
-    required: 'Preencha este campo.',
-    tooLong: 'Longo demais: {{length}} caracteres, e o máximo é {{max}}.',
     kind: {
       story: 'Relato',
       tip: 'Dica',
@@ -1204,5 +1199,10 @@ export const pt: Translation = {
     photoUnreadable: 'Não foi possível ler essa foto. Escolha outra.',
     photoPermission:
       'O Dive Logging não tem permissão para abrir as suas fotos. Conceda-a nos ajustes do sistema.',
+  },
+  forms: {
+    required: 'Preencha este campo.',
+    tooLong: 'Longo demais: {{length}} caracteres, e o máximo é {{max}}.',
+    notSaved: 'Nada foi guardado. Corrija os campos marcados.',
   },
 };

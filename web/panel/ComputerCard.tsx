@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {createFormat} from '../../components/common/format';
-import {Button, Panel, Toggle, Words} from '../../components/generic';
 import {
+  createFormat,
   settingName,
   settingText,
   slotText,
-} from '../../components/settings/settingText';
+} from '../../components/format';
+import {AppText, Button, Panel, Toggle} from '../../components/generic';
 import {isGasKey, readSlots} from '../../diving';
 import {advertOf, type Faults, type VirtualComputer} from '../../virtual';
 
@@ -28,9 +28,9 @@ export const ComputerCard = ({
   const {values, diveInProgress} = computer.state;
   const {name} = advertOf(computer);
   const line = (label: string, text: string): ReactElement => (
-    <Words key={label} kind="small" colour="text">
+    <AppText key={label} kind="small" colour="text">
       {t('common.labelled', {label, text})}
-    </Words>
+    </AppText>
   );
   const setFault = (fault: keyof typeof faultSwitches, on: boolean): void => {
     computer.faults = {
@@ -41,7 +41,7 @@ export const ComputerCard = ({
   };
   return (
     <Panel role="region" aria-label={name}>
-      <Words kind="strong">{name}</Words>
+      <AppText kind="strong">{name}</AppText>
       {readSlots(values).map(
         (slot, index) =>
           slot.enabled &&

@@ -2,15 +2,19 @@ import {useEffect, useReducer, useState, type ReactElement} from 'react';
 import {createRoot} from 'react-dom/client';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {Icon, Toggle, Touchable, Words} from '../../components/generic';
+import {Icon, Toggle, Touchable, AppText} from '../../components/generic';
 import {layout, themed} from '../../stylesheets';
-import type {Fleet} from '../fleet';
+import type {VirtualComputers} from '../virtualComputers';
 import {ComputerCard} from './ComputerCard';
 
 const besideFromWidth = 900;
 
 /** What each virtual computer holds, and its faults: beside the app, or folded above it. */
-const DemoPanel = ({fleet}: {fleet: Fleet}): ReactElement => {
+const DemoPanel = ({
+  virtualComputers,
+}: {
+  virtualComputers: VirtualComputers;
+}): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {width, height} = useWindowDimensions();
@@ -18,10 +22,10 @@ const DemoPanel = ({fleet}: {fleet: Fleet}): ReactElement => {
   const [unfolded, setUnfolded] = useState(false);
   const [radioOn, setRadioOn] = useState(true);
   const [, redraw] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => fleet.subscribe(redraw), [fleet]);
+  useEffect(() => virtualComputers.subscribe(redraw), [virtualComputers]);
   useEffect(
-    () => fleet.link.watchRadio(state => setRadioOn(state === 'on')),
-    [fleet],
+    () => virtualComputers.link.watchRadio(state => setRadioOn(state === 'on')),
+    [virtualComputers],
   );
   return (
     <View
@@ -34,19 +38,19 @@ const DemoPanel = ({fleet}: {fleet: Fleet}): ReactElement => {
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
           style={styles.fold}>
-          <Words kind="small">{t('demo.title')}</Words>
+          <AppText kind="small">{t('demo.title')}</AppText>
           <Icon name={unfolded ? 'close' : 'expand'} size={16} />
         </Touchable>
       )}
       {(beside || unfolded) && (
         <ScrollView contentContainerStyle={[layout.padded, layout.stack]}>
-          {beside && <Words kind="section">{t('demo.title')}</Words>}
+          {beside && <AppText kind="section">{t('demo.title')}</AppText>}
           <Toggle
             label={t('demo.bluetooth')}
             value={radioOn}
-            onChange={on => fleet.link.setRadio(on ? 'on' : 'off')}
+            onChange={on => virtualComputers.link.setRadio(on ? 'on' : 'off')}
           />
-          {Object.values(fleet.computers).map(computer => (
+          {Object.values(virtualComputers.computers).map(computer => (
             <ComputerCard key={computer.name} computer={computer} />
           ))}
         </ScrollView>
@@ -55,9 +59,9 @@ const DemoPanel = ({fleet}: {fleet: Fleet}): ReactElement => {
   );
 };
 
-export const mountPanel = (fleet: Fleet): void =>
+export const mountPanel = (virtualComputers: VirtualComputers): void =>
   createRoot(document.getElementById('panel') as HTMLElement).render(
-    <DemoPanel fleet={fleet} />,
+    <DemoPanel virtualComputers={virtualComputers} />,
   );
 
 const useStyles = themed(palette => ({

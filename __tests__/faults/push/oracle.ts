@@ -1,7 +1,7 @@
 // Holds the app's claims against what the computers really hold.
 import {isDeepStrictEqual as same} from 'node:util';
 import {holdingOf} from '../../../diving';
-import {selectNotes} from '../../../store/devices';
+import {selectComputerState} from '../../../store/devices';
 import {selectProfile} from '../../../store/profiles';
 import {holds} from './orders';
 
@@ -55,7 +55,7 @@ export const judgeOutcome = (world, name, order, before, outcome) => {
 /** What is false in what the screens say of a computer at rest, if anything. */
 export const judgeRow = (world, state, name) => {
   const {values} = world.computers[name].state;
-  const notes = selectNotes(state, world.deviceIds[name]);
+  const notes = selectComputerState(state, world.deviceIds[name]);
   const holding = holdingOf(notes, selectProfile(state, notes.held?.profileId));
   if (!notes.unconfirmed && !same(notes.reading.values, values)) {
     return 'shows values that it does not hold, and no doubt';

@@ -1,4 +1,8 @@
-import {editSettings, readComputer, selectNotes} from '../../../store/devices';
+import {
+  editSettings,
+  readComputer,
+  selectComputerState,
+} from '../../../store/devices';
 import {selectProfile} from '../../../store/profiles';
 import {pushCancelled, startPush} from '../../../store/push';
 import {signIn, signOut} from '../../support/app';
@@ -70,7 +74,7 @@ const recover = async (world, names, lastPushedBefore, everHeld) => {
     computer.faults = {};
     computer.update({serial: computer.model.serial, diveInProgress: false});
     await app.run(readComputer(world.deviceIds[name]));
-    if (selectNotes(app.state(), world.deviceIds[name]).unconfirmed) {
+    if (selectComputerState(app.state(), world.deviceIds[name]).unconfirmed) {
       world.breaches.push(`${name} is still unconfirmed after a read`);
     }
   }

@@ -1,6 +1,6 @@
 import {Failure} from '../../../models';
 import {pairComputer} from '../../../store/devices';
-import {keepProfile} from '../../../store/profiles';
+import {storeProfile} from '../../../store/profiles';
 import {startPush, warningsAccepted} from '../../../store/push';
 import {
   advertOf,
@@ -37,7 +37,7 @@ export const prepare = async () => {
   const profileIds = {};
   const deviceIds = {};
   for (const [name, profile] of Object.entries(profiles)) {
-    profileIds[name] = await app.run(keepProfile(profile));
+    profileIds[name] = await app.run(storeProfile(profile));
   }
   for (const computer of computers) {
     const deviceId = await app.run(pairComputer(advertOf(computer).address));

@@ -1,5 +1,6 @@
 import {AppState, Platform} from 'react-native';
-import {encodeFrame, openConversation} from '../../../protocol';
+import {encodeFrame} from '../../../protocol';
+import {openDeviceClient} from '../../../protocol/deviceClient';
 import {createBluetoothLink} from '../../../services/bluetooth';
 import {advertOf, VirtualComputer} from '../../../virtual';
 import {
@@ -16,8 +17,8 @@ describe.each(phones)('Bluetooth on $name', phone => {
   let handset, radio, permissions, link, address;
 
   const readOnce = async () => {
-    const conversation = await openConversation(link, address);
-    return conversation.readSettings().finally(conversation.close);
+    const client = await openDeviceClient(link, address);
+    return client.readSettings().finally(client.close);
   };
   const serialOrFailure = () =>
     finish(readOnce()).then(
@@ -130,7 +131,7 @@ describe.each(phones)('Bluetooth on $name', phone => {
     },
   );
 
-  test('Bluetooth switched off at any moment of a visit ends it cleanly', async () => {
+  test('Bluetooth switched off at any moment of a withConnection ends it cleanly', async () => {
     await serialOrFailure();
     const results = new Set();
     for (let ms = 0; ms < 45; ms++) {

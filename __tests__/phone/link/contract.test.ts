@@ -1,4 +1,5 @@
-import {encodeFrame, openConversation} from '../../../protocol';
+import {encodeFrame} from '../../../protocol';
+import {openDeviceClient} from '../../../protocol/deviceClient';
 import {advertOf, VirtualComputer} from '../../../virtual';
 import {finish} from '../../support/phone/bluetooth';
 import {beginScan, createEar, links, pass} from '../../support/phone/links';
@@ -134,7 +135,7 @@ describe.each(links)('$name', ({open}) => {
   test('two computers talk at once, and one outlives the other', async () => {
     handset.faults.dropAfterBytesOut = 100;
     const serials = [handset, rebreather].map(async computer => {
-      const talk = await openConversation(link, advertOf(computer).address);
+      const talk = await openDeviceClient(link, advertOf(computer).address);
       await talk.readSettings();
       return (await talk.readSettings().finally(talk.close)).serial;
     });

@@ -1,6 +1,6 @@
 import {starterProfile} from '../../../diving';
 import {
-  keepProfile,
+  storeProfile,
   pairComputer,
   startPush,
   warningsAccepted,
@@ -30,7 +30,7 @@ describe.each(links)('a trimix push over $name', ({open}) => {
       deviceIds.push(await run(pairComputer(advertOf(computer).address)));
     }
     const profileId = await run(
-      keepProfile({...starterProfile('trimix', 'technical'), name: 'Wreck'}),
+      storeProfile({...starterProfile('trimix', 'technical'), name: 'Wreck'}),
     );
     return async (kind = 'profile') => {
       await run(startPush({kind, profileId, deviceIds}));

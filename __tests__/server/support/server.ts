@@ -40,7 +40,7 @@ export const createDatabase = async serverUrl => {
  */
 export const startServer = async ({
   env = {},
-  edition = production,
+  variant = production,
   logger = undefined,
   place = undefined,
 } = {}) => {
@@ -66,7 +66,7 @@ export const startServer = async ({
   const server = await buildServer({
     settings,
     database,
-    edition: edition(settings),
+    variant: variant(settings),
     now,
   });
   const address = await server.app.listen({host: '127.0.0.1', port: 0});

@@ -33,12 +33,11 @@ import {
   themed,
   usePalette,
 } from '../../../stylesheets';
-import {useFormat} from '../../common/useFormat';
-import {Words} from '../../generic';
-import {minutesText} from '../diveText';
+import {minutesText, useFormat} from '../../format';
+import {AppText} from '../../generic';
 import {margin, plotDive, type Plot} from './chartPlot';
 
-const lettering = {fontFamily: chartFont, fontSize: 11};
+const textProps = {fontFamily: chartFont, fontSize: 11};
 
 type DrawingProps = {plot: Plot; width: number; height: number};
 
@@ -46,7 +45,7 @@ const Grid = ({plot, width, height}: DrawingProps): ReactElement => {
   const format = useFormat();
   const {muted, outline} = usePalette();
   const line = {stroke: outline, strokeOpacity: 0.4, strokeWidth: 0.7};
-  const label = {...lettering, fill: muted};
+  const label = {...textProps, fill: muted};
   const right = width - margin.right;
   const floor = height - margin.bottom;
   return (
@@ -128,7 +127,7 @@ const Drawing = memo(({plot, width, height}: DrawingProps): ReactElement => {
             fill={palette.accent}
           />
           <Text
-            {...lettering}
+            {...textProps}
             x={plot.x(tSec)}
             y={plot.y(depthM) + 4}
             fill={palette.page}
@@ -152,12 +151,12 @@ const Legend = memo(
         {plot.waterC && (
           <View style={layout.row}>
             <View style={styles.temperatureKey} />
-            <Words kind="small" style={layout.fill}>
+            <AppText kind="small" style={layout.fill}>
               {t('logbook.chart.temperature', {
                 low: format.temperature(plot.waterC.low),
                 high: format.temperature(plot.waterC.high),
               })}
-            </Words>
+            </AppText>
           </View>
         )}
         {plot.switches.map(({gas, tSec, depthM}, i) => {
@@ -165,11 +164,11 @@ const Legend = memo(
           return (
             <View key={i} style={layout.row}>
               <View style={styles.switchKey}>
-                <Words allowFontScaling={false} style={styles.switchNumber}>
+                <AppText allowFontScaling={false} style={styles.switchNumber}>
                   {gas + 1}
-                </Words>
+                </AppText>
               </View>
-              <Words kind="small" style={layout.fill}>
+              <AppText kind="small" style={layout.fill}>
                 {t('logbook.chart.switch', {
                   gas: mix
                     ? format.mix(mix)
@@ -177,7 +176,7 @@ const Legend = memo(
                   time: minutesText(format, tSec),
                   depth: format.depth(depthM),
                 })}
-              </Words>
+              </AppText>
             </View>
           );
         })}

@@ -14,12 +14,14 @@ import {
   usePlacesQuery,
 } from '../../../store';
 import {layout} from '../../../stylesheets';
-import {DeleteButton} from '../../common/DeleteButton';
-import {useFormat} from '../../common/useFormat';
+import {minutesText, shown, useFormat} from '../../format';
 import {
+  AppText,
   Button,
+  DeleteButton,
   EmptyState,
   FailureBanner,
+  Figures,
   Icon,
   IconButton,
   LabelledRow,
@@ -28,14 +30,11 @@ import {
   Panel,
   Pill,
   Section,
-  Words,
 } from '../../generic';
+import {useDegrees} from '../../map/useDegrees';
 import type {ScreenProps} from '../../navigation/routes';
 import {PhotoStrip} from '../../photos';
-import {minutesText, shown} from '../diveText';
-import {Figures} from '../Figures';
 import {useDiveSamples} from '../useDiveSamples';
-import {usePositionText} from '../usePositionText';
 import {DepthChart} from './DepthChart';
 import {Metrics} from './Metrics';
 
@@ -47,18 +46,18 @@ const Heading = ({dive}: PartProps): ReactElement => {
   return (
     <View style={layout.columns}>
       <View style={styles.title}>
-        <Words kind="heading">{dive.siteName || t('logbook.noSite')}</Words>
+        <AppText kind="heading">{dive.siteName || t('logbook.noSite')}</AppText>
         {dive.source === 'simulated' ? (
           <Pill tone="caution" text={t('logbook.practice')} />
         ) : (
-          <Words kind="small">{t(`logbook.sources.${dive.source}`)}</Words>
+          <AppText kind="small">{t(`logbook.sources.${dive.source}`)}</AppText>
         )}
       </View>
       <Panel accessible style={styles.date}>
-        <Words kind="strong">{format.date(dive.startAt)}</Words>
-        <Words>
+        <AppText kind="strong">{format.date(dive.startAt)}</AppText>
+        <AppText>
           {moment.utc(dive.startAt).locale(i18n.language).format('LT')}
-        </Words>
+        </AppText>
       </Panel>
     </View>
   );
@@ -90,8 +89,8 @@ const Gases = ({dive}: PartProps): ReactElement => {
           <View key={index} accessible style={[layout.row, styles.gas]}>
             <Icon name="cylinder" size={40} />
             <View style={layout.fill}>
-              <Words kind="strong">{format.mix(gas)}</Words>
-              <Words kind="small">{t(`gas.roles.${gas.role}`)}</Words>
+              <AppText kind="strong">{format.mix(gas)}</AppText>
+              <AppText kind="small">{t(`gas.roles.${gas.role}`)}</AppText>
             </View>
           </View>
         ))}
@@ -112,9 +111,9 @@ const TaggedShop = ({shopId}: {shopId: string}): ReactElement => {
   );
 };
 
-const Story = ({dive}: PartProps): ReactElement => {
+const Details = ({dive}: PartProps): ReactElement => {
   const {t} = useTranslation();
-  const positionText = usePositionText();
+  const positionText = useDegrees().position;
   const captionOf = (key: string): string | undefined =>
     Object.values(dive.photoTags[key] ?? {})
       .filter(Boolean)
@@ -123,7 +122,7 @@ const Story = ({dive}: PartProps): ReactElement => {
     <>
       {dive.notes !== '' && (
         <Section title={t('logbook.fields.notes')}>
-          <Words selectable>{dive.notes}</Words>
+          <AppText selectable>{dive.notes}</AppText>
         </Section>
       )}
       {dive.photoKeys.length > 0 && (
@@ -228,7 +227,7 @@ export const LoggedDive = ({
       <Figures figures={figures} />
       <Metrics dive={dive} />
       {dive.gases.length > 0 && <Gases dive={dive} />}
-      <Story dive={dive} />
+      <Details dive={dive} />
       <DeleteButton
         label={t('logbook.detail.delete')}
         title={t('logbook.detail.deleteTitle')}

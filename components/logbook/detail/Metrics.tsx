@@ -2,10 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {defaultGfHigh} from '../../../diving';
 import type {Dive} from '../../../models';
-import {useFormat} from '../../common/useFormat';
-import {Note, Section, Words} from '../../generic';
-import {percentText, shown} from '../diveText';
-import {Figures} from '../Figures';
+import {percentText, shown, useFormat} from '../../format';
+import {AppText, Figures, Note, Section} from '../../generic';
 
 export const Metrics = ({dive}: {dive: Dive}): ReactElement => {
   const {t} = useTranslation();
@@ -47,13 +45,13 @@ export const Metrics = ({dive}: {dive: Dive}): ReactElement => {
       {decoSec !== null && dive.gases.length === 0 && (
         <Note tone="caution" text={t('logbook.detail.estimate')} />
       )}
-      <Words kind="small">
+      <AppText kind="small">
         {decoSec !== null
           ? t('logbook.detail.basis', {gfHigh: dive.gfHigh ?? defaultGfHigh})
           : t(
               `logbook.detail.${dive.sampleCount > 0 ? 'noGases' : 'noSamples'}`,
             )}
-      </Words>
+      </AppText>
     </Section>
   );
 };

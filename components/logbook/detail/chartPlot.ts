@@ -50,15 +50,15 @@ export const plotDive = (
     roundTo(margin.top + (depthM / floorM) * down, 1);
 
   // Some computers give the temperature only now and then, so it is thinned by itself.
-  const warmth = thinSamples(
+  const temperatures = thinSamples(
     all.flatMap(([tSec, , tempC]): Sample[] =>
       tempC === null ? [] : [[tSec, tempC, null, null]],
     ),
     Math.floor(across),
   );
-  const low = Math.min(...warmth.map(point => point[1]));
-  const high = Math.max(...warmth.map(point => point[1]));
-  const warmthY = (tempC: number) =>
+  const low = Math.min(...temperatures.map(point => point[1]));
+  const high = Math.max(...temperatures.map(point => point[1]));
+  const temperatureY = (tempC: number) =>
     y(floorM * (0.88 - (0.35 * (tempC - low)) / Math.max(3, high - low)));
 
   const gridStep = units === 'metric' ? 10 : 30;
@@ -78,10 +78,10 @@ export const plotDive = (
       value => x(value * 60),
     ),
     depthPoints: samples.map(([tSec, depthM]) => `${x(tSec)},${y(depthM)}`),
-    temperaturePoints: warmth.map(
-      ([tSec, tempC]) => `${x(tSec)},${warmthY(tempC)}`,
+    temperaturePoints: temperatures.map(
+      ([tSec, tempC]) => `${x(tSec)},${temperatureY(tempC)}`,
     ),
-    waterC: warmth.length > 0 ? {low, high} : null,
+    waterC: temperatures.length > 0 ? {low, high} : null,
     switches: samples.flatMap(sample => {
       const gas = switchOf(sample);
       return gas === undefined ? [] : {gas, tSec: sample[0], depthM: sample[1]};

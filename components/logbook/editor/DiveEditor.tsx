@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {diveLimits, privacyLevels, type Dive} from '../../../models';
+import {privacyLevels} from '../../../models';
 import {
   saveDiveEdit,
   selectOwnDive,
@@ -9,62 +8,28 @@ import {
   useAppSelector,
   useCommand,
 } from '../../../store';
-import {SaveFooter} from '../../common/SaveFooter';
-import {useDraftForm, useTextBinding} from '../../common/useDraftForm';
-import {Choice, Page, TextField, useLeaveGuard} from '../../generic';
-import type {ScreenProps} from '../../navigation/routes';
-import {ShopTagField} from '../../spots/ShopTagField';
-import {draftOfDive, readDiveDraft, type DiveDraft} from './diveDraft';
-import {FigureFields} from './FigureFields';
-import {GasFields} from './GasFields';
+import {useFormat} from '../../format';
+import {
+  FormChoice,
+  FormField,
+  FormScreen,
+  useCodecs,
+  useEditForm,
+  useField,
+} from '../../forms';
+import type {ScreenProps} from '../../navigation';
+import {PlaceField} from '../../places/PlaceField';
+import {diveChanges, diveFormOptions} from './diveFields';
+import {DiveGases} from './DiveGases';
+import {MeasurementFields} from './MeasurementFields';
 import {PhotoFields} from './PhotoFields';
 import {SiteFields} from './SiteFields';
-import type {PartProps} from './types';
-
-const StoryFields = ({control}: PartProps): ReactElement => {
-  const {t} = useTranslation();
-  return (
-    <>
-      <TextField
-        label={t('logbook.fields.buddies')}
-        hint={t('logbook.editor.buddiesHint')}
-        autoCapitalize="words"
-        {...useTextBinding(control, 'buddies')}
-      />
-      <TextField
-        label={t('logbook.fields.notes')}
-        multiline
-        maxLength={diveLimits.notesLength}
-        {...useTextBinding(control, 'notes')}
-      />
-    </>
-  );
-};
-
-const SharingFields = ({control}: PartProps): ReactElement => {
-  const {t} = useTranslation();
-  const {field: privacy} = useController({control, name: 'privacy'});
-  const {field: shop} = useController({control, name: 'shopId'});
-  return (
-    <>
-      <ShopTagField value={shop.value} onChange={shop.onChange} />
-      <Choice
-        label={t('logbook.fields.privacy')}
-        options={privacyLevels.map(value => ({
-          value,
-          label: t(`logbook.privacy.${value}`),
-        }))}
-        value={privacy.value}
-        onChange={privacy.onChange}
-      />
-    </>
-  );
-};
 
 export const DiveEditor = ({
   route,
   navigation,
 }: ScreenProps<'DiveEditor'>): ReactElement => {
+  const {t} = useTranslation();
   const diveId = route.params?.diveId;
   const user = useAppSelector(selectUser);
   // The form belongs to the dive as it was opened, whatever a sync brings meanwhile.
@@ -73,52 +38,63 @@ export const DiveEditor = ({
   );
   const [resizing, setResizing] = useState(false);
   const save = useCommand(saveDiveEdit);
-  const {control, handleSubmit, formState} = useDraftForm<
-    DiveDraft,
-    Partial<Dive>
-  >(
-    wording => draftOfDive(wording, saved),
-    (wording, draft, opened) => readDiveDraft(wording, draft, opened, saved),
+  const form = useEditForm(
+    diveFormOptions(t, useCodecs(), useFormat().units, saved),
   );
-  const {question, leave} = useLeaveGuard(formState.isDirty);
-
-  const submit = handleSubmit(async changes => {
-    const result = await save.run({diveId, changes});
-    if (result.ok) {
-      leave(() =>
-        diveId
-          ? navigation.goBack()
-          : navigation.replace('LoggedDive', {diveId: result.value}),
-      );
-    }
-  });
+  const shop = useField(form, 'shopId');
 
   return (
-    <Page
-      footer={
-        <SaveFooter
-          errors={formState.errors}
-          message={formState.errors.gases?.message}
-          failure={save.failure}
-          busy={save.busy || resizing}
-          onSave={submit}
-        />
-      }>
-      <FigureFields control={control} saved={saved} />
-      <SiteFields control={control} />
-      <GasFields control={control} saved={saved} />
-      <StoryFields control={control} />
+    <FormScreen
+      form={form}
+      message={form.errors.gases}
+      failure={save.failure}
+      busy={save.busy || resizing}
+      onSubmit={async submitted => {
+        const result = await save.run({
+          diveId,
+          changes: diveChanges(submitted, !saved),
+        });
+        if (result.ok) {
+          form.leave(() =>
+            diveId
+              ? navigation.goBack()
+              : navigation.replace('LoggedDive', {diveId: result.value}),
+          );
+        }
+      }}>
+      <MeasurementFields form={form} saved={saved} />
+      <SiteFields form={form} />
+      <DiveGases form={form} saved={saved} />
+      <FormField
+        form={form}
+        name="buddies"
+        label={t('logbook.fields.buddies')}
+        hint={t('logbook.editor.buddiesHint')}
+        autoCapitalize="words"
+      />
+      <FormField
+        multiline
+        form={form}
+        name="notes"
+        label={t('logbook.fields.notes')}
+      />
       {user && (
         <>
           <PhotoFields
-            control={control}
+            form={form}
             tagged={user.accountType === 'photographer'}
             onBusyChange={setResizing}
           />
-          <SharingFields control={control} />
+          <PlaceField kind="shop" value={shop.value} onChange={shop.onChange} />
+          <FormChoice
+            form={form}
+            name="privacy"
+            label={t('logbook.fields.privacy')}
+            values={privacyLevels}
+            labelOf={level => t(`logbook.privacy.${level}`)}
+          />
         </>
       )}
-      {question}
-    </Page>
+    </FormScreen>
   );
 };

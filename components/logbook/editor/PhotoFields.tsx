@@ -1,27 +1,27 @@
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {diveLimits, maxPhotosPerDive} from '../../../models';
 import {layout} from '../../../stylesheets';
+import {useField} from '../../forms';
 import {Panel, TextField} from '../../generic';
 import {Photo, PhotoPicker} from '../../photos';
-import type {PartProps} from './types';
+import type {DiveFormProps} from './diveFields';
 
-type Props = PartProps & {
+type Props = DiveFormProps & {
   /** Photographers tag each photo. */
   tagged: boolean;
   onBusyChange: (busy: boolean) => void;
 };
 
 export const PhotoFields = ({
-  control,
+  form,
   tagged,
   onBusyChange,
 }: Props): ReactElement => {
   const {t} = useTranslation();
-  const {field: keys} = useController({control, name: 'photoKeys'});
-  const {field: tags} = useController({control, name: 'photoTags'});
+  const keys = useField(form, 'photoKeys');
+  const tags = useField(form, 'photoTags');
   return (
     <>
       <PhotoPicker

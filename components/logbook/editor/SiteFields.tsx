@@ -1,15 +1,14 @@
 import {useState, type ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {diveLimits, type Coordinates} from '../../../models';
+import type {Coordinates} from '../../../models';
 import {layout} from '../../../stylesheets';
-import {useTextBinding} from '../../common/useDraftForm';
-import {Button, IconButton, Sheet, TextField, Words} from '../../generic';
+import {useField, useTextField} from '../../forms';
+import {AppText, Button, IconButton, Sheet, TextField} from '../../generic';
 import {PositionPicker, type Pin} from '../../map';
-import {useSpotPins} from '../../spots/useSpotPins';
-import {usePositionText} from '../usePositionText';
-import type {PartProps} from './types';
+import {useDegrees} from '../../map/useDegrees';
+import {useSpotPins} from '../../places/useSpotPins';
+import type {DiveFormProps} from './diveFields';
 
 type MapProps = {
   position: Coordinates | null;
@@ -40,13 +39,13 @@ const SiteMap = ({position, onChoose, onClose}: MapProps): ReactElement => {
 };
 
 /** The site is typed, or picked on the map: anywhere, or one of the community's spots. */
-export const SiteFields = ({control}: PartProps): ReactElement => {
+export const SiteFields = ({form}: DiveFormProps): ReactElement => {
   const {t} = useTranslation();
-  const positionText = usePositionText();
+  const positionText = useDegrees().position;
   const [mapOpen, setMapOpen] = useState(false);
-  const name = useTextBinding(control, 'siteName');
-  const {field: position} = useController({control, name: 'sitePosition'});
-  const {field: spotId} = useController({control, name: 'siteId'});
+  const name = useTextField(form, 'siteName');
+  const position = useField(form, 'sitePosition');
+  const spotId = useField(form, 'siteId');
   const choose = (chosen: Coordinates | null, spot?: Pin): void => {
     position.onChange(chosen);
     spotId.onChange(spot?.id ?? null);
@@ -59,7 +58,7 @@ export const SiteFields = ({control}: PartProps): ReactElement => {
       <TextField
         label={t('logbook.fields.site')}
         autoCapitalize="words"
-        maxLength={diveLimits.nameLength}
+
         {...name}
         onChangeText={typed => {
           name.onChangeText(typed);
@@ -69,7 +68,7 @@ export const SiteFields = ({control}: PartProps): ReactElement => {
       />
       {position.value && (
         <View style={layout.row}>
-          <Words style={layout.fill}>{positionText(position.value)}</Words>
+          <AppText style={layout.fill}>{positionText(position.value)}</AppText>
           <IconButton
             icon="close"
             label={t('logbook.editor.removePosition')}

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {
-  listedDiveSchema,
+  sharedDiveWithDiverSchema,
   personSchema,
   placeSchema,
   shopSchema,
@@ -49,7 +49,7 @@ export const peopleRoutes = {
         .regex(/^[\d:T-]{19}(_[\da-f-]{36}){2}$/, 'is no cursor of this list')
         .optional(),
     }),
-    reply: pageOf(listedDiveSchema),
+    reply: pageOf(sharedDiveWithDiverSchema),
   },
 } satisfies Record<string, Route>;
 

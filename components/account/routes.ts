@@ -1,6 +1,0 @@
-export type AccountRoutes = {
-  Welcome: undefined;
-  Onboarding: undefined;
-  Account: undefined;
-  AccountEditor: undefined;
-};

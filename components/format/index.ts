@@ -1,0 +1,5 @@
+export * from './deviceName';
+export * from './diveText';
+export * from './format';
+export * from './settingText';
+export * from './useFormat';

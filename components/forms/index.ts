@@ -1,0 +1,7 @@
+export * from './codecs';
+export * from './DateField';
+export * from './draft';
+export * from './fields';
+export * from './FormScreen';
+export * from './useEditForm';
+export * from './useLeaveGuard';

@@ -1,0 +1,53 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {usePalette} from '../../stylesheets';
+
+type Colour =
+  | 'text'
+  | 'accent'
+  | 'muted'
+  | 'success'
+  | 'caution'
+  | 'danger'
+  | 'onBrand'
+  | 'onScrim';
+
+const kinds = StyleSheet.create({
+  heading: {fontSize: 25, fontWeight: '700'},
+  section: {fontSize: 18, fontWeight: '700'},
+  strong: {fontSize: 16, fontWeight: '600'},
+  body: {fontSize: 16},
+  label: {fontSize: 14},
+  small: {fontSize: 14},
+});
+
+const colourOfKind: Record<keyof typeof kinds, Colour> = {
+  heading: 'accent',
+  section: 'text',
+  strong: 'text',
+  body: 'text',
+  label: 'accent',
+  small: 'muted',
+};
+
+type Props = TextProps & {
+  kind?: keyof typeof kinds;
+  colour?: Colour;
+  centred?: boolean;
+};
+
+/** All of the app's text. */
+export const AppText = memo(
+  ({kind = 'body', colour, centred, style, ...props}: Props): ReactElement => {
+    const color = usePalette()[colour ?? colourOfKind[kind]];
+    return (
+      <Text
+        role={kind === 'heading' || kind === 'section' ? 'heading' : undefined}
+        style={[kinds[kind], {color}, centred && styles.centred, style]}
+        {...props}
+      />
+    );
+  },
+);
+
+const styles = StyleSheet.create({centred: {textAlign: 'center'}});

@@ -1,0 +1,64 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {FailureCode, Result} from '../../models';
+import {FailureBanner} from './Banner';
+import {Button} from './Button';
+import {ConfirmSheet} from './Sheet';
+
+type Props = {
+  label: string;
+  title: string;
+  text: string;
+  confirmLabel?: string;
+  disabled?: boolean;
+  id: string;
+  removal: {
+    run: (id: string) => Promise<Result<unknown>>;
+    busy: boolean;
+    failure: FailureCode | null;
+  };
+  onDeleted: () => void;
+};
+
+/** Deletes a record after asking. */
+export const DeleteButton = ({
+  label,
+  title,
+  text,
+  confirmLabel,
+  disabled,
+  id,
+  removal,
+  onDeleted,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const confirm = async (): Promise<void> => {
+    if ((await removal.run(id)).ok) {
+      setAsking(false);
+      onDeleted();
+    }
+  };
+  return (
+    <>
+      <Button
+        kind="danger"
+        icon="trash"
+        label={label}
+        disabled={disabled}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={title}
+          text={text}
+          confirmLabel={confirmLabel ?? t('common.delete')}
+          busy={removal.busy}
+          onConfirm={confirm}
+          onClose={() => setAsking(false)}>
+          <FailureBanner failure={removal.failure} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+};

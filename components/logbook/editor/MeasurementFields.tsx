@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Dive} from '../../../models';
+import {layout} from '../../../stylesheets';
+import {minutesText, useFormat} from '../../format';
+import {DateField, FormField} from '../../forms';
+import {LabelledRow} from '../../generic';
+import type {DiveFormProps} from './diveFields';
+
+/** When, how deep and how long. What a computer measured stays as its chart shows it. */
+export const MeasurementFields = ({
+  form,
+  saved,
+}: DiveFormProps & {saved: Dive | undefined}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const half = {form, style: layout.column};
+  return (
+    <>
+      <DateField
+        recent
+        form={form}
+        name="date"
+        label={t('logbook.fields.date')}
+      />
+      <FormField form={form} name="time" label={t('logbook.fields.time')} />
+      {saved && saved.sampleCount > 0 ? (
+        <View>
+          <LabelledRow
+            label={t('logbook.fields.maxDepth')}
+            value={format.depth(saved.maxDepthM)}
+          />
+          <LabelledRow
+            label={t('logbook.fields.duration')}
+            value={minutesText(format, saved.durationSec)}
+          />
+        </View>
+      ) : (
+        <View style={layout.columns}>
+          <FormField
+            {...half}
+            name="maxDepthM"
+            label={t('logbook.fields.maxDepth')}
+          />
+          <FormField
+            {...half}
+            name="durationSec"
+            label={t('logbook.fields.duration')}
+          />
+        </View>
+      )}
+      <View style={layout.columns}>
+        <FormField
+          {...half}
+          name="minTempC"
+          label={t('logbook.fields.temperature')}
+        />
+        <FormField
+          {...half}
+          name="visibilityM"
+          label={t('logbook.fields.visibility')}
+        />
+      </View>
+    </>
+  );
+};

@@ -1,0 +1,72 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {PlaceKind} from '../../models';
+import {usePlacesQuery} from '../../store';
+import {layout} from '../../stylesheets';
+import {
+  AppText,
+  Button,
+  Icon,
+  IconButton,
+  LinkRow,
+  PickerSheet,
+} from '../generic';
+import {QueryStatus} from '../remote';
+
+const icons = {spot: 'pin', shop: 'shop'} as const;
+
+type Props = {
+  kind: PlaceKind;
+  value: string | null;
+  onChange: (id: string | null) => void;
+};
+
+/** Chooses a spot or a shop. What was chosen is kept while its name can't be fetched. */
+export const PlaceField = ({kind, value, onChange}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const query = usePlacesQuery(kind);
+  const [picking, setPicking] = useState(false);
+  const name = query.data?.find(place => place.id === value)?.name;
+  return value ? (
+    <View style={layout.row}>
+      <Icon name={icons[kind]} />
+      <AppText kind="strong" style={layout.fill}>
+        {name ?? t(`spots.field.${kind}.chosen`)}
+      </AppText>
+      <IconButton
+        icon="close"
+        label={t(`spots.field.${kind}.remove`)}
+        onPress={() => onChange(null)}
+      />
+    </View>
+  ) : (
+    <>
+      <Button
+        icon={icons[kind]}
+        label={t(`spots.field.${kind}.choose`)}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <PickerSheet
+          title={t(`spots.field.${kind}.choose`)}
+          empty={t(`spots.field.${kind}.none`)}
+          items={query.data}
+          nameOf={place => place.name}
+          render={place => (
+            <LinkRow
+              icon={icons[kind]}
+              title={place.name}
+              onPress={() => {
+                setPicking(false);
+                onChange(place.id);
+              }}
+            />
+          )}
+          onClose={() => setPicking(false)}>
+          <QueryStatus query={query} />
+        </PickerSheet>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,39 @@
+import type {TFunction} from 'i18next';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Coordinates} from '../../models';
+import {layout} from '../../stylesheets';
+import type {Codec, FieldHandle} from '../forms';
+import {AppText, Banner} from '../generic';
+import {PositionPicker} from '../map';
+import {useSpotPins} from './useSpotPins';
+
+/** A required field starts empty. */
+type PositionDraft = Coordinates | '';
+
+export const positionCodec = (
+  t: TFunction,
+): Codec<Coordinates, PositionDraft> => ({
+  show: position => position,
+  read: value => (value ? {value} : {error: t('spots.positionNeeded')}),
+});
+
+export const PositionField = ({
+  field,
+}: {
+  field: FieldHandle<PositionDraft>;
+}): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <View style={layout.tight}>
+      <AppText kind="label">{t('spots.position')}</AppText>
+      {field.error ? <Banner tone="danger" text={field.error} /> : null}
+      <PositionPicker
+        value={field.value || null}
+        onChange={field.onChange}
+        pins={useSpotPins()}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,3 @@
+export * from './Paging';
+export * from './Remote';
+export * from './useRefetchOnReturn';

@@ -1,4 +1,0 @@
-export const watchNetworkReturns = (listener: () => void): (() => void) => {
-  window.addEventListener('online', listener);
-  return () => window.removeEventListener('online', listener);
-};
