@@ -1,0 +1,12 @@
+export const server = {
+  failure: {
+    badRequest:
+      'Le serveur a refusé la demande, car une valeur est hors limites.',
+    tooLarge: 'La taille dépasse ce que le serveur accepte.',
+    tooFrequent:
+      'Trop de demandes à la fois. Attendez une minute et réessayez.',
+    notAnImage:
+      'Le serveur n’a pas pu lire cette photo. Choisissez-en une autre.',
+    notYourPhoto: 'Vous ne pouvez joindre que vos propres photos.',
+  },
+} as const;
