@@ -33,7 +33,7 @@ const isText = child =>
 
 for (const file of files.map(name => program.getSourceFile(name))) {
   const visit = node => {
-    if (!/^(App)?Text$/.test(node.openingElement?.tagName.getText())) {
+    if (!/^(App|Live)?Text$/.test(node.openingElement?.tagName.getText())) {
       for (const child of node.children?.filter(isText) ?? []) {
         const {line} = file.getLineAndCharacterOfPosition(child.getStart());
         console.error(`${file.fileName}:${line + 1}: text outside a Text`);

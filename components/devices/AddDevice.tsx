@@ -15,7 +15,7 @@ import {
   useCommand,
 } from '../../store';
 import {layout, usePalette} from '../../stylesheets';
-import {Button, LinkRow, Page, AppText} from '../generic';
+import {AppText, Button, LinkRow, LiveText, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {RadioBanner} from './RadioBanner';
 
@@ -70,9 +70,9 @@ export const AddDevice = ({
             icon="bluetooth"
             title={advert.name}
             onPress={() => pair(advert)}>
-            <AppText kind="small" aria-live="polite">
+            <LiveText kind="small">
               {t(`devices.scan.${stateOf(advert)}`)}
-            </AppText>
+            </LiveText>
           </LinkRow>
         ))}
       </View>

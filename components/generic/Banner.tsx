@@ -1,29 +1,13 @@
-import {memo, useEffect, type ReactElement, type ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Platform, View} from 'react-native';
+import {View} from 'react-native';
 import type {FailureCode} from '../../models';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
-import {Icon} from './Icon';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {useAnnouncement} from './LiveText';
 
 export type Tone = 'info' | 'success' | 'caution' | 'danger';
-
-const typingPauseMs = 600;
-
-/** iOS has no live regions, so VoiceOver is told outright. */
-const useAnnouncement = (text: string | null): void =>
-  useEffect(() => {
-    if (text && Platform.OS === 'ios') {
-      const timer = setTimeout(
-        () =>
-          AccessibilityInfo.announceForAccessibilityWithOptions(text, {
-            queue: true,
-          }),
-        typingPauseMs,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [text]);
 
 type NoteProps = {tone: Tone; text: string; strong?: boolean};
 

@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {layout, usePalette} from '../../stylesheets';
-import {Icon} from './Icon';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {LiveText} from './LiveText';
 
 type Props = {
   names: string[];
@@ -17,13 +18,13 @@ export const Steps = ({names, current, waiting}: Props): ReactElement => {
   const {onBrand} = usePalette();
   return (
     <View style={styles.steps}>
-      <AppText colour="onBrand" aria-live="polite">
+      <LiveText colour="onBrand">
         {t('common.step', {
           step: current + 1,
           steps: names.length,
           name: names[current] ?? '',
         })}
-      </AppText>
+      </LiveText>
       {names.map((name, step) => (
         <View key={name} style={layout.row}>
           {step === current && !waiting ? (

@@ -7,6 +7,7 @@ export * from './EmptyState';
 export * from './Figures';
 export * from './Icon';
 export * from './IconButton';
+export * from './LiveText';
 export * from './Page';
 export * from './Panel';
 export * from './PickerSheet';
