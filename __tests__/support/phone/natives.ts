@@ -1,7 +1,12 @@
 // Fakes of the native modules, below each library's real JavaScript. A library
 // looks its module up once, as it loads, so tests change methods and not modules.
 import {randomBytes} from 'node:crypto';
-import {NativeModules, Platform} from 'react-native';
+import {
+  DeviceEventEmitter,
+  Linking,
+  NativeModules,
+  Platform,
+} from 'react-native';
 import {createFakeFiles} from './fakeFiles';
 
 const emitter = {addListener: () => {}, removeListeners: () => {}};
@@ -13,7 +18,20 @@ export const phone = {
   databases: new Map(),
   keychain: new Map(),
   languageTag: 'en-GB',
+  clipboard: '',
+  /** What was handed to the share sheet, each as {message, url?}. */
+  shared: [],
+  /** The link that the next app is started by. */
+  initialUrl: null,
+  /** Opens a link in the running app. */
+  openUrl: url => DeviceEventEmitter.emit('url', {url}),
+  screenKeptOn: false,
 };
+
+Linking.getInitialURL.mockImplementation(async () => phone.initialUrl);
+Linking.addEventListener.mockImplementation((type, listener) =>
+  DeviceEventEmitter.addListener(type, listener),
+);
 
 const rowsOf = name => {
   if (!phone.databases.has(name)) {
@@ -75,6 +93,27 @@ Object.assign(NativeModules, disk.native, {
     ...emitter,
     configure: () => {},
     getCurrentState: async () => ({type: 'wifi', isConnected: true}),
+  },
+  RNCClipboard: {
+    ...emitter,
+    getString: async () => phone.clipboard,
+    setString: text => (phone.clipboard = text),
+  },
+  ActionSheetManager: {
+    showShareActionSheetWithOptions: ({message, url}, _onFailure, onDone) => {
+      phone.shared.push({message, url});
+      onDone(true, null);
+    },
+  },
+  ShareModule: {
+    share: async ({message}) => {
+      phone.shared.push({message});
+      return {action: 'sharedAction'};
+    },
+  },
+  ReactNativeKCKeepAwake: {
+    activate: () => (phone.screenKeptOn = true),
+    deactivate: () => (phone.screenKeptOn = false),
   },
   RNMapsAirModule: {},
   Passkey: {create: jest.fn(), get: jest.fn()},
