@@ -9,6 +9,8 @@ export type BackendFailure =
   | 'badRequest'
   | 'tooLarge'
   | 'tooFrequent'
+  | 'quotaExceeded'
+  | 'serverFull'
   | 'forbidden'
   | 'missing'
   | 'notAnImage'

@@ -7,5 +7,9 @@ export const server = {
       'Das war zu viel auf einmal. Warte eine Minute und versuche es erneut.',
     notAnImage: 'Der Server konnte dieses Foto nicht lesen. Wähle ein anderes.',
     notYourPhoto: 'Du kannst nur eigene Fotos anhängen.',
+    quotaExceeded:
+      'Der Speicher deines Kontos ist voll. Lösche Fotos oder Tauchgänge, um Platz zu schaffen.',
+    serverFull:
+      'Der Server hat keinen Speicherplatz mehr. Versuche es später erneut.',
   },
 } as const;

@@ -6,5 +6,8 @@ export const server = {
     tooFrequent: 'That was too much at once. Wait a minute and try again.',
     notAnImage: 'The server could not read that photo. Choose another.',
     notYourPhoto: 'Only your own photos can be attached.',
+    quotaExceeded:
+      'Your account’s storage is full. Delete photos or dives to make room.',
+    serverFull: 'The server has run out of storage. Try again later.',
   },
 } as const;

@@ -7,5 +7,9 @@ export const server = {
       'Demasiadas acciones seguidas. Espera un minuto y vuelve a intentarlo.',
     notAnImage: 'El servidor no ha podido leer esa foto. Elige otra.',
     notYourPhoto: 'Solo puedes adjuntar tus propias fotos.',
+    quotaExceeded:
+      'El almacenamiento de tu cuenta está lleno. Elimina fotos o inmersiones para liberar espacio.',
+    serverFull:
+      'El servidor se ha quedado sin espacio. Vuelve a intentarlo más tarde.',
   },
 } as const;

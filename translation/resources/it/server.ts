@@ -7,5 +7,8 @@ export const server = {
     notAnImage:
       'Il server non ha potuto leggere questa foto. Scegline un’altra.',
     notYourPhoto: 'Puoi allegare solo le tue foto.',
+    quotaExceeded:
+      'Lo spazio del tuo account è esaurito. Elimina foto o immersioni per liberarne.',
+    serverFull: 'Il server ha esaurito lo spazio. Riprova più tardi.',
   },
 } as const;

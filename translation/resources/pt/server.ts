@@ -7,5 +7,8 @@ export const server = {
       'Foram muitas ações seguidas. Espere um minuto e tente de novo.',
     notAnImage: 'O servidor não conseguiu ler essa foto. Escolha outra.',
     notYourPhoto: 'Só pode anexar as suas próprias fotos.',
+    quotaExceeded:
+      'O armazenamento da sua conta está cheio. Apague fotos ou mergulhos para liberar espaço.',
+    serverFull: 'O servidor ficou sem espaço. Tente de novo mais tarde.',
   },
 } as const;
