@@ -12,6 +12,26 @@ const onPath = () =>
     )
     .find(existsSync);
 
+const unusedFeatures = [
+  // These cost each test a second of CPU, for windows that it never sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, so it repeats what matters of that.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'Translate',
+];
+
 /** CHROMIUM, else one on the PATH, else Playwright's own, installed if need be. */
 export const launchOptions = () => {
   const executablePath =
@@ -19,5 +39,12 @@ export const launchOptions = () => {
   if (!existsSync(executablePath)) {
     execSync('npx playwright install chromium', {stdio: 'inherit'});
   }
-  return {executablePath, args: ['--disable-gpu', '--disable-quic']};
+  return {
+    executablePath,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${unusedFeatures}`,
+    ],
+  };
 };

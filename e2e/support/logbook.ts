@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
+import axe from 'axe-core';
 import {button, field, openTab, text} from './app';
 
 export const diveRows = page => page.getByRole('button', {name: /\d\smin$/});
@@ -47,9 +47,38 @@ export const openSimulator = async page => {
   await expect(button(page, 'Play')).toBeVisible();
 };
 
+/** Until the page has loaded and stood still for a moment, or has moved for two seconds. */
+export const settle = page =>
+  page.evaluate(async () => {
+    const {document, MutationObserver, requestAnimationFrame} = globalThis;
+    const startMs = performance.now();
+    let changedMs = startMs;
+    const observer = new MutationObserver(
+      () => (changedMs = performance.now()),
+    );
+    observer.observe(document, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+    });
+    for (let frames = 0; performance.now() - startMs < 2000; frames++) {
+      await new Promise(requestAnimationFrame);
+      // A spinner is a CSS animation, which changes no node.
+      if (document.getAnimations().length > 0) {
+        changedMs = performance.now();
+      } else if (frames > 2 && performance.now() - changedMs > 100) {
+        break;
+      }
+    }
+    observer.disconnect();
+  });
+
 /** No serious axe finding in light or dark. With SCREENSHOTS set to a folder, it keeps pictures. */
 export const inspect = async (page, name) => {
   const folder = process.env.SCREENSHOTS;
+  if (await page.evaluate(() => !globalThis.axe)) {
+    await page.evaluate(axe.source);
+  }
   for (const [colorScheme, width] of [
     ['dark', 320],
     ['light', 390],
@@ -57,11 +86,14 @@ export const inspect = async (page, name) => {
     await page.emulateMedia({colorScheme});
     await page.setViewportSize({width, height: 844});
     // A sheet fades in, and axe would measure its contrast half way.
-    await page.waitForTimeout(350);
+    await settle(page);
     if (folder) {
       await page.screenshot({path: `${folder}/${name}-${colorScheme}.png`});
     }
-    const {violations} = await new AxeBuilder({page}).analyze();
+    const violations = await page.evaluate(
+      async () =>
+        (await globalThis.axe.run({resultTypes: ['violations']})).violations,
+    );
     expect(
       violations
         .filter(({impact}) => impact === 'serious' || impact === 'critical')
