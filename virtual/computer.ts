@@ -1,12 +1,15 @@
 import {z} from 'zod';
-import {gasBlocks, gasOfSlot, readSlots, settingBlocks} from '../diving';
-import {settingValuesSchema, type SettingValues} from '../models';
+import {isInRange, pickValues, readSlots, settingBlocks} from '../diving';
+import {mixFault, settingValuesSchema, type SettingValues} from '../models';
 import type {Request} from '../protocol';
 import {
   virtualModels,
   type VirtualModel,
   type VirtualModelName,
 } from './models';
+
+/** Keys outside the catalogue that a computer counts up by itself, if it has them. */
+const tickingKeys = ['clockSec', 'cnsPct'];
 
 /** What a computer keeps while it is switched off. */
 export type VirtualState = {
@@ -31,9 +34,24 @@ export type Faults = {
   garbageAtRequest?: {request: number; bytes: Uint8Array};
   loseChunkIn?: number;
   loseChunkOut?: number;
+  repeatChunkIn?: number;
+  repeatChunkOut?: number;
+  /** Changes one digit of that chunk, if it has any. */
+  alterChunkIn?: number;
+  alterChunkOut?: number;
   diveStartsAfterRead?: boolean;
   /** Acknowledges a write but drops this key. */
   ignoreKey?: string;
+  /** Acknowledges a write but keeps a number at or under its `max`. */
+  clamp?: {key: string; max: number};
+  /** Sets these with each write that doesn't name them. */
+  sideEffects?: SettingValues;
+  /** Acknowledges a write but stores only the first half of its keys. */
+  appliesHalf?: boolean;
+  /** Stores a write only so long after it came, or when the next one comes. */
+  appliesAfterMs?: number;
+  /** Reports 1.4 as 1.399999976. */
+  singlePrecision?: boolean;
 };
 
 const requestSchema = z.discriminatedUnion('op', [
@@ -41,6 +59,33 @@ const requestSchema = z.discriminatedUnion('op', [
   z.object({op: z.literal('writeSettings'), values: settingValuesSchema}),
   z.object({op: z.literal('listDives'), since: z.number()}),
 ]);
+
+const inSinglePrecision = (values: SettingValues): SettingValues =>
+  Object.fromEntries(
+    Object.entries(values).map(([key, value]) => [
+      key,
+      typeof value === 'number' ? Math.fround(value) : value,
+    ]),
+  );
+
+/** What faulty firmware makes of a write. */
+const stored = (
+  written: SettingValues,
+  {ignoreKey, clamp, sideEffects, appliesHalf}: Faults,
+): SettingValues => {
+  const entries = Object.entries(written);
+  const taken = entries
+    .slice(0, appliesHalf ? entries.length / 2 : undefined)
+    .filter(([key]) => key !== ignoreKey)
+    .map(([key, value]) => [
+      key,
+      key === clamp?.key ? Math.min(Number(value), clamp.max) : value,
+    ]);
+  return {
+    ...pickValues(sideEffects ?? {}, key => !(key in written)),
+    ...Object.fromEntries(taken),
+  };
+};
 
 /** A dive computer's firmware, as far as the three requests see it. */
 export class VirtualComputer {
@@ -50,6 +95,7 @@ export class VirtualComputer {
   /** Hears each request before it is carried out. */
   onRequest?: (request: Request) => void;
   onChange?: () => void;
+  private applyLateWrite?: () => void;
 
   constructor(readonly name: VirtualModelName) {
     this.model = virtualModels[name];
@@ -86,6 +132,13 @@ export class VirtualComputer {
   }
 
   private read(): object {
+    for (const key of tickingKeys.filter(each => each in this.state.values)) {
+      const {values} = this.state;
+      this.state = {
+        ...this.state,
+        values: {...values, [key]: Number(values[key]) + 1},
+      };
+    }
     const {serial, values, diveInProgress, logId, dives} = this.state;
     const {model, firmware, battery} = this.model;
     const newestDiveIndex = dives[dives.length - 1]?.index ?? -1;
@@ -101,32 +154,43 @@ export class VirtualComputer {
         diveInProgress,
         newestDiveIndex,
         logId,
-        ...values,
+        ...(this.faults.singlePrecision ? inSinglePrecision(values) : values),
       },
     };
   }
 
   private write(written: SettingValues): object {
-    const held = this.state.values;
+    this.applyLateWrite?.();
+    const current = this.state.values;
     if (this.state.diveInProgress) {
       return {ok: false, err: 'diving'};
     }
-    const values = {...held, ...written};
+    const merged = {...current, ...written};
     const acceptable =
       Object.entries(written).every(
         ([key, value]) =>
-          typeof value === typeof held[key] && this.model.takes(key, value),
+          typeof value === typeof current[key] &&
+          isInRange(key, value) &&
+          this.model.takes(key, value),
       ) &&
-      settingBlocks(values).length === 0 &&
-      gasBlocks(readSlots(values).map(gasOfSlot)).length === 0;
+      !settingBlocks(merged).some(({code}) => code === 'settingOrder') &&
+      !readSlots(merged).some(slot => slot.enabled && mixFault(slot));
     if (!acceptable) {
       return {ok: false, err: 'range'};
     }
-    const {ignoreKey = ''} = this.faults;
-    const kept = held[ignoreKey];
-    this.update({
-      values: kept === undefined ? values : {...values, [ignoreKey]: kept},
-    });
+    const values = stored(written, this.faults);
+    const apply = (): void => {
+      if (this.applyLateWrite === apply) {
+        this.applyLateWrite = undefined;
+        this.update({values: {...this.state.values, ...values}});
+      }
+    };
+    this.applyLateWrite = apply;
+    if (this.faults.appliesAfterMs) {
+      setTimeout(apply, this.faults.appliesAfterMs);
+    } else {
+      apply();
+    }
     return {ok: true};
   }
 }

@@ -1,5 +1,5 @@
 import {createFrameDecoder, encodeFrame, splitIntoChunks} from '../protocol';
-import type {VirtualComputer} from './computer';
+import type {Faults, VirtualComputer} from './computer';
 
 /** The computer's end of one connection. */
 export type Wire = {
@@ -23,6 +23,39 @@ const bytesThroughDive = (reply: object, count: number | undefined): number =>
     ? encodeFrame({dives: reply.dives.slice(0, count)}).length - ']}\n'.length
     : Infinity;
 
+const digit = {zero: 48, seven: 55, eight: 56, nine: 57};
+
+/** The chunk with its last digit turned into a 7, or a 7 into an 8. */
+const altered = (chunk: Uint8Array): Uint8Array => {
+  const at = chunk.reduce(
+    (last, byte, index) =>
+      byte >= digit.zero && byte <= digit.nine ? index : last,
+    -1,
+  );
+  return chunk.map((byte, index) =>
+    index !== at ? byte : byte === digit.seven ? digit.eight : digit.seven,
+  );
+};
+
+/** What arrives of the nth chunk in one direction. */
+const carried = (
+  chunk: Uint8Array,
+  nth: number,
+  faults: Faults,
+  direction: 'In' | 'Out',
+): Uint8Array[] => {
+  switch (nth) {
+    case faults[`loseChunk${direction}`]:
+      return [];
+    case faults[`repeatChunk${direction}`]:
+      return [chunk, chunk];
+    case faults[`alterChunk${direction}`]:
+      return [altered(chunk)];
+    default:
+      return [chunk];
+  }
+};
+
 /** Carries frames in chunks, with the faults that the computer has been given. */
 export const openWire = (computer: VirtualComputer, peer: WirePeer): Wire => {
   const counted = {
@@ -43,7 +76,7 @@ export const openWire = (computer: VirtualComputer, peer: WirePeer): Wire => {
   };
 
   const transmit = (bytes: Uint8Array, cutAt: number): void => {
-    const {dropAfterBytesOut = Infinity, loseChunkOut} = computer.faults;
+    const {dropAfterBytesOut = Infinity} = computer.faults;
     const allowed = Math.min(
       cutAt,
       Math.max(0, dropAfterBytesOut - counted.bytesOut),
@@ -52,9 +85,9 @@ export const openWire = (computer: VirtualComputer, peer: WirePeer): Wire => {
       bytes.subarray(0, allowed),
       peer.mtu(),
     )) {
-      if (open && counted.chunksOut++ !== loseChunkOut) {
-        peer.notify(chunk);
-      }
+      carried(chunk, counted.chunksOut++, computer.faults, 'Out').forEach(
+        each => open && peer.notify(each),
+      );
     }
     counted.bytesOut += bytes.length;
     if (allowed <= bytes.length) {
@@ -95,16 +128,20 @@ export const openWire = (computer: VirtualComputer, peer: WirePeer): Wire => {
       if (!open) {
         return;
       }
-      const {dropAfterBytesIn = Infinity, loseChunkIn} = computer.faults;
+      const {dropAfterBytesIn = Infinity} = computer.faults;
       const allowed = Math.max(0, dropAfterBytesIn - counted.bytesIn);
       counted.bytesIn += chunk.length;
-      const request =
-        counted.chunksIn++ === loseChunkIn
-          ? null
-          : decode(chunk.subarray(0, allowed));
-      if (request) {
-        decoder = createFrameDecoder();
-        respond(computer.answer(request.frame));
+      for (const each of carried(
+        chunk.subarray(0, allowed),
+        counted.chunksIn++,
+        computer.faults,
+        'In',
+      )) {
+        const request = decode(each);
+        if (request) {
+          decoder = createFrameDecoder();
+          respond(computer.answer(request.frame));
+        }
       }
       if (allowed <= chunk.length) {
         drop();
