@@ -40,6 +40,8 @@ export type Entry<Kind extends RecordKind = RecordKind> = {
   unsent: boolean;
   /** Why the server refused this revision for good. */
   parked?: FailureCode;
+  /** The server may still share this dive more widely than the diver wants. */
+  privacyPending?: boolean;
   /** Of an unsent dive. */
   trail?: EditLog;
 };

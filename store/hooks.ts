@@ -4,6 +4,7 @@ import type {FailureCode, Result} from '../models';
 import type {Command} from './core/command';
 import type {AppDispatch, AppStore} from './create';
 import type {RootState} from './reducer';
+import {refreshRecords} from './sync/now';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppStore = useStore.withTypes<AppStore>();
@@ -43,4 +44,13 @@ export const useCommand = <Input, Output>(
     [command, dispatch],
   );
   return {run, busy, failure};
+};
+
+/** A list's pull to refresh. It shows no failure: the list works offline. */
+export const useSyncRefresh = (): {
+  refreshing: boolean;
+  onRefresh: () => void;
+} => {
+  const {run, busy} = useCommand(refreshRecords);
+  return {refreshing: busy, onRefresh: useCallback(() => run(), [run])};
 };

@@ -28,12 +28,17 @@ export const readDiveSamples = command('logbook/samples', (diveId: string) =>
 );
 
 /** With no id it is a new dive, which needs its start, depth and duration. */
-export type DiveEdit = {diveId?: string; changes: Partial<Dive>};
+export type DiveEdit = {
+  diveId?: string;
+  changes: Partial<Dive>;
+  /** The dive as the editor opened it, so that photos added since then stay. */
+  opened?: Dive;
+};
 
 /** Changes only the given fields, so that another phone's edit to others stands. */
 export const saveDiveEdit = command(
   'logbook/save',
-  ({diveId, changes}: DiveEdit) =>
+  ({diveId, changes, opened}: DiveEdit) =>
     transact(async transaction => {
       const before = diveId
         ? (await transaction.get('dive', diveId))?.record
@@ -45,6 +50,14 @@ export const saveDiveEdit = command(
         return diveId;
       }
       const dive: Unstamped<'dive'> = {...before, ...changes};
+      if (opened && changes.photoKeys) {
+        const {photoKeys} = changes;
+        dive.photoKeys = [
+          ...new Set([...before.photoKeys, ...photoKeys]),
+        ].filter(
+          key => !opened.photoKeys.includes(key) || photoKeys.includes(key),
+        );
+      }
       if (dive.sampleCount > 0 && !equal(dive.gases, before.gases)) {
         const samples = await samplesOf(transaction, dive.id);
         dive.metrics = {...dive.metrics, ...gasMetrics({...dive, samples})};

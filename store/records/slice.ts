@@ -1,7 +1,7 @@
 import {createAction, type Reducer} from '@reduxjs/toolkit';
 import type {Entry, RecordKind, RecordTypes} from '../../models';
 
-export type Waiting = Pick<Entry, 'kind' | 'id' | 'parked'>;
+export type Waiting = Pick<Entry, 'kind' | 'id' | 'parked' | 'privacyPending'>;
 
 export type RecordsState = {
   byKind: {[Kind in RecordKind]: Record<string, RecordTypes[Kind]>};
@@ -47,14 +47,14 @@ const withEntries = (state: RecordsState, entries: Entry[]): RecordsState => {
   for (const kind of new Set(entries.map(entry => entry.kind))) {
     byKind[kind] = copyOf(byKind[kind]);
   }
-  for (const {kind, id, record, unsent, parked} of entries) {
+  for (const {kind, id, record, unsent, parked, privacyPending} of entries) {
     if (record) {
       byKind[kind][id] = record;
     } else {
       delete byKind[kind][id];
     }
     if (unsent) {
-      waiting[entryKey(kind, id)] = {kind, id, parked};
+      waiting[entryKey(kind, id)] = {kind, id, parked, privacyPending};
     } else {
       delete waiting[entryKey(kind, id)];
     }

@@ -8,7 +8,7 @@ import {
   type RecordKind,
   type RecordTypes,
 } from '../../models';
-import {logEdits} from '../sync/merge';
+import {isWider, logEdits} from '../sync/merge';
 import {entriesStored, entryKey, samplesKey} from './slice';
 
 export type Unstamped<Kind extends RecordKind> = Omit<
@@ -134,6 +134,8 @@ export class Transaction {
       record,
       unsent: true,
       trail,
+      privacyPending:
+        before?.privacyPending || isWider(before?.record, record) || undefined,
     });
     return record;
   }

@@ -1,18 +1,35 @@
 import {Failure, type LocalStore} from '../../models';
 
-/** Returns what it rewrites, which is stored together with the new format number. */
-type Upgrade = (store: LocalStore) => Promise<Record<string, string>>;
+type Rows = Record<string, string>;
 
-/** Entry n turns format n into n + 1. Append only. Format 0 is an empty store. */
-const upgrades: Upgrade[] = [async () => ({})];
+/** Returns the rows that it rewrites. An interrupted one runs again. */
+type Upgrade = (store: LocalStore) => Promise<Rows>;
+
+const keysPerWrite = 250;
+
+const toFormat2: Upgrade = async () => ({});
+
+/** The first turns format 1 into 2, and so on. Append only. */
+const upgrades: Upgrade[] = [toFormat2];
+const latestFormat = upgrades.length + 1;
 
 export const upgradeStore = async (store: LocalStore): Promise<void> => {
-  let format = Number((await store.read(['format'])).format ?? 0);
-  if (format > upgrades.length) {
+  const stored = (await store.read(['format'])).format;
+  if (!stored) {
+    return store.write({format: String(latestFormat)});
+  }
+  let format = Number(stored) || 1;
+  if (format > latestFormat) {
     throw new Failure('storeTooNew');
   }
-  for (const upgrade of upgrades.slice(format)) {
+  for (const upgrade of upgrades.slice(format - 1)) {
     format += 1;
-    await store.write({...(await upgrade(store)), format: String(format)});
+    // The last rows are stored together with the new format number.
+    const rows = Object.entries(await upgrade(store));
+    while (rows.length > keysPerWrite) {
+      const first = rows.splice(0, rows.length % keysPerWrite || keysPerWrite);
+      await store.write(Object.fromEntries(first));
+    }
+    await store.write({...Object.fromEntries(rows), format: String(format)});
   }
 };

@@ -1,2 +1,3 @@
 export {syncNow} from './now';
 export * from './selectors';
+export {syncRequested} from './slice';

@@ -87,3 +87,6 @@ export const mergeEdits = (
     trail: {basedOn: theirs.updatedAt, touched: Object.fromEntries(stamps)},
   };
 };
+
+export const isWider = (one: unknown, other: unknown): boolean =>
+  Boolean(one) && openness(one as Dive) > openness(other as Dive);

@@ -64,3 +64,11 @@ export const syncNow = command('sync/now', function* () {
   }
   yield* runRound();
 });
+
+/** Ends when the other phones' changes are in. Uploads go on behind it. */
+export const refreshRecords = command('sync/refresh', function* () {
+  if ((yield* getAccount()).ownerId !== guestId) {
+    yield* pullNow();
+    yield* put(syncRequested());
+  }
+});

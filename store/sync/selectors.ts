@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {FailureCode, RecordKind} from '../../models';
+import {entryKey} from '../records/slice';
 import type {RootState} from '../reducer';
 
 /** One thing that the server does not have yet. A photo's `id` is its dive's. */
@@ -31,3 +32,11 @@ export const selectQueue = createSelector(
     ...(accountWaits ? [{key: '', kind: 'account' as const, id: ''}] : []),
   ],
 );
+
+/** True until a narrower privacy has reached the server. */
+export const selectPrivacyPending = (
+  {records, session}: RootState,
+  diveId: string,
+): boolean =>
+  session.user !== null &&
+  Boolean(records.waiting[entryKey('dive', diveId)]?.privacyPending);

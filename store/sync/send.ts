@@ -60,6 +60,7 @@ const applyReceipt = async (
       ...restamped(entry, receipt.updatedAt),
       unsent: false,
       trail: undefined,
+      privacyPending: undefined,
     });
   } else if (entry && receipt.outcome === 'superseded') {
     if (!(await applyVersion(transaction, entry, receipt.by, samples))) {
