@@ -15,6 +15,8 @@ export type BackendFailure =
   | 'missing'
   | 'notAnImage'
   | 'photosOverLimit'
+  | 'photoPending'
+  | 'accountDeleted'
   | 'notYourPhoto';
 
 /**

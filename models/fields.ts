@@ -17,3 +17,5 @@ export const recordFields = {
 export const extensibleObject = <Shape extends z.ZodRawShape>(
   shape: Shape,
 ): z.ZodObject<Shape> => z.looseObject(shape) as z.ZodObject<Shape>;
+
+export const stampsSchema = z.record(z.string().max(200), z.int().min(0));

@@ -21,27 +21,29 @@ export const recordSchemas = {
 } as const;
 export const recordKinds = ['device', 'profile', 'gear', 'dive'] as const;
 
-/** What this phone has done to a dive since the server last had it. */
-export type EditLog = {
-  /** The stamp of the server's version, or null if none was ever seen. */
-  basedOn: string | null;
-  /** When each field, or each photo by its key, was last changed. */
-  touched: Record<string, string>;
-};
+export type AnyRecord = RecordTypes[RecordKind];
 
-/** A record as the phone stores it. The unsent ones are the upload queue. */
-export type Entry<Kind extends RecordKind = RecordKind> = {
+/** When each field was last edited, in ms since 1970. One that never was has no stamp. */
+export type Stamps = Record<string, number>;
+
+/** A record as one phone, or the server, knows it. */
+export type Revision<Kind extends RecordKind = RecordKind> = {
   kind: Kind;
   id: string;
-  /** Rises with every edit, so it is the revision too. */
+  /** Rises with every change. */
   updatedAt: string;
   /** Null is a tombstone, and final. */
   record: RecordTypes[Kind] | null;
+  stamps?: Stamps;
+  /** Of an unsent edit: `updatedAt` of the server's version, or null if none was seen. */
+  basedOn?: string | null;
+};
+
+/** A record as the phone stores it. The unsent ones are the upload queue. */
+export type Entry<Kind extends RecordKind = RecordKind> = Revision<Kind> & {
   unsent: boolean;
   /** Why the server refused this revision for good. */
   parked?: FailureCode;
   /** The server may still share this dive more widely than the diver wants. */
   privacyPending?: boolean;
-  /** Of an unsent dive. */
-  trail?: EditLog;
 };

@@ -1,124 +1,92 @@
-// Two phones with clocks a day apart edit one logbook over a link that fails.
+// Three phones with clocks a day apart edit one logbook over a link that fails.
+import {eq} from 'drizzle-orm';
 import fc from 'fast-check';
-import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import {syncRoutes} from '../../protocol/http';
-import {endSession, grantSession} from '../../server/accounts/sessions';
-import {selectQueue} from '../../store/sync';
-import {pullAll, samplesOf} from '../server/support/records';
+import {users} from '../../server/accounts/schema';
+import {grantSession} from '../../server/accounts/sessions';
+import {selectPrivacyPending, selectQueue} from '../../store/sync';
+import {pullAll} from '../server/support/records';
 import {jpeg, startServer} from '../server/support/server';
 import {until} from '../support/app';
+import {backUp} from '../sync/backup';
 import {startPhone} from '../sync/phone';
+import {diveEdits, edits} from './sync/edits';
+import {createModel} from './sync/model';
 
 const hourMs = 3_600_000;
 const stepMs = 120_000;
-const labels = {
-  dive: 'notes',
-  gear: 'notes',
-  profile: 'name',
-  device: 'firmware',
-};
+const kinds = ['dive', 'gear', 'profile', 'device'];
+const audiences = ['private', 'followers', 'public'];
 
 const oneOf = (...values) => fc.constantFrom(...values);
-const stepOf = (...actions) =>
+const stepOf = actions =>
   fc.record({
-    phone: oneOf(0, 1),
+    index: oneOf(0, 1, 2),
     action: oneOf(...actions),
-    kind: oneOf('dive', 'dive', 'dive', 'gear', 'profile', 'device'),
-    pick: fc.nat(99),
+    kind: oneOf('dive', ...kinds),
+    pick: fc.nat(9999),
     /** What becomes of the step's requests, in turn. */
     fates: fc.array(
       oneOf(
-        ...Array(7).fill('pass'),
-        ...['drop', 'loseReply', 'arriveLate', 'error', 'kill', 'fullDisk'],
+        ...Array(9).fill('pass'),
+        ...[
+          'drop',
+          'loseReply',
+          'arriveLate',
+          'error',
+          'noRoom',
+          'kill',
+          'fullDisk',
+        ],
       ),
       {minLength: 6, maxLength: 6},
     ),
   });
 const usual = [
-  ...['add', 'edit', 'edit', 'edit', 'edit', 'minor', 'photo', 'photo'],
-  'hide',
-  ...['delete', 'sync', 'sync', 'restart', 'revoke', 'flightMode'],
+  ...Array(14).fill('edit'),
+  ...['addPhoto', 'share', 'tagPhoto', 'correct', 'sync', 'flightMode'].flatMap(
+    each => [each, each],
+  ),
+  ...['add', 'remove', 'removePhoto', 'restart', 'revoke'],
 ];
+/** One to a schedule. A damaged row and a restore together could lose the last copy. */
+const mishaps = [[], ['jump'], ['backUp', 'restore'], ['damage', 'damage']];
 
 const runSchedule = async (server, seed, photo) => {
-  // When a clock is set while offline, nobody can know which edit was later.
-  const clocksJump = seed % 4 === 0;
-  const steps = fc.sample(stepOf(...usual, ...(clocksJump ? ['jump'] : [])), {
+  const mishap = mishaps[seed % mishaps.length];
+  const steps = fc.sample(stepOf([...usual, ...mishap]), {
     seed,
-    numRuns: 40,
+    numRuns: 60,
     unbiased: true,
   });
+  const model = createModel({clocksJump: mishap.includes('jump')});
   const user = await server.addUser();
   const serverNow = () => server.context.now().getTime();
   const newToken = async () =>
     (await grantSession(server.context, user.id)).token;
-  const skews = [12 * hourMs, -12 * hourMs];
+  const skews = [12 * hourMs, -12 * hourMs, 0];
+  const phones = [];
   const holdPhone = index => {
     Date.now = () => serverNow() + skews[index];
+    return phones[index];
   };
-  const phones = [];
-  for (const index of [0, 1]) {
+  for (const index of skews.keys()) {
     holdPhone(index);
     const session = {user: user.user, token: await newToken()};
     phones.push(await startPhone(server.address, session, {serverNow}));
   }
-  /** By id: each label that was typed, in true order. */
-  const typed = new Map();
-  /** By dive: nobody removes a photo or shares a hidden dive, so both must last. */
-  const photosAdded = new Map();
-  const hidden = new Set();
-  const deleted = new Set();
   const late = [];
-  const crashes = [];
+  const faults = [];
+  const expectSame = (what, found, wanted) =>
+    isDeepStrictEqual(found, wanted) ||
+    faults.push(`${what}: ${JSON.stringify({found, wanted}).slice(0, 900)}`);
 
   const restart = async phone => {
-    crashes.push(...phone.app.crashes);
+    expectSame('crashes', phone.app.crashes.map(String), []);
     phone.disk.full = false;
     phone.token = await newToken();
     await phone.start();
-  };
-
-  const act = async (phone, {action, kind, pick, phone: index}, label) => {
-    // The two oldest, so that the phones' edits often meet.
-    const ids = [...typed.keys()]
-      .filter(id => phone.held(kind, id))
-      .slice(0, 2);
-    const id = action === 'add' ? randomUUID() : ids[pick % ids.length];
-    const type = async fields => {
-      await phone.save(kind, {id, [labels[kind]]: label, ...fields});
-      typed.set(id, [...(typed.get(id) ?? []), label]);
-    };
-    if (action === 'add') {
-      await type(
-        kind === 'dive' && {sampleCount: pick % 20, privacy: 'public'},
-      );
-    } else if (action === 'edit' && id) {
-      await type();
-    } else if (action === 'photo' && id && kind === 'dive') {
-      const key = randomUUID();
-      await phone.photos.open(user.id).write(key, photo);
-      await type({photoKeys: [...phone.held(kind, id).photoKeys, key]});
-      photosAdded.set(id, [...(photosAdded.get(id) ?? []), key]);
-    } else if (action === 'hide' && id && kind === 'dive') {
-      await type({privacy: 'private'});
-      hidden.add(id);
-    } else if (action === 'minor' && id && kind === 'dive') {
-      await phone.save(kind, {id, buddies: [label]}, {minor: true});
-    } else if (action === 'delete' && id) {
-      await phone.delete(kind, id);
-      deleted.add(id);
-    } else if (action === 'restart') {
-      await restart(phone);
-    } else if (action === 'revoke') {
-      await endSession(server.context, phone.disk.token);
-    } else if (action === 'flightMode') {
-      phone.offline = !phone.offline;
-    } else if (action === 'jump') {
-      skews[index] += (pick - 50) * hourMs;
-    } else {
-      phone.chance('return');
-    }
   };
 
   /** Brings back an app that was killed or sent to Welcome. */
@@ -134,23 +102,65 @@ const runSchedule = async (server, seed, photo) => {
     phone.disk.full = false;
   };
 
-  holdPhone(1);
-  for (const kind of ['dive', ...Object.keys(labels)]) {
-    await act(phones[1], {action: 'add', kind, pick: 7}, 'first');
+  for (const kind of ['dive', ...kinds]) {
+    await edits.add({phone: holdPhone(0), model, kind});
   }
-  await phones[1].sync();
-  holdPhone(0);
-  await phones[0].sync();
+  for (const index of skews.keys()) {
+    await holdPhone(index).sync();
+  }
+  let restore = mishap.includes('restore') && (await backUp(server));
 
-  for (const [number, step] of steps.entries()) {
-    const phone = phones[step.phone];
+  const events = {
+    sync: ({phone}) => phone.chance('return'),
+    restart: ({phone}) => restart(phone),
+    revoke: ({phone}) =>
+      server.clientWith(phone.disk.token).send('DELETE', '/auth/session'),
+    flightMode: ({phone}) => (phone.offline = !phone.offline),
+    jump: ({index, pick}) => (skews[index] += ((pick % 100) - 50) * hourMs),
+    backUp: async () => (restore = await backUp(server)),
+    restore: () => restore(),
+    damage: async ({phone, kind, held, pick}) => {
+      const key = [
+        `${kind}/${held?.id}`,
+        'sync/photos',
+        'sync/cursor',
+        'sync/seen',
+      ][pick % 4];
+      if (phone.rows().has(key) && !phone.app.state().records.waiting[key]) {
+        phone.rows().set(key, ['{"kind":', '"text"', 'null'][pick % 3]);
+        await restart(phone);
+      }
+    },
+  };
+
+  /** A phone that shows the last privacy chosen, with no remark, has the server's word for it. */
+  const checkPrivacy = async (phone, id) => {
+    const shown = phone.held('dive', id)?.privacy;
+    if (
+      shown &&
+      mishap.length === 0 &&
+      !selectPrivacyPending(phone.app.state(), id)
+    ) {
+      const served = (await pullAll(user)).find(each => each.id === id)?.record
+        ?.privacy;
+      expectSame(
+        'seen by more',
+        audiences.indexOf(served) > audiences.indexOf(shown),
+        false,
+      );
+    }
+  };
+
+  for (const [n, {action, fates, ...step}] of steps.entries()) {
     server.clock.aheadMs += stepMs;
-    holdPhone(step.phone);
-    const fates = [...step.fates];
+    const phone = holdPhone(step.index);
     phone.intercept = async (name, forward) => {
       const fate = fates.shift() ?? 'pass';
       if (fate === 'error') {
         return new Response('', {status: 503});
+      }
+      if (fate === 'noRoom' && name !== 'GET /changes') {
+        return Response.json({error: 'serverFull'}, {status: 507});
       }
       if (fate === 'arriveLate') {
         late.push(forward);
@@ -159,7 +169,7 @@ const runSchedule = async (server, seed, photo) => {
         if (fate === 'fullDisk' && response.ok) {
           phone.disk.full = true;
         }
-        if (fate === 'pass' || fate === 'fullDisk') {
+        if (fate !== 'loseReply' && fate !== 'kill') {
           return response;
         }
       }
@@ -169,44 +179,49 @@ const runSchedule = async (server, seed, photo) => {
       }
       throw new TypeError('Network request failed');
     };
-    await act(phone, step, `step ${number}`);
+    const kind = action in diveEdits ? 'dive' : step.kind;
+    // The two oldest, so that the phones' edits often meet.
+    const oldest = [...model.records.keys()]
+      .flatMap(id => phone.held(kind, id) ?? [])
+      .slice(0, 2);
+    const held = oldest[step.pick % 7 === 0 ? oldest.length - 1 : 0];
+    if (held || action in events || action === 'add') {
+      const act = {...edits, ...diveEdits, ...events}[action];
+      await act({...step, phone, model, kind, held, n, photo});
+    }
     await recover(phone);
+    const narrowed =
+      action === 'share' &&
+      held &&
+      audiences.indexOf(model.allowed(held.id, 'privacy')[0]) <
+        audiences.indexOf(held.privacy);
+    if (narrowed) {
+      await checkPrivacy(phone, held.id);
+    }
     if (step.pick % 3 === 0) {
       await late.shift()?.();
     }
   }
 
-  for (const index of [0, 1, 0]) {
-    const phone = phones[index];
-    holdPhone(index);
+  for (const index of [0, 1, 2, 0, 1, 2]) {
+    const phone = holdPhone(index);
     Object.assign(phone, {offline: false, intercept: (_, pass) => pass()});
     await restart(phone);
     await recover(phone);
+    await Promise.all(late.splice(0).map(arrive => arrive()));
   }
-  await Promise.all(late.map(arrive => arrive()));
 
-  const faults = crashes.map(error => `crash: ${error}`);
-  const expectSame = (what, found, wanted) =>
-    isDeepStrictEqual(found, wanted) ||
-    faults.push(`${what}: ${JSON.stringify({found, wanted}).slice(0, 900)}`);
-  const versions = await pullAll(user);
-  const live = versions.filter(({record}) => record);
+  const live = (await pullAll(user)).filter(({record}) => record);
   expectSame(
     'records that exist',
     live.map(({id}) => id).sort(),
-    [...typed.keys()].filter(id => !deleted.has(id)).sort(),
+    [...model.records].flatMap(([id, {deleted}]) => (deleted ? [] : id)).sort(),
   );
-  const byKind = {dive: {}, gear: {}, profile: {}, device: {}};
   for (const {kind, id, record} of live) {
-    byKind[kind][id] = record;
-    const allowed = typed.get(id).slice(clocksJump ? 0 : -1);
-    expectSame(`${kind} won`, allowed.includes(record[labels[kind]]), true);
-    expectSame(
-      'photos kept',
-      [...(record.photoKeys ?? [])].sort(),
-      (photosAdded.get(id) ?? []).sort(),
-    );
-    expectSame('hidden', record.privacy === 'private', hidden.has(id));
+    const {[id]: samples} = await user.call(syncRoutes.pullSamples, {
+      body: {diveIds: [id]},
+    });
+    faults.push(...model.faultsOf({...record, samples}));
     for (const key of record.photoKeys ?? []) {
       expectSame(
         'photo',
@@ -214,24 +229,22 @@ const runSchedule = async (server, seed, photo) => {
         200,
       );
     }
-    if (record.sampleCount) {
-      const body = {diveIds: [id]};
-      const held = [
-        (await user.call(syncRoutes.pullSamples, {body}))[id],
-        ...(await Promise.all(phones.map(phone => phone.samples(id)))),
-      ];
-      expectSame('samples', held, Array(3).fill(samplesOf(record.sampleCount)));
+    for (const phone of phones) {
+      expectSame(
+        `a phone’s ${kind}`,
+        JSON.parse(JSON.stringify(phone.held(kind, id) ?? null)),
+        record,
+      );
+      expectSame('a phone’s samples', await phone.samples(id), samples);
     }
   }
   for (const {app} of phones) {
-    expectSame(
-      'a phone’s records',
-      structuredClone(app.state().records.byKind),
-      byKind,
-    );
+    const held = Object.values(app.state().records.byKind).flatMap(Object.keys);
+    expectSame('a phone’s records', held.length, live.length);
     expectSame('a phone’s queue', selectQueue(app.state()), []);
     app.store.stop();
   }
+  await server.db.delete(users).where(eq(users.id, user.id));
   return faults.map(fault => `seed ${seed}: ${fault}`);
 };
 

@@ -64,6 +64,10 @@ const ownAccess = {
     expect: everyone(200),
     prepare: async ({owner}) => ({url: `/accounts/${owner.id}`}),
   },
+  'GET /deletions/:id': {
+    expect: everyone(200),
+    prepare: async ({owner}) => ({url: `/deletions/${owner.id}`}),
+  },
   'PUT /account': {
     expect: signedIn,
     prepare: async ({owner}) => ({

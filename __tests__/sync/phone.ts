@@ -1,6 +1,6 @@
 import {createBackend} from '../../services/backend';
 import {command} from '../../store/core/command';
-import {transact} from '../../store/records/accountContext';
+import {storeName, transact} from '../../store/records/accountContext';
 import {samplesKey} from '../../store/records/slice';
 import {syncNow} from '../../store/sync';
 import {blank, samplesOf} from '../server/support/records';
@@ -11,6 +11,7 @@ const inTransaction = command('test/transact', transact);
 
 /** The real store and client, signed in to a real server, on a link that a test controls. */
 export const startPhone = async (address, {user, token}, extras = {}) => {
+  let inFlight = 0;
   const phone = {
     disk: createDisk(),
     photos: createPhotoFolders(),
@@ -43,18 +44,21 @@ export const startPhone = async (address, {user, token}, extras = {}) => {
       do {
         await until(store, ({sync}) => !sync.running);
         await new Promise(setImmediate);
-      } while (state().sync.running);
+      } while (state().sync.running || inFlight > 0);
     },
     sync: () => phone.app.store.dispatch(syncNow()),
+    rows: () => phone.disk.databases.get(storeName(user.id)),
     transact: work => phone.app.run(inTransaction(work)),
     held: (kind, id) => phone.app.state().records.byKind[kind][id],
     /** Adds a record, or edits the one whose id is among the fields. */
-    save: (kind, fields = {}, options = {}) =>
+    save: (kind, {samples, ...fields} = {}, options = {}) =>
       phone.transact(transaction => {
         const record = blank[kind]({...phone.held(kind, fields.id), ...fields});
-        if (fields.sampleCount) {
-          const samples = samplesOf(fields.sampleCount);
-          transaction.setValue(samplesKey(record.id), samples);
+        if (samples || fields.sampleCount) {
+          transaction.setValue(
+            samplesKey(record.id),
+            samples ?? samplesOf(fields.sampleCount),
+          );
         }
         return transaction.save(kind, record, options);
       }),
@@ -67,12 +71,19 @@ export const startPhone = async (address, {user, token}, extras = {}) => {
       throw new TypeError('Network request failed');
     }
     const name = `${request.method} ${new URL(url).pathname}`;
-    const response = await phone.intercept(name, () =>
-      fetch(url, {...request, signal: undefined}),
-    );
-    const received = Number(response.headers.get('content-length'));
-    phone.requests.push({name, bytes: (request.body?.length ?? 0) + received});
-    return response;
+    inFlight += 1;
+    try {
+      const forward = () => fetch(url, {...request, signal: undefined});
+      const response = await phone.intercept(name, forward, request);
+      const {byteLength} = await response.clone().arrayBuffer();
+      phone.requests.push({
+        name,
+        bytes: (request.body?.length ?? 0) + byteLength,
+      });
+      return response;
+    } finally {
+      inFlight -= 1;
+    }
   };
 
   await phone.start();

@@ -40,8 +40,13 @@ const ParkedItem = ({item}: {item: QueuedItem}): ReactElement => {
 export const SyncStatus = (): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {running, failure, syncedAt} = useAppSelector(state => state.sync);
+  const {running, failure, syncedAt, setAside} = useAppSelector(
+    state => state.sync,
+  );
   const queue = useAppSelector(selectQueue);
+  const hasDamage = useAppSelector(
+    state => state.records.unreadable.length > 0,
+  );
   const {run, busy} = useCommand(syncNow);
   const parked = queue.filter(item => item.parked);
   const waiting = queue.length - parked.length;
@@ -52,11 +57,17 @@ export const SyncStatus = (): ReactElement => {
         <Note tone="info" text={t('sync.waiting', {count: waiting})} />
       )}
       {queue.length === 0 &&
-        (syncedAt && !failure ? (
+        (syncedAt && !failure && !hasDamage ? (
           <Note tone="success" text={t('sync.upToDate')} />
         ) : (
           <Note tone="info" text={t('sync.noneWaiting')} />
         ))}
+      {setAside.length > 0 && (
+        <Note
+          tone="caution"
+          text={t('sync.setAside', {count: setAside.length})}
+        />
+      )}
       {parked.length > 0 && (
         <Banner tone="caution" text={t('sync.parked', {count: parked.length})}>
           {parked.slice(0, mostListed).map(item => (

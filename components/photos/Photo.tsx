@@ -16,7 +16,12 @@ import {Button, FailureBanner, Icon, AppText} from '../generic';
 /** Three fit across the narrowest phone. */
 const thumbnailSize = 90;
 
-const passing: FailureCode[] = ['offline', 'serverUnreachable', 'tooFrequent'];
+const passing: FailureCode[] = [
+  'offline',
+  'serverUnreachable',
+  'tooFrequent',
+  'photoPending',
+];
 const retryMs = 5000;
 
 type Located = Result<string> & {photoKey: string};
@@ -85,7 +90,11 @@ export const Photo = ({photoKey, label, whole, style}: Props): ReactElement => {
         <>
           <Icon name="camera" color={muted} />
           <AppText kind="small" centred>
-            {t('photos.missing')}
+            {t(
+              located.failure === 'photoPending'
+                ? 'photos.pending'
+                : 'photos.missing',
+            )}
           </AppText>
         </>
       )}

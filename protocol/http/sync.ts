@@ -4,35 +4,42 @@ import {
   recordSchemas,
   sampleSchema,
   userSchema,
-  type Dive,
+  type AnyRecord,
   type RecordKind,
   type Route,
 } from '../../models';
-import {idSchema, instantSchema} from '../../models/fields';
+import {idSchema, instantSchema, stampsSchema} from '../../models/fields';
+import {sampleCountOf} from '../sync';
 
 /** The most that one request or reply carries. */
 export const maxChangesPerPage = 100;
 export const maxSamplesPerPage = 50_000;
 export const maxUploadBytes = 8 * 1024 * 1024;
-
-/** A phone knows the server's clock only as well as its link allows. */
-const clockToleranceMs = 60_000;
-
-export const isFromFuture = (stamp: string, nowMs: number): boolean =>
-  Date.parse(stamp) > nowMs + clockToleranceMs;
+/** A record's JSON with its stamps. Our choice: thrice a dive with every field full. */
+export const maxRecordLength = 150_000;
 
 const samplesSchema = z.array(sampleSchema).max(maxSamplesPerDive);
 
+const changeNumberSchema = z.int().min(0);
+
+/** A version that may be of a later release, so its kind and record are not checked. */
+export const anyVersionSchema = z.object({
+  kind: z.string(),
+  id: idSchema,
+  updatedAt: instantSchema,
+  record: z.unknown(),
+  stamps: stampsSchema.optional(),
+});
+export type AnyVersion = z.infer<typeof anyVersionSchema>;
+
 /** A null record is a tombstone. */
 const versionOf = <Kind extends RecordKind>(kind: Kind) =>
-  z.object({
+  anyVersionSchema.extend({
     kind: z.literal(kind),
-    id: idSchema,
-    updatedAt: instantSchema,
     record: z.nullable(recordSchemas[kind]),
   });
 
-const versionSchema = z.discriminatedUnion('kind', [
+export const versionSchema = z.discriminatedUnion('kind', [
   versionOf('dive'),
   versionOf('gear'),
   versionOf('profile'),
@@ -40,20 +47,10 @@ const versionSchema = z.discriminatedUnion('kind', [
 ]);
 export type Version = z.infer<typeof versionSchema>;
 
-type WithRecord = {record: object | null};
-
-export const sampleCountOf = (version: WithRecord | undefined): number =>
-  (version?.record as Partial<Dive> | null)?.sampleCount ?? 0;
-
-/** Samples travel once, and again only if a dive is read more fully. */
-export const lacksSamples = (
-  stored: WithRecord | undefined,
-  next: WithRecord,
-): boolean =>
-  sampleCountOf(next) > 0 && sampleCountOf(next) !== sampleCountOf(stored);
-
 /** As many from the front as one page can carry. */
-export const firstPage = <Item extends WithRecord>(items: Item[]): Item[] => {
+export const firstPage = <Item extends {record: AnyRecord | null}>(
+  items: Item[],
+): Item[] => {
   let samples = 0;
   return items
     .slice(0, maxChangesPerPage)
@@ -61,24 +58,26 @@ export const firstPage = <Item extends WithRecord>(items: Item[]): Item[] => {
 };
 
 const receiptSchema = z.discriminatedUnion('outcome', [
+  /** The server holds just what was sent. */
   z.object({
     outcome: z.literal('stored'),
     updatedAt: instantSchema,
     missingPhotos: z.array(idSchema),
   }),
+  /** It holds `by`, which has every stamped field of the change that won. */
   z.object({
     outcome: z.literal('superseded'),
-    by: versionSchema,
+    by: anyVersionSchema,
     missingPhotos: z.array(idSchema),
   }),
-  /** A dive that is new to the server: send it again with its samples. */
+  /** The server lacks the dive's samples: send it again with them. */
   z.object({outcome: z.literal('needsSamples')}),
 ]);
 export type Receipt = z.infer<typeof receiptSchema>;
 
 const uploadExtras = z.object({
   samples: samplesSchema.optional(),
-  /** The stamp of the version that was edited, or null for none. Any newer one supersedes the change. */
+  /** `updatedAt` of the version that was edited, or null for none. */
   basedOn: instantSchema.nullable().optional(),
 });
 
@@ -92,9 +91,14 @@ const uploadRoute = <Kind extends RecordKind>(kind: Kind, path: string) =>
         .array(versionOf(kind).extend(uploadExtras.shape))
         .min(1)
         .max(maxChangesPerPage),
+      seen: changeNumberSchema.optional(),
     }),
-    /** In the order of the changes. */
-    reply: z.object({receipts: z.array(receiptSchema)}),
+    reply: z.object({
+      /** In the order of the changes. */
+      receipts: z.array(receiptSchema),
+      /** Left out if the server has no memory of `seen`, for the next pull to report. */
+      head: z.int().optional(),
+    }),
     maxBytes: maxUploadBytes,
     timeoutMs: 120_000,
   }) satisfies Route;
@@ -110,13 +114,30 @@ export type Upload = Version & z.infer<typeof uploadExtras>;
 const pull = {
   method: 'GET',
   access: 'user',
-  query: z.object({after: z.coerce.number().int().min(0).default(0)}),
+  query: z.object({
+    after: z.coerce.number().pipe(changeNumberSchema).default(0),
+    /** The highest `head` that the phone has been given. */
+    seen: z.coerce.number().pipe(changeNumberSchema).optional(),
+    /** Only these records, with commas between. */
+    ids: z
+      .string()
+      .transform(ids => ids.split(','))
+      .pipe(z.array(idSchema).max(maxChangesPerPage))
+      .optional(),
+  }),
   reply: z.object({
-    changes: z.array(versionSchema),
+    changes: z.array(anyVersionSchema),
     /** The next request's `after`. */
     cursor: z.int(),
     more: z.boolean(),
-    user: userSchema,
+    /** The number of the account's latest change. */
+    head: z.int(),
+    /** The server has no memory of `seen`, as after a restore, and may lack what it once had. */
+    restored: z.boolean(),
+    /** On the last page: photos that dives name and that are still to come. */
+    missingPhotos: z.array(z.object({key: idSchema, diveId: idSchema})),
+    /** A value of a later release must not stop the records. */
+    user: userSchema.nullable().catch(null),
     serverTime: instantSchema,
   }),
   timeoutMs: 60_000,
@@ -131,7 +152,16 @@ export const syncRoutes = {
     access: 'user',
     body: z.object({diveIds: z.array(idSchema).min(1).max(maxChangesPerPage)}),
     /** By dive id. A dive that has been deleted is left out. */
-    reply: z.record(idSchema, samplesSchema),
+    reply: z.record(idSchema, z.array(z.unknown())),
     timeoutMs: 120_000,
+  },
+  /** False for an account that the server merely doesn't know, as after a restore. */
+  accountDeleted: {
+    method: 'GET',
+    path: '/deletions/:id',
+    access: 'signIn',
+    params: z.object({id: idSchema}),
+    reply: z.object({deleted: z.boolean()}),
+    perMinute: 30,
   },
 } satisfies Record<string, Route>;

@@ -1,10 +1,11 @@
 import {and, eq, getTableColumns, inArray, sql, type SQL} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {PgTable} from 'drizzle-orm/pg-core';
-import type {Upload} from '../../protocol/http';
+import type {Dive} from '../../models';
 import {unlinkDives} from '../community/removal';
 import type {Context} from '../context';
 import {setDivePhotos, trashDivePhotos} from '../media/divePhotos';
+import type {Write} from './resolveUpload';
 import {dives, diveSamples} from './schema';
 
 /** For an upsert that replaces the whole row. */
@@ -20,12 +21,10 @@ export const incomingRow = (table: PgTable): Record<string, SQL> =>
 export const applyDives = async (
   context: Context,
   ownerId: string,
-  versions: Upload[],
+  versions: Write[],
 ): Promise<void> => {
   const {db} = context;
-  const saved = versions.flatMap(({kind, record}) =>
-    kind === 'dive' && record ? [record] : [],
-  );
+  const saved = versions.flatMap(({record}) => (record as Dive | null) ?? []);
   if (saved.length > 0) {
     await db
       .insert(dives)

@@ -1,56 +1,28 @@
-import {and, eq, gt, inArray, sum} from 'drizzle-orm';
-import {recordKinds, type RecordKind, type RouteReply} from '../../models';
-import {
-  firstPage,
-  maxChangesPerPage,
-  maxSamplesPerPage,
-  syncRoutes,
-  uploadRoutes,
-} from '../../protocol/http';
-import type {UserRow} from '../accounts/schema';
-import {asUser} from '../accounts/sessions';
+import {and, eq, inArray, sum} from 'drizzle-orm';
+import {recordKinds} from '../../models';
+import {maxSamplesPerPage, syncRoutes, uploadRoutes} from '../../protocol/http';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {emptyTrash} from '../media/files';
+import {wasDeleted} from './deletions';
+import {pullPage} from './pull';
 import {checkChanges} from './resolveUpload';
-import {dives, diveSamples, records} from './schema';
-import {asVersion, storeChanges} from './store';
+import {dives, diveSamples} from './schema';
+import {storeChanges} from './store';
 
 export const serveSync = (serve: Serve, context: Context): void => {
-  const {db, now} = context;
+  const {db} = context;
 
-  const pull = async (
-    user: UserRow,
-    after: number,
-    kind?: RecordKind,
-  ): Promise<RouteReply<typeof syncRoutes.pullChanges>> => {
-    const rows = await db
-      .select()
-      .from(records)
-      .where(
-        and(
-          eq(records.ownerId, user.id),
-          gt(records.seq, after),
-          kind && eq(records.kind, kind),
-        ),
-      )
-      .orderBy(records.seq)
-      .limit(maxChangesPerPage + 1);
-    const page = firstPage(rows);
-    return {
-      changes: page.map(asVersion),
-      cursor: page.at(-1)?.seq ?? after,
-      more: page.length < rows.length,
-      user: asUser(user),
-      serverTime: now().toISOString(),
-    };
-  };
-
-  serve(syncRoutes.pullChanges, ({user, query}) => pull(user, query.after));
-  serve(syncRoutes.pullDives, ({user, query}) =>
-    pull(user, query.after, 'dive'),
+  serve(syncRoutes.pullChanges, ({user, query}) =>
+    pullPage(context, user, query),
   );
+  serve(syncRoutes.pullDives, ({user, query}) =>
+    pullPage(context, user, query, 'dive'),
+  );
+  serve(syncRoutes.accountDeleted, async ({params}) => ({
+    deleted: await wasDeleted(db, params.id),
+  }));
 
   serve(syncRoutes.pullSamples, async ({user, body: {diveIds}}) => {
     const [asked] = await db
@@ -73,13 +45,13 @@ export const serveSync = (serve: Serve, context: Context): void => {
   });
 
   for (const kind of recordKinds) {
-    serve(uploadRoutes[kind], async ({user, body: {changes}}) => {
+    serve(uploadRoutes[kind], async ({user, body: {changes, seen}}) => {
       checkChanges(changes);
-      const receipts = await storeChanges(context, user.id, kind, changes);
+      const reply = await storeChanges(context, user.id, kind, changes, seen);
       if (kind === 'dive' && changes.some(change => !change.record)) {
         await emptyTrash(context);
       }
-      return {receipts};
+      return reply;
     });
   }
 };

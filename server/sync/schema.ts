@@ -14,10 +14,11 @@ import {
 import {
   diveSources,
   privacyLevels,
+  type AnyRecord,
   type Dive,
   type RecordKind,
-  type RecordTypes,
   type Sample,
+  type Stamps,
 } from '../../models';
 import {userReference} from '../accounts/schema';
 import {instant} from '../database/columns';
@@ -32,13 +33,27 @@ export const records = pgTable(
     seq: bigint({mode: 'number'}).notNull(),
     updatedAt: instant().notNull(),
     /** Null is a tombstone. */
-    record: jsonb().$type<RecordTypes[RecordKind]>(),
+    record: jsonb().$type<AnyRecord>(),
+    /** Null if it was last written before fields had stamps. */
+    stamps: jsonb().$type<Stamps>(),
   },
   table => [
     primaryKey({columns: [table.ownerId, table.kind, table.id]}),
     index().on(table.ownerId, table.seq),
   ],
 );
+
+/** The numbers that an account's latest change has had before. */
+export const pastHeads = pgTable(
+  'past_heads',
+  {ownerId: userReference(), seq: bigint({mode: 'number'}).notNull()},
+  table => [primaryKey({columns: [table.ownerId, table.seq]})],
+);
+
+/** All that stays of a purged account, so that its other phones erase their copy. */
+export const purgedAccounts = pgTable('purged_accounts', {
+  idHash: text().primaryKey(),
+});
 
 /**
  * The dives that exist, for queries. Phones choose the ids, so an id names a

@@ -1,13 +1,19 @@
 import {and, eq, inArray, isNull} from 'drizzle-orm';
-import type {RecordKind} from '../../models';
-import type {Receipt, Upload, Version} from '../../protocol/http';
-import {users} from '../accounts/schema';
+import type {Device, Dive, RecordKind, Revision} from '../../models';
+import type {Receipt, Upload} from '../../protocol/http';
+import {users, type UserRow} from '../accounts/schema';
 import {registerDevice} from '../benefits/registration';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {awaitedPhotos} from '../media/divePhotos';
 import {applyDives, incomingRow} from './dives';
-import {resolveUpload, type UploadResult} from './resolveUpload';
+import {rememberHead, remembersHead} from './history';
+import {
+  resolveUpload,
+  withOwnTags,
+  type UploadResult,
+  type Write,
+} from './resolveUpload';
 import {records} from './schema';
 
 export const asVersion = ({
@@ -15,25 +21,34 @@ export const asVersion = ({
   id,
   updatedAt,
   record,
-}: typeof records.$inferSelect): Version =>
-  ({kind, id, updatedAt: updatedAt.toISOString(), record}) as Version;
+  stamps,
+}: typeof records.$inferSelect): Revision => ({
+  kind,
+  id,
+  updatedAt: updatedAt.toISOString(),
+  record: record && withOwnTags(kind, record),
+  ...(stamps && {stamps}),
+});
 
+/** Returns the number of the last change. */
 const write = async (
   context: Context,
-  ownerId: string,
-  lastSeq: number,
-  versions: Upload[],
-): Promise<void> => {
+  owner: Pick<UserRow, 'id' | 'changeSeq'>,
+  versions: Write[],
+): Promise<number> => {
+  const ownerId = owner.id;
+  await rememberHead(context.db, owner);
   // Numbers jump to the clock, so that none is used twice after a restore.
-  let seq = Math.max(lastSeq, context.now().getTime() * 1000);
+  let seq = Math.max(owner.changeSeq, context.now().getTime() * 1000);
   await context.db
     .insert(records)
     .values(
-      versions.map(({kind, id, updatedAt, record}) => ({
+      versions.map(({kind, id, updatedAt, record, stamps}) => ({
         ownerId,
         kind,
         id,
         record,
+        stamps,
         seq: ++seq,
         updatedAt: new Date(updatedAt),
       })),
@@ -53,14 +68,15 @@ const write = async (
   );
   for (const {kind, record} of versions) {
     if (kind === 'device' && record) {
-      await registerDevice(context, record);
+      await registerDevice(context, record as Device);
     }
   }
+  return seq;
 };
 
 const photosOf = (result: UploadResult): string[] =>
   'version' in result && result.version.kind === 'dive'
-    ? (result.version.record?.photoKeys ?? [])
+    ? ((result.version.record as Dive | null)?.photoKeys ?? [])
     : [];
 
 const receiptFor = (result: UploadResult, awaited: Set<string>): Receipt => {
@@ -80,10 +96,11 @@ export const storeChanges = (
   ownerId: string,
   kind: RecordKind,
   changes: Upload[],
-): Promise<Receipt[]> =>
+  seen = 0,
+): Promise<{receipts: Receipt[]; head?: number}> =>
   context.db.transaction(async db => {
     const [owner] = await db
-      .select({changeSeq: users.changeSeq})
+      .select({id: users.id, changeSeq: users.changeSeq})
       .from(users)
       .where(and(eq(users.id, ownerId), isNull(users.deletedAt)))
       .for('no key update');
@@ -107,11 +124,16 @@ export const storeChanges = (
       resolveUpload(change, stored.get(change.id), ownerId, nowMs),
     );
     const accepted = results.flatMap(result =>
-      result.outcome === 'stored' ? [result.version] : [],
+      'version' in result && result.changed ? [result.version] : [],
     );
-    if (accepted.length > 0) {
-      await write({...context, db}, ownerId, owner.changeSeq, accepted);
-    }
+    const continues = await remembersHead(db, owner, seen);
+    const head =
+      accepted.length > 0
+        ? await write({...context, db}, owner, accepted)
+        : owner.changeSeq;
     const awaited = await awaitedPhotos(db, results.flatMap(photosOf));
-    return results.map(result => receiptFor(result, awaited));
+    return {
+      receipts: results.map(result => receiptFor(result, awaited)),
+      head: continues ? head : undefined,
+    };
   });

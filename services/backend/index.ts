@@ -7,6 +7,7 @@ import {
 import {mediaRoutes, refusalSchema} from '../../protocol/http';
 
 const usualTimeoutMs = 12_000;
+const insufficientStorage = 507;
 
 type Fields = Record<string, unknown>;
 type Input = {params?: unknown; query?: unknown; body?: unknown};
@@ -28,7 +29,9 @@ const failureOf = async (response: Response): Promise<Failure> => {
   const refusal = refusalSchema.safeParse(
     await response.json().catch(() => null),
   );
-  if (refusal.success && response.status < 500) {
+  const isRefusal =
+    response.status < 500 || response.status === insufficientStorage;
+  if (refusal.success && isRefusal) {
     return new Failure(refusal.data.error as FailureCode, refusal.data.detail);
   }
   return new Failure(

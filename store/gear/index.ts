@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {blankGear} from '../../diving';
-import {Failure, type GearItem} from '../../models';
+import type {GearItem} from '../../models';
 import {newId} from '../../protocol';
 import {command} from '../core/command';
 import {selectGearById} from '../records';
@@ -14,11 +14,8 @@ export const saveGearEdit = command(
   ({gearId, changes}: GearEdit) =>
     transact(async transaction => {
       const before = gearId
-        ? (await transaction.get('gear', gearId))?.record
+        ? await transaction.getRecord('gear', gearId)
         : {...blankGear, id: newId()};
-      if (!before) {
-        throw new Failure('recordDeleted');
-      }
       if (!gearId || Object.keys(changes).length > 0) {
         await transaction.save('gear', {...before, ...changes});
       }

@@ -1,31 +1,14 @@
 import equal from 'fast-deep-equal';
-import {z} from 'zod';
 import {blankDive, gasMetrics} from '../../diving';
-import {Failure, sampleSchema, type Dive, type Sample} from '../../models';
+import {Failure, maxPhotosPerDive, type Dive} from '../../models';
 import {newId} from '../../protocol';
+import {applyEdit} from '../../protocol/sync';
 import {command} from '../core/command';
 import {transact} from '../records/accountContext';
-import {samplesKey} from '../records/slice';
-import type {Transaction, Unstamped} from '../records/transaction';
-
-const samplesSchema = z.array(sampleSchema);
-
-const samplesOf = async (
-  transaction: Transaction,
-  diveId: string,
-): Promise<Sample[]> => {
-  const stored = await transaction.getValue(samplesKey(diveId));
-  const parsed = samplesSchema.safeParse(stored);
-  if (!parsed.success) {
-    throw new Failure('recordUnreadable', parsed.error);
-  }
-  return parsed.data;
-};
+import {loadSamples, readSamples} from '../sync/samples';
 
 /** Samples are read when a screen needs them, and never held in the store. */
-export const readDiveSamples = command('logbook/samples', (diveId: string) =>
-  transact(transaction => samplesOf(transaction, diveId)),
-);
+export const readDiveSamples = command('logbook/samples', loadSamples);
 
 /** With no id it is a new dive, which needs its start, depth and duration. */
 export type DiveEdit = {
@@ -38,32 +21,36 @@ export type DiveEdit = {
 /** Changes only the given fields, so that another phone's edit to others stands. */
 export const saveDiveEdit = command(
   'logbook/save',
-  ({diveId, changes, opened}: DiveEdit) =>
-    transact(async transaction => {
-      const before = diveId
-        ? (await transaction.get('dive', diveId))?.record
-        : {...blankDive, id: newId(), startAt: ''};
-      if (!before) {
-        throw new Failure('recordDeleted');
+  function* ({diveId, changes, opened}: DiveEdit) {
+    if (diveId && changes.gases) {
+      // The metrics follow the gases, so damaged samples are mended first.
+      yield* loadSamples(diveId);
+    }
+    return yield* transact(async transaction => {
+      if (!diveId) {
+        const dive = {...blankDive, id: newId(), startAt: '', ...changes};
+        return (await transaction.save('dive', dive)).id;
       }
-      if (diveId && Object.keys(changes).length === 0) {
+      const before = await transaction.getRecord('dive', diveId);
+      if (Object.keys(changes).length === 0) {
         return diveId;
       }
-      const dive: Unstamped<'dive'> = {...before, ...changes};
-      if (opened && changes.photoKeys) {
-        const {photoKeys} = changes;
-        dive.photoKeys = [
-          ...new Set([...before.photoKeys, ...photoKeys]),
-        ].filter(
-          key => !opened.photoKeys.includes(key) || photoKeys.includes(key),
-        );
+      const shown = opened ?? before;
+      const {photoKeys, photoTags} = applyEdit('dive', before, shown, {
+        ...shown,
+        ...changes,
+      });
+      const dive = {...before, ...changes, photoKeys, photoTags};
+      if (photoKeys.length > maxPhotosPerDive) {
+        throw new Failure('photosOverLimit');
       }
       if (dive.sampleCount > 0 && !equal(dive.gases, before.gases)) {
-        const samples = await samplesOf(transaction, dive.id);
+        const samples = await readSamples(transaction, before);
         dive.metrics = {...dive.metrics, ...gasMetrics({...dive, samples})};
       }
       return (await transaction.save('dive', dive)).id;
-    }),
+    });
+  },
 );
 
 /** Its samples and photos go with it. */

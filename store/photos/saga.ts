@@ -1,10 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {fromByteArray} from 'base64-js';
 import {call, select, take, type SagaGenerator} from 'typed-redux-saga';
-import type {Backend} from '../../models';
+import {Failure, failureCode, type Backend} from '../../models';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
-import {selectDivesById} from '../records';
+import {selectDivesNewestFirst} from '../records';
 import {getAccount, type AccountContext} from '../records/accountContext';
 import type {RootState} from '../reducer';
 import {RecentPhotos} from './recent';
@@ -13,8 +13,8 @@ import {RecentPhotos} from './recent';
 const abandonedAfterMs = 24 * 60 * 60 * 1000;
 
 const selectLogbookPhotos = createSelector(
-  selectDivesById,
-  dives => new Set(Object.values(dives).flatMap(dive => dive.photoKeys)),
+  selectDivesNewestFirst,
+  dives => new Set(dives.flatMap(dive => dive.photoKeys)),
 );
 
 export const pickPhotos = command('photos/pick', function* (limit: number) {
@@ -33,7 +33,13 @@ const download = async (
   recentByAccount.set(account, recent);
   let uri = recent.get(key);
   if (!uri) {
-    const jpeg = await backend.downloadPhoto(key);
+    const jpeg = await backend.downloadPhoto(key).catch(error => {
+      // A dive syncs ahead of its photos, and drops the key of one that is removed.
+      const isAwaited =
+        failureCode(error) === 'missing' &&
+        selectLogbookPhotos(account.getState()).has(key);
+      throw isAwaited ? new Failure('photoPending') : error;
+    });
     uri = `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
     recent.add(key, uri);
     // The logbook works offline, so its photos stay. A full phone still shows them.

@@ -3,6 +3,7 @@ import type {Mutex} from 'async-mutex';
 import {call, getContext, type SagaGenerator} from 'typed-redux-saga';
 import type {LocalStore, PhotoFolder} from '../../models';
 import type {RootState} from '../reducer';
+import {entriesDamaged} from './slice';
 import {Transaction} from './transaction';
 
 /** One account's data on this phone. */
@@ -38,7 +39,15 @@ export const transactIn = <Value>(
   account.lock.runExclusive(async () => {
     const {store, photos, ownerId} = account;
     const transaction = new Transaction(store, ownerId, account.nowMs());
-    const value = await work(transaction);
+    let value: Value;
+    try {
+      value = await work(transaction);
+    } finally {
+      if (transaction.damaged.size > 0) {
+        account.dispatch(entriesDamaged([...transaction.damaged]));
+      }
+    }
+    await transaction.digestSamples();
     const {writes, removals, droppedPhotos} = transaction;
     if (Object.keys(writes).length > 0) {
       await store.write(writes);

@@ -1,5 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
-import {newestFirst} from '../../diving';
 import type {Dive, GearItem} from '../../models';
 import type {RootState} from '../reducer';
 
@@ -13,6 +11,5 @@ export const selectGearById = (state: RootState): Record<string, GearItem> =>
 export const selectRecordsComplete = (state: RootState): boolean =>
   state.records.complete;
 
-export const selectDivesNewestFirst = createSelector(selectDivesById, dives =>
-  newestFirst(Object.values(dives)),
-);
+export const selectDivesNewestFirst = (state: RootState): Dive[] =>
+  state.records.dives.newestFirst;

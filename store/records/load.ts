@@ -1,16 +1,12 @@
 import {call, fork, put, take, type SagaGenerator} from 'typed-redux-saga';
-import {
-  failureCode,
-  recordKinds,
-  recordSchemas,
-  type Entry,
-} from '../../models';
+import {failureCode, recordKinds, type Entry} from '../../models';
 import {accountFailed, accountOpened} from '../account/slice';
 import {selectIsImporting} from '../logbook/selectors';
 import {importChanged, importDismissed} from '../logbook/slice';
 import {noticeRaised} from '../notices/slice';
 import {selectDivesNewestFirst} from '.';
 import {getAccount, type AccountContext} from './accountContext';
+import {parseEntry} from './entry';
 import {entriesLoaded, entriesStored, entryKey} from './slice';
 import {upgradeStore} from './upgrades';
 
@@ -22,20 +18,6 @@ const smallLogbook = 100;
 const firstRowsKey = 'firstRows';
 const firstRowCount = 30;
 
-const parseEntry = (text: string): Entry => {
-  const entry: Entry = JSON.parse(text);
-  if (!recordKinds.includes(entry.kind)) {
-    throw new TypeError('Not an entry');
-  }
-  return {
-    ...entry,
-    record:
-      entry.record === null
-        ? null
-        : recordSchemas[entry.kind].parse(entry.record),
-  };
-};
-
 // Under the lock, so that what is dispatched is never older than an edit.
 const loadKeys = (account: AccountContext, keys: string[], complete: boolean) =>
   account.lock.runExclusive(async () => {
@@ -46,11 +28,10 @@ const loadKeys = (account: AccountContext, keys: string[], complete: boolean) =>
         keys.slice(from, from + keysPerRead),
       );
       for (const [key, text] of Object.entries(texts)) {
-        try {
-          if (text !== null) {
-            entries.push(parseEntry(text));
-          }
-        } catch {
+        const entry = text === null ? null : parseEntry(key, text);
+        if (entry) {
+          entries.push(entry);
+        } else if (text !== null) {
           unreadable.push(key);
         }
       }

@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import {call, type SagaGenerator} from 'typed-redux-saga';
 import {getAccount} from './accountContext';
 
-/** Runs the work alone among this account's work on `subject`: a computer's id, or the server. */
+/** Runs the work alone among this account's work on `subject`: a computer's id, or a step of sync. */
 export function* withLock<Value>(
   subject: string,
   work: SagaGenerator<Value>,

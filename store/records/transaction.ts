@@ -8,7 +8,14 @@ import {
   type RecordKind,
   type RecordTypes,
 } from '../../models';
-import {isWider, logEdits} from '../sync/merge';
+import {
+  changedFields,
+  digestOf,
+  isoOf,
+  isWider,
+  stampFields,
+} from '../../protocol/sync';
+import {baseOf, parseEntry} from './entry';
 import {entriesStored, entryKey, samplesKey} from './slice';
 
 export type Unstamped<Kind extends RecordKind> = Omit<
@@ -22,6 +29,11 @@ export class Transaction {
   /** Removed once the writes are safe. */
   readonly removals = new Set<string>();
   readonly droppedPhotos: string[] = [];
+  /** The keys of entries that could not be read. */
+  readonly damaged = new Set<string>();
+  private readonly parsed = new Map<string, Entry | undefined>();
+  /** Dives whose samples came from the server, under its digest. */
+  private readonly downloaded = new Set<string>();
   private readonly entries = new Map<string, Entry>();
   private readonly announcements: UnknownAction[] = [];
   private readonly fetched: Record<string, string | null> = {};
@@ -40,10 +52,15 @@ export class Transaction {
     }
   }
 
-  async getValue<Value>(key: string): Promise<Value | undefined> {
+  async getText(key: string): Promise<string | undefined> {
     await this.prefetch([key]);
     const text = this.writes[key] ?? this.fetched[key];
-    if (!text || this.removals.has(key)) {
+    return text && !this.removals.has(key) ? text : undefined;
+  }
+
+  async getValue<Value>(key: string): Promise<Value | undefined> {
+    const text = await this.getText(key);
+    if (!text) {
       return undefined;
     }
     try {
@@ -74,35 +91,63 @@ export class Transaction {
       : this.announcements;
   }
 
-  get<Kind extends RecordKind>(
+  /** A damaged entry counts as absent, so that it blocks nothing, and is reported. */
+  async get<Kind extends RecordKind>(
     kind: Kind,
     id: string,
   ): Promise<Entry<Kind> | undefined> {
-    return this.getValue(entryKey(kind, id));
+    const key = entryKey(kind, id);
+    if (!this.parsed.has(key)) {
+      const text = await this.getText(key);
+      const entry = text ? parseEntry(key, text) : undefined;
+      this.parsed.set(key, entry);
+      if (text && !entry) {
+        this.damaged.add(key);
+      }
+    }
+    return (this.entries.get(key) ?? this.parsed.get(key)) as
+      Entry<Kind> | undefined;
+  }
+
+  /** For an edit: throws why the record is not there. */
+  async getRecord<Kind extends RecordKind>(
+    kind: Kind,
+    id: string,
+  ): Promise<RecordTypes[Kind]> {
+    const record = (await this.get(kind, id))?.record;
+    if (!record) {
+      const isDamaged = this.damaged.has(entryKey(kind, id));
+      throw new Failure(isDamaged ? 'recordUnreadable' : 'recordDeleted');
+    }
+    return record;
   }
 
   /** Stores the entry as it is. What a dive no longer has is deleted with it. */
   async put(entry: Entry): Promise<void> {
+    const key = entryKey(entry.kind, entry.id);
+    const before = await this.get(entry.kind, entry.id);
     if (entry.kind === 'dive') {
-      const {record} = entry as Entry<'dive'>;
-      const before = await this.get('dive', entry.id);
+      const [was, is] = [before, entry] as (Entry<'dive'> | undefined)[];
       this.droppedPhotos.push(
-        ...(before?.record?.photoKeys ?? []).filter(
-          key => !record?.photoKeys.includes(key),
+        ...(was?.record?.photoKeys ?? []).filter(
+          photo => !is?.record?.photoKeys.includes(photo),
         ),
       );
-      if (!record) {
+      if (!entry.record) {
         this.removeValue(samplesKey(entry.id));
       }
     }
-    const key = entryKey(entry.kind, entry.id);
+    // It may hold an edit that nobody else has.
+    if (this.damaged.has(key) && entry.record) {
+      this.setValue(`damaged/${key}`, this.fetched[key]);
+    }
     this.entries.set(key, entry);
     this.setValue(key, entry);
   }
 
   /**
-   * Stamps the record and queues it for upload. A `minor` change, which the
-   * diver did not type, is stamped so that any edit from another phone beats it.
+   * Stamps the fields that changed, and queues the record for upload. A `minor`
+   * change is one that the diver did not type: in a dive, a typed one beats it.
    */
   async save<Kind extends RecordKind>(
     kind: Kind,
@@ -113,7 +158,8 @@ export class Transaction {
     if (before && !before.record) {
       throw new Failure('recordDeleted');
     }
-    const updatedAt = this.stampAfter(before, minor);
+    const yields = minor && kind === 'dive';
+    const updatedAt = this.stampAfter(before, yields);
     const parsed = recordSchemas[kind].safeParse({
       ...fields,
       ownerId: this.ownerId,
@@ -123,19 +169,29 @@ export class Transaction {
       throw new Failure('recordInvalid', parsed.error);
     }
     const record = parsed.data as RecordTypes[Kind];
-    const trail =
-      kind === 'dive'
-        ? logEdits(before as Entry<'dive'> | undefined, record as Dive)
-        : undefined;
+    const edited = before?.record
+      ? changedFields(kind, before.record, record)
+      : [];
+    // Pairing counts even where this phone had not heard of a removal.
+    if (kind === 'device' && !minor) {
+      edited.push('paired');
+    }
+    const narrowed = before?.record && isWider(before.record, record);
+    const isPublic = (record as Dive).privacy === 'public';
     await this.put({
       kind,
       id: record.id,
       updatedAt,
       record,
+      stamps: stampFields(
+        before?.stamps,
+        edited,
+        yields ? 0 : Date.parse(updatedAt),
+      ),
+      basedOn: baseOf(before),
       unsent: true,
-      trail,
       privacyPending:
-        before?.privacyPending || isWider(before?.record, record) || undefined,
+        narrowed || (before?.privacyPending && !isPublic) || undefined,
     });
     return record;
   }
@@ -145,8 +201,35 @@ export class Transaction {
     await this.put({kind, id, updatedAt, record: null, unsent: true});
   }
 
-  private stampAfter(before: Entry | undefined, minor: boolean): string {
+  /** For samples from the server. Those that this phone makes go in by `setValue`. */
+  setDownloadedSamples(diveId: string, samples: unknown): void {
+    this.setValue(samplesKey(diveId), samples);
+    this.downloaded.add(diveId);
+  }
+
+  /** Gives each dive the digest of the samples that were written for it. */
+  async digestSamples(): Promise<void> {
+    const prefix = samplesKey('');
+    for (const [key, text] of Object.entries(this.writes)) {
+      const id = key.slice(prefix.length);
+      const entry =
+        key.startsWith(prefix) &&
+        !this.downloaded.has(id) &&
+        (await this.get('dive', id));
+      if (entry && entry.record) {
+        const record = {...entry.record, samplesDigest: digestOf(text)};
+        if (!this.parsed.get(entryKey('dive', id))) {
+          // A new dive has no edit to stamp.
+          await this.put({...entry, record});
+        } else if (record.samplesDigest !== entry.record.samplesDigest) {
+          await this.save('dive', record, {minor: true});
+        }
+      }
+    }
+  }
+
+  private stampAfter(before: Entry | undefined, yields: boolean): string {
     const next = before ? Date.parse(before.updatedAt) + 1 : 0;
-    return new Date(minor ? next : Math.max(next, this.nowMs)).toISOString();
+    return isoOf(yields ? next : Math.max(next, this.nowMs));
   }
 }

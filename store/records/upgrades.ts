@@ -1,4 +1,5 @@
 import {Failure, type LocalStore} from '../../models';
+import {stampUnsentDives} from './format2';
 
 type Rows = Record<string, string>;
 
@@ -7,7 +8,9 @@ type Upgrade = (store: LocalStore) => Promise<Rows>;
 
 const keysPerWrite = 250;
 
-const toFormat2: Upgrade = async () => ({});
+const toFormat2: Upgrade = async store => ({
+  ...(await stampUnsentDives(store)),
+});
 
 /** The first turns format 1 into 2, and so on. Append only. */
 const upgrades: Upgrade[] = [toFormat2];

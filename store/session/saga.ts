@@ -4,11 +4,11 @@ import {
   put,
   select,
   take,
-  takeEvery,
+  takeLatest,
   type SagaGenerator,
 } from 'typed-redux-saga';
 import {guestId} from '../../models';
-import {accountRoutes} from '../../protocol/http';
+import {accountRoutes, syncRoutes} from '../../protocol/http';
 import {accountOpened} from '../account/slice';
 import {switchAccount} from '../account/switch';
 import {getServices} from '../core/context';
@@ -36,7 +36,8 @@ function* eraseDeletedAccounts(): SagaGenerator<void> {
   for (const id of (yield* select(selectSession)).toErase) {
     yield* call(openStore(storeName(id)).clear);
     yield* call(openPhotos(id).clear);
-    yield* changeSession(({toErase, deleting, unsentFields}) => ({
+    yield* changeSession(({toErase, deleting, signedOut, unsentFields}) => ({
+      signedOut: signedOut.filter(each => each !== id),
       deleting: deleting.filter(each => each !== id),
       toErase: toErase.filter(each => each !== id),
       unsentFields: Object.fromEntries(
@@ -46,28 +47,41 @@ function* eraseDeletedAccounts(): SagaGenerator<void> {
   }
 }
 
+/**
+ * An account that the server doesn't know counts as deleted only if that was asked
+ * for here. After a restore from a backup, this phone may hold the only copy.
+ */
+function* isDeleted(id: string, askedHere: boolean): SagaGenerator<boolean> {
+  const input = {params: {id}};
+  return askedHere
+    ? !(yield* callServer(accountRoutes.accountExists, input)).exists
+    : (yield* callServer(syncRoutes.accountDeleted, input)).deleted;
+}
+
 /** A 401 doesn't tell a deleted account from an ended session, so the server is asked. */
 function* confirmDeletions(): SagaGenerator<void> {
-  const {user, deleting, toErase} = yield* select(selectSession);
-  for (const id of deleting) {
+  const {user, deleting, signedOut, toErase} = yield* select(selectSession);
+  for (const id of new Set([...deleting, ...signedOut])) {
     if (id === user?.id || toErase.includes(id)) {
       continue;
     }
-    let exists: boolean;
+    const askedHere = deleting.includes(id);
+    let deleted: boolean;
     try {
-      ({exists} = yield* callServer(accountRoutes.accountExists, {
-        params: {id},
-      }));
+      deleted = yield* isDeleted(id, askedHere);
     } catch {
       // It is asked again when an account next opens, as at every start.
       return;
     }
     yield* changeSession(session =>
-      exists
-        ? {deleting: session.deleting.filter(each => each !== id)}
-        : {toErase: [...session.toErase, id], refused: false},
+      deleted
+        ? {toErase: [...session.toErase, id], refused: false}
+        : {deleting: session.deleting.filter(each => each !== id)},
     );
     yield* eraseDeletedAccounts();
+    if (deleted && !askedHere) {
+      yield* put(noticeRaised('accountDeleted'));
+    }
   }
 }
 
@@ -78,7 +92,13 @@ export function* leaveAccount(
   const {backend, keychain} = yield* getServices();
   yield* switchAccount(guestId, function* () {
     backend.setToken(null);
-    yield* tryStoring(() => changeSession(() => ({...change, user: null})));
+    yield* tryStoring(() =>
+      changeSession(({user, signedOut}) => ({
+        ...change,
+        user: null,
+        signedOut: [...new Set(signedOut.concat(user?.id ?? []))],
+      })),
+    );
     yield* tryStoring(function* () {
       yield* call(keychain.clear);
     });
@@ -114,7 +134,7 @@ export function* sessionSaga(): SagaGenerator<void> {
     buffers.sliding(1),
   );
   try {
-    yield* takeEvery(accountOpened.type, () => tryStoring(confirmDeletions));
+    yield* takeLatest(accountOpened.type, () => tryStoring(confirmDeletions));
     yield* restoreSession();
     while (true) {
       const {token} = yield* take(refusals);

@@ -16,6 +16,8 @@ export type StoredSession = {
   toErase: string[];
   /** Accounts whose deletion was asked for here, with no answer yet. */
   deleting: string[];
+  /** Accounts that have left their data on this phone. Another phone may delete them. */
+  signedOut: string[];
 };
 
 export type SessionState = StoredSession & {
@@ -34,6 +36,7 @@ const initialState: SessionState = {
   unsentFields: {},
   toErase: [],
   deleting: [],
+  signedOut: [],
   appleOffered: false,
   languageChosen: false,
   refused: false,

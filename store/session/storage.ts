@@ -28,7 +28,7 @@ export function* changeSession(
   if (!isEqual(after, before)) {
     yield* put(sessionChanged(after));
     const {user, language, units, clockOffsetMs, unsentFields} = after;
-    const {toErase, deleting} = after;
+    const {toErase, deleting, signedOut} = after;
     const kept = {
       user,
       language,
@@ -37,6 +37,7 @@ export function* changeSession(
       unsentFields,
       toErase,
       deleting,
+      signedOut,
     };
     yield* call((yield* appStore()).write, {
       session: JSON.stringify(kept satisfies StoredSession),

@@ -1,65 +1,93 @@
+import equal from 'fast-deep-equal';
 import type {Entry, RecordKind} from '../../models';
-import {
-  firstPage,
-  isFromFuture,
-  maxChangesPerPage,
-  type Upload,
-} from '../../protocol/http';
+import {firstPage, maxChangesPerPage, type Upload} from '../../protocol/http';
+import {withinClock} from '../../protocol/sync';
 import type {AccountContext} from '../records/accountContext';
-import {entryKey, type RecordsState} from '../records/slice';
+import {baseOf} from '../records/entry';
+import {entryKey, type RecordsState, type Waiting} from '../records/slice';
 import type {Transaction} from '../records/transaction';
 
-/** Computers come last: their place in the log must not get ahead of their dives. */
-const sendingOrder: RecordKind[] = ['profile', 'gear', 'dive', 'device'];
+/** An entry and what is sent of it. A `partial` upload leaves the entry queued. */
+export type Outgoing = {entry: Entry; upload: Upload; partial?: boolean};
 
-/**
- * While a dive of this computer is parked, the server is told of no place in
- * its log, or another phone would resume from there and skip the dive.
- */
-const asUpload = (entry: Entry, {waiting, byKind}: RecordsState): Upload => {
-  const {kind, id, updatedAt, record, trail} = entry;
-  const heldBack =
-    kind === 'device' &&
-    record &&
-    Object.values(waiting).some(each => byKind.dive[each.id]?.deviceId === id);
+/** Computers come last: their place in the log must not get ahead of their dives. */
+export const sendingOrder: RecordKind[] = ['profile', 'gear', 'dive', 'device'];
+
+const asUpload = (entry: Entry): Upload => {
+  const {kind, id, updatedAt, record, stamps = {}} = entry;
   return {
     kind,
     id,
     updatedAt,
-    basedOn: trail?.basedOn,
-    record: heldBack ? {...record, lastDiveIndex: -1} : record,
+    record,
+    stamps,
+    basedOn: baseOf(entry),
   } as Upload;
 };
 
 /**
- * A stamp from a wrong clock is corrected here and kept. Left to the server, each
- * retry would be stamped anew, and could beat an edit that was made after it.
+ * While a dive of this computer waits, the server is told of no place in its
+ * log, or another phone would resume from there and skip the dive.
  */
-const withValidStamp = async (
-  transaction: Transaction,
-  entry: Entry,
-  nowMs: number,
-): Promise<Entry> => {
-  if (!isFromFuture(entry.updatedAt, nowMs)) {
-    return entry;
+const inFull = (entry: Entry, {waiting, byKind}: RecordsState): Outgoing => {
+  const upload = asUpload(entry);
+  if (
+    upload.kind === 'device' &&
+    upload.record &&
+    Object.values(waiting).some(
+      ({id}) => byKind.dive[id]?.deviceId === entry.id,
+    )
+  ) {
+    upload.record = {...upload.record, lastDiveIndex: -1};
+    upload.stamps = {...upload.stamps};
+    delete upload.stamps.logPosition;
   }
-  const corrected = restamped(entry, new Date(nowMs).toISOString());
-  await transaction.put(corrected);
-  return corrected;
+  return {entry, upload};
 };
 
-export const restamped = (entry: Entry, updatedAt: string): Entry => ({
-  ...entry,
-  updatedAt,
-  record: entry.record && {...entry.record, updatedAt},
-});
+/** With no base and no other stamp, nothing else in the dive can be refused. */
+const privacyOnly = (entry: Entry): Outgoing => {
+  const stamps = {
+    privacy: entry.stamps?.privacy ?? Date.parse(entry.updatedAt),
+  };
+  return {
+    entry,
+    upload: {...asUpload(entry), basedOn: null, stamps},
+    partial: true,
+  };
+};
 
-/** The next page of the queue, all of one kind, or just the record `onlyId`. */
+const readEntries = async (
+  transaction: Transaction,
+  items: Waiting[],
+): Promise<Entry[]> => {
+  await transaction.prefetch(items.map(({kind, id}) => entryKey(kind, id)));
+  const entries: Entry[] = [];
+  for (const {kind, id} of items) {
+    const entry = await transaction.get(kind, id);
+    if (entry) {
+      entries.push(entry);
+    } else {
+      transaction.damaged.add(entryKey(kind, id));
+    }
+  }
+  return entries;
+};
+
+export const urgentBatch = async (
+  transaction: Transaction,
+  items: Waiting[],
+): Promise<Outgoing[]> =>
+  (await readEntries(transaction, items)).map(entry =>
+    entry.record ? privacyOnly(entry) : {entry, upload: asUpload(entry)},
+  );
+
+/** The next page of the queue, all of one kind, or just the record `onlyId`. Null when none waits. */
 export const nextBatch = async (
   transaction: Transaction,
   {getState, nowMs}: AccountContext,
   onlyId?: string,
-): Promise<Upload[]> => {
+): Promise<Outgoing[] | null> => {
   const {records} = getState();
   const ready = Object.values(records.waiting).filter(
     ({id, parked}) => !parked && id === (onlyId ?? id),
@@ -70,14 +98,15 @@ export const nextBatch = async (
   const items = ready
     .filter(item => item.kind === kind)
     .slice(0, maxChangesPerPage);
-  await transaction.prefetch(items.map(item => entryKey(item.kind, item.id)));
-  const uploads: Upload[] = [];
-  for (const item of items) {
-    const entry = await transaction.get(item.kind, item.id);
-    if (entry) {
-      const sound = await withValidStamp(transaction, entry, nowMs());
-      uploads.push(asUpload(sound, records));
+  const batch: Outgoing[] = [];
+  for (const entry of firstPage(await readEntries(transaction, items))) {
+    // Left to the server, each retry would be stamped anew and could beat a later
+    // edit. Only a round has just set the clock.
+    const corrected = onlyId ? entry : withinClock(entry, nowMs());
+    if (!equal(corrected, entry)) {
+      await transaction.put(corrected);
     }
+    batch.push(inFull(corrected, records));
   }
-  return firstPage(uploads);
+  return kind ? batch : null;
 };

@@ -2,7 +2,6 @@ import {put, select, take, type SagaGenerator} from 'typed-redux-saga';
 import {Failure, guestId} from '../../models';
 import {command} from '../core/command';
 import {getAccount, transact} from '../records/accountContext';
-import {withSyncLock} from './lock';
 import {changePhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
 import {selectQueue} from './selectors';
@@ -28,8 +27,7 @@ function* runRound(): SagaGenerator<void> {
 export function* sendDiveNow(id: string): SagaGenerator<void> {
   let sending = true;
   while (sending) {
-    sending =
-      (yield* withSyncLock(sendNextBatch(id))) || (yield* sendNextPhoto(id));
+    sending = (yield* sendNextBatch(id)) || (yield* sendNextPhoto(id));
   }
   const left = (yield* select(selectQueue)).find(item => item.id === id);
   if (left?.parked) {
@@ -40,7 +38,7 @@ export function* sendDiveNow(id: string): SagaGenerator<void> {
 /** Learns what the server has changed. If that fails, the rounds keep trying. */
 export function* pullNow(): SagaGenerator<void> {
   try {
-    yield* withSyncLock(pullChanges());
+    yield* pullChanges();
   } catch {
     yield* put(syncRequested());
   }

@@ -1,17 +1,30 @@
 import {call, type SagaGenerator} from 'typed-redux-saga';
+import {z} from 'zod';
 import type {FailureCode} from '../../models';
 import {getServices} from '../core/context';
-import {getAccount, transact} from '../records/accountContext';
+import {
+  getAccount,
+  transact,
+  type AccountContext,
+} from '../records/accountContext';
 import type {Transaction} from '../records/transaction';
 import {reasonToPark} from './refusals';
 import {photoQueueChanged, type PhotoQueue} from './slice';
 
 const queueKey = 'sync/photos';
 
+const queueSchema = z.record(
+  z.string(),
+  z.object({diveId: z.string(), parked: z.custom<FailureCode>().optional()}),
+);
+
+/** A damaged queue counts as empty: each pull names the photos that the server lacks. */
 export const readPhotoQueue = async (
   transaction: Transaction,
 ): Promise<PhotoQueue> =>
-  (await transaction.getValue<PhotoQueue>(queueKey).catch(() => null)) ?? {};
+  queueSchema
+    .catch({})
+    .parse(await transaction.getValue(queueKey).catch(() => null));
 
 export const changePhotoQueue = async (
   transaction: Transaction,
@@ -20,6 +33,26 @@ export const changePhotoQueue = async (
   const queue = change(await readPhotoQueue(transaction));
   transaction.setValue(queueKey, queue);
   transaction.announce(photoQueueChanged(queue));
+};
+
+/** Queues those of the photos that are on this phone. Another phone sends the rest. */
+export const queuePhotos = async (
+  transaction: Transaction,
+  {photos, getState}: AccountContext,
+  missing: {key: string; diveId: string}[],
+): Promise<void> => {
+  const added: PhotoQueue = {};
+  for (const {key, diveId} of missing) {
+    if (
+      !getState().sync.photos[key] &&
+      (await photos.formPart(key).catch(() => null))
+    ) {
+      added[key] = {diveId};
+    }
+  }
+  if (Object.keys(added).length > 0) {
+    await changePhotoQueue(transaction, queue => ({...queue, ...added}));
+  }
 };
 
 /** Gives false when no photo waits: of the dive `onlyDiveId`, if that is given. */
@@ -40,7 +73,7 @@ export function* sendNextPhoto(onlyDiveId?: string): SagaGenerator<boolean> {
       ),
     );
   try {
-    // With no file it was deleted, or is for another phone to send.
+    // With no file it has been deleted.
     const part = yield* call(photos.formPart, key);
     if (part) {
       yield* call(backend.uploadPhoto, key, part);

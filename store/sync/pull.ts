@@ -1,64 +1,92 @@
-import type {SagaGenerator} from 'typed-redux-saga';
-import type {Entry} from '../../models';
-import {syncRoutes, type Version} from '../../protocol/http';
-import {transact} from '../records/accountContext';
-import {entryKey} from '../records/slice';
-import type {Transaction} from '../records/transaction';
+import {call, type SagaGenerator} from 'typed-redux-saga';
+import {recordKinds, type RecordKind} from '../../models';
+import {idSchema} from '../../models/fields';
+import {maxChangesPerPage, syncRoutes} from '../../protocol/http';
+import {getAccount, transact} from '../records/accountContext';
+import {withLock} from '../records/lock';
 import {callServer} from '../session/server';
 import {changeSession, withClock, withUser} from '../session/storage';
-import {applyVersion, fetchSamples, type SamplesById} from './applyVersion';
+import {queuePhotos} from './photos';
+import {advancePosition, readPosition, setPosition} from './position';
+import {receive} from './receive';
 
-const cursorKey = 'sync/cursor';
+const splitKey = (key: string) => key.split('/') as [RecordKind, string];
 
-/** An edit that waits is left for the server to judge when it is sent. */
-const shouldReplace = (local: Entry | undefined, version: Version): boolean => {
-  if (!local) {
-    return true;
+/**
+ * After a restore the server may lack anything. Every entry is queued, and a
+ * pull from the start then clears those that it does have.
+ */
+function* queueEverything(head: number): SagaGenerator<void> {
+  const {store} = yield* getAccount();
+  const keys = (yield* call(store.keys)).filter(key =>
+    recordKinds.includes(splitKey(key)[0]),
+  );
+  while (keys.length > 0) {
+    const page = keys.splice(0, maxChangesPerPage);
+    yield* transact(async transaction => {
+      await transaction.prefetch(page);
+      for (const key of page) {
+        const entry = await transaction.get(...splitKey(key));
+        if (entry && !entry.unsent) {
+          await transaction.put({...entry, unsent: true});
+        }
+      }
+    });
   }
-  if (!local.record || !version.record) {
-    return local.record !== null;
-  }
-  return local.unsent
-    ? local.parked !== undefined && version.updatedAt > local.updatedAt
-    : version.updatedAt !== local.updatedAt;
-};
-
-const applyPage = async (
-  transaction: Transaction,
-  changes: Version[],
-  samples: SamplesById,
-): Promise<void> => {
-  await transaction.prefetch(changes.map(({kind, id}) => entryKey(kind, id)));
-  for (const version of changes) {
-    // An entry that can't be read is kept as it is, and has been reported.
-    const local = await transaction
-      .get(version.kind, version.id)
-      .catch(() => null);
-    if (local !== null && shouldReplace(local, version)) {
-      await applyVersion(transaction, local, version, samples);
-    }
-  }
-};
+  yield* transact(transaction =>
+    setPosition(transaction, {cursor: 0, seen: head}),
+  );
+}
 
 /** Each page is stored together with the cursor that follows it. */
-export function* pullChanges(): SagaGenerator<void> {
-  let after = yield* transact(transaction =>
-    transaction.getValue<number>(cursorKey).catch(() => 0),
-  );
+function* pullPages(): SagaGenerator<void> {
+  const account = yield* getAccount();
   for (let more = true; more;) {
-    const page = yield* callServer(syncRoutes.pullChanges, {query: {after}});
+    const {cursor: after, seen} = yield* transact(readPosition);
+    const page = yield* callServer(syncRoutes.pullChanges, {
+      query: {after, seen},
+    });
     yield* changeSession(session => ({
       ...withClock(session, page.serverTime),
-      ...withUser(page.user, session.unsentFields),
+      ...(page.user && withUser(page.user, session.unsentFields)),
     }));
-    if (page.changes.length > 0) {
-      const samples = yield* fetchSamples(page.changes);
-      yield* transact(async transaction => {
-        await applyPage(transaction, page.changes, samples);
-        transaction.setValue(cursorKey, page.cursor);
-      });
+    if (page.restored) {
+      yield* queueEverything(page.head);
+      continue;
     }
-    after = page.cursor;
+    yield* receive(
+      page.changes.map(version => ({version})),
+      async transaction => {
+        await advancePosition(transaction, {
+          cursor: page.cursor,
+          seen: page.head,
+        });
+        await queuePhotos(transaction, account, page.missingPhotos);
+      },
+    );
     more = page.more;
   }
+}
+
+/** Replaces damaged entries with the server's copies, where it has them. */
+function* pullDamaged(): SagaGenerator<void> {
+  const {unreadable} = (yield* getAccount()).getState().records;
+  const left = unreadable
+    .map(key => splitKey(key)[1])
+    .filter(id => idSchema.safeParse(id).success);
+  while (left.length > 0) {
+    const ids = left.splice(0, maxChangesPerPage).join();
+    for (let after = 0, more = true; more;) {
+      const page = yield* callServer(syncRoutes.pullChanges, {
+        query: {after, ids},
+      });
+      yield* receive(page.changes.map(version => ({version})));
+      ({cursor: after, more} = page);
+    }
+  }
+}
+
+export function* pullChanges(): SagaGenerator<void> {
+  yield* withLock('pull', pullPages());
+  yield* pullDamaged();
 }

@@ -1,12 +1,14 @@
-import {buffers} from 'redux-saga';
+import type {Action} from '@reduxjs/toolkit';
+import {buffers, type Channel} from 'redux-saga';
 import {
   actionChannel,
+  all,
   flush,
   put,
   take,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import {failureCode, guestId} from '../../models';
+import {failureCode, guestId, type Entry} from '../../models';
 import {getServices} from '../core/context';
 import {
   getAccount,
@@ -14,12 +16,14 @@ import {
   transact,
   type AccountContext,
 } from '../records/accountContext';
-import {entriesLoaded, entriesStored} from '../records/slice';
+import {entriesLoaded, entriesStored, isUrgent} from '../records/slice';
 import {accountEdited} from '../session/slice';
-import {withSyncLock} from './lock';
 import {readPhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
-import {sendAccountEdit, sendNextBatch} from './send';
+import {retrySetAside} from './receive';
+import {isOutOfSpace} from './refusals';
+import {sendNextBatch, sendUrgent} from './send';
+import {sendAccountEdit} from './sendAccountEdit';
 import {
   photoQueueChanged,
   roundEnded,
@@ -30,43 +34,77 @@ import {
 /** How often an idle app looks for what other phones have changed. */
 const idlePullMs = 5 * 60 * 1000;
 
-const triggersSync = (action: {type: string}): boolean =>
-  syncRequested.match(action) ||
+const requestsOrStores =
+  (matches: (entry: Entry) => boolean) =>
+  (action: Action): boolean =>
+    syncRequested.match(action) ||
+    (entriesStored.match(action) && action.payload.some(matches));
+
+const triggersRound = (action: Action): boolean =>
   accountEdited.match(action) ||
-  (entriesStored.match(action) &&
-    action.payload.some(entry => entry.unsent && !entry.parked));
+  requestsOrStores(entry => entry.unsent && !entry.parked)(action);
 
 const isDue = ({getState, nowMs}: AccountContext): boolean => {
-  const {running, failure, syncedAt} = getState().sync;
-  const idleMs = Math.abs(nowMs() - Date.parse(syncedAt ?? ''));
-  return !running && (failure !== null || idleMs > idlePullMs);
+  const {sync, records} = getState();
+  const {running, failure, endedAtMs} = sync;
+  if (running) {
+    return Object.keys(records.urgent).length > 0;
+  }
+  // A full server is not offered the same upload at every tick.
+  const retries = failure !== null && !isOutOfSpace(failure);
+  return retries || Math.abs(nowMs() - endedAtMs) > idlePullMs;
 };
 
-/** Pulls first, which also sets the clock. Records always go before photos. */
+/** Gives false when nothing waited. Records always go before photos. */
+function* sendQueue(): SagaGenerator<boolean> {
+  let sent = false;
+  while (
+    (yield* sendAccountEdit()) ||
+    (yield* sendNextBatch()) ||
+    (yield* sendNextPhoto())
+  ) {
+    sent = true;
+  }
+  return sent;
+}
+
+/** Pulls first, which also sets the clock, and last, past this phone's own changes. */
 function* round(): SagaGenerator<void> {
+  const {getState, nowMs} = yield* getAccount();
   yield* put(roundStarted());
   try {
-    yield* withSyncLock(pullChanges());
-    let sent = false;
-    while (
-      (yield* withSyncLock(sendNextBatch())) ||
-      (yield* sendAccountEdit()) ||
-      (yield* sendNextPhoto())
-    ) {
-      sent = true;
+    if (!getState().sync.syncedAt) {
+      yield* retrySetAside();
     }
-    if (sent) {
-      // Moves the cursor past this phone's own changes.
-      yield* withSyncLock(pullChanges());
-    }
+    do {
+      yield* pullChanges();
+      yield* sendUrgent();
+    } while (yield* sendQueue());
     const syncedAt = yield* stampNow();
-    yield* put(roundEnded({failure: null, syncedAt}));
+    yield* put(roundEnded({failure: null, syncedAt, endedAtMs: nowMs()}));
   } catch (error) {
     const failure = failureCode(error);
     if (failure === 'unexpected') {
       (yield* getServices()).reportCrash(error);
     }
-    yield* put(roundEnded({failure}));
+    yield* put(roundEnded({failure, endedAtMs: nowMs()}));
+  }
+}
+
+function* runRoundsOn(triggers: Channel<Action>): SagaGenerator<void> {
+  while (true) {
+    yield* round();
+    yield* take(triggers);
+  }
+}
+
+/** Runs beside the rounds, where an upload may hang for minutes. They report any failure. */
+function* sendUrgentOn(triggers: Channel<Action>): SagaGenerator<void> {
+  while (true) {
+    try {
+      yield* sendUrgent();
+    } catch {}
+    yield* take(triggers);
   }
 }
 
@@ -77,7 +115,11 @@ export function* syncSaga(): SagaGenerator<void> {
     return;
   }
   const {watchSyncTriggers} = yield* getServices();
-  const calls = yield* actionChannel(triggersSync, buffers.sliding(1));
+  const calls = yield* actionChannel(triggersRound, buffers.sliding(1));
+  const urgentCalls = yield* actionChannel(
+    requestsOrStores(isUrgent),
+    buffers.sliding(1),
+  );
   const stopWatching = watchSyncTriggers(trigger => {
     if (trigger === 'return' || isDue(account)) {
       account.dispatch(syncRequested());
@@ -89,12 +131,10 @@ export function* syncSaga(): SagaGenerator<void> {
     }
     yield* put(photoQueueChanged(yield* transact(readPhotoQueue)));
     yield* flush(calls);
-    while (true) {
-      yield* round();
-      yield* take(calls);
-    }
+    yield* all([sendUrgentOn(urgentCalls), runRoundsOn(calls)]);
   } finally {
     stopWatching();
     calls.close();
+    urgentCalls.close();
   }
 }

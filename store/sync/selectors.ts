@@ -14,23 +14,28 @@ export type QueuedItem = {
 const selectAccountWaits = ({session}: RootState): boolean =>
   Object.keys(session.unsentFields[session.user?.id ?? ''] ?? {}).length > 0;
 
-export const selectQueue = createSelector(
+const selectWaitingRecords = createSelector(
   (state: RootState) => state.records.waiting,
+  waiting => Object.entries(waiting).map(([key, item]) => ({key, ...item})),
+);
+
+export const selectQueue = createSelector(
+  selectWaitingRecords,
   (state: RootState) => state.sync.photos,
   (state: RootState) => state.records.byKind.dive,
   selectAccountWaits,
-  (waiting, photos, dives, accountWaits): QueuedItem[] => [
-    ...Object.entries(waiting).map(([key, item]) => ({key, ...item})),
-    ...Object.entries(photos)
-      .filter(([key, {diveId}]) => dives[diveId]?.photoKeys.includes(key))
-      .map(([key, {diveId, parked}]) => ({
-        key,
-        kind: 'photo' as const,
-        id: diveId,
-        parked,
-      })),
-    ...(accountWaits ? [{key: '', kind: 'account' as const, id: ''}] : []),
-  ],
+  (records: QueuedItem[], photos, dives, accountWaits): QueuedItem[] =>
+    records.concat(
+      Object.entries(photos)
+        .filter(([key, {diveId}]) => dives[diveId]?.photoKeys.includes(key))
+        .map(([key, {diveId, parked}]) => ({
+          key,
+          kind: 'photo',
+          id: diveId,
+          parked,
+        })),
+      accountWaits ? [{key: '', kind: 'account', id: ''}] : [],
+    ),
 );
 
 /** True until a narrower privacy has reached the server. */
@@ -38,5 +43,4 @@ export const selectPrivacyPending = (
   {records, session}: RootState,
   diveId: string,
 ): boolean =>
-  session.user !== null &&
-  Boolean(records.waiting[entryKey('dive', diveId)]?.privacyPending);
+  session.user !== null && entryKey('dive', diveId) in records.urgent;

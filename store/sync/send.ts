@@ -1,140 +1,119 @@
-import {put, select, type SagaGenerator} from 'typed-redux-saga';
-import {Failure, type Entry, type FailureCode, type Sample} from '../../models';
+import type {SagaGenerator} from 'typed-redux-saga';
+import {Failure, failureCode, type Dive, type FailureCode} from '../../models';
 import {
-  accountRoutes,
-  sampleCountOf,
+  maxChangesPerPage,
   uploadRoutes,
   type Receipt,
-  type Upload,
 } from '../../protocol/http';
-import {noticeRaised} from '../notices/slice';
 import {getAccount, transact} from '../records/accountContext';
-import {entryKey, samplesKey} from '../records/slice';
+import {withLock} from '../records/lock';
+import {samplesKey} from '../records/slice';
 import type {Transaction} from '../records/transaction';
 import {callServer} from '../session/server';
-import {changeSession, selectSession} from '../session/storage';
-import {applyVersion, fetchSamples, type SamplesById} from './applyVersion';
-import {nextBatch, restamped} from './batch';
-import {changePhotoQueue} from './photos';
-import {reasonToPark} from './refusals';
+import {nextBatch, sendingOrder, urgentBatch, type Outgoing} from './batch';
+import {queuePhotos} from './photos';
+import {advancePosition, readPosition} from './position';
+import {isUnchanged, receive, type Received} from './receive';
+import {isOutOfSpace, reasonToPark} from './refusals';
+import {readSamples} from './samples';
 
-type Answer = {upload: Upload; receipt: Receipt};
+const asReceived = (
+  {entry, upload, partial}: Outgoing,
+  receipt: Exclude<Receipt, {outcome: 'needsSamples'}>,
+): Received => {
+  const answers = partial ? undefined : entry;
+  if (receipt.outcome === 'superseded') {
+    return {version: receipt.by, answers};
+  }
+  const {updatedAt} = receipt;
+  const {kind, id, record, stamps} = partial ? upload : entry;
+  return {
+    version: {
+      kind,
+      id,
+      updatedAt,
+      record: record && {...record, updatedAt},
+      stamps,
+    },
+    answers,
+  };
+};
 
-function* upload(changes: Upload[]): SagaGenerator<Answer[]> {
-  const [first] = changes;
+/** Sends the batch and stores its receipts. Returns those that need their samples. */
+function* exchange(batch: Outgoing[]): SagaGenerator<Outgoing[]> {
+  const [first] = batch;
   if (!first) {
     return [];
   }
-  const {receipts} = yield* callServer(uploadRoutes[first.kind], {
-    body: {changes} as never,
+  const account = yield* getAccount();
+  const {seen} = yield* transact(readPosition);
+  const {receipts, head} = yield* callServer(uploadRoutes[first.upload.kind], {
+    body: {changes: batch.map(({upload}) => upload), seen} as never,
   });
-  if (receipts.length !== changes.length) {
+  if (receipts.length !== batch.length) {
     throw new Failure('serverUnreachable');
   }
-  return changes.map((change, index) => ({
-    upload: change,
-    receipt: receipts[index] as Receipt,
-  }));
-}
-
-/** The entry, if it is still the revision that was sent. */
-const sameRevision = async (
-  transaction: Transaction,
-  {kind, id, updatedAt}: Upload,
-): Promise<Entry | null> => {
-  const entry = await transaction.get(kind, id);
-  return entry?.updatedAt === updatedAt ? entry : null;
-};
-
-const applyReceipt = async (
-  transaction: Transaction,
-  {upload: sent, receipt}: Answer,
-  samples: SamplesById,
-): Promise<void> => {
-  if (receipt.outcome === 'needsSamples') {
-    return;
-  }
-  const entry = await sameRevision(transaction, sent);
-  if (entry && receipt.outcome === 'stored') {
-    await transaction.put({
-      ...restamped(entry, receipt.updatedAt),
-      unsent: false,
-      trail: undefined,
-      privacyPending: undefined,
-    });
-  } else if (entry && receipt.outcome === 'superseded') {
-    if (!(await applyVersion(transaction, entry, receipt.by, samples))) {
-      // The edit stays queued, for the next round to meet the newer version.
-      throw new Failure('serverUnreachable');
-    }
-  }
-  if (receipt.missingPhotos.length > 0) {
-    await changePhotoQueue(transaction, queue => ({
-      ...Object.fromEntries(
-        receipt.missingPhotos.map(key => [key, {diveId: sent.id}]),
-      ),
-      ...queue,
-    }));
-  }
-};
-
-function* applyReceipts(answers: Answer[]): SagaGenerator<void> {
-  const samples = yield* fetchSamples(
-    answers.flatMap(({receipt}) => ('by' in receipt ? [receipt.by] : [])),
-  );
-  yield* transact(async transaction => {
-    await transaction.prefetch(
-      answers.map(({upload: {kind, id}}) => entryKey(kind, id)),
-    );
-    for (const answer of answers) {
-      await applyReceipt(transaction, answer, samples);
-    }
+  const answered = batch.flatMap((sent, index) => {
+    const receipt = receipts[index] as Receipt;
+    return receipt.outcome === 'needsSamples' ? [] : [{sent, receipt}];
   });
+  const missingPhotos = answered.flatMap(({sent, receipt}) =>
+    receipt.missingPhotos.map(key => ({key, diveId: sent.entry.id})),
+  );
+  yield* receive(
+    answered.map(({sent, receipt}) => asReceived(sent, receipt)),
+    async transaction => {
+      await advancePosition(transaction, {seen: head});
+      await queuePhotos(transaction, account, missingPhotos);
+    },
+  );
+  return batch.filter(
+    (_, index) => receipts[index]?.outcome === 'needsSamples',
+  );
 }
 
 const withSamples = async (
   transaction: Transaction,
-  dives: Upload[],
-): Promise<Upload[]> => {
-  await transaction.prefetch(dives.map(({id}) => samplesKey(id)));
+  dives: Outgoing[],
+): Promise<Outgoing[]> => {
+  await transaction.prefetch(dives.map(({entry}) => samplesKey(entry.id)));
   return Promise.all(
-    dives.map(async dive => {
-      const samples = await transaction.getValue<Sample[]>(samplesKey(dive.id));
-      if (samples?.length !== sampleCountOf(dive)) {
-        throw new Failure('recordUnreadable');
-      }
-      return {...dive, samples};
+    dives.map(async ({entry, upload}) => {
+      const samples = await readSamples(transaction, entry.record as Dive);
+      return {entry, upload: {...upload, samples}};
     }),
   );
 };
 
-function* park(sent: Upload, parked: FailureCode): SagaGenerator<void> {
+function* park(
+  {entry: sent}: Outgoing,
+  parked: FailureCode,
+): SagaGenerator<void> {
   yield* transact(async transaction => {
-    const entry = await sameRevision(transaction, sent);
-    if (entry) {
+    const entry = await transaction.get(sent.kind, sent.id);
+    if (isUnchanged(entry, sent) && entry.unsent) {
       await transaction.put({...entry, parked});
     }
   });
 }
 
+const halves = (batch: Outgoing[]): Outgoing[][] => {
+  const middle = Math.ceil(batch.length / 2);
+  return batch.length > 1 ? [batch.slice(0, middle), batch.slice(middle)] : [];
+};
+
 /** A refused batch is halved until the one at fault is alone. */
-function* send(batch: Upload[]): SagaGenerator<void> {
+function* send(batch: Outgoing[]): SagaGenerator<void> {
   try {
-    const answers = yield* upload(batch);
-    const lackingSamples = answers
-      .filter(({receipt}) => receipt.outcome === 'needsSamples')
-      .map(answer => answer.upload);
-    const sampled = yield* transact(each => withSamples(each, lackingSamples));
-    yield* applyReceipts([...answers, ...(yield* upload(sampled))]);
+    const lacking = yield* exchange(batch);
+    yield* exchange(yield* transact(each => withSamples(each, lacking)));
   } catch (error) {
     const reason = reasonToPark(error);
-    const [only] = batch;
-    if (only && batch.length === 1) {
-      yield* park(only, reason);
-    } else {
-      const half = Math.ceil(batch.length / 2);
-      yield* send(batch.slice(0, half));
-      yield* send(batch.slice(half));
+    if (batch.length === 1) {
+      yield* park(batch[0] as Outgoing, reason);
+    }
+    for (const half of halves(batch)) {
+      yield* send(half);
     }
   }
 }
@@ -142,40 +121,40 @@ function* send(batch: Upload[]): SagaGenerator<void> {
 /** Gives false when no record waits. */
 export function* sendNextBatch(onlyId?: string): SagaGenerator<boolean> {
   const account = yield* getAccount();
-  const batch = yield* transact(transaction =>
-    nextBatch(transaction, account, onlyId),
-  );
-  if (batch.length > 0) {
+  const batch = yield* transact(each => nextBatch(each, account, onlyId));
+  if (batch) {
     yield* send(batch);
   }
-  return batch.length > 0;
+  return batch !== null;
 }
 
-/** Sends one field, so that a refusal costs no other. Gives false when none waits. */
-export function* sendAccountEdit(): SagaGenerator<boolean> {
-  const {ownerId} = yield* getAccount();
-  const unsent = (yield* select(selectSession)).unsentFields[ownerId] ?? {};
-  const sent = new Map(Object.entries(unsent).slice(0, 1));
-  if (sent.size === 0) {
-    return false;
-  }
+/** One that is refused, or that the server doesn't have yet, is left to the queue. */
+function* sendSkippingRefused(batch: Outgoing[]): SagaGenerator<void> {
   try {
-    yield* callServer(accountRoutes.editAccount, {
-      body: Object.fromEntries(sent),
-    });
+    yield* exchange(batch);
   } catch (error) {
-    // The next pull brings back the value that the server holds.
-    yield* put(noticeRaised(reasonToPark(error)));
+    if (!isOutOfSpace(failureCode(error))) {
+      reasonToPark(error);
+    }
+    for (const half of halves(batch)) {
+      yield* sendSkippingRefused(half);
+    }
   }
-  yield* changeSession(({unsentFields}) => ({
-    unsentFields: {
-      ...unsentFields,
-      [ownerId]: Object.fromEntries(
-        Object.entries(unsentFields[ownerId] ?? {}).filter(
-          ([name, value]) => sent.get(name) !== value,
-        ),
-      ),
-    },
-  }));
-  return true;
 }
+
+function* sendUrgentItems(): SagaGenerator<void> {
+  const {urgent} = (yield* getAccount()).getState().records;
+  for (const kind of sendingOrder) {
+    const items = Object.values(urgent).filter(item => item.kind === kind);
+    while (items.length > 0) {
+      const page = items.splice(0, maxChangesPerPage);
+      yield* sendSkippingRefused(
+        yield* transact(each => urgentBatch(each, page)),
+      );
+    }
+  }
+}
+
+/** Sends deletions, and narrower privacies without the rest of their dives' edits. */
+export const sendUrgent = (): SagaGenerator<void> =>
+  withLock('urgent', sendUrgentItems());

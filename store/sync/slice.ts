@@ -10,14 +10,20 @@ export type SyncState = {
   failure: FailureCode | null;
   /** When a round last finished, since the app opened. */
   syncedAt: string | null;
+  /** When a round last finished or failed. */
+  endedAtMs: number;
   photos: PhotoQueue;
+  /** The keys of the records that only a later version of the app can read. */
+  setAside: string[];
 };
 
 const initialState: SyncState = {
   running: false,
   failure: null,
   syncedAt: null,
+  endedAtMs: 0,
   photos: {},
+  setAside: [],
 };
 
 type RoundEnd = Partial<SyncState> & Pick<SyncState, 'failure'>;
@@ -36,9 +42,14 @@ export const syncSlice = createSlice({
       ...state,
       photos: payload,
     }),
+    setAsideChanged: (state, {payload}: PayloadAction<string[]>) => ({
+      ...state,
+      setAside: payload,
+    }),
   },
 });
 
-export const {roundStarted, roundEnded, photoQueueChanged} = syncSlice.actions;
+export const {roundStarted, roundEnded, photoQueueChanged, setAsideChanged} =
+  syncSlice.actions;
 
 export const syncRequested = createAction('sync/requested');

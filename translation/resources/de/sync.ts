@@ -19,6 +19,10 @@ export const sync = {
       device: 'Computer: {{name}}',
       deleted: 'Ein gelöschter Eintrag',
     },
+    setAside_one:
+      '{{count}} Eintrag stammt aus einer neueren Version der App. Aktualisiere die App, um seinen aktuellen Stand zu sehen.',
+    setAside_other:
+      '{{count}} Einträge stammen aus einer neueren Version der App. Aktualisiere die App, um ihren aktuellen Stand zu sehen.',
   },
   photos: {
     add: 'Fotos hinzufügen',
@@ -38,6 +42,7 @@ export const sync = {
       '{{count}} Datei war nicht als Foto lesbar und wurde nicht hinzugefügt.',
     unreadable_other:
       '{{count}} Dateien waren nicht als Fotos lesbar und wurden nicht hinzugefügt.',
+    pending: 'Unterwegs',
   },
   failure: {
     storeFailed:
@@ -45,7 +50,7 @@ export const sync = {
     storeTooNew:
       'Deine Daten wurden mit einer neueren Version von Dive Logging gespeichert. Aktualisiere die App, um sie zu öffnen.',
     recordUnreadable:
-      'Einige gespeicherte Einträge waren nicht lesbar. Sie bleiben auf dem Handy, der Rest wurde geladen.',
+      'Einige Daten auf diesem Handy waren nicht lesbar. Was der Server als Kopie hat, wird wiederhergestellt, sobald du online bist.',
     recordInvalid:
       'Das konnte nicht gespeichert werden, weil ein Wert außerhalb seiner Grenzen liegt.',
     recordDeleted: 'Das wurde gelöscht, vielleicht auf einem anderen Handy.',
@@ -60,5 +65,9 @@ export const sync = {
     photoUnreadable: 'Dieses Foto war nicht lesbar. Wähle ein anderes.',
     photoPermission:
       'Die App darf nicht auf deine Fotos zugreifen. Erlaube es in den Systemeinstellungen.',
+    photoPending:
+      'Dieses Foto ist noch unterwegs von dem Handy, das es hinzugefügt hat.',
+    accountDeleted:
+      'Das Konto wurde auf einem anderen Handy gelöscht. Sein Logbuch wurde deshalb auch von diesem entfernt.',
   },
 } as const;

@@ -19,6 +19,10 @@ export const sync = {
       device: 'Computer: {{name}}',
       deleted: 'A deleted entry',
     },
+    setAside_one:
+      '{{count}} entry was saved by a newer version of the app. Update the app to see it as it is now.',
+    setAside_other:
+      '{{count}} entries were saved by a newer version of the app. Update the app to see them as they are now.',
   },
   photos: {
     add: 'Add photos',
@@ -37,6 +41,7 @@ export const sync = {
       '{{count}} file could not be read as a photo and was not added.',
     unreadable_other:
       '{{count}} files could not be read as photos and were not added.',
+    pending: 'On its way',
   },
   failure: {
     storeFailed:
@@ -44,7 +49,7 @@ export const sync = {
     storeTooNew:
       'Your data was saved by a newer version of Dive Logging. Update the app to open it.',
     recordUnreadable:
-      'Some stored entries could not be read. They are kept on the phone, and the rest has loaded.',
+      'Some data on this phone could not be read. What the server has a copy of is restored when you are online.',
     recordInvalid:
       'This could not be saved, because a value is outside its limits.',
     recordDeleted: 'This has been deleted, perhaps on another phone.',
@@ -59,5 +64,9 @@ export const sync = {
     photoUnreadable: 'That photo could not be read. Choose another one.',
     photoPermission:
       'The app may not open your photos. Allow it in the system settings.',
+    photoPending:
+      'This photo is still on its way from the phone that added it.',
+    accountDeleted:
+      'The account was deleted on another phone, so its logbook has been erased from this one too.',
   },
 } as const;

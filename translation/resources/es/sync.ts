@@ -19,6 +19,10 @@ export const sync = {
       device: 'Ordenador: {{name}}',
       deleted: 'Una entrada eliminada',
     },
+    setAside_one:
+      '{{count}} entrada se guardó con una versión más reciente de la app. Actualiza la app para verla tal como está ahora.',
+    setAside_other:
+      '{{count}} entradas se guardaron con una versión más reciente de la app. Actualiza la app para verlas tal como están ahora.',
   },
   photos: {
     add: 'Añadir fotos',
@@ -38,6 +42,7 @@ export const sync = {
       '{{count}} archivo no se pudo leer como foto y no se ha añadido.',
     unreadable_other:
       '{{count}} archivos no se pudieron leer como fotos y no se han añadido.',
+    pending: 'En camino',
   },
   failure: {
     storeFailed:
@@ -45,7 +50,7 @@ export const sync = {
     storeTooNew:
       'Tus datos se guardaron con una versión más reciente de Dive Logging. Actualiza la app para abrirlos.',
     recordUnreadable:
-      'No se han podido leer algunas entradas guardadas. Se conservan en el teléfono y el resto se ha cargado.',
+      'No se han podido leer algunos datos de este teléfono. Los que tengan copia en el servidor se restauran cuando hay conexión.',
     recordInvalid:
       'No se ha podido guardar porque un valor está fuera de sus límites.',
     recordDeleted: 'Esto se ha eliminado, quizá en otro teléfono.',
@@ -60,5 +65,9 @@ export const sync = {
     photoUnreadable: 'No se ha podido leer esa foto. Elige otra.',
     photoPermission:
       'La app no tiene permiso para abrir tus fotos. Concédelo en los ajustes del sistema.',
+    photoPending:
+      'Esta foto aún está en camino desde el teléfono que la añadió.',
+    accountDeleted:
+      'La cuenta se eliminó en otro teléfono, así que su diario también se ha borrado de este.',
   },
 } as const;

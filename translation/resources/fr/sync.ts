@@ -21,6 +21,10 @@ export const sync = {
       device: 'Ordinateur\u00a0: {{name}}',
       deleted: 'Un élément supprimé',
     },
+    setAside_one:
+      '{{count}} élément a été enregistré par une version plus récente de l’app. Mettez l’app à jour pour le voir dans son état actuel.',
+    setAside_other:
+      '{{count}} éléments ont été enregistrés par une version plus récente de l’app. Mettez l’app à jour pour les voir dans leur état actuel.',
   },
   photos: {
     add: 'Ajouter des photos',
@@ -40,6 +44,7 @@ export const sync = {
       '{{count}} fichier n’a pas pu être lu comme photo et n’a pas été ajouté.',
     unreadable_other:
       '{{count}} fichiers n’ont pas pu être lus comme photos et n’ont pas été ajoutés.',
+    pending: 'En route',
   },
   failure: {
     storeFailed:
@@ -47,7 +52,7 @@ export const sync = {
     storeTooNew:
       'Vos données ont été enregistrées par une version plus récente de Dive Logging. Mettez l’app à jour pour les ouvrir.',
     recordUnreadable:
-      'Certains éléments enregistrés n’ont pas pu être lus. Ils sont conservés sur le téléphone, et le reste a été chargé.',
+      'Certaines données de ce téléphone sont illisibles. Celles dont le serveur a une copie sont restaurées dès que vous êtes en ligne.',
     recordInvalid:
       'Enregistrement impossible, car une valeur est hors limites.',
     recordDeleted:
@@ -64,5 +69,9 @@ export const sync = {
       'Cette photo n’a pas pu être lue. Choisissez-en une autre.',
     photoPermission:
       'L’app n’est pas autorisée à ouvrir vos photos. Autorisez-la dans les réglages système.',
+    photoPending:
+      'Cette photo est encore en route depuis le téléphone qui l’a ajoutée.',
+    accountDeleted:
+      'Le compte a été supprimé sur un autre téléphone. Son carnet a donc aussi été effacé de celui-ci.',
   },
 } as const;

@@ -20,6 +20,10 @@ export const sync = {
       device: 'Computer: {{name}}',
       deleted: 'Una voce eliminata',
     },
+    setAside_one:
+      '{{count}} voce è stata salvata da una versione più recente dell’app. Aggiorna l’app per vederla com’è ora.',
+    setAside_other:
+      '{{count}} voci sono state salvate da una versione più recente dell’app. Aggiorna l’app per vederle come sono ora.',
   },
   photos: {
     add: 'Aggiungi foto',
@@ -39,6 +43,7 @@ export const sync = {
       '{{count}} file non è leggibile come foto e non è stato aggiunto.',
     unreadable_other:
       '{{count}} file non sono leggibili come foto e non sono stati aggiunti.',
+    pending: 'In arrivo',
   },
   failure: {
     storeFailed:
@@ -46,7 +51,7 @@ export const sync = {
     storeTooNew:
       'I tuoi dati sono stati salvati da una versione più recente di Dive Logging. Aggiorna l’app per aprirli.',
     recordUnreadable:
-      'Alcune voci salvate non sono leggibili. Restano sul telefono, e il resto è stato caricato.',
+      'Alcuni dati di questo telefono non sono leggibili. Quelli di cui il server ha una copia vengono ripristinati quando sei online.',
     recordInvalid: 'Impossibile salvare, perché un valore è fuori dai limiti.',
     recordDeleted:
       'Questo elemento è stato eliminato, forse su un altro telefono.',
@@ -61,5 +66,9 @@ export const sync = {
     photoUnreadable: 'Impossibile leggere questa foto. Scegline un’altra.',
     photoPermission:
       'L’app non è autorizzata ad aprire le tue foto. Consentilo nelle impostazioni di sistema.',
+    photoPending:
+      'Questa foto è ancora in arrivo dal telefono che l’ha aggiunta.',
+    accountDeleted:
+      'L’account è stato eliminato su un altro telefono, quindi il suo logbook è stato cancellato anche da questo.',
   },
 } as const;

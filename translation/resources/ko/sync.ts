@@ -19,6 +19,10 @@ export const sync = {
       device: '컴퓨터: {{name}}',
       deleted: '삭제된 항목',
     },
+    setAside_one:
+      '항목 {{count}}개가 더 새로운 버전의 앱에서 저장되었습니다. 최신 내용을 보려면 앱을 업데이트하세요.',
+    setAside_other:
+      '항목 {{count}}개가 더 새로운 버전의 앱에서 저장되었습니다. 최신 내용을 보려면 앱을 업데이트하세요.',
   },
   photos: {
     add: '사진 추가',
@@ -38,6 +42,7 @@ export const sync = {
       '파일 {{count}}개는 사진으로 읽을 수 없어 추가되지 않았습니다.',
     unreadable_other:
       '파일 {{count}}개는 사진으로 읽을 수 없어 추가되지 않았습니다.',
+    pending: '전송 중',
   },
   failure: {
     storeFailed:
@@ -45,7 +50,7 @@ export const sync = {
     storeTooNew:
       '더 새로운 버전의 Dive Logging에서 저장한 데이터입니다. 열려면 앱을 업데이트하세요.',
     recordUnreadable:
-      '저장된 항목 일부를 읽지 못했습니다. 해당 항목은 휴대폰에 보관되며 나머지는 불러왔습니다.',
+      '이 휴대폰의 일부 데이터를 읽지 못했습니다. 서버에 사본이 있는 데이터는 온라인 상태일 때 복원됩니다.',
     recordInvalid: '허용 범위를 벗어난 값이 있어 저장하지 못했습니다.',
     recordDeleted: '삭제된 항목입니다. 다른 휴대폰에서 삭제했을 수 있습니다.',
     offline: '오프라인 상태입니다',
@@ -59,5 +64,8 @@ export const sync = {
     photoUnreadable: '사진을 읽지 못했습니다. 다른 사진을 선택하세요.',
     photoPermission:
       '앱에 사진 접근 권한이 없습니다. 시스템 설정에서 허용하세요.',
+    photoPending: '이 사진은 추가한 휴대폰에서 아직 전송 중입니다.',
+    accountDeleted:
+      '다른 휴대폰에서 계정이 삭제되어 이 휴대폰에서도 로그북을 지웠습니다.',
   },
 } as const;

@@ -19,6 +19,10 @@ export const sync = {
       device: 'Computador: {{name}}',
       deleted: 'Uma entrada apagada',
     },
+    setAside_one:
+      '{{count}} entrada foi guardada por uma versão mais recente do Dive Logging. Atualize-o para vê-la como está agora.',
+    setAside_other:
+      '{{count}} entradas foram guardadas por uma versão mais recente do Dive Logging. Atualize-o para vê-las como estão agora.',
   },
   photos: {
     add: 'Adicionar fotos',
@@ -38,6 +42,7 @@ export const sync = {
       '{{count}} item não pôde ser lido como foto e não foi adicionado.',
     unreadable_other:
       '{{count}} itens não puderam ser lidos como fotos e não foram adicionados.',
+    pending: 'A caminho',
   },
   failure: {
     storeFailed:
@@ -45,7 +50,7 @@ export const sync = {
     storeTooNew:
       'Os seus dados foram guardados por uma versão mais recente do Dive Logging. Atualize-o para abri-los.',
     recordUnreadable:
-      'Não foi possível ler algumas entradas guardadas. Elas continuam no telefone, e o resto foi carregado.',
+      'Não foi possível ler alguns dados deste telefone. Os que têm cópia no servidor são restaurados quando houver rede.',
     recordInvalid:
       'Não foi possível guardar, porque um valor está fora dos limites.',
     recordDeleted: 'Isto foi apagado, talvez em outro telefone.',
@@ -60,5 +65,9 @@ export const sync = {
     photoUnreadable: 'Não foi possível ler essa foto. Escolha outra.',
     photoPermission:
       'O Dive Logging não tem permissão para abrir as suas fotos. Conceda-a nos ajustes do sistema.',
+    photoPending:
+      'Esta foto ainda está a caminho, vinda do telefone que a adicionou.',
+    accountDeleted:
+      'A conta foi apagada noutro telefone, por isso o diário também foi removido deste.',
   },
 } as const;
