@@ -1,13 +1,8 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
-import {Client, Pool, escapeIdentifier} from 'pg';
-import type {Database, DatabaseOptions} from './types';
-
-type ChannelListener = {
-  channel: string;
-  hear: (payload: string) => void;
-  onResumed?: () => void;
-};
+import {Client, escapeIdentifier} from 'pg';
+import {createPool, passNotifications} from './pool';
+import type {ChannelListener, Database, DatabaseOptions} from './types';
 
 const migrationLock = 4_711_001;
 const reconnectMs = 1000;
@@ -17,7 +12,7 @@ const createListener = (
   connectionString: string,
   onError: (error: unknown) => void,
 ): Omit<Database, 'db'> => {
-  const hearers: ChannelListener[] = [];
+  const listeners: ChannelListener[] = [];
   let connection: Promise<Client> | undefined;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
@@ -36,13 +31,9 @@ const createListener = (
         }, reconnectMs);
       }
     });
-    client.on('notification', ({channel, payload = ''}) =>
-      hearers
-        .filter(hearer => hearer.channel === channel)
-        .forEach(({hear}) => hear(payload)),
-    );
+    passNotifications(client, listeners);
     await client.connect();
-    for (const {channel, onResumed} of hearers) {
+    for (const {channel, onResumed} of listeners) {
       await subscribe(client, channel);
       onResumed?.();
     }
@@ -52,7 +43,7 @@ const createListener = (
   return {
     listen: async (channel, hear, onResumed) => {
       const client = await (connection ??= connect());
-      hearers.push({channel, hear, onResumed});
+      listeners.push({channel, hear, onResumed});
       await subscribe(client, channel);
     },
     close: async () => {
@@ -67,9 +58,10 @@ export const openPostgres = async (
   connectionString: string,
   {migrationsFolder, onError, logger}: DatabaseOptions,
 ): Promise<Database> => {
-  const pool = new Pool({connectionString, connectionTimeoutMillis: 10_000});
-  pool.on('error', onError);
-  pool.on('connect', client => client.on('error', onError));
+  const pool = createPool(
+    {connectionString, connectionTimeoutMillis: 10_000},
+    onError,
+  );
 
   // Servers that start together migrate one after the other.
   const migrating = await pool.connect();

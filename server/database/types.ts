@@ -4,6 +4,12 @@ import type {PgDatabase, PgQueryResultHKT} from 'drizzle-orm/pg-core';
 /** The database or a transaction in it. Inside a transaction, use only that. */
 export type Db = PgDatabase<PgQueryResultHKT>;
 
+export type ChannelListener = {
+  channel: string;
+  hear: (payload: string) => void;
+  onResumed?: () => void;
+};
+
 export type Database = {
   db: Db;
   /** Hears `notify` from every server process. `onResumed` follows a gap in hearing. */
