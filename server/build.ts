@@ -1,17 +1,19 @@
 import rateLimit from '@fastify/rate-limit';
-import {sql} from 'drizzle-orm';
 import Fastify, {type FastifyInstance} from 'fastify';
-import {accountRoutes} from '../protocol/http';
 import type {RevokeApple} from './accounts/purge';
 import {serveAccounts} from './accounts/routes';
 import {seedTips, serveCommunity} from './community';
 import type {Context} from './context';
 import type {Database} from './database';
+import {closeConnectionsOnShutdown, limitConnections} from './http/connections';
+import {serveHealth} from './http/health';
+import {parseJsonBodies} from './http/json';
 import {createLimiter, usualMaxBytes} from './http/limits';
 import {answerFailures} from './http/refusal';
 import {createServe, type Serve} from './http/serve';
 import {serveMedia} from './media/routes';
 import type {Settings} from './settings';
+import {watchDiskSpace} from './storage/diskSpace';
 import {serveSync} from './sync/routes';
 
 /** What sets production and the demo apart: above all, the sign-in routes. */
@@ -40,15 +42,6 @@ export type Server = {
   routes: string[];
 };
 
-/** A connection that is busy as the server closes would be kept alive after its reply. */
-const closeConnectionsOnShutdown = (app: FastifyInstance): void => {
-  let timer: NodeJS.Timeout | undefined;
-  app.addHook('preClose', async () => {
-    timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
-  });
-  app.addHook('onClose', async () => clearInterval(timer));
-};
-
 export const buildServer = async ({
   settings,
   database: {db, listen},
@@ -62,6 +55,7 @@ export const buildServer = async ({
     exposeHeadRoutes: false,
     logger: {
       level: settings.LOG_LEVEL,
+      stream: process.stdout,
       // Neither headers nor the query, so that no token is ever logged.
       serializers: {req: ({method, url}) => ({method, url: url.split('?')[0]})},
     },
@@ -72,13 +66,16 @@ export const buildServer = async ({
     variant: variant.name,
     settings,
     now,
+    diskSpace: watchDiskSpace(settings, app.log),
     log: app.log,
   };
   const routes: string[] = [];
   app.addHook('onRoute', ({method, url}) => {
     routes.push(`${method} ${url}`);
   });
-  answerFailures(app);
+  answerFailures(app, context.diskSpace);
+  parseJsonBodies(app);
+  limitConnections(app, settings);
   closeConnectionsOnShutdown(app);
   await app.register(rateLimit, {global: false});
   app.addHook('onRequest', async (_request, reply) => {
@@ -91,10 +88,7 @@ export const buildServer = async ({
   const serve = createServe(app, context);
   await seedTips(context);
   await variant.install(serve, context, app);
-  serve(accountRoutes.health, async () => {
-    await db.execute(sql`select 1`);
-    return {ok: true as const};
-  });
+  serveHealth(serve, context);
   serveAccounts(serve, context);
   serveSync(serve, context);
   await serveMedia(serve, context, app);

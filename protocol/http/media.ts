@@ -13,6 +13,8 @@ export const mediaRoutes = {
     query: z.object({key: idSchema}),
     reply: z.object({key: idSchema}),
     perMinute: 120,
+    /** With room for the form around the file. */
+    maxBytes: maxPhotoBytes + 16 * 1024,
     timeoutMs: 180_000,
   },
   downloadPhoto: {

@@ -1,5 +1,6 @@
 import type {FastifyInstance} from 'fastify';
 import {Failure, type FailureCode} from '../../models';
+import type {DiskSpace} from '../storage/diskSpace';
 
 /** Thrown anywhere under a route, it becomes the reply. */
 export class Refusal extends Failure {
@@ -12,7 +13,24 @@ export class Refusal extends Failure {
   }
 }
 
-type Thrown = Error & {statusCode?: number; cause?: {code?: unknown}};
+export const diskFull = (): Refusal =>
+  new Refusal(507, 'serverFull', 'The server’s disk is full');
+
+export const tooLarge = (maxBytes: number): Refusal =>
+  new Refusal(
+    413,
+    'tooLarge',
+    `The body is too large: over ${Math.floor(maxBytes / 1024)} KB`,
+  );
+
+type Thrown = Error & {
+  statusCode?: number;
+  code?: unknown;
+  cause?: {code?: unknown};
+};
+
+/** The system's two codes, and PostgreSQL's. */
+const diskFullCodes: unknown[] = ['ENOSPC', 'EDQUOT', '53100'];
 
 const codeOfStatus: Record<number, FailureCode> = {
   404: 'missing',
@@ -43,13 +61,28 @@ export const loggable = (error: unknown): object => {
   return {fault: root instanceof Error ? root.stack : String(root)};
 };
 
-export const answerFailures = (app: FastifyInstance): void => {
-  app.setErrorHandler((error: Thrown, request, reply) => {
+export const answerFailures = (
+  app: FastifyInstance,
+  diskSpace: () => Promise<DiskSpace>,
+): void => {
+  const refusalOfFault = async (error: Thrown): Promise<Refusal> =>
+    diskFullCodes.includes(error.cause?.code ?? error.code) ||
+    // A database that stops in a transaction tells only that its connection broke.
+    (await diskSpace().then(
+      ({spareBytes}) => spareBytes <= 0,
+      () => false,
+    ))
+      ? diskFull()
+      : new Refusal(500, 'unexpected');
+
+  app.setErrorHandler(async (error: Thrown, request, reply) => {
     const refusal = asRefusal(error);
     if (!refusal) {
       request.log.error(loggable(error), 'request failed');
     }
-    const {status, code, detail} = refusal ?? new Refusal(500, 'unexpected');
+    const {status, code, detail} = refusal ?? (await refusalOfFault(error));
+    // A client that is still sending would lose the reply if its connection closed.
+    reply.removeHeader('connection');
     return reply
       .status(status)
       .type('application/json')

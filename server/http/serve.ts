@@ -1,13 +1,15 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {timingSafeEqual} from 'node:crypto';
+import {finished} from 'node:stream';
 import type {z} from 'zod';
 import type {Access, ParsedInput, Route} from '../../models';
 import type {UserRow} from '../accounts/schema';
 import {authenticate, hashToken} from '../accounts/sessions';
 import type {Context} from '../context';
+import {checkRoom} from '../storage/checkRoom';
 import {parseInput} from './input';
-import {createLimiter} from './limits';
+import {createBodyReserver, createLimiter} from './limits';
 import {Refusal} from './refusal';
 
 type UserOf<Level> = Level extends 'user' | 'newcomer'
@@ -63,11 +65,13 @@ const authorize = async (
   return user;
 };
 
-/** Serves a declared route: access, rate, input and the reply's fields all follow from it. */
+/** Serves a declared route: access, rate, room, input and the reply's fields all follow from it. */
 export const createServe = (app: FastifyInstance, context: Context): Serve => {
   const callers = new WeakMap<FastifyRequest, UserRow | null>();
   const callerKey = (request: FastifyRequest): string =>
     callers.get(request)?.id ?? normalizeIP(request.ip);
+  const reserveBody = createBodyReserver();
+  const unhandledBodies = new WeakMap<FastifyRequest, () => void>();
 
   return (route, handle) => {
     const limit =
@@ -84,18 +88,28 @@ export const createServe = (app: FastifyInstance, context: Context): Serve => {
         const user = await authorize(context, route.access, bearerOf(request));
         callers.set(request, user);
         await limit?.(request, reply);
+        unhandledBodies.set(request, reserveBody(request, callerKey(request)));
+        finished(reply.raw, () => unhandledBodies.get(request)?.());
       },
-      handler: async (request, reply) =>
-        route.reply.parse(
-          await handle({
+      handler: async (request, reply) => {
+        // From here the body is held until the work is done, even if its sender leaves.
+        const freeBody = unhandledBodies.get(request);
+        unhandledBodies.delete(request);
+        try {
+          const user = callers.get(request);
+          const input = {
             params: parseInput('params', route.params, request.params),
             query: parseInput('query', route.query, request.query),
             body: parseInput('body', route.body, request.body),
-            user: callers.get(request),
-            request,
-            reply,
-          } as never),
-        ),
+          };
+          await checkRoom(context, {...input, route, userId: user?.id});
+          return route.reply.parse(
+            await handle({...input, user, request, reply} as never),
+          );
+        } finally {
+          freeBody?.();
+        }
+      },
     });
   };
 };

@@ -1,15 +1,18 @@
+import {normalizeIP} from '@fastify/rate-limit';
 import websocket, {type WebSocket} from '@fastify/websocket';
 import type {FastifyInstance} from 'fastify';
+import {finished} from 'node:stream';
 import {liveBeatMs, type LiveEvent} from '../../models';
 import {livePath, postRoutes} from '../../protocol/http';
 import type {Context} from '../context';
+import {createCapacity} from '../http/capacity';
+import {maxConnections} from '../http/connections';
 import {parseInput} from '../http/input';
 import {Refusal} from '../http/refusal';
 import {posts} from '../posts/schema';
 import {isShown} from '../posts/writing';
 import {idLength, liveChannel} from './events';
 
-const maxSockets = 20_000;
 const maxBacklogBytes = 256 * 1024;
 
 const signal = (type: 'ready' | 'beat'): string =>
@@ -24,7 +27,7 @@ const send = (socket: WebSocket, text: string): void =>
 /** Pushes a post's likes and comments to whoever has it open. */
 export const serveLive = async (
   app: FastifyInstance,
-  {db, listen}: Context,
+  {db, listen, settings}: Context,
 ): Promise<void> => {
   await app.register(websocket, {
     options: {maxPayload: 128},
@@ -38,6 +41,13 @@ export const serveLive = async (
   const {clients} = app.websocketServer;
   const readers = new Map<string, Set<WebSocket>>();
   const unanswered = new WeakSet<WebSocket>();
+  const takeSocket = createCapacity({
+    what: 'open sockets',
+    per: 'address',
+    each: settings.SOCKETS_PER_ADDRESS,
+    // Half of the connections stay free for requests.
+    inAll: Math.min(settings.MAX_SOCKETS, Math.floor(maxConnections / 2)),
+  });
 
   // Pings find dead phones. Scripts can't see pings, so beats tell them the line is alive.
   const beat = setInterval(() => {
@@ -68,10 +78,11 @@ export const serveLive = async (
     livePath,
     {
       websocket: true,
-      preHandler: async ({params, ws}) => {
+      preHandler: async ({params, ws, ip, socket}) => {
         parseInput('params', postRoutes.post.params, params);
-        if (clients.size >= maxSockets) {
-          throw new Refusal(429, 'tooFrequent', 'Too many open sockets');
+        if (ws) {
+          // Before any wait, so that sockets that arrive together are all counted.
+          finished(socket, takeSocket(normalizeIP(ip)));
         }
         if ((await db.$count(posts, isShown(params.id))) === 0) {
           throw new Refusal(404, 'postGone');

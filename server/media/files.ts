@@ -1,14 +1,21 @@
-import {eq, inArray} from 'drizzle-orm';
+import {and, eq, inArray, isNull} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
-import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import {readFile, rename, rm, stat, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import type {Context} from '../context';
+import {makeFolder, syncPath} from '../storage/disk';
 import {media} from './schema';
 
-const trashBatch = 500;
+const batchSize = 500;
 
 const pathOf = ({settings}: Context, key: string): string =>
   join(settings.DATA_DIR, 'photos', key.slice(0, 2), `${key}.jpg`);
+
+const ignoreMissing = (error: NodeJS.ErrnoException): undefined => {
+  if (error.code !== 'ENOENT') {
+    throw error;
+  }
+};
 
 /** Whole and on the disk, or not there at all. */
 export const writePhoto = async (
@@ -18,10 +25,11 @@ export const writePhoto = async (
 ): Promise<void> => {
   const path = pathOf(context, key);
   const draft = `${path}.${randomUUID()}.part`;
-  await mkdir(dirname(path), {recursive: true});
+  await makeFolder(dirname(path));
   try {
     await writeFile(draft, jpeg, {flush: true});
     await rename(draft, path);
+    await syncPath(dirname(path));
   } finally {
     await rm(draft, {force: true});
   }
@@ -39,11 +47,36 @@ export const emptyTrash = async (context: Context): Promise<void> => {
     .select({key: media.key})
     .from(media)
     .where(eq(media.trashed, true))
-    .limit(trashBatch);
+    .limit(batchSize);
   if (rows.length > 0) {
     const keys = rows.map(row => row.key);
     await Promise.all(keys.map(key => removePhoto(context, key)));
+    // Or a power cut could bring back a file that no row names.
+    const folders = new Set(keys.map(key => dirname(pathOf(context, key))));
+    for (const folder of folders) {
+      await syncPath(folder).catch(ignoreMissing);
+    }
     await context.db.delete(media).where(inArray(media.key, keys));
     await emptyTrash(context);
+  }
+};
+
+/** Format 1 did not record the size of a photo, which its owner's quota needs. */
+export const measurePhotos = async (context: Context): Promise<void> => {
+  const {db} = context;
+  const rows = await db
+    .select({key: media.key})
+    .from(media)
+    .where(and(eq(media.stored, true), isNull(media.bytes)))
+    .limit(batchSize);
+  for (const {key} of rows) {
+    const file = await stat(pathOf(context, key)).catch(ignoreMissing);
+    await db
+      .update(media)
+      .set({bytes: file?.size ?? 0})
+      .where(eq(media.key, key));
+  }
+  if (rows.length === batchSize) {
+    await measurePhotos(context);
   }
 };

@@ -1,56 +1,29 @@
 import multipart from '@fastify/multipart';
 import {and, eq, isNull} from 'drizzle-orm';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import sharp from 'sharp';
-import {photoLongEdgePx, photoQualityPct} from '../../models';
 import {maxPhotoBytes, mediaRoutes} from '../../protocol/http';
 import {users} from '../accounts/schema';
 import type {Context} from '../context';
-import {Refusal} from '../http/refusal';
+import {Refusal, tooLarge} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {maySeePhoto} from '../privacy';
+import {asCleanJpeg} from './cleanJpeg';
 import {readPhoto, removePhoto, writePhoto} from './files';
 import {media} from './schema';
 
-const maxPixels = 50_000_000;
-
-// No other decoder ever sees an upload.
-sharp.block({operation: ['VipsForeignLoad']});
-sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp'].map(
-    format => `VipsForeignLoad${format}Buffer`,
-  ),
-});
-
 const fileOf = async (request: FastifyRequest): Promise<Buffer> => {
-  try {
-    const bytes = await (await request.file())?.toBuffer();
-    if (bytes) {
-      return bytes;
-    }
-  } catch (error) {
-    if ((error as {statusCode?: number}).statusCode === 413) {
-      throw new Refusal(413, 'tooLarge', `One file of ${maxPhotoBytes} bytes`);
-    }
+  // The plugin's own size error depends on how the bytes arrive; `truncated` does not.
+  const part = await request
+    .file({throwFileSizeLimit: false})
+    .catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) {
+    throw tooLarge(maxPhotoBytes);
   }
-  throw new Refusal(400, 'badRequest', 'Send a multipart form with one file');
-};
-
-/** Encoding it afresh proves that it is an image, and drops its metadata. */
-const asCleanJpeg = async (upload: Buffer): Promise<Buffer> => {
-  try {
-    return await sharp(upload, {limitInputPixels: maxPixels})
-      .rotate()
-      .resize(photoLongEdgePx, photoLongEdgePx, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .jpeg({quality: photoQualityPct})
-      .toBuffer();
-  } catch {
-    const detail = `Send a JPEG, PNG or WebP of at most ${maxPixels} pixels`;
-    throw new Refusal(415, 'notAnImage', detail);
+  if (!bytes) {
+    throw new Refusal(400, 'badRequest', 'Send a multipart form with one file');
   }
+  return bytes;
 };
 
 export const serveMedia = async (
@@ -76,7 +49,7 @@ export const serveMedia = async (
       await writePhoto(context, key, jpeg);
       const [kept] = await db
         .update(media)
-        .set({stored: true})
+        .set({stored: true, bytes: jpeg.length})
         .where(and(eq(media.key, key), eq(media.trashed, false)))
         .returning();
       if (!kept) {

@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 import {
   boolean,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -17,6 +18,8 @@ export const media = pgTable(
     ownerId: userReference(),
     /** False while a dive names the photo and its upload is still to come. */
     stored: boolean().notNull().default(false),
+    /** Of its file. Null until it is stored, or until housekeeping has measured it. */
+    bytes: integer(),
     /** The dive that it is deleted with, even after an edit dropped it. */
     diveId: uuid(),
     /** When it was last uploaded, attached or dropped. */
@@ -29,6 +32,9 @@ export const media = pgTable(
     index()
       .on(table.key)
       .where(sql`trashed`),
+    index('media_unmeasured')
+      .on(table.key)
+      .where(sql`stored and bytes is null`),
   ],
 );
 

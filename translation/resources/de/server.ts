@@ -8,7 +8,7 @@ export const server = {
     notAnImage: 'Der Server konnte dieses Foto nicht lesen. Wähle ein anderes.',
     notYourPhoto: 'Du kannst nur eigene Fotos anhängen.',
     quotaExceeded:
-      'Der Speicher deines Kontos ist voll. Lösche Fotos oder Tauchgänge, um Platz zu schaffen.',
+      'Der Speicher deines Kontos ist voll. Lösche Tauchgänge oder Beiträge, um Platz zu schaffen.',
     serverFull:
       'Der Server hat keinen Speicherplatz mehr. Versuche es später erneut.',
   },

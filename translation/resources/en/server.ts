@@ -7,7 +7,7 @@ export const server = {
     notAnImage: 'The server could not read that photo. Choose another.',
     notYourPhoto: 'Only your own photos can be attached.',
     quotaExceeded:
-      'Your account’s storage is full. Delete photos or dives to make room.',
+      'Your account’s storage is full. Delete dives or posts to make room.',
     serverFull: 'The server has run out of storage. Try again later.',
   },
 } as const;

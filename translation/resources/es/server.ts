@@ -8,7 +8,7 @@ export const server = {
     notAnImage: 'El servidor no ha podido leer esa foto. Elige otra.',
     notYourPhoto: 'Solo puedes adjuntar tus propias fotos.',
     quotaExceeded:
-      'El almacenamiento de tu cuenta está lleno. Elimina fotos o inmersiones para liberar espacio.',
+      'El almacenamiento de tu cuenta está lleno. Elimina inmersiones o publicaciones para liberar espacio.',
     serverFull:
       'El servidor se ha quedado sin espacio. Vuelve a intentarlo más tarde.',
   },

@@ -9,7 +9,7 @@ export const server = {
       'Le serveur n’a pas pu lire cette photo. Choisissez-en une autre.',
     notYourPhoto: 'Vous ne pouvez joindre que vos propres photos.',
     quotaExceeded:
-      'Le stockage de votre compte est plein. Supprimez des photos ou des plongées pour libérer de l’espace.',
+      'Le stockage de votre compte est plein. Supprimez des plongées ou des publications pour libérer de l’espace.',
     serverFull:
       'Le serveur n’a plus d’espace de stockage. Réessayez plus tard.',
   },

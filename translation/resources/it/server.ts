@@ -8,7 +8,7 @@ export const server = {
       'Il server non ha potuto leggere questa foto. Scegline un’altra.',
     notYourPhoto: 'Puoi allegare solo le tue foto.',
     quotaExceeded:
-      'Lo spazio del tuo account è esaurito. Elimina foto o immersioni per liberarne.',
+      'Lo spazio del tuo account è esaurito. Elimina immersioni o post per liberarne.',
     serverFull: 'Il server ha esaurito lo spazio. Riprova più tardi.',
   },
 } as const;

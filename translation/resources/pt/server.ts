@@ -8,7 +8,7 @@ export const server = {
     notAnImage: 'O servidor não conseguiu ler essa foto. Escolha outra.',
     notYourPhoto: 'Só pode anexar as suas próprias fotos.',
     quotaExceeded:
-      'O armazenamento da sua conta está cheio. Apague fotos ou mergulhos para liberar espaço.',
+      'O armazenamento da sua conta está cheio. Apague mergulhos ou publicações para liberar espaço.',
     serverFull: 'O servidor ficou sem espaço. Tente de novo mais tarde.',
   },
 } as const;

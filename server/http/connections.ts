@@ -1,0 +1,62 @@
+import {normalizeIP} from '@fastify/rate-limit';
+import type {FastifyInstance} from 'fastify';
+import type {Socket} from 'node:net';
+import type {Settings} from '../settings';
+import {createCapacity} from './capacity';
+import type {Refusal} from './refusal';
+
+/** For the database's 100 files, photos and Node itself. */
+const reservedDescriptors = 200;
+
+type Report = {userLimits?: {open_files: {soft: number | 'unlimited'}}};
+
+const descriptors =
+  Number((process.report.getReport() as Report).userLimits?.open_files.soft) ||
+  Infinity;
+
+/** Each takes a file descriptor, and the process must never run out of those. */
+export const maxConnections = descriptors - reservedDescriptors;
+
+const refuse = (socket: Socket, {code, detail}: Refusal): void => {
+  const body = JSON.stringify({error: code, detail});
+  const lines = [
+    'HTTP/1.1 429 Too Many Requests',
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${body.length}`,
+    '',
+    body,
+  ];
+  socket.write(lines.join('\r\n'));
+  socket.destroy();
+};
+
+/** Counts connections of every kind, also those that never send a request. */
+export const limitConnections = (
+  app: FastifyInstance,
+  {PROXY_HOPS, SOCKETS_PER_ADDRESS}: Settings,
+): void => {
+  const take = createCapacity({
+    what: 'connections',
+    per: 'address',
+    // Behind a proxy, all come from its address.
+    each: PROXY_HOPS > 0 ? Infinity : 2 * SOCKETS_PER_ADDRESS,
+    inAll: maxConnections,
+  });
+  app.server.on('connection', (socket: Socket) => {
+    try {
+      socket.once('close', take(normalizeIP(socket.remoteAddress ?? '')));
+    } catch (refusal) {
+      refuse(socket, refusal as Refusal);
+    }
+  });
+};
+
+/** A connection that is busy as the server closes would be kept alive after its reply. */
+export const closeConnectionsOnShutdown = (app: FastifyInstance): void => {
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+};
