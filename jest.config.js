@@ -1,16 +1,34 @@
 // West of Greenwich, with summer time, so that a date taken as UTC shows up.
 process.env.TZ ??= 'America/Los_Angeles';
 
-/** Jest runs neither ES modules nor `import()`, and the server's libraries use both. */
-const toCommonJs = {
-  configFile: false,
-  compact: false,
-  presets: ['@babel/preset-typescript'],
-  plugins: [
-    '@babel/plugin-transform-export-namespace-from',
-    '@babel/plugin-transform-dynamic-import',
-    '@babel/plugin-transform-modules-commonjs',
-  ],
+/** SWC is many times quicker than Babel. */
+const swc = (parser, options) => [
+  '@swc/jest',
+  {
+    inputSourceMap: false,
+    env: {targets: {node: 20}},
+    jsc: {
+      parser,
+      transform: {
+        useDefineForClassFields: false,
+        react: {runtime: 'automatic'},
+      },
+    },
+    ...options,
+  },
+];
+
+/** Some phone libraries count on Metro's turning `let` into `var`. */
+const asMetro = {
+  env: {targets: {node: 20}, include: ['transform-block-scoping']},
+};
+const typeScript = {syntax: 'typescript'};
+const flow = {
+  syntax: 'flow',
+  jsx: true,
+  all: true,
+  components: true,
+  enums: true,
 };
 
 /** The phone's tests run twice, each time with that system's source files. */
@@ -21,7 +39,12 @@ const phoneProject = platform => ({
   testMatch: ['<rootDir>/__tests__/phone/**/*.test.ts?(x)'],
   resolver: '<rootDir>/__tests__/support/phone/resolver.js',
   setupFiles: ['<rootDir>/__tests__/support/phone/setup.ts'],
-  transform: {'\\.[cm]?[jt]sx?$': 'babel-jest'},
+  transform: {
+    '/node_modules/.*\\.tsx?$': swc(typeScript, asMetro),
+    '/node_modules/.*\\.[cm]?jsx?$': swc(flow, asMetro),
+    // The app's own code goes through the same preset as in a phone's bundle.
+    '\\.[jt]sx?$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@shopify|@reduxjs|react-redux|react-freeze|redux-saga|immer|uuid|standard-navigation))',
   ],
@@ -37,7 +60,10 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/phone/'],
-      transform: {'\\.c?[jt]s$': ['babel-jest', toCommonJs]},
+      transform: {
+        '\\.ts$': swc(typeScript),
+        '\\.c?js$': swc({syntax: 'ecmascript'}),
+      },
       transformIgnorePatterns: [
         '/node_modules/(?!(.*/)?(jose|cookie|content-disposition|@electric-sql/pglite)/)',
       ],
