@@ -66,12 +66,13 @@ test('check 5: a link dropped after dive 2 keeps 2, and the next sync brings onl
   const asked = await page.evaluate(() => globalThis.asked);
   expect(asked.filter(({op}) => op === 'listDives')).toEqual([
     {op: 'listDives', since: 1},
+    {op: 'listDives', since: -1},
   ]);
 });
 
 test('a broken dive is reported and the others import', async ({page}) => {
   const dives = sampleDives('handset');
-  dives[1].samples[20][1] = 900;
+  dives[1].samples.fill([200, 900], 20, 60);
   await setLog(page, dives);
   await button(page, 'Sync dives').click();
   await expect(text(page, '2 new dives imported.')).toBeVisible();

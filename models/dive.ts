@@ -86,6 +86,8 @@ export const diveSchema = extensibleObject({
   metrics: diveMetricsSchema,
   /** Its samples lie under their own key. Only a fuller copy from the computer replaces them. */
   sampleCount: z.int().min(0).max(maxSamplesPerDive),
+  /** Bad samples that the import left out. Dives from format 1 lack it. */
+  droppedSamples: z.int().min(0).optional(),
   /** Changes whenever the samples do. */
   samplesDigest: z.string().max(64).optional(),
   /** Depths at even steps of time, for the thumbnail. */
@@ -98,5 +100,5 @@ export type Dive = z.infer<typeof diveSchema>;
 export type Recording = {
   samples: Sample[];
   gases?: Dive['gases'];
-  gfHigh?: number;
+  gfHigh?: number; droppedSamples?: number;
 };

@@ -17,6 +17,11 @@ const newline = 10;
 export const encodeFrame = (frame: unknown): Uint8Array =>
   new TextEncoder().encode(`${JSON.stringify(frame)}\n`);
 
+/** A dive past the size limit, of which only `index` and `start` are kept. */
+export class OversizedDive {
+  constructor(readonly fields: unknown) {}
+}
+
 export type FrameDecoder = {
   /** Returns the frame once its newline has come. Throws only a `Failure`. */
   push: (chunk: Uint8Array) => {frame: unknown} | null;
@@ -25,12 +30,16 @@ export type FrameDecoder = {
 /**
  * Decodes one frame from chunks. With `onDive`, each element of its `dives` is
  * handed over as it closes and then forgotten, so the size limit is per dive.
+ * A dive past it loses its samples, and the later ones still come.
  */
 export const createFrameDecoder = (
   onDive?: (dive: unknown) => void,
 ): FrameDecoder => {
-  const maxBytes = onDive ? frameLimits.diveBytes : frameLimits.settingsBytes;
-  const parser = new JSONParser({paths: onDive ? ['$', '$.dives.*'] : ['$']});
+  const {diveBytes, settingsBytes} = frameLimits;
+  const maxBytes = onDive ? 2 * diveBytes : settingsBytes;
+  const parser = new JSONParser({
+    paths: onDive ? ['$', '$.dives.*', '$.dives.*.samples.*'] : ['$'],
+  });
   let bytesHeld = 0;
   let nesting = 0;
   let whole: {frame: unknown} | null = null;
@@ -51,10 +60,21 @@ export const createFrameDecoder = (
   parser.onValue = ({value, parent, stack}) => {
     if (stack.length === 0) {
       whole = {frame: value};
-    } else if (Array.isArray(parent)) {
+    } else if (stack.length === 2 && Array.isArray(parent)) {
       parent.pop();
+      const oversized = bytesHeld > diveBytes;
       bytesHeld = 0;
-      onDive?.(value);
+      onDive?.(
+        oversized
+          ? new OversizedDive({
+              index: Object(value).index,
+              start: Object(value).start,
+            })
+          : value,
+      );
+    } else if (bytesHeld > diveBytes && Array.isArray(parent)) {
+      parent.length = 0;
+      bytesHeld = diveBytes + 1;
     }
   };
 

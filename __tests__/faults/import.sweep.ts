@@ -1,63 +1,101 @@
-// An import with the link cut at each byte, each chunk lost and the app killed
-// at each write. Afterwards one clean sync must leave exactly the computer's log.
+// An import with the link cut at each byte, each chunk lost, repeated or altered,
+// the app killed at each write, and runs of those with dives, erasures and deletions.
+// Whenever a sync says "done", the logbook must hold each dive once and whole.
+import fc from 'fast-check';
 import isEqual from 'fast-deep-equal';
 import {encodeFrame} from '../../protocol';
-import {listedDives} from '../support/dives';
-import {divesOf, startWithLog, storedSamples} from '../support/importing';
+import {removeDive} from '../../store';
+import {installClock} from '../support/clock';
+import {listedDive} from '../support/dives';
+import {divesOf, loggedDives, startWithLog} from '../support/importing';
 
-const faultsOf = (app, log, least) => {
-  const dives = divesOf(app);
-  const held = dives.map(dive => storedSamples(app, dive));
-  const whole = log.slice(0, dives.length).map(dive => dive.samples);
-  return [
-    dives.length < least && `holds ${dives.length} dives of ${least}`,
-    !isEqual(held, whole) &&
-      'holds a dive that is partial, repeated or out of turn',
+const trimix = [
+  {o2: 18, he: 45, role: 'bottom'},
+  {o2: 50, he: 0, role: 'deco'},
+];
+
+const logOf = (length, shape) =>
+  Array.from({length}, (_, index) => ({
+    ...listedDive(index, shape),
+    gases: trimix,
+    gfHigh: 70,
+  }));
+
+const faultsOf = (app, wanted, read = loggedDives(app)) =>
+  [
+    !isEqual(read, wanted) &&
+      `holds ${read.length} dives that are not the ${wanted.length} of the log`,
+    !isEqual(
+      divesOf(app).map(dive => dive.maxDepthM),
+      loggedDives(app).map(({samples}) =>
+        Math.max(...samples.map(each => each[1])),
+      ),
+    ) && 'has a summary of other samples',
     app.crashes.length > 0 && `crashed: ${app.crashes[0]}`,
   ].filter(Boolean);
-};
 
-const finish = async (app, log) => {
+let clock;
+const start = (...args) => clock.settle(startWithLog(...args));
+const sync = app => clock.settle(app.sync());
+
+const finish = async (app, log, read = () => loggedDives(app)) => {
   app.computer.faults = {};
-  const {outcome, rejected} = await app.sync();
+  const {outcome, rejected} = await sync(app);
   app.store.stop();
   return [
-    ...faultsOf(app, log, log.length),
+    ...faultsOf(app, log, read()),
     outcome !== 'done' && `the clean sync ended as ${outcome}`,
-    Object.keys(rejected).length > 0 && 'a sound dive stays rejected',
+    Object.keys(rejected).length > 0 && 'a sound dive is refused',
   ].filter(Boolean);
 };
 
-const cutAt = async (log, byte) => {
-  const app = await startWithLog(log);
-  const readingBytes = encodeFrame(
-    app.computer.answer({op: 'readSettings'}),
-  ).length;
-  app.computer.faults = {dropAfterBytesOut: readingBytes + byte};
-  await app.sync();
-  const arrived = log.filter(
-    (_, i) =>
-      JSON.stringify({dives: log.slice(0, i + 1)}).length - ']}'.length <= byte,
-  );
-  return [...faultsOf(app, log, arrived.length), ...(await finish(app, log))];
-};
-
-const loseChunk = async (log, chunk, mtu) => {
-  const app = await startWithLog(log, {mtu});
-  const reading = encodeFrame(app.computer.answer({op: 'readSettings'}));
-  app.computer.faults = {
-    loseChunkOut: Math.ceil(reading.length / (mtu - 3)) + chunk,
-  };
-  const {outcome} = await app.sync();
+/** The phone has the log's first `known` dives already. */
+const withFaults = async (log, known, faults, mtu) => {
+  const app = await start(log.slice(0, known), {mtu});
+  if (known > 0) {
+    await sync(app);
+  }
+  app.computer.update({dives: log});
+  app.computer.faults = faults;
+  const {outcome} = await sync(app);
   return [
-    ...(outcome === 'done' ? faultsOf(app, log, log.length) : []),
+    ...(outcome === 'done' ? faultsOf(app, log) : []),
     ...(await finish(app, log)),
   ];
 };
 
+const statusBytes = app =>
+  encodeFrame(app.computer.answer({op: 'readSettings'})).length;
+
+/** `byte` counts from the start of the first list of dives. */
+const cutAt = async (log, byte) => {
+  const app = await start(log);
+  let readings = 0;
+  app.computer.onRequest = ({op}) => {
+    readings += Number(op === 'readSettings');
+    app.computer.faults.dropAfterBytesOut ??=
+      op === 'listDives' ? readings * status + byte : undefined;
+  };
+  const status = statusBytes(app);
+  readings = 0;
+  await sync(app);
+  app.computer.onRequest = undefined;
+  const arrived = log.filter(
+    (_, i) =>
+      JSON.stringify({dives: log.slice(0, i + 1)}).length - ']}'.length <= byte,
+  );
+  return [...faultsOf(app, arrived), ...(await finish(app, log))];
+};
+
 /** Null once the sync has fewer writes than that. */
 const killAt = async (log, write, moment) => {
-  const app = await startWithLog(log);
+  const app = await start(log);
+  // The first reading is wrong, so that a kill also meets its correction.
+  const misread = {...log[1], samples: log[1].samples.toSpliced(4, 3)};
+  let lists = 0;
+  app.computer.onRequest = ({op}) =>
+    op === 'listDives' &&
+    app.computer.update({dives: lists++ === 0 ? log.with(1, misread) : log});
   let writes = 0;
   const killed = new Promise(resolve => {
     app.disk[moment] = () => {
@@ -67,54 +105,121 @@ const killAt = async (log, write, moment) => {
       }
     };
   });
-  const wasKilled = await Promise.race([killed, app.sync().then(() => false)]);
+  const wasKilled = await clock.settle(
+    Promise.race([killed, app.sync().then(() => false)]),
+  );
   app.store.stop();
   app.disk[moment] = undefined;
-  if (!wasKilled) {
-    return null;
+  return wasKilled ? finish(await start(log, {disk: app.disk}), log) : null;
+};
+
+const wireFaults = ['lose', 'repeat', 'alter'].flatMap(kind => [
+  `${kind}ChunkOut`,
+  `${kind}ChunkIn`,
+]);
+
+const steps = fc.array(
+  fc.oneof(
+    {weight: 3, arbitrary: fc.constant({dive: true})},
+    fc.record({erase: fc.boolean()}),
+    fc.record({renumber: fc.nat(6)}),
+    fc.record({remove: fc.nat(9)}),
+    fc.constant({faults: {}}),
+    fc.record({faults: fc.record({dropAfterDives: fc.nat(3)})}),
+    fc.record({faults: fc.record({dropAfterBytesOut: fc.nat(12_000)})}),
+    fc
+      .tuple(fc.constantFrom(...wireFaults), fc.nat(45))
+      .map(([name, chunk]) => ({faults: {[name]: chunk}})),
+  ),
+  {minLength: 25, maxLength: 25},
+);
+
+/** The model: every dive made and not deleted is in the logbook, wherever the log has it. */
+const runSteps = async (run, clockStuck) => {
+  const app = await start([]);
+  const {computer} = app;
+  const content = dive => JSON.stringify({...dive, index: null});
+  const read = () => loggedDives(app).map(content).sort();
+  const wanted = new Set();
+  const found = [];
+  let made = 0;
+  const syncWith = async faults => {
+    computer.faults = faults;
+    if ((await sync(app)).outcome === 'done') {
+      found.push(...faultsOf(app, [...wanted].sort(), read()));
+    }
+  };
+  for (const step of run) {
+    const {dives} = computer.state;
+    if (step.dive) {
+      const dive = {
+        ...listedDive(made, {count: 20, depthM: 8 + made++ * 0.37}),
+        ...(clockStuck && {start: '2000-01-01T00:00:00'}),
+        index: (dives.at(-1)?.index ?? -1) + 1,
+      };
+      wanted.add(content(dive));
+      computer.update({dives: [...dives, dive]});
+    } else if ('renumber' in step) {
+      computer.update({
+        dives: dives.map((dive, i) => ({...dive, index: step.renumber + i})),
+      });
+    } else if (step.faults) {
+      await syncWith(step.faults);
+    } else {
+      // A diver erases the log, or deletes a dive, after a sync that finished.
+      await syncWith({});
+      if ('erase' in step) {
+        computer.update({dives: [], ...(step.erase && {logId: `log-${made}`})});
+      } else if (divesOf(app)[step.remove]) {
+        wanted.delete(content(loggedDives(app)[step.remove]));
+        await app.run(removeDive(divesOf(app)[step.remove].id));
+      }
+    }
   }
-  const restarted = await startWithLog(log, {disk: app.disk});
-  return [...faultsOf(restarted, log, 0), ...(await finish(restarted, log))];
+  return [...found, ...(await finish(app, [...wanted].sort(), read))];
 };
 
 export const sweep = async ({quick}) => {
+  clock = installClock();
   const falseOutcomes = [];
   let schedules = 0;
   const note = (name, faults) => {
     schedules += 1;
     falseOutcomes.push(...faults.map(fault => `${name}: ${fault}`));
+    clock.reset();
   };
 
-  const short = listedDives(3);
-  const length = encodeFrame({dives: short}).length;
-  for (let byte = 0; byte <= length; byte += quick ? 17 : 1) {
+  const short = logOf(3);
+  const bothReadings = 2 * encodeFrame({dives: short}).length + 1000;
+  for (let byte = 0; byte <= bothReadings; byte += quick ? 67 : 1) {
     note(`cut at byte ${byte}`, await cutAt(short, byte));
   }
 
-  // Logs of many lengths, so that the lost chunk begins at every kind of place.
+  // Logs of several lengths, so that the chunk begins at every kind of place.
   for (const mtu of [247, 185, 23]) {
-    const counts = quick ? [40] : [3, 8, 13, 21, 30, 37, 40, 45, 51, 64];
-    for (const count of mtu === 23 ? counts.slice(0, 4) : counts) {
-      const log = listedDives(4, {count, stepSec: 20, depthM: 8});
-      // Without the last chunk the reply never ends, which is a silence.
-      const chunks =
-        Math.ceil(encodeFrame({dives: log}).length / (mtu - 3)) - 1;
-      for (
-        let chunk = 0;
-        chunk < chunks;
-        chunk += quick && mtu === 23 ? 7 : 1
-      ) {
-        note(
-          `chunk ${chunk} lost at MTU ${mtu}, ${count} samples`,
-          await loseChunk(log, chunk, mtu),
-        );
+    const counts = quick ? [13] : mtu === 23 ? [3, 13] : [3, 8, 13, 21, 30, 45];
+    for (const [count, known] of counts.flatMap(n => [
+      [n, 0],
+      [n, 2],
+    ])) {
+      const log = logOf(4, {count, stepSec: 20, depthM: 8});
+      const chunksOut =
+        (2 * encodeFrame({dives: log}).length + 3300) / (mtu - 3);
+      for (const name of wireFaults) {
+        const chunks = name.endsWith('In') ? 12 : chunksOut;
+        const step = quick ? Math.ceil(chunks / 6) : 1;
+        for (let chunk = step - 1; chunk < chunks; chunk += step) {
+          note(
+            `${name} ${chunk} at MTU ${mtu}, ${count} samples, ${known} known`,
+            await withFaults(log, known, {[name]: chunk}, mtu),
+          );
+        }
       }
     }
   }
 
-  // Several batches, and a dive that is read twice.
-  const long = listedDives(quick ? 3 : 230);
-  long[1].samples.splice(4, 3);
+  // Several batches.
+  const long = logOf(quick ? 3 : 230);
   for (const moment of ['beforeWrite', 'afterWrite']) {
     for (
       let write = 0, faults;
@@ -124,5 +229,15 @@ export const sweep = async ({quick}) => {
       note(`killed ${moment} ${write}`, faults);
     }
   }
+
+  const runs = fc.sample(steps, {
+    seed: 13,
+    numRuns: quick ? 30 : 1500,
+    unbiased: true,
+  });
+  for (const [number, run] of runs.entries()) {
+    note(`run ${number}`, await runSteps(run, number % 2 === 1));
+  }
+  clock.uninstall();
   return {schedules, falseOutcomes};
 };

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import {plainMetrics} from '../../benchmarks/logbook/plainMetrics';
 import {plotDive} from '../../components/logbook/detail/chartPlot';
-import {diveMetrics, measureDive, thinSamples} from '../../diving';
+import {
+  diveMetrics,
+  gasMetrics,
+  measureDive,
+  pastLimits,
+  thinSamples,
+} from '../../diving';
 import {listedDive} from '../support/dives';
 
 const air = [{o2: 21, he: 0, role: 'bottom'}];
@@ -67,6 +73,42 @@ test('with neither gas nor ppO2, what was breathed is not recorded', () => {
   });
 });
 
+test('a fast ascent, 1.7 bar and an end GF over 100% are past their limits, and 1.6 bar is not', () => {
+  const rushed = path([0, 0], [120, 70], [1200, 70], [1400, 0]);
+  expect(pastLimits(diveMetrics({samples: rushed, gases: air}))).toEqual([
+    'maxAscentMpm',
+    'gfEnd',
+    'ppo2Max',
+  ]);
+  expect(
+    pastLimits(diveMetrics({samples: path([0, 6, 1.6], [600, 6, 1.6])})),
+  ).toEqual([]);
+});
+
+describe('a rebreather', () => {
+  const gases = [
+    {o2: 21, he: 0, role: 'diluent'},
+    {o2: 50, he: 0, role: 'bailout'},
+  ];
+  const ppo2Of = (...points) => {
+    const {ppo2Min, ppo2Max} = diveMetrics({samples: path(...points), gases});
+    return [ppo2Min, ppo2Max].map(bar => bar && Number(bar.toFixed(2)));
+  };
+  test('keeps its last reading', () =>
+    expect(ppo2Of([0, 10, 1.3], [600, 10])).toEqual([1.3, 1.3]));
+  test('with no reading has no ppO2', () =>
+    expect(ppo2Of([0, 10], [600, 10])).toEqual([null, null]));
+  test('ignores its cells on a bailout, and starts from the diluent on the way back', () =>
+    expect(
+      ppo2Of(
+        [0, 10, 1.3],
+        [60, 10, 2, 'gas:2'],
+        [120, 10, 2],
+        [180, 10, null, 'gas:1'],
+      ),
+    ).toEqual([0.42, 1.3]));
+});
+
 test('the fast tissues agree with a plain loop on any open-circuit dive', () => {
   const steps = fc.array(
     fc.tuple(fc.integer({min: 1, max: 10}), fc.integer({min: 1, max: 70})),
@@ -79,7 +121,7 @@ test('the fast tissues agree with a plain loop on any open-circuit dive', () => 
         ...moves.map(([step, depthM]) => [(tSec += step), depthM]),
       );
       const dive = {samples, gases: [{o2: 18, he, role: 'bottom'}], gfHigh: 70};
-      const [fast, plain] = [diveMetrics(dive), plainMetrics(dive)];
+      const [fast, plain] = [gasMetrics(dive), plainMetrics(dive)];
       expect(fast.gfEnd).toBeCloseTo(plain.gfEnd, 1);
       expect(fast.cnsPct).toBeCloseTo(plain.cnsPct, 1);
       expect(Math.abs(fast.decoSec - plain.decoSec)).toBeLessThanOrEqual(1);
@@ -130,5 +172,6 @@ test('a chart of 10,000 samples draws no more points than its width, and the dee
   expect(plot.depthPoints.length).toBeLessThanOrEqual(358);
   expect(plot.temperaturePoints.length).toBeLessThanOrEqual(358);
   expect(plot.depthPoints).toContain(`${plot.x(4321)},${plot.y(33.3)}`);
+  expect(plot.temperatureTicks.map(({value}) => value)).toEqual([21.5]);
   expect(plot.depthTicks.map(({value}) => value)).toEqual([10, 20, 30]);
 });

@@ -1,5 +1,7 @@
 import {
   blankDive,
+  countedDives,
+  newestFirst,
   divesPerMonth,
   diveTotals,
   findDives,
@@ -36,6 +38,28 @@ describe('progress', () => {
         dive('2026-05-23T10:16', 10, from('hud')),
       ]),
     ).toMatchObject({dives: 2, bottomSec: 55 * 60}));
+
+  test('a dive typed by hand and then imported counts once', () =>
+    expect(
+      diveTotals([
+        dive('2026-05-23T09:30', 45),
+        dive('2026-05-23T09:34', 47, from('handset')),
+      ]),
+    ).toMatchObject({dives: 1, bottomSec: 47 * 60}));
+
+  test('dives with one start are counted up the list, in the order of the log', () => {
+    const list = newestFirst(
+      [1, 2, 0].map(index =>
+        dive('2000-01-01T00:00', 45, {
+          ...from('handset'),
+          id: `${9 - index}`,
+          deviceDiveIndex: index,
+        }),
+      ),
+    );
+    expect(list.map(each => each.deviceDiveIndex)).toEqual([2, 1, 0]);
+    expect(countedDives(list)).toEqual(list.toReversed());
+  });
 
   test('manual dives with the same start all count', () =>
     expect(

@@ -3,11 +3,14 @@ import {
   displayAt,
   simulateDive,
   slotsFor,
+  starterProfile,
   tableValues,
 } from '../../diving';
 import {
   answerGuestOffer,
   countGuestDives,
+  loadPracticeProfile,
+  removeDive,
   savePracticeDive,
   selectPairedDevices,
   setUpPracticeComputer,
@@ -45,9 +48,10 @@ test('the ceiling appears when the no-stop time runs out', () => {
   expect(shownAt(2 + noStopMin, waypoints).ceilingM).toBeGreaterThan(0);
 });
 
-test('the screen ends on the CNS that the logbook shows', () => {
-  const dive = simulateDive(route([2, 40], [30, 40]), handset);
-  const {cnsPct} = displayAt(dive, handset, dive.samples.at(-1)[0]);
+test('in the logbook’s water, the screen ends on the CNS that the logbook shows', () => {
+  const values = {...handset, waterType: 'en13319'};
+  const dive = simulateDive(route([2, 40], [30, 40]), values);
+  const {cnsPct} = displayAt(dive, values, dive.samples.at(-1)[0]);
   expect(cnsPct).toBeCloseTo(diveMetrics(dive).cnsPct, 2);
 });
 
@@ -98,6 +102,69 @@ test('a rebreather holds its high setpoint at depth', () =>
       virtualModels.rebreather.factoryValues,
     ).ppo2,
   ).toBe(1.3));
+
+test('closed circuit with no diluent decompresses as it does with one', () => {
+  const waypoints = route([2, 20], [30, 20]);
+  const {noStopMin} = shownAt(20, waypoints, {...handset, diveMode: 'ccr'});
+  expect(noStopMin).toBe(
+    shownAt(20, waypoints, virtualModels.rebreather.factoryValues).noStopMin,
+  );
+  expect(noStopMin).toBeGreaterThan(shownAt(20, waypoints).noStopMin + 30);
+});
+
+test('a lower GF low and a deeper last stop deepen the ceiling, and fresh water is lighter', () => {
+  const at = (minute, values) =>
+    shownAt(minute, route([2, 40], [30, 40]), {...handset, ...values});
+  expect(at(30, {gfLow: 20}).ceilingM).toBeGreaterThan(
+    at(30, {gfLow: 80}).ceilingM + 5,
+  );
+  expect(
+    [3, 6].map(lastStopM => at(9, {gfLow: 85, lastStopM}).ceilingM),
+  ).toEqual([3, 6]);
+  expect(at(5, {waterType: 'fresh'}).ppo2).toBeCloseTo(
+    0.21 * (1.01325 + 3.9227),
+    3,
+  );
+  expect(at(5, {waterType: 'salt'}).ppo2).toBeCloseTo(
+    0.21 * (1.01325 + 4.0207),
+    3,
+  );
+});
+
+test.each([
+  ['trimix', 'handset', 18],
+  [
+    'rebreather',
+    'rebreather',
+    starterProfile('rebreather', 'technical').gases[0].o2,
+  ],
+])('the %s starter is loaded on the %s', async (starter, model, o2) => {
+  const app = await startApp();
+  const computers = await app.run(startPracticeComputers({}));
+  const profile = {
+    ...starterProfile(starter, 'technical'),
+    id: '',
+    name: '',
+    accepted: [],
+  };
+  expect(
+    await app.run(loadPracticeProfile({profile, computers})),
+  ).toMatchObject({
+    partial: false,
+    computer: {reading: {model, values: {'gas1.o2': o2}}},
+  });
+});
+
+test('a practice dive that is saved twice is one, and can be saved again once deleted', async () => {
+  const app = await startApp();
+  const save = () =>
+    app.run(savePracticeDive(simulateDive(route([2, 18]), handset)));
+  const first = await save();
+  expect(await save()).toBe(first);
+  await app.run(removeDive(first));
+  expect(await save()).toBe(await save());
+  expect(divesOf(app)).toHaveLength(1);
+});
 
 test('the safety stop counts down at 5 m', () =>
   expect(

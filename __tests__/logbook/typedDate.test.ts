@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import moment from 'moment';
-import {readDate, readTime} from '../../diving';
+import {readDate, readRangeEnd, readTime} from '../../diving';
 import {languages} from '../../models';
 
 const today = '2026-10-15';
@@ -127,3 +127,17 @@ test('minutes may follow a word for the hour', () => {
     '09:05',
   ]);
 });
+
+test.each([
+  ['31 Jan', '2027-01-01', '2027-01-31'],
+  ['31 Jan', '2020-01-01', '2020-01-31'],
+  ['3 Jan', '2025-12-20', '2026-01-03'],
+  ['31 Jan', undefined, '2027-01-31'],
+  ['30 Nov', undefined, '2026-11-30'],
+  ['31 Jan 2026', '2027-01-01', null],
+  ['yesterday', '2020-01-01', null],
+])(
+  'on 6 January 2027, a range to "%s" from %s ends on %s',
+  (typed, from, day) =>
+    expect(readRangeEnd(typed, 'en', from, '2027-01-06')).toBe(day),
+);

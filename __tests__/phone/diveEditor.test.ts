@@ -68,12 +68,12 @@ describe('the editor', () => {
       startAt: '2025-06-01T09:30:17',
     }));
 
-  test('only date, depth and duration are needed', () =>
+  test('only date, time, depth and duration are needed', () =>
     expect(
       Object.keys(
         edit(wordingIn('metric'), undefined, {date: '', time: ''}).errors,
       ),
-    ).toEqual(['date', 'maxDepthM', 'durationSec']));
+    ).toEqual(['date', 'time', 'maxDepthM', 'durationSec']));
 
   test('oxygen at 42 m is logged as it was dived; only an impossible mix is refused', () => {
     const errorsWith = (o2, he) =>

@@ -4,6 +4,7 @@ import {
   createFrameDecoder,
   encodeFrame,
   frameLimits,
+  OversizedDive,
   parseReading,
   splitIntoChunks,
 } from '../../protocol';
@@ -124,9 +125,19 @@ test('dives are handed over one by one and not kept, so only a single dive has a
     decode(encodeFrame({dives: [dive, dive, dive]}), 247, () => count++),
   ).toEqual({dives: []});
   expect(count).toBe(3);
-  expect(decode(encodeFrame({dives: [[dive, dive]]}), 247, () => {})).toBe(
-    'replyTooLarge',
+  const sent = [];
+  decode(
+    encodeFrame({dives: [{index: 7, a: dive, b: dive}, {index: 8}]}),
+    247,
+    each => sent.push(each),
   );
+  expect(sent).toStrictEqual([
+    new OversizedDive({index: 7, start: undefined}),
+    {index: 8},
+  ]);
+  expect(
+    decode(encodeFrame({dives: [Array(4).fill(dive)]}), 247, () => {}),
+  ).toBe('replyTooLarge');
 });
 
 test('a reading that does not say whether a dive is running is no reading', () => {

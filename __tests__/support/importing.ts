@@ -30,9 +30,19 @@ export const startWithLog = async (dives, {mtu, ...options} = {}) => {
   const listedSince = [];
   computer.onRequest = ({op, since}) =>
     op === 'listDives' && listedSince.push(since);
-  const sync = async () => {
-    await app.store.dispatch(importDives(deviceId));
+  const sync = async (start = importDives) => {
+    await app.store.dispatch(start(deviceId));
     return selectDiveImport(app.state(), deviceId);
   };
   return {...app, computer, deviceId, listedSince, pair, sync};
 };
+
+/** The logbook as a computer would list it, to hold against its log. */
+export const loggedDives = app =>
+  divesOf(app).map(dive => ({
+    index: dive.deviceDiveIndex,
+    start: dive.startAt,
+    gases: dive.gases,
+    ...(dive.gfHigh && {gfHigh: dive.gfHigh}),
+    samples: storedSamples(app, dive),
+  }));

@@ -55,11 +55,9 @@ export const GearEditor = ({
     },
     initial: saved ? {...saved, type: knownType(saved)} : blankGear,
     check: ({serviceIntervalMonths, purchasedAt, lastServiceAt}) => ({
-      lastServiceAt:
-        serviceIntervalMonths !== null &&
-        !purchasedAt &&
-        !lastServiceAt &&
-        t('gear.needsDate'),
+      lastServiceAt: lastServiceAt
+        ? lastServiceAt < (purchasedAt ?? '') && t('gear.serviceBeforePurchase')
+        : serviceIntervalMonths !== null && !purchasedAt && t('gear.needsDate'),
     }),
   });
   const close = (): void => form.leave(navigation.goBack);

@@ -9,6 +9,7 @@ import {
   selectGearList,
   useAppSelector,
   useCommand,
+  useSyncRefresh,
 } from '../../store';
 import {gutter} from '../../stylesheets';
 import {useFormat} from '../format';
@@ -62,6 +63,7 @@ export const GearList = ({
   const {t} = useTranslation();
   const items = useAppSelector(selectGearList);
   const today = useToday();
+  const refresh = useSyncRefresh();
   const [serviced, setServiced] = useState<GearItem | null>(null);
   const rows = useMemo(
     () =>
@@ -86,6 +88,7 @@ export const GearList = ({
         />
       }>
       <FlashList
+        {...refresh}
         data={rows}
         keyExtractor={({item}) => item.id}
         maintainVisibleContentPosition={{disabled: true}}

@@ -1,15 +1,17 @@
+import type {TFunction} from 'i18next';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   importDismissed,
   importDives,
+  importRefusedDives,
   importSteps,
   selectDiveImport,
   useAppDispatch,
   useAppSelector,
   type DiveImport as ImportState,
 } from '../../store';
-import {useFormat} from '../format';
+import {RefusalBanner} from './RefusedDives';
 import {
   AppText,
   Banner,
@@ -20,43 +22,19 @@ import {
 } from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 
-const mostListed = 20;
-
-const Rejected = ({
-  rejected,
-}: Pick<ImportState, 'rejected'>): ReactElement | null => {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const dives = Object.entries(rejected);
-  return dives.length > 0 ? (
-    <Banner
-      tone="caution"
-      title={t('diveImport.rejected', {count: dives.length})}
-      text={t('diveImport.rejectedText')}>
-      {dives.slice(0, mostListed).map(([key, {index, startAt, fault}]) => (
-        <AppText key={key}>
-          {t('diveImport.rejectedLine', {
-            dive: startAt
-              ? format.dateTime(startAt)
-              : index === null
-                ? t('diveImport.unnamed')
-                : t('diveImport.byIndex', {index}),
-            reason: t(`diveImport.faults.${fault}`),
-          })}
-        </AppText>
-      ))}
-      {dives.length > mostListed && (
-        <AppText>
-          {t('diveImport.rejectedMore', {number: dives.length - mostListed})}
-        </AppText>
-      )}
-    </Banner>
-  ) : null;
+const countText = (t: TFunction, state: ImportState): string => {
+  const {step, received, expected, checked} = state;
+  if (step === 'verify') {
+    return t('diveImport.checked', {checked});
+  }
+  return expected === null
+    ? t('diveImport.received', {received})
+    : t('diveImport.receivedOf', {received, expected});
 };
 
 const Report = ({state}: {state: ImportState}): ReactElement => {
   const {t} = useTranslation();
-  const {step, outcome, received, expected, added} = state;
+  const {step, outcome, added} = state;
   const names = importSteps.map(name => t(`diveImport.steps.${name}`));
   const current = importSteps.indexOf(step);
   if (outcome === null) {
@@ -64,11 +42,7 @@ const Report = ({state}: {state: ImportState}): ReactElement => {
       <>
         <Steps names={names} current={current} />
         {step !== 'connect' && (
-          <AppText colour="onBrand">
-            {expected !== null && expected >= received && expected > 0
-              ? t('diveImport.receivedOf', {received, expected})
-              : t('diveImport.received', {received})}
-          </AppText>
+          <AppText colour="onBrand">{countText(t, state)}</AppText>
         )}
       </>
     );
@@ -100,7 +74,10 @@ const Report = ({state}: {state: ImportState}): ReactElement => {
           {outcome === 'permissionDenied' && <SystemSettingsButton />}
         </Banner>
       )}
-      <Rejected rejected={state.rejected} />
+      {state.running && (
+        <Banner tone="caution" text={t('diveImport.running')} />
+      )}
+      <RefusalBanner dives={Object.values(state.rejected)} />
     </>
   );
 };
@@ -112,16 +89,17 @@ export const DiveImport = ({
 }: ScreenProps<'DiveImport'>): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {deviceId} = route.params;
+  const {deviceId, readRefused} = route.params;
+  const start = readRefused ? importRefusedDives : importDives;
   const state = useAppSelector(all => selectDiveImport(all, deviceId));
   const outcome = state?.outcome;
 
   useEffect(() => {
-    dispatch(importDives(deviceId));
+    dispatch(start(deviceId));
     return () => {
       dispatch(importDismissed(deviceId));
     };
-  }, [deviceId, dispatch]);
+  }, [deviceId, dispatch, start]);
 
   const openLogbook = (): void =>
     navigation.popTo('Home', {
@@ -144,7 +122,7 @@ export const DiveImport = ({
             <Button
               kind="onBrand"
               label={t('common.retry')}
-              onPress={() => dispatch(importDives(deviceId))}
+              onPress={() => dispatch(start(deviceId))}
             />
           )}
           <Button

@@ -19,53 +19,58 @@ type Props = {
     | 'outlineM'
   >;
   number?: number;
+  /** A longer entry of the same dive counts in its place. */
+  overlapped?: boolean;
   onPress?: (diveId: string) => void;
 };
 
 /** A dive in a list. It knows no store, so other divers' dives fit too. */
-export const DiveRow = memo(({dive, number, onPress}: Props): ReactElement => {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const styles = useStyles();
-  const content = (
-    <>
-      <DiveThumbnail outlineM={dive.outlineM} number={number} />
-      <View style={styles.lines}>
-        <View style={styles.place}>
-          <AppText kind="small">
-            {format.dateTime(dive.startAt).replace(/ (?=[AP]M$)/, '\u00a0')}
-          </AppText>
-          {dive.source === 'simulated' && (
-            <Pill tone="caution" text={t('logbook.practice')} />
-          )}
-          {(dive.siteName !== '' || dive.source !== 'simulated') && (
-            <AppText
-              kind="strong"
-              colour={dive.siteName ? 'text' : 'muted'}
-              numberOfLines={2}>
-              {dive.siteName || t('logbook.noSite')}
+export const DiveRow = memo(
+  ({dive, number, overlapped, onPress}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const styles = useStyles();
+    const content = (
+      <>
+        <DiveThumbnail outlineM={dive.outlineM} number={number} />
+        <View style={styles.lines}>
+          <View style={styles.place}>
+            <AppText kind="small">
+              {format.dateTime(dive.startAt).replace(/ (?=[AP]M$)/, '\u00a0')}
             </AppText>
-          )}
+            {dive.source === 'simulated' && (
+              <Pill tone="caution" text={t('logbook.practice')} />
+            )}
+            {overlapped && <Pill text={t('logbook.overlapped')} />}
+            {(dive.siteName !== '' || dive.source !== 'simulated') && (
+              <AppText
+                kind="strong"
+                colour={dive.siteName ? 'text' : 'muted'}
+                numberOfLines={2}>
+                {dive.siteName || t('logbook.noSite')}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.figures}>
+            <AppText kind="strong" colour="accent">
+              {format.depth(dive.maxDepthM)}
+            </AppText>
+            <AppText>{minutesText(format, dive.durationSec)}</AppText>
+          </View>
         </View>
-        <View style={styles.figures}>
-          <AppText kind="strong" colour="accent">
-            {format.depth(dive.maxDepthM)}
-          </AppText>
-          <AppText>{minutesText(format, dive.durationSec)}</AppText>
-        </View>
+      </>
+    );
+    return onPress ? (
+      <Touchable onPress={() => onPress(dive.id)} style={styles.row}>
+        {content}
+      </Touchable>
+    ) : (
+      <View accessible style={styles.row}>
+        {content}
       </View>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress(dive.id)} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible style={styles.row}>
-      {content}
-    </View>
-  );
-});
+    );
+  },
+);
 
 const useStyles = themed(palette => ({
   row: {

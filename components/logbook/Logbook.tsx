@@ -1,9 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
   useCallback,
   useDeferredValue,
+  useEffect,
   useLayoutEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
 } from 'react';
@@ -16,11 +18,15 @@ import {
   prepareSearch,
   type DiveFilter,
 } from '../../diving';
-import {diveLimits} from '../../models';
+import {diveLimits, type Dive} from '../../models';
 import {
   selectDiveNumbers,
   selectDivesNewestFirst,
-  selectProgress,
+  selectDiveTotals,
+  selectPairedDevices,
+  checkStoredDives,
+  useAppDispatch,
+  useSyncRefresh,
   selectRecordsComplete,
   selectUser,
   useAppSelector,
@@ -28,8 +34,8 @@ import {
 import {gutter, layout, themed} from '../../stylesheets';
 import {totalTimeText, useFormat} from '../format';
 import {
-  AppText,
   Button,
+  LiveText,
   EmptyState,
   IconButton,
   Loading,
@@ -48,7 +54,7 @@ const TotalsBar = ({found}: {found: number | null}): ReactElement => {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const totals = useAppSelector(state =>
-    selectRecordsComplete(state) ? selectProgress(state).totals : null,
+    selectRecordsComplete(state) ? selectDiveTotals(state) : null,
   );
   const summary =
     totals &&
@@ -60,9 +66,9 @@ const TotalsBar = ({found}: {found: number | null}): ReactElement => {
       : t('logbook.found', {count: found}));
   return (
     <View style={styles.totals}>
-      <AppText aria-live="polite" style={layout.fill}>
+      <LiveText style={layout.fill}>
         {summary ?? t('logbook.readingOlder')}
-      </AppText>
+      </LiveText>
       <Button
         kind="quiet"
         icon="chart"
@@ -70,6 +76,23 @@ const TotalsBar = ({found}: {found: number | null}): ReactElement => {
         onPress={() => navigation.navigate('Progress')}
       />
     </View>
+  );
+};
+
+/** Syncs the one paired computer, or leads to where one is paired or chosen. */
+const SyncButton = (): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const [only, other] = useAppSelector(selectPairedDevices);
+  const open = (): void =>
+    only && !other
+      ? navigation.navigate('DiveImport', {deviceId: only.id})
+      : navigation.navigate('Home', {
+          screen: 'DevicesTab',
+          params: {screen: 'Devices', pop: true},
+        });
+  return (
+    <Button icon="sync" label={t('logbook.syncComputer')} onPress={open} />
   );
 };
 
@@ -86,6 +109,7 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<DiveFilter>(noFilter);
   const {units} = useFormat();
+  const refresh = useSyncRefresh();
 
   const [filtering, setFiltering] = useState(false);
   const query = useDeferredValue(typed).trim();
@@ -99,6 +123,18 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
     (diveId: string) => navigation.navigate('LoggedDive', {diveId}),
     [navigation],
   );
+
+  const list = useRef<FlashListRef<Dive>>(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filter, query]);
+
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (complete) {
+      dispatch(checkStoredDives());
+    }
+  }, [complete, dispatch]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -128,8 +164,9 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
     ) : (
       <EmptyState
         icon="logbook"
-        text={t(signedIn ? 'logbook.empty' : 'logbook.emptyGuest')}
-      />
+        text={t(signedIn ? 'logbook.empty' : 'logbook.emptyGuest')}>
+        {signedIn && <SyncButton />}
+      </EmptyState>
     );
 
   return (
@@ -161,6 +198,8 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
         </View>
       )}
       <FlashList
+        ref={list}
+        {...(signedIn && refresh)}
         data={found}
         extraData={numbers}
         keyExtractor={dive => dive.id}
@@ -171,7 +210,14 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
         ListHeaderComponent={signedIn ? GuestOffer : null}
         ListEmptyComponent={complete ? nothing : Loading}
         renderItem={({item}) => (
-          <DiveRow dive={item} number={numbers.get(item.id)} onPress={open} />
+          <DiveRow
+            dive={item}
+            number={numbers?.get(item.id)}
+            overlapped={
+              numbers?.has(item.id) === false && item.source !== 'simulated'
+            }
+            onPress={open}
+          />
         )}
       />
       <TotalsBar found={narrowed ? found.length : null} />

@@ -8,7 +8,7 @@ export const useDiveSamples = (
 ): Result<Sample[]> | null => {
   const dispatch = useAppDispatch();
   const [result, setResult] = useState<Result<Sample[]> | null>(null);
-  const {id, sampleCount} = dive ?? {};
+  const {id, sampleCount, samplesDigest} = dive ?? {};
   useEffect(() => {
     let wanted = true;
     setResult(null);
@@ -18,6 +18,6 @@ export const useDiveSamples = (
     return () => {
       wanted = false;
     };
-  }, [dispatch, id, sampleCount]);
+  }, [dispatch, id, sampleCount, samplesDigest]);
   return result;
 };

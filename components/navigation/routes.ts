@@ -9,6 +9,7 @@ import type {
 import type {StarterName} from '../../diving';
 import type {
   PostFilter,
+  PushableProfile,
   Registration,
   SharedDiveFilter,
   Shop,
@@ -58,9 +59,10 @@ type LogbookRoutes = {
   LoggedDive: {diveId: string};
   /** With no id, a new dive. */
   DiveEditor: {diveId: string} | undefined;
-  DiveImport: {deviceId: string};
+  DiveImport: {deviceId: string; readRefused?: boolean};
   Progress: undefined;
-  Simulator: undefined;
+  /** A profile need not be saved. */
+  Simulator: {profile: PushableProfile} | undefined;
   GearList: undefined;
   GearEditor: {gearId: string} | undefined;
 };

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line, Rect, Text} from 'react-native-svg';
 import {chartFont, layout, usePalette} from '../../stylesheets';
-import {IconButton, AppText} from '../generic';
+import {IconButton, LiveText} from '../generic';
 
 const column = 30;
 const width = 12 * column;
@@ -46,9 +46,9 @@ export const MonthChart = ({
           disabled={back >= years.length - 1}
           onPress={() => setBack(back + 1)}
         />
-        <AppText kind="strong" centred aria-live="polite" style={layout.fill}>
-          {year}
-        </AppText>
+        <LiveText kind="strong" centred style={layout.fill}>
+          {String(year)}
+        </LiveText>
         <IconButton
           repeatable
           icon="next"

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {longestNoStopMin, type Display} from '../../diving';
 import type {SettingValues} from '../../models';
 import {createFormat, percentText} from '../format';
-import {AppText, Note, Panel, useLargeText} from '../generic';
+import {AppText, Note, Panel, useAnnouncement, useLargeText} from '../generic';
 
 const clockText = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
@@ -33,6 +33,10 @@ export const ComputerScreen = ({
     safetyStopSec,
     alarms,
   } = display;
+  const alarmText = alarms
+    .map(alarm => t(`simulator.alarms.${alarm}`))
+    .join(' · ');
+  useAnnouncement(alarmText);
   const single = useLargeText();
   const noStop =
     noStopMin === null
@@ -79,12 +83,7 @@ export const ComputerScreen = ({
       )}
       <View aria-live="polite">
         {alarms.length > 0 ? (
-          <Note
-            tone="danger"
-            text={alarms
-              .map(alarm => t(`simulator.alarms.${alarm}`))
-              .join(' · ')}
-          />
+          <Note tone="danger" text={alarmText} />
         ) : (
           <Note tone="success" text={t('simulator.display.noAlarms')} />
         )}

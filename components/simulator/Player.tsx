@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {displayAt} from '../../diving';
-import type {Recording, SettingValues} from '../../models';
+import {displayAt, type SimulatedDive} from '../../diving';
+import type {SettingValues} from '../../models';
 import {layout} from '../../stylesheets';
 import {Button, Choice, IconButton} from '../generic';
 import {DepthChart} from '../logbook/detail/DepthChart';
@@ -10,7 +10,7 @@ import {ComputerScreen} from './ComputerScreen';
 import {speeds, usePlayback} from './usePlayback';
 
 type Props = {
-  dive: Required<Recording>;
+  dive: SimulatedDive;
   values: SettingValues;
   disabled: boolean;
 };

@@ -1,8 +1,9 @@
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {simulateDive} from '../../diving';
-import type {Result} from '../../models';
+import {plannedWaypoints, simulateDive} from '../../diving';
+import type {PushableProfile, Result} from '../../models';
 import {
+  loadPracticeProfile,
   savePracticeDive,
   selectUser,
   startPracticeComputers,
@@ -21,18 +22,26 @@ import {
   Loading,
   Note,
   Page,
+  useStableCallback,
 } from '../generic';
+import type {ScreenProps} from '../navigation';
 import {useAppNavigation} from '../navigation/routes';
 import {ComputerSetup} from './ComputerSetup';
 import {Player} from './Player';
-import {firstRoute, readRoute} from './waypointDraft';
+import {firstRoute, readRoute, showRoute} from './waypointDraft';
 import {Waypoints} from './Waypoints';
 
-const SimulatorView = ({
-  factory,
-}: {
-  factory: PracticeComputer[];
-}): ReactElement => {
+const trialTones = {
+  profileApplied: 'success',
+  profilePartial: 'caution',
+  profileRefused: 'danger',
+} as const;
+
+type Trial = {name: string; outcome: keyof typeof trialTones};
+
+type ViewProps = {factory: PracticeComputer[]; profile?: PushableProfile};
+
+const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
   const {t} = useTranslation();
   const codecs = useCodecs();
   const format = useFormat();
@@ -43,6 +52,7 @@ const SimulatorView = ({
   const [chosen, setChosen] = useState(factory[0] as PracticeComputer);
   const [typed, setTyped] = useState(() => firstRoute(format));
   const [saved, setSaved] = useState(typed);
+  const [trial, setTrial] = useState<Trial | null>(null);
   const {question} = useLeaveGuard(typed !== saved);
 
   const route = useMemo(() => readRoute(t, codecs, typed), [t, codecs, typed]);
@@ -57,6 +67,40 @@ const SimulatorView = ({
     [waypoints, values],
   );
 
+  const choose = (computer: PracticeComputer): void => {
+    setTrial(null);
+    setChosen(computer);
+    setComputers(all =>
+      all.map(each => (each.address === computer.address ? computer : each)),
+    );
+  };
+
+  const loading = useCommand(loadPracticeProfile);
+  const tryProfile = useStableCallback(async (tried: PushableProfile) => {
+    const result = await loading.run({profile: tried, computers});
+    if (result.ok) {
+      const {computer, partial} = result.value;
+      const planned = showRoute(
+        format,
+        plannedWaypoints(tried.plannedDepthM, computer.reading.values),
+      );
+      choose(computer);
+      setTyped(planned);
+      setSaved(planned);
+      setTrial({
+        name: tried.name,
+        outcome: partial ? 'profilePartial' : 'profileApplied',
+      });
+    } else if (result.failure !== 'cancelled') {
+      setTrial({name: tried.name, outcome: 'profileRefused'});
+    }
+  });
+  useEffect(() => {
+    if (profile) {
+      tryProfile(profile);
+    }
+  }, [profile, tryProfile]);
+
   const keep = async (): Promise<void> => {
     const result = await save.run(dive);
     if (result.ok) {
@@ -65,6 +109,13 @@ const SimulatorView = ({
     }
   };
 
+  if (loading.busy) {
+    return (
+      <Page>
+        <Loading />
+      </Page>
+    );
+  }
   return (
     <Page
       footer={
@@ -82,19 +133,18 @@ const SimulatorView = ({
         </>
       }>
       <Banner tone="caution" text={t('simulator.warning')} />
+      {trial && (
+        <Banner
+          tone={trialTones[trial.outcome]}
+          text={t(`simulator.${trial.outcome}`, {name: trial.name})}
+        />
+      )}
       <Player dive={dive} values={values} disabled={!route.waypoints} />
       <ComputerSetup
         computers={computers}
         chosen={chosen}
         plannedDepthM={Math.max(...waypoints.map(each => each.depthM))}
-        onChange={computer => {
-          setChosen(computer);
-          setComputers(
-            computers.map(each =>
-              each.address === computer.address ? computer : each,
-            ),
-          );
-        }}
+        onChange={choose}
       />
       <Waypoints typed={typed} route={route} onChange={setTyped} />
       {guest && (
@@ -109,7 +159,7 @@ const SimulatorView = ({
   );
 };
 
-export const Simulator = (): ReactElement => {
+export const Simulator = ({route}: ScreenProps<'Simulator'>): ReactElement => {
   const dispatch = useAppDispatch();
   const {units} = useFormat();
   const [started, setStarted] = useState<Result<PracticeComputer[]> | null>(
@@ -120,7 +170,7 @@ export const Simulator = (): ReactElement => {
     dispatch(startPracticeComputers({units})).then(setStarted);
   }, [dispatch, units]);
   return started?.ok ? (
-    <SimulatorView factory={started.value} />
+    <SimulatorView factory={started.value} profile={route.params?.profile} />
   ) : (
     <Page>
       {started ? <FailureBanner failure={started.failure} /> : <Loading />}

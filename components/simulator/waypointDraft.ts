@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {waypointLimits, type NumberRule} from '../../diving';
+import {depthIn, waypointLimits, type NumberRule} from '../../diving';
 import type {Waypoint} from '../../models';
 import type {Format} from '../format';
 import type {Codec, Codecs} from '../forms';
@@ -29,6 +29,19 @@ export const firstRoute = ({units}: Format): WaypointText[] => {
     {depth: stop, minute: '36'},
   ];
 };
+
+/** In whole feet or tenths of a metre. */
+export const showRoute = (
+  format: Format,
+  waypoints: Waypoint[],
+): WaypointText[] =>
+  waypoints.map(({tSec, depthM}) => ({
+    depth: format.number(
+      depthIn(format.units, depthM),
+      format.units === 'metric' ? 1 : 0,
+    ),
+    minute: format.number(tSec / 60, minuteRule.decimals),
+  }));
 
 export const waypointCodecs = (
   codecs: Codecs,

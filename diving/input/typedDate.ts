@@ -140,6 +140,27 @@ export const readDate = (
   return value < String(earliestYear) ? {fault: 'tooEarly'} : {value};
 };
 
+/**
+ * The last day of a range, if it is typed with no year: the first such day from
+ * the range's start on, or with no start the one nearest to today.
+ */
+export const readRangeEnd = (
+  typed: string,
+  language: string,
+  from: string | undefined,
+  today = localDay(),
+): string | null => {
+  const {value} = readDate(typed, language, today);
+  if (!value || readDate(typed, language, today, true).value) {
+    return null;
+  }
+  const earliest =
+    from ?? moment.utc(today).subtract(6, 'months').format(dayFormat);
+  const year =
+    Number(earliest.slice(0, 4)) + Number(value.slice(5) < earliest.slice(5));
+  return dayOf([String(year), value.slice(5, 7), value.slice(8)], today);
+};
+
 /** Reads "9:30", "9.30 pm", "9h30", "0930" or "오후 2:30" as HH:mm; null if it is no time. */
 export const readTime = (typed: string): string | null => {
   const text = typed

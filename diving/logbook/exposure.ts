@@ -2,11 +2,9 @@ import type {Gas, Recording} from '../../models';
 import {surfacingIndex, switchOf} from './samples';
 import {pressures, Tissues} from './tissues';
 
-const {surfaceBar, vapourBar, barPerMetre} = pressures;
+const {surfaceBar, vapourBar} = pressures;
 
-export const ambientBar = (depthM: number): number =>
-  surfaceBar + depthM * barPerMetre;
-
+/** For a dive whose computer gave none. Our choice, and a common default. */
 export const defaultGfHigh = 85;
 
 /** The ceiling is looked at no less often than this. */
@@ -22,10 +20,6 @@ const cnsPerSec = (ppo2: number): number => {
     : Math.exp(-23.6349 + 9.80829 * ppo2);
 };
 
-/** A recorded ppO2, or else the gas's on open circuit. */
-const ppo2Of = (gas: Gas | undefined, bar: number, recorded: number | null) =>
-  recorded ?? ((gas?.o2 ?? NaN) / 100) * bar;
-
 export const heliumShare = (gas: Gas | undefined): number =>
   gas && gas.he > 0 ? gas.he / (100 - gas.o2) : 0;
 
@@ -33,42 +27,89 @@ export const heliumShare = (gas: Gas | undefined): number =>
 export const inertBar = (
   gas: Gas | undefined,
   bar: number,
-  recordedPpo2: number | null,
+  ppo2: number,
 ): number =>
-  !gas || (gas.role === 'diluent' && recordedPpo2 !== null)
-    ? Math.max(0, bar - vapourBar - (recordedPpo2 ?? NaN))
+  !gas || gas.role === 'diluent'
+    ? Math.max(0, bar - vapourBar - ppo2)
     : (bar - vapourBar) * (1 - gas.o2 / 100);
 
+/** The gas that a dive with no switch is breathed on. Some computers sort their gases by oxygen. */
+export const mainGas = (gases: Gas[]): Gas | undefined =>
+  gases.find(({role}) => role === 'bottom' || role === 'diluent') ?? gases[0];
+
+/** The gases in the order in which they were breathed. */
+const gasesBreathed = ({samples, gases = []}: Recording): Gas[] => {
+  const switched: Gas[] = [];
+  for (let i = 0; i < samples.length; i += 1) {
+    const gas = samples[i]!.length > 4 && gases[switchOf(samples[i]!) ?? -1];
+    if (gas) {
+      switched.push(gas);
+    }
+  }
+  const first = switched.length > 0 ? gases[0] : mainGas(gases);
+  return first ? [first, ...switched] : [];
+};
+
+const isOnLoop = (breathed: Gas[]): boolean =>
+  breathed.some(gas => gas.role === 'diluent');
+
+/** False with neither gas nor ppO2, and for a rebreather that logged no ppO2. */
+export const isExposureKnown = (
+  recording: Recording,
+  breathed = gasesBreathed(recording),
+): boolean =>
+  breathed.length > 0 && !isOnLoop(breathed)
+    ? recording.samples.length > 0
+    : recording.samples.some(sample => sample[3] != null);
+
+/** What earlier dives have left in the diver. */
+export type Residual = {tissues: Tissues; cnsPct: number};
+
 /** What a dive has done to the diver by its last sample. */
-export type Exposure = {
-  tissues: Tissues;
+export type Exposure = Residual & {
   gas: Gas | undefined;
   ppo2: number;
   ppo2Min: number;
   ppo2Max: number;
-  cnsPct: number;
   decoSec: number;
   gfEnd: number;
 };
 
+export type ExposureOptions = {
+  residual?: Residual;
+  barPerMetre?: number;
+  /** Given where the depth of the ceiling is wanted. */
+  gfLow?: number;
+};
+
 /** Null when the dive doesn't say what was breathed. */
-export const exposureOf = ({
-  samples,
-  gases = [],
-  gfHigh = defaultGfHigh,
-}: Recording): Exposure | null => {
-  // With no gas to fall back on, a gap in the sensor's readings keeps the last one.
-  let lastRecorded =
-    gases.length > 0
-      ? null
-      : (samples.find(sample => sample[3] != null)?.[3] ?? null);
-  if (samples.length === 0 || (gases.length === 0 && lastRecorded === null)) {
+export const exposureOf = (
+  recording: Recording,
+  {residual, barPerMetre = pressures.barPerMetre, gfLow}: ExposureOptions = {},
+): Exposure | null => {
+  const breathed = gasesBreathed(recording);
+  if (!isExposureKnown(recording, breathed)) {
     return null;
   }
+  const {samples, gases = [], gfHigh = defaultGfHigh} = recording;
   const diveEnd = surfacingIndex(samples);
+  const rebreather = isOnLoop(breathed);
 
-  const tissues = new Tissues(gfHigh / 100);
-  let gas = gases[0];
+  let gas = breathed[0];
+  let lastReading = gas
+    ? null
+    : (samples.find(sample => sample[3] != null)?.[3] ?? null);
+  const ppo2At = (bar: number, reading: number | null): number => {
+    if (!gas || gas.role === 'diluent') {
+      lastReading = reading ?? lastReading;
+      return lastReading ?? (gas!.o2 / 100) * bar;
+    }
+    // After a bailout the loop's cells go on logging what nobody breathes.
+    const offLoop = rebreather || gas.role === 'bailout';
+    return (offLoop ? null : reading) ?? (gas.o2 / 100) * bar;
+  };
+
+  const tissues = new Tissues(gfHigh / 100, residual?.tissues);
   let heShare = heliumShare(gas);
   let ppo2 = 0;
   let ppo2Min = Infinity;
@@ -82,12 +123,9 @@ export const exposureOf = ({
 
   for (let i = 0; i < samples.length; i += 1) {
     const sample = samples[i]!;
-    const bar = ambientBar(Math.max(0, sample[1]));
-    const recorded = sample[3] ?? lastRecorded;
-    lastRecorded = gas ? null : recorded;
-
-    const toPpo2 = ppo2Of(gas, bar, recorded);
-    const toInert = inertBar(gas, bar, recorded);
+    const bar = surfaceBar + sample[1] * barPerMetre;
+    const toPpo2 = ppo2At(bar, sample[3]);
+    const toInert = inertBar(gas, bar, toPpo2);
     const parts = Math.ceil((sample[0] - lastSec) / longestStepSec);
     const seconds = (sample[0] - lastSec) / parts;
     const rise = (toInert - inert) / parts;
@@ -98,7 +136,10 @@ export const exposureOf = ({
         seconds * cnsPerSec(ppo2 + ((toPpo2 - ppo2) * (part + 0.5)) / parts);
       const wasInDeco: boolean = inDeco;
       inDeco = tissues.needsStop();
-      decoSec += (seconds * (Number(wasInDeco) + Number(inDeco))) / 2;
+      decoSec += inDeco === wasInDeco ? (inDeco ? seconds : 0) : seconds / 2;
+    }
+    if (inDeco && gfLow !== undefined) {
+      tissues.noteFirstStop(gfLow / 100);
     }
     if (i === diveEnd) {
       gfEnd = tissues.surfacingGf() * 100;
@@ -107,24 +148,18 @@ export const exposureOf = ({
     ppo2 = toPpo2;
     inert = toInert;
     // A switch takes effect at its sample.
-    if (sample.length > 4) {
-      gas = gases[switchOf(sample) ?? gases.length] ?? gas;
+    const next = sample.length > 4 && gases[switchOf(sample) ?? -1];
+    if (next && next !== gas) {
+      gas = next;
+      lastReading = null;
       heShare = heliumShare(gas);
-      ppo2 = ppo2Of(gas, bar, recorded);
-      inert = inertBar(gas, bar, recorded);
+      ppo2 = ppo2At(bar, sample[3]);
+      inert = inertBar(gas, bar, ppo2);
     }
-    ppo2Min = Math.min(ppo2Min, ppo2);
-    ppo2Max = Math.max(ppo2Max, ppo2);
+    ppo2Min = ppo2 < ppo2Min ? ppo2 : ppo2Min;
+    ppo2Max = ppo2 > ppo2Max ? ppo2 : ppo2Max;
     lastSec = sample[0];
   }
-  return {
-    tissues,
-    gas,
-    ppo2,
-    ppo2Min,
-    ppo2Max,
-    cnsPct: cns * 100,
-    decoSec,
-    gfEnd,
-  };
+  const cnsPct = cns * 100 + (residual?.cnsPct ?? 0);
+  return {tissues, gas, ppo2, ppo2Min, ppo2Max, cnsPct, decoSec, gfEnd};
 };

@@ -1,8 +1,13 @@
+export * from './cleanSamples';
+export {displayAt, longestNoStopMin, type Display} from './display';
+export * from './earlierDives';
 export {defaultGfHigh} from './exposure';
 export * from './gearService';
 export * from './listedDive';
 export * from './metrics';
+export * from './plannedWaypoints';
 export * from './samples';
 export * from './search';
-export * from './simulation';
+export {simulateDive, waypointLimits, type SimulatedDive} from './simulation';
+export * from './spans';
 export * from './totals';

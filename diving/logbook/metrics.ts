@@ -6,7 +6,10 @@ import {
   type Sample,
 } from '../../models';
 import {roundTo} from '../input/units';
-import {exposureOf} from './exposure';
+import {carryOver, type EarlierDive} from './earlierDives';
+import {exposureOf, type Residual} from './exposure';
+import {readRecording, readStart, type UncheckedDive} from './listedDive';
+import {spanOf} from './spans';
 import {
   depthReader,
   isSubmerged,
@@ -16,6 +19,28 @@ import {
 } from './samples';
 
 export const ascentWindowSec = 10;
+
+/** Past these a figure is marked. */
+export const metricLimits = {
+  /** The rate for which Bühlmann's tables were worked out. */
+  maxAscentMpm: 10,
+  /** The M-value itself. */
+  gfEnd: 100,
+  /** The highest that NOAA's oxygen table allows. */
+  ppo2Max: 1.6,
+  /** The whole of NOAA's limit. */
+  cnsPct: 100,
+} as const;
+
+type LimitedMetric = keyof typeof metricLimits;
+
+/** Compared as shown, so that a figure which reads as its limit is not past it. */
+export const pastLimits = (metrics: DiveMetrics): LimitedMetric[] => {
+  const decimals = {maxAscentMpm: 1, gfEnd: 0, ppo2Max: 2, cnsPct: 0};
+  return (Object.keys(metricLimits) as LimitedMetric[]).filter(
+    name => roundTo(metrics[name] ?? 0, decimals[name]) > metricLimits[name],
+  );
+};
 
 /** Over the same span as the duration: a log runs on after surfacing. */
 const averageDepthM = (samples: Sample[]): number | null => {
@@ -52,8 +77,9 @@ const fastestAscentMpm = (samples: Sample[]): number | null => {
 /** The figures that depend on what was breathed. */
 export const gasMetrics = (
   recording: Recording,
+  residual?: Residual,
 ): Omit<DiveMetrics, 'maxAscentMpm'> => {
-  const exposure = exposureOf(recording);
+  const exposure = exposureOf(recording, {residual});
   return {
     decoSec: exposure && Math.round(exposure.decoSec),
     cnsPct: exposure && roundTo(exposure.cnsPct, 2),
@@ -63,14 +89,40 @@ export const gasMetrics = (
   };
 };
 
-/** For this dive alone. What can't be known is null. */
-export const diveMetrics = (
-  recording: Recording,
-): DiveMetrics & {avgDepthM: number | null} => ({
+export type DiveFigures = DiveMetrics & {avgDepthM: number | null};
+
+const figuresOf = (recording: Recording, residual?: Residual): DiveFigures => ({
   avgDepthM: averageDepthM(recording.samples),
   maxAscentMpm: fastestAscentMpm(recording.samples),
-  ...gasMetrics(recording),
+  ...gasMetrics(recording, residual),
 });
+
+const durationOf = (samples: Sample[]): number =>
+  Math.round(samples[surfacingIndex(samples)]?.[0] ?? 0);
+
+const asEarlier = (listed: UncheckedDive): EarlierDive[] => {
+  const startAt = readStart(listed.start);
+  const {recording, fault} = readRecording(listed);
+  const durationSec = durationOf(recording.samples);
+  return startAt && !fault
+    ? [{...spanOf({startAt, durationSec}), recording}]
+    : [];
+};
+
+/** For dives as `listDives` sends them. Carry-over needs each one's `start`. What can't be known is null. */
+export const diveMetrics = (
+  dive: UncheckedDive,
+  earlier: UncheckedDive[] = [],
+): DiveFigures => {
+  const startAt = earlier.length > 0 && readStart(dive.start);
+  const carried = startAt
+    ? carryOver(
+        spanOf({startAt, durationSec: 0}).fromMs,
+        earlier.flatMap(asEarlier),
+      )
+    : null;
+  return figuresOf(readRecording(dive).recording, carried?.residual);
+};
 
 const coldestC = (samples: Sample[]): number | null => {
   const coldest = samples.reduce(
@@ -90,20 +142,21 @@ export type Measured = Pick<
   | 'gfHigh'
   | 'metrics'
   | 'sampleCount'
+  | 'droppedSamples'
   | 'outlineM'
 >;
 
-/** A recording's figures, from all its samples, and the samples to store. */
+/** A recording's figures without earlier dives, from all its samples, and the samples to store. */
 export const measureDive = (
   recording: Recording,
 ): {measured: Measured; samples: Sample[]} => {
-  const {samples: all, gases = [], gfHigh} = recording;
-  const {avgDepthM, ...metrics} = diveMetrics(recording);
+  const {samples: all, gases = [], gfHigh, droppedSamples = 0} = recording;
+  const {avgDepthM, ...metrics} = figuresOf(recording);
   const samples = thinSamples(all, maxSamplesPerDive);
   return {
     samples,
     measured: {
-      durationSec: Math.round(all[surfacingIndex(all)]?.[0] ?? 0),
+      durationSec: durationOf(all),
       maxDepthM: all.reduce((most, sample) => Math.max(most, sample[1]), 0),
       avgDepthM,
       minTempC: coldestC(all.filter(isSubmerged)) ?? coldestC(all),
@@ -111,6 +164,7 @@ export const measureDive = (
       gfHigh,
       metrics,
       sampleCount: samples.length,
+      droppedSamples,
       outlineM: outlineOf(all),
     },
   };

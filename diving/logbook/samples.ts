@@ -80,3 +80,18 @@ export const surfacingIndex = (samples: Sample[]): number => {
   }
   return samples.length - 1;
 };
+
+const sameDepthM = 0.05;
+
+/** The share of a reading's samples under water that another reading has too. */
+export const sharedSamples = (samples: Sample[], other: Sample[]): number => {
+  const depths = new Map(other.map(([tSec, depthM]) => [tSec, depthM]));
+  const telling = samples.some(isSubmerged)
+    ? samples.filter(isSubmerged)
+    : samples;
+  const shared = telling.filter(
+    ([tSec, depthM]) =>
+      Math.abs((depths.get(tSec) ?? Infinity) - depthM) <= sameDepthM,
+  );
+  return shared.length / Math.max(1, telling.length);
+};

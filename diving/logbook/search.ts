@@ -87,6 +87,8 @@ export const findDives = (
 const later = (a: string, b: string): number => (a > b ? -1 : Number(a < b));
 
 const byNewest = (a: Dive, b: Dive): number =>
-  later(a.startAt, b.startAt) || later(a.id, b.id);
+  later(a.startAt, b.startAt) ||
+  (b.deviceDiveIndex ?? 0) - (a.deviceDiveIndex ?? 0) ||
+  later(a.id, b.id);
 
 export const newestFirst = (dives: Dive[]): Dive[] => [...dives].sort(byNewest);

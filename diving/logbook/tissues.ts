@@ -85,14 +85,16 @@ export const helium = {
 };
 const compartments = 16;
 
+export const barPerMetreOf = (kgPerCubicMetre: number): number =>
+  (kgPerCubicMetre * 9.80665) / 1e5;
+
 export const pressures = {
   surfaceBar: 1.01325,
   vapourBar: 0.0627,
-  /** Water of 1,020 kg/m³. */
-  barPerMetre: (1020 * 9.80665) / 1e5,
+  barPerMetre: barPerMetreOf(1020),
 };
-const {surfaceBar, vapourBar, barPerMetre} = pressures;
-const nitrogenInAir = 0.79;
+const {surfaceBar, vapourBar} = pressures;
+const nitrogenAtSurfaceBar = (surfaceBar - vapourBar) * 0.79;
 
 /**
  * Schreiner's equation for one length of step, as four weights a compartment.
@@ -127,11 +129,9 @@ const weightsOf = (seconds: number): Float64Array => {
   return weights;
 };
 
-/** The inert gas in a diver who starts saturated on air. */
+/** The inert gas in a diver, who starts saturated on air or with what `from` holds. */
 export class Tissues {
-  private readonly n2 = new Float64Array(compartments).fill(
-    (surfaceBar - vapourBar) * nitrogenInAir,
-  );
+  private readonly n2 = new Float64Array(compartments).fill(nitrogenAtSurfaceBar);
   private readonly he = new Float64Array(compartments);
   /** What each may hold at the surface as nitrogen. With helium it may hold more. */
   private readonly leastLimits: Float64Array;
@@ -140,9 +140,16 @@ export class Tissues {
   private weights = weightsOf(1);
   /** The compartment last found over its limit, and so the first to ask. */
   private leading = 0;
+  /** The deepest ceiling at GF low so far, from which the factor rises to `gf`. */
+  private firstStopBar = surfaceBar;
 
   /** `gf` is the gradient factor for surfacing; 1 is the M-value. */
-  constructor(private readonly gf: number) {
+  constructor(private readonly gf: number, from?: Tissues) {
+    if (from) {
+      this.n2.set(from.n2);
+      this.he.set(from.he);
+      this.holdsHelium = from.holdsHelium;
+    }
     this.leastLimits = nitrogen.a.map(
       (a, i) =>
         surfaceBar + gf * (a + surfaceBar / nitrogen.b[i]! - surfaceBar),
@@ -150,11 +157,16 @@ export class Tissues {
   }
 
   copy(): Tissues {
-    const copy = new Tissues(this.gf);
-    copy.n2.set(this.n2);
-    copy.he.set(this.he);
-    copy.holdsHelium = this.holdsHelium;
+    const copy = new Tissues(this.gf, this);
+    copy.firstStopBar = this.firstStopBar;
     return copy;
+  }
+
+  /** Breathes air at the surface. */
+  rest(seconds: number): void {
+    if (seconds > 0) {
+      this.breathe(seconds, nitrogenAtSurfaceBar, 0, 0);
+    }
   }
 
   /** Breathes inert gas whose pressure rises steadily, of which `heShare` is helium. */
@@ -213,16 +225,33 @@ export class Tissues {
     return false;
   }
 
-  ceilingM(): number {
-    const {gf} = this;
-    let deepestBar = surfaceBar;
+  noteFirstStop(gfLow: number): void {
     for (let i = 0; i < compartments; i += 1) {
       const a = this.blend(nitrogen.a, helium.a, i);
       const b = this.blend(nitrogen.b, helium.b, i);
-      const heldBar = this.n2[i]! + this.he[i]!;
-      deepestBar = Math.max(deepestBar, (heldBar - a * gf) / (gf / b + 1 - gf));
+      const bar =
+        (this.n2[i]! + this.he[i]! - a * gfLow) / (gfLow / b + 1 - gfLow);
+      this.firstStopBar = Math.max(this.firstStopBar, bar);
     }
-    return (deepestBar - surfaceBar) / barPerMetre;
+  }
+
+  /** Baker's gradient factors: each limit runs straight from GF low at the first stop to `gf` at the surface. */
+  ceilingBar(gfLow: number): number {
+    this.noteFirstStop(gfLow);
+    const {gf, firstStopBar} = this;
+    let share = 0;
+    for (let i = 0; i < compartments; i += 1) {
+      const a = this.blend(nitrogen.a, helium.a, i);
+      const b = this.blend(nitrogen.b, helium.b, i);
+      const atSurface = surfaceBar + gf * (a + surfaceBar / b - surfaceBar);
+      const atFirstStop =
+        firstStopBar + gfLow * (a + firstStopBar / b - firstStopBar);
+      const excessBar = this.n2[i]! + this.he[i]! - atSurface;
+      if (excessBar > 0) {
+        share = Math.max(share, excessBar / (atFirstStop - atSurface));
+      }
+    }
+    return surfaceBar + share * (firstStopBar - surfaceBar);
   }
 
   private blend(ofN2: Float64Array, ofHe: Float64Array, i: number): number {

@@ -1,79 +1,89 @@
 import type {Dive} from '../../models';
+import {longestApart, overlaps, spanOf} from './spans';
 
 /** All that totals and achievements need of a dive. */
-export type Tallied = Pick<
+export type DiveSummary = Pick<
   Dive,
   'source' | 'deviceId' | 'startAt' | 'durationSec' | 'maxDepthM'
 >;
 
-type Span<Item> = {dive: Item; fromMs: number; toMs: number};
+/** Two entries of one dive: from two computers, or from one and typed by hand. */
+export const isSameDescent = (a: DiveSummary, b: DiveSummary): boolean =>
+  a.deviceId !== b.deviceId &&
+  a.source !== 'simulated' &&
+  b.source !== 'simulated' &&
+  overlaps(spanOf(a), spanOf(b));
 
-const sameDescent = (a: Span<Tallied>, b: Span<Tallied>): boolean =>
-  a.dive.deviceId !== b.dive.deviceId && a.fromMs < b.toMs && b.fromMs < a.toMs;
+/** Takes entries with no surface time between them, and keeps their order. */
+const withoutCopies = <Item extends DiveSummary>(run: Item[]): Item[] => {
+  if (run.every(dive => dive.deviceId === run[0]?.deviceId)) {
+    return run;
+  }
+  const deepestFirst = run
+    .map(dive => ({dive, ...spanOf(dive)}))
+    .sort((a, b) => b.dive.maxDepthM - a.dive.maxDepthM);
+  const kept = longestApart(deepestFirst, (a, b) =>
+    isSameDescent(a.dive, b.dive),
+  ).map(({dive}) => dive);
+  return run.filter(dive => kept.includes(dive));
+};
 
-/** Groups spans, given oldest first, into runs with no surface time between them. */
-const runsOf = <Item>(spans: Span<Item>[]): Span<Item>[][] => {
-  const runs: Span<Item>[][] = [];
+/** Dives with one start come in the reverse of the order given, as the list is newest first. */
+const oldestFirst = <Item extends DiveSummary>(dives: Item[]): Item[] => {
+  const reversed = [...dives].reverse();
+  for (let i = 1; i < reversed.length; i += 1) {
+    if (reversed[i]!.startAt < reversed[i - 1]!.startAt) {
+      return reversed.sort((a, b) => spanOf(a).fromMs - spanOf(b).fromMs);
+    }
+  }
+  return reversed;
+};
+
+/** The dives that count, oldest first: no practice dives, and only the longer entry of one dive. */
+export const countedDives = <Item extends DiveSummary>(
+  dives: Item[],
+): Item[] => {
+  const counted: Item[] = [];
+  let runFrom = 0;
   let untilMs = -Infinity;
-  for (const span of spans) {
-    if (span.fromMs >= untilMs) {
-      runs.push([]);
+  const endRun = (): void => {
+    if (counted.length - runFrom > 1) {
+      counted.push(...withoutCopies(counted.splice(runFrom)));
     }
-    runs[runs.length - 1]?.push(span);
-    untilMs = Math.max(untilMs, span.toMs);
-  }
-  return runs;
-};
-
-const shorterCopies = <Item extends Tallied>(run: Span<Item>[]): Item[] => {
-  if (run.every(span => span.dive.deviceId === run[0]?.dive.deviceId)) {
-    return [];
-  }
-  const kept: Span<Item>[] = [];
-  const copies: Item[] = [];
-  const longestFirst = run.sort(
-    ({dive: a}, {dive: b}) =>
-      b.durationSec - a.durationSec || b.maxDepthM - a.maxDepthM,
-  );
-  for (const span of longestFirst) {
-    if (kept.some(other => sameDescent(other, span))) {
-      copies.push(span.dive);
-    } else {
-      kept.push(span);
+    runFrom = counted.length;
+  };
+  const sorted = oldestFirst(dives);
+  for (let i = 0; i < sorted.length; i += 1) {
+    const dive = sorted[i]!;
+    if (dive.source !== 'simulated') {
+      const {fromMs, toMs} = spanOf(dive);
+      if (fromMs >= untilMs) {
+        endRun();
+      }
+      counted.push(dive);
+      untilMs = toMs > untilMs ? toMs : untilMs;
     }
   }
-  return copies;
-};
-
-/**
- * The dives that count, oldest first: no practice dives, and only the longer
- * record of a dive that two computers logged.
- */
-export const countedDives = <Item extends Tallied>(dives: Item[]): Item[] => {
-  const spans = dives
-    .filter(dive => dive.source !== 'simulated')
-    .map(dive => {
-      const fromMs = Date.parse(`${dive.startAt}Z`);
-      return {dive, fromMs, toMs: fromMs + dive.durationSec * 1000};
-    })
-    .sort((a, b) => a.fromMs - b.fromMs);
-  const recorded = spans.filter(span => span.dive.deviceId !== null);
-  const copies = new Set(runsOf(recorded).flatMap(shorterCopies));
-  return spans.map(span => span.dive).filter(dive => !copies.has(dive));
+  endRun();
+  return counted;
 };
 
 export type Totals = {dives: number; bottomSec: number; deepestM: number};
 
 const noTotals: Totals = {dives: 0, bottomSec: 0, deepestM: 0};
 
-const plusDive = (totals: Totals, dive: Tallied): Totals => ({
+const plusDive = (totals: Totals, dive: DiveSummary): Totals => ({
   dives: totals.dives + 1,
   bottomSec: totals.bottomSec + dive.durationSec,
   deepestM: Math.max(totals.deepestM, dive.maxDepthM),
 });
 
-export const diveTotals = (dives: Tallied[]): Totals =>
-  countedDives(dives).reduce(plusDive, noTotals);
+/** For dives that `countedDives` gave. */
+export const sumDives = (counted: DiveSummary[]): Totals =>
+  counted.reduce(plusDive, noTotals);
+
+export const diveTotals = (dives: DiveSummary[]): Totals =>
+  sumDives(countedDives(dives));
 
 export const achievementCodes = [
   'firstDive',
@@ -99,7 +109,7 @@ const isEarned: Record<AchievementCode, (totals: Totals) => boolean> = {
 /** `unlockedAt` is the start of the dive that earned it. */
 export type Achievement = {code: AchievementCode; unlockedAt: string};
 
-export const unlockedAchievements = (dives: Tallied[]): Achievement[] => {
+export const unlockedAchievements = (dives: DiveSummary[]): Achievement[] => {
   const unlocked = new Map<AchievementCode, string>();
   let totals = noTotals;
   for (const dive of countedDives(dives)) {
@@ -114,7 +124,7 @@ export const unlockedAchievements = (dives: Tallied[]): Achievement[] => {
 };
 
 /** Counts by month, keyed as 2026-05. */
-export const divesPerMonth = (dives: Tallied[]): Record<string, number> => {
+export const divesPerMonth = (dives: DiveSummary[]): Record<string, number> => {
   const counts: Record<string, number> = {};
   for (const {startAt} of countedDives(dives)) {
     const month = startAt.slice(0, 7);

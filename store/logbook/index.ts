@@ -1,5 +1,12 @@
+export * from './diveReport';
 export * from './dives';
 export * from './guestDives';
-export * from './importDives';
+export * from './import/importDives';
+export {listRefusedDives} from './import/refusedDives';
 export * from './selectors';
-export {importDismissed, importSteps, type DiveImport} from './slice';
+export {
+  importDismissed,
+  importSteps,
+  type DiveImport,
+  type DiveRefusal,
+} from './slice';

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {
   countedDives,
   divesPerMonth,
-  diveTotals,
+  sumDives,
   unlockedAchievements,
 } from '../../diving';
 import type {Dive} from '../../models';
@@ -15,23 +15,36 @@ export const selectOwnDive = (
   id: string | undefined,
 ): Dive | undefined => (id ? state.records.byKind.dive[id] : undefined);
 
-const noNumbers = new Map<string, number>();
-
-const selectNumbering = createSelector(
+const selectCounted = createSelector(
   selectDivesNewestFirst,
-  dives => new Map(countedDives(dives).map((dive, i) => [dive.id, i + 1])),
+  countedDives<Dive>,
 );
 
-/** Counted from the oldest, so unknown until every dive has been read. */
-export const selectDiveNumbers = (state: RootState): Map<string, number> =>
-  state.records.complete ? selectNumbering(state) : noNumbers;
+const selectNumbering = createSelector(selectCounted, dives => {
+  const numbers = new Map<string, number>();
+  for (let i = 0; i < dives.length; i += 1) {
+    numbers.set(dives[i]!.id, i + 1);
+  }
+  return numbers;
+});
 
-export const selectProgress = createSelector(selectDivesNewestFirst, dives => ({
-  totals: diveTotals(dives),
-  perMonth: divesPerMonth(dives),
-  achievements: unlockedAchievements(dives),
-  hasPractice: dives.some(dive => dive.source === 'simulated'),
-}));
+/** Counted from the oldest, so null until every dive has been read. */
+export const selectDiveNumbers = (
+  state: RootState,
+): Map<string, number> | null =>
+  state.records.complete ? selectNumbering(state) : null;
+
+export const selectDiveTotals = createSelector(selectCounted, sumDives);
+
+export const selectProgress = createSelector(
+  [selectDivesNewestFirst, selectDiveTotals],
+  (dives, totals) => ({
+    totals,
+    perMonth: divesPerMonth(dives),
+    achievements: unlockedAchievements(dives),
+    hasPractice: dives.some(dive => dive.source === 'simulated'),
+  }),
+);
 
 export const selectDiveImport = (
   state: RootState,

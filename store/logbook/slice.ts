@@ -5,30 +5,36 @@ import type {FailureCode} from '../../models';
 export const importSteps = ['connect', 'transfer', 'verify'] as const;
 export type ImportStep = (typeof importSteps)[number];
 
-export type RejectedDive = {
+export type DiveRefusal = {
   index: number | null;
   startAt: string | null;
-  fault: DiveFault;
+  /** Only format 1 refused a dive for its gases. */
+  fault: DiveFault | 'gases';
 };
 
 /** A sync of one computer, while it runs and after. */
 export type DiveImport = {
   step: ImportStep;
   outcome: 'done' | FailureCode | null;
-  /** Null when the computer doesn't say how many dives are new. */
+  /** Null until a dive has come, and when the computer doesn't name its newest. */
   expected: number | null;
   received: number;
+  /** In the reading that is under way. */
+  checked: number;
   added: number;
   /** By the key under which each is kept. */
-  rejected: Record<string, RejectedDive>;
+  rejected: Record<string, DiveRefusal>;
+  /** The computer was on a dive, so its last entry was left for later. */
+  running: boolean;
 };
 
-type Stored = {
+type Advance = {
   deviceId: string;
-  received: number;
   added: number;
-  /** Null withdraws a rejection, when a second reading was sound. */
-  rejected: Record<string, RejectedDive | null>;
+  received?: number;
+  remaining?: number | null;
+  checked?: number;
+  refused?: (DiveRefusal & {key: string})[];
 };
 
 type Change = Partial<DiveImport> & {deviceId: string};
@@ -43,27 +49,29 @@ export const logbookSlice = createSlice({
         outcome: null,
         expected: null,
         received: 0,
+        checked: 0,
         added: 0,
         rejected: {},
+        running: false,
       };
     },
     importChanged: ({imports}, {payload}: PayloadAction<Change>) => {
       const {deviceId, ...change} = payload;
       Object.assign(imports[deviceId] ?? {}, change);
     },
-    divesStored: ({imports}, {payload}: PayloadAction<Stored>) => {
-      const running = imports[payload.deviceId];
-      if (!running) {
+    importAdvanced: ({imports}, {payload}: PayloadAction<Advance>) => {
+      const state = imports[payload.deviceId];
+      if (!state) {
         return;
       }
-      running.received += payload.received;
-      running.added += payload.added;
-      for (const [key, dive] of Object.entries(payload.rejected)) {
-        if (dive) {
-          running.rejected[key] = dive;
-        } else {
-          delete running.rejected[key];
-        }
+      state.added += payload.added;
+      state.received += payload.received ?? 0;
+      state.checked += payload.checked ?? 0;
+      if (typeof payload.remaining === 'number') {
+        state.expected = state.received + payload.remaining;
+      }
+      for (const dive of payload.refused ?? []) {
+        state.rejected[dive.key] = dive;
       }
     },
     /** Ends that computer's sync, and forgets its result. */
@@ -73,5 +81,5 @@ export const logbookSlice = createSlice({
   },
 });
 
-export const {importStarted, importChanged, divesStored, importDismissed} =
+export const {importStarted, importChanged, importAdvanced, importDismissed} =
   logbookSlice.actions;

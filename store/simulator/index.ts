@@ -1,18 +1,26 @@
 import moment from 'moment';
 import {call} from 'typed-redux-saga';
-import {blankDive, clockFormat, measureDive} from '../../diving';
+import {
+  blankDive,
+  clockFormat,
+  localDay,
+  measureDive,
+  planWrite,
+} from '../../diving';
 import {
   Failure,
   type DeviceLink,
+  type PushableProfile,
   type Reading,
   type Recording,
   type SettingValues,
 } from '../../models';
-import {newId} from '../../protocol';
+import {derivedId} from '../../protocol';
 import {openDeviceClient} from '../../protocol/deviceClient';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
-import {transact} from '../records/accountContext';
+import {checksum} from '../logbook/import/readLog';
+import {getAccount, transact} from '../records/accountContext';
 import {samplesKey} from '../records/slice';
 
 /** One of the Simulator's computers. Only the open Simulator holds it. */
@@ -57,20 +65,75 @@ export const setUpPracticeComputer = command(
     call(writeAndRead, computer, values),
 );
 
-/** The only way from the Simulator into the logbook. Returns the dive's id. */
+/** What a push of the profile would write, or null if a check blocks it. */
+const planProfile = (
+  profile: PushableProfile,
+  {model, values}: Reading,
+): {values: SettingValues; partial: boolean} | null => {
+  const setup = {values, plannedDepthM: null, held: null};
+  const {blocks, intent} = planWrite({kind: 'profile', profile}, model, setup);
+  return blocks.length > 0
+    ? null
+    : {values: intent.sent.values, partial: Boolean(intent.sent.held?.partial)};
+};
+
+type ProfileTrial = {profile: PushableProfile; computers: PracticeComputer[]};
+
+/**
+ * Writes the profile to the computer that suits it best: one that takes all of
+ * it, and a rebreather for a diluent. Fails as `recordInvalid` when none takes it.
+ */
+export const loadPracticeProfile = command(
+  'simulator/loadProfile',
+  ({profile, computers}: ProfileTrial) =>
+    call(async () => {
+      const wantsLoop = profile.gases.some(gas => gas.role === 'diluent');
+      const trials = computers.flatMap(computer => {
+        const plan = planProfile(profile, computer.reading);
+        const misfit = (computer.reading.model === 'rebreather') !== wantsLoop;
+        return plan
+          ? {...plan, computer, rank: 2 * Number(plan.partial) + Number(misfit)}
+          : [];
+      });
+      for (const trial of trials.sort((a, b) => a.rank - b.rank)) {
+        const computer = await writeAndRead(trial.computer, trial.values).catch(
+          () => null,
+        );
+        if (computer) {
+          return {computer, partial: trial.partial};
+        }
+      }
+      throw new Failure('recordInvalid');
+    }),
+);
+
+/**
+ * The only way from the Simulator into the logbook. Returns the dive's id, which
+ * is the same when the same dive is saved again that day.
+ */
 export const savePracticeDive = command(
   'simulator/save',
-  (recording: Recording) =>
-    transact(async transaction => {
-      const {measured, samples} = measureDive(recording);
-      const {id} = await transaction.save('dive', {
-        ...blankDive,
-        ...measured,
-        id: newId(),
-        source: 'simulated',
-        startAt: moment().format(clockFormat),
-      });
-      transaction.setValue(samplesKey(id), samples);
+  function* (recording: Recording) {
+    const {ownerId} = yield* getAccount();
+    const sum = checksum(JSON.stringify(recording));
+    return yield* transact(async transaction => {
+      let id = derivedId('practice', ownerId, localDay(), sum);
+      // A deleted dive's id can't be used again.
+      while ((await transaction.get('dive', id))?.record === null) {
+        id = derivedId(id);
+      }
+      if (!(await transaction.get('dive', id))) {
+        const {measured, samples} = measureDive(recording);
+        await transaction.save('dive', {
+          ...blankDive,
+          ...measured,
+          id,
+          source: 'simulated',
+          startAt: moment().format(clockFormat),
+        });
+        transaction.setValue(samplesKey(id), samples);
+      }
       return id;
-    }),
+    });
+  },
 );

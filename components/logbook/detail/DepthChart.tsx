@@ -39,14 +39,14 @@ import {margin, plotDive, type Plot} from './chartPlot';
 
 const textProps = {fontFamily: chartFont, fontSize: 11};
 
-type DrawingProps = {plot: Plot; width: number; height: number};
+type DrawingProps = {plot: Plot; height: number};
 
-const Grid = ({plot, width, height}: DrawingProps): ReactElement => {
+const Grid = ({plot, height}: DrawingProps): ReactElement => {
   const format = useFormat();
-  const {muted, outline} = usePalette();
+  const {muted, outline, danger} = usePalette();
   const line = {stroke: outline, strokeOpacity: 0.4, strokeWidth: 0.7};
   const label = {...textProps, fill: muted};
-  const right = width - margin.right;
+  const {right} = plot;
   const floor = height - margin.bottom;
   return (
     <G>
@@ -58,6 +58,14 @@ const Grid = ({plot, width, height}: DrawingProps): ReactElement => {
           <Line {...line} x1={margin.left} x2={right} y1={at} y2={at} />
           <Text {...label} x={margin.left - 5} y={at + 4} textAnchor="end">
             {value}
+          </Text>
+        </Fragment>
+      ))}
+      {plot.temperatureTicks.map(({at, value}) => (
+        <Fragment key={value}>
+          <Line stroke={danger} x1={right} x2={right + 3} y1={at} y2={at} />
+          <Text {...textProps} fill={danger} x={right + 5} y={at + 4}>
+            {format.temperature(value)}
           </Text>
         </Fragment>
       ))}
@@ -76,7 +84,7 @@ const Grid = ({plot, width, height}: DrawingProps): ReactElement => {
   );
 };
 
-const Drawing = memo(({plot, width, height}: DrawingProps): ReactElement => {
+const Drawing = memo(({plot, height}: DrawingProps): ReactElement => {
   const palette = usePalette();
   const dark = useColorScheme() === 'dark';
   const water = `water${useId().replace(/\W/g, '')}`;
@@ -100,14 +108,14 @@ const Drawing = memo(({plot, width, height}: DrawingProps): ReactElement => {
         points={[
           surface(margin.left),
           ...plot.depthPoints,
-          surface(width - margin.right),
+          surface(plot.right),
         ].join(' ')}
         fill={`url(#${water})`}
         fillOpacity={dark ? 0.25 : 1}
         stroke={dark ? palette.chartDeep : palette.chartOutline}
         strokeLinejoin="round"
       />
-      <Grid plot={plot} width={width} height={height} />
+      <Grid plot={plot} height={height} />
       {plot.waterC && (
         <Polyline
           testID="temperature-line"
@@ -219,7 +227,7 @@ export const DepthChart = ({
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
       <View accessible role="img" aria-label={spoken} style={{height}}>
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          <Drawing plot={plot} width={width} height={height} />
+          <Drawing plot={plot} height={height} />
           {diver && (
             <Circle
               cx={plot.x(diver.tSec)}

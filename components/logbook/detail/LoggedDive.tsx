@@ -7,6 +7,7 @@ import {
   removeDive,
   selectDiveNumbers,
   selectOwnDive,
+  selectPrivacyPending,
   selectRecordsComplete,
   selectUser,
   useAppSelector,
@@ -14,14 +15,13 @@ import {
   usePlacesQuery,
 } from '../../../store';
 import {layout} from '../../../stylesheets';
-import {minutesText, shown, useFormat} from '../../format';
+import {useFormat} from '../../format';
 import {
   AppText,
+  Banner,
   Button,
   DeleteButton,
   EmptyState,
-  FailureBanner,
-  Figures,
   Icon,
   IconButton,
   LabelledRow,
@@ -34,9 +34,7 @@ import {
 import {useDegrees} from '../../map/useDegrees';
 import type {ScreenProps} from '../../navigation/routes';
 import {PhotoStrip} from '../../photos';
-import {useDiveSamples} from '../useDiveSamples';
-import {DepthChart} from './DepthChart';
-import {Metrics} from './Metrics';
+import {Measurements} from './Measurements';
 
 type PartProps = {dive: Dive};
 
@@ -60,22 +58,6 @@ const Heading = ({dive}: PartProps): ReactElement => {
         </AppText>
       </Panel>
     </View>
-  );
-};
-
-const Chart = ({dive}: PartProps): ReactElement => {
-  const samples = useDiveSamples(dive);
-  if (!samples) {
-    return (
-      <View style={styles.chartRoom}>
-        <Loading />
-      </View>
-    );
-  }
-  return samples.ok ? (
-    <DepthChart samples={samples.value} gases={dive.gases} />
-  ) : (
-    <FailureBanner failure={samples.failure} />
   );
 };
 
@@ -158,12 +140,14 @@ export const LoggedDive = ({
   navigation,
 }: ScreenProps<'LoggedDive'>): ReactElement => {
   const {t} = useTranslation();
-  const format = useFormat();
   const {diveId} = route.params;
   const dive = useAppSelector(state => selectOwnDive(state, diveId));
-  const number = useAppSelector(state => selectDiveNumbers(state).get(diveId));
+  const number = useAppSelector(state => selectDiveNumbers(state)?.get(diveId));
   const complete = useAppSelector(selectRecordsComplete);
   const signedIn = useAppSelector(state => selectUser(state) !== null);
+  const privacyPending = useAppSelector(state =>
+    selectPrivacyPending(state, diveId),
+  );
   const removal = useCommand(removeDive);
   const exists = dive !== undefined;
 
@@ -195,21 +179,6 @@ export const LoggedDive = ({
       </Page>
     );
   }
-  const figures = [
-    {label: t('logbook.fields.maxDepth'), value: format.depth(dive.maxDepthM)},
-    {
-      label: t('logbook.fields.duration'),
-      value: minutesText(format, dive.durationSec),
-    },
-    {
-      label: t('logbook.fields.temperature'),
-      value: shown(dive.minTempC, format.temperature),
-    },
-    {
-      label: t('logbook.fields.visibility'),
-      value: shown(dive.visibilityM, format.depth),
-    },
-  ];
   return (
     <Page
       footer={
@@ -223,9 +192,10 @@ export const LoggedDive = ({
         )
       }>
       <Heading dive={dive} />
-      {dive.sampleCount > 0 && <Chart dive={dive} />}
-      <Figures figures={figures} />
-      <Metrics dive={dive} />
+      {privacyPending && (
+        <Banner tone="caution" text={t('logbook.detail.privacyPending')} />
+      )}
+      <Measurements key={diveId} dive={dive} />
       {dive.gases.length > 0 && <Gases dive={dive} />}
       <Details dive={dive} />
       <DeleteButton
@@ -243,6 +213,6 @@ export const LoggedDive = ({
 const styles = StyleSheet.create({
   title: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 4},
   date: {gap: 0, alignItems: 'center', paddingVertical: 8},
-  chartRoom: {height: 250, justifyContent: 'center'},
+
   gas: {flexGrow: 1, flexBasis: 140},
 });

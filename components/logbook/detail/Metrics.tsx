@@ -1,25 +1,51 @@
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {defaultGfHigh} from '../../../diving';
+import {defaultGfHigh, metricLimits, pastLimits} from '../../../diving';
 import type {Dive} from '../../../models';
-import {percentText, shown, useFormat} from '../../format';
-import {AppText, Figures, Note, Section} from '../../generic';
+import type {DiveReport} from '../../../store';
+import {
+  percentText,
+  shown,
+  totalTimeText,
+  useFormat,
+  type Format,
+} from '../../format';
+import {AppText, Figures, Note, Section, type Figure} from '../../generic';
 
-export const Metrics = ({dive}: {dive: Dive}): ReactElement => {
+const metricTexts = (t: TFunction, format: Format) => ({
+  maxAscentMpm: (rate: number) =>
+    t('logbook.detail.perMinute', {distance: format.depth(rate)}),
+  ppo2Max: format.bar,
+  cnsPct: (value: number) => percentText(format, value),
+  gfEnd: (value: number) => percentText(format, value),
+});
+
+/** What the figures rest on, or why there are none. */
+const basisText = (t: TFunction, dive: Dive): string => {
+  if (dive.metrics.decoSec !== null) {
+    return dive.gfHigh === undefined
+      ? t('logbook.detail.basisAssumed', {gfHigh: defaultGfHigh})
+      : t('logbook.detail.basis', {gfHigh: dive.gfHigh});
+  }
+  const lacking = dive.gases.length > 0 ? 'noPpo2' : 'noGases';
+  return t(`logbook.detail.${dive.sampleCount > 0 ? lacking : 'noSamples'}`);
+};
+
+export const Metrics = ({report}: {report: DiveReport}): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
+  const {dive, surfaceIntervalSec, carriedOver, incomplete} = report;
   const {maxAscentMpm, decoSec, ppo2Min, ppo2Max, cnsPct, gfEnd} = dive.metrics;
-  const percent = (value: number): string => percentText(format, value);
-  const figures = [
+  const texts = metricTexts(t, format);
+  const figures: Figure[] = [
     {
       label: t('logbook.detail.avgDepth'),
       value: shown(dive.avgDepthM, format.depth),
     },
     {
       label: t('logbook.detail.ascent'),
-      value: shown(maxAscentMpm, rate =>
-        t('logbook.detail.perMinute', {distance: format.depth(rate)}),
-      ),
+      value: shown(maxAscentMpm, texts.maxAscentMpm),
     },
     {
       label: t('logbook.detail.deco'),
@@ -36,22 +62,44 @@ export const Metrics = ({dive}: {dive: Dive}): ReactElement => {
           `${format.number(ppo2Min ?? most, 2, 2)} / ${format.number(most, 2, 2)}\u00a0${format.unit('bar')}`,
       ),
     },
-    {label: t('logbook.detail.cns'), value: shown(cnsPct, percent)},
-    {label: t('logbook.detail.gfEnd'), value: shown(gfEnd, percent)},
+    {label: t('logbook.detail.cns'), value: shown(cnsPct, texts.cnsPct)},
+    {label: t('logbook.detail.gfEnd'), value: shown(gfEnd, texts.gfEnd)},
   ];
+  if (surfaceIntervalSec !== null) {
+    figures.push({
+      label: t('logbook.detail.surfaceInterval'),
+      value: totalTimeText(t, format, surfaceIntervalSec),
+    });
+  }
+  const computed = decoSec !== null;
   return (
     <Section title={t('logbook.detail.metrics')}>
       <Figures figures={figures} />
-      {decoSec !== null && dive.gases.length === 0 && (
+      {pastLimits(dive.metrics).map(name => (
+        <Note
+          key={name}
+          tone="danger"
+          text={t(`logbook.detail.pastLimit.${name}`, {
+            limit: texts[name](metricLimits[name]),
+          })}
+        />
+      ))}
+      {computed && dive.gases.length === 0 && (
         <Note tone="caution" text={t('logbook.detail.estimate')} />
       )}
-      <AppText kind="small">
-        {decoSec !== null
-          ? t('logbook.detail.basis', {gfHigh: dive.gfHigh ?? defaultGfHigh})
-          : t(
-              `logbook.detail.${dive.sampleCount > 0 ? 'noGases' : 'noSamples'}`,
-            )}
-      </AppText>
+      {computed && incomplete && (
+        <Note tone="caution" text={t('logbook.detail.earlierLeftOut')} />
+      )}
+      {Boolean(dive.droppedSamples) && (
+        <Note
+          tone="info"
+          text={t('logbook.detail.dropped', {count: dive.droppedSamples})}
+        />
+      )}
+      {computed && carriedOver && (
+        <AppText kind="small">{t('logbook.detail.carriedOver')}</AppText>
+      )}
+      <AppText kind="small">{basisText(t, dive)}</AppText>
     </Section>
   );
 };

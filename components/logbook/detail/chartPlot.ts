@@ -3,6 +3,9 @@ import type {Sample, Units} from '../../../models';
 
 export const margin = {left: 30, right: 10, top: 18, bottom: 20} as const;
 
+const temperatureScaleWidth = 46;
+const labelHeight = 12;
+
 type Tick = {at: number; value: number};
 
 export type Plot = {
@@ -14,6 +17,10 @@ export type Plot = {
   depthPoints: string[];
   temperaturePoints: string[];
   waterC: {low: number; high: number} | null;
+  /** The warmest and the coldest, where they lie far enough apart. */
+  temperatureTicks: Tick[];
+  /** Where the plot ends and the temperature scale begins. */
+  right: number;
   switches: {gas: number; tSec: number; depthM: number}[];
 };
 
@@ -38,7 +45,9 @@ export const plotDive = (
   width: number,
   height: number,
 ): Plot => {
-  const across = Math.max(20, width - margin.left - margin.right);
+  const hasTemperature = all.some(sample => sample[2] !== null);
+  const right = width - (hasTemperature ? temperatureScaleWidth : margin.right);
+  const across = Math.max(20, right - margin.left);
   const down = height - margin.top - margin.bottom;
   const samples = thinSamples(all, Math.floor(across));
   const endSec = Math.max(1, samples[samples.length - 1]?.[0] ?? 0);
@@ -81,7 +90,11 @@ export const plotDive = (
     temperaturePoints: temperatures.map(
       ([tSec, tempC]) => `${x(tSec)},${temperatureY(tempC)}`,
     ),
-    waterC: temperatures.length > 0 ? {low, high} : null,
+    waterC: hasTemperature ? {low, high} : null,
+    temperatureTicks: (hasTemperature ? [low, high] : [])
+      .map(value => ({value, at: temperatureY(value)}))
+      .filter(({at}, i) => i === 0 || temperatureY(low) - at >= labelHeight),
+    right,
     switches: samples.flatMap(sample => {
       const gas = switchOf(sample);
       return gas === undefined ? [] : {gas, tSec: sample[0], depthM: sample[1]};

@@ -52,6 +52,7 @@ export const DiveEditor = ({
       onSubmit={async submitted => {
         const result = await save.run({
           diveId,
+          opened: saved,
           changes: diveChanges(submitted, !saved),
         });
         if (result.ok) {

@@ -38,7 +38,7 @@ const SiteMap = ({position, onChoose, onClose}: MapProps): ReactElement => {
   );
 };
 
-/** The site is typed, or picked on the map: anywhere, or one of the community's spots. */
+/** The site is typed, or picked on the map: anywhere, or one of the community's spots, which stays linked until it is removed. */
 export const SiteFields = ({form}: DiveFormProps): ReactElement => {
   const {t} = useTranslation();
   const positionText = useDegrees().position;
@@ -46,10 +46,11 @@ export const SiteFields = ({form}: DiveFormProps): ReactElement => {
   const name = useTextField(form, 'siteName');
   const position = useField(form, 'sitePosition');
   const spotId = useField(form, 'siteId');
+  const spotName = useSpotPins().find(pin => pin.id === spotId.value)?.title;
   const choose = (chosen: Coordinates | null, spot?: Pin): void => {
     position.onChange(chosen);
-    spotId.onChange(spot?.id ?? null);
     if (spot) {
+      spotId.onChange(spot.id);
       name.onChangeText(spot.title);
     }
   };
@@ -60,12 +61,21 @@ export const SiteFields = ({form}: DiveFormProps): ReactElement => {
         autoCapitalize="words"
 
         {...name}
-        onChangeText={typed => {
-          name.onChangeText(typed);
-          // Under another name it is no longer the community's spot.
-          spotId.onChange(null);
-        }}
       />
+      {spotId.value && (
+        <View style={layout.row}>
+          <AppText style={layout.fill}>
+            {spotName
+              ? t('logbook.editor.linkedTo', {spot: spotName})
+              : t('logbook.editor.linked')}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('logbook.editor.unlink')}
+            onPress={() => spotId.onChange(null)}
+          />
+        </View>
+      )}
       {position.value && (
         <View style={layout.row}>
           <AppText style={layout.fill}>{positionText(position.value)}</AppText>

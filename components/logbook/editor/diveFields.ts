@@ -61,8 +61,10 @@ const temperatureCodec = (codecs: Codecs, units: Units): Codec<number> =>
 const timeCodec = (t: TFunction): Codec<string> => ({
   show: time => time.slice(0, 5),
   read: text => {
-    const time = readTime(text.trim() || '0');
-    return time ? {value: `${time}:00`} : {error: t('dateField.notTime')};
+    const time = readTime(text);
+    return time
+      ? {value: `${time}:00`}
+      : {error: t(`dateField.${text.trim() ? 'notTime' : 'noTime'}`)};
   },
   input: {
     keyboardType: dateKeyboard,

@@ -18,6 +18,7 @@ export const logbook = {
     future: 'Dieses Datum liegt in der Zukunft.',
     tooEarly: 'Das früheste Jahr ist {{year}}.',
     notTime: 'Das ist keine Uhrzeit. Schreibe sie so: 14:30.',
+    noTime: 'Gib die Uhrzeit ein, zum Beispiel 14:30.',
   },
   logbook: {
     practice: 'Übung',
@@ -108,6 +109,9 @@ export const logbook = {
       species: 'Art',
       rig: 'Kameraausrüstung',
       photoField: 'Foto {{number}}: {{field}}',
+      linkedTo: 'Mit dem Spot „{{spot}}“ verknüpft',
+      linked: 'Mit einem Spot der Community verknüpft',
+      unlink: 'Verknüpfung mit dem Spot entfernen',
     },
     detail: {
       title: 'Tauchgang',
@@ -122,12 +126,11 @@ export const logbook = {
       ppo2: 'ppO₂ min. / max.',
       cns: 'CNS',
       gfEnd: 'GF am Ende',
-      basis:
-        'Nur für diesen Tauchgang, ohne vorherige Tauchgänge. Bühlmann ZHL-16C, GF High {{gfHigh}}.',
+      basis: 'Bühlmann ZHL-16C, mit dem GF High des Computers ({{gfHigh}}).',
       estimate:
         'Eine Schätzung: Der Computer hat keine Gase gesendet, daher zählt alles Inertgas als Stickstoff.',
       noGases:
-        'Der Computer hat weder Gas noch ppO₂ gesendet. Bearbeite den Tauchgang und trage sein Gas ein, um die übrigen Kennwerte zu sehen.',
+        'Der Computer hat weder ein gültiges Gas noch einen ppO₂ gesendet. Bearbeite den Tauchgang und ergänze sein Gas, um die übrigen Kennwerte zu sehen.',
       noSamples:
         'Ein manueller Tauchgang hat keine Tiefenmesswerte, daher auch kein Diagramm und keine Kennwerte.',
       share: 'In der Community teilen',
@@ -135,12 +138,36 @@ export const logbook = {
       deleteTitle: 'Diesen Tauchgang löschen?',
       deleteText:
         'Seine Messwerte und Fotos werden mitgelöscht. Auch ein Abruf vom Computer bringt ihn nicht zurück.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. Der Computer hat kein GF High gesendet, daher wird {{gfHigh}} angenommen.',
+      carriedOver:
+        'Dekozeit, CNS und GF am Ende berücksichtigen die Tauchgänge der 48 Stunden davor.',
+      earlierLeftOut:
+        'Ein früherer Tauchgang hat keine Messwerte oder Gasdaten und zählt nicht mit, daher sind die wahren Werte höher.',
+      surfaceInterval: 'Oberflächenpause',
+      noPpo2:
+        'Der Rebreather hat keinen ppO₂ aufgezeichnet, daher sind die übrigen Kennwerte unbekannt.',
+      dropped_one: '{{count}} fehlerhafter Messwert wurde ausgelassen.',
+      dropped_other: '{{count}} fehlerhafte Messwerte wurden ausgelassen.',
+      pastLimit: {
+        maxAscentMpm: 'Der Aufstieg war schneller als {{limit}}.',
+        ppo2Max: 'Der ppO₂ lag über {{limit}}.',
+        cnsPct: 'Der CNS-Wert liegt über {{limit}}.',
+        gfEnd:
+          'Der GF am Ende liegt über {{limit}}: jenseits der Grenze des Modells fürs Auftauchen.',
+      },
+      overlaps:
+        'Dieser Tauchgang überschneidet sich mit dem Eintrag vom {{start}}. Im Fortschritt zählt nur der längere.',
+      privacyPending:
+        'Die neue Sichtbarkeit hat den Server noch nicht erreicht. Bis dahin können andere diesen Tauchgang noch sehen.',
     },
     chart: {
       spoken: 'Tiefendiagramm: {{duration}}, bis auf {{depth}}',
       temperature: 'Temperatur: {{low}} bis {{high}}',
       switch: 'Wechsel auf {{gas}} bei {{time}}, {{depth}}',
     },
+    syncComputer: 'Vom Computer abrufen',
+    overlapped: 'Doppelt erfasst',
   },
   diveImport: {
     title: 'Tauchgänge abrufen',
@@ -177,7 +204,12 @@ export const logbook = {
       depth: 'Er hat eine unmögliche Tiefe.',
       tooLong: 'Er dauert länger als 48 Stunden.',
       gases: 'Er hat ein unmögliches oder unbekanntes Gas.',
+      tooLarge: 'Er ist größer als 8 MB.',
     },
+    checked: 'Erneut gelesene Tauchgänge: {{checked}}',
+    running:
+      'Der Computer ist noch im Tauchgang, daher wurde sein letzter Eintrag ausgelassen. Rufe ihn ab, sobald der Tauchgang beendet ist.',
+    readAgain: 'Erneut lesen',
   },
   progress: {
     title: 'Fortschritt',
@@ -254,6 +286,8 @@ export const logbook = {
       ceiling: 'Flacher als das Ceiling',
       cns: 'CNS hoch',
     },
+    profileRefused:
+      'Kein virtueller Computer nimmt „{{name}}“ an. Korrigiere das Profil und versuche es erneut.',
   },
   gear: {
     add: 'Ausrüstung hinzufügen',
@@ -299,5 +333,7 @@ export const logbook = {
     delete: 'Ausrüstung löschen',
     deleteTitle: 'Dieses Teil löschen?',
     deleteText: 'Es wird samt Wartungsdaten aus deiner Ausrüstung entfernt.',
+    serviceBeforePurchase:
+      'Die letzte Wartung liegt vor dem Kauf. Lass bei gebraucht gekaufter Ausrüstung das Kaufdatum leer.',
   },
 } as const;

@@ -18,6 +18,7 @@ export const logbook = {
     future: 'That date is in the future.',
     tooEarly: 'The earliest year is {{year}}.',
     notTime: 'That is not a time of day. Write it like 14:30.',
+    noTime: 'Enter the time, such as 14:30.',
   },
   logbook: {
     practice: 'Practice',
@@ -106,6 +107,9 @@ export const logbook = {
       species: 'Species',
       rig: 'Camera rig',
       photoField: 'Photo {{number}}: {{field}}',
+      linkedTo: 'Linked to the spot “{{spot}}”',
+      linked: 'Linked to a community spot',
+      unlink: 'Remove the link to the spot',
     },
     detail: {
       title: 'Dive',
@@ -120,24 +124,47 @@ export const logbook = {
       ppo2: 'ppO₂ min / max',
       cns: 'CNS',
       gfEnd: 'End GF',
-      basis:
-        'For this dive alone, without earlier dives. Bühlmann ZHL-16C, GF high {{gfHigh}}.',
+      basis: 'Bühlmann ZHL-16C, with the computer’s GF high of {{gfHigh}}.',
       estimate:
         'An estimate: the computer sent no gases, so all inert gas counts as nitrogen.',
       noGases:
-        'The computer sent no gas and no ppO₂. Edit the dive and add its gas to see the other metrics.',
+        'The computer sent no usable gas and no ppO₂. Edit the dive and add its gas to see the other metrics.',
       noSamples: 'A manual dive has no depth samples, so no chart or metrics.',
       share: 'Share to community',
       delete: 'Delete dive',
       deleteTitle: 'Delete this dive?',
       deleteText:
         'Its samples and photos are deleted too, and syncing your computer won’t bring it back.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. The computer sent no GF high, so {{gfHigh}} is assumed.',
+      carriedOver:
+        'Deco time, CNS and end GF include the dives of the 48 hours before.',
+      earlierLeftOut:
+        'An earlier dive has no samples or gas data and is left out, so the true figures are higher.',
+      surfaceInterval: 'Surface interval',
+      noPpo2:
+        'The rebreather logged no ppO₂, so the other metrics can’t be known.',
+      dropped_one: '{{count}} faulty sample was left out.',
+      dropped_other: '{{count}} faulty samples were left out.',
+      pastLimit: {
+        maxAscentMpm: 'The ascent was faster than {{limit}}.',
+        ppo2Max: 'ppO₂ went above {{limit}}.',
+        cnsPct: 'CNS is above {{limit}}.',
+        gfEnd:
+          'End GF is above {{limit}}: past the model’s limit for surfacing.',
+      },
+      overlaps:
+        'This dive overlaps the entry of {{start}}. Progress counts only the longer one.',
+      privacyPending:
+        'The new privacy setting has not reached the server yet. Until it does, others may still see this dive.',
     },
     chart: {
       spoken: 'Depth chart: {{duration}}, down to {{depth}}',
       temperature: 'Temperature: {{low}} to {{high}}',
       switch: 'Switch to {{gas}} at {{time}}, {{depth}}',
     },
+    syncComputer: 'Sync your computer',
+    overlapped: 'Logged twice',
   },
   diveImport: {
     title: 'Sync dives',
@@ -173,7 +200,12 @@ export const logbook = {
       depth: 'It has an impossible depth.',
       tooLong: 'It lasts longer than 48 hours.',
       gases: 'It has an impossible or unknown gas.',
+      tooLarge: 'It is larger than 8 MB.',
     },
+    checked: 'Dives read again: {{checked}}',
+    running:
+      'The computer is still on a dive, so its last entry was left out. Sync again once the dive has ended.',
+    readAgain: 'Read again',
   },
   progress: {
     title: 'Progress',
@@ -248,6 +280,8 @@ export const logbook = {
       ceiling: 'Above the ceiling',
       cns: 'CNS high',
     },
+    profileRefused:
+      'No virtual computer takes “{{name}}”. Correct the profile and try again.',
   },
   gear: {
     add: 'Add gear',
@@ -291,5 +325,7 @@ export const logbook = {
     delete: 'Delete gear',
     deleteTitle: 'Delete this item?',
     deleteText: 'It is removed from your gear, with its service dates.',
+    serviceBeforePurchase:
+      'The last service lies before the purchase. For gear bought used, leave the purchase date empty.',
   },
 } as const;

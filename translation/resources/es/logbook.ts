@@ -18,6 +18,7 @@ export const logbook = {
     future: 'Esa fecha está en el futuro.',
     tooEarly: 'El año no puede ser anterior a {{year}}.',
     notTime: 'Eso no es una hora. Escríbela así: 14:30.',
+    noTime: 'Escribe la hora, por ejemplo 14:30.',
   },
   logbook: {
     practice: 'Práctica',
@@ -107,6 +108,9 @@ export const logbook = {
       species: 'Especie',
       rig: 'Equipo fotográfico',
       photoField: 'Foto {{number}}: {{field}}',
+      linkedTo: 'Vinculada al punto «{{spot}}»',
+      linked: 'Vinculada a un punto de la comunidad',
+      unlink: 'Quitar el vínculo con el punto',
     },
     detail: {
       title: 'Inmersión',
@@ -121,12 +125,11 @@ export const logbook = {
       ppo2: 'ppO₂ mín. / máx.',
       cns: 'SNC',
       gfEnd: 'GF final',
-      basis:
-        'Solo para esta inmersión, sin las anteriores. Bühlmann ZHL-16C, GF alto {{gfHigh}}.',
+      basis: 'Bühlmann ZHL-16C, con el GF alto del ordenador ({{gfHigh}}).',
       estimate:
         'Es una estimación: el ordenador no envió gases, así que todo el gas inerte cuenta como nitrógeno.',
       noGases:
-        'El ordenador no envió gas ni ppO₂. Edita la inmersión y añade su gas para ver las demás métricas.',
+        'El ordenador no envió ningún gas válido ni la ppO₂. Edita la inmersión y añade su gas para ver las demás métricas.',
       noSamples:
         'Una inmersión manual no tiene muestras de profundidad, así que no hay gráfica ni métricas.',
       share: 'Compartir en la comunidad',
@@ -134,12 +137,36 @@ export const logbook = {
       deleteTitle: '¿Eliminar esta inmersión?',
       deleteText:
         'También se eliminan sus muestras y fotos, y no la recuperarás al sincronizar el ordenador.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. El ordenador no envió el GF alto, así que se supone {{gfHigh}}.',
+      carriedOver:
+        'El tiempo de deco, el SNC y el GF final incluyen las inmersiones de las 48 horas anteriores.',
+      earlierLeftOut:
+        'Una inmersión anterior no tiene muestras o datos de gas y no se cuenta, así que los valores reales son más altos.',
+      surfaceInterval: 'Intervalo en superficie',
+      noPpo2:
+        'El rebreather no registró la ppO₂, así que no se pueden conocer las demás métricas.',
+      dropped_one: 'Se descartó {{count}} muestra errónea.',
+      dropped_other: 'Se descartaron {{count}} muestras erróneas.',
+      pastLimit: {
+        maxAscentMpm: 'El ascenso superó los {{limit}}.',
+        ppo2Max: 'La ppO₂ superó {{limit}}.',
+        cnsPct: 'El SNC supera el {{limit}}.',
+        gfEnd:
+          'El GF final supera el {{limit}}: más allá del límite del modelo para salir a superficie.',
+      },
+      overlaps:
+        'Esta inmersión se solapa con la del {{start}}. En el progreso solo cuenta la más larga.',
+      privacyPending:
+        'El nuevo ajuste de privacidad aún no ha llegado al servidor. Hasta entonces, otros pueden seguir viendo esta inmersión.',
     },
     chart: {
       spoken: 'Gráfica de profundidad: {{duration}}, hasta {{depth}}',
       temperature: 'Temperatura: de {{low}} a {{high}}',
       switch: 'Cambio a {{gas}} en {{time}}, a {{depth}}',
     },
+    syncComputer: 'Importar del ordenador',
+    overlapped: 'Duplicada',
   },
   diveImport: {
     title: 'Importar inmersiones',
@@ -176,7 +203,12 @@ export const logbook = {
       depth: 'Tiene una profundidad imposible.',
       tooLong: 'Dura más de 48 horas.',
       gases: 'Tiene un gas imposible o desconocido.',
+      tooLarge: 'Ocupa más de 8 MB.',
     },
+    checked: 'Inmersiones releídas: {{checked}}',
+    running:
+      'El ordenador sigue en inmersión, así que se omitió su última entrada. Importa de nuevo cuando termine la inmersión.',
+    readAgain: 'Leer de nuevo',
   },
   progress: {
     title: 'Progreso',
@@ -253,6 +285,8 @@ export const logbook = {
       ceiling: 'Por encima del techo',
       cns: 'SNC alto',
     },
+    profileRefused:
+      'Ningún ordenador virtual acepta «{{name}}». Corrige el perfil e inténtalo de nuevo.',
   },
   gear: {
     add: 'Añadir equipo',
@@ -297,5 +331,7 @@ export const logbook = {
     delete: 'Eliminar equipo',
     deleteTitle: '¿Eliminar este artículo?',
     deleteText: 'Se quita de tu equipo, con sus fechas de revisión.',
+    serviceBeforePurchase:
+      'La última revisión es anterior a la compra. Si el equipo es de segunda mano, deja vacía la fecha de compra.',
   },
 } as const;

@@ -19,6 +19,7 @@ export const logbook = {
     future: 'Cette date est dans le futur.',
     tooEarly: 'L’année ne peut pas être antérieure à {{year}}.',
     notTime: 'Ce n’est pas une heure. Écrivez-la ainsi\u00a0: 14:30.',
+    noTime: 'Saisissez l’heure, par exemple 14:30.',
   },
   logbook: {
     practice: 'Simulée',
@@ -110,6 +111,9 @@ export const logbook = {
       species: 'Espèce',
       rig: 'Matériel photo',
       photoField: 'Photo {{number}}\u00a0: {{field}}',
+      linkedTo: 'Liée au spot «\u00a0{{spot}}\u00a0»',
+      linked: 'Liée à un spot de la communauté',
+      unlink: 'Retirer le lien vers le spot',
     },
     detail: {
       title: 'Plongée',
@@ -124,12 +128,11 @@ export const logbook = {
       ppo2: 'ppO₂ min / max',
       cns: 'SNC',
       gfEnd: 'GF final',
-      basis:
-        'Pour cette plongée seule, sans les plongées précédentes. Bühlmann ZHL-16C, GF haut {{gfHigh}}.',
+      basis: 'Bühlmann ZHL-16C, avec le GF haut de l’ordinateur ({{gfHigh}}).',
       estimate:
         'Estimation\u00a0: l’ordinateur n’a transmis aucun gaz, donc tout le gaz inerte est compté comme de l’azote.',
       noGases:
-        'L’ordinateur n’a transmis ni gaz ni ppO₂. Modifiez la plongée et ajoutez son gaz pour voir les autres paramètres.',
+        'L’ordinateur n’a transmis ni gaz exploitable ni ppO₂. Modifiez la plongée et ajoutez son gaz pour voir les autres paramètres.',
       noSamples:
         'Une plongée saisie à la main n’a pas de mesures de profondeur, donc ni courbe ni paramètres.',
       share: 'Partager dans le fil',
@@ -137,12 +140,36 @@ export const logbook = {
       deleteTitle: 'Supprimer cette plongée\u00a0?',
       deleteText:
         'Ses mesures et ses photos sont aussi supprimées, et un nouvel import depuis votre ordinateur ne la rétablira pas.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. L’ordinateur n’a pas transmis de GF haut\u00a0: {{gfHigh}} est supposé.',
+      carriedOver:
+        'Le temps de déco, le SNC et le GF final tiennent compte des plongées des 48 heures précédentes.',
+      earlierLeftOut:
+        'Une plongée précédente, sans mesures ou sans données de gaz, n’est pas comptée\u00a0: les valeurs réelles sont plus élevées.',
+      surfaceInterval: 'Intervalle de surface',
+      noPpo2:
+        'Le recycleur n’a enregistré aucune ppO₂\u00a0: les autres paramètres ne peuvent pas être connus.',
+      dropped_one: '{{count}} mesure erronée a été écartée.',
+      dropped_other: '{{count}} mesures erronées ont été écartées.',
+      pastLimit: {
+        maxAscentMpm: 'La remontée a dépassé {{limit}}.',
+        ppo2Max: 'La ppO₂ a dépassé {{limit}}.',
+        cnsPct: 'Le SNC dépasse {{limit}}.',
+        gfEnd:
+          'Le GF final dépasse {{limit}}\u00a0: au-delà de la limite du modèle pour faire surface.',
+      },
+      overlaps:
+        'Cette plongée chevauche celle du {{start}}. Seule la plus longue compte dans la progression.',
+      privacyPending:
+        'Le nouveau réglage de confidentialité n’a pas encore atteint le serveur. D’ici là, d’autres peuvent encore voir cette plongée.',
     },
     chart: {
       spoken: 'Courbe de profondeur\u00a0: {{duration}}, jusqu’à {{depth}}',
       temperature: 'Température\u00a0: de {{low}} à {{high}}',
       switch: 'Passage sur {{gas}} à {{time}}, {{depth}}',
     },
+    syncComputer: 'Importer depuis l’ordinateur',
+    overlapped: 'En double',
   },
   diveImport: {
     title: 'Importer les plongées',
@@ -179,7 +206,12 @@ export const logbook = {
       depth: 'Elle contient une profondeur impossible.',
       tooLong: 'Elle dure plus de 48 heures.',
       gases: 'Elle contient un gaz impossible ou inconnu.',
+      tooLarge: 'Elle dépasse 8 Mo.',
     },
+    checked: 'Plongées relues\u00a0: {{checked}}',
+    running:
+      'L’ordinateur est encore en plongée\u00a0: sa dernière entrée n’a pas été importée. Importez à nouveau une fois la plongée terminée.',
+    readAgain: 'Relire',
   },
   progress: {
     title: 'Progression',
@@ -258,6 +290,8 @@ export const logbook = {
       ceiling: 'Au-dessus du plafond',
       cns: 'SNC élevé',
     },
+    profileRefused:
+      'Aucun ordinateur virtuel n’accepte «\u00a0{{name}}\u00a0». Corrigez le profil et réessayez.',
   },
   gear: {
     add: 'Ajouter du matériel',
@@ -302,5 +336,7 @@ export const logbook = {
     delete: 'Supprimer le matériel',
     deleteTitle: 'Supprimer cet équipement\u00a0?',
     deleteText: 'Il est retiré de votre matériel, avec ses dates de révision.',
+    serviceBeforePurchase:
+      'La dernière révision précède l’achat. Pour du matériel d’occasion, laissez la date d’achat vide.',
   },
 } as const;

@@ -18,6 +18,7 @@ export const logbook = {
     future: 'Questa data è nel futuro.',
     tooEarly: 'L’anno non può essere precedente al {{year}}.',
     notTime: 'Non è un orario. Scrivilo così: 14:30.',
+    noTime: 'Inserisci l’orario, ad esempio 14:30.',
   },
   logbook: {
     practice: 'Simulata',
@@ -109,6 +110,9 @@ export const logbook = {
       species: 'Specie',
       rig: 'Attrezzatura fotografica',
       photoField: 'Foto {{number}}: {{field}}',
+      linkedTo: 'Collegata al sito «{{spot}}»',
+      linked: 'Collegata a un sito della community',
+      unlink: 'Rimuovi il collegamento al sito',
     },
     detail: {
       title: 'Immersione',
@@ -123,12 +127,11 @@ export const logbook = {
       ppo2: 'ppO₂ min / max',
       cns: 'CNS',
       gfEnd: 'GF finale',
-      basis:
-        'Solo per questa immersione, senza le precedenti. Bühlmann ZHL-16C, GF alto {{gfHigh}}.',
+      basis: 'Bühlmann ZHL-16C, con il GF alto del computer ({{gfHigh}}).',
       estimate:
         'È una stima: il computer non ha trasmesso alcun gas, quindi tutto il gas inerte è considerato azoto.',
       noGases:
-        'Il computer non ha trasmesso né gas né ppO₂. Modifica l’immersione e aggiungi il suo gas per vedere gli altri parametri.',
+        'Il computer non ha trasmesso né un gas valido né la ppO₂. Modifica l’immersione e aggiungi il gas per vedere gli altri parametri.',
       noSamples:
         'Un’immersione inserita a mano non ha campioni di profondità, quindi né grafico né parametri.',
       share: 'Condividi nella community',
@@ -136,12 +139,36 @@ export const logbook = {
       deleteTitle: 'Eliminare l’immersione?',
       deleteText:
         'Vengono eliminati anche i suoi campioni e le foto, e scaricare di nuovo le immersioni dal computer non la ripristinerà.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. Il computer non ha trasmesso il GF alto, quindi si assume {{gfHigh}}.',
+      carriedOver:
+        'Tempo di deco, CNS e GF finale tengono conto delle immersioni delle 48 ore precedenti.',
+      earlierLeftOut:
+        'Un’immersione precedente non ha campioni o dati sul gas e non è conteggiata, quindi i valori reali sono più alti.',
+      surfaceInterval: 'Intervallo di superficie',
+      noPpo2:
+        'Il rebreather non ha registrato la ppO₂, quindi gli altri parametri non si possono conoscere.',
+      dropped_one: 'È stato scartato {{count}} campione errato.',
+      dropped_other: 'Sono stati scartati {{count}} campioni errati.',
+      pastLimit: {
+        maxAscentMpm: 'La risalita ha superato i {{limit}}.',
+        ppo2Max: 'La ppO₂ ha superato {{limit}}.',
+        cnsPct: 'Il CNS supera il {{limit}}.',
+        gfEnd:
+          'Il GF finale supera il {{limit}}: oltre il limite del modello per l’emersione.',
+      },
+      overlaps:
+        'Questa immersione si sovrappone a quella del {{start}}. Nei progressi conta solo la più lunga.',
+      privacyPending:
+        'La nuova impostazione di privacy non è ancora arrivata al server. Fino ad allora altri potrebbero ancora vedere questa immersione.',
     },
     chart: {
       spoken: 'Grafico della profondità: {{duration}}, fino a {{depth}}',
       temperature: 'Temperatura: da {{low}} a {{high}}',
       switch: 'Cambio gas: {{gas}} a {{time}}, {{depth}}',
     },
+    syncComputer: 'Scarica dal computer',
+    overlapped: 'Doppia',
   },
   diveImport: {
     title: 'Scarica immersioni',
@@ -178,7 +205,12 @@ export const logbook = {
       depth: 'Contiene una profondità impossibile.',
       tooLong: 'Dura più di 48 ore.',
       gases: 'Contiene un gas impossibile o sconosciuto.',
+      tooLarge: 'Supera gli 8 MB.',
     },
+    checked: 'Immersioni rilette: {{checked}}',
+    running:
+      'Il computer è ancora in immersione, quindi l’ultima voce è stata tralasciata. Scarica di nuovo a immersione conclusa.',
+    readAgain: 'Rileggi',
   },
   progress: {
     title: 'Progressi',
@@ -255,6 +287,8 @@ export const logbook = {
       ceiling: 'Sopra il tetto deco',
       cns: 'CNS alto',
     },
+    profileRefused:
+      'Nessun computer virtuale accetta «{{name}}». Correggi il profilo e riprova.',
   },
   gear: {
     add: 'Aggiungi attrezzatura',
@@ -300,5 +334,7 @@ export const logbook = {
     deleteTitle: 'Eliminare l’articolo?',
     deleteText:
       'Viene rimosso dalla tua attrezzatura, con le sue date di revisione.',
+    serviceBeforePurchase:
+      'L’ultima revisione precede l’acquisto. Per l’attrezzatura usata, lascia vuota la data di acquisto.',
   },
 } as const;

@@ -18,6 +18,7 @@ export const logbook = {
     future: '미래의 날짜입니다.',
     tooEarly: '{{year}}년부터 입력할 수 있습니다.',
     notTime: '시각이 아닙니다. 14:30 형식으로 입력하세요.',
+    noTime: '시각을 입력하세요. 예: 14:30',
   },
   logbook: {
     practice: '연습',
@@ -106,6 +107,9 @@ export const logbook = {
       species: '생물종',
       rig: '촬영 장비',
       photoField: '사진 {{number}}: {{field}}',
+      linkedTo: '“{{spot}}” 포인트에 연결됨',
+      linked: '커뮤니티 포인트에 연결됨',
+      unlink: '포인트 연결 해제',
     },
     detail: {
       title: '다이빙',
@@ -120,12 +124,11 @@ export const logbook = {
       ppo2: 'ppO₂ 최소 / 최대',
       cns: 'CNS',
       gfEnd: '종료 시 GF',
-      basis:
-        '이전 다이빙을 반영하지 않은 이 다이빙만의 값입니다. Bühlmann ZHL-16C, GF High {{gfHigh}}.',
+      basis: 'Bühlmann ZHL-16C, 컴퓨터의 GF High {{gfHigh}} 기준입니다.',
       estimate:
         '추정치입니다. 컴퓨터가 기체 정보를 보내지 않아 불활성 기체를 모두 질소로 계산합니다.',
       noGases:
-        '컴퓨터가 기체와 ppO₂ 정보를 보내지 않았습니다. 다른 지표를 보려면 다이빙을 편집해 기체를 추가하세요.',
+        '컴퓨터가 유효한 기체와 ppO₂를 보내지 않았습니다. 다이빙을 편집해 기체를 추가하면 나머지 지표를 볼 수 있습니다.',
       noSamples:
         '직접 입력한 다이빙에는 수심 샘플이 없어 그래프와 지표도 없습니다.',
       share: '커뮤니티에 공유',
@@ -133,12 +136,34 @@ export const logbook = {
       deleteTitle: '이 다이빙을 삭제할까요?',
       deleteText:
         '샘플과 사진도 함께 삭제되며, 컴퓨터를 동기화해도 복구되지 않습니다.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. 컴퓨터가 GF High를 보내지 않아 {{gfHigh}}(으)로 가정합니다.',
+      carriedOver:
+        '감압 시간, CNS, 종료 시 GF에는 이전 48시간의 다이빙이 반영됩니다.',
+      earlierLeftOut:
+        '이전 다이빙에 샘플이나 기체 정보가 없어 반영되지 않았으므로 실제 값은 더 높습니다.',
+      surfaceInterval: '수면 휴식 시간',
+      noPpo2: '재호흡기가 ppO₂를 기록하지 않아 나머지 지표를 알 수 없습니다.',
+      dropped_one: '잘못된 샘플 {{count}}개를 제외했습니다.',
+      dropped_other: '잘못된 샘플 {{count}}개를 제외했습니다.',
+      pastLimit: {
+        maxAscentMpm: '상승 속도가 한계({{limit}})를 넘었습니다.',
+        ppo2Max: 'ppO₂가 한계({{limit}})를 넘었습니다.',
+        cnsPct: 'CNS가 한계({{limit}})를 넘었습니다.',
+        gfEnd: '종료 시 GF가 모델의 출수 한계({{limit}})를 넘었습니다.',
+      },
+      overlaps:
+        '이 다이빙은 {{start}} 기록과 시간이 겹칩니다. 더 긴 쪽만 집계됩니다.',
+      privacyPending:
+        '새 공개 범위가 아직 서버에 반영되지 않았습니다. 그때까지는 다른 사람이 이 다이빙을 볼 수 있습니다.',
     },
     chart: {
       spoken: '수심 그래프: {{duration}}, 최대 {{depth}}',
       temperature: '수온: {{low}}~{{high}}',
       switch: '{{time}}, {{depth}}에서 {{gas}} 기체로 전환',
     },
+    syncComputer: '컴퓨터 동기화',
+    overlapped: '중복 기록',
   },
   diveImport: {
     title: '다이빙 동기화',
@@ -175,7 +200,12 @@ export const logbook = {
       depth: '불가능한 수심이 있습니다.',
       tooLong: '48시간보다 깁니다.',
       gases: '불가능하거나 알 수 없는 기체가 있습니다.',
+      tooLarge: '8MB보다 큽니다.',
     },
+    checked: '다시 읽은 다이빙: {{checked}}개',
+    running:
+      '컴퓨터가 아직 다이빙 중이어서 마지막 기록은 가져오지 않았습니다. 다이빙이 끝난 뒤 다시 동기화하세요.',
+    readAgain: '다시 읽기',
   },
   progress: {
     title: '성장 기록',
@@ -251,6 +281,8 @@ export const logbook = {
       ceiling: '감압 실링보다 얕음',
       cns: 'CNS 높음',
     },
+    profileRefused:
+      '“{{name}}” 프로필을 받아들이는 가상 컴퓨터가 없습니다. 프로필을 수정한 뒤 다시 시도하세요.',
   },
   gear: {
     add: '장비 추가',
@@ -293,5 +325,7 @@ export const logbook = {
     delete: '장비 삭제',
     deleteTitle: '이 장비를 삭제할까요?',
     deleteText: '정비 날짜와 함께 장비 목록에서 삭제됩니다.',
+    serviceBeforePurchase:
+      '최근 정비일이 구매일보다 앞섭니다. 중고 장비라면 구매일을 비워 두세요.',
   },
 } as const;

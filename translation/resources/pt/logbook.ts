@@ -18,6 +18,7 @@ export const logbook = {
     future: 'Essa data está no futuro.',
     tooEarly: 'O ano não pode ser anterior a {{year}}.',
     notTime: 'Isso não é uma hora. Escreva assim: 14:30.',
+    noTime: 'Digite a hora, por exemplo 14:30.',
   },
   logbook: {
     practice: 'Treino',
@@ -106,6 +107,9 @@ export const logbook = {
       species: 'Espécie',
       rig: 'Equipamento fotográfico',
       photoField: 'Foto {{number}}: {{field}}',
+      linkedTo: 'Vinculado ao ponto “{{spot}}”',
+      linked: 'Vinculado a um ponto da comunidade',
+      unlink: 'Remover o vínculo com o ponto',
     },
     detail: {
       title: 'Mergulho',
@@ -120,12 +124,11 @@ export const logbook = {
       ppo2: 'ppO₂ mín. / máx.',
       cns: 'SNC',
       gfEnd: 'GF final',
-      basis:
-        'Só para este mergulho, sem os anteriores. Bühlmann ZHL-16C, GF alto {{gfHigh}}.',
+      basis: 'Bühlmann ZHL-16C, com o GF alto do computador ({{gfHigh}}).',
       estimate:
         'É uma estimativa: o computador não enviou gases, por isso todo o gás inerte conta como nitrogênio.',
       noGases:
-        'O computador não enviou gás nem ppO₂. Edite o mergulho e adicione o gás para ver as outras métricas.',
+        'O computador não enviou nenhum gás válido nem a ppO₂. Edite o mergulho e adicione o gás para ver as outras métricas.',
       noSamples:
         'Um mergulho manual não tem amostras de profundidade, por isso não há gráfico nem métricas.',
       share: 'Publicar na comunidade',
@@ -133,12 +136,36 @@ export const logbook = {
       deleteTitle: 'Apagar este mergulho?',
       deleteText:
         'As amostras e as fotos também são apagadas, e sincronizar o computador não traz o mergulho de volta.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. O computador não enviou o GF alto, por isso supõe-se {{gfHigh}}.',
+      carriedOver:
+        'O tempo de deco, o SNC e o GF final incluem os mergulhos das 48 horas anteriores.',
+      earlierLeftOut:
+        'Um mergulho anterior não tem amostras ou dados de gás e não entra na conta, por isso os valores reais são mais altos.',
+      surfaceInterval: 'Intervalo de superfície',
+      noPpo2:
+        'O rebreather não registrou a ppO₂, por isso não é possível saber as outras métricas.',
+      dropped_one: '{{count}} amostra com erro foi descartada.',
+      dropped_other: '{{count}} amostras com erro foram descartadas.',
+      pastLimit: {
+        maxAscentMpm: 'A subida passou de {{limit}}.',
+        ppo2Max: 'A ppO₂ passou de {{limit}}.',
+        cnsPct: 'O SNC passa de {{limit}}.',
+        gfEnd:
+          'O GF final passa de {{limit}}: além do limite do modelo para emergir.',
+      },
+      overlaps:
+        'Este mergulho coincide com o de {{start}}. No progresso só conta o mais longo.',
+      privacyPending:
+        'A nova configuração de privacidade ainda não chegou ao servidor. Até lá, outras pessoas ainda podem ver este mergulho.',
     },
     chart: {
       spoken: 'Gráfico de profundidade: {{duration}}, até {{depth}}',
       temperature: 'Temperatura: de {{low}} a {{high}}',
       switch: 'Troca para {{gas}} aos {{time}}, a {{depth}}',
     },
+    syncComputer: 'Importar do computador',
+    overlapped: 'Duplicado',
   },
   diveImport: {
     title: 'Importar mergulhos',
@@ -175,7 +202,12 @@ export const logbook = {
       depth: 'Tem uma profundidade impossível.',
       tooLong: 'Dura mais de 48 horas.',
       gases: 'Tem um gás impossível ou desconhecido.',
+      tooLarge: 'Tem mais de 8 MB.',
     },
+    checked: 'Mergulhos relidos: {{checked}}',
+    running:
+      'O computador ainda está em mergulho, por isso o último registro ficou de fora. Importe de novo quando o mergulho terminar.',
+    readAgain: 'Ler de novo',
   },
   progress: {
     title: 'Progresso',
@@ -251,6 +283,8 @@ export const logbook = {
       ceiling: 'Acima do teto',
       cns: 'SNC alto',
     },
+    profileRefused:
+      'Nenhum computador virtual aceita “{{name}}”. Corrija o perfil e tente de novo.',
   },
   gear: {
     add: 'Adicionar material',
@@ -295,5 +329,7 @@ export const logbook = {
     delete: 'Apagar material',
     deleteTitle: 'Apagar este item?',
     deleteText: 'O item é removido do seu material, com as datas de revisão.',
+    serviceBeforePurchase:
+      'A última revisão é anterior à compra. Se o equipamento é usado, deixe a data de compra vazia.',
   },
 } as const;

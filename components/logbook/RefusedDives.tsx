@@ -1,0 +1,72 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {listRefusedDives, useAppDispatch, type DiveRefusal} from '../../store';
+import {useFormat} from '../format';
+import {AppText, Banner, Button} from '../generic';
+import {useAppNavigation} from '../navigation/routes';
+
+const mostListed = 20;
+
+type BannerProps = {dives: DiveRefusal[]; onReadAgain?: () => void};
+
+export const RefusalBanner = ({
+  dives,
+  onReadAgain,
+}: BannerProps): ReactElement | null => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return dives.length > 0 ? (
+    <Banner
+      tone="caution"
+      title={t('diveImport.rejected', {count: dives.length})}
+      text={t('diveImport.rejectedText')}>
+      {dives.slice(0, mostListed).map(({index, startAt, fault}, place) => (
+        <AppText key={place}>
+          {t('diveImport.rejectedLine', {
+            dive: startAt
+              ? format.dateTime(startAt)
+              : index === null
+                ? t('diveImport.unnamed')
+                : t('diveImport.byIndex', {index}),
+            reason: t(`diveImport.faults.${fault}`),
+          })}
+        </AppText>
+      ))}
+      {dives.length > mostListed && (
+        <AppText>
+          {t('diveImport.rejectedMore', {number: dives.length - mostListed})}
+        </AppText>
+      )}
+      {onReadAgain && (
+        <Button
+          icon="sync"
+          label={t('diveImport.readAgain')}
+          onPress={onReadAgain}
+        />
+      )}
+    </Banner>
+  ) : null;
+};
+
+/** The dives of this computer that could not be imported. Nothing, if there are none. */
+export const RefusedDives = ({deviceId}: {deviceId: string}): ReactElement => {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [dives, setDives] = useState<DiveRefusal[]>([]);
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(listRefusedDives(deviceId)).then(
+        result => result.ok && setDives(result.value),
+      );
+    }, [deviceId, dispatch]),
+  );
+  return (
+    <RefusalBanner
+      dives={dives}
+      onReadAgain={() =>
+        navigation.navigate('DiveImport', {deviceId, readRefused: true})
+      }
+    />
+  );
+};
