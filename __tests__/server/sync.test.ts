@@ -1,4 +1,7 @@
+import {eq} from 'drizzle-orm';
+import {randomUUID} from 'node:crypto';
 import {syncRoutes} from '../../protocol/http';
+import {dives} from '../../server/sync/schema';
 import {
   changeOf,
   deleteRecord,
@@ -115,4 +118,50 @@ test('the owner comes from the token, and an id is no claim on another’s dive'
   expect(await pullAll(other)).toMatchObject([{record: {ownerId: other.id}}]);
   await deleteRecord(other, 'dive', id);
   expect(await pullAll(user)).toMatchObject([{record: {notes: 'mine'}}]);
+});
+
+test('a dive keeps the tags of its own photos only', async () => {
+  const [own, stray] = [randomUUID(), randomUUID()];
+  const tags = {species: 'Manta', rig: ''};
+  await putRecord(user, 'dive', {
+    photoKeys: [own],
+    photoTags: {[own]: tags, [stray]: tags},
+  });
+  const [{record}] = await server.db
+    .select()
+    .from(dives)
+    .where(eq(dives.ownerId, user.id));
+  expect(record.photoTags).toEqual({[own]: tags});
+});
+
+test('a record can’t be grown without bound, one unknown field at a time', async () => {
+  const {id} = await putRecord(user, 'gear');
+  const grow = name =>
+    upload(user, {
+      ...changeOf(user, 'gear', {id, [name]: 'x'.repeat(100_000)}),
+      stamps: {[name]: 1},
+      basedOn: null,
+    });
+  await grow('one');
+  await expect(grow('two')).rejects.toThrow('tooLarge');
+});
+
+test('an upload without stamps costs a phone only the fields that it changed', async () => {
+  const {id, updatedAt: basedOn} = await putRecord(user, 'dive');
+  const offline = {
+    ...changeOf(user, 'dive', {id, buddies: ['Buddy'], notes: 'Rays'}),
+    basedOn,
+  };
+  const atMs = Date.parse(offline.updatedAt);
+  await upload(user, {
+    ...changeOf(user, 'dive', {id, notes: 'Mantas'}),
+    basedOn,
+  });
+  expect(await upload(user, offline)).toMatchObject([
+    {outcome: 'superseded', by: {record: {buddies: []}}},
+  ]);
+  await upload(user, {...offline, stamps: {buddies: atMs, notes: atMs}});
+  expect(await pullAll(user)).toMatchObject([
+    {record: {notes: 'Mantas', buddies: ['Buddy']}},
+  ]);
 });

@@ -1,62 +1,25 @@
 import {randomUUID} from 'node:crypto';
-import {selectQueue} from '../../store/sync';
-import {pullAll} from '../server/support/records';
-import {jpeg, startServer} from '../server/support/server';
-import {startPhone} from './phone';
+import {saveDiveEdit} from '../../store';
+import {samplesOf} from '../server/support/records';
+import {offline, queueOf, sync, withTwoPhones} from './twoPhones';
 
-let server, user, first, second, id;
-beforeAll(async () => {
-  server = await startServer();
-}, 60_000);
-afterAll(() => server.close());
+const diver = withTwoPhones();
+const {pickPhoto} = diver;
 
-beforeEach(async () => {
-  user = await server.addUser();
-  first = await startPhone(server.address, user);
-  second = await startPhone(server.address, user);
-  ({id} = await first.save('dive', {privacy: 'public'}));
-  await first.sync();
-  await second.sync();
+let first, second, kind, id;
+const start = async (newKind, fields) => {
+  kind = newKind;
+  id = await diver.add(kind, fields);
+};
+beforeEach(() => {
+  ({first, second} = diver);
+  return start('dive', {privacy: 'public'});
 });
-afterEach(() => [first, second].forEach(phone => phone.app.store.stop()));
 
-const pickPhoto = async phone => {
-  const key = randomUUID();
-  await phone.photos.open(user.id).write(key, await jpeg());
-  return key;
-};
-
-/** Edits offline, and later than every edit before it. */
-const edit = async (phone, fields, options = {}) => {
-  await phone.idle();
-  phone.offline = true;
-  await new Promise(resolve => setTimeout(resolve, 5));
-  await phone.save('dive', {id, ...fields}, options);
-  await phone.idle();
-};
-const sync = phone => {
-  phone.offline = false;
-  return phone.sync();
-};
-const onServer = async () =>
-  (await pullAll(user)).find(version => version.id === id).record;
-
-/** The dive that both phones and the server agree on. */
-const settle = async (one, other) => {
-  for (const phone of [one, other, one]) {
-    await sync(phone);
-    await phone.idle();
-  }
-  const dive = await onServer();
-  for (const phone of [one, other]) {
-    expect(phone.held('dive', id)).toEqual(dive);
-    expect(selectQueue(phone.app.state())).toEqual([]);
-  }
-  for (const key of dive.photoKeys) {
-    expect((await user.send('GET', `/media/${key}`)).status).toBe(200);
-  }
-  return dive;
-};
+const edit = (phone, fields, options = {}) =>
+  offline(phone, () => phone.save(kind, {id, ...fields}, options));
+const onServer = () => diver.onServer(id);
+const settle = (...order) => diver.settle(kind, id, order);
 
 describe.each([
   ['earlier', () => settle(first, second)],
@@ -66,6 +29,97 @@ describe.each([
     await edit(first, {notes: 'Rays'});
     await edit(second, {notes: 'Mantas'});
     expect((await settled()).notes).toBe('Mantas');
+  });
+
+  test('a buddy costs neither the notes nor the depth', async () => {
+    await edit(first, {notes: 'Rays', maxDepthM: 22});
+    await edit(second, {buddies: ['Buddy']});
+    expect(await settled()).toMatchObject({
+      notes: 'Rays',
+      maxDepthM: 22,
+      buddies: ['Buddy'],
+    });
+  });
+
+  test('a later edit of the buddies does not renew older notes', async () => {
+    await edit(first, {notes: 'Rays'});
+    await edit(second, {notes: 'Mantas'});
+    await edit(first, {buddies: ['Buddy']});
+    expect(await settled()).toMatchObject({
+      notes: 'Mantas',
+      buddies: ['Buddy'],
+    });
+  });
+
+  test('a note on a regulator does not undo its service', async () => {
+    await start('gear');
+    await edit(first, {lastServiceAt: '2026-12-01'});
+    await edit(second, {notes: 'New hose'});
+    expect(await settled()).toMatchObject({
+      lastServiceAt: '2026-12-01',
+      notes: 'New hose',
+    });
+  });
+
+  test('a profile keeps one phone’s gas and the other’s name, and a setting of each', async () => {
+    await start('profile');
+    const gases = [{o2: 28, he: 0, role: 'bottom'}];
+    await edit(first, {gases, values: {gfLow: 30, gfHigh: 85}});
+    await edit(second, {name: 'Wreck', values: {gfLow: 40, gfHigh: 70}});
+    expect(await settled()).toMatchObject({
+      gases,
+      name: 'Wreck',
+      values: {gfLow: 30, gfHigh: 70},
+    });
+  });
+
+  test('two lists of gases are never blended', async () => {
+    await start('profile');
+    const bottom = {o2: 32, he: 0, role: 'bottom'};
+    await edit(first, {gases: [bottom, {o2: 50, he: 0, role: 'deco'}]});
+    await edit(second, {gases: [{...bottom, o2: 28}]});
+    expect((await settled()).gases).toEqual([{...bottom, o2: 28}]);
+  });
+
+  test('a warning accepted for one gas is not accepted for another', async () => {
+    await start('profile');
+    await edit(first, {gases: [{o2: 50, he: 0, role: 'bottom'}]});
+    await edit(second, {accepted: ['tooDeep']}, {minor: true});
+    expect((await settled()).accepted).toEqual([]);
+  });
+
+  test('a new name leaves a warning accepted', async () => {
+    await start('profile');
+    await edit(first, {accepted: ['tooDeep']}, {minor: true});
+    await edit(second, {name: 'Wreck'});
+    expect((await settled()).accepted).toEqual(['tooDeep']);
+  });
+
+  test('a computer’s place is never one log’s index in another log', async () => {
+    await start('device', {logId: 'old', lastDiveIndex: 40});
+    await edit(first, {logId: 'new', lastDiveIndex: 1}, {minor: true});
+    await edit(second, {lastDiveIndex: 41, firmware: '2.0'}, {minor: true});
+    expect(await settled()).toMatchObject({
+      logId: 'old',
+      lastDiveIndex: 41,
+      firmware: '2.0',
+    });
+  });
+
+  test('pairing beats an earlier removal that the phone had not heard of', async () => {
+    await start('device');
+    await edit(first, {paired: false});
+    await edit(second, {paired: true});
+    expect((await settled()).paired).toBe(true);
+  });
+
+  test('corrected samples of the same number reach the other phone, under its notes', async () => {
+    await start('dive', {source: 'computer', sampleCount: 9});
+    const samples = samplesOf(9).with(4, [40, 12.3, 21.5, null]);
+    await edit(first, {notes: 'Mantas', minTempC: 19});
+    await edit(second, {samples, minTempC: 21.5}, {minor: true});
+    expect(await settled()).toMatchObject({notes: 'Mantas', minTempC: 19});
+    expect(await first.samples(id)).toEqual(samples);
   });
 
   test('a note does not make a hidden dive public again', async () => {
@@ -160,9 +214,31 @@ test('when two phones’ photos are too many together, the diver chooses which g
   await edit(second, {photoKeys: few});
   await sync(first);
   await sync(second);
-  expect(selectQueue(second.app.state())).toMatchObject([
-    {id, parked: 'photosOverLimit'},
-  ]);
+  expect(queueOf(second)).toMatchObject([{id, parked: 'photosOverLimit'}]);
   await edit(second, {photoKeys: [few[0]]});
   expect((await settle(second, first)).photoKeys).toEqual([...many, few[0]]);
+});
+
+test('an open editor’s photos are added and removed, and leave another phone’s alone', async () => {
+  const [kept, dropped, gone, mine] = await Promise.all(
+    [1, 2, 3, 4].map(() => pickPhoto(first)),
+  );
+  await start('dive', {photoKeys: [kept, dropped, gone]});
+  const opened = first.held('dive', id);
+  const theirs = await pickPhoto(second);
+  const tags = species => ({species, rig: ''});
+  await edit(second, {
+    photoKeys: [kept, dropped, theirs],
+    photoTags: {[theirs]: tags('Ray')},
+  });
+  await settle(second, first);
+  const changes = {
+    photoKeys: [kept, gone, mine],
+    photoTags: {[mine]: tags('Eel')},
+  };
+  await first.app.run(saveDiveEdit({diveId: id, opened, changes}));
+  expect(await settle(first, second)).toMatchObject({
+    photoKeys: [kept, theirs, mine],
+    photoTags: {[theirs]: tags('Ray'), [mine]: tags('Eel')},
+  });
 });

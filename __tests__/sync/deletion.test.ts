@@ -1,11 +1,13 @@
+import {eq} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 import {accountRoutes} from '../../protocol/http';
 import {purgeDeletedAccounts} from '../../server/accounts/purge';
+import {users} from '../../server/accounts/schema';
 import {grantSession} from '../../server/accounts/sessions';
 import {deleteAccount, editAccount} from '../../store/session';
 import {pullAll} from '../server/support/records';
 import {jpeg, startServer} from '../server/support/server';
-import {signIn, until} from '../support/app';
+import {signIn, signOut, until} from '../support/app';
 import {startPhone} from './phone';
 
 let server, user, phone;
@@ -65,6 +67,33 @@ describe('deleting the account', () => {
     await new Promise(setImmediate);
     expectErased();
     expect(phone.app.state().session.refused).toBe(false);
+  });
+
+  test.each([
+    ['signed in', () => phone.chance('return')],
+    ['signed out', () => signOut(phone.app)],
+  ])('on another phone erases one that is %s, and says so', async (_, goOn) => {
+    await user.call(accountRoutes.deleteAccount);
+    await goOn();
+    await until(phone.app.store, ({notices}) => notices.length > 0);
+    expectErased();
+    expect(phone.app.state()).toMatchObject({
+      notices: ['accountDeleted'],
+      session: {refused: false},
+    });
+  });
+
+  test('is not what a backup from before the account means', async () => {
+    await server.db.delete(users).where(eq(users.id, user.id));
+    const before = new Map(phone.rows());
+    phone.chance('return');
+    await until(
+      phone.app.store,
+      ({session, account}) => session.refused && account.ready,
+    );
+    await phone.idle();
+    expect(phone.requests.at(-1).name).toBe(`GET /deletions/${user.id}`);
+    expect(phone.rows()).toEqual(before);
   });
 
   test('erases nothing when it is only the session that has ended', async () => {

@@ -2,6 +2,7 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Mutex} from 'async-mutex';
 import {call, getContext, type SagaGenerator} from 'typed-redux-saga';
 import type {LocalStore, PhotoFolder} from '../../models';
+import {noticeRaised} from '../notices/slice';
 import type {RootState} from '../reducer';
 import {entriesDamaged} from './slice';
 import {Transaction} from './transaction';
@@ -43,8 +44,13 @@ export const transactIn = <Value>(
     try {
       value = await work(transaction);
     } finally {
-      if (transaction.damaged.size > 0) {
-        account.dispatch(entriesDamaged([...transaction.damaged]));
+      const {records} = account.getState();
+      const damaged = [...transaction.damaged].filter(
+        key => key in records.waiting || !records.unreadable.includes(key),
+      );
+      if (damaged.length > 0) {
+        account.dispatch(entriesDamaged(damaged));
+        account.dispatch(noticeRaised('recordUnreadable'));
       }
     }
     await transaction.digestSamples();

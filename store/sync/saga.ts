@@ -16,7 +16,12 @@ import {
   transact,
   type AccountContext,
 } from '../records/accountContext';
-import {entriesLoaded, entriesStored, isUrgent} from '../records/slice';
+import {
+  entriesDamaged,
+  entriesLoaded,
+  entriesStored,
+  isUrgent,
+} from '../records/slice';
 import {accountEdited} from '../session/slice';
 import {readPhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
@@ -42,6 +47,7 @@ const requestsOrStores =
 
 const triggersRound = (action: Action): boolean =>
   accountEdited.match(action) ||
+  entriesDamaged.match(action) ||
   requestsOrStores(entry => entry.unsent && !entry.parked)(action);
 
 const isDue = ({getState, nowMs}: AccountContext): boolean => {
