@@ -74,7 +74,7 @@ export const startPhone = async (address, {user, token}, extras = {}) => {
     inFlight += 1;
     try {
       const forward = () => fetch(url, {...request, signal: undefined});
-      const response = await phone.intercept(name, forward, request);
+      const response = await phone.intercept(name, forward);
       const {byteLength} = await response.clone().arrayBuffer();
       phone.requests.push({
         name,

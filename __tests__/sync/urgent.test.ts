@@ -99,36 +99,55 @@ test('a dive whose edit is refused is hidden all the same', async () => {
   expect(isPending()).toBe(false);
 });
 
-test.each([
-  ['quotaExceeded', 403],
-  ['serverFull', 507],
-])(
-  'at %s an edit waits and names the cause, and hiding and deleting go on',
-  async (error, status) => {
+describe.each([
+  [
+    'quotaExceeded',
+    ({settings}) => ({settings: {...settings, ACCOUNT_DATA_MB: 1e-6}}),
+  ],
+  [
+    'serverFull',
+    () => ({diskSpace: async () => ({isLow: true, spareBytes: 1e9})}),
+  ],
+])('at %s', (failure, withoutRoom) => {
+  test('an edit waits and names the cause, and hiding and deleting go on', async () => {
     const gearId = await diver.add('gear');
-    await offline(phone, async () => {
-      await phone.save('profile');
+    const unsent = await offline(phone, async () => {
       await phone.save('dive', {id, notes: 'Mantas', privacy: 'private'});
       await phone.delete('gear', gearId);
+      const dive = await phone.save('dive', {privacy: 'public'});
+      return phone.save('dive', {id: dive.id, privacy: 'private'});
     });
-    phone.intercept = (name, forward, {body}) =>
-      name === 'PUT /profiles' || body?.includes('"stamps":{"notes"')
-        ? Response.json({error}, {status})
-        : forward();
-    expect(await sync(phone)).toEqual({ok: false, failure: error});
-    expect(queueOf(phone).map(({kind, parked}) => [kind, parked])).toEqual([
-      ['profile', undefined],
-      ['dive', undefined],
+    const {context} = diver.server;
+    const usual = {...context};
+    Object.assign(context, withoutRoom(context));
+    const result = await sync(phone);
+    Object.assign(context, usual);
+    expect(result).toEqual({ok: false, failure});
+    expect(queueOf(phone)).toMatchObject([
+      {id, parked: undefined},
+      {id: unsent.id, parked: undefined},
     ]);
     expect(await diver.onServer(id)).toMatchObject({
       notes: '',
       privacy: 'private',
     });
     expect(await diver.onServer(gearId)).toBeNull();
-    phone.intercept = (_, forward) => forward();
     expect((await diver.settle('dive', id)).notes).toBe('Mantas');
-  },
-);
+  });
+});
+
+test('a new record that the quota refuses holds up no edit', async () => {
+  await offline(phone, async () => {
+    await phone.save('profile');
+    await phone.save('dive', {id, notes: 'Mantas'});
+  });
+  phone.intercept = (name, forward) =>
+    name === 'PUT /profiles'
+      ? Response.json({error: 'quotaExceeded'}, {status: 403})
+      : forward();
+  await sync(phone);
+  expect(await diver.onServer(id)).toMatchObject({notes: 'Mantas'});
+});
 
 test('a pull to refresh is quiet offline and for a guest', async () => {
   phone.offline = true;

@@ -54,7 +54,7 @@ function* runAccount(
     yield* loadComputerStates(keys);
     yield* all([
       serveCommands('account'),
-      call(syncSaga),
+      call(syncSaga, keys),
       call(communitySaga),
       call(removeUnusedPhotos),
       call(announceOpen),

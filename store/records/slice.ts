@@ -3,7 +3,10 @@ import equal from 'fast-deep-equal';
 import type {Entry, RecordKind, RecordTypes} from '../../models';
 import {noDives, withDives, type DiveIndex} from './diveIndex';
 
-export type Waiting = Pick<Entry, 'kind' | 'id' | 'parked'>;
+export type Waiting = Pick<Entry, 'kind' | 'id' | 'parked'> & {
+  /** The server has never been seen to hold it. */
+  isNew: boolean;
+};
 
 export type RecordsState = {
   byKind: {[Kind in RecordKind]: Record<string, RecordTypes[Kind]>};
@@ -76,10 +79,12 @@ const withEntries = (state: RecordsState, entries: Entry[]): RecordsState => {
       );
   const queued = (belongs: (entry: Entry) => boolean) =>
     entries.map((entry): Change<Waiting> => {
-      const {kind, id, parked} = entry;
+      const {kind, id, parked, basedOn} = entry;
       return [
         entryKey(kind, id),
-        belongs(entry) ? {kind, id, parked} : undefined,
+        belongs(entry)
+          ? {kind, id, parked, isNew: basedOn === null}
+          : undefined,
       ];
     });
   const {byKind, unreadable} = state;

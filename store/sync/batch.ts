@@ -13,6 +13,11 @@ export type Outgoing = {entry: Entry; upload: Upload; partial?: boolean};
 /** Computers come last: their place in the log must not get ahead of their dives. */
 export const sendingOrder: RecordKind[] = ['profile', 'gear', 'dive', 'device'];
 
+/** Edits go ahead of new records, which an account at its quota can't add. */
+const turnOf = ({kind, isNew}: Waiting): number =>
+  sendingOrder.indexOf(kind) +
+  (isNew || kind === 'device' ? sendingOrder.length : 0);
+
 const asUpload = (entry: Entry): Upload => {
   const {kind, id, updatedAt, record, stamps = {}} = entry;
   return {
@@ -92,11 +97,12 @@ export const nextBatch = async (
   const ready = Object.values(records.waiting).filter(
     ({id, parked}) => !parked && id === (onlyId ?? id),
   );
-  const kind = sendingOrder.find(each =>
-    ready.some(item => item.kind === each),
+  const first = ready.reduce(
+    (least, item) => Math.min(least, turnOf(item)),
+    Infinity,
   );
   const items = ready
-    .filter(item => item.kind === kind)
+    .filter(item => turnOf(item) === first)
     .slice(0, maxChangesPerPage);
   const batch: Outgoing[] = [];
   for (const entry of firstPage(await readEntries(transaction, items))) {
@@ -108,5 +114,5 @@ export const nextBatch = async (
     }
     batch.push(inFull(corrected, records));
   }
-  return kind ? batch : null;
+  return items.length > 0 ? batch : null;
 };

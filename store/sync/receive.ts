@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import {call, put, type SagaGenerator} from 'typed-redux-saga';
+import type {SagaGenerator} from 'typed-redux-saga';
 import type {Entry, RecordKind} from '../../models';
 import {
   maxChangesPerPage,
@@ -18,7 +18,7 @@ import {setAsideChanged} from './slice';
 /** A version from the server. `answers` is the entry that it is the receipt for. */
 export type Received = {version: AnyVersion; answers?: Entry};
 
-const setAsidePrefix = 'setAside/';
+export const setAsidePrefix = 'setAside/';
 
 const keyOf = ({kind, id}: AnyVersion): string =>
   entryKey(kind as RecordKind, id);
@@ -103,11 +103,7 @@ export function* receive(
 
 /** Takes in what an earlier release of the app set aside, where this one can read it. */
 export function* retrySetAside(): SagaGenerator<void> {
-  const account = yield* getAccount();
-  const keys = (yield* call(account.store.keys)).filter(key =>
-    key.startsWith(setAsidePrefix),
-  );
-  yield* put(setAsideChanged([...keys]));
+  const keys = [...(yield* getAccount()).getState().sync.setAside];
   while (keys.length > 0) {
     const page = keys.splice(0, maxChangesPerPage);
     const versions = yield* transact(async transaction => {

@@ -25,7 +25,7 @@ import {
 import {accountEdited} from '../session/slice';
 import {readPhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
-import {retrySetAside} from './receive';
+import {retrySetAside, setAsidePrefix} from './receive';
 import {isOutOfSpace} from './refusals';
 import {sendNextBatch, sendUrgent} from './send';
 import {sendAccountEdit} from './sendAccountEdit';
@@ -33,6 +33,7 @@ import {
   photoQueueChanged,
   roundEnded,
   roundStarted,
+  setAsideChanged,
   syncRequested,
 } from './slice';
 
@@ -115,11 +116,14 @@ function* sendUrgentOn(triggers: Channel<Action>): SagaGenerator<void> {
 }
 
 /** One round at a time, for as long as a user's account is open. */
-export function* syncSaga(): SagaGenerator<void> {
+export function* syncSaga(storedKeys: string[]): SagaGenerator<void> {
   const account = yield* getAccount();
   if (account.ownerId === guestId) {
     return;
   }
+  yield* put(
+    setAsideChanged(storedKeys.filter(key => key.startsWith(setAsidePrefix))),
+  );
   const {watchSyncTriggers} = yield* getServices();
   const calls = yield* actionChannel(triggersRound, buffers.sliding(1));
   const urgentCalls = yield* actionChannel(
