@@ -66,6 +66,15 @@ test('check 11: Owner Benefits appears with a registered device, and its ticket 
     text(page, new RegExp(`^Extended, until .*${yearIn(3)}`)),
   ).toBeVisible();
   await inspect(page, 'benefits');
+
+  await maker('POST', '/maker/releases', {model: 'handset', serial});
+  await button(page, 'Back').click();
+  await button(page, 'Your requests').click();
+  await button(page, 'Reply').click();
+  await field(page, 'Message').fill('It still sticks.');
+  await button(page, 'Send reply').click();
+  await expect(card(page, 'It still sticks.')).toContainText(/Open.*Soak it/);
+  await inspect(page, 'ticket-thread');
 });
 
 test('a computer that is paired offline registers once online, and to one account only', async ({

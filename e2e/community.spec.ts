@@ -280,3 +280,37 @@ test('the feed pages as it scrolls, and says when it is offline', async ({
   await button(page, 'See all').click();
   await expect(card(page, 'Day 42 of')).toBeVisible();
 });
+
+test('a returning feed drops a dive that was made private, and keeps the reader’s place', async ({
+  page,
+}) => {
+  const author = await createUser(page);
+  const dive = await syncDive(author, {
+    privacy: 'public',
+    siteName: 'Secret cove',
+  });
+  for (let day = 1; day <= 30; day++) {
+    await post(author, {
+      text: `Day ${day} aboard`,
+      diveId: day === 8 ? dive.id : null,
+    });
+  }
+  const user = await signIn(page);
+  await user.api('PUT', `/people/${author.id}/follow`, {followed: true});
+  await openTab(page, 'Community');
+  await choose(page, 'Following');
+  await card(page, 'Day 30 aboard').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(text(page, 'Secret cove')).toBeInViewport({timeout: 150});
+  }).toPass({intervals: [0]});
+
+  await syncDive(author, {...dive, privacy: 'private'});
+  for (let count = 0; count < 6; count++) {
+    await post(author, {text: 'Home again'});
+  }
+  await openTab(page, 'Gear');
+  await openTab(page, 'Community');
+  await expect(text(page, 'Secret cove')).toHaveCount(0);
+  await expect(card(page, 'Day 8 aboard')).toBeInViewport();
+});

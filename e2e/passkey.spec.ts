@@ -2,7 +2,7 @@ import {expect, test} from '@playwright/test';
 import {spawnServer} from '../__tests__/server/support/process';
 import {button, field, openApp, openTab, signOut, text} from './support/app';
 
-test('a passkey is registered and used against the production server', async ({
+test('against the production server, a second passkey opens the account after the first is lost', async ({
   page,
 }, {outputDir}) => {
   const server = spawnServer('server/main.ts', {
@@ -12,15 +12,17 @@ test('a passkey is registered and used against the production server', async ({
   try {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('WebAuthn.enable');
-    await devTools.send('WebAuthn.addVirtualAuthenticator', {
-      options: {
-        protocol: 'ctap2',
-        transport: 'internal',
-        hasResidentKey: true,
-        hasUserVerification: true,
-        isUserVerified: true,
-      },
-    });
+    const addAuthenticator = () =>
+      devTools.send('WebAuthn.addVirtualAuthenticator', {
+        options: {
+          protocol: 'ctap2',
+          transport: 'internal',
+          hasResidentKey: true,
+          hasUserVerification: true,
+          isUserVerified: true,
+        },
+      });
+    const first = await addAuthenticator();
     // Naming a user, as in the demo, gets nobody in.
     await openApp(page, `${await server.address}/?user=anyone`);
     await button(page, 'Sign in with a passkey').click();
@@ -29,6 +31,13 @@ test('a passkey is registered and used against the production server', async ({
     await button(page, 'New here? Create a passkey').click();
     await field(page, 'Display name').fill('Passkey diver');
     await button(page, 'Start my logbook').click();
+    await openTab(page, 'Profile');
+    await button(page, 'Add a passkey').click();
+    await expect(text(page, 'already holds a passkey')).toBeVisible();
+    await devTools.send('WebAuthn.removeVirtualAuthenticator', first);
+    await addAuthenticator();
+    await button(page, 'Add a passkey').click();
+    await expect(text(page, 'Add a second way')).toHaveCount(0);
     await signOut(page);
 
     await button(page, 'Sign in with a passkey').click();

@@ -1,7 +1,7 @@
 import {liveEventSchema, type LiveEvent, type OpenPostSocket} from '../models';
-import {livePath} from '../protocol/http';
+import {livePath, liveTokenProtocol} from '../protocol/http';
 
-/** What is no event, or one of a newer server, is passed over. */
+/** Ignores what is not an event, and the events of a newer server. */
 const readEvent = (data: unknown): LiveEvent | undefined => {
   try {
     return liveEventSchema.parse(JSON.parse(String(data)));
@@ -11,13 +11,15 @@ const readEvent = (data: unknown): LiveEvent | undefined => {
 };
 
 export const openPostSocket: OpenPostSocket = (
-  address,
+  backend,
   postId,
   {onEvent, onDrop},
 ) => {
+  const token = backend.token();
   const socket = new WebSocket(
-    address.replace(/^http/, 'ws') +
+    backend.address.replace(/^http/, 'ws') +
       livePath.replace(':id', encodeURIComponent(postId)),
+    token ? [liveTokenProtocol, token] : [],
   );
   socket.onmessage = ({data}) => {
     const event = readEvent(data);

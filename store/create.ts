@@ -11,8 +11,10 @@ import type {Services} from '../models';
 import {accountSaga} from './account/saga';
 import {accountClosed} from './account/slice';
 import {communityApi} from './community/api';
+import {refreshOnReturnSaga} from './community/saga';
 import {serveCommands} from './core/command';
 import {rootReducer, type RootState} from './reducer';
+import {endSessionsSaga} from './session/endSession';
 import {sessionSaga} from './session/saga';
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -48,6 +50,8 @@ export const createAppStore = (services: Services): AppStore => {
   const task = sagas.run(function* () {
     yield* all([
       serveCommands('app'),
+      call(refreshOnReturnSaga),
+      call(endSessionsSaga),
       call(accountSaga, store),
       call(sessionSaga),
     ]);

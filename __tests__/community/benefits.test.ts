@@ -4,11 +4,13 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {warrantyEndOf} from '../../diving/community';
 import {
+  accountRoutes,
   benefitRoutes,
   makerRoutes,
   postRoutes,
   tipRoutes,
 } from '../../protocol/http';
+import {purgeDeletedAccounts} from '../../server/accounts/purge';
 import {seedTips} from '../../server/community';
 import {commands} from '../../server/maker/commands';
 import {putRecord} from '../server/support/records';
@@ -65,6 +67,17 @@ describe('registration', () => {
       warrantyEnd: '2099-01-01',
     });
     expect(await registered(owner)).toEqual(before);
+  });
+
+  test('deleting the account and registering again does not restart a warranty', async () => {
+    const {serial} = await putRecord(owner, 'device');
+    await maker('extend', 'handset', serial);
+    const [before] = await registered(owner);
+    await owner.call(accountRoutes.deleteAccount);
+    await purgeDeletedAccounts(server.context);
+    server.clock.aheadMs = 100 * 86_400_000;
+    const device = await putRecord(other, 'device', {serial});
+    expect(await registered(other)).toEqual([{...before, deviceId: device.id}]);
   });
 
   test('an extension gives 36 months from registration, however often it is given', async () => {
@@ -137,7 +150,7 @@ test('a ticket has priority whatever the phone says, and gets the maker’s answ
     photoKeys: [key],
   });
   await owner.call(benefitRoutes.openTicket, {
-    body: ticketBody({id: ticket.deviceId}, {id: ticket.id}),
+    body: ticketBody({id: ticket.deviceId}, {id: ticket.id, photoKeys: [key]}),
   });
   const list = async user =>
     (await user.call(benefitRoutes.tickets, {query: {}})).items;
@@ -168,6 +181,50 @@ test('a ticket has priority whatever the phone says, and gets the maker’s answ
   await expect(maker('answer', randomUUID(), 'Hello')).rejects.toThrow(
     'ticketGone',
   );
+});
+
+test('a ticket outlasts its registration, takes replies until it is closed, and the maker finds it', async () => {
+  const {id, serial} = await openTicket(owner);
+  const reply = (message, replyId = randomUUID()) =>
+    owner.call(benefitRoutes.replyToTicket, {
+      params: {id},
+      body: {id: replyId, message},
+    });
+  const find = async (...status) =>
+    (await maker('tickets', ...status)).find(each => each.id === id);
+  await maker('answer', id, 'Soak it.');
+  expect([await find(), await find('Answered')]).toMatchObject([
+    undefined,
+    {answer: 'Soak it.'},
+  ]);
+
+  await maker('release', 'handset', serial);
+  const replyId = randomUUID();
+  await reply('Still stiks', replyId);
+  await reply('Still sticks', replyId);
+  const thread = [
+    {from: 'maker', text: 'Soak it.'},
+    {from: 'owner', text: 'Still sticks'},
+  ];
+  expect(await find()).toMatchObject({status: 'open', answer: null, thread});
+
+  await maker('close', id, 'Send it in.');
+  await expect(reply('Thanks')).rejects.toThrow('ticketClosed');
+  expect(
+    (await owner.call(benefitRoutes.tickets, {query: {}})).items,
+  ).toMatchObject([{thread, answer: 'Send it in.'}]);
+  expect(await find('all')).toMatchObject({status: 'closed'});
+});
+
+test('a ticket that is edited and sent again replaces itself, until it is answered', async () => {
+  const {id, deviceId} = await openTicket(owner);
+  const resend = message =>
+    owner.call(benefitRoutes.openTicket, {
+      body: ticketBody({id: deviceId}, {id, message}),
+    });
+  expect((await resend('The right one')).message).toBe('The right one');
+  await maker('close', id, 'Replaced.');
+  expect((await resend('Both')).message).toBe('The right one');
 });
 
 test('a dismissed tip never returns, and feedback is each diver’s own', async () => {

@@ -83,6 +83,15 @@ test('one’s own comment shows once, and its late reply does not turn the count
   ]);
 });
 
+test('a deleted comment leaves the open post', () => {
+  line.emit(
+    {type: 'comment', comment: {id: 'a'}, commentCount: 1},
+    {type: 'comment', comment: {id: 'b'}, commentCount: 2},
+    {type: 'commentGone', commentId: 'a', commentCount: 1},
+  );
+  expect([commentIds(), inFeed()[0].commentCount]).toEqual([['b'], 1]);
+});
+
 test('after a drop it reconnects, and fetches what it missed', async () => {
   line.drop();
   await wait(1000);

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import {isSameSpot} from '../../diving/community';
 import {peopleRoutes, postRoutes, spotRoutes} from '../../protocol/http';
 import {seedSamples} from '../../server/community/samples';
 import {spots} from '../../server/spots/schema';
 import {putRecord} from '../server/support/records';
 import {startServer} from '../server/support/server';
-import {addSpot, publish, shopBody, spotBody} from './support';
+import {addSpot, comment, publish, read, shopBody, spotBody} from './support';
 
 let server, diver;
 beforeAll(async () => {
@@ -148,4 +149,90 @@ test('a shop’s page has its details, and its link is http or https', async () 
   await expect(
     diver.call(peopleRoutes.person, {params: {id: randomUUID()}}),
   ).rejects.toThrow('personGone');
+});
+
+test('a shop signs with its name, and two phones’ edits of its details both hold', async () => {
+  const shop = await server.addUser({
+    accountType: 'shop',
+    displayName: 'Owner',
+  });
+  const edit = body => shop.call(peopleRoutes.editShop, {body});
+  await expect(edit({name: 'Too early'})).rejects.toThrow('missing');
+  await shop.call(peopleRoutes.describeShop, {body: shopBody});
+  await Promise.all([
+    edit({name: 'Blue divers'}),
+    edit({website: null}),
+    edit({}),
+  ]);
+  expect(await diver.call(peopleRoutes.person, {params: shop})).toMatchObject({
+    displayName: 'Blue divers',
+    shop: {...shopBody, name: 'Blue divers', website: null},
+  });
+  const post = await publish(shop);
+  expect([
+    post.author.displayName,
+    (await comment(shop, post)).comment.author.displayName,
+  ]).toEqual(['Blue divers', 'Blue divers']);
+  await shop.send('PATCH', '/account', {accountType: 'diver'});
+  expect((await read(diver, post)).author.displayName).toBe('Owner');
+});
+
+describe('correcting a spot', () => {
+  const edit = (user, {id}, body) =>
+    user.call(spotRoutes.editSpot, {params: {id}, body});
+
+  test('its author changes just the fields that are sent', async () => {
+    const spot = await addSpot(diver);
+    await Promise.all([
+      edit(diver, spot, {depthMaxM: 32}),
+      edit(diver, spot, {description: 'Calm'}),
+    ]);
+    expect(await diver.call(spotRoutes.spot, {params: spot})).toEqual({
+      ...spot,
+      depthMaxM: 32,
+      description: 'Calm',
+      own: true,
+    });
+  });
+
+  test('the depths stay in order, and the name stays its own', async () => {
+    const [spot, neighbour] = [await addSpot(diver), await addSpot(diver)];
+    await expect(edit(diver, spot, {depthMinM: 41})).rejects.toThrow(
+      'badRequest',
+    );
+    await expect(edit(diver, spot, {name: neighbour.name})).rejects.toThrow(
+      'spotExists',
+    );
+    expect(await diver.call(spotRoutes.spot, {params: spot})).toMatchObject(
+      spot,
+    );
+  });
+});
+
+describe('adding a spot twice', () => {
+  test.each([
+    ['as it is typed on a boat', {name: ' trou-BLEU.'}, true],
+    ['1.9 km north', {lat: 60.017}, true],
+    ['2.1 km north', {lat: 60.019}, false],
+    ['1.7 km east, across the date line', {lng: -179.98}, true],
+    ['2.2 km east', {lng: -179.97}, false],
+    ['as its neighbour', {name: 'Trou Bleu 2'}, false],
+  ])('Trou Bleu, %s', (_, fields, same) => {
+    const spot = {name: 'Trou Bléu', lat: 60, lng: 179.99};
+    expect(isSameSpot(spot, {...spot, ...fields})).toBe(same);
+  });
+
+  test('of two divers who add it at once, one is told that it exists', async () => {
+    const divers = [diver, await server.addUser()];
+    const outcomes = await Promise.all(
+      divers.map(user =>
+        addSpot(user, {name: 'Blue Hole'}).then(
+          () => 'added',
+          ({code}) => code,
+        ),
+      ),
+    );
+    expect(outcomes.sort()).toEqual(['added', 'spotExists']);
+    await addSpot(diver, {name: 'Blue Hole', lat: 17.3, lng: -87.5});
+  });
 });

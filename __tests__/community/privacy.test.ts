@@ -230,11 +230,10 @@ test('deleting an account takes its content away at once, and the purge leaves n
     expect(await friend.call(spotRoutes.spot, {params: used})).toEqual({
       ...used,
       description: '',
+      own: false,
     });
     expect(
-      JSON.stringify(
-        await server.maker.call(makerRoutes.openTickets, {query: {}}),
-      ),
+      JSON.stringify(await server.maker.call(makerRoutes.tickets, {query: {}})),
     ).not.toContain(ticket.id);
   };
   await check();

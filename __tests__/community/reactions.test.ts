@@ -11,6 +11,7 @@ import {
   publish,
   read,
   report,
+  shopBody,
 } from './support';
 
 let server, author, reader;
@@ -65,8 +66,45 @@ describe('likes and comments', () => {
     expect((await read(reader, post)).commentCount).toBe(2);
   });
 
+  test('a comment that is edited and sent again replaces itself', async () => {
+    const post = await publish(author);
+    const id = randomUUID();
+    await comment(reader, post, {id, text: 'Lovley'});
+    expect(await comment(reader, post, {id, text: 'Lovely'})).toMatchObject({
+      comment: {text: 'Lovely'},
+      commentCount: 1,
+    });
+    await expect(comment(author, post, {id, text: 'Mine'})).rejects.toThrow(
+      'badRequest',
+    );
+  });
+
+  test('a comment’s writer and the post’s author can delete it, and nobody else', async () => {
+    const post = await publish(author);
+    const remove = (user, sent) =>
+      user.call(postRoutes.removeComment, {params: sent.comment});
+    const [first, second] = [
+      await comment(reader, post),
+      await comment(reader, post),
+    ];
+    const authors = await comment(author, post);
+    await expect(remove(reader, authors)).rejects.toThrow('commentGone');
+    await expect(remove(await server.addUser(), first)).rejects.toThrow(
+      'commentGone',
+    );
+    await Promise.allSettled([remove(reader, first), remove(author, first)]);
+    expect(await remove(author, second)).toEqual({commentCount: 1});
+    expect(
+      (await reader.call(postRoutes.comments, {params: post, query: {}})).items,
+    ).toEqual([authors.comment]);
+  });
+
   test('the longest comment fits, even of characters that JSON spells out', async () => {
-    const writer = await server.addUser({displayName: '\u0001'.repeat(60)});
+    const writer = await server.addUser({accountType: 'shop'});
+    await writer.send('PUT', '/shop', {
+      ...shopBody,
+      name: '\u0001'.repeat(100),
+    });
     const body = {id: randomUUID(), text: '\u0001'.repeat(1000)};
     expect(
       (await comment(writer, await publish(author), body)).comment,
@@ -81,9 +119,37 @@ describe('reports', () => {
     await report(await server.addUser(), post.id);
     expect(await feedIds(reader)).toContain(post.id);
     expect(await report(await server.addUser(), post.id)).toEqual({
+      counted: true,
       hidden: true,
     });
     expect(await feedIds(reader)).not.toContain(post.id);
+  });
+
+  test('a report says when it does not count: a repeat, an overruled one and one’s own', async () => {
+    const post = await publish(author);
+    const counted = async user => (await report(user, post.id)).counted;
+    expect([
+      await counted(reader),
+      await counted(reader),
+      await counted(author),
+    ]).toEqual([true, false, false]);
+    await server.maker.call(makerRoutes.restore, {params: post});
+    expect(await counted(reader)).toBe(false);
+  });
+
+  test('the author alone gets a hidden post, can’t rewrite it and can delete it', async () => {
+    const post = await publish(author);
+    await publish(author);
+    await hide(server, post.id);
+    await publish(author, {id: post.id, text: 'Harmless'}).catch(() => {});
+    const hiddenOf = async user =>
+      (await user.call(postRoutes.ownHiddenPosts, {query: {}})).items;
+    expect(await hiddenOf(author)).toMatchObject([
+      {id: post.id, text: post.text, hidden: true},
+    ]);
+    expect(await hiddenOf(reader)).toEqual([]);
+    await author.call(postRoutes.removePost, {params: post});
+    expect(await hiddenOf(author)).toEqual([]);
   });
 
   test('three reports at the same moment hide it', async () => {

@@ -8,6 +8,7 @@ import {syncNow} from '../../store/sync';
 import {blank, pullAll} from '../server/support/records';
 import {jpeg, startServer} from '../server/support/server';
 import {startApp, until} from '../support/app';
+import {publish} from './support';
 
 const logDive = command('test/logDive', dive =>
   transact(transaction => transaction.save('dive', dive)),
@@ -45,7 +46,8 @@ beforeEach(async () => {
 afterEach(() => app.store.stop());
 
 const stored = () => app.state().records.byKind.dive[dive.id];
-const share = mayUnveil => app.store.dispatch(publishPost({draft, mayUnveil}));
+const share = makePublic =>
+  app.store.dispatch(publishPost({draft, makePublic}));
 const read = () => server.guest.call(postRoutes.post, {params: draft});
 
 test('with consent, the dive turns public and reaches the server before its post', async () => {
@@ -102,9 +104,39 @@ test('when only the reply is lost, the phone learns that the posted dive is publ
     const response = await forward();
     return url.endsWith('/posts') ? Promise.reject(new TypeError()) : response;
   };
-  expect(await share(true)).toMatchObject({ok: false});
+  expect(await share(true)).toEqual({ok: false, failure: 'unconfirmed'});
   await until(app.store, () => stored().privacy === 'public');
   expect((await read()).dive).toMatchObject({id: dive.id});
+});
+
+test('after one lost reply, publishing succeeds', async () => {
+  online = true;
+  let lost = 0;
+  intercept = async (url, forward) => {
+    const response = await forward();
+    return url.endsWith('/posts') && lost++ === 0
+      ? Promise.reject(new TypeError())
+      : response;
+  };
+  expect(await share(true)).toMatchObject({ok: true});
+  expect(stored().privacy).toBe('public');
+});
+
+test('a draft that is edited after a lost reply makes one post, with the edit', async () => {
+  const [dropped, kept] = [await owner.addPhoto(), await owner.addPhoto()];
+  await publish(owner, {id: draft.id, photoKeys: [dropped, kept]});
+  await publish(owner, {id: draft.id, text: 'Edited', photoKeys: [kept]});
+  expect(
+    (await owner.call(postRoutes.postsBy, {params: owner, query: {}})).items,
+  ).toMatchObject([{text: 'Edited', photoKeys: [kept]}]);
+  const status = async key =>
+    (await server.guest.send('GET', `/media/${key}`)).status;
+  expect([await status(dropped), await status(kept)]).toEqual([404, 200]);
+});
+
+test('a post with no dive, written offline, says offline', async () => {
+  draft.diveId = null;
+  expect(await share(false)).toEqual({ok: false, failure: 'offline'});
 });
 
 test('a post waits for its dive’s photos, and not for one that hangs on another dive', async () => {

@@ -15,15 +15,15 @@ beforeAll(async () => {
 }, 60_000);
 afterAll(() => server.close());
 
-/** The app's own line to a post. `next` gives its events in order, and then 'dropped'. */
-const listen = (postId, {address} = server) => {
+/** The app's own socket to a post. `next` gives its events in order, and then 'dropped'. */
+const listen = (postId, {address} = server, token = null) => {
   const heard = [];
   let wake = () => {};
   const hear = event => {
     heard.push(event);
     wake();
   };
-  openPostSocket(address, postId, {
+  openPostSocket({address, token: () => token}, postId, {
     onEvent: hear,
     onDrop: () => hear('dropped'),
   });

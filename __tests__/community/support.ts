@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   benefitRoutes,
+  makerRoutes,
   peopleRoutes,
   postRoutes,
   spotRoutes,
@@ -14,7 +15,7 @@ export const publish = (user, fields = {}) =>
 
 export const spotBody = (fields = {}) => ({
   id: randomUUID(),
-  name: 'North wall',
+  name: `North wall ${randomUUID().slice(0, 8)}`,
   lat: 27.2,
   lng: 34.1,
   depthMinM: 5,
@@ -77,3 +78,9 @@ export const comment = (
 
 export const follow = (user, {id}, followed = true) =>
   user.call(peopleRoutes.follow, {params: {id}, body: {followed}});
+
+export const block = (user, {id}, blocked = true) =>
+  user.call(peopleRoutes.block, {params: {id}, body: {blocked}});
+
+export const suspend = (server, {id}, suspended = true) =>
+  server.maker.call(makerRoutes.suspend, {params: {id}, body: {suspended}});

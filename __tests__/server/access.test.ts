@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {localUrl} from '../../server/http/web';
 import {communityAccess} from './communityAccess';
+import {createPasskey} from './support/passkey';
 import {changeOf, pullAll, putRecord} from './support/records';
 import {formOf, jpeg, startServer} from './support/server';
 
@@ -28,6 +30,11 @@ const uploadRow = (kind, url) => ({
 });
 
 const noProof = {challenge: 'none', credential: {}};
+const noAppleProof = {
+  challenge: 'none',
+  identityToken: 'none',
+  authorizationCode: 'none',
+};
 
 const ownAccess = {
   'GET /health': {expect: everyone(200), prepare: at('/health')},
@@ -53,13 +60,35 @@ const ownAccess = {
   },
   'POST /auth/apple': {
     expect: everyone(401),
-    prepare: at('/auth/apple', {
-      challenge: 'none',
-      identityToken: 'none',
-      authorizationCode: 'none',
-    }),
+    prepare: at('/auth/apple', noAppleProof),
   },
   'DELETE /auth/session': {expect: signedIn, prepare: at('/auth/session')},
+  // It takes the session's id, which only the token's holder can work out.
+  'DELETE /auth/sessions/:id': {
+    expect: everyone(200),
+    prepare: async ({owner}) => ({url: `/auth/sessions/${owner.id}`}),
+  },
+  'GET /account/sign-in': {expect: signedIn, prepare: at('/account/sign-in')},
+  'POST /account/challenge': {
+    expect: signedIn,
+    prepare: at('/account/challenge', {purpose: 'addPasskey'}),
+  },
+  'POST /account/passkeys': {
+    expect: {guest: 401, owner: 200, other: 403},
+    prepare: async ({owner, server}) => {
+      const {body} = await owner.send('POST', '/account/challenge', {
+        purpose: 'addPasskey',
+      });
+      const credential = createPasskey(localUrl(server.app)).create(
+        body.options,
+      );
+      return {url: '/account/passkeys', body: {...body, credential}};
+    },
+  },
+  'POST /account/apple': {
+    expect: {guest: 401, owner: 403, other: 403},
+    prepare: at('/account/apple', noAppleProof),
+  },
   'GET /accounts/:id': {
     expect: everyone(200),
     prepare: async ({owner}) => ({url: `/accounts/${owner.id}`}),

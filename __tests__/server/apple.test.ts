@@ -81,19 +81,27 @@ afterEach(() => {
 });
 afterAll(() => Promise.all([server.close(), apple.app.close()]));
 
-const signIn = async (sub, {claims, key, codeOf = sub} = {}) => {
-  const {challenge} = await server.guest.call(accountRoutes.challenge, {
-    body: {purpose: 'apple'},
-  });
+const proofOf = async (sub, {challenge}, {claims, key, codeOf = sub} = {}) => {
   const nonce = createHash('sha256').update(challenge).digest('hex');
   const authorizationCode = randomUUID();
   if (codeOf) {
     apple.codes.set(authorizationCode, codeOf);
   }
   const identityToken = await tokenOf({sub, nonce, ...claims}, key);
-  return server.guest.call(accountRoutes.signInWithApple, {
-    body: {challenge, identityToken, authorizationCode},
+  return {body: {challenge, identityToken, authorizationCode}};
+};
+
+const signIn = async (sub, fault) => {
+  const {call} = server.guest;
+  const asked = await call(accountRoutes.challenge, {body: {purpose: 'apple'}});
+  return call(accountRoutes.signInWithApple, await proofOf(sub, asked, fault));
+};
+
+const addTo = async ({call}, sub, fault) => {
+  const asked = await call(accountRoutes.accountChallenge, {
+    body: {purpose: 'addApple'},
   });
+  return call(accountRoutes.addApple, await proofOf(sub, asked, fault));
 };
 
 const deleteAccountOf = ({token}) =>
@@ -122,6 +130,26 @@ test.each([
   ['another user’s code', {codeOf: 'two'}],
 ])('a token with %s is refused', async (_, fault) => {
   await expect(signIn('one', fault)).rejects.toThrow('signInFailed');
+});
+
+test('an added Apple ID opens that account, also one that once left Onboarding', async () => {
+  await signIn('added');
+  const user = await server.addUser();
+  await addTo(user, 'added');
+  await addTo(user, 'added');
+  expect((await signIn('added')).userId).toBe(user.id);
+  expect((await user.call(accountRoutes.signInMethods)).apple).toBe(true);
+});
+
+test('adding takes no other account’s Apple ID, replaces none, and signs nobody out', async () => {
+  const [first, second] = [await server.addUser(), await server.addUser()];
+  await addTo(first, 'taken');
+  await expect(addTo(second, 'taken')).rejects.toThrow('appleIdTaken');
+  await expect(addTo(first, 'another')).rejects.toThrow('appleIdTaken');
+  await expect(addTo(second, 'free', {claims: {nonce: 'old'}})).rejects.toThrow(
+    'signInNotAdded',
+  );
+  expect((await signIn('taken')).userId).toBe(first.id);
 });
 
 test('while Apple is down, the diver is asked to try again', async () => {

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {users} from '../../server/accounts/schema';
 import {
   addSpot,
+  comment,
   openTicket,
   publish,
   shopBody,
@@ -27,10 +28,31 @@ const onPost = (expect, tail = '', body = undefined) => ({
   }),
 });
 
-const onSpot = (tail = '') => ({
-  expect: members,
+const onComment = (expect, tail = '', body = undefined) => ({
+  expect,
+  prepare: async ({owner}) => {
+    const sent = await comment(owner, await publish(owner));
+    return {url: `/comments/${sent.comment.id}${tail}`, body};
+  },
+});
+
+const onShop = body => ({
+  expect: {guest: 401, owner: 200, other: 403},
+  prepare: async ({server, owner}) => {
+    await server.db
+      .update(users)
+      .set({accountType: 'shop'})
+      .where(eq(users.id, owner.id));
+    await owner.send('PUT', '/shop', shopBody);
+    return {url: '/shop', body};
+  },
+});
+
+const onSpot = (tail = '', expect = members, body = undefined) => ({
+  expect,
   prepare: async ({owner}) => ({
     url: `/spots/${(await addSpot(owner)).id}${tail}`,
+    body,
   }),
 });
 
@@ -54,6 +76,12 @@ const makerRows = Object.fromEntries(
     'GET /maker/photos/:id',
     'POST /maker/posts/:id/restore',
     'DELETE /maker/posts/:id',
+    'DELETE /maker/comments/:id',
+    'GET /maker/reports',
+    'DELETE /maker/reports/:id',
+    'GET /maker/accounts/:id',
+    'PUT /maker/accounts/:id/suspension',
+    'GET /maker/suspensions',
   ].map(route => [
     route,
     {
@@ -98,6 +126,18 @@ export const communityAccess = {
       body: {postId: (await publish(owner)).id, reason: 'spam'},
     }),
   },
+  'GET /hidden-posts': at(members, '/hidden-posts'),
+  'DELETE /comments/:id': onComment({guest: 401, owner: 200, other: 404}),
+  'POST /comments/:id/reports': onComment(members, '/reports', {
+    reason: 'spam',
+  }),
+  'POST /people/:id/reports': onPerson(members, '/reports', {reason: 'spam'}),
+  'PUT /people/:id/block': onPerson(
+    {guest: 401, owner: 400, other: 200},
+    '/block',
+    {blocked: true},
+  ),
+  'GET /blocks': at(members, '/blocks'),
   'GET /people/:id': onPerson(members),
   'GET /people/:id/posts': onPerson(members, '/posts'),
   'PUT /people/:id/follow': onPerson(
@@ -105,16 +145,8 @@ export const communityAccess = {
     '/follow',
     {followed: true},
   ),
-  'PUT /shop': {
-    expect: {guest: 401, owner: 200, other: 403},
-    prepare: async ({server, owner}) => {
-      await server.db
-        .update(users)
-        .set({accountType: 'shop'})
-        .where(eq(users.id, owner.id));
-      return {url: '/shop', body: shopBody};
-    },
-  },
+  'PUT /shop': onShop(shopBody),
+  'PATCH /shop': onShop({name: 'Renamed'}),
   'GET /shared-dives': at(members, `/shared-dives?of=diver&id=${randomUUID()}`),
   'GET /shops': at(members, '/shops'),
   'GET /spots': at(members, '/spots'),
@@ -127,6 +159,11 @@ export const communityAccess = {
       body: spotBody(await addSpot(owner)),
     }),
   },
+  'PATCH /spots/:id': onSpot(
+    '',
+    {guest: 401, owner: 200, other: 403},
+    {depthMaxM: 30},
+  ),
   'GET /trends': at(members, '/trends'),
   'GET /tips': at(members, '/tips'),
   'PUT /tips/:id/feedback': at(members, '/tips/flying/feedback', {
@@ -139,6 +176,13 @@ export const communityAccess = {
     prepare: async ({owner}) => ({
       url: '/tickets',
       body: ticketBody(await putRecord(owner, 'device')),
+    }),
+  },
+  'POST /tickets/:id/replies': {
+    expect: {guest: 401, owner: 200, other: 404},
+    prepare: async ({owner}) => ({
+      url: `/tickets/${(await openTicket(owner)).id}/replies`,
+      body: {id: randomUUID(), message: 'It still sticks.'},
     }),
   },
   ...makerRows,

@@ -82,6 +82,56 @@ test('registering another’s credential id takes nothing over', async () => {
   expect((await signIn(await proof())).userId).toBe(user.id);
 });
 
+describe('adding a passkey', () => {
+  const add = async added => {
+    const {challenge, options} = await user.call(
+      accountRoutes.accountChallenge,
+      {body: {purpose: 'addPasskey'}},
+    );
+    await user.call(accountRoutes.addPasskey, {
+      body: {challenge, credential: added.create(options)},
+    });
+    return options;
+  };
+
+  test('either one opens the same account, and neither can overwrite the other', async () => {
+    const second = createPasskey(origin);
+    const options = await add(second);
+    expect(options.excludeCredentials).toMatchObject([
+      {id: passkey.id.toString('base64url')},
+    ]);
+    expect((await add(createPasskey(origin))).user.id).not.toBe(
+      options.user.id,
+    );
+    for (const {get} of [passkey, second]) {
+      expect((await signIn(await proof(get))).userId).toBe(user.id);
+    }
+  });
+
+  test('a refused one adds nothing, and does not sign the diver out', async () => {
+    const anothers = createPasskey(origin);
+    await enrol(server.address, anothers);
+    for (const refused of [createPasskey('https://a.example'), anothers]) {
+      await expect(add(refused)).rejects.toThrow('signInNotAdded');
+    }
+    expect(await user.call(accountRoutes.signInMethods, {})).toEqual({
+      passkeys: 1,
+      apple: false,
+    });
+  });
+
+  test('its challenge is no use without the token', async () => {
+    const {challenge, options} = await user.call(
+      accountRoutes.accountChallenge,
+      {body: {purpose: 'addPasskey'}},
+    );
+    const body = {challenge, credential: createPasskey(origin).create(options)};
+    await expect(
+      server.guest.call(accountRoutes.registerPasskey, {body}),
+    ).rejects.toThrow('signInFailed');
+  });
+});
+
 test('a deleted account’s passkey opens nothing', async () => {
   await user.call(accountRoutes.deleteAccount, {});
   await expect(signIn(await proof())).rejects.toThrow('signInFailed');

@@ -7,6 +7,8 @@ import type {ScreenProps} from '../navigation/routes';
 import {OwnPage} from '../people/OwnPage';
 import {AccountActions} from './AccountActions';
 import {languageNames, LanguageSheet} from './LanguageSheet';
+import {PublisherLinks} from './PublisherLinks';
+import {SignInSection} from './SignInSection';
 import {SyncStatus} from './SyncStatus';
 import {UnitsChoice} from './UnitsChoice';
 
@@ -33,10 +35,16 @@ export const AccountScreen = ({
               {language ? languageNames[language] : t('account.systemLanguage')}
             </AppText>
           </LinkRow>
+          <LinkRow
+            title={t('people.block.list')}
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
         </View>
         <UnitsChoice />
       </Section>
       <SyncStatus />
+      <SignInSection />
+      <PublisherLinks />
       <AccountActions />
       {choosingLanguage && (
         <LanguageSheet onClose={() => setChoosingLanguage(false)} />

@@ -3,23 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {localDay} from '../../diving';
 import {currentOffers} from '../../diving/community';
-import type {Benefits, Ticket} from '../../models';
+import type {Benefits} from '../../models';
 import {useBenefitsQuery, useTicketsInfiniteQuery} from '../../store';
-import {layout} from '../../stylesheets';
 import {deviceName, useFormat} from '../format';
 import {
   AppText,
   Button,
-  EmptyState,
   LabelledRow,
+  Note,
   Page,
   Panel,
-  Pill,
   Section,
 } from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {PhotoStrip} from '../photos';
-import {PagedList, QueryStatus} from '../remote';
+import {PagedList, QueryStatus, useFresh} from '../remote';
+import {TicketRow} from './TicketRow';
 import {warrantyText} from './warrantyText';
 
 const WarrantiesAndOffers = ({
@@ -31,7 +29,7 @@ const WarrantiesAndOffers = ({
   const owned = registrations.map(({model}) => model);
   const current = currentOffers(offers, owned, localDay());
   return (
-    <View style={styles.cover}>
+    <>
       <Section title={t('benefits.warranty')}>
         <View>
           {registrations.map(registration => (
@@ -57,45 +55,7 @@ const WarrantiesAndOffers = ({
           </Panel>
         ))}
       </Section>
-      <AppText kind="section">{t('benefits.tickets')}</AppText>
-    </View>
-  );
-};
-
-const statusTones = {
-  open: 'caution',
-  answered: 'success',
-  closed: 'brand',
-} as const;
-
-const TicketRow = ({ticket}: {ticket: Ticket}): ReactElement => {
-  const {t} = useTranslation();
-  const format = useFormat();
-  return (
-    <Panel role="article" style={styles.ticket}>
-      <View style={layout.wrap}>
-        <Pill
-          tone={statusTones[ticket.status]}
-          text={t(`benefits.status.${ticket.status}`)}
-        />
-        {ticket.priority && <Pill text={t('benefits.priority')} />}
-      </View>
-      <View>
-        <AppText kind="strong">{ticket.subject}</AppText>
-        <AppText kind="small">{deviceName(t, ticket)}</AppText>
-        <AppText kind="small">{format.dateTime(ticket.createdAt)}</AppText>
-      </View>
-      <AppText selectable>{ticket.message}</AppText>
-      {ticket.photoKeys.length > 0 && (
-        <PhotoStrip key={ticket.id} keys={ticket.photoKeys} />
-      )}
-      {ticket.answer ? (
-        <View>
-          <AppText kind="label">{t('benefits.answer')}</AppText>
-          <AppText selectable>{ticket.answer}</AppText>
-        </View>
-      ) : null}
-    </Panel>
+    </>
   );
 };
 
@@ -103,32 +63,42 @@ export const BenefitsView = ({
   navigation,
 }: ScreenProps<'Benefits'>): ReactElement => {
   const {t} = useTranslation();
-  const query = useBenefitsQuery();
+  const query = useFresh(useBenefitsQuery());
   const tickets = useTicketsInfiniteQuery();
   const {data} = query;
-  if (!data?.registrations.length) {
+  if (!data) {
     return (
       <Page>
         <QueryStatus query={query} />
-        {data && <EmptyState icon="gift" text={t('benefits.none')} />}
       </Page>
     );
   }
+  const {registrations} = data;
+  const isOwner = registrations.length > 0;
   return (
     <Page
       list
       footer={
-        <Button
-          kind="main"
-          label={t('benefits.support')}
-          onPress={() =>
-            navigation.push('TicketEditor', {registrations: data.registrations})
-          }
-        />
+        isOwner && (
+          <Button
+            kind="main"
+            label={t('benefits.support')}
+            onPress={() => navigation.push('TicketEditor', {registrations})}
+          />
+        )
       }>
       <PagedList
         query={tickets}
-        header={<WarrantiesAndOffers {...data} />}
+        header={
+          <View style={styles.header}>
+            {isOwner ? (
+              <WarrantiesAndOffers {...data} />
+            ) : (
+              <Note tone="info" text={t('benefits.none')} />
+            )}
+            <AppText kind="section">{t('benefits.tickets')}</AppText>
+          </View>
+        }
         render={ticket => <TicketRow ticket={ticket} />}
         empty={<AppText colour="muted">{t('benefits.noTickets')}</AppText>}
       />
@@ -136,7 +106,4 @@ export const BenefitsView = ({
   );
 };
 
-const styles = StyleSheet.create({
-  cover: {gap: 16, paddingVertical: 8},
-  ticket: {marginBottom: 10},
-});
+const styles = StyleSheet.create({header: {gap: 16, paddingVertical: 8}});

@@ -40,7 +40,7 @@ export const TicketEditor = ({
   const photos = useField(form, 'photoKeys');
   const {run, busy, failure} = useCommand(sendTicket);
   const [resizing, setResizing] = useState(false);
-  const {idFor} = useDraftId();
+  const {id} = useDraftId();
 
   return (
     <FormScreen
@@ -49,8 +49,7 @@ export const TicketEditor = ({
       busy={busy || resizing}
       failure={failure}
       onSubmit={async ({values}) =>
-        (await run({...values, id: idFor(values)})).ok &&
-        form.leave(navigation.goBack)
+        (await run({...values, id})).ok && form.leave(navigation.goBack)
       }>
       <Choice
         label={t('benefits.device')}

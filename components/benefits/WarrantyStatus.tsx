@@ -5,6 +5,7 @@ import {selectIsWaiting, useAppSelector, useBenefitsQuery} from '../../store';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
 import {AppText, LabelledRow} from '../generic';
+import {useFresh} from '../remote';
 import {warrantyText} from './warrantyText';
 
 export const WarrantyStatus = ({
@@ -14,7 +15,7 @@ export const WarrantyStatus = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {data, error, isFetching} = useBenefitsQuery();
+  const {data, error, isFetching} = useFresh(useBenefitsQuery());
   const waiting = useAppSelector(state =>
     selectIsWaiting(state, 'device', deviceId),
   );

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Stack} from '../navigation';
 import {BenefitsView} from './BenefitsView';
 import {TicketEditor} from './TicketEditor';
+import {TicketReplyEditor} from './TicketReplyEditor';
 
 export const benefitScreens = (t: TFunction): ReactElement => (
   <Stack.Group>
@@ -15,6 +16,11 @@ export const benefitScreens = (t: TFunction): ReactElement => (
       name="TicketEditor"
       component={TicketEditor}
       options={{title: t('benefits.support')}}
+    />
+    <Stack.Screen
+      name="TicketReply"
+      component={TicketReplyEditor}
+      options={{title: t('benefits.yourReply')}}
     />
   </Stack.Group>
 );

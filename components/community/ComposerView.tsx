@@ -48,7 +48,6 @@ export const ComposerView = ({
       spotId: asIs<string | null>(),
     },
     initial: {
-      // A spot's page lists updates and tips, and no stories.
       kind: !params?.spotId ? 'story' : isShop ? 'spot' : 'tip',
       text: '',
       photoKeys: [],
@@ -68,7 +67,7 @@ export const ComposerView = ({
   );
   const {run, busy, failure} = useCommand(publishPost);
   const [resizing, setResizing] = useState(false);
-  const {idFor} = useDraftId();
+  const {id} = useDraftId();
   const [asking, setAsking] = useState(false);
 
   const publish = async (
@@ -78,10 +77,9 @@ export const ComposerView = ({
     const ask = dive?.privacy === 'private' && !makePublic;
     setAsking(ask);
     if (!ask) {
-      const values = {...typed, achievement, diveId: dive?.id ?? null};
-      const draft = {...values, id: idFor(values)};
-      if ((await run({draft, mayUnveil: makePublic})).ok) {
-        form.leave(() => navigation.replace('Post', {postId: draft.id}));
+      const draft = {...typed, id, achievement, diveId: dive?.id ?? null};
+      if ((await run({draft, makePublic})).ok) {
+        form.leave(() => navigation.replace('Post', {postId: id}));
       }
     }
   };

@@ -1,8 +1,14 @@
-import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {useCallback, useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {feedTabs, type FeedTab} from '../../models';
-import {selectUser, useAppSelector, usePostsInfiniteQuery} from '../../store';
+import {
+  communityChanged,
+  selectUser,
+  useAppDispatch,
+  useAppSelector,
+  usePostsInfiniteQuery,
+} from '../../store';
 import {gutter, layout} from '../../stylesheets';
 import {
   AppText,
@@ -23,6 +29,12 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
   const [tab, setTab] = useState<FeedTab>('global');
   const query = usePostsInfiniteQuery({tab});
   const {refetch} = query;
+  const dispatch = useAppDispatch();
+  const refresh = useCallback(() => {
+    const firstPage = refetch({refetchCachedPages: false});
+    dispatch(communityChanged());
+    return firstPage;
+  }, [dispatch, refetch]);
 
   useLayoutEffect(
     () =>
@@ -32,11 +44,11 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
             icon="sync"
             colour="onBrand"
             label={t('community.refresh')}
-            onPress={() => refetch({refetchCachedPages: false})}
+            onPress={refresh}
           />
         ),
       }),
-    [navigation, refetch, t],
+    [navigation, refresh, t],
   );
 
   return (
@@ -70,7 +82,7 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
       <PagedList
         key={tab}
         query={query}
-        onRefresh={() => refetch({refetchCachedPages: false})}
+        onRefresh={refresh}
         render={renderPost}
         empty={
           <EmptyState icon="community" text={t(`community.empty.${tab}`)} />

@@ -11,16 +11,9 @@ import {
   useRemovePostMutation,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {
-  Banner,
-  ConfirmSheet,
-  FailureBanner,
-  Icon,
-  IconButton,
-  Touchable,
-  AppText,
-} from '../generic';
-import {ReportSheet} from './ReportSheet';
+import {AppText, FailureBanner, Icon, IconButton, Touchable} from '../generic';
+import {ConfirmRequest} from '../remote';
+import {useReport} from './useReport';
 
 type CountProps = {
   icon: IconName;
@@ -45,18 +38,18 @@ const Count = ({icon, count, label, filled, onPress}: CountProps) => {
   );
 };
 
-type Props = {post: Post; onOpen?: () => void};
+type Props = {post: Post; onOpen?: () => void; onDeleted?: () => void};
 
-export const PostActions = ({post, onOpen}: Props): ReactElement => {
+export const PostActions = ({post, onOpen, onDeleted}: Props): ReactElement => {
   const {t} = useTranslation();
+  const {id: postId, liked, likeCount, commentCount, hidden} = post;
   const user = useAppSelector(selectUser);
   const [like, liking] = useLikeMutation();
-  const [remove, removal] = useRemovePostMutation();
-  const [step, setStep] = useState<'delete' | 'report' | 'reported' | null>(
-    null,
-  );
-  const {id: postId, liked, likeCount, commentCount} = post;
-  const likeLabel = !user ? 'likes' : liked ? 'unlike' : 'like';
+  const [remove] = useRemovePostMutation();
+  const report = useReport({kind: 'post', id: postId});
+  const [deleting, setDeleting] = useState(false);
+  const mayLike = user !== null && !hidden;
+  const likeLabel = !mayLike ? 'likes' : liked ? 'unlike' : 'like';
   return (
     <View>
       <View style={layout.row}>
@@ -65,7 +58,7 @@ export const PostActions = ({post, onOpen}: Props): ReactElement => {
           filled={liked}
           count={likeCount}
           label={t(`community.post.${likeLabel}`, {count: likeCount})}
-          onPress={user ? () => like({postId, liked: !liked}) : undefined}
+          onPress={mayLike ? () => like({postId, liked: !liked}) : undefined}
         />
         <Count
           icon="comment"
@@ -79,41 +72,27 @@ export const PostActions = ({post, onOpen}: Props): ReactElement => {
             <IconButton
               icon="trash"
               label={t('community.post.delete')}
-              onPress={() => setStep('delete')}
+              onPress={() => setDeleting(true)}
             />
           ) : (
             <IconButton
               icon="flag"
               label={t('community.report.action')}
-              onPress={() => setStep('report')}
+              onPress={report.open}
             />
           ))}
       </View>
       <FailureBanner failure={failureOf(liking.error)} />
-      {step === 'reported' && (
-        <Banner tone="success" text={t('community.report.sent')} />
-      )}
-      {step === 'report' && (
-        <ReportSheet
-          postId={postId}
-          onSent={() => setStep('reported')}
-          onClose={() => setStep(null)}
-        />
-      )}
-      {step === 'delete' && (
-        <ConfirmSheet
+      {report.view}
+      {deleting && (
+        <ConfirmRequest
           title={t('community.post.deleteTitle')}
           text={t('community.post.deleteText')}
           confirmLabel={t('common.delete')}
-          busy={removal.isLoading}
-          onConfirm={async () => {
-            if (!(await remove(postId)).error) {
-              setStep(null);
-            }
-          }}
-          onClose={() => setStep(null)}>
-          <FailureBanner failure={failureOf(removal.error)} />
-        </ConfirmSheet>
+          send={() => remove(postId)}
+          onDone={onDeleted}
+          onClose={() => setDeleting(false)}
+        />
       )}
     </View>
   );

@@ -34,7 +34,11 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const onOpen = () => navigation.push('Post', {postId: post.id});
+  const onOpen =
+    open || post.hidden
+      ? undefined
+      : () => navigation.push('Post', {postId: post.id});
+  const leave = () => navigation.isFocused() && navigation.goBack();
   // Such a post was published with a dive and nothing else.
   const bare =
     !post.text &&
@@ -51,9 +55,10 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
           </View>
         )}
       </View>
+      {post.hidden && <Note tone="caution" text={t('community.post.hidden')} />}
       {post.achievement && <Achievement code={post.achievement} />}
       {post.text !== '' &&
-        (open ? (
+        (!onOpen ? (
           <AppText selectable>{post.text}</AppText>
         ) : (
           <Touchable onPress={onOpen} style={styles.text}>
@@ -68,7 +73,8 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
       <PostActions
         key={`actions-${post.id}`}
         post={post}
-        onOpen={open ? undefined : onOpen}
+        onOpen={onOpen}
+        onDeleted={open ? leave : undefined}
       />
     </View>
   );

@@ -11,7 +11,7 @@ export const renderPost = (post: Post): ReactElement => (
   <PostCard post={post} />
 );
 
-type PreviewProps = {title: string; empty: string; filter: PostFilter};
+type PreviewProps = {title: string; empty?: string; filter: PostFilter};
 
 export const PostsPreview = ({
   filter,

@@ -3,15 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useTrendsQuery} from '../../store';
 import {layout, radius, themed} from '../../stylesheets';
-import {Pill, Touchable, AppText} from '../generic';
+import {AppText, Pill, Touchable} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
+import {useFresh} from '../remote';
 
 /** The spots with the most public dives in the last 30 days. */
 export const TrendsRow = (): ReactElement | null => {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const {data: trends} = useTrendsQuery();
+  const {data: trends} = useFresh(useTrendsQuery());
   return trends?.length ? (
     <View style={layout.tight}>
       <AppText kind="label">{t('community.trends')}</AppText>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Coordinates} from '../../models';
 import {radius, themed} from '../../stylesheets';
-import {Button, AppText} from '../generic';
+import {Button, LiveText} from '../generic';
 import {DrawnMap} from './DrawnMap';
 import {lacksMapKey, SystemMap} from './SystemMap';
 import type {Pin} from './types';
@@ -45,14 +45,14 @@ export const PositionPicker = ({
           }}
         />
       </View>
-      <AppText kind="small" aria-live="polite">
+      <LiveText kind="small">
         {value
           ? t('map.chosen', {
               latitude: degrees.lat(value.lat),
               longitude: degrees.lng(value.lng),
             })
           : t('map.choose')}
-      </AppText>
+      </LiveText>
       <Button
         kind="quiet"
         icon="pin"

@@ -13,6 +13,7 @@ import type {
   Registration,
   SharedDiveFilter,
   Shop,
+  Spot,
 } from '../../models';
 
 type AccountRoutes = {
@@ -31,11 +32,14 @@ type CommunityRoutes = {
   SharedDives: {title: string; filter: SharedDiveFilter};
   SpotsMap: undefined;
   Spot: {spotId: string};
-  SpotEditor: undefined;
+  /** With no spot, a new one. */
+  SpotEditor: {spot: Spot} | undefined;
   Tips: undefined;
   Person: {userId: string};
   ShopEditor: {shop: Shop | null};
+  BlockedPeople: undefined;
   Benefits: undefined;
+  TicketReply: {ticketId: string};
   TicketEditor: {registrations: Registration[]};
 };
 

@@ -8,6 +8,7 @@ import {
   type OnboardingFields,
 } from '../../store';
 import {DetailsForm} from '../account/DetailsForm';
+import {PublisherLinks} from '../account/PublisherLinks';
 import {UnitsChoice} from '../account/UnitsChoice';
 
 const blank: OnboardingFields = {
@@ -36,6 +37,7 @@ export const Onboarding = (): ReactElement => {
       failure={failure}
       onSubmit={({values}) => run(values)}>
       <UnitsChoice />
+      <PublisherLinks agreeing />
     </DetailsForm>
   );
 };

@@ -13,7 +13,7 @@ import {layout, usePalette} from '../../stylesheets';
 import {languageNames, LanguageSheet} from '../account/LanguageSheet';
 import {Banner, Button, FailureBanner, Icon, Page, AppText} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {AppleSignIn} from './AppleSignIn';
+import {AppleSignIn} from '../account/AppleSignIn';
 
 export const Welcome = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
   const {t, i18n} = useTranslation();

@@ -6,12 +6,13 @@ import {
   selectDivesById,
   selectUser,
   useAppSelector,
-  useBenefitsQuery,
   usePersonQuery,
 } from '../../store';
-import {Button, LinkRow, Note} from '../generic';
+import {BenefitsLink} from '../benefits/BenefitsLink';
+import {PostsPreview} from '../community/PostLists';
+import {Banner, Button, Note} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
-import {Remote, useRefetchOnReturn} from '../remote';
+import {Remote} from '../remote';
 import {
   PersonFigures,
   PersonHead,
@@ -25,23 +26,20 @@ const UserPage = ({user}: {user: User}): ReactElement => {
   const dives = useAppSelector(selectDivesById);
   const totals = useMemo(() => diveTotals(Object.values(dives)), [dives]);
   const query = usePersonQuery(user.id);
-  const benefits = useBenefitsQuery();
-  useRefetchOnReturn(query);
-  useRefetchOnReturn(benefits);
+  const shop = user.accountType === 'shop' ? query.data?.shop : null;
   return (
     <>
-      <PersonHead person={user} />
-      {benefits.data?.registrations.length ? (
-        <LinkRow
-          icon="gift"
-          title={t('benefits.title')}
-          onPress={() => navigation.push('Benefits')}
-        />
-      ) : null}
+      <PersonHead
+        person={{...user, displayName: shop?.name ?? user.displayName}}
+      />
+      {query.data?.suspended && (
+        <Banner tone="caution" text={t('failure.suspended')} />
+      )}
+      <BenefitsLink />
       <PersonFigures
         divesLabel={t('people.dives')}
         totals={totals}
-        certCount={user.certCount}
+        person={user}
         follows={query.data}
       />
       <Note tone="info" text={t('people.anyoneFollows')} />
@@ -64,6 +62,10 @@ const UserPage = ({user}: {user: User}): ReactElement => {
                 />
               </>
             )}
+            <PostsPreview
+              title={t('people.hiddenPosts')}
+              filter={{hidden: true}}
+            />
             <SharedByPerson person={person} />
           </>
         )}

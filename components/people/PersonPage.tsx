@@ -24,7 +24,9 @@ export const PersonHead = ({person}: HeadProps): ReactElement => {
         <AppText kind="heading">{person.displayName}</AppText>
         <View style={layout.wrap}>
           <Pill text={t(`people.type.${person.accountType}`)} />
-          <Pill text={t(`people.level.${person.experienceLevel}`)} />
+          {person.accountType !== 'shop' && (
+            <Pill text={t(`people.level.${person.experienceLevel}`)} />
+          )}
         </View>
       </View>
     </View>
@@ -34,14 +36,14 @@ export const PersonHead = ({person}: HeadProps): ReactElement => {
 type FiguresProps = {
   divesLabel: string;
   totals: Totals;
-  certCount: number;
+  person: Pick<Person, 'accountType' | 'certCount'>;
   follows?: Pick<Person, 'followerCount' | 'followingCount'>;
 };
 
 export const PersonFigures = ({
   divesLabel,
   totals,
-  certCount,
+  person,
   follows,
 }: FiguresProps): ReactElement => {
   const {t} = useTranslation();
@@ -61,10 +63,12 @@ export const PersonFigures = ({
           />
         </>
       )}
-      <LabelledRow
-        label={t('people.certifications')}
-        value={format.number(certCount)}
-      />
+      {person.accountType !== 'shop' && (
+        <LabelledRow
+          label={t('people.certifications')}
+          value={format.number(person.certCount)}
+        />
+      )}
       {follows && (
         <>
           <LabelledRow
@@ -91,7 +95,7 @@ export const ShopDetails = ({
   const {t} = useTranslation();
   const website = websiteSchema.safeParse(shop.website).data;
   return (
-    <Section title={shop.name}>
+    <Section title={t('people.shop.title')}>
       {shop.services.length > 0 && (
         <View style={layout.tight}>
           <AppText kind="label">{t('people.shop.services')}</AppText>

@@ -9,7 +9,8 @@ import {
 } from '../../store';
 import {Button, FailureBanner, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {Remote} from '../remote';
+import {isGone, Remote} from '../remote';
+import {PersonActions} from './Blocking';
 import {
   PersonFigures,
   PersonHead,
@@ -23,7 +24,7 @@ export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
   const own = useAppSelector(selectUser)?.id === userId;
   const query = usePersonQuery(userId);
   const [follow, {isLoading, error}] = useFollowMutation();
-  const followed = query.currentData?.followed;
+  const followed = isGone(query) ? undefined : query.currentData?.followed;
   return (
     <Page
       footer={
@@ -48,9 +49,10 @@ export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
             <PersonFigures
               divesLabel={t('people.sharedDives')}
               totals={person.figures}
-              certCount={person.certCount}
+              person={person}
               follows={person}
             />
+            {!own && <PersonActions person={person} />}
             <SharedByPerson person={person} />
           </>
         )}

@@ -2,7 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {readServices, readWebsite} from '../../diving';
 import {communityLimits, shopSchema} from '../../models';
-import {failureOf, useDescribeShopMutation} from '../../store';
+import {
+  failureOf,
+  useDescribeShopMutation,
+  useEditShopMutation,
+} from '../../store';
 import {
   FormField,
   FormScreen,
@@ -12,7 +16,11 @@ import {
   type Codec,
 } from '../forms';
 import type {ScreenProps} from '../navigation';
-import {positionCodec, PositionField} from '../places/PositionField';
+import {
+  flattenPosition,
+  positionCodec,
+  PositionField,
+} from '../places/PositionField';
 
 const {shape} = shopSchema;
 
@@ -60,17 +68,23 @@ export const ShopEditor = ({
       position: shop ? {lat: shop.lat, lng: shop.lng} : undefined,
     },
   });
-  const [describeShop, {isLoading, error}] = useDescribeShopMutation();
+  const [describeShop, describing] = useDescribeShopMutation();
+  const [editShop, editing] = useEditShopMutation();
+  const {isLoading, error} = shop ? editing : describing;
 
   return (
     <FormScreen
       form={form}
       busy={isLoading}
       failure={failureOf(error)}
-      onSubmit={async ({values: {position, ...details}}) =>
-        !(await describeShop({...details, ...position})).error &&
-        form.leave(navigation.goBack)
-      }>
+      onSubmit={async ({values, changes}) => {
+        const saved = await (shop
+          ? editShop(flattenPosition(changes))
+          : describeShop(flattenPosition(values)));
+        if (!saved.error) {
+          form.leave(navigation.goBack);
+        }
+      }}>
       <FormField form={form} name="name" label={t('people.shop.name')} />
       <FormField
         multiline

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {Stack} from '../navigation';
+import {BlockedPeopleView} from './Blocking';
 import {PersonView} from './PersonView';
 import {ShopEditor} from './ShopEditor';
 
@@ -15,6 +16,11 @@ export const peopleScreens = (t: TFunction): ReactElement => (
       name="ShopEditor"
       component={ShopEditor}
       options={{title: t('people.shop.title')}}
+    />
+    <Stack.Screen
+      name="BlockedPeople"
+      component={BlockedPeopleView}
+      options={{title: t('people.block.list')}}
     />
   </Stack.Group>
 );

@@ -12,7 +12,7 @@ import {
   LinkRow,
   PickerSheet,
 } from '../generic';
-import {QueryStatus} from '../remote';
+import {QueryStatus, useFresh} from '../remote';
 
 const icons = {spot: 'pin', shop: 'shop'} as const;
 
@@ -25,7 +25,7 @@ type Props = {
 /** Chooses a spot or a shop. What was chosen is kept while its name can't be fetched. */
 export const PlaceField = ({kind, value, onChange}: Props): ReactElement => {
   const {t} = useTranslation();
-  const query = usePlacesQuery(kind);
+  const query = useFresh(usePlacesQuery(kind));
   const [picking, setPicking] = useState(false);
   const name = query.data?.find(place => place.id === value)?.name;
   return value ? (

@@ -19,6 +19,15 @@ export const positionCodec = (
   read: value => (value ? {value} : {error: t('spots.positionNeeded')}),
 });
 
+/** A form holds the position as one field, and the server as `lat` and `lng`. */
+export const flattenPosition = <Values extends {position?: Coordinates}>({
+  position,
+  ...rest
+}: Values): Omit<Values, 'position'> &
+  (Values extends {position: Coordinates}
+    ? Coordinates
+    : Partial<Coordinates>) => ({...rest, ...position}) as never;
+
 export const PositionField = ({
   field,
 }: {

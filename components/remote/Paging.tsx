@@ -10,8 +10,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Paged} from '../../models';
 import {gutter, layout} from '../../stylesheets';
-import {Button, Loading, Section, AppText} from '../generic';
-import {QueryStatus, Remote, type Query} from './Remote';
+import {AppText, Button, Loading, Section} from '../generic';
+import {QueryStatus} from './Remote';
+import {useFresh, type Query} from './useFresh';
 
 type PagedQuery<Item> = Query<{pages: Paged<Item>[]}> & {
   hasNextPage: boolean;
@@ -37,9 +38,10 @@ export const PagedList = <Item extends {id: string}>({
   header,
   onRefresh = query.refetch,
 }: ListProps<Item>): ReactElement => {
-  const pages = query.currentData?.pages;
+  const pages = useFresh(query).currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
   const [pulled, setPulled] = useState(false);
+  const [scrolled, setScrolled] = useState(false);
   const nextPageFailed = query.isFetchNextPageError;
   return (
     <FlashList
@@ -48,7 +50,9 @@ export const PagedList = <Item extends {id: string}>({
       renderItem={({item}) => render(item)}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
+      // New items push the list down only for a reader who is at its top.
+      maintainVisibleContentPosition={{disabled: !scrolled}}
+      onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y > 0)}
       contentContainerStyle={styles.content}
       refreshing={pulled}
       onRefresh={async () => {
@@ -80,7 +84,8 @@ export const previewSize = 3;
 
 type PreviewProps<Item> = {
   title: string;
-  empty: string;
+  /** Without it, an empty list is left out. */
+  empty?: string;
   query: PagedQuery<Item>;
   render: (item: Item) => ReactElement;
   onSeeAll: () => void;
@@ -95,25 +100,22 @@ export const Preview = <Item extends {id: string}>({
   onSeeAll,
 }: PreviewProps<Item>): ReactElement | null => {
   const {t} = useTranslation();
-  // The page around it already says so.
-  if (query.error === 'offline' && !query.currentData) {
+  const items = useFresh(query).currentData?.pages[0]?.items;
+  // Offline, the page around it already says so.
+  if ((query.error === 'offline' && !items) || (!empty && !items?.length)) {
     return null;
   }
   return (
     <Section title={title}>
-      <Remote query={query}>
-        {({pages: [first]}) =>
-          first?.items.length ? (
-            <View>
-              {first.items.map(item => (
-                <Fragment key={item.id}>{render(item)}</Fragment>
-              ))}
-            </View>
-          ) : (
-            <AppText colour="muted">{empty}</AppText>
-          )
-        }
-      </Remote>
+      <QueryStatus query={query} />
+      {items?.length === 0 && <AppText colour="muted">{empty}</AppText>}
+      {items?.length ? (
+        <View>
+          {items.map(item => (
+            <Fragment key={item.id}>{render(item)}</Fragment>
+          ))}
+        </View>
+      ) : null}
       {query.hasNextPage && (
         <Button label={t('community.seeAll')} onPress={onSeeAll} />
       )}

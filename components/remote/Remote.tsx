@@ -2,15 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {failureOf} from '../../store';
 import {Button, FailureBanner, Loading} from '../generic';
+import {useFresh, type Query} from './useFresh';
 
-export type Query<Data> = {
-  currentData?: Data;
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-};
-
-/** What is gone stays gone: it is neither shown nor asked for again. */
+/** What is gone is not shown, and has no button to try again. */
 export const isGone = ({error}: Query<unknown>): boolean =>
   error === 'postGone' || error === 'spotGone' || error === 'personGone';
 
@@ -41,11 +35,14 @@ export const QueryStatus = ({
 type Props<Data> = {query: Query<Data>; children: (data: Data) => ReactNode};
 
 /** Data from the server. What has loaded stays in view when a refresh fails. */
-export const Remote = <Data,>({query, children}: Props<Data>): ReactElement => (
-  <>
-    <QueryStatus query={query} />
-    {query.currentData !== undefined &&
-      !isGone(query) &&
-      children(query.currentData)}
-  </>
-);
+export const Remote = <Data,>({query, children}: Props<Data>): ReactElement => {
+  useFresh(query);
+  return (
+    <>
+      <QueryStatus query={query} />
+      {query.currentData !== undefined &&
+        !isGone(query) &&
+        children(query.currentData)}
+    </>
+  );
+};

@@ -1,3 +1,4 @@
+export * from './ConfirmRequest';
 export * from './Paging';
 export * from './Remote';
-export * from './useRefetchOnReturn';
+export * from './useFresh';

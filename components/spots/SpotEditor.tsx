@@ -2,7 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {communityLimits, spotSchema} from '../../models';
-import {failureOf, useAddSpotMutation, useDraftId} from '../../store';
+import {
+  failureOf,
+  useAddSpotMutation,
+  useDraftId,
+  useEditSpotMutation,
+} from '../../store';
 import {layout} from '../../stylesheets';
 import {
   FormField,
@@ -12,12 +17,18 @@ import {
   useField,
 } from '../forms';
 import type {ScreenProps} from '../navigation';
-import {positionCodec, PositionField} from '../places/PositionField';
+import {
+  flattenPosition,
+  positionCodec,
+  PositionField,
+} from '../places/PositionField';
 
 export const SpotEditor = ({
   navigation,
+  route,
 }: ScreenProps<'SpotEditor'>): ReactElement => {
   const {t} = useTranslation();
+  const spot = route.params?.spot;
   const codecs = useCodecs();
   const depth = codecs.depth({min: 0, max: communityLimits.spotDepthM}, 1);
   const form = useEditForm({
@@ -29,29 +40,37 @@ export const SpotEditor = ({
       position: positionCodec(t),
     },
     initial: {
-      name: undefined,
-      depthMinM: undefined,
-      depthMaxM: undefined,
-      description: '',
-      position: undefined,
+      name: spot?.name,
+      depthMinM: spot?.depthMinM,
+      depthMaxM: spot?.depthMaxM,
+      description: spot?.description ?? '',
+      position: spot && {lat: spot.lat, lng: spot.lng},
     },
     check: ({depthMinM, depthMaxM}) => ({
       depthMaxM: depthMaxM < depthMinM && t('spots.depthOrder'),
     }),
   });
-  const [addSpot, {isLoading, error}] = useAddSpotMutation();
-  const {idFor} = useDraftId();
+  const [addSpot, adding] = useAddSpotMutation();
+  const [editSpot, editing] = useEditSpotMutation();
+  const {isLoading, error} = spot ? editing : adding;
+  const {id: draftId} = useDraftId();
+  const id = spot?.id ?? draftId;
 
   return (
     <FormScreen
       form={form}
       busy={isLoading}
       failure={failureOf(error)}
-      onSubmit={async ({values}) => {
-        const {position, ...details} = values;
-        const id = idFor(values);
-        if (!(await addSpot({...details, ...position, id})).error) {
-          form.leave(() => navigation.replace('Spot', {spotId: id}));
+      onSubmit={async ({values, changes}) => {
+        const saved = await (spot
+          ? editSpot({...flattenPosition(changes), id})
+          : addSpot({...flattenPosition(values), id}));
+        if (!saved.error) {
+          form.leave(() =>
+            spot
+              ? navigation.goBack()
+              : navigation.replace('Spot', {spotId: id}),
+          );
         }
       }}>
       <FormField

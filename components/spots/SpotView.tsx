@@ -42,6 +42,13 @@ export const SpotView = ({
               })}
             />
             <PositionRow kind="spot" place={spot} />
+            {spot.own && (
+              <Button
+                icon="edit"
+                label={t('spots.edit')}
+                onPress={() => navigation.push('SpotEditor', {spot})}
+              />
+            )}
             <PostsPreview
               title={t('spots.updates')}
               empty={t('spots.noUpdates')}
@@ -56,6 +63,10 @@ export const SpotView = ({
               title={t('spots.tips')}
               empty={t('spots.noTips')}
               filter={{spotId, kind: 'tip'}}
+            />
+            <PostsPreview
+              title={t('spots.stories')}
+              filter={{spotId, kind: 'story'}}
             />
           </>
         )}

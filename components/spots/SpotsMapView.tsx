@@ -5,14 +5,14 @@ import {Button, Loading, Note, Page} from '../generic';
 import {PinMap} from '../map';
 import type {ScreenProps} from '../navigation/routes';
 import {asPins} from '../places/useSpotPins';
-import {QueryStatus} from '../remote';
+import {QueryStatus, useFresh} from '../remote';
 
 export const SpotsMapView = ({
   navigation,
 }: ScreenProps<'SpotsMap'>): ReactElement => {
   const {t} = useTranslation();
-  const spots = usePlacesQuery('spot');
-  const shops = usePlacesQuery('shop');
+  const spots = useFresh(usePlacesQuery('spot'));
+  const shops = useFresh(usePlacesQuery('shop'));
   const pins = useMemo(
     () => [...asPins('spot', spots.data), ...asPins('shop', shops.data)],
     [spots.data, shops.data],

@@ -23,7 +23,9 @@ export const spotScreens = (t: TFunction): ReactElement => (
     <Stack.Screen
       name="SpotEditor"
       component={SpotEditorForm}
-      options={{title: t('spots.add')}}
+      options={({route}) => ({
+        title: t(route.params ? 'spots.edit' : 'spots.add'),
+      })}
     />
   </Stack.Group>
 );

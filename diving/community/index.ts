@@ -1,5 +1,5 @@
 export * from './achievements';
 export * from './benefits';
 export * from './shippedTips';
-
+export * from './spots';
 export * from './tipRanking';

@@ -53,6 +53,19 @@ export type TicketDraft = z.infer<typeof ticketDraftSchema>;
 
 export const ticketStatuses = ['open', 'answered', 'closed'] as const;
 
+export const ticketReplySchema = ticketDraftSchema.pick({
+  id: true,
+  message: true,
+});
+export type TicketReply = z.infer<typeof ticketReplySchema>;
+
+const ticketMessageSchema = z.object({
+  id: idSchema,
+  from: z.enum(['owner', 'maker']),
+  text: z.string(),
+});
+export type TicketMessage = z.infer<typeof ticketMessageSchema>;
+
 export const ticketSchema = z.object({
   id: idSchema,
   deviceId: idSchema,
@@ -63,6 +76,9 @@ export const ticketSchema = z.object({
   photoKeys: z.array(idSchema),
   priority: z.boolean(),
   status: z.enum(ticketStatuses),
+  /** What followed `message`, up to the owner's latest reply. */
+  thread: z.array(ticketMessageSchema),
+  /** The maker's answer to the owner's latest message. */
   answer: z.string().nullable(),
   createdAt: instantSchema,
 });

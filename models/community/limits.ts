@@ -15,7 +15,16 @@ export type CommunityFailure =
   | 'shopsOnly'
   | 'tipGone'
   | 'notRegistered'
-  | 'ticketGone';
+  | 'ticketGone'
+  | 'ticketClosed'
+  | 'commentGone'
+  | 'spotExists'
+  | 'tooManyBlocks'
+  | 'suspended'
+  | 'unconfirmed'
+  | 'signInNotAdded'
+  | 'passkeyExists'
+  | 'appleIdTaken';
 
 /** Lengths are in UTF-16 units, as a text field counts them. */
 export const communityLimits = {
@@ -32,6 +41,9 @@ export const communityLimits = {
   spotDepthM: 350,
   spotsPerUser: 500,
   follows: 5000,
+  blocks: 5000,
+  passkeys: 20,
+  ticketMessages: 100,
   registrations: 100,
   reportsToHide: 3,
   pageSize: 20,

@@ -6,6 +6,7 @@ import {communityLimits, typedText} from './limits';
 
 export const authorSchema = z.object({
   id: idSchema,
+  /** For a shop that has filled in its details, the shop's name. */
   displayName: z.string(),
   accountType: z.enum(accountTypes),
 });
@@ -49,18 +50,30 @@ export type Place = z.infer<typeof placeSchema>;
 
 const spotDepthSchema = z.number().min(0).max(communityLimits.spotDepthM);
 
-export const spotSchema = placeSchema
-  .extend({
-    name: typedText(communityLimits.name),
-    depthMinM: spotDepthSchema,
-    depthMaxM: spotDepthSchema,
-    description: typedText(communityLimits.description, 0),
-  })
+const spotFieldsSchema = coordinatesSchema.extend({
+  name: typedText(communityLimits.name),
+  depthMinM: spotDepthSchema,
+  depthMaxM: spotDepthSchema,
+  description: typedText(communityLimits.description, 0),
+});
+
+export const spotSchema = spotFieldsSchema
+  .extend({id: idSchema})
   .refine(spot => spot.depthMinM <= spot.depthMaxM, {
     error: 'is shallower than depthMinM',
     path: ['depthMaxM'],
   });
 export type Spot = z.infer<typeof spotSchema>;
+
+export const spotChangesSchema = spotFieldsSchema.partial();
+export type SpotChanges = z.infer<typeof spotChangesSchema>;
+
+export const spotPageSchema = spotFieldsSchema.extend({
+  id: idSchema,
+  /** The reader added it, and may correct it. */
+  own: z.boolean(),
+});
+export type SpotPage = z.infer<typeof spotPageSchema>;
 
 export const trendSchema = z.object({
   id: idSchema,
@@ -97,5 +110,7 @@ export const personSchema = authorSchema.extend({
   followingCount: z.int(),
   followed: z.boolean(),
   shop: shopSchema.nullable(),
+  /** Only ever true on one's own page, since nobody else gets the page then. */
+  suspended: z.boolean(),
 });
 export type Person = z.infer<typeof personSchema>;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Backend} from '../backend';
 import {idSchema, instantSchema} from '../fields';
 import {
   communityLimits,
@@ -28,11 +29,13 @@ export const postSchema = z.object({
   likeCount: z.int(),
   commentCount: z.int(),
   liked: z.boolean(),
+  /** Hidden by reports. Only its author gets such a post. */
+  hidden: z.boolean(),
   createdAt: instantSchema,
 });
 export type Post = z.infer<typeof postSchema>;
 
-/** Drafts bring their own id, so that sending one twice makes one record. */
+/** Drafts bring their own id, so that sending one again replaces it. */
 export const postDraftSchema = z.object({
   id: idSchema,
   kind: z.enum(['story', 'tip', 'spot']).default('story'),
@@ -71,6 +74,8 @@ export type CommentDraft = z.infer<typeof commentDraftSchema>;
 export const reportReasons = ['spam', 'abuse', 'unsafe', 'other'] as const;
 export type ReportReason = (typeof reportReasons)[number];
 
+export type ReportTarget = {kind: 'post' | 'comment' | 'person'; id: string};
+
 /** What an open post hears. Nothing of a dive travels this way. */
 export const liveEventSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('ready')}),
@@ -81,6 +86,11 @@ export const liveEventSchema = z.discriminatedUnion('type', [
     comment: commentSchema,
     commentCount: z.int(),
   }),
+  z.object({
+    type: z.literal('commentGone'),
+    commentId: idSchema,
+    commentCount: z.int(),
+  }),
   z.object({type: z.literal('gone')}),
 ]);
 export type LiveEvent = z.infer<typeof liveEventSchema>;
@@ -89,12 +99,15 @@ export const liveBeatMs = 25_000;
 
 /** Opens one socket to a post, and returns the function that closes it. */
 export type OpenPostSocket = (
-  serverAddress: string,
+  backend: Pick<Backend, 'address' | 'token'>,
   postId: string,
   listener: {onEvent: (event: LiveEvent) => void; onDrop: () => void},
 ) => () => void;
 
-/** One of the feed's tabs, an author's posts, or those of one kind at a spot. */
+/** One of the feed's tabs, an author's posts, one's own hidden posts, or those of one kind at a spot. */
 export type PostFilter = {limit?: number} & (
-  {tab: FeedTab} | {authorId: string} | {spotId: string; kind: 'tip' | 'spot'}
+  | {tab: FeedTab}
+  | {authorId: string}
+  | {hidden: true}
+  | {spotId: string; kind: PostDraft['kind']}
 );

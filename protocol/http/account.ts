@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {userFieldsSchema, userSchema, type Route} from '../../models';
 import {idSchema, instantSchema} from '../../models/fields';
+import {derivedId} from '../ids';
 import {noReply} from './route';
+
+/** A one-way hash of the token: it can end the session, and can't use it. */
+export const sessionIdOf = (token: string): string =>
+  derivedId('session', token);
 
 const passkeyJson = z.record(z.string(), z.unknown());
 const challenge = z.string().min(1).max(200);
@@ -17,6 +22,21 @@ export type Grant = z.infer<typeof grantSchema>;
 
 const signIn = {method: 'POST', access: 'signIn', perMinute: 30} as const;
 
+const addSignIn = {method: 'POST', access: 'user', perMinute: 30} as const;
+
+const passkeyProof = z.object({challenge, credential: passkeyJson});
+const appleProof = z.object({
+  challenge,
+  identityToken: z.string().min(1).max(8000),
+  authorizationCode: z.string().min(1).max(1000),
+});
+
+/** For Apple the challenge is the nonce, and there are no options. */
+const challengeReply = z.object({challenge, options: passkeyJson});
+
+const signInMethodsSchema = z.object({passkeys: z.int(), apple: z.boolean()});
+export type SignInMethods = z.infer<typeof signInMethodsSchema>;
+
 export const accountRoutes = {
   health: {
     method: 'GET',
@@ -28,35 +48,62 @@ export const accountRoutes = {
     ...signIn,
     path: '/auth/challenge',
     body: z.object({purpose: z.enum(['register', 'passkey', 'apple'])}),
-    /** For Apple the challenge is the nonce, and there are no options. */
-    reply: z.object({challenge, options: passkeyJson}),
+    reply: challengeReply,
   },
   registerPasskey: {
     ...signIn,
     path: '/auth/passkey/register',
-    body: z.object({challenge, credential: passkeyJson}),
+    body: passkeyProof,
     reply: grantSchema,
   },
   signInWithPasskey: {
     ...signIn,
     path: '/auth/passkey',
-    body: z.object({challenge, credential: passkeyJson}),
+    body: passkeyProof,
     reply: grantSchema,
   },
   signInWithApple: {
     ...signIn,
     path: '/auth/apple',
-    body: z.object({
-      challenge,
-      identityToken: z.string().min(1).max(8000),
-      authorizationCode: z.string().min(1).max(1000),
-    }),
+    body: appleProof,
     reply: grantSchema,
   },
   signOut: {
     method: 'DELETE',
     path: '/auth/session',
     access: 'newcomer',
+    reply: noReply,
+  },
+  /** For a phone that signed out offline, and kept only `sessionIdOf` its token. */
+  endSession: {
+    ...signIn,
+    method: 'DELETE',
+    path: '/auth/sessions/:id',
+    params: z.object({id: idSchema}),
+    reply: noReply,
+  },
+  signInMethods: {
+    method: 'GET',
+    path: '/account/sign-in',
+    access: 'user',
+    reply: signInMethodsSchema,
+  },
+  accountChallenge: {
+    ...addSignIn,
+    path: '/account/challenge',
+    body: z.object({purpose: z.enum(['addPasskey', 'addApple'])}),
+    reply: challengeReply,
+  },
+  addPasskey: {
+    ...addSignIn,
+    path: '/account/passkeys',
+    body: passkeyProof,
+    reply: noReply,
+  },
+  addApple: {
+    ...addSignIn,
+    path: '/account/apple',
+    body: appleProof,
     reply: noReply,
   },
   onboard: {

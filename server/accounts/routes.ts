@@ -1,12 +1,12 @@
 import {and, eq, isNull} from 'drizzle-orm';
 import type {User} from '../../models';
-import {accountRoutes} from '../../protocol/http';
+import {accountRoutes, sessionIdOf} from '../../protocol/http';
 import {removeUserContent} from '../community/removal';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {bearerOf, type Serve} from '../http/serve';
 import {appleIdentities, passkeys, sessions, users} from './schema';
-import {asUser, endSession} from './sessions';
+import {asUser} from './sessions';
 
 /** Ends every way in and hides the content. The purge does the rest. */
 const closeAccount = (context: Context, userId: string): Promise<void> =>
@@ -25,8 +25,13 @@ const closeAccount = (context: Context, userId: string): Promise<void> =>
   });
 
 export const serveAccounts = (serve: Serve, context: Context): void => {
+  const {db} = context;
+  const endSession = async (id: string) => {
+    await db.delete(sessions).where(eq(sessions.id, id));
+    return {};
+  };
   const change = async (id: string, fields: object): Promise<User> => {
-    const [row] = await context.db
+    const [row] = await db
       .update(users)
       .set({...fields, onboarded: true})
       .where(eq(users.id, id))
@@ -39,16 +44,21 @@ export const serveAccounts = (serve: Serve, context: Context): void => {
 
   serve(accountRoutes.onboard, ({user, body}) => change(user.id, body));
   serve(accountRoutes.editAccount, ({user, body}) => change(user.id, body));
-  serve(accountRoutes.signOut, async ({request}) => {
-    await endSession(context, bearerOf(request) ?? '');
-    return {};
-  });
+  serve(accountRoutes.signOut, ({request}) =>
+    endSession(sessionIdOf(bearerOf(request) ?? '')),
+  );
+  serve(accountRoutes.endSession, ({params}) => endSession(params.id));
+  serve(accountRoutes.signInMethods, async ({user: {id}}) => ({
+    passkeys: await db.$count(passkeys, eq(passkeys.userId, id)),
+    apple:
+      (await db.$count(appleIdentities, eq(appleIdentities.userId, id))) > 0,
+  }));
   serve(accountRoutes.deleteAccount, async ({user}) => {
     await closeAccount(context, user.id);
     return {};
   });
   serve(accountRoutes.accountExists, async ({params}) => {
     const isOpen = and(eq(users.id, params.id), isNull(users.deletedAt));
-    return {exists: (await context.db.$count(users, isOpen)) > 0};
+    return {exists: (await db.$count(users, isOpen)) > 0};
   });
 };

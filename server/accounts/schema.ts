@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -15,21 +16,33 @@ import {
 } from '../../models';
 import {instant} from '../database/columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey(),
-  onboarded: boolean().notNull().default(false),
-  displayName: text().notNull().default(''),
-  accountType: text({enum: accountTypes}).notNull().default('diver'),
-  experienceLevel: text({enum: experienceLevels}).notNull().default('beginner'),
-  certCount: integer().notNull().default(0),
-  units: text({enum: unitSystems}).notNull().default('metric'),
-  language: text({enum: languages}),
-  createdAt: instant().notNull().defaultNow(),
-  /** Set from the moment of deletion until the purge. */
-  deletedAt: instant(),
-  /** The number of this user's latest synced change. */
-  changeSeq: bigint({mode: 'number'}).notNull().default(0),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    onboarded: boolean().notNull().default(false),
+    displayName: text().notNull().default(''),
+    accountType: text({enum: accountTypes}).notNull().default('diver'),
+    experienceLevel: text({enum: experienceLevels})
+      .notNull()
+      .default('beginner'),
+    certCount: integer().notNull().default(0),
+    units: text({enum: unitSystems}).notNull().default('metric'),
+    language: text({enum: languages}),
+    createdAt: instant().notNull().defaultNow(),
+    /** Set from the moment of deletion until the purge. */
+    deletedAt: instant(),
+    /** Keeps the account out of the community. Its logbook still syncs. */
+    suspended: boolean().notNull().default(false),
+    /** The number of this user's latest synced change. */
+    changeSeq: bigint({mode: 'number'}).notNull().default(0),
+  },
+  table => [
+    index('users_suspended')
+      .on(table.id)
+      .where(sql`suspended`),
+  ],
+);
 export type UserRow = typeof users.$inferSelect;
 
 /** A column for a user's id. The purge deletes the row with its user. */
@@ -43,6 +56,8 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
+    /** `sessionIdOf` its token. A format 1 session gets it at its next use. */
+    id: uuid().unique(),
     userId: userReference(),
     expiresAt: instant().notNull(),
   },
@@ -52,7 +67,7 @@ export const sessions = pgTable(
 export const challenges = pgTable('challenges', {
   value: text().primaryKey(),
   purpose: text().notNull(),
-  /** The id that a registration will give its new user. */
+  /** The signed-in user who asked, or the id that a new user will get. */
   userId: uuid().notNull(),
   expiresAt: instant().notNull(),
 });

@@ -1,7 +1,7 @@
 import {and, eq, gt, isNull} from 'drizzle-orm';
 import {createHash, randomBytes} from 'node:crypto';
 import {userSchema, type User} from '../../models';
-import type {Grant} from '../../protocol/http';
+import {sessionIdOf, type Grant} from '../../protocol/http';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {sessions, users, type UserRow} from './schema';
@@ -27,7 +27,7 @@ export const authenticate = async (
 ): Promise<UserRow | null> => {
   const isThisSession = eq(sessions.tokenHash, sessionKey(variant, token));
   const [found] = await db
-    .select({user: users, expiresAt: sessions.expiresAt})
+    .select({user: users, id: sessions.id, expiresAt: sessions.expiresAt})
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
@@ -38,8 +38,14 @@ export const authenticate = async (
       ),
     );
   const expiresAt = new Date(now().getTime() + sessionLifeMs);
-  if (found && expiresAt.getTime() - found.expiresAt.getTime() > dayMs) {
-    await db.update(sessions).set({expiresAt}).where(isThisSession);
+  if (
+    found &&
+    (!found.id || Number(expiresAt) - Number(found.expiresAt) > dayMs)
+  ) {
+    await db
+      .update(sessions)
+      .set({expiresAt, id: sessionIdOf(token)})
+      .where(isThisSession);
   }
   return found?.user ?? null;
 };
@@ -55,6 +61,7 @@ export const grantSession = async (
   const token = randomBytes(32).toString('base64url');
   await db.insert(sessions).values({
     tokenHash: sessionKey(variant, token),
+    id: sessionIdOf(token),
     userId,
     expiresAt: new Date(now().getTime() + sessionLifeMs),
   });
@@ -64,13 +71,4 @@ export const grantSession = async (
     user: row.onboarded ? asUser(row) : null,
     serverTime: now().toISOString(),
   };
-};
-
-export const endSession = async (
-  {db, variant}: Context,
-  token: string,
-): Promise<void> => {
-  await db
-    .delete(sessions)
-    .where(eq(sessions.tokenHash, sessionKey(variant, token)));
 };

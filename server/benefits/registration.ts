@@ -1,4 +1,4 @@
-import {and, eq, type SQL} from 'drizzle-orm';
+import {and, eq, isNull, type SQL} from 'drizzle-orm';
 import {warrantyEndOf} from '../../diving/community';
 import {communityLimits, type Device, type Registration} from '../../models';
 import type {Context} from '../context';
@@ -52,6 +52,10 @@ export const registerDevice = async (
         registeredAt,
         warrantyEnd: warrantyEndOf(registeredAt, settings.WARRANTY_MONTHS),
       })
-      .onConflictDoNothing();
+      .onConflictDoUpdate({
+        target: [registrations.model, registrations.serial],
+        set: {ownerId, deviceId},
+        setWhere: isNull(registrations.ownerId),
+      });
   }
 };

@@ -1,20 +1,52 @@
-import {and, desc, eq, gte} from 'drizzle-orm';
+import {and, desc, eq, gte, isNull} from 'drizzle-orm';
+import {randomUUID} from 'node:crypto';
 import {currentOffers} from '../../diving/community';
+import {
+  communityLimits,
+  type Ticket,
+  type TicketMessage,
+  type TicketReply,
+} from '../../models';
 import {benefitRoutes} from '../../protocol/http';
 import {dayMs} from '../accounts/sessions';
 import {
   asPage,
   before,
   idTaken,
+  setPhotos,
   withIsoDate,
   writeAs,
 } from '../community/shared';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
-import {attachPhotos} from '../media/uses';
 import {asRegistration} from './registration';
 import {offers, registrations, tickets} from './schema';
+
+type Conversation = Pick<Ticket, 'thread' | 'answer' | 'status'>;
+
+/** A reply reopens its ticket. One that is sent again replaces itself. */
+const withReply = (
+  {thread, answer, status}: Conversation,
+  {id, message: text}: TicketReply,
+): Partial<Conversation> => {
+  const reply: TicketMessage = {id, from: 'owner', text};
+  const isThis = (each: TicketMessage) =>
+    each.id === id && each.from === 'owner';
+  if (thread.some(isThis)) {
+    return {thread: thread.map(each => (isThis(each) ? reply : each))};
+  }
+  if (status === 'closed' || thread.length >= communityLimits.ticketMessages) {
+    throw new Refusal(409, 'ticketClosed');
+  }
+  const answered: TicketMessage[] =
+    answer === null ? [] : [{id: randomUUID(), from: 'maker', text: answer}];
+  return {
+    thread: [...thread, ...answered, reply],
+    answer: null,
+    status: 'open',
+  };
+};
 
 export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
   serve(benefitRoutes.benefits, async ({user}) => {
@@ -65,6 +97,8 @@ export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
       if (!computer) {
         throw new Refusal(403, 'notRegistered');
       }
+      // Sent again after a lost reply, a draft replaces its ticket, unless that is answered.
+      const isOwn = and(eq(tickets.id, body.id), eq(tickets.ownerId, ownerId));
       await tx
         .insert(tickets)
         .values({
@@ -74,19 +108,40 @@ export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
           priority: true,
           createdAt: now(),
         })
-        .onConflictDoNothing();
-      const [ticket] = await tx
-        .select()
-        .from(tickets)
-        .where(and(eq(tickets.id, body.id), eq(tickets.ownerId, ownerId)));
+        .onConflictDoUpdate({
+          target: tickets.id,
+          set: {...body, ...computer},
+          setWhere: and(isOwn, isNull(tickets.answer), eq(tickets.thread, [])),
+        });
+      const [ticket] = await tx.select().from(tickets).where(isOwn);
       if (!ticket) {
         throw idTaken();
       }
-      await attachPhotos(tx, ownerId, ticket.photoKeys, {
+      await setPhotos(tx, ownerId, ticket.photoKeys, {
         holder: 'ticket',
         holderId: ticket.id,
       });
       return withIsoDate(ticket);
+    }),
+  );
+
+  // It needs no registration: a conversation outlasts the computer's sale.
+  serve(benefitRoutes.replyToTicket, ({params, body, user}) =>
+    writeAs(db, user.id, async tx => {
+      const isOwn = and(
+        eq(tickets.id, params.id),
+        eq(tickets.ownerId, user.id),
+      );
+      const [ticket] = await tx
+        .select()
+        .from(tickets)
+        .where(isOwn)
+        .for('update');
+      if (!ticket) {
+        throw new Refusal(404, 'ticketGone');
+      }
+      await tx.update(tickets).set(withReply(ticket, body)).where(isOwn);
+      return {};
     }),
   );
 };

@@ -3,13 +3,14 @@ import {
   boolean,
   date,
   index,
+  jsonb,
   pgTable,
   primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {deviceModels, ticketStatuses} from '../../models';
-import {userReference} from '../accounts/schema';
+import {deviceModels, ticketStatuses, type TicketMessage} from '../../models';
+import {userReference, users} from '../accounts/schema';
 import {instant} from '../database/columns';
 
 const computerColumns = () => ({
@@ -22,6 +23,8 @@ export const registrations = pgTable(
   'registrations',
   {
     ...computerColumns(),
+    /** Null once that account is deleted. The warranty runs on, for the next owner. */
+    ownerId: uuid().references(() => users.id, {onDelete: 'set null'}),
     deviceId: uuid().notNull(),
     registeredAt: instant().notNull(),
     /** Stored, so that a changed setting never shortens a running warranty. */
@@ -59,6 +62,7 @@ export const tickets = pgTable(
     photoKeys: uuid().array().notNull(),
     priority: boolean().notNull(),
     status: text({enum: ticketStatuses}).notNull().default('open'),
+    thread: jsonb().$type<TicketMessage[]>().notNull().default([]),
     answer: text(),
     createdAt: instant().notNull(),
   },

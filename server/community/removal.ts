@@ -12,12 +12,12 @@ import {registrations, tickets} from '../benefits/schema';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {announce} from '../live/events';
-import {follows, shops} from '../people/schema';
-import {comments, likes, posts} from '../posts/schema';
+import {blocks, follows, shops} from '../people/schema';
+import {accountReports, comments, likes, posts} from '../posts/schema';
 import {spots} from '../spots/schema';
 import {dives} from '../sync/schema';
 
-const takeBackReactions = async (db: Db, userId: string): Promise<void> => {
+const removeReactions = async (db: Db, userId: string): Promise<void> => {
   await db.execute(sql`
     with gone as (delete from ${likes} where user_id = ${userId} returning post_id)
     update ${posts} set like_count = like_count - 1 from gone where id = post_id`);
@@ -58,14 +58,22 @@ export const removeUserContent = async (
   for (const {id} of dropped) {
     await announce(db, id, {type: 'gone'});
   }
-  await takeBackReactions(db, userId);
+  await removeReactions(db, userId);
   await disownSpots(db, userId);
   await db
     .delete(follows)
     .where(or(eq(follows.followerId, userId), eq(follows.followeeId, userId)));
+  await db
+    .delete(blocks)
+    .where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
+  await db.delete(accountReports).where(eq(accountReports.accountId, userId));
   await db.delete(shops).where(eq(shops.userId, userId));
   await db.delete(tickets).where(eq(tickets.ownerId, userId));
-  await db.delete(registrations).where(eq(registrations.ownerId, userId));
+  await db
+    .update(registrations)
+    // A device's id is derived from its owner's.
+    .set({ownerId: null, deviceId: sql`gen_random_uuid()`})
+    .where(eq(registrations.ownerId, userId));
 };
 
 /** Takes deleted dives, and their photos, off their owner's posts. */

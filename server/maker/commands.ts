@@ -31,22 +31,29 @@ const publish = async (call: Call, route: Route, fields: object) => {
   return {published: id};
 };
 
-const everyPage = async (call: Call, route: Route): Promise<unknown[]> => {
+const everyPage = async (
+  call: Call,
+  route: Route,
+  query: object = {},
+): Promise<unknown[]> => {
   const all: unknown[] = [];
   let cursor: string | null = null;
   do {
-    const page = (await call(route, {query: {cursor}})) as Paged<unknown>;
+    const page = (await call(route, {
+      query: {...query, cursor},
+    })) as Paged<unknown>;
     all.push(...page.items);
     cursor = page.next;
   } while (cursor);
   return all.reverse();
 };
 
-const answering =
-  (close: boolean): Command['run'] =>
-  async (call, id, answer) => {
-    await call(makerRoutes.answer, {params: {id}, body: {answer, close}});
-    return {[close ? 'closed' : 'answered']: id};
+/** A command on one record, which prints `{[done]: id}`. */
+const byId =
+  (route: Route, done: string, body?: object): Command['run'] =>
+  async (call, id) => {
+    await call(route, {params: {id}, body});
+    return {[done]: id};
   };
 
 export const commands: Record<string, Command> = {
@@ -91,19 +98,22 @@ export const commands: Record<string, Command> = {
     },
   },
   tickets: {
-    takes: [],
-    does: 'Lists the open tickets, oldest first',
-    run: call => everyPage(call, makerRoutes.openTickets),
+    takes: ['[open|answered|closed|all]'],
+    does: 'Lists tickets, the open ones by default, oldest first',
+    run: (call, status = 'open') =>
+      everyPage(call, makerRoutes.tickets, {status: word(status)}),
   },
   answer: {
     takes: ['<ticket>', '<text>'],
     does: 'Answers a ticket',
-    run: answering(false),
+    run: (call, id, answer) =>
+      byId(makerRoutes.answer, 'answered', {answer, close: false})(call, id),
   },
   close: {
     takes: ['<ticket>', '<text>'],
     does: 'Answers a ticket and closes it',
-    run: answering(true),
+    run: (call, id, answer) =>
+      byId(makerRoutes.answer, 'closed', {answer, close: true})(call, id),
   },
   hidden: {
     takes: [],
@@ -113,18 +123,47 @@ export const commands: Record<string, Command> = {
   restore: {
     takes: ['<post>'],
     does: 'Shows a hidden post again',
-    run: async (call, id) => {
-      await call(makerRoutes.restore, {params: {id}});
-      return {restored: id};
-    },
+    run: byId(makerRoutes.restore, 'restored'),
   },
   remove: {
     takes: ['<post>'],
     does: 'Deletes a post for good',
-    run: async (call, id) => {
-      await call(makerRoutes.remove, {params: {id}});
-      return {removed: id};
-    },
+    run: byId(makerRoutes.remove, 'removed'),
+  },
+  reports: {
+    takes: [],
+    does: 'Lists the reports of comments and of people',
+    run: call => everyPage(call, makerRoutes.reports),
+  },
+  dismiss: {
+    takes: ['<report>'],
+    does: 'Drops a report that needs no action',
+    run: byId(makerRoutes.dismissReport, 'dismissed'),
+  },
+  'remove-comment': {
+    takes: ['<comment>'],
+    does: 'Deletes a comment for good',
+    run: byId(makerRoutes.removeComment, 'removed'),
+  },
+  account: {
+    takes: ['<account>'],
+    does: 'Shows an account’s latest posts and comments',
+    run: (call, id) => call(makerRoutes.account, {params: {id}}),
+  },
+  suspend: {
+    takes: ['<account>'],
+    does: 'Keeps an account out of the community',
+    run: byId(makerRoutes.suspend, 'suspended', {suspended: true}),
+  },
+  reinstate: {
+    takes: ['<account>'],
+    does: 'Ends a suspension',
+    run: byId(makerRoutes.suspend, 'reinstated', {suspended: false}),
+  },
+  suspended: {
+    takes: [],
+    does: 'Lists the suspended accounts',
+    run: call => call(makerRoutes.suspendedAccounts, {}),
   },
   photo: {
     takes: ['<key>', '<new file>'],

@@ -43,6 +43,8 @@ const connect = (): Call => {
         serverUnreachable: `The server at ${address} failed or took too long.`,
         forbidden: 'The server does not have this MAKER_TOKEN.',
         postGone: 'No post has that id.',
+        commentGone: 'No comment has that id.',
+        personGone: 'No account has that id.',
       };
       throw new Error(reasons[code] ?? String(cause ?? code));
     });

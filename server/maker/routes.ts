@@ -1,4 +1,4 @@
-import {and, desc, eq, getTableColumns, sql} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns} from 'drizzle-orm';
 import {warrantyEndOf} from '../../diving/community';
 import {makerRoutes} from '../../protocol/http';
 import {users} from '../accounts/schema';
@@ -8,10 +8,7 @@ import {asPage, before, withIsoDate} from '../community/shared';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
-import {readPhoto} from '../media/files';
-import {posts, reports} from '../posts/schema';
-import {dropPost} from '../posts/writing';
-import {mayMakerSeePhoto} from '../privacy';
+import {posts} from '../posts/schema';
 import {tips} from '../tips/schema';
 
 const unregistered = () =>
@@ -81,17 +78,28 @@ const serveSupport = (serve: Serve, {db, settings}: Context): void => {
       if (!row) {
         throw unregistered();
       }
-      await tx.insert(releases).values(row).onConflictDoNothing();
+      const {ownerId} = row;
+      if (ownerId) {
+        await tx
+          .insert(releases)
+          .values({...row, ownerId})
+          .onConflictDoNothing();
+      }
       return {};
     }),
   );
 
-  serve(makerRoutes.openTickets, async ({query: {cursor, limit}}) => {
+  serve(makerRoutes.tickets, async ({query: {status, cursor, limit}}) => {
     const rows = await db
       .select({...getTableColumns(tickets), owner: users.displayName})
       .from(tickets)
       .innerJoin(users, eq(users.id, tickets.ownerId))
-      .where(and(eq(tickets.status, 'open'), before(tickets.seq, cursor)))
+      .where(
+        and(
+          status === 'all' ? undefined : eq(tickets.status, status),
+          before(tickets.seq, cursor),
+        ),
+      )
       .orderBy(desc(tickets.seq))
       .limit(limit + 1);
     return asPage(rows.map(withIsoDate), limit, row => row.seq);
@@ -110,65 +118,7 @@ const serveSupport = (serve: Serve, {db, settings}: Context): void => {
   });
 };
 
-const serveModeration = (serve: Serve, context: Context): void => {
-  const {db} = context;
-
-  serve(makerRoutes.photo, async ({params}) => {
-    const key = params.id.toLowerCase();
-    if (!(await mayMakerSeePhoto(db, key))) {
-      throw new Refusal(
-        404,
-        'missing',
-        'No ticket or hidden post has that photo',
-      );
-    }
-    return {jpegBase64: (await readPhoto(context, key)).toString('base64')};
-  });
-
-  serve(makerRoutes.hiddenPosts, async ({query: {cursor, limit}}) => {
-    const rows = await db
-      .select({
-        ...getTableColumns(posts),
-        author: users.displayName,
-        reasons: sql<string[]>`array (
-          select ${reports.reason} from ${reports}
-          where ${reports.postId} = ${posts.id} and not ${reports.overruled}
-          order by 1)`,
-      })
-      .from(posts)
-      .leftJoin(users, eq(users.id, posts.authorId))
-      .where(and(sql`${posts.hidden}`, before(posts.seq, cursor)))
-      .orderBy(desc(posts.seq))
-      .limit(limit + 1);
-    return asPage(rows, limit, row => row.seq);
-  });
-
-  serve(makerRoutes.restore, ({params: {id}}) =>
-    db.transaction(async tx => {
-      const restored = await tx
-        .update(posts)
-        .set({hidden: false})
-        .where(eq(posts.id, id))
-        .returning({id: posts.id});
-      if (restored.length === 0) {
-        throw new Refusal(404, 'postGone');
-      }
-      await tx
-        .update(reports)
-        .set({overruled: true})
-        .where(eq(reports.postId, id));
-      return {};
-    }),
-  );
-
-  serve(makerRoutes.remove, async ({params}) => {
-    await db.transaction(tx => dropPost(tx, eq(posts.id, params.id)));
-    return {};
-  });
-};
-
 export const serveMaker = (serve: Serve, context: Context): void => {
   servePublishing(serve, context);
   serveSupport(serve, context);
-  serveModeration(serve, context);
 };

@@ -1,23 +1,40 @@
 import {and, desc, eq, isNull, sql, type SQL} from 'drizzle-orm';
 import {diveTotals} from '../../diving';
-import {communityLimits, type SharedDiveFilter} from '../../models';
+import {
+  communityLimits,
+  type Author,
+  type SharedDiveFilter,
+} from '../../models';
 import {peopleRoutes} from '../../protocol/http';
 import {users, type UserRow} from '../accounts/schema';
-import {asPage, authorColumns, writeAs} from '../community/shared';
+import {asPage, authorColumns, publishAs} from '../community/shared';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
-import {isSharedWith, sharedFields} from '../privacy';
+import {isSharedWith, isVisibleTo, sharedFields} from '../privacy';
 import {dives} from '../sync/schema';
 import {follows, shops} from './schema';
 
-const findPerson = async (db: Db, id: string): Promise<UserRow> => {
+type PersonRow = Author &
+  Pick<UserRow, 'experienceLevel' | 'certCount' | 'suspended'>;
+
+export const findPerson = async (
+  db: Db,
+  id: string,
+  condition?: SQL,
+): Promise<PersonRow> => {
+  const {experienceLevel, certCount, suspended} = users;
   const [person] = await db
-    .select()
+    .select({...authorColumns, experienceLevel, certCount, suspended})
     .from(users)
     .where(
-      and(eq(users.id, id), eq(users.onboarded, true), isNull(users.deletedAt)),
+      and(
+        eq(users.id, id),
+        eq(users.onboarded, true),
+        isNull(users.deletedAt),
+        condition,
+      ),
     );
   if (!person) {
     throw new Refusal(404, 'personGone');
@@ -25,8 +42,17 @@ const findPerson = async (db: Db, id: string): Promise<UserRow> => {
   return person;
 };
 
-const isFollow = (followerId: string, followeeId: string) =>
+export const isFollow = (
+  followerId: string,
+  followeeId: string,
+): SQL | undefined =>
   and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId));
+
+const requireShop = ({accountType}: UserRow): void => {
+  if (accountType !== 'shop') {
+    throw new Refusal(403, 'shopsOnly');
+  }
+};
 
 const diveLists: Record<
   SharedDiveFilter['of'],
@@ -37,7 +63,11 @@ const diveLists: Record<
     ...diveLists.diver(id, viewerId),
     sql`${dives.record} -> 'photoKeys' <> '[]'`,
   ],
-  spot: id => [eq(dives.siteId, id), isSharedWith(null)],
+  spot: (id, viewerId) => [
+    eq(dives.siteId, id),
+    eq(dives.privacy, 'public'),
+    isSharedWith(viewerId),
+  ],
   shop: (id, viewerId) => [eq(dives.shopId, id), isSharedWith(viewerId)],
 };
 
@@ -49,7 +79,7 @@ const olderThan = (cursor: string): SQL => {
 
 export const servePeople = (serve: Serve, {db}: Context): void => {
   serve(peopleRoutes.person, async ({params: {id}, user}) => {
-    const person = await findPerson(db, id);
+    const person = await findPerson(db, id, isVisibleTo(user.id, id));
     const [shared, [shop], followerCount, followingCount, followed] =
       await Promise.all([
         db
@@ -77,40 +107,53 @@ export const servePeople = (serve: Serve, {db}: Context): void => {
     };
   });
 
-  serve(peopleRoutes.follow, ({params, body, user}) =>
-    writeAs(db, user.id, async tx => {
-      if (!body.followed) {
-        await tx.delete(follows).where(isFollow(user.id, params.id));
-        return {};
-      }
-      const {id: followeeId} = await findPerson(tx, params.id);
-      if (followeeId === user.id) {
+  serve(peopleRoutes.follow, async ({params: {id}, body, user}) => {
+    if (!body.followed) {
+      await db.delete(follows).where(isFollow(user.id, id));
+      return {};
+    }
+    return publishAs(db, user.id, async tx => {
+      const followee = await findPerson(tx, id, isVisibleTo(user.id, id));
+      if (followee.id === user.id) {
         throw new Refusal(400, 'followingSelf');
       }
       await tx
         .insert(follows)
-        .values({followerId: user.id, followeeId})
+        .values({followerId: user.id, followeeId: id})
         .onConflictDoNothing();
       const count = await tx.$count(follows, eq(follows.followerId, user.id));
       if (count > communityLimits.follows) {
         throw new Refusal(409, 'tooManyFollows');
       }
       return {};
+    });
+  });
+
+  serve(peopleRoutes.describeShop, ({body, user}) =>
+    publishAs(db, user.id, async tx => {
+      requireShop(user);
+      await tx
+        .insert(shops)
+        .values({...body, userId: user.id})
+        .onConflictDoUpdate({target: shops.userId, set: body});
+      return {};
     }),
   );
 
-  serve(peopleRoutes.describeShop, async ({body, user}) => {
-    if (user.accountType !== 'shop') {
-      throw new Refusal(403, 'shopsOnly');
-    }
-    await writeAs(db, user.id, async tx =>
-      tx
-        .insert(shops)
-        .values({...body, userId: user.id})
-        .onConflictDoUpdate({target: shops.userId, set: body}),
-    );
-    return {};
-  });
+  serve(peopleRoutes.editShop, ({body, user}) =>
+    publishAs(db, user.id, async tx => {
+      requireShop(user);
+      const edited = await tx
+        .update(shops)
+        .set({...body, userId: user.id})
+        .where(eq(shops.userId, user.id))
+        .returning();
+      if (edited.length === 0) {
+        throw new Refusal(404, 'missing', 'PUT the shop’s details first');
+      }
+      return {};
+    }),
+  );
 
   serve(peopleRoutes.sharedDives, async ({query, user}) => {
     const {of, id, cursor, limit} = query;

@@ -1,4 +1,5 @@
 import {
+  bigserial,
   doublePrecision,
   index,
   pgTable,
@@ -13,6 +14,19 @@ export const follows = pgTable(
   table => [
     primaryKey({columns: [table.followerId, table.followeeId]}),
     index().on(table.followeeId),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: userReference(),
+    blockedId: userReference(),
+    seq: bigserial({mode: 'number'}).notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.blockerId, table.blockedId]}),
+    index().on(table.blockedId),
   ],
 );
 

@@ -1,11 +1,16 @@
-import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {FeedTab, Paged, Post, PostKind, SharedDive} from '../../models';
 import {users} from '../accounts/schema';
 import {asPage, authorColumns, withIsoDate} from '../community/shared';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
 import {follows} from '../people/schema';
-import {isSharedWith, sharedFields} from '../privacy';
+import {
+  isPostShownTo,
+  isSharedWith,
+  isVisibleTo,
+  sharedFields,
+} from '../privacy';
 import {spots} from '../spots/schema';
 import {dives} from '../sync/schema';
 import {likes, posts} from './schema';
@@ -15,39 +20,57 @@ const id = sql.placeholder('id');
 
 const newest = (condition: SQL, size: number): SQL => sql`
   select seq from ${posts}
-  where ${condition} and hidden = false and seq < ${sql.placeholder('before')}
+  where ${condition} and seq < ${sql.placeholder('before')}
   order by seq desc limit ${sql.raw(String(size))}`;
+
+const newestShown = (condition: SQL, size: number): SQL =>
+  newest(sql`${condition} and ${isPostShownTo(viewer)}`, size);
+
+/** For lists that ask once whether the author is visible, and not for each post. */
+const newestBy = (author: SQLWrapper, size: number): SQL =>
+  newest(sql`author_id = ${author} and hidden = false`, size);
 
 /**
  * A page can only hold posts of the followed authors who wrote last, so only
- * those are read further than their newest post.
+ * those are read further than their newest post. `offset 0` keeps the check of
+ * visibility from running for every followed author.
  */
 const newestFollowed = (size: number): SQL => {
-  const byFollowee = sql`author_id = followee_id`;
+  const followee = sql`followee_id`;
   const limit = sql.raw(String(size));
   return sql`
     select own.seq
     from (
       select followee_id
-      from ${follows}, lateral (${newest(byFollowee, 1)}) latest
-      where follower_id = ${viewer}
-      order by latest.seq desc limit ${limit}
-    ) writers, lateral (${newest(byFollowee, size)}) own
+      from (
+        select followee_id, latest.seq
+        from ${follows}, lateral (${newestBy(followee, 1)}) latest
+        where follower_id = ${viewer}
+        order by latest.seq desc offset 0
+      ) followed
+      where ${isVisibleTo(viewer, followee)}
+      order by seq desc limit ${limit}
+    ) writers, lateral (${newestBy(followee, size)}) own
     order by own.seq desc limit ${limit}`;
 };
 
-type List = FeedTab | 'author' | 'spot' | 'one';
+type List = FeedTab | 'author' | 'hidden' | 'spot' | 'one';
 
 /** Each list as the numbers of its next posts, which one index gives in order. */
 const lists: Record<List, (size: number) => SQL> = {
   following: newestFollowed,
-  global: size => newest(sql`true`, size),
-  spots: size => newest(sql`spot_id is not null`, size),
-  news: size => newest(sql`kind = 'news'`, size),
-  author: size => newest(sql`author_id = ${id}`, size),
+  global: size => newestShown(sql`true`, size),
+  spots: size => newestShown(sql`spot_id is not null`, size),
+  news: size => newestShown(sql`kind = 'news'`, size),
+  author: size =>
+    sql`select seq from (${newestBy(id, size)}) own where ${isVisibleTo(viewer, id)}`,
+  hidden: size => newest(sql`author_id = ${viewer} and hidden`, size),
   spot: size =>
-    newest(sql`spot_id = ${id} and kind = ${sql.placeholder('kind')}`, size),
-  one: size => newest(sql`id = ${id}`, size),
+    newestShown(
+      sql`spot_id = ${id} and kind = ${sql.placeholder('kind')}`,
+      size,
+    ),
+  one: size => newestShown(sql`id = ${id}`, size),
 };
 
 const prepare = (db: Db, list: List, size: number) =>
@@ -61,6 +84,7 @@ const prepare = (db: Db, list: List, size: number) =>
       achievement: posts.achievement,
       likeCount: posts.likeCount,
       commentCount: posts.commentCount,
+      hidden: posts.hidden,
       createdAt: posts.createdAt,
       author: authorColumns,
       spot: {id: spots.id, name: spots.name},

@@ -1,12 +1,13 @@
 import {and, eq} from 'drizzle-orm';
 import {postRoutes} from '../../protocol/http';
-import {writeAs} from '../community/shared';
+import {publishAs, writeAs} from '../community/shared';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
+import {announce} from '../live/events';
 import {createPostReader} from './reader';
-import {posts} from './schema';
-import {dropPost, storePost, makeDivePublic} from './writing';
+import {likes, posts} from './schema';
+import {dropPost, lockPost, storePost, makeDivePublic} from './writing';
 
 export const servePosts = (serve: Serve, context: Context): void => {
   const {db, now} = context;
@@ -23,6 +24,10 @@ export const servePosts = (serve: Serve, context: Context): void => {
     reader.page('author', {...params, ...query, viewerId: user.id}),
   );
 
+  serve(postRoutes.ownHiddenPosts, ({query, user}) =>
+    reader.page('hidden', {...query, viewerId: user.id}),
+  );
+
   serve(postRoutes.postsAt, ({params, query, user}) =>
     reader.page('spot', {...params, ...query, viewerId: user.id}),
   );
@@ -32,7 +37,7 @@ export const servePosts = (serve: Serve, context: Context): void => {
   );
 
   serve(postRoutes.publish, async ({body: {mayUnveil, ...draft}, user}) => {
-    await writeAs(db, user.id, async tx => {
+    await publishAs(db, user.id, async tx => {
       if (mayUnveil && draft.diveId) {
         await makeDivePublic({...context, db: tx}, user.id, draft.diveId);
       }
@@ -47,4 +52,26 @@ export const servePosts = (serve: Serve, context: Context): void => {
     );
     return {};
   });
+
+  serve(postRoutes.like, ({params: {id: postId}, body: {liked}, user}) =>
+    publishAs(db, user.id, async tx => {
+      const post = await lockPost(tx, postId, user.id);
+      const changed = await (
+        liked
+          ? tx
+              .insert(likes)
+              .values({postId, userId: user.id})
+              .onConflictDoNothing()
+          : tx
+              .delete(likes)
+              .where(and(eq(likes.postId, postId), eq(likes.userId, user.id)))
+      ).returning();
+      const likeCount = post.likeCount + (liked ? 1 : -1) * changed.length;
+      if (changed.length > 0) {
+        await tx.update(posts).set({likeCount}).where(eq(posts.id, postId));
+        await announce(tx, postId, {type: 'likes', likeCount});
+      }
+      return {liked, likeCount};
+    }),
+  );
 };

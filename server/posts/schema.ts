@@ -7,6 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import {postKinds, reportReasons} from '../../models';
@@ -92,6 +93,27 @@ export const reports = pgTable(
   },
   table => [
     primaryKey({columns: [table.postId, table.reporterId]}),
+    index().on(table.reporterId),
+  ],
+);
+
+/** Reports of an account, or of one of its comments, that wait for the maker. */
+export const accountReports = pgTable(
+  'account_reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: bigserial({mode: 'number'}).notNull().unique(),
+    reporterId: userReference(),
+    accountId: userReference(),
+    commentId: uuid().references(() => comments.id, {onDelete: 'cascade'}),
+    reason: text({enum: reportReasons}).notNull(),
+  },
+  table => [
+    uniqueIndex().on(table.commentId, table.reporterId),
+    uniqueIndex()
+      .on(table.accountId, table.reporterId)
+      .where(sql`comment_id is null`),
+    index().on(table.accountId),
     index().on(table.reporterId),
   ],
 );

@@ -1,17 +1,18 @@
-import {and, eq, type SQL} from 'drizzle-orm';
+import {and, eq, notExists, type SQL} from 'drizzle-orm';
 import {isAchievementCode} from '../../diving/community';
 import {postFault, type PostDraft} from '../../models';
 import type {UserRow} from '../accounts/schema';
-import {idTaken} from '../community/shared';
+import {idTaken, setPhotos} from '../community/shared';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
 import {announce} from '../live/events';
-import {attachPhotos, releasePhotos} from '../media/uses';
+import {releasePhotos} from '../media/uses';
+import {isPostShownTo} from '../privacy';
 import {spots} from '../spots/schema';
 import {dives} from '../sync/schema';
 import {storeChanges} from '../sync/store';
-import {posts} from './schema';
+import {posts, reports} from './schema';
 
 const checkDraft = async (tx: Db, author: UserRow, draft: PostDraft) => {
   const {kind, diveId, spotId, achievement} = draft;
@@ -48,23 +49,24 @@ export const makeDivePublic = async (
   ownerId: string,
   diveId: string,
 ): Promise<void> => {
-  const [held] = await context.db
+  const [dive] = await context.db
     .select({record: dives.record})
     .from(dives)
     .where(and(eq(dives.ownerId, ownerId), eq(dives.id, diveId)));
-  if (held?.record.privacy === 'private') {
+  if (dive?.record.privacy === 'private') {
     await storeChanges(context, ownerId, 'dive', [
       {
         kind: 'dive',
-        id: held.record.id,
-        basedOn: held.record.updatedAt,
+        id: dive.record.id,
+        basedOn: dive.record.updatedAt,
         updatedAt: context.now().toISOString(),
-        record: {...held.record, privacy: 'public'},
+        record: {...dive.record, privacy: 'public'},
       },
     ]);
   }
 };
 
+/** Sent again after a lost reply, a draft replaces its post, unless someone has reported that. */
 export const storePost = async (
   tx: Db,
   author: UserRow,
@@ -72,14 +74,22 @@ export const storePost = async (
   createdAt: Date,
 ): Promise<void> => {
   await checkDraft(tx, author, draft);
-  const [fresh] = await tx
+  const isOwn = and(eq(posts.id, draft.id), eq(posts.authorId, author.id));
+  const reported = tx
+    .select()
+    .from(reports)
+    .where(eq(reports.postId, draft.id));
+  const [stored] = await tx
     .insert(posts)
     .values({...draft, authorId: author.id, createdAt})
-    .onConflictDoNothing()
+    .onConflictDoUpdate({
+      target: posts.id,
+      set: draft,
+      setWhere: and(isOwn, notExists(reported)),
+    })
     .returning({id: posts.id});
-  const isOwn = and(eq(posts.id, draft.id), eq(posts.authorId, author.id));
-  if (fresh) {
-    await attachPhotos(tx, author.id, draft.photoKeys, {
+  if (stored) {
+    await setPhotos(tx, author.id, draft.photoKeys, {
       holder: 'post',
       holderId: draft.id,
     });
@@ -104,18 +114,27 @@ export const dropPost = async (
   await announce(tx, dropped.id, {type: 'gone'});
 };
 
-export const isShown = (postId: string): SQL | undefined =>
-  and(eq(posts.id, postId), eq(posts.hidden, false));
+export const isShown = (
+  postId: string,
+  viewerId: string | null = null,
+): SQL | undefined => and(eq(posts.id, postId), isPostShownTo(viewerId));
 
-/** Locks a shown post, so that its counts and their events keep one order. */
+type LockedPost = Pick<
+  typeof posts.$inferSelect,
+  'authorId' | 'likeCount' | 'commentCount'
+>;
+
+/** Locks a post that the viewer may see, so that its counts and their events keep one order. */
 export const lockPost = async (
   tx: Db,
   postId: string,
-): Promise<{likeCount: number; commentCount: number}> => {
+  viewerId: string,
+): Promise<LockedPost> => {
+  const {authorId, likeCount, commentCount} = posts;
   const [post] = await tx
-    .select({likeCount: posts.likeCount, commentCount: posts.commentCount})
+    .select({authorId, likeCount, commentCount})
     .from(posts)
-    .where(isShown(postId))
+    .where(isShown(postId, viewerId))
     .for('no key update');
   if (!post) {
     throw new Refusal(404, 'postGone');

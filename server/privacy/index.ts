@@ -4,26 +4,40 @@ import {
   isNotNull,
   or,
   sql,
-  type Placeholder,
   type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import {sharedDiveSchema, type SharedDive} from '../../models';
 import {users} from '../accounts/schema';
 import {tickets} from '../benefits/schema';
 import type {Db} from '../database';
 import {photoUses} from '../media/schema';
-import {follows} from '../people/schema';
-import {posts} from '../posts/schema';
+import {blocks, follows} from '../people/schema';
+import {comments, posts} from '../posts/schema';
 import {dives} from '../sync/schema';
 
-/** Null is a guest, and so stands for "the public". */
-export type Viewer = string | Placeholder | null;
+/** A user's id, as a value or in SQL. Null is a guest as a viewer, and the maker as an author. */
+export type UserId = string | SQLWrapper | null;
 
 /**
- * The one rule of who sees a dive, as a condition on `dives`. A private dive
- * is shared with nobody: its owner gets it by sync alone.
+ * The one rule of whose content a viewer gets: their own, and that of accounts
+ * that are neither deleted nor suspended, unless either has blocked the other.
  */
-export const isSharedWith = (viewer: Viewer): SQL => sql`(
+export const isVisibleTo = (viewerId: UserId, personId: UserId): SQL => {
+  const [viewer, person] = [viewerId, personId].map(id => sql`${id}::uuid`);
+  // Scalar subqueries, so that PostgreSQL looks up each row and never reads a whole table.
+  return sql`(
+    ${person} is null or ${person} is not distinct from ${viewer} or (
+      select person.deleted_at is null and not person.suspended
+        and not exists (
+          select from ${blocks}
+          where blocker_id = ${viewer} and blocked_id = person.id
+            or blocker_id = person.id and blocked_id = ${viewer})
+      from ${users} person where person.id = ${person}))`;
+};
+
+/** A condition on `dives`. A private dive is shared with nobody: its owner gets it by sync alone. */
+export const isSharedWith = (viewer: UserId): SQL => sql`(
   (${dives.privacy} = 'public'
     or ${dives.privacy} = 'followers' and (
       ${dives.ownerId} = ${viewer}
@@ -31,9 +45,20 @@ export const isSharedWith = (viewer: Viewer): SQL => sql`(
         select from ${follows}
         where ${follows.followerId} = ${viewer}
           and ${follows.followeeId} = ${dives.ownerId})))
-  and (
-    select diver.deleted_at is null from ${users} diver
-    where diver.id = ${dives.ownerId}))`;
+  and ${isVisibleTo(viewer, dives.ownerId)})`;
+
+/** A condition on `posts`. */
+export const isPostShownTo = (viewer: UserId): SQL =>
+  sql`(${posts.hidden} = false and ${isVisibleTo(viewer, posts.authorId)})`;
+
+/**
+ * A condition on `comments` joined to their `posts`. A post's author can't see
+ * a blocked person's comment to delete it, so it is hidden from everyone.
+ */
+export const isCommentShownTo = (viewer: UserId): SQL => sql`(
+  ${isPostShownTo(viewer)}
+  and ${isVisibleTo(viewer, comments.authorId)}
+  and ${isVisibleTo(posts.authorId, comments.authorId)})`;
 
 /** The fields of a dive that others get. The rest never leave the database. */
 export const sharedFields = sql<SharedDive>`jsonb_build_object(${sql.join(
@@ -73,7 +98,7 @@ export const maySeePhoto = async (
       and(
         eq(photoUses.holder, 'post'),
         eq(posts.id, photoUses.holderId),
-        eq(posts.hidden, false),
+        isPostShownTo(viewerId),
       ),
     )
     .where(eq(photoUses.key, key));

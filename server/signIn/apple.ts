@@ -28,6 +28,13 @@ export type Apple = {
   revoke: RevokeApple;
 };
 
+export const requireApple = (apple: Apple | null): Apple => {
+  if (!apple) {
+    throw new Refusal(403, 'signInUnavailable', 'Apple is not set up');
+  }
+  return apple;
+};
+
 const unreachable = (): never => {
   throw new Refusal(502, 'serverUnreachable', 'Apple did not answer');
 };

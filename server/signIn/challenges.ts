@@ -11,11 +11,12 @@ export type Challenge = typeof challenges.$inferSelect;
 export const issueChallenge = async (
   {db, now}: Context,
   purpose: string,
+  userId: string = randomUUID(),
 ): Promise<Challenge> => {
   const challenge = {
     value: randomBytes(32).toString('base64url'),
     purpose,
-    userId: randomUUID(),
+    userId,
     expiresAt: new Date(now().getTime() + challengeLifeMs),
   };
   await db.insert(challenges).values(challenge);

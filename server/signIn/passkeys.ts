@@ -8,8 +8,9 @@ import {
 } from '@simplewebauthn/server';
 import {eq} from 'drizzle-orm';
 import type {PasskeyJson} from '../../models';
-import {passkeys, users} from '../accounts/schema';
+import {passkeys} from '../accounts/schema';
 import type {Context} from '../context';
+import type {Db} from '../database';
 import {challengeLifeMs, notAccepted, type Challenge} from './challenges';
 
 const appName = 'Dive Logging';
@@ -32,8 +33,9 @@ const refuse = (error: Error): never => {
 
 export type Passkeys = {
   options: (challenge: Challenge) => Promise<PasskeyJson>;
-  /** Each returns the user's id. */
-  register: (challenge: Challenge, credential: object) => Promise<string>;
+  /** Stores the passkey for the challenge's user. */
+  register: (tx: Db, challenge: Challenge, credential: object) => Promise<void>;
+  /** Returns the user's id. */
   verify: (challenge: Challenge, credential: object) => Promise<string>;
 };
 
@@ -61,12 +63,17 @@ export const createPasskeys = (
       // The date tells apart the passkeys of several accounts.
       const name = `${appName} ${now().toISOString().slice(0, 10)}`;
       const options =
-        purpose === 'register'
+        purpose !== 'passkey'
           ? await generateRegistrationOptions({
               ...common,
               supportedAlgorithmIDs,
               rpName: appName,
-              userID: new TextEncoder().encode(userId),
+              // No userID, so each passkey gets a random one. iOS before 17.4 ignores
+              // this list, and would overwrite a passkey that has the same.
+              excludeCredentials: await db
+                .select({id: passkeys.id})
+                .from(passkeys)
+                .where(eq(passkeys.userId, userId)),
               userName: name,
               userDisplayName: name,
               authenticatorSelection: {
@@ -81,7 +88,7 @@ export const createPasskeys = (
       return {...options};
     },
 
-    register: async (challenge, credential) => {
+    register: async (tx, challenge, credential) => {
       const {registrationInfo} = await verifyRegistrationResponse({
         ...expectations(challenge),
         supportedAlgorithmIDs,
@@ -91,24 +98,19 @@ export const createPasskeys = (
         throw notAccepted('The passkey is not valid');
       }
       const {id, publicKey, counter} = registrationInfo.credential;
-      const {userId} = challenge;
-      await db.transaction(async transaction => {
-        await transaction.insert(users).values({id: userId, createdAt: now()});
-        const [added] = await transaction
-          .insert(passkeys)
-          .values({
-            id,
-            userId,
-            counter,
-            publicKey: Buffer.from(publicKey).toString('base64url'),
-          })
-          .onConflictDoNothing()
-          .returning();
-        if (!added) {
-          throw notAccepted('The passkey is already registered');
-        }
-      });
-      return userId;
+      const [added] = await tx
+        .insert(passkeys)
+        .values({
+          id,
+          userId: challenge.userId,
+          counter,
+          publicKey: Buffer.from(publicKey).toString('base64url'),
+        })
+        .onConflictDoNothing()
+        .returning();
+      if (!added) {
+        throw notAccepted('The passkey is already registered');
+      }
     },
 
     verify: async (challenge, credential) => {

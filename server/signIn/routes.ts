@@ -3,9 +3,9 @@ import {accountRoutes} from '../../protocol/http';
 import {appleIdentities, users} from '../accounts/schema';
 import {grantSession} from '../accounts/sessions';
 import type {Context} from '../context';
-import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
-import type {Apple, AppleIdentity} from './apple';
+import {serveAddingSignIn} from './adding';
+import {requireApple, type Apple, type AppleIdentity} from './apple';
 import {issueChallenge, consumeChallenge} from './challenges';
 import type {Passkeys} from './passkeys';
 
@@ -35,15 +35,10 @@ export const serveSignIn = (
   passkeys: Passkeys,
   apple: Apple | null,
 ): void => {
-  const needApple = (): Apple => {
-    if (!apple) {
-      throw new Refusal(403, 'signInUnavailable', 'Apple is not set up');
-    }
-    return apple;
-  };
+  serveAddingSignIn(serve, context, passkeys, apple);
 
   serve(accountRoutes.challenge, async ({body: {purpose}}) => {
-    const forApple = purpose === 'apple' && needApple();
+    const forApple = purpose === 'apple' && requireApple(apple);
     const challenge = await issueChallenge(context, purpose);
     return {
       challenge: challenge.value,
@@ -57,7 +52,11 @@ export const serveSignIn = (
       'register',
       body.challenge,
     );
-    const userId = await passkeys.register(challenge, body.credential);
+    const {userId} = challenge;
+    await context.db.transaction(async tx => {
+      await tx.insert(users).values({id: userId, createdAt: context.now()});
+      await passkeys.register(tx, challenge, body.credential);
+    });
     return grantSession(context, userId);
   });
 
@@ -73,7 +72,7 @@ export const serveSignIn = (
 
   serve(accountRoutes.signInWithApple, async ({body}) => {
     const challenge = await consumeChallenge(context, 'apple', body.challenge);
-    const identity = await needApple().verify(
+    const identity = await requireApple(apple).verify(
       body,
       challenge.value,
       context.now(),

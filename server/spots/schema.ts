@@ -14,5 +14,5 @@ export const spots = pgTable(
     /** Null once its author has left, and others' dives or posts still name it. */
     createdBy: uuid().references(() => users.id, {onDelete: 'set null'}),
   },
-  table => [index().on(table.createdBy)],
+  table => [index().on(table.createdBy), index().on(table.lat)],
 );

@@ -15,6 +15,7 @@ import {
 
 const passkeyFailures: Record<string, FailureCode> = {
   UserCancelled: 'cancelled',
+  CredentialAlreadyExists: 'passkeyExists',
   NotSupported: 'signInUnavailable',
   BadConfiguration: 'signInUnavailable',
   NoCreateOption: 'signInUnavailable',

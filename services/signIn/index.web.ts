@@ -4,15 +4,24 @@ import {
   type PublicKeyCredentialCreationOptionsJSON as CreationOptions,
   type PublicKeyCredentialRequestOptionsJSON as RequestOptions,
 } from '@simplewebauthn/browser';
-import {Failure, type Authenticator, type PasskeyJson} from '../../models';
+import {
+  Failure,
+  type Authenticator,
+  type FailureCode,
+  type PasskeyJson,
+} from '../../models';
 
-/** A browser does not tell a closed sheet from a missing passkey. */
+const failures: Record<string, FailureCode> = {
+  // A browser does not tell a closed sheet from a missing passkey.
+  NotAllowedError: 'signInFailed',
+  InvalidStateError: 'passkeyExists',
+};
+
 const asCredential = (signing: Promise<object>): Promise<PasskeyJson> =>
   signing.then(
     credential => ({...credential}),
     (error: Error) => {
-      const declined = error.name === 'NotAllowedError';
-      throw new Failure(declined ? 'signInFailed' : 'signInUnavailable', error);
+      throw new Failure(failures[error.name] ?? 'signInUnavailable', error);
     },
   );
 

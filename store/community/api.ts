@@ -1,3 +1,4 @@
+import type {Dispatch} from '@reduxjs/toolkit';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import {
   failureCode,
@@ -8,24 +9,17 @@ import {
   type RouteReply,
   type Services,
 } from '../../models';
+import {communityChanged} from './revision';
+import {sendDraft} from './sendDraft';
 
-export const tagTypes = [
-  'posts',
-  'post',
-  'people',
-  'spots',
-  'shops',
-  'trends',
-  'tips',
-  'benefits',
-  'tickets',
-] as const;
-
-/** What others wrote. It lives only while a screen shows it, and is never stored. */
+/**
+ * What others wrote. It lives only while a screen shows it, and is never stored.
+ * A shown query is fetched again after each `communityChanged`.
+ */
 export const communityApi = createApi({
   reducerPath: 'community',
   baseQuery: fakeBaseQuery<FailureCode>(),
-  tagTypes,
+  tagTypes: ['post'],
   keepUnusedDataFor: 0,
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
@@ -34,20 +28,40 @@ export const communityApi = createApi({
 export type QueryResult<Data> =
   {data: Data; error?: undefined} | {data?: undefined; error: FailureCode};
 
-export const request = async <Of extends Route>(
-  {extra, signal}: {extra: unknown; signal: AbortSignal},
+type QueryApi = {extra: unknown; signal: AbortSignal; dispatch: Dispatch};
+
+type Requester = <Of extends Route>(
+  api: QueryApi,
   route: Of,
   input: RouteInput<Of>,
-): Promise<QueryResult<RouteReply<Of>>> => {
-  const {backend, reportCrash} = extra as Services;
-  try {
-    return {data: await backend.call(route, input, signal)};
-  } catch (error) {
-    if (failureCode(error) === 'unexpected') {
-      reportCrash(error);
+) => Promise<QueryResult<RouteReply<Of>>>;
+
+const requestBy =
+  (send: typeof sendDraft): Requester =>
+  async ({extra, signal}, route, input) => {
+    const {backend, reportCrash} = extra as Services;
+    try {
+      return {data: await send(backend, route, input, signal)};
+    } catch (error) {
+      if (failureCode(error) === 'unexpected') {
+        reportCrash(error);
+      }
+      return {error: failureCode(error)};
     }
-    return {error: failureCode(error)};
-  }
+  };
+
+export const request = requestBy((backend, ...call) => backend.call(...call));
+export const submitDraft = requestBy(sendDraft);
+
+/** For a mutation that other queries may show. A failed one may have gone through too. */
+export const refreshesQueries = {
+  onQueryStarted: async (
+    _input: unknown,
+    api: {dispatch: Dispatch; queryFulfilled: Promise<unknown>},
+  ): Promise<void> => {
+    await api.queryFulfilled.catch(() => {});
+    api.dispatch(communityChanged());
+  },
 };
 
 /** The first page has no cursor. */

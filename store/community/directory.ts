@@ -1,23 +1,37 @@
 import type {
-  SharedDiveWithDiver,
+  Author,
   Paged,
   Person,
   Place,
   PlaceKind,
   SharedDiveFilter,
+  SharedDiveWithDiver,
   Shop,
   Spot,
+  SpotChanges,
+  SpotPage,
   Trend,
 } from '../../models';
-import {peopleRoutes, spotRoutes} from '../../protocol/http';
-import {request, byCursor, communityApi, type Cursor} from './api';
+import {
+  accountRoutes,
+  peopleRoutes,
+  spotRoutes,
+  type SignInMethods,
+} from '../../protocol/http';
+import {
+  byCursor,
+  communityApi,
+  refreshesQueries,
+  request,
+  submitDraft,
+  type Cursor,
+} from './api';
 
 /** People, shops and spots. */
 export const directory = communityApi.injectEndpoints({
   endpoints: build => ({
     person: build.query<Person, string>({
       queryFn: (id, api) => request(api, peopleRoutes.person, {params: {id}}),
-      providesTags: ['people'],
     }),
     sharedDives: build.infiniteQuery<
       Paged<SharedDiveWithDiver>,
@@ -29,16 +43,32 @@ export const directory = communityApi.injectEndpoints({
         request(api, peopleRoutes.sharedDives, {
           query: {...queryArg, ...pageParam},
         }),
-      providesTags: ['people'],
     }),
     follow: build.mutation<unknown, {userId: string; followed: boolean}>({
       queryFn: ({userId: id, ...body}, api) =>
         request(api, peopleRoutes.follow, {params: {id}, body}),
-      invalidatesTags: done => (done ? ['people', 'posts', 'post'] : []),
+      ...refreshesQueries,
+    }),
+    block: build.mutation<unknown, {userId: string; blocked: boolean}>({
+      queryFn: ({userId: id, ...body}, api) =>
+        request(api, peopleRoutes.block, {params: {id}, body}),
+      ...refreshesQueries,
+    }),
+    blockedPeople: build.infiniteQuery<Paged<Author>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      queryFn: ({pageParam: query}, api) =>
+        request(api, peopleRoutes.blockedPeople, {query}),
+    }),
+    signInMethods: build.query<SignInMethods, void>({
+      queryFn: (_, api) => request(api, accountRoutes.signInMethods, {}),
     }),
     describeShop: build.mutation<unknown, Shop>({
       queryFn: (body, api) => request(api, peopleRoutes.describeShop, {body}),
-      invalidatesTags: done => (done ? ['people', 'shops'] : []),
+      ...refreshesQueries,
+    }),
+    editShop: build.mutation<unknown, Partial<Shop>>({
+      queryFn: (body, api) => request(api, peopleRoutes.editShop, {body}),
+      ...refreshesQueries,
     }),
     places: build.query<Place[], PlaceKind>({
       queryFn: async (kind, api) => {
@@ -55,21 +85,23 @@ export const directory = communityApi.injectEndpoints({
         const {compare} = new Intl.Collator();
         return {data: places.sort((a, b) => compare(a.name, b.name))};
       },
-      providesTags: (_places, _error, kind) => [`${kind}s`],
       // The Dive Editor still offers them when the boat has left the network.
       keepUnusedDataFor: 24 * 60 * 60,
     }),
-    spot: build.query<Spot, string>({
+    spot: build.query<SpotPage, string>({
       queryFn: (id, api) => request(api, spotRoutes.spot, {params: {id}}),
-      providesTags: ['spots'],
     }),
     addSpot: build.mutation<unknown, Spot>({
-      queryFn: (body, api) => request(api, spotRoutes.addSpot, {body}),
-      invalidatesTags: done => (done ? ['spots'] : []),
+      queryFn: (body, api) => submitDraft(api, spotRoutes.addSpot, {body}),
+      ...refreshesQueries,
+    }),
+    editSpot: build.mutation<unknown, SpotChanges & {id: string}>({
+      queryFn: ({id, ...body}, api) =>
+        request(api, spotRoutes.editSpot, {params: {id}, body}),
+      ...refreshesQueries,
     }),
     trends: build.query<Trend[], void>({
       queryFn: (_, api) => request(api, spotRoutes.trends, {}),
-      providesTags: ['trends'],
     }),
   }),
 });

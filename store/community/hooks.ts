@@ -12,18 +12,8 @@ export const useLivePost = (postId: string, open: boolean): void => {
   );
 };
 
-type DraftId = {idFor: (content: unknown) => string; sent: () => void};
-
-/** The same content keeps its id, so trying again after a lost reply posts it once. */
-export const useDraftId = (): DraftId => {
-  const [ids] = useState(() => new Map<string, string>());
-  return {
-    idFor: content => {
-      const key = JSON.stringify(content);
-      const id = ids.get(key) ?? newId();
-      ids.set(key, id);
-      return id;
-    },
-    sent: () => ids.clear(),
-  };
+/** A draft keeps its id through edits, so that sending it again can't make a second one. */
+export const useDraftId = (): {id: string; renew: () => void} => {
+  const [id, setId] = useState(newId);
+  return {id, renew: () => setId(newId())};
 };

@@ -8,7 +8,9 @@ import {postQueries} from './postQueries';
 
 export {failureOf} from './api';
 export {useDraftId, useLivePost} from './hooks';
+export {communityChanged} from './revision';
 export {publishPost, sendTicket} from './saga';
+export {isConnectionFailure} from './sendDraft';
 
 export const {usePostsInfiniteQuery, usePostQuery, useCommentsInfiniteQuery} =
   postQueries;
@@ -16,6 +18,7 @@ export const {usePostsInfiniteQuery, usePostQuery, useCommentsInfiniteQuery} =
 export const {
   useLikeMutation,
   useCommentMutation,
+  useRemoveCommentMutation,
   useReportMutation,
   useRemovePostMutation,
 } = postMutations;
@@ -24,10 +27,15 @@ export const {
   usePersonQuery,
   useSharedDivesInfiniteQuery,
   useFollowMutation,
+  useBlockMutation,
+  useBlockedPeopleInfiniteQuery,
+  useSignInMethodsQuery,
   useDescribeShopMutation,
+  useEditShopMutation,
   usePlacesQuery,
   useSpotQuery,
   useAddSpotMutation,
+  useEditSpotMutation,
   useTrendsQuery,
 } = directory;
 
@@ -36,6 +44,7 @@ export const {
   useRateTipMutation,
   useBenefitsQuery,
   useTicketsInfiniteQuery,
+  useReplyToTicketMutation,
 } = makerContent;
 
 export const selectIsWaiting = (

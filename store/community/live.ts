@@ -3,8 +3,9 @@ import {liveBeatMs, type LiveEvent, type Services} from '../../models';
 import type {RootState} from '../reducer';
 import {
   addComment,
-  patchPost,
+  dropComment,
   forgetPost,
+  patchPost,
   refetchPost,
   type CacheChange,
 } from './postCache';
@@ -26,6 +27,8 @@ const changeFor = (postId: string, event: LiveEvent): CacheChange | null => {
       return patchPost(postId, {likeCount: event.likeCount});
     case 'comment':
       return addComment(postId, event);
+    case 'commentGone':
+      return dropComment(postId, event);
     case 'gone':
       return forgetPost(postId);
     case 'beat':
@@ -59,7 +62,7 @@ export const watchPost =
     const expectBeat = () => after(2 * liveBeatMs, onDrop);
     const onEvent = (event: LiveEvent) => {
       expectBeat();
-      // A line that opens and falls at once is still failing.
+      // A socket that opens and drops at once is still failing.
       failures = event.type === 'ready' ? failures : 0;
       const change = changeFor(postId, event);
       if (change) {
@@ -70,7 +73,7 @@ export const watchPost =
       const {error} = postQueries.endpoints.post.select(postId)(getState());
       if (error !== 'postGone') {
         expectBeat();
-        close = live(backend.address, postId, {onEvent, onDrop});
+        close = live(backend, postId, {onEvent, onDrop});
       }
     };
     connect();

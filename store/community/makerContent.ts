@@ -1,6 +1,13 @@
-import type {Benefits, Paged, Ticket, Tip} from '../../models';
+import type {Benefits, Paged, Ticket, TicketReply, Tip} from '../../models';
 import {benefitRoutes, tipRoutes} from '../../protocol/http';
-import {request, byCursor, communityApi, type Cursor} from './api';
+import {
+  byCursor,
+  communityApi,
+  refreshesQueries,
+  request,
+  submitDraft,
+  type Cursor,
+} from './api';
 
 type TipRating = {id: string} & ({helpful: boolean} | {dismissed: true});
 
@@ -9,16 +16,14 @@ export const makerContent = communityApi.injectEndpoints({
   endpoints: build => ({
     tips: build.query<Tip[], void>({
       queryFn: (_, api) => request(api, tipRoutes.tips, {}),
-      providesTags: ['tips'],
     }),
     rateTip: build.mutation<unknown, TipRating>({
       queryFn: ({id, ...body}, api) =>
         request(api, tipRoutes.rateTip, {params: {id}, body}),
-      invalidatesTags: done => (done ? ['tips'] : []),
+      ...refreshesQueries,
     }),
     benefits: build.query<Benefits, void>({
       queryFn: (_, api) => request(api, benefitRoutes.benefits, {}),
-      providesTags: ['benefits'],
       // The warranty stays in view when the connection goes.
       keepUnusedDataFor: 24 * 60 * 60,
     }),
@@ -26,7 +31,11 @@ export const makerContent = communityApi.injectEndpoints({
       infiniteQueryOptions: byCursor,
       queryFn: ({pageParam: query}, api) =>
         request(api, benefitRoutes.tickets, {query}),
-      providesTags: ['tickets'],
+    }),
+    replyToTicket: build.mutation<unknown, TicketReply & {ticketId: string}>({
+      queryFn: ({ticketId: id, ...body}, api) =>
+        submitDraft(api, benefitRoutes.replyToTicket, {params: {id}, body}),
+      ...refreshesQueries,
     }),
   }),
 });

@@ -72,10 +72,13 @@ export const addComment =
     let known = false;
     dispatch(
       util.updateQueryData('comments', postId, ({pages}) => {
-        known = pages.some(page =>
-          page.items.some(({id}) => id === comment.id),
-        );
-        if (!known) {
+        const shown = pages
+          .flatMap(page => page.items)
+          .find(({id}) => id === comment.id);
+        known = shown !== undefined;
+        if (shown) {
+          shown.text = comment.text;
+        } else {
           pages[0]?.items.unshift(comment);
         }
       }),
@@ -83,4 +86,20 @@ export const addComment =
     if (!known) {
       dispatch(patchPost(postId, {commentCount}));
     }
+  };
+
+export const dropComment =
+  (
+    postId: string,
+    {commentId, commentCount}: {commentId: string; commentCount: number},
+  ): CacheChange =>
+  dispatch => {
+    dispatch(
+      util.updateQueryData('comments', postId, ({pages}) =>
+        pages.forEach(page => {
+          page.items = page.items.filter(({id}) => id !== commentId);
+        }),
+      ),
+    );
+    dispatch(patchPost(postId, {commentCount}));
   };

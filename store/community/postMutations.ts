@@ -1,7 +1,20 @@
-import type {CommentDraft, ReportReason} from '../../models';
-import {postRoutes} from '../../protocol/http';
-import {request, communityApi, type QueryResult} from './api';
-import {addComment, patchPost, forgetPost, type CacheChange} from './postCache';
+import type {CommentDraft, ReportReason, ReportTarget} from '../../models';
+import {peopleRoutes, postRoutes} from '../../protocol/http';
+import {
+  communityApi,
+  refreshesQueries,
+  request,
+  submitDraft,
+  type QueryResult,
+} from './api';
+import {
+  addComment,
+  dropComment,
+  forgetPost,
+  patchPost,
+  refetchPost,
+  type CacheChange,
+} from './postCache';
 
 /** Shows what the server answered about a post, also that it is gone. */
 const updateCache = <Data>(
@@ -36,27 +49,54 @@ export const postMutations = communityApi.injectEndpoints({
         updateCache(
           api,
           id,
-          await request(api, postRoutes.comment, {params: {id}, body}),
+          await submitDraft(api, postRoutes.comment, {params: {id}, body}),
           sent => addComment(id, sent),
         ),
     }),
-    report: build.mutation<unknown, {postId: string; reason: ReportReason}>({
-      queryFn: async (body, api) =>
-        updateCache(
-          api,
-          body.postId,
-          await request(api, postRoutes.report, {body}),
-          ({hidden}) => hidden && forgetPost(body.postId),
-        ),
+    removeComment: build.mutation<unknown, {postId: string; id: string}>({
+      queryFn: async ({postId, id}, api) => {
+        const result = await request(api, postRoutes.removeComment, {
+          params: {id},
+        });
+        if (result.error === 'commentGone') {
+          api.dispatch(refetchPost(postId));
+          return {data: {}};
+        }
+        return updateCache(api, postId, result, ({commentCount}) =>
+          dropComment(postId, {commentId: id, commentCount}),
+        );
+      },
     }),
-    removePost: build.mutation<unknown, string>({
-      queryFn: async (id, api) =>
-        updateCache(
+    report: build.mutation<
+      {counted: boolean},
+      ReportTarget & {reason: ReportReason}
+    >({
+      queryFn: async ({kind, id, reason}, api) => {
+        if (kind !== 'post') {
+          const route =
+            kind === 'comment'
+              ? postRoutes.reportComment
+              : peopleRoutes.reportPerson;
+          return request(api, route, {params: {id}, body: {reason}});
+        }
+        return updateCache(
           api,
           id,
-          await request(api, postRoutes.removePost, {params: {id}}),
-          () => forgetPost(id),
-        ),
+          await request(api, postRoutes.report, {body: {postId: id, reason}}),
+          ({hidden}) => hidden && forgetPost(id),
+        );
+      },
+    }),
+    removePost: build.mutation<unknown, string>({
+      queryFn: async (id, api) => {
+        const result = await request(api, postRoutes.removePost, {
+          params: {id},
+        });
+        // Gone already, as when the reply to an earlier try was lost.
+        const removal = result.error === 'postGone' ? {data: {}} : result;
+        return updateCache(api, id, removal, () => forgetPost(id));
+      },
+      ...refreshesQueries,
     }),
   }),
 });

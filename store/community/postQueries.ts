@@ -13,6 +13,9 @@ export const postQueries = communityApi.injectEndpoints({
             query: {...query, tab: filter.tab},
           });
         }
+        if ('hidden' in filter) {
+          return request(api, postRoutes.ownHiddenPosts, {query});
+        }
         return 'authorId' in filter
           ? request(api, postRoutes.postsBy, {
               params: {id: filter.authorId},
@@ -23,7 +26,6 @@ export const postQueries = communityApi.injectEndpoints({
               query: {...query, kind: filter.kind},
             });
       },
-      providesTags: ['posts'],
     }),
     post: build.query<Post, string>({
       queryFn: (id, api) => request(api, postRoutes.post, {params: {id}}),

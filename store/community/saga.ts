@@ -4,7 +4,9 @@ import {
   call,
   debounce,
   put,
+  take,
   takeEvery,
+  takeLatest,
   type SagaGenerator,
 } from 'typed-redux-saga';
 import {
@@ -16,16 +18,17 @@ import {
 import {benefitRoutes, postRoutes} from '../../protocol/http';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
+import {onEveryTrigger} from '../core/triggers';
 import {getAccount} from '../records/accountContext';
 import {entriesStored} from '../records/slice';
-import {callServer} from '../session/server';
+import {accountEdited} from '../session/slice';
 import {pullNow, sendDiveNow} from '../sync/now';
 import {roundEnded, syncRequested} from '../sync/slice';
-import {communityApi, tagTypes} from './api';
 import {dropFromLists, patchInLists, type CacheChange} from './postCache';
 import {postQueries} from './postQueries';
+import {communityChanged} from './revision';
+import {sendDraft} from './sendDraft';
 
-const {invalidateTags} = communityApi.util;
 const {post} = postQueries.endpoints;
 
 function* sendPhotos(keys: string[]): SagaGenerator<void> {
@@ -41,12 +44,12 @@ function* sendPhotos(keys: string[]): SagaGenerator<void> {
 }
 
 /**
- * `mayUnveil` is the diver's consent to make a private dive public. The server
+ * `makePublic` is the diver's consent to make a private dive public. The server
  * does that together with storing the post, so neither happens alone.
  */
 export const publishPost = command(
   'community/publish',
-  function* ({draft, mayUnveil}: {draft: PostDraft; mayUnveil: boolean}) {
+  function* ({draft, makePublic}: {draft: PostDraft; makePublic: boolean}) {
     const fault = postFault(draft);
     if (fault) {
       throw new Failure(fault);
@@ -55,26 +58,27 @@ export const publishPost = command(
     if (draft.diveId) {
       yield* sendDiveNow(draft.diveId);
     }
+    const {backend} = yield* getServices();
+    const body = {...draft, mayUnveil: makePublic};
     try {
-      yield* callServer(postRoutes.publish, {body: {...draft, mayUnveil}});
+      yield* call(() => sendDraft(backend, postRoutes.publish, {body}));
     } catch (error) {
-      // Perhaps only the reply was lost.
+      // If only the reply was lost, the sync learns that the dive is public.
       yield* put(syncRequested());
       throw error;
     }
-    if (mayUnveil) {
+    if (makePublic) {
       yield* pullNow();
     }
-    yield* put(invalidateTags(['posts']));
   },
 );
 
 export const sendTicket = command(
   'community/ticket',
-  function* (draft: TicketDraft) {
-    yield* sendPhotos(draft.photoKeys);
-    yield* callServer(benefitRoutes.openTicket, {body: draft});
-    yield* put(invalidateTags(['tickets']));
+  function* (body: TicketDraft) {
+    const {backend} = yield* getServices();
+    yield* sendPhotos(body.photoKeys);
+    yield* call(() => sendDraft(backend, benefitRoutes.openTicket, {body}));
   },
 );
 
@@ -84,31 +88,33 @@ const changeCache = (change: CacheChange) =>
 
 const settleMs = 300;
 
-const isSynced = (kind: 'dive' | 'device') => (action: {type: string}) =>
+/** A synced dive changes what is shared, and a synced computer may now be registered. */
+const isSyncedDiveOrDevice = (action: {type: string}) =>
   entriesStored.match(action) &&
-  action.payload.some(entry => entry.kind === kind && !entry.unsent);
-
-/** The sync notices first when the connection is back. */
-function* retryOnceOnline(): SagaGenerator<void> {
-  const {sync, community} = (yield* getAccount()).getState();
-  const failedOffline = Object.values(community.queries).some(query =>
-    ['offline', 'serverUnreachable'].includes(String(query?.error)),
+  action.payload.some(
+    ({kind, unsent}) => (kind === 'dive' || kind === 'device') && !unsent,
   );
-  if (failedOffline && !sync.failure) {
-    yield* put(invalidateTags([...tagTypes]));
-  }
+
+function* refresh(): SagaGenerator<void> {
+  yield* put(communityChanged());
 }
 
-/** A synced dive changes what is shared, and a synced computer may now be registered. */
+/** When the network or the app comes back, for guests too. */
+export const refreshOnReturnSaga = (): SagaGenerator<void> =>
+  onEveryTrigger(function* (trigger) {
+    if (trigger === 'return') {
+      yield* refresh();
+    }
+  });
+
 export function* communitySaga(): SagaGenerator<void> {
   yield* all([
-    debounce(settleMs, isSynced('dive'), function* () {
-      yield* put(invalidateTags(['posts', 'post', 'people', 'trends']));
+    debounce(settleMs, isSyncedDiveOrDevice, refresh),
+    // A new name or account type shows once the sync has sent it.
+    takeLatest(accountEdited, function* () {
+      yield* take(roundEnded.type);
+      yield* refresh();
     }),
-    takeEvery(isSynced('device'), function* () {
-      yield* put(invalidateTags(['benefits']));
-    }),
-    takeEvery(roundEnded, retryOnceOnline),
     // The lists behind an open post learn what it learns.
     takeEvery(post.matchFulfilled, function* ({payload}) {
       yield* changeCache(patchInLists(payload.id, payload));

@@ -2,7 +2,7 @@ import {put, select} from 'typed-redux-saga';
 import {Failure, userFieldsSchema, type UserFields} from '../../models';
 import {accountRoutes} from '../../protocol/http';
 import {command} from '../core/command';
-import {getServices} from '../core/context';
+import {endSession} from './endSession';
 import {leaveAccount, tryStoring} from './saga';
 import {callServer} from './server';
 import {accountEdited} from './slice';
@@ -32,9 +32,7 @@ export const editAccount = command(
 export const signOutOfAccount = command(
   'session/signOut',
   function* () {
-    const {backend} = yield* getServices();
-    // The token leaves the phone either way, and unused it expires.
-    backend.call(accountRoutes.signOut, {}).catch(() => {});
+    yield* endSession();
     yield* leaveAccount({refused: false});
   },
   'app',

@@ -1,9 +1,17 @@
-import {call, put, select, type SagaGenerator} from 'typed-redux-saga';
-import {Failure, failureCode, type User, type UserFields} from '../../models';
+import {call, fork, put, select, type SagaGenerator} from 'typed-redux-saga';
+import {
+  Failure,
+  failureCode,
+  type AppleCredential,
+  type User,
+  type UserFields,
+} from '../../models';
 import {accountRoutes, type Grant} from '../../protocol/http';
 import {switchAccount} from '../account/switch';
+import {communityChanged} from '../community/revision';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
+import {endSession} from './endSession';
 import {tryStoring} from './saga';
 import {callServer} from './server';
 import {sessionChanged} from './slice';
@@ -13,20 +21,24 @@ export type SignInWay = 'passkey' | 'register' | 'apple';
 
 export type OnboardingFields = Omit<UserFields, 'units' | 'language'>;
 
+function* proveWithApple(
+  challenge: string,
+): SagaGenerator<AppleCredential & {challenge: string}> {
+  const {signWithApple} = (yield* getServices()).authenticator;
+  if (!signWithApple) {
+    throw new Failure('signInUnavailable');
+  }
+  return {challenge, ...(yield* call(signWithApple, challenge))};
+}
+
 function* authenticate(purpose: SignInWay): SagaGenerator<Grant> {
-  const {createPasskey, signWithPasskey, signWithApple} = (yield* getServices())
-    .authenticator;
+  const {createPasskey, signWithPasskey} = (yield* getServices()).authenticator;
   const {challenge, options} = yield* callServer(accountRoutes.challenge, {
     body: {purpose},
   });
   if (purpose === 'apple') {
-    if (!signWithApple) {
-      throw new Failure('signInUnavailable');
-    }
-    const credential = yield* call(signWithApple, challenge);
-    return yield* callServer(accountRoutes.signInWithApple, {
-      body: {challenge, ...credential},
-    });
+    const body = yield* proveWithApple(challenge);
+    return yield* callServer(accountRoutes.signInWithApple, {body});
   }
   const [sign, route] =
     purpose === 'register'
@@ -109,8 +121,40 @@ export const abandonOnboarding = command(
   'session/abandonOnboarding',
   function* () {
     if (!(yield* select(selectSession)).user) {
-      (yield* getServices()).backend.setToken(null);
+      const {backend} = yield* getServices();
+      yield* fork(endSession);
+      backend.setToken(null);
     }
   },
   'app',
+);
+
+/** Adds another way into the open account. */
+export const addSignInMethod = command(
+  'session/addSignInMethod',
+  function* (purpose: 'addPasskey' | 'addApple') {
+    const {createPasskey} = (yield* getServices()).authenticator;
+    try {
+      const {challenge, options} = yield* callServer(
+        accountRoutes.accountChallenge,
+        {body: {purpose}},
+      );
+      if (purpose === 'addApple') {
+        const body = yield* proveWithApple(challenge);
+        yield* callServer(accountRoutes.addApple, {body});
+      } else {
+        const body = {
+          challenge,
+          credential: yield* call(createPasskey, options),
+        };
+        yield* callServer(accountRoutes.addPasskey, {body});
+      }
+    } catch (error) {
+      throw failureCode(error) === 'signInFailed'
+        ? new Failure('signInNotAdded', error)
+        : error;
+    } finally {
+      yield* put(communityChanged());
+    }
+  },
 );

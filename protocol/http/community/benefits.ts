@@ -2,12 +2,13 @@ import {z} from 'zod';
 import {
   benefitsSchema,
   ticketDraftSchema,
+  ticketReplySchema,
   ticketSchema,
   tipSchema,
   type Route,
 } from '../../../models';
 import {noReply} from '../route';
-import {pageOf, pageQuery} from './parts';
+import {byId, pageOf, pageQuery} from './parts';
 
 export const tipRoutes = {
   tips: {
@@ -49,6 +50,15 @@ export const benefitRoutes = {
     access: 'user',
     body: ticketDraftSchema,
     reply: ticketSchema,
+    perMinute: 10,
+  },
+  replyToTicket: {
+    method: 'POST',
+    path: '/tickets/:id/replies',
+    access: 'user',
+    params: byId,
+    body: ticketReplySchema,
+    reply: noReply,
     perMinute: 10,
   },
 } satisfies Record<string, Route>;

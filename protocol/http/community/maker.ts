@@ -1,10 +1,14 @@
 import {z} from 'zod';
 import {
+  authorSchema,
   communityLimits,
   deviceModels,
   offerSchema,
   registrationSchema,
+  reportReasons,
+  shopSchema,
   ticketSchema,
+  ticketStatuses,
   tipSchema,
   typedText,
   type Route,
@@ -19,6 +23,9 @@ const computer = z.object({
 });
 const write = {method: 'POST', access: 'maker', reply: noReply} as const;
 const read = {method: 'GET', access: 'maker'} as const;
+
+const remove = {...write, method: 'DELETE', params: byId} as const;
+const writing = byId.extend({text: z.string()});
 
 export const makerRoutes = {
   news: {
@@ -43,10 +50,12 @@ export const makerRoutes = {
     reply: registrationSchema,
   },
   release: {...write, path: '/maker/releases', body: computer},
-  openTickets: {
+  tickets: {
     ...read,
     path: '/maker/tickets',
-    query: pageQuery,
+    query: pageQuery.extend({
+      status: z.enum([...ticketStatuses, 'all']).default('open'),
+    }),
     reply: pageOf(ticketSchema.extend({owner: z.string()})),
   },
   answer: {
@@ -65,6 +74,7 @@ export const makerRoutes = {
     reply: pageOf(
       byId.extend({
         author: z.string().nullable(),
+        authorId: idSchema.nullable(),
         text: z.string(),
         photoKeys: z.array(idSchema),
         reasons: z.array(z.string()),
@@ -79,5 +89,44 @@ export const makerRoutes = {
     reply: z.object({jpegBase64: z.string()}),
   },
   restore: {...write, path: '/maker/posts/:id/restore', params: byId},
-  remove: {...write, method: 'DELETE', path: '/maker/posts/:id', params: byId},
+  remove: {...remove, path: '/maker/posts/:id'},
+  removeComment: {...remove, path: '/maker/comments/:id'},
+  /** Reports of comments and of people. */
+  reports: {
+    ...read,
+    path: '/maker/reports',
+    query: pageQuery,
+    reply: pageOf(
+      byId.extend({
+        reason: z.enum(reportReasons),
+        reporterId: idSchema,
+        account: authorSchema,
+        comment: writing.extend({postId: idSchema}).nullable(),
+      }),
+    ),
+  },
+  dismissReport: {...remove, path: '/maker/reports/:id'},
+  account: {
+    ...read,
+    path: '/maker/accounts/:id',
+    params: byId,
+    reply: authorSchema.extend({
+      suspended: z.boolean(),
+      shop: shopSchema.nullable(),
+      posts: z.array(writing),
+      comments: z.array(writing),
+    }),
+  },
+  suspend: {
+    ...write,
+    method: 'PUT',
+    path: '/maker/accounts/:id/suspension',
+    params: byId,
+    body: z.object({suspended: z.boolean()}),
+  },
+  suspendedAccounts: {
+    ...read,
+    path: '/maker/suspensions',
+    reply: z.array(authorSchema),
+  },
 } satisfies Record<string, Route>;

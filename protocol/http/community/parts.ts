@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {communityLimits} from '../../../models';
+import {communityLimits, reportReasons} from '../../../models';
 import {idSchema} from '../../../models/fields';
 
 export const byId = z.object({id: idSchema});
@@ -24,3 +24,12 @@ export const pageOf = <Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString>}> =>
   z.object({items: z.array(item), next: z.string().nullable()});
+
+export const reportRoute = {
+  method: 'POST',
+  access: 'user',
+  body: z.object({reason: z.enum(reportReasons)}),
+  /** A repeated report doesn't count, nor does one about oneself. */
+  reply: z.object({counted: z.boolean()}),
+  perMinute: 30,
+} as const;

@@ -1,16 +1,19 @@
 import {z} from 'zod';
 import {
+  authorSchema,
   sharedDiveWithDiverSchema,
   personSchema,
   placeSchema,
   shopSchema,
+  spotChangesSchema,
+  spotPageSchema,
   spotSchema,
   trendSchema,
   type Route,
 } from '../../../models';
 import {idSchema} from '../../../models/fields';
 import {noReply} from '../route';
-import {byId, pageLimit, pageOf} from './parts';
+import {byId, pageLimit, pageOf, pageQuery, reportRoute} from './parts';
 
 export const peopleRoutes = {
   person: {
@@ -29,11 +32,36 @@ export const peopleRoutes = {
     reply: noReply,
     perMinute: 120,
   },
+  block: {
+    method: 'PUT',
+    path: '/people/:id/block',
+    access: 'user',
+    params: byId,
+    body: z.object({blocked: z.boolean()}),
+    reply: noReply,
+    perMinute: 120,
+  },
+  blockedPeople: {
+    method: 'GET',
+    path: '/blocks',
+    access: 'user',
+    query: pageQuery,
+    reply: pageOf(authorSchema),
+  },
+  reportPerson: {...reportRoute, path: '/people/:id/reports', params: byId},
   describeShop: {
     method: 'PUT',
     path: '/shop',
     access: 'user',
     body: shopSchema,
+    reply: noReply,
+    perMinute: 30,
+  },
+  editShop: {
+    method: 'PATCH',
+    path: '/shop',
+    access: 'user',
+    body: shopSchema.partial(),
     reply: noReply,
     perMinute: 30,
   },
@@ -68,13 +96,22 @@ export const spotRoutes = {
     path: '/spots/:id',
     access: 'user',
     params: byId,
-    reply: spotSchema,
+    reply: spotPageSchema,
   },
   addSpot: {
     method: 'POST',
     path: '/spots',
     access: 'user',
     body: spotSchema,
+    reply: noReply,
+    perMinute: 20,
+  },
+  editSpot: {
+    method: 'PATCH',
+    path: '/spots/:id',
+    access: 'user',
+    params: byId,
+    body: spotChangesSchema,
     reply: noReply,
     perMinute: 20,
   },

@@ -6,15 +6,17 @@ import {
   postDraftSchema,
   postKinds,
   postSchema,
-  reportReasons,
   type Route,
 } from '../../../models';
 import {idSchema} from '../../../models/fields';
 import {noReply} from '../route';
-import {byId, pageOf, pageQuery} from './parts';
+import {byId, pageOf, pageQuery, reportRoute} from './parts';
 
 /** A WebSocket, open to guests too. It sends `LiveEvent`s and takes nothing. */
 export const livePath = '/posts/:id/live';
+
+/** A browser's WebSocket takes no headers, so it offers this subprotocol and then its token. */
+export const liveTokenProtocol = 'bearer';
 
 export const postRoutes = {
   feed: {
@@ -29,6 +31,13 @@ export const postRoutes = {
     path: '/people/:id/posts',
     access: 'user',
     params: byId,
+    query: pageQuery,
+    reply: pageOf(postSchema),
+  },
+  ownHiddenPosts: {
+    method: 'GET',
+    path: '/hidden-posts',
+    access: 'user',
     query: pageQuery,
     reply: pageOf(postSchema),
   },
@@ -89,12 +98,18 @@ export const postRoutes = {
     reply: z.object({comment: commentSchema, commentCount: z.int()}),
     perMinute: 60,
   },
-  report: {
-    method: 'POST',
-    path: '/reports',
+  removeComment: {
+    method: 'DELETE',
+    path: '/comments/:id',
     access: 'user',
-    body: z.object({postId: idSchema, reason: z.enum(reportReasons)}),
-    reply: z.object({hidden: z.boolean()}),
-    perMinute: 30,
+    params: byId,
+    reply: z.object({commentCount: z.int()}),
   },
+  report: {
+    ...reportRoute,
+    path: '/reports',
+    body: reportRoute.body.extend({postId: idSchema}),
+    reply: reportRoute.reply.extend({hidden: z.boolean()}),
+  },
+  reportComment: {...reportRoute, path: '/comments/:id/reports', params: byId},
 } satisfies Record<string, Route>;

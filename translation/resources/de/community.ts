@@ -44,6 +44,24 @@ export const community = {
     deleteText:
       'Deine Tauchgänge, Fotos, Ausrüstung, Profile und Beiträge werden sofort von diesem Handy gelöscht und für andere ausgeblendet. Vom Server werden sie innerhalb von 30 Tagen entfernt. Das lässt sich nicht rückgängig machen.',
     deleteConfirm: 'Konto endgültig löschen',
+    signIn: {
+      title: 'Anmeldemethoden',
+      passkeys: 'Passkeys',
+      apple: 'Apple-ID',
+      linked: 'Verknüpft',
+      advice:
+        'Füge eine zweite Anmeldemethode hinzu. Verlierst du die einzige, kommst du nicht mehr an dein Logbuch.',
+      addPasskey: 'Passkey hinzufügen',
+      addApple: 'Apple-ID hinzufügen',
+    },
+    links: {
+      terms: 'Nutzungsbedingungen',
+      privacy: 'Datenschutzerklärung',
+      contact: 'Kontakt',
+      agree:
+        'Wenn du dein Logbuch startest, akzeptierst du die Nutzungsbedingungen.',
+      unopened: 'Keine App auf diesem Telefon öffnet {{url}}',
+    },
   },
   community: {
     diveUnseen:
@@ -65,7 +83,6 @@ export const community = {
       news: 'Noch keine News vom Hersteller. Schau später wieder vorbei.',
     },
     guest: 'Melde dich an, um zu posten, zu liken und zu kommentieren.',
-    more: 'Mehr anzeigen',
     seeAll: 'Alle ansehen',
     refresh: 'Aktualisieren',
     trends: 'Meistbetaucht in den letzten 30 Tagen',
@@ -92,16 +109,21 @@ export const community = {
       deleteTitle: 'Diesen Beitrag löschen?',
       deleteText:
         'Seine Fotos, Likes und Kommentare werden mitgelöscht. Ein verknüpfter Tauchgang bleibt in deinem Logbuch.',
+      hidden:
+        'Mehrere Personen haben diesen Beitrag gemeldet. Bis der Hersteller ihn geprüft hat, siehst nur du ihn.',
     },
     comment: {
       title: 'Kommentare',
       label: 'Dein Kommentar',
       send: 'Kommentar senden',
       none: 'Noch keine Kommentare.',
+      delete: 'Kommentar löschen',
+      deleteTitle: 'Diesen Kommentar löschen?',
+      deleteText:
+        'Er wird für alle entfernt. Das lässt sich nicht rückgängig machen.',
     },
     report: {
       action: 'Melden',
-      title: 'Beitrag melden',
       reason: 'Was stimmt damit nicht?',
       reasons: {
         spam: 'Spam',
@@ -109,9 +131,16 @@ export const community = {
         unsafe: 'Gefährlicher Rat',
         other: 'Etwas anderes',
       },
-      text: 'Ein Beitrag, den drei Personen melden, wird bis zur Prüfung ausgeblendet.',
       send: 'Meldung senden',
       sent: 'Danke. Deine Meldung wurde gesendet.',
+      post: 'Beitrag melden',
+      hides:
+        'Ein Beitrag, den drei Personen melden, wird bis zur Prüfung ausgeblendet.',
+      comment: 'Kommentar melden',
+      person: 'Konto melden',
+      reviewed:
+        'Der Hersteller prüft deine Meldung. Die Person erfährt nicht, von wem sie kommt.',
+      repeated: 'Du hast das schon gemeldet, daher zählt es nicht noch einmal.',
     },
     composer: {
       open: 'Beitrag schreiben',
@@ -130,6 +159,7 @@ export const community = {
         'Dieser Tauchgang ist privat. Sobald er öffentlich ist, können alle Datum, Tauchplatz, Tiefe, Dauer, Temperatur und Fotos sehen. Notizen und Buddys bleiben privat.',
       privateConfirm: 'Öffentlich machen & posten',
     },
+    more: 'Mehr anzeigen',
   },
   spots: {
     map: 'Spot-Karte',
@@ -170,6 +200,8 @@ export const community = {
         none: 'Noch hat keine Tauchbasis eine Seite.',
       },
     },
+    edit: 'Spot bearbeiten',
+    stories: 'Berichte',
   },
   people: {
     title: 'Nutzerprofil',
@@ -218,6 +250,15 @@ export const community = {
       dives: 'Tauchgänge mit dieser Tauchbasis',
       noDives:
         'Diese Tauchbasis ist noch in keinem geteilten Tauchgang markiert.',
+    },
+    hiddenPosts: 'Ausgeblendete Beiträge',
+    block: {
+      action: 'Blockieren',
+      title: '{{name}} blockieren?',
+      text: 'Ihr folgt einander nicht mehr und seht die Seiten, Beiträge, Kommentare und Tauchgänge der anderen Person nicht mehr. Beiträge bleiben ohne Anmeldung lesbar. Im Profil kannst du die Blockierung aufheben.',
+      undo: 'Freigeben',
+      list: 'Blockierte Konten',
+      none: 'Du hast niemanden blockiert. Um jemanden zu blockieren, öffne die Seite der Person.',
     },
   },
   tips: {
@@ -325,6 +366,9 @@ export const community = {
       closed: 'Geschlossen',
     },
     answer: 'Antwort des Herstellers',
+    reply: 'Antworten',
+    yourReply: 'Deine Antwort',
+    sendReply: 'Antwort senden',
   },
   map: {
     label: 'Karte',
@@ -347,8 +391,7 @@ export const community = {
     signInUnavailable:
       'Diese Anmeldeart ist hier nicht verfügbar. Prüfe, ob dein Handy eine Bildschirmsperre hat, oder melde dich anders an.',
     forbidden: 'Dein Konto ist dazu nicht berechtigt.',
-    postGone:
-      'Dieser Beitrag wurde gelöscht oder ist bis zur Prüfung ausgeblendet.',
+    postGone: 'Dieser Beitrag wurde gelöscht oder ist ausgeblendet.',
     postEmpty: 'Schreibe etwas oder füge ein Foto oder einen Tauchgang hinzu.',
     diveNotOnServer:
       'Der Tauchgang hat den Server noch nicht erreicht. Prüfe den Sync-Status im Tab „Konto“ und versuche es erneut.',
@@ -358,7 +401,7 @@ export const community = {
     spotNeeded: 'Wähle den Spot, um den es in diesem Update geht.',
     tooManySpots:
       'Du hast 500 Spots hinzugefügt. Mehr sind pro Konto nicht möglich.',
-    personGone: 'Dieses Konto gibt es nicht mehr.',
+    personGone: 'Dieses Konto ist nicht verfügbar.',
     tooManyFollows:
       'Du folgst 5.000 Konten. Entfolge einem, um ein weiteres hinzuzufügen.',
     followingSelf: 'Du kannst dir nicht selbst folgen.',
@@ -366,5 +409,22 @@ export const community = {
     tipGone: 'Diesen Tipp gibt es nicht mehr.',
     notRegistered: 'Dieser Computer ist nicht auf dich registriert.',
     ticketGone: 'Diese Supportanfrage gibt es nicht mehr.',
+    ticketClosed:
+      'Auf diese Anfrage kannst du nicht mehr antworten. Sende eine neue.',
+    commentGone: 'Dieser Kommentar wurde gelöscht.',
+    spotExists:
+      'Hier gibt es auf der Karte schon einen Spot mit diesem Namen. Nutze ihn oder wähle einen anderen Namen.',
+    tooManyBlocks:
+      'Du hast 5.000 Konten blockiert. Gib eines frei, um ein weiteres zu blockieren.',
+    suspended:
+      'Der Hersteller hat dein Konto für die Community gesperrt. Du kannst weder posten noch reagieren, und andere sehen nicht, was du geteilt hast. Dein Logbuch und deine Computer funktionieren wie bisher.',
+    unconfirmed:
+      'Es kam keine Antwort, vielleicht ist es also schon angekommen. Sende es noch einmal: Es erscheint nicht doppelt.',
+    signInNotAdded:
+      'Die Anmeldemethode wurde nicht hinzugefügt. Versuche es erneut.',
+    passkeyExists:
+      'Dieser Passwortmanager enthält schon einen Passkey für dein Konto. Speichere den neuen in einem anderen oder auf einem Sicherheitsschlüssel.',
+    appleIdTaken:
+      'Diese Apple-ID gehört zu einem anderen Konto, oder deines hat schon eine.',
   },
 } as const;

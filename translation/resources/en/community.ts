@@ -42,6 +42,23 @@ export const community = {
     deleteText:
       'Your dives, photos, gear, profiles and posts are erased from this phone and hidden from others at once. They are removed from the server within 30 days. This can’t be undone.',
     deleteConfirm: 'Delete my account for good',
+    signIn: {
+      title: 'Ways to sign in',
+      passkeys: 'Passkeys',
+      apple: 'Apple ID',
+      linked: 'Linked',
+      advice:
+        'Add a second way to sign in. If you lose your only one, you can’t get back to your logbook.',
+      addPasskey: 'Add a passkey',
+      addApple: 'Add your Apple ID',
+    },
+    links: {
+      terms: 'Terms of use',
+      privacy: 'Privacy policy',
+      contact: 'Contact',
+      agree: 'By starting your logbook you accept the terms of use.',
+      unopened: 'No app on this phone opens {{url}}',
+    },
   },
   community: {
     diveUnseen: 'This post’s dive isn’t shared with you, or has been deleted.',
@@ -60,7 +77,6 @@ export const community = {
       news: 'No news from the maker yet. Look again later.',
     },
     guest: 'Sign in to post, like and comment.',
-    more: 'Show more',
     seeAll: 'See all',
     refresh: 'Refresh',
     trends: 'Most dived in the last 30 days',
@@ -87,16 +103,20 @@ export const community = {
       deleteTitle: 'Delete this post?',
       deleteText:
         'Its photos, likes and comments go with it. A linked dive stays in your logbook.',
+      hidden:
+        'Several people reported this post. Only you can see it until the maker has reviewed it.',
     },
     comment: {
       title: 'Comments',
       label: 'Your comment',
       send: 'Send comment',
       none: 'No comments yet.',
+      delete: 'Delete comment',
+      deleteTitle: 'Delete this comment?',
+      deleteText: 'It is removed for everyone. This can’t be undone.',
     },
     report: {
       action: 'Report',
-      title: 'Report this post',
       reason: 'What is wrong with it?',
       reasons: {
         spam: 'Spam',
@@ -104,9 +124,16 @@ export const community = {
         unsafe: 'Unsafe advice',
         other: 'Something else',
       },
-      text: 'A post that three people report is hidden until it has been reviewed.',
       send: 'Send report',
       sent: 'Thank you. Your report was sent.',
+      post: 'Report this post',
+      hides:
+        'A post that three people report is hidden until it has been reviewed.',
+      comment: 'Report this comment',
+      person: 'Report this account',
+      reviewed:
+        'The maker reviews your report. The person is not told who sent it.',
+      repeated: 'You have reported this before, so it doesn’t count again.',
     },
     composer: {
       open: 'Write a post',
@@ -125,6 +152,7 @@ export const community = {
         'This dive is private. Once it is public, anyone can see its date, site, depth, duration, temperature and photos. Notes and buddies stay private.',
       privateConfirm: 'Make public and publish',
     },
+    more: 'Show more',
   },
   spots: {
     map: 'Spots Map',
@@ -165,6 +193,8 @@ export const community = {
         none: 'No shop has a page yet.',
       },
     },
+    edit: 'Edit spot',
+    stories: 'Stories',
   },
   people: {
     title: 'Profile',
@@ -210,6 +240,15 @@ export const community = {
       websiteFault: 'Enter a web address that starts with http or https.',
       dives: 'Dives with this shop',
       noDives: 'No shared dive is tagged with this shop yet.',
+    },
+    hiddenPosts: 'Hidden posts',
+    block: {
+      action: 'Block',
+      title: 'Block {{name}}?',
+      text: 'You stop following each other, and no longer see each other’s pages, posts, comments or dives. Posts can still be read without signing in. You can unblock in Profile.',
+      undo: 'Unblock',
+      list: 'Blocked accounts',
+      none: 'You have blocked nobody. To block someone, open their page.',
     },
   },
   tips: {
@@ -317,6 +356,9 @@ export const community = {
       closed: 'Closed',
     },
     answer: 'The maker’s answer',
+    reply: 'Reply',
+    yourReply: 'Your reply',
+    sendReply: 'Send reply',
   },
   map: {
     label: 'Map',
@@ -338,7 +380,7 @@ export const community = {
     signInUnavailable:
       'This way of signing in is not available here. Check that your phone has a screen lock, or try another way.',
     forbidden: 'Your account is not allowed to do that.',
-    postGone: 'This post has been deleted, or is hidden until it is reviewed.',
+    postGone: 'This post has been deleted or is hidden.',
     postEmpty: 'Write something, or add a photo or a dive.',
     diveNotOnServer:
       'The dive has not reached the server yet. Check the sync status in Profile and try again.',
@@ -347,12 +389,27 @@ export const community = {
     spotNeeded: 'Choose the spot that this update is about.',
     tooManySpots:
       'You have added 500 spots, which is the most for one account.',
-    personGone: 'This account no longer exists.',
+    personGone: 'This account is not available.',
     tooManyFollows: 'You follow 5,000 accounts. Unfollow one to add another.',
     followingSelf: 'You can’t follow yourself.',
     shopsOnly: 'Only a dive shop’s account can do this.',
     tipGone: 'This tip no longer exists.',
     notRegistered: 'This computer is not registered to you.',
     ticketGone: 'This support request no longer exists.',
+    ticketClosed: 'This request takes no more replies. Send a new one.',
+    commentGone: 'This comment has been deleted.',
+    spotExists:
+      'A spot of this name is already on the map here. Use that one, or choose another name.',
+    tooManyBlocks:
+      'You have blocked 5,000 accounts. Unblock one to add another.',
+    suspended:
+      'The maker has suspended your account from the community. You can’t post or react, and others don’t see what you shared. Your logbook and computers work as before.',
+    unconfirmed:
+      'No answer came, so this may already have gone through. Send it again: it won’t appear twice.',
+    signInNotAdded: 'That way of signing in was not added. Try again.',
+    passkeyExists:
+      'This password manager already holds a passkey for your account. Save the new one in another, or on a security key.',
+    appleIdTaken:
+      'This Apple ID belongs to another account, or yours already has one.',
   },
 } as const;

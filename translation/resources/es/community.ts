@@ -44,6 +44,23 @@ export const community = {
     deleteText:
       'Tus inmersiones, fotos, equipo, perfiles y publicaciones se borran de este teléfono y se ocultan a los demás al instante. Se eliminan del servidor en un plazo de 30 días. No se puede deshacer.',
     deleteConfirm: 'Eliminar cuenta para siempre',
+    signIn: {
+      title: 'Formas de iniciar sesión',
+      passkeys: 'Llaves de acceso',
+      apple: 'ID de Apple',
+      linked: 'Vinculado',
+      advice:
+        'Añade una segunda forma de iniciar sesión. Si pierdes la única que tienes, no podrás recuperar tu diario.',
+      addPasskey: 'Añadir llave de acceso',
+      addApple: 'Añadir tu ID de Apple',
+    },
+    links: {
+      terms: 'Condiciones de uso',
+      privacy: 'Política de privacidad',
+      contact: 'Contacto',
+      agree: 'Al empezar tu diario aceptas las condiciones de uso.',
+      unopened: 'Ninguna app de este teléfono abre {{url}}',
+    },
   },
   community: {
     diveUnseen:
@@ -65,7 +82,6 @@ export const community = {
       news: 'Aún no hay noticias del fabricante. Vuelve más tarde.',
     },
     guest: 'Inicia sesión para publicar, dar me gusta y comentar.',
-    more: 'Ver más',
     seeAll: 'Ver todo',
     refresh: 'Actualizar',
     trends: 'Más buceados en los últimos 30 días',
@@ -92,16 +108,20 @@ export const community = {
       deleteTitle: '¿Eliminar esta publicación?',
       deleteText:
         'También se eliminan sus fotos, me gusta y comentarios. Si tiene una inmersión enlazada, esta sigue en tu diario.',
+      hidden:
+        'Varias personas han denunciado esta publicación. Solo tú puedes verla hasta que el fabricante la revise.',
     },
     comment: {
       title: 'Comentarios',
       label: 'Tu comentario',
       send: 'Enviar comentario',
       none: 'Aún no hay comentarios.',
+      delete: 'Eliminar comentario',
+      deleteTitle: '¿Eliminar este comentario?',
+      deleteText: 'Se eliminará para todos. No se puede deshacer.',
     },
     report: {
       action: 'Denunciar',
-      title: 'Denunciar publicación',
       reason: '¿Cuál es el problema?',
       reasons: {
         spam: 'Spam',
@@ -109,9 +129,16 @@ export const community = {
         unsafe: 'Consejo peligroso',
         other: 'Otro motivo',
       },
-      text: 'Una publicación denunciada por tres personas se oculta hasta que se revise.',
       send: 'Enviar denuncia',
       sent: 'Gracias. Tu denuncia se ha enviado.',
+      post: 'Denunciar publicación',
+      hides:
+        'Una publicación denunciada por tres personas se oculta hasta que se revise.',
+      comment: 'Denunciar comentario',
+      person: 'Denunciar cuenta',
+      reviewed:
+        'El fabricante revisará tu denuncia. La persona no sabrá quién la ha enviado.',
+      repeated: 'Ya lo habías denunciado, así que no cuenta de nuevo.',
     },
     composer: {
       open: 'Escribir publicación',
@@ -131,6 +158,7 @@ export const community = {
         'Esta inmersión es privada. Cuando sea pública, cualquiera podrá ver su fecha, lugar, profundidad, duración, temperatura y fotos. Las notas y los compañeros siguen siendo privados.',
       privateConfirm: 'Hacer pública y publicar',
     },
+    more: 'Ver más',
   },
   spots: {
     map: 'Mapa de puntos',
@@ -171,6 +199,8 @@ export const community = {
         none: 'Ningún centro tiene página todavía.',
       },
     },
+    edit: 'Editar punto',
+    stories: 'Relatos',
   },
   people: {
     title: 'Página personal',
@@ -218,6 +248,15 @@ export const community = {
       dives: 'Inmersiones con este centro',
       noDives:
         'Ninguna inmersión compartida tiene etiquetado este centro todavía.',
+    },
+    hiddenPosts: 'Publicaciones ocultas',
+    block: {
+      action: 'Bloquear',
+      title: '¿Bloquear a {{name}}?',
+      text: 'Dejaréis de seguiros y de ver vuestras páginas, publicaciones, comentarios e inmersiones. Las publicaciones se pueden seguir leyendo sin iniciar sesión. Puedes desbloquear en Perfil.',
+      undo: 'Desbloquear',
+      list: 'Cuentas bloqueadas',
+      none: 'No has bloqueado a nadie. Para bloquear a alguien, abre su página.',
     },
   },
   tips: {
@@ -325,6 +364,9 @@ export const community = {
       closed: 'Cerrada',
     },
     answer: 'Respuesta del fabricante',
+    reply: 'Responder',
+    yourReply: 'Tu respuesta',
+    sendReply: 'Enviar respuesta',
   },
   map: {
     label: 'Mapa',
@@ -347,8 +389,7 @@ export const community = {
     signInUnavailable:
       'Esta forma de iniciar sesión no está disponible aquí. Comprueba que tu teléfono tiene bloqueo de pantalla o prueba otra forma.',
     forbidden: 'Tu cuenta no tiene permiso para hacer eso.',
-    postGone:
-      'Esta publicación se ha eliminado o está oculta hasta que se revise.',
+    postGone: 'Esta publicación se ha eliminado o está oculta.',
     postEmpty: 'Escribe algo, o añade una foto o una inmersión.',
     diveNotOnServer:
       'La inmersión aún no ha llegado al servidor. Mira el estado de la sincronización en Mi cuenta y vuelve a intentarlo.',
@@ -356,7 +397,7 @@ export const community = {
     spotGone: 'Este punto ya no existe. Elige otro.',
     spotNeeded: 'Elige el punto al que se refiere esta novedad.',
     tooManySpots: 'Has añadido 500 puntos, el máximo por cuenta.',
-    personGone: 'Esta cuenta ya no existe.',
+    personGone: 'Esta cuenta no está disponible.',
     tooManyFollows:
       'Sigues a 5000 cuentas. Deja de seguir una para añadir otra.',
     followingSelf: 'No puedes seguir tu propia cuenta.',
@@ -364,5 +405,21 @@ export const community = {
     tipGone: 'Este consejo ya no existe.',
     notRegistered: 'Este ordenador no está registrado a tu nombre.',
     ticketGone: 'Esta solicitud de asistencia ya no existe.',
+    ticketClosed: 'Esta solicitud ya no admite respuestas. Envía una nueva.',
+    commentGone: 'Este comentario se ha eliminado.',
+    spotExists:
+      'Ya hay un punto con este nombre en esta zona del mapa. Úsalo o elige otro nombre.',
+    tooManyBlocks:
+      'Has bloqueado 5000 cuentas. Desbloquea una para añadir otra.',
+    suspended:
+      'El fabricante ha suspendido tu cuenta en la comunidad. No puedes publicar ni reaccionar, y los demás no ven lo que has compartido. Tu diario y tus ordenadores funcionan como antes.',
+    unconfirmed:
+      'No ha llegado respuesta, así que puede que ya se haya enviado. Envíalo de nuevo: no aparecerá dos veces.',
+    signInNotAdded:
+      'No se ha añadido esa forma de iniciar sesión. Vuelve a intentarlo.',
+    passkeyExists:
+      'Este gestor de contraseñas ya tiene una llave de acceso de tu cuenta. Guarda la nueva en otro, o en una llave de seguridad.',
+    appleIdTaken:
+      'Este ID de Apple pertenece a otra cuenta, o la tuya ya tiene uno.',
   },
 } as const;

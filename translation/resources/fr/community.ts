@@ -44,6 +44,24 @@ export const community = {
     deleteText:
       'Vos plongées, photos, matériel, configurations et publications sont aussitôt effacés de ce téléphone et masqués aux autres. Ils sont supprimés du serveur sous 30 jours. Cette action est irréversible.',
     deleteConfirm: 'Supprimer définitivement',
+    signIn: {
+      title: 'Moyens de connexion',
+      passkeys: 'Clés d’accès',
+      apple: 'Identifiant Apple',
+      linked: 'Associé',
+      advice:
+        'Ajoutez un second moyen de connexion. Si vous perdez le seul que vous avez, vous ne pourrez plus retrouver votre carnet.',
+      addPasskey: 'Ajouter une clé d’accès',
+      addApple: 'Ajouter votre identifiant Apple',
+    },
+    links: {
+      terms: 'Conditions d’utilisation',
+      privacy: 'Politique de confidentialité',
+      contact: 'Contact',
+      agree:
+        'En commençant votre carnet, vous acceptez les conditions d’utilisation.',
+      unopened: 'Aucune application de ce téléphone n’ouvre {{url}}',
+    },
   },
   community: {
     diveUnseen:
@@ -65,7 +83,6 @@ export const community = {
       news: 'Aucune actualité du fabricant pour l’instant. Revenez plus tard.',
     },
     guest: 'Connectez-vous pour publier, aimer et commenter.',
-    more: 'Afficher plus',
     seeAll: 'Tout voir',
     refresh: 'Actualiser',
     trends: 'Les plus fréquentés ces 30 derniers jours',
@@ -92,16 +109,20 @@ export const community = {
       deleteTitle: 'Supprimer la publication\u00a0?',
       deleteText:
         'Ses photos, J’aime et commentaires sont supprimés avec elle. Une plongée liée reste dans votre carnet.',
+      hidden:
+        'Plusieurs personnes ont signalé cette publication. Elle n’est visible que par vous jusqu’à son examen par le fabricant.',
     },
     comment: {
       title: 'Commentaires',
       label: 'Votre commentaire',
       send: 'Envoyer le commentaire',
       none: 'Aucun commentaire pour l’instant.',
+      delete: 'Supprimer le commentaire',
+      deleteTitle: 'Supprimer ce commentaire\u00a0?',
+      deleteText: 'Il sera supprimé pour tout le monde. C’est irréversible.',
     },
     report: {
       action: 'Signaler',
-      title: 'Signaler la publication',
       reason: 'Quel est le problème\u00a0?',
       reasons: {
         spam: 'Spam',
@@ -109,9 +130,17 @@ export const community = {
         unsafe: 'Conseil dangereux',
         other: 'Autre chose',
       },
-      text: 'Une publication signalée par trois personnes est masquée jusqu’à son examen.',
       send: 'Envoyer le signalement',
       sent: 'Merci. Votre signalement a été envoyé.',
+      post: 'Signaler la publication',
+      hides:
+        'Une publication signalée par trois personnes est masquée jusqu’à son examen.',
+      comment: 'Signaler le commentaire',
+      person: 'Signaler le compte',
+      reviewed:
+        'Le fabricant examinera votre signalement. La personne ne saura pas qui l’a envoyé.',
+      repeated:
+        'Vous l’avez déjà signalé\u00a0: ce signalement ne compte pas une seconde fois.',
     },
     composer: {
       open: 'Écrire une publication',
@@ -131,6 +160,7 @@ export const community = {
         'Cette plongée est privée. Une fois publique, tout le monde peut voir sa date, son site, sa profondeur, sa durée, sa température et ses photos. Les notes et les binômes restent privés.',
       privateConfirm: 'Rendre publique et publier',
     },
+    more: 'Afficher plus',
   },
   spots: {
     map: 'Carte des spots',
@@ -172,6 +202,8 @@ export const community = {
         none: 'Aucun centre n’a encore de page.',
       },
     },
+    edit: 'Modifier le spot',
+    stories: 'Récits',
   },
   people: {
     title: 'Profil',
@@ -219,6 +251,15 @@ export const community = {
       websiteFault: 'Saisissez une adresse web qui commence par http ou https.',
       dives: 'Plongées avec ce centre',
       noDives: 'Ce centre n’est encore identifié dans aucune plongée partagée.',
+    },
+    hiddenPosts: 'Publications masquées',
+    block: {
+      action: 'Bloquer',
+      title: 'Bloquer {{name}}\u00a0?',
+      text: 'Vous ne vous suivrez plus et ne verrez plus vos pages, publications, commentaires et plongées respectifs. Les publications restent lisibles sans connexion à un compte. Vous pourrez débloquer ce compte dans Profil.',
+      undo: 'Débloquer',
+      list: 'Comptes bloqués',
+      none: 'Vous n’avez bloqué personne. Pour bloquer quelqu’un, ouvrez sa page.',
     },
   },
   tips: {
@@ -326,6 +367,9 @@ export const community = {
       closed: 'Fermée',
     },
     answer: 'Réponse du fabricant',
+    reply: 'Répondre',
+    yourReply: 'Votre réponse',
+    sendReply: 'Envoyer la réponse',
   },
   map: {
     label: 'Carte',
@@ -348,8 +392,7 @@ export const community = {
     signInUnavailable:
       'Ce mode de connexion n’est pas disponible ici. Vérifiez que votre téléphone a un verrouillage d’écran, ou essayez un autre mode.',
     forbidden: 'Votre compte n’est pas autorisé à faire cela.',
-    postGone:
-      'Cette publication a été supprimée, ou est masquée jusqu’à son examen.',
+    postGone: 'Cette publication a été supprimée ou est masquée.',
     postEmpty: 'Écrivez quelque chose, ou ajoutez une photo ou une plongée.',
     diveNotOnServer:
       'La plongée n’a pas encore atteint le serveur. Vérifiez l’état de la synchro dans Profil et réessayez.',
@@ -358,7 +401,7 @@ export const community = {
     spotGone: 'Ce spot n’existe plus. Choisissez-en un autre.',
     spotNeeded: 'Choisissez le spot concerné par cette info.',
     tooManySpots: 'Vous avez ajouté 500 spots, le maximum pour un compte.',
-    personGone: 'Ce compte n’existe plus.',
+    personGone: 'Ce compte n’est pas disponible.',
     tooManyFollows:
       'Vous suivez 5\u00a0000 comptes. Cessez d’en suivre un pour en ajouter un autre.',
     followingSelf: 'Vous ne pouvez pas vous suivre vous-même.',
@@ -366,5 +409,21 @@ export const community = {
     tipGone: 'Ce conseil n’existe plus.',
     notRegistered: 'Cet ordinateur n’est pas enregistré à votre nom.',
     ticketGone: 'Cette demande d’assistance n’existe plus.',
+    ticketClosed:
+      'Cette demande n’accepte plus de réponses. Envoyez-en une nouvelle.',
+    commentGone: 'Ce commentaire a été supprimé.',
+    spotExists:
+      'Un spot de ce nom figure déjà ici sur la carte. Utilisez-le, ou choisissez un autre nom.',
+    tooManyBlocks:
+      'Vous avez bloqué 5\u00a0000 comptes. Débloquez-en un pour en ajouter un autre.',
+    suspended:
+      'Le fabricant a suspendu votre compte de la communauté. Vous ne pouvez ni publier ni réagir, et les autres ne voient plus ce que vous avez partagé. Votre carnet et vos ordinateurs fonctionnent comme avant.',
+    unconfirmed:
+      'Aucune réponse n’est arrivée\u00a0: l’envoi a peut-être déjà abouti. Renvoyez-le, il n’apparaîtra pas en double.',
+    signInNotAdded: 'Ce moyen de connexion n’a pas été ajouté. Réessayez.',
+    passkeyExists:
+      'Ce gestionnaire de mots de passe contient déjà une clé d’accès à votre compte. Enregistrez la nouvelle dans un autre, ou sur une clé de sécurité.',
+    appleIdTaken:
+      'Cet identifiant Apple est associé à un autre compte, ou le vôtre en a déjà un.',
   },
 } as const;

@@ -44,6 +44,23 @@ export const community = {
     deleteText:
       'Immersioni, foto, attrezzatura, configurazioni e post vengono subito cancellati da questo telefono e nascosti agli altri. Vengono rimossi dal server entro 30 giorni. L’operazione è irreversibile.',
     deleteConfirm: 'Elimina per sempre l’account',
+    signIn: {
+      title: 'Metodi di accesso',
+      passkeys: 'Passkey',
+      apple: 'ID Apple',
+      linked: 'Collegato',
+      advice:
+        'Aggiungi un secondo metodo di accesso. Se perdi l’unico che hai, non potrai più recuperare il logbook.',
+      addPasskey: 'Aggiungi una passkey',
+      addApple: 'Aggiungi il tuo ID Apple',
+    },
+    links: {
+      terms: 'Termini di utilizzo',
+      privacy: 'Informativa sulla privacy',
+      contact: 'Contatti',
+      agree: 'Iniziando il logbook accetti i termini di utilizzo.',
+      unopened: 'Nessuna app di questo telefono apre {{url}}',
+    },
   },
   community: {
     diveUnseen:
@@ -65,7 +82,6 @@ export const community = {
       news: 'Ancora nessuna novità dal produttore. Torna più tardi.',
     },
     guest: 'Accedi per pubblicare, mettere Mi piace e commentare.',
-    more: 'Mostra altro',
     seeAll: 'Vedi tutto',
     refresh: 'Aggiorna',
     trends: 'I più frequentati negli ultimi 30 giorni',
@@ -92,16 +108,20 @@ export const community = {
       deleteTitle: 'Eliminare questo post?',
       deleteText:
         'Vengono eliminati anche foto, Mi piace e commenti. Un’immersione collegata resta nel tuo logbook.',
+      hidden:
+        'Più persone hanno segnalato questo post. Solo tu puoi vederlo finché il produttore non lo esamina.',
     },
     comment: {
       title: 'Commenti',
       label: 'Il tuo commento',
       send: 'Invia commento',
       none: 'Ancora nessun commento.',
+      delete: 'Elimina commento',
+      deleteTitle: 'Eliminare questo commento?',
+      deleteText: 'Verrà rimosso per tutti. Non si può annullare.',
     },
     report: {
       action: 'Segnala',
-      title: 'Segnala questo post',
       reason: 'Qual è il problema?',
       reasons: {
         spam: 'Spam',
@@ -109,9 +129,16 @@ export const community = {
         unsafe: 'Consiglio pericoloso',
         other: 'Altro',
       },
-      text: 'Un post segnalato da tre persone viene nascosto finché non è stato esaminato.',
       send: 'Invia segnalazione',
       sent: 'Grazie. La tua segnalazione è stata inviata.',
+      post: 'Segnala questo post',
+      hides:
+        'Un post segnalato da tre persone viene nascosto finché non è stato esaminato.',
+      comment: 'Segnala questo commento',
+      person: 'Segnala questo account',
+      reviewed:
+        'Il produttore esaminerà la tua segnalazione. La persona non saprà chi l’ha inviata.',
+      repeated: 'Lo avevi già segnalato, quindi non conta una seconda volta.',
     },
     composer: {
       open: 'Scrivi un post',
@@ -130,6 +157,7 @@ export const community = {
         'Questa immersione è privata. Una volta pubblica, chiunque può vederne data, sito, profondità, durata, temperatura e foto. Note e compagni restano privati.',
       privateConfirm: 'Rendi pubblica e posta',
     },
+    more: 'Mostra altro',
   },
   spots: {
     map: 'Mappa dei siti',
@@ -170,6 +198,8 @@ export const community = {
         none: 'Nessun centro ha ancora una pagina.',
       },
     },
+    edit: 'Modifica sito',
+    stories: 'Racconti',
   },
   people: {
     title: 'Profilo',
@@ -218,6 +248,15 @@ export const community = {
       dives: 'Immersioni con questo centro',
       noDives:
         'Questo centro non è ancora taggato in nessuna immersione condivisa.',
+    },
+    hiddenPosts: 'Post nascosti',
+    block: {
+      action: 'Blocca',
+      title: 'Bloccare {{name}}?',
+      text: 'Smetterete di seguirvi e non vedrete più le rispettive pagine, post, commenti e immersioni. I post restano leggibili senza accedere. Puoi sbloccare da Profilo.',
+      undo: 'Sblocca',
+      list: 'Account bloccati',
+      none: 'Non hai bloccato nessuno. Per bloccare qualcuno, apri la sua pagina.',
     },
   },
   tips: {
@@ -325,6 +364,9 @@ export const community = {
       closed: 'Chiusa',
     },
     answer: 'Risposta del produttore',
+    reply: 'Rispondi',
+    yourReply: 'La tua risposta',
+    sendReply: 'Invia risposta',
   },
   map: {
     label: 'Mappa',
@@ -347,8 +389,7 @@ export const community = {
     signInUnavailable:
       'Questo metodo di accesso non è disponibile qui. Controlla che il telefono abbia un blocco schermo o prova un altro metodo.',
     forbidden: 'Il tuo account non è autorizzato a farlo.',
-    postGone:
-      'Questo post è stato eliminato, o è nascosto finché non viene esaminato.',
+    postGone: 'Questo post è stato eliminato o è nascosto.',
     postEmpty: 'Scrivi qualcosa, oppure aggiungi una foto o un’immersione.',
     diveNotOnServer:
       'L’immersione non ha ancora raggiunto il server. Controlla lo stato della sincronizzazione in Profilo e riprova.',
@@ -357,7 +398,7 @@ export const community = {
     spotGone: 'Questo sito non esiste più. Scegline un altro.',
     spotNeeded: 'Scegli il sito a cui si riferisce questo aggiornamento.',
     tooManySpots: 'Hai aggiunto 500 siti, il massimo per un account.',
-    personGone: 'Questo account non esiste più.',
+    personGone: 'Questo account non è disponibile.',
     tooManyFollows:
       'Segui 5.000 account. Smetti di seguirne uno per aggiungerne un altro.',
     followingSelf: 'Non puoi seguire il tuo account.',
@@ -365,5 +406,21 @@ export const community = {
     tipGone: 'Questo consiglio non esiste più.',
     notRegistered: 'Questo computer non è registrato a tuo nome.',
     ticketGone: 'Questa richiesta di assistenza non esiste più.',
+    ticketClosed:
+      'Questa richiesta non accetta più risposte. Inviane una nuova.',
+    commentGone: 'Questo commento è stato eliminato.',
+    spotExists:
+      'Qui sulla mappa c’è già un sito con questo nome. Usa quello, oppure scegli un altro nome.',
+    tooManyBlocks:
+      'Hai bloccato 5.000 account. Sbloccane uno per aggiungerne un altro.',
+    suspended:
+      'Il produttore ha sospeso il tuo account dalla community. Non puoi pubblicare né reagire, e gli altri non vedono ciò che hai condiviso. Il logbook e i computer funzionano come prima.',
+    unconfirmed:
+      'Non è arrivata risposta, quindi l’invio potrebbe essere già riuscito. Invia di nuovo: non comparirà due volte.',
+    signInNotAdded: 'Il metodo di accesso non è stato aggiunto. Riprova.',
+    passkeyExists:
+      'Questo gestore di password contiene già una passkey del tuo account. Salva quella nuova in un altro, o su una chiave di sicurezza.',
+    appleIdTaken:
+      'Questo ID Apple appartiene a un altro account, oppure il tuo ne ha già uno.',
   },
 } as const;

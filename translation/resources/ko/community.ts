@@ -42,6 +42,23 @@ export const community = {
     deleteText:
       '다이빙, 사진, 장비, 프로파일, 게시물이 즉시 이 휴대폰에서 지워지고 다른 사람에게 보이지 않게 됩니다. 서버에서는 30일 이내에 삭제됩니다. 되돌릴 수 없습니다.',
     deleteConfirm: '계정 영구 삭제',
+    signIn: {
+      title: '로그인 방법',
+      passkeys: '패스키',
+      apple: 'Apple ID',
+      linked: '연결됨',
+      advice:
+        '두 번째 로그인 방법을 추가하세요. 하나뿐인 방법을 잃어버리면 로그북을 되찾을 수 없습니다.',
+      addPasskey: '패스키 추가',
+      addApple: 'Apple ID 추가',
+    },
+    links: {
+      terms: '이용약관',
+      privacy: '개인정보 처리방침',
+      contact: '문의하기',
+      agree: '로그북을 시작하면 이용약관에 동의하는 것으로 간주됩니다.',
+      unopened: '이 휴대폰에는 다음 주소를 열 수 있는 앱이 없습니다: {{url}}',
+    },
   },
   community: {
     diveUnseen: '이 게시물의 다이빙은 공유되지 않았거나 삭제되었습니다.',
@@ -62,7 +79,6 @@ export const community = {
       news: '아직 제조사 소식이 없습니다. 나중에 다시 확인하세요.',
     },
     guest: '게시물, 좋아요, 댓글을 남기려면 로그인하세요.',
-    more: '더 보기',
     seeAll: '모두 보기',
     refresh: '새로 고침',
     trends: '최근 30일간 다이빙이 가장 많은 곳',
@@ -89,16 +105,20 @@ export const community = {
       deleteTitle: '이 게시물을 삭제할까요?',
       deleteText:
         '사진, 좋아요, 댓글도 함께 삭제됩니다. 연결된 다이빙은 로그북에 남습니다.',
+      hidden:
+        '여러 명이 이 게시물을 신고했습니다. 제조사의 검토가 끝날 때까지 나만 볼 수 있습니다.',
     },
     comment: {
       title: '댓글',
       label: '내 댓글',
       send: '댓글 등록',
       none: '아직 댓글이 없습니다.',
+      delete: '댓글 삭제',
+      deleteTitle: '이 댓글을 삭제할까요?',
+      deleteText: '모든 사람에게서 삭제되며 되돌릴 수 없습니다.',
     },
     report: {
       action: '신고',
-      title: '게시물 신고',
       reason: '어떤 문제가 있나요?',
       reasons: {
         spam: '스팸',
@@ -106,9 +126,15 @@ export const community = {
         unsafe: '위험한 조언',
         other: '기타',
       },
-      text: '세 명이 신고한 게시물은 검토가 끝날 때까지 숨겨집니다.',
       send: '신고 보내기',
       sent: '감사합니다. 신고가 접수되었습니다.',
+      post: '게시물 신고',
+      hides: '세 명이 신고한 게시물은 검토가 끝날 때까지 숨겨집니다.',
+      comment: '댓글 신고',
+      person: '계정 신고',
+      reviewed:
+        '제조사가 신고를 검토합니다. 상대방에게 신고자는 알려지지 않습니다.',
+      repeated: '이미 신고한 항목이므로 다시 집계되지 않습니다.',
     },
     composer: {
       open: '게시물 쓰기',
@@ -127,6 +153,7 @@ export const community = {
         '이 다이빙은 비공개입니다. 전체 공개하면 누구나 날짜, 장소, 수심, 다이빙 시간, 수온, 사진을 볼 수 있습니다. 메모와 버디는 비공개로 유지됩니다.',
       privateConfirm: '전체 공개 후 게시',
     },
+    more: '더 보기',
   },
   spots: {
     map: '포인트 지도',
@@ -167,6 +194,8 @@ export const community = {
         none: '아직 페이지가 있는 숍이 없습니다.',
       },
     },
+    edit: '포인트 편집',
+    stories: '이야기',
   },
   people: {
     title: '프로필',
@@ -212,6 +241,15 @@ export const community = {
       websiteFault: 'http 또는 https로 시작하는 웹 주소를 입력하세요.',
       dives: '이 숍과 함께한 다이빙',
       noDives: '아직 이 숍을 태그한 공유 다이빙이 없습니다.',
+    },
+    hiddenPosts: '숨겨진 게시물',
+    block: {
+      action: '차단',
+      title: '{{name}} 님을 차단할까요?',
+      text: '서로의 팔로우가 해제되고 서로의 페이지, 게시물, 댓글, 다이빙을 볼 수 없게 됩니다. 게시물은 로그인하지 않고도 읽을 수 있습니다. 프로필에서 차단을 해제할 수 있습니다.',
+      undo: '차단 해제',
+      list: '차단한 계정',
+      none: '차단한 계정이 없습니다. 차단하려면 상대방의 페이지를 여세요.',
     },
   },
   tips: {
@@ -319,6 +357,9 @@ export const community = {
       closed: '종료됨',
     },
     answer: '제조사 답변',
+    reply: '답장',
+    yourReply: '내 답장',
+    sendReply: '답장 보내기',
   },
   map: {
     label: '지도',
@@ -340,7 +381,7 @@ export const community = {
     signInUnavailable:
       '여기서는 이 로그인 방법을 사용할 수 없습니다. 휴대폰에 화면 잠금이 설정되어 있는지 확인하거나 다른 방법을 사용하세요.',
     forbidden: '이 계정에는 해당 권한이 없습니다.',
-    postGone: '삭제되었거나 검토가 끝날 때까지 숨겨진 게시물입니다.',
+    postGone: '삭제되었거나 숨겨진 게시물입니다.',
     postEmpty: '내용을 쓰거나 사진 또는 다이빙을 추가하세요.',
     diveNotOnServer:
       '다이빙이 아직 서버에 전달되지 않았습니다. ‘내 정보’에서 동기화 상태를 확인하고 다시 시도하세요.',
@@ -348,7 +389,7 @@ export const community = {
     spotGone: '더 이상 존재하지 않는 포인트입니다. 다른 포인트를 선택하세요.',
     spotNeeded: '이 소식에 해당하는 포인트를 선택하세요.',
     tooManySpots: '계정당 최대 개수인 포인트 500개를 추가했습니다.',
-    personGone: '더 이상 존재하지 않는 계정입니다.',
+    personGone: '볼 수 없는 계정입니다.',
     tooManyFollows:
       '계정 5,000개를 팔로우하고 있습니다. 더 추가하려면 한 계정의 팔로우를 취소하세요.',
     followingSelf: '자신은 팔로우할 수 없습니다.',
@@ -356,5 +397,20 @@ export const community = {
     tipGone: '더 이상 존재하지 않는 팁입니다.',
     notRegistered: '내 계정에 등록되지 않은 컴퓨터입니다.',
     ticketGone: '더 이상 존재하지 않는 문의입니다.',
+    ticketClosed: '이 문의에는 더 이상 답장할 수 없습니다. 새 문의를 보내세요.',
+    commentGone: '삭제된 댓글입니다.',
+    spotExists:
+      '이 근처에 같은 이름의 포인트가 이미 있습니다. 그 포인트를 사용하거나 다른 이름을 선택하세요.',
+    tooManyBlocks:
+      '계정 5,000개를 차단했습니다. 더 추가하려면 한 계정의 차단을 해제하세요.',
+    suspended:
+      '제조사가 이 계정의 커뮤니티 이용을 정지했습니다. 게시하거나 반응할 수 없고, 공유한 내용은 다른 사람에게 보이지 않습니다. 로그북과 컴퓨터는 그대로 사용할 수 있습니다.',
+    unconfirmed:
+      '응답이 없어 이미 전송되었을 수도 있습니다. 다시 보내도 중복으로 등록되지 않습니다.',
+    signInNotAdded: '로그인 방법이 추가되지 않았습니다. 다시 시도하세요.',
+    passkeyExists:
+      '이 암호 관리자에는 이미 계정의 패스키가 있습니다. 새 패스키는 다른 암호 관리자나 보안 키에 저장하세요.',
+    appleIdTaken:
+      '이 Apple ID는 다른 계정에 연결되어 있거나, 내 계정에 이미 Apple ID가 있습니다.',
   },
 } as const;

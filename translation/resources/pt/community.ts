@@ -44,6 +44,23 @@ export const community = {
     deleteText:
       'Os seus mergulhos, fotos, material, perfis e publicações são imediatamente apagados deste telefone e ocultados das outras pessoas. São removidos do servidor no prazo de 30 dias. Não é possível desfazer.',
     deleteConfirm: 'Apagar conta para sempre',
+    signIn: {
+      title: 'Formas de entrar',
+      passkeys: 'Chaves de acesso',
+      apple: 'ID Apple',
+      linked: 'Associado',
+      advice:
+        'Adicione uma segunda forma de entrar. Se perder a única que tem, não poderá recuperar o diário.',
+      addPasskey: 'Adicionar chave de acesso',
+      addApple: 'Adicionar o seu ID Apple',
+    },
+    links: {
+      terms: 'Termos de uso',
+      privacy: 'Política de privacidade',
+      contact: 'Fale com o fabricante',
+      agree: 'Ao começar o seu diário, aceita os termos de uso.',
+      unopened: 'Nenhuma app deste telefone abre {{url}}',
+    },
   },
   community: {
     diveUnseen:
@@ -65,7 +82,6 @@ export const community = {
       news: 'Ainda não há notícias do fabricante. Volte mais tarde.',
     },
     guest: 'Entre na sua conta para publicar, dar likes e comentar.',
-    more: 'Ver mais',
     seeAll: 'Ver tudo',
     refresh: 'Atualizar',
     trends: 'Com mais mergulhos nos últimos 30 dias',
@@ -92,16 +108,20 @@ export const community = {
       deleteTitle: 'Apagar esta publicação?',
       deleteText:
         'As fotos, os likes e os comentários também são apagados. Um mergulho associado continua no seu diário.',
+      hidden:
+        'Várias pessoas denunciaram esta publicação. Mais ninguém a vê até o fabricante a analisar.',
     },
     comment: {
       title: 'Comentários',
       label: 'O seu comentário',
       send: 'Enviar comentário',
       none: 'Ainda não há comentários.',
+      delete: 'Apagar comentário',
+      deleteTitle: 'Apagar este comentário?',
+      deleteText: 'Será removido para todos. Não é possível desfazer.',
     },
     report: {
       action: 'Denunciar',
-      title: 'Denunciar publicação',
       reason: 'Qual é o problema?',
       reasons: {
         spam: 'Spam',
@@ -109,9 +129,16 @@ export const community = {
         unsafe: 'Conselho perigoso',
         other: 'Outro motivo',
       },
-      text: 'Uma publicação denunciada por três pessoas fica oculta até ser analisada.',
       send: 'Enviar denúncia',
       sent: 'Agradecemos. A sua denúncia foi enviada.',
+      post: 'Denunciar publicação',
+      hides:
+        'Uma publicação denunciada por três pessoas fica oculta até ser analisada.',
+      comment: 'Denunciar comentário',
+      person: 'Denunciar conta',
+      reviewed:
+        'O fabricante vai analisar a sua denúncia. A pessoa não saberá quem a enviou.',
+      repeated: 'Já tinha feito esta denúncia, por isso ela não conta de novo.',
     },
     composer: {
       open: 'Escrever publicação',
@@ -131,6 +158,7 @@ export const community = {
         'Este mergulho é privado. Quando for público, qualquer pessoa poderá ver a data, o local, a profundidade, a duração, a temperatura e as fotos. As notas e os companheiros continuam privados.',
       privateConfirm: 'Tornar público e publicar',
     },
+    more: 'Ver mais',
   },
   spots: {
     map: 'Mapa de pontos',
@@ -171,6 +199,8 @@ export const community = {
         none: 'Nenhum centro tem página ainda.',
       },
     },
+    edit: 'Editar ponto',
+    stories: 'Relatos',
   },
   people: {
     title: 'Página pessoal',
@@ -218,6 +248,15 @@ export const community = {
       dives: 'Mergulhos com este centro',
       noDives:
         'Este centro ainda não foi marcado em nenhum mergulho compartilhado.',
+    },
+    hiddenPosts: 'Publicações ocultas',
+    block: {
+      action: 'Bloquear',
+      title: 'Bloquear {{name}}?',
+      text: 'As duas contas deixam de se seguir e de ver as páginas, publicações, comentários e mergulhos uma da outra. As publicações ainda podem ser lidas sem entrar numa conta. Pode desbloquear em Perfil.',
+      undo: 'Desbloquear',
+      list: 'Contas bloqueadas',
+      none: 'Não bloqueou ninguém. Para bloquear alguém, abra a página dessa pessoa.',
     },
   },
   tips: {
@@ -325,6 +364,9 @@ export const community = {
       closed: 'Fechado',
     },
     answer: 'Resposta do fabricante',
+    reply: 'Responder',
+    yourReply: 'A sua resposta',
+    sendReply: 'Enviar resposta',
   },
   map: {
     label: 'Mapa',
@@ -347,7 +389,7 @@ export const community = {
     signInUnavailable:
       'Esta forma de entrar não está disponível aqui. Confirme que o telefone tem um código de bloqueio ou tente outra forma.',
     forbidden: 'A sua conta não tem permissão para fazer isso.',
-    postGone: 'Esta publicação foi apagada ou está oculta até ser analisada.',
+    postGone: 'Esta publicação foi apagada ou está oculta.',
     postEmpty: 'Escreva algo, ou adicione uma foto ou um mergulho.',
     diveNotOnServer:
       'O mergulho ainda não chegou ao servidor. Veja o estado da sincronização em Conta e tente de novo.',
@@ -356,7 +398,7 @@ export const community = {
     spotGone: 'Este ponto já não existe. Escolha outro.',
     spotNeeded: 'Escolha o ponto a que esta novidade se refere.',
     tooManySpots: 'Já adicionou 500 pontos, o máximo por conta.',
-    personGone: 'Esta conta já não existe.',
+    personGone: 'Esta conta não está disponível.',
     tooManyFollows:
       'Já segue 5000 contas. Deixe de seguir uma para adicionar outra.',
     followingSelf: 'Não pode seguir a sua própria conta.',
@@ -364,5 +406,19 @@ export const community = {
     tipGone: 'Esta dica já não existe.',
     notRegistered: 'Este computador não está registrado em seu nome.',
     ticketGone: 'Este pedido de suporte já não existe.',
+    ticketClosed: 'Este pedido já não aceita respostas. Envie um novo.',
+    commentGone: 'Este comentário foi apagado.',
+    spotExists:
+      'Já existe um ponto com este nome nesta zona do mapa. Use esse ou escolha outro nome.',
+    tooManyBlocks:
+      'Já bloqueou 5000 contas. Desbloqueie uma para adicionar outra.',
+    suspended:
+      'O fabricante suspendeu a sua conta da comunidade. Não pode publicar nem reagir, e os outros não veem o que compartilhou. O diário e os computadores funcionam como antes.',
+    unconfirmed:
+      'Não houve resposta, por isso talvez já tenha sido enviado. Envie de novo: não aparecerá duas vezes.',
+    signInNotAdded: 'Essa forma de entrar não foi adicionada. Tente de novo.',
+    passkeyExists:
+      'Este gestor de senhas já tem uma chave de acesso da sua conta. Guarde a nova em outro, ou numa chave de segurança.',
+    appleIdTaken: 'Este ID Apple pertence a outra conta, ou a sua já tem um.',
   },
 } as const;

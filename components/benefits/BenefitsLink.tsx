@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBenefitsQuery, useTicketsInfiniteQuery} from '../../store';
+import {LinkRow} from '../generic';
+import {useAppNavigation} from '../navigation';
+import {useFresh} from '../remote';
+
+/** For an owner. A former owner keeps the way to their support requests. */
+export const BenefitsLink = (): ReactElement | null => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const owned = useFresh(useBenefitsQuery()).data?.registrations.length;
+  const tickets = useFresh(
+    useTicketsInfiniteQuery(undefined, {skip: owned !== 0}),
+  );
+  return owned || tickets.data?.pages[0]?.items.length ? (
+    <LinkRow
+      icon={owned ? 'gift' : 'comment'}
+      title={t(owned ? 'benefits.title' : 'benefits.tickets')}
+      onPress={() => navigation.push('Benefits')}
+    />
+  ) : null;
+};

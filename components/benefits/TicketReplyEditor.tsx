@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ticketReplySchema} from '../../models';
+import {failureOf, useDraftId, useReplyToTicketMutation} from '../../store';
+import {FormField, FormScreen, useCodecs, useEditForm} from '../forms';
+import type {ScreenProps} from '../navigation';
+
+export const TicketReplyEditor = ({
+  navigation,
+  route: {params},
+}: ScreenProps<'TicketReply'>): ReactElement => {
+  const {t} = useTranslation();
+  const form = useEditForm({
+    fields: {message: useCodecs().text(ticketReplySchema.shape.message)},
+    initial: {message: undefined},
+  });
+  const [reply, {isLoading, error}] = useReplyToTicketMutation();
+  const {id} = useDraftId();
+  return (
+    <FormScreen
+      form={form}
+      action={t('benefits.sendReply')}
+      busy={isLoading}
+      failure={failureOf(error)}
+      onSubmit={async ({values}) =>
+        !(await reply({...params, ...values, id})).error &&
+        form.leave(navigation.goBack)
+      }>
+      <FormField
+        multiline
+        form={form}
+        name="message"
+        label={t('benefits.message')}
+      />
+    </FormScreen>
+  );
+};

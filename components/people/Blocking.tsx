@@ -1,0 +1,103 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Author} from '../../models';
+import {
+  failureOf,
+  useBlockedPeopleInfiniteQuery,
+  useBlockMutation,
+} from '../../store';
+import {layout} from '../../stylesheets';
+import {accountIcons} from '../community/Links';
+import {useReport} from '../community/useReport';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  FailureBanner,
+  Icon,
+  Page,
+} from '../generic';
+import {useAppNavigation} from '../navigation';
+import {ConfirmRequest, PagedList} from '../remote';
+
+type Props = {person: Author};
+
+/** Reporting and blocking, on another person's page. */
+export const PersonActions = ({person}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const report = useReport({kind: 'person', id: person.id});
+  const [block] = useBlockMutation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <View style={layout.wrap}>
+        <Button
+          icon="flag"
+          label={t('community.report.action')}
+          spoken={t('community.report.person')}
+          style={layout.share}
+          onPress={report.open}
+        />
+        <Button
+          kind="danger"
+          label={t('people.block.action')}
+          style={layout.share}
+          onPress={() => setAsking(true)}
+        />
+      </View>
+      {report.view}
+      {asking && (
+        <ConfirmRequest
+          title={t('people.block.title', {name: person.displayName})}
+          text={t('people.block.text')}
+          confirmLabel={t('people.block.action')}
+          send={() => block({userId: person.id, blocked: true})}
+          onDone={() => navigation.isFocused() && navigation.goBack()}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const BlockedRow = ({person}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const [block, {isLoading, error}] = useBlockMutation();
+  const label = t('people.block.undo');
+  return (
+    <View style={styles.blocked}>
+      <View style={layout.row}>
+        <Icon name={accountIcons[person.accountType]} />
+        <AppText kind="strong" style={layout.fill}>
+          {person.displayName}
+        </AppText>
+        <Button
+          label={label}
+          spoken={`${label}: ${person.displayName}`}
+          busy={isLoading}
+          onPress={() => block({userId: person.id, blocked: false})}
+        />
+      </View>
+      <FailureBanner failure={failureOf(error)} />
+    </View>
+  );
+};
+
+export const BlockedPeopleView = (): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <Page list>
+      <PagedList
+        query={useBlockedPeopleInfiniteQuery()}
+        render={(person: Author) => (
+          <BlockedRow key={person.id} person={person} />
+        )}
+        empty={<EmptyState icon="person" text={t('people.block.none')} />}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({blocked: {gap: 4, paddingVertical: 6}});
