@@ -222,8 +222,10 @@ describe('adding a spot twice', () => {
     expect(isSameSpot(spot, {...spot, ...fields})).toBe(same);
   });
 
-  test('of two divers who add it at once, one is told that it exists', async () => {
-    const divers = [diver, await server.addUser()];
+  test('of eight divers who add it at once, seven are told that it exists', async () => {
+    const divers = await Promise.all(
+      Array.from({length: 8}, () => server.addUser()),
+    );
     const outcomes = await Promise.all(
       divers.map(user =>
         addSpot(user, {name: 'Blue Hole'}).then(
@@ -232,7 +234,7 @@ describe('adding a spot twice', () => {
         ),
       ),
     );
-    expect(outcomes.sort()).toEqual(['added', 'spotExists']);
+    expect(outcomes.sort()).toEqual(['added', ...Array(7).fill('spotExists')]);
     await addSpot(diver, {name: 'Blue Hole', lat: 17.3, lng: -87.5});
   });
 });

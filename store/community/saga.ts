@@ -70,6 +70,7 @@ export const publishPost = command(
     if (makePublic) {
       yield* pullNow();
     }
+    yield* refresh();
   },
 );
 
@@ -79,6 +80,7 @@ export const sendTicket = command(
     const {backend} = yield* getServices();
     yield* sendPhotos(body.photoKeys);
     yield* call(() => sendDraft(backend, benefitRoutes.openTicket, {body}));
+    yield* refresh();
   },
 );
 
