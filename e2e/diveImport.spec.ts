@@ -3,7 +3,14 @@ import {listedDives, realDives} from '../__tests__/support/dives';
 import {sampleDives} from '../virtual/sampleDives';
 import {button, openTab, signIn, text} from './support/app';
 import {openComputer, pair, setFaults} from './support/devices';
-import {diveRows, figure, inspect, setLog, syncDives} from './support/logbook';
+import {
+  choose,
+  diveRows,
+  figure,
+  inspect,
+  setLog,
+  syncDives,
+} from './support/logbook';
 
 test.beforeEach(async ({page}) => {
   await signIn(page);
@@ -25,6 +32,11 @@ test('check 4: three dives import with charts, and a second sync adds none', asy
       .click();
     await expect(chart(page)).toBeVisible();
     await expect(page.getByTestId('temperature-line')).toBeVisible();
+    if (number === 2) {
+      await expect(figure(page, 'Surface interval')).toContainText(
+        '2 h 53 min',
+      );
+    }
     if (number === 3) {
       await expect(text(page, 'Switch to EAN50')).toBeVisible();
       await inspect(page, 'detail');
@@ -124,5 +136,12 @@ test('a long logbook draws only the rows in view, also while it is covered', asy
   await expect(chart(page)).toBeVisible();
   expect(await drawn.count()).toBeLessThan(60);
   await button(page, 'Back').click();
+  await expect(newest).toBeInViewport();
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 5000);
+  await expect(newest).not.toBeInViewport();
+  await button(page, 'Filters').click();
+  await choose(page, 'Computer');
+  await button(page, 'Apply filters').click();
   await expect(newest).toBeInViewport();
 });

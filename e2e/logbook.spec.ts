@@ -31,6 +31,8 @@ test('check 1: a new logbook shows its empty state and "+"', async ({page}) => {
   await expect(text(page, empty)).toBeVisible();
   await expect(button(page, 'Add a dive')).toBeVisible();
   await inspect(page, 'logbook-empty');
+  await button(page, 'Sync your computer').click();
+  await expect(button(page, 'Add device')).toBeVisible();
 });
 
 test('check 2: a manual dive is listed, and Progress counts it', async ({
@@ -171,6 +173,8 @@ test('a photographer tags a photo, a spot and a shop, and the server gets them',
   await button(page, 'Pick on the map').click();
   await button(page, 'Sample wreck').click();
   await expect(field(page, 'Site')).toHaveValue('Sample wreck');
+  await fill(page, {Site: 'The bow'});
+  await expect(text(page, 'Linked to the spot “Sample wreck”')).toBeVisible();
   await addPhoto(page);
   await fill(page, {
     'Photo 1: Species': 'Moray',
@@ -185,7 +189,7 @@ test('a photographer tags a photo, a spot and a shop, and the server gets them',
   await expect(text(page, 'Moray · Compact')).toBeVisible();
   await expect
     .poll(async () => JSON.stringify(await user.api('GET', '/dives')))
-    .toContain('"species":"Moray"');
+    .toMatch(/^(?=.*"species":"Moray")(?=.*"siteId":")/);
 });
 
 test('a full store says so and keeps the form', async ({page}) => {

@@ -3,7 +3,7 @@ import type {Sample, Units} from '../../../models';
 
 export const margin = {left: 30, right: 10, top: 18, bottom: 20} as const;
 
-const temperatureScaleWidth = 46;
+const temperatureScaleWidth = 50;
 const labelHeight = 12;
 
 type Tick = {at: number; value: number};
