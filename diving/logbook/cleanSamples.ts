@@ -17,6 +17,7 @@ const ppo2Range = {min: 0.01, max: 40};
 /** No diver goes this far and straight back at 60 m/min. */
 const spike = {leastM: 2, metresPerSec: 1};
 const longestEvent = 40;
+const {durationSec: longestSec, depthM: deepestM} = diveLimits;
 
 /** A failed sensor's value counts as not recorded. */
 const plausible = (value: unknown, range: {min: number; max: number}) =>
@@ -34,25 +35,29 @@ const readSample = (listed: unknown): Sample | SampleFault => {
   if (typeof tSec !== 'number' || typeof depthM !== 'number') {
     return 'samples';
   }
-  if (!(tSec >= 0 && tSec <= diveLimits.durationSec)) {
+  if (!(tSec >= 0 && tSec <= longestSec)) {
     return tSec < 0 ? 'timeBackwards' : 'tooLong';
   }
-  if (!(depthM >= -surfaceNoiseM && depthM <= diveLimits.depthM)) {
+  if (!(depthM >= -surfaceNoiseM && depthM <= deepestM)) {
     return 'depth';
   }
-  const tempC = plausible(listed[2], tempRangeC);
-  const ppo2 = plausible(listed[3], ppo2Range);
-  if (
-    listed.length === 4 &&
+  const tempC = listed[2] === null ? null : plausible(listed[2], tempRangeC);
+  const ppo2 = listed[3] === null ? null : plausible(listed[3], ppo2Range);
+  const event = listed[4];
+  if (typeof event === 'string' && event !== '') {
+    return [
+      tSec,
+      Math.max(0, depthM),
+      tempC,
+      ppo2,
+      event.slice(0, longestEvent),
+    ];
+  }
+  return listed.length === 4 &&
     depthM >= 0 &&
     tempC === listed[2] &&
     ppo2 === listed[3]
-  ) {
-    return listed as Sample;
-  }
-  const event = listed[4];
-  return typeof event === 'string' && event !== ''
-    ? [tSec, Math.max(0, depthM), tempC, ppo2, event.slice(0, longestEvent)]
+    ? (listed as Sample)
     : [tSec, Math.max(0, depthM), tempC, ppo2];
 };
 
@@ -92,18 +97,20 @@ const faultBetween = (
 /** Drops samples with no depth, with time running backwards, or on a lone spike. */
 export const cleanSamples = (listed: unknown[]): CleanedSamples => {
   let fault: SampleFault | null = null;
-  const read: Sample[] = [];
-  // A dropped sample's gas switch moves to the next one.
   let event: unknown;
-  const keep = (kept: Sample[], sample: Sample): void => {
-    kept.push(
-      typeof event === 'string' && sample.length === 4
-        ? (readSample([...sample, event]) as Sample)
-        : sample,
-    );
+  // A dropped sample's gas switch moves to the next one.
+  const withEvent = (sample: Sample): Sample => {
+    const moved = sample.length === 4 ? readSample([...sample, event]) : sample;
     event = undefined;
+    return moved as Sample;
   };
 
+  const read = listed.slice() as Sample[];
+  let count = 0;
+  // Most logs run forward in small steps, and need no second look.
+  let isSmooth = true;
+  let lastSec = 0;
+  let lastM = 0;
   for (let i = 0; i < listed.length; i += 1) {
     const each = listed[i];
     const sample = readSample(each);
@@ -111,22 +118,27 @@ export const cleanSamples = (listed: unknown[]): CleanedSamples => {
       fault ??= sample;
       event = (Array.isArray(each) && each[4]) || event;
     } else {
-      keep(read, sample);
+      const stepM = sample[1] - lastM;
+      isSmooth &&=
+        sample[0] >= lastSec && stepM <= spike.leastM && -stepM <= spike.leastM;
+      lastSec = sample[0];
+      lastM = sample[1];
+      read[count++] = event ? withEvent(sample) : sample;
     }
   }
+  read.length = count;
 
   event = undefined;
-  const samples: Sample[] = [];
-  let before: Sample | undefined;
-  for (let i = 0; i < read.length; i += 1) {
+  const samples = isSmooth ? read : [];
+  for (let i = 0; !isSmooth && i < count; i += 1) {
     const sample = read[i]!;
+    const before = samples[samples.length - 1];
     const found = faultBetween(before, sample, read[i + 1], read[i + 2]);
     if (found) {
       fault ??= found;
       event = sample[4] ?? event;
     } else {
-      keep(samples, sample);
-      before = sample;
+      samples.push(event ? withEvent(sample) : sample);
     }
   }
   return {samples, droppedSamples: listed.length - samples.length, fault};

@@ -1,5 +1,5 @@
 import type {Gas, Recording} from '../../models';
-import {surfacingIndex, switchOf} from './samples';
+import {surfacingIndex, switchesOf, switchOf} from './samples';
 import {pressures, Tissues} from './tissues';
 
 const {surfaceBar, vapourBar} = pressures;
@@ -39,13 +39,7 @@ export const mainGas = (gases: Gas[]): Gas | undefined =>
 
 /** The gases in the order in which they were breathed. */
 const gasesBreathed = ({samples, gases = []}: Recording): Gas[] => {
-  const switched: Gas[] = [];
-  for (let i = 0; i < samples.length; i += 1) {
-    const gas = samples[i]!.length > 4 && gases[switchOf(samples[i]!) ?? -1];
-    if (gas) {
-      switched.push(gas);
-    }
-  }
+  const switched = switchesOf(samples).flatMap(gas => gases[gas] ?? []);
   const first = switched.length > 0 ? gases[0] : mainGas(gases);
   return first ? [first, ...switched] : [];
 };
@@ -126,8 +120,12 @@ export const exposureOf = (
     const bar = surfaceBar + sample[1] * barPerMetre;
     const toPpo2 = ppo2At(bar, sample[3]);
     const toInert = inertBar(gas, bar, toPpo2);
-    const parts = Math.ceil((sample[0] - lastSec) / longestStepSec);
-    const seconds = (sample[0] - lastSec) / parts;
+    const intervalSec = sample[0] - lastSec;
+    const parts =
+      intervalSec > 0 && intervalSec <= longestStepSec
+        ? 1
+        : Math.ceil(intervalSec / longestStepSec);
+    const seconds = intervalSec / parts;
     const rise = (toInert - inert) / parts;
     for (let part = 0; part < parts; part += 1) {
       tissues.breathe(seconds, inert, rise, heShare);

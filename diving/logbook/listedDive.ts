@@ -10,7 +10,7 @@ import {
   type Sample,
 } from '../../models';
 import {cleanSamples, type SampleFault} from './cleanSamples';
-import {switchEvent, switchOf} from './samples';
+import {switchesOf, switchEvent, switchOf} from './samples';
 
 export type DiveFault = SampleFault | 'index' | 'start' | 'tooLarge';
 
@@ -59,10 +59,10 @@ const readGases = (
 ): {gases: Gas[]; samples: Sample[]} => {
   const slots = slotsSchema.safeParse(listed).data ?? [];
   const gases = slots.filter(gas => gas !== null);
-  const switches = samples.filter(sample => sample.length > 4).map(switchOf);
+
   if (
     gases.length > diveLimits.gases ||
-    switches.some(slot => slot !== undefined && !slots[slot])
+    switchesOf(samples).some(slot => !slots[slot])
   ) {
     return {gases: [], samples};
   }
@@ -87,7 +87,11 @@ export const readRecording = (
     Array.isArray(listed.samples) ? listed.samples : [],
   );
   const gfHigh = diveSchema.shape.gfHigh.safeParse(listed.gfHigh).data;
-  const recording = {...readGases(listed.gases, samples), gfHigh, droppedSamples};
+  const recording = {
+    ...readGases(listed.gases, samples),
+    gfHigh,
+    droppedSamples,
+  };
   const lasts = samples.length > 1 && samples.at(-1)![0] > samples[0]![0];
   const sound =
     lasts &&

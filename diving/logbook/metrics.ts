@@ -65,11 +65,10 @@ const fastestAscentMpm = (samples: Sample[]): number | null => {
   let riseM = 0;
   for (let i = 0; i < samples.length; i += 1) {
     const sample = samples[i]!;
-    riseM = Math.max(
-      riseM,
-      before(sample[0] - ascentWindowSec) - sample[1],
-      sample[1] - after(sample[0] + ascentWindowSec),
-    );
+    const toHereM = before(sample[0] - ascentWindowSec) - sample[1];
+    const fromHereM = sample[1] - after(sample[0] + ascentWindowSec);
+    riseM = toHereM > riseM ? toHereM : riseM;
+    riseM = fromHereM > riseM ? fromHereM : riseM;
   }
   return roundTo((riseM * 60) / ascentWindowSec, 3);
 };

@@ -9,6 +9,17 @@ export const switchOf = (sample: Sample): number | undefined =>
     ? Number(sample[4].slice('gas:'.length)) - 1
     : undefined;
 
+/** The gases that a dive switches to, in turn. */
+export const switchesOf = (samples: Sample[]): number[] => {
+  const switches: number[] = [];
+  for (let i = 0; i < samples.length; i += 1) {
+    if (samples[i]!.length > 4) {
+      switches.push(switchOf(samples[i]!) ?? -1);
+    }
+  }
+  return switches.filter(gas => gas >= 0);
+};
+
 /** Reads the depth at times that never fall, linear between samples. */
 export const depthReader = (samples: Sample[]): ((tSec: number) => number) => {
   let next = 0;

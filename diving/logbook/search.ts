@@ -55,6 +55,15 @@ const textsOf = (dive: Dive): {site: string; all: string} => {
 /** Does the folding ahead of the first keystroke. */
 export const prepareSearch = (dives: Dive[]): void => dives.forEach(textsOf);
 
+const hasAll = (text: string, words: string[]): boolean => {
+  for (let i = 0; i < words.length; i += 1) {
+    if (!text.includes(words[i]!)) {
+      return false;
+    }
+  }
+  return true;
+};
+
 const wordsOf = (text: string): string[] => foldText(text).match(/\S+/g) ?? [];
 
 /** Every word of the query must occur in the site, buddies, notes or species. */
@@ -71,17 +80,18 @@ export const findDives = (
   const maxDepthM = (filter.maxDepthM ?? Infinity) + roundingM;
   const words = wordsOf(query);
   const siteWords = wordsOf(filter.site ?? '');
-  return dives.filter(
-    dive =>
-      (!source || dive.source === source) &&
-      (!fromDate || dive.startAt >= fromDate) &&
-      (!toDate || dive.startAt.slice(0, 10) <= toDate) &&
-      dive.maxDepthM >= minDepthM &&
-      dive.maxDepthM <= maxDepthM &&
-      (!gas || dive.gases.some(each => mixKind(each) === gas)) &&
-      siteWords.every(word => textsOf(dive).site.includes(word)) &&
-      words.every(word => textsOf(dive).all.includes(word)),
-  );
+  const passes = (dive: Dive): boolean =>
+    (!source || dive.source === source) &&
+    (!fromDate || dive.startAt >= fromDate) &&
+    (!toDate || dive.startAt.slice(0, 10) <= toDate) &&
+    dive.maxDepthM >= minDepthM &&
+    dive.maxDepthM <= maxDepthM &&
+    (!gas || dive.gases.some(each => mixKind(each) === gas)) &&
+    (siteWords.length === 0 || hasAll(textsOf(dive).site, siteWords));
+  const filtered = countFilters(filter) > 0 ? dives.filter(passes) : dives;
+  return words.length > 0
+    ? filtered.filter(dive => hasAll(textsOf(dive).all, words))
+    : filtered;
 };
 
 const later = (a: string, b: string): number => (a > b ? -1 : Number(a < b));

@@ -84,6 +84,8 @@ export const helium = {
   ),
 };
 const compartments = 16;
+const {a: n2A, b: n2B} = nitrogen;
+const {a: heA, b: heB} = helium;
 
 export const barPerMetreOf = (kgPerCubicMetre: number): number =>
   (kgPerCubicMetre * 9.80665) / 1e5;
@@ -131,7 +133,9 @@ const weightsOf = (seconds: number): Float64Array => {
 
 /** The inert gas in a diver, who starts saturated on air or with what `from` holds. */
 export class Tissues {
-  private readonly n2 = new Float64Array(compartments).fill(nitrogenAtSurfaceBar);
+  private readonly n2 = new Float64Array(compartments).fill(
+    nitrogenAtSurfaceBar,
+  );
   private readonly he = new Float64Array(compartments);
   /** What each may hold at the surface as nitrogen. With helium it may hold more. */
   private readonly leastLimits: Float64Array;
@@ -139,12 +143,15 @@ export class Tissues {
   private stepSec = 1;
   private weights = weightsOf(1);
   /** The compartment last found over its limit, and so the first to ask. */
-  private leading = 0;
+  private leading = -1;
   /** The deepest ceiling at GF low so far, from which the factor rises to `gf`. */
   private firstStopBar = surfaceBar;
 
   /** `gf` is the gradient factor for surfacing; 1 is the M-value. */
-  constructor(private readonly gf: number, from?: Tissues) {
+  constructor(
+    private readonly gf: number,
+    from?: Tissues,
+  ) {
     if (from) {
       this.n2.set(from.n2);
       this.he.set(from.he);
@@ -187,16 +194,14 @@ export class Tissues {
     const n2Rise = riseBar - heRise;
     const withHelium = (this.holdsHelium ||= heShare > 0);
     for (let i = 0, w = 0; i < compartments; i += 1, w += 4) {
-      const n2Held = n2[i]!;
+      const before = n2[i]!;
       n2[i] =
-        n2Held + (n2From - n2Held) * weights[w]! + n2Rise * weights[w + 1]!;
-      if (withHelium) {
-        const heHeld = he[i]!;
-        he[i] =
-          heHeld +
-          (heFrom - heHeld) * weights[w + 2]! +
-          heRise * weights[w + 3]!;
-      }
+        before + (n2From - before) * weights[w]! + n2Rise * weights[w + 1]!;
+    }
+    for (let i = 0, w = 2; withHelium && i < compartments; i += 1, w += 4) {
+      const before = he[i]!;
+      he[i] =
+        before + (heFrom - before) * weights[w]! + heRise * weights[w + 1]!;
     }
   }
 
@@ -212,23 +217,26 @@ export class Tissues {
   /** Whether the ceiling lies below the surface. */
   needsStop(): boolean {
     const {n2, he, leastLimits, leading} = this;
-    for (let n = 0; n < compartments; n += 1) {
-      const i = (leading + n) % compartments;
+    if (leading >= 0 && this.surfacingGfOf(leading) > this.gf) {
+      return true;
+    }
+    for (let i = 0; i < compartments; i += 1) {
       if (
         n2[i]! + he[i]! > leastLimits[i]! &&
-        (!this.holdsHelium || this.surfacingGfOf(i) > this.gf)
+        this.surfacingGfOf(i) > this.gf
       ) {
         this.leading = i;
         return true;
       }
     }
+    this.leading = -1;
     return false;
   }
 
   noteFirstStop(gfLow: number): void {
     for (let i = 0; i < compartments; i += 1) {
-      const a = this.blend(nitrogen.a, helium.a, i);
-      const b = this.blend(nitrogen.b, helium.b, i);
+      const a = this.blend(n2A, heA, i);
+      const b = this.blend(n2B, heB, i);
       const bar =
         (this.n2[i]! + this.he[i]! - a * gfLow) / (gfLow / b + 1 - gfLow);
       this.firstStopBar = Math.max(this.firstStopBar, bar);
@@ -241,8 +249,8 @@ export class Tissues {
     const {gf, firstStopBar} = this;
     let share = 0;
     for (let i = 0; i < compartments; i += 1) {
-      const a = this.blend(nitrogen.a, helium.a, i);
-      const b = this.blend(nitrogen.b, helium.b, i);
+      const a = this.blend(n2A, heA, i);
+      const b = this.blend(n2B, heB, i);
       const atSurface = surfaceBar + gf * (a + surfaceBar / b - surfaceBar);
       const atFirstStop =
         firstStopBar + gfLow * (a + firstStopBar / b - firstStopBar);
@@ -260,13 +268,14 @@ export class Tissues {
     return he > 0 ? (ofN2[i]! * n2 + ofHe[i]! * he) / (n2 + he) : ofN2[i]!;
   }
 
+  /** Asked at every step, so it blends in place. */
   private surfacingGfOf(i: number): number {
-    const excessBar = this.n2[i]! + this.he[i]! - surfaceBar;
-    if (excessBar <= 0) {
-      return 0;
-    }
-    const a = this.blend(nitrogen.a, helium.a, i);
-    const b = this.blend(nitrogen.b, helium.b, i);
+    const n2 = this.n2[i]!;
+    const he = this.he[i]!;
+    const excessBar = n2 + he - surfaceBar;
+    const heShare = he / (n2 + he);
+    const a = n2A[i]! + (heA[i]! - n2A[i]!) * heShare;
+    const b = n2B[i]! + (heB[i]! - n2B[i]!) * heShare;
     return (excessBar * b) / (a * b + surfaceBar * (1 - b));
   }
 }

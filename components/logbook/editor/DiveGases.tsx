@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {air, switchOf} from '../../../diving';
+import {air, switchesOf} from '../../../diving';
 import {diveLimits, type Dive} from '../../../models';
 import {layout} from '../../../stylesheets';
 import {useField} from '../../forms';
@@ -17,10 +17,7 @@ const useFixedGases = (saved: Dive | undefined): number => {
     return 0;
   }
   const named = samples?.ok
-    ? samples.value.reduce(
-        (most, each) => Math.max(most, (switchOf(each) ?? -1) + 1),
-        0,
-      )
+    ? Math.max(-1, ...switchesOf(samples.value)) + 1
     : Infinity;
   return Math.min(named, saved.gases.length);
 };
