@@ -160,6 +160,23 @@ test('a misread start, index or gas is corrected in the same entry, under the di
   expect(await app.sync()).toMatchObject({outcome: 'done', added: 0});
 });
 
+test.each([
+  ['the second lacks a dive', 1, dives => dives.toSpliced(1, 1)],
+  [
+    'the first has a dive spliced from two',
+    0,
+    dives => dives.with(1, {...later(1)[0], index: 1}),
+  ],
+])('a third reading decides when %s', async (_, reading, spoil) => {
+  const log = listedDives(3);
+  const app = await startWithLog(log);
+  changeReplies(app, 'listDives', ({dives}, count) => ({
+    dives: count === reading ? spoil(dives) : dives,
+  }));
+  expect(await app.sync()).toMatchObject({outcome: 'done', added: 3});
+  expect(loggedDives(app)).toEqual(log);
+});
+
 test('readings that never agree end the sync as garbled', async () => {
   const app = await startWithLog(listedDives(2));
   changeReplies(app, 'listDives', ({dives}, count) => ({
