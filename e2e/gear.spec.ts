@@ -49,6 +49,12 @@ test('an interval needs a date to count from, and gear can be deleted', async ({
   await addGear(page, {});
   await button(page, 'Save').click();
   await expect(text(page, 'to count the interval from')).toBeVisible();
+  await fill(page, {
+    'Purchase date': '2025-06-01',
+    'Last service': '2025-05-01',
+  });
+  await expect(text(page, 'lies before the purchase')).toBeVisible();
+  await fill(page, {'Last service': ''});
   await field(page, 'Purchase date').fill('today');
   await expect(text(page, 'to count the interval from')).toHaveCount(0);
   await button(page, 'Save').click();

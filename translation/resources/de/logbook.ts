@@ -209,7 +209,7 @@ export const logbook = {
     checked: 'Erneut gelesene Tauchgänge: {{checked}}',
     running:
       'Der Computer ist noch im Tauchgang, daher wurde sein letzter Eintrag ausgelassen. Rufe ihn ab, sobald der Tauchgang beendet ist.',
-    readAgain: 'Erneut lesen',
+    readAgain: 'Import erneut versuchen',
   },
   progress: {
     title: 'Fortschritt',

@@ -205,7 +205,7 @@ export const logbook = {
     checked: 'Dives read again: {{checked}}',
     running:
       'The computer is still on a dive, so its last entry was left out. Sync again once the dive has ended.',
-    readAgain: 'Read again',
+    readAgain: 'Try importing again',
   },
   progress: {
     title: 'Progress',

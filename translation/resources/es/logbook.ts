@@ -208,7 +208,7 @@ export const logbook = {
     checked: 'Inmersiones releídas: {{checked}}',
     running:
       'El ordenador sigue en inmersión, así que se omitió su última entrada. Importa de nuevo cuando termine la inmersión.',
-    readAgain: 'Leer de nuevo',
+    readAgain: 'Intentar importar de nuevo',
   },
   progress: {
     title: 'Progreso',

@@ -211,7 +211,7 @@ export const logbook = {
     checked: 'Plongées relues\u00a0: {{checked}}',
     running:
       'L’ordinateur est encore en plongée\u00a0: sa dernière entrée n’a pas été importée. Importez à nouveau une fois la plongée terminée.',
-    readAgain: 'Relire',
+    readAgain: 'Réessayer l’importation',
   },
   progress: {
     title: 'Progression',

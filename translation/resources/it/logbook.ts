@@ -210,7 +210,7 @@ export const logbook = {
     checked: 'Immersioni rilette: {{checked}}',
     running:
       'Il computer è ancora in immersione, quindi l’ultima voce è stata tralasciata. Scarica di nuovo a immersione conclusa.',
-    readAgain: 'Rileggi',
+    readAgain: 'Riprova a importare',
   },
   progress: {
     title: 'Progressi',

@@ -205,7 +205,7 @@ export const logbook = {
     checked: '다시 읽은 다이빙: {{checked}}개',
     running:
       '컴퓨터가 아직 다이빙 중이어서 마지막 기록은 가져오지 않았습니다. 다이빙이 끝난 뒤 다시 동기화하세요.',
-    readAgain: '다시 읽기',
+    readAgain: '다시 가져오기',
   },
   progress: {
     title: '성장 기록',

@@ -207,7 +207,7 @@ export const logbook = {
     checked: 'Mergulhos relidos: {{checked}}',
     running:
       'O computador ainda está em mergulho, por isso o último registro ficou de fora. Importe de novo quando o mergulho terminar.',
-    readAgain: 'Ler de novo',
+    readAgain: 'Tentar importar de novo',
   },
   progress: {
     title: 'Progresso',
