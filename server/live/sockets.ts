@@ -1,6 +1,6 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import websocket, {type WebSocket} from '@fastify/websocket';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {finished} from 'node:stream';
 import {liveBeatMs, type LiveEvent} from '../../models';
 import {livePath, postRoutes} from '../../protocol/http';
@@ -8,12 +8,21 @@ import type {Context} from '../context';
 import {createCapacity} from '../http/capacity';
 import {maxConnections} from '../http/connections';
 import {parseInput} from '../http/input';
-import {Refusal} from '../http/refusal';
+import {createQueue, type Queue} from '../http/queue';
+import {loggable, Refusal} from '../http/refusal';
 import {posts} from '../posts/schema';
 import {isShown} from '../posts/writing';
+import {audienceOf, socketViewer} from '../privacy/sockets';
 import {idLength, liveChannel} from './events';
 
 const maxBacklogBytes = 256 * 1024;
+
+type Readers = {
+  /** Null is a guest. */
+  viewerIds: Map<WebSocket, string | null>;
+  /** Keeps the post's events in order. */
+  deliveries: Queue;
+};
 
 const signal = (type: 'ready' | 'beat'): string =>
   JSON.stringify({type} satisfies LiveEvent);
@@ -27,8 +36,9 @@ const send = (socket: WebSocket, text: string): void =>
 /** Pushes a post's likes and comments to whoever has it open. */
 export const serveLive = async (
   app: FastifyInstance,
-  {db, listen, settings}: Context,
+  context: Context,
 ): Promise<void> => {
+  const {db, listen, settings, log} = context;
   await app.register(websocket, {
     options: {maxPayload: 128},
     // A polite close would wait half a minute for a phone that is gone.
@@ -39,7 +49,8 @@ export const serveLive = async (
     },
   });
   const {clients} = app.websocketServer;
-  const readers = new Map<string, Set<WebSocket>>();
+  const readers = new Map<string, Readers>();
+  const viewerOf = new WeakMap<FastifyRequest, string | null>();
   const unanswered = new WeakSet<WebSocket>();
   const takeSocket = createCapacity({
     what: 'open sockets',
@@ -62,13 +73,34 @@ export const serveLive = async (
     }
   }, liveBeatMs).unref();
 
+  const deliver = async (
+    postId: string,
+    text: string,
+    {viewerIds}: Readers,
+  ): Promise<void> => {
+    try {
+      const audience = await audienceOf(db, postId, JSON.parse(text), [
+        ...viewerIds.values(),
+      ]);
+      for (const [socket, viewerId] of viewerIds) {
+        if (audience.has(viewerId)) {
+          send(socket, text);
+        }
+      }
+    } catch (error) {
+      log.error(loggable(error), 'an event was not delivered');
+      viewerIds.forEach((_viewerId, socket) => socket.terminate());
+    }
+  };
+
   await listen(
     liveChannel,
     payload => {
-      const text = payload.slice(idLength);
-      readers
-        .get(payload.slice(0, idLength))
-        ?.forEach(socket => send(socket, text));
+      const postId = payload.slice(0, idLength);
+      const ofPost = readers.get(postId);
+      ofPost?.deliveries(() =>
+        deliver(postId, payload.slice(idLength), ofPost),
+      );
     },
     // Events were missed while the database was away, so every reader refetches.
     () => clients.forEach(socket => send(socket, signal('ready'))),
@@ -78,13 +110,16 @@ export const serveLive = async (
     livePath,
     {
       websocket: true,
-      preHandler: async ({params, ws, ip, socket}) => {
+      preHandler: async request => {
+        const {params, ws, ip, socket} = request;
         parseInput('params', postRoutes.post.params, params);
         if (ws) {
           // Before any wait, so that sockets that arrive together are all counted.
           finished(socket, takeSocket(normalizeIP(ip)));
         }
-        if ((await db.$count(posts, isShown(params.id))) === 0) {
+        const viewerId = await socketViewer(context, request);
+        viewerOf.set(request, viewerId);
+        if ((await db.$count(posts, isShown(params.id, viewerId))) === 0) {
           throw new Refusal(404, 'postGone');
         }
         if (!ws) {
@@ -92,15 +127,19 @@ export const serveLive = async (
         }
       },
     },
-    (socket, {params}) => {
-      const postId = params.id.toLowerCase();
-      const sockets = readers.get(postId) ?? new Set();
-      readers.set(postId, sockets.add(socket));
+    (socket, request) => {
+      const postId = request.params.id.toLowerCase();
+      const ofPost: Readers = readers.get(postId) ?? {
+        viewerIds: new Map(),
+        deliveries: createQueue(),
+      };
+      ofPost.viewerIds.set(socket, viewerOf.get(request) ?? null);
+      readers.set(postId, ofPost);
       socket.on('pong', () => unanswered.delete(socket));
       socket.on('message', () => socket.terminate());
       socket.on('close', () => {
-        sockets.delete(socket);
-        if (sockets.size === 0) {
+        ofPost.viewerIds.delete(socket);
+        if (ofPost.viewerIds.size === 0) {
           readers.delete(postId);
         }
       });
