@@ -1,9 +1,9 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import {Refusal} from './refusal';
 
 /** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
 const storableText = (text: string): string =>
-  text.replaceAll('\0', '').replace(/\p{Surrogate}/gu, '\ufffd');
+  text.replace(/\0|\p{Surrogate}/gu, char => (char === '\0' ? '' : '\ufffd'));
 
 /** Cleans arrays in place: a batch holds tens of thousands of them. */
 const storable = (value: unknown): unknown => {
@@ -25,22 +25,27 @@ const storable = (value: unknown): unknown => {
   );
 };
 
-/** As in zod's `validate`. Listing every fault of a large body takes seconds. */
-const stopAtFirstFault: z.core.ParseContextInternal<z.core.$ZodIssue> = {
-  abortEarly: true,
-};
-
 /** Parses one part of a request, or refuses it and names the first fault. */
 export const parseInput = (
   part: string,
   schema: z.ZodType | undefined,
   value: unknown,
 ): unknown => {
-  const parsed = schema?.safeParse(storable(value), stopAtFirstFault);
-  const [issue] = parsed?.error?.issues ?? [];
-  if (issue) {
-    const place = [part, ...issue.path].join('.').slice(0, 200);
-    throw new Refusal(400, 'badRequest', `${place}: ${issue.message}`);
+  // As zod's `validate` does. `safeParse` finds and words every fault, which can take seconds.
+  const options = {async: false, abortEarly: true};
+  const parsed = schema?._zod.run(
+    {value: storable(value), issues: []},
+    options,
+  ) as z.core.ParsePayload | undefined;
+  const [first] = parsed?.issues ?? [];
+  if (first) {
+    const {path, message} = z.core.util.finalizeIssue(
+      first,
+      options,
+      z.config(),
+    );
+    const place = [part, ...path].join('.').slice(0, 200);
+    throw new Refusal(400, 'badRequest', `${place}: ${message}`);
   }
-  return parsed?.data;
+  return parsed?.value;
 };

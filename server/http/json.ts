@@ -1,59 +1,81 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import {setImmediate} from 'node:timers/promises';
+import {setTimeout} from 'node:timers/promises';
 import {Refusal} from './refusal';
 import {createQueue} from './queue';
 import {usualMaxBytes} from './limits';
 
 /** The app's largest batch, of 100 dives and 50,000 samples, has 350,000 values and 30,000 fields. */
-const jsonLimits = {nesting: 16, values: 500_000, fields: 50_000};
+const maxValues = 500_000;
+const maxFields = 50_000;
+const maxFieldsPerObject = 1000;
+const maxNesting = 16;
+
+const checkCount = (count: number, most: number, what: string): void => {
+  if (count > most) {
+    throw new Refusal(413, 'tooLarge', `Over ${most} ${what}`);
+  }
+};
 
 /** Parsing costs by the value, not by the byte, so the values are counted first. */
 export const checkJsonSize = (text: string): void => {
-  let [depth, values, fields] = [0, 0, 0];
-  let inString = false;
+  const outerFields: number[] = [];
+  let [values, fields, ownFields] = [0, 0, 0];
   for (let at = 0; at < text.length; at++) {
-    const char = text[at];
-    if (inString) {
-      at += char === '\\' ? 1 : 0;
-      inString = char !== '"';
-    } else if (char === '"') {
-      inString = true;
-    } else if (char === ']' || char === '}') {
-      depth--;
-    } else if (char === ':' && ++fields > jsonLimits.fields) {
-      throw new Refusal(413, 'tooLarge', `Over ${jsonLimits.fields} fields`);
-    } else if (char === '[' || char === '{' || char === ',') {
-      if (char !== ',' && ++depth > jsonLimits.nesting) {
-        throw new Refusal(
-          400,
-          'badRequest',
-          `Nested over ${jsonLimits.nesting} deep`,
-        );
-      }
-      if (++values > jsonLimits.values) {
-        throw new Refusal(413, 'tooLarge', `Over ${jsonLimits.values} values`);
-      }
+    switch (text[at]) {
+      case '"':
+        for (at++; at < text.length && text[at] !== '"'; at++) {
+          at += text[at] === '\\' ? 1 : 0;
+        }
+        break;
+      case '[':
+      case '{':
+        if (outerFields.push(ownFields) > maxNesting) {
+          throw new Refusal(
+            400,
+            'badRequest',
+            `Nested over ${maxNesting} deep`,
+          );
+        }
+        ownFields = 0;
+        checkCount(++values, maxValues, 'values');
+        break;
+      case ']':
+      case '}':
+        ownFields = outerFields.pop() ?? 0;
+        break;
+      case ',':
+        checkCount(++values, maxValues, 'values');
+        break;
+      case ':':
+        checkCount(++fields, maxFields, 'fields');
+        checkCount(++ownFields, maxFieldsPerObject, 'fields in one object');
     }
   }
 };
 
+/** Long enough for a small request to be answered. */
+const pauseMs = 5;
+
+/** Large bodies take turns, with a pause before each is parsed and before it is validated. */
 export const parseJsonBodies = (app: FastifyInstance): void => {
-  const parse = app.getDefaultJsonParser('error', 'error');
+  const defaultParser = app.getDefaultJsonParser('error', 'error');
+  const parse = (request: FastifyRequest, text: string): Promise<unknown> =>
+    new Promise((resolve, reject) => {
+      checkJsonSize(text);
+      defaultParser(request, text, (error, body) =>
+        error ? reject(error) : resolve(body),
+      );
+    });
   const largeBodies = createQueue();
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser(
     'application/json',
     {parseAs: 'string'},
-    async (request: FastifyRequest, text: string) => {
-      if (text.length > usualMaxBytes) {
-        // Other requests are served between one large body and the next.
-        await largeBodies(() => setImmediate());
-      }
-      checkJsonSize(text);
-      return new Promise((resolve, reject) =>
-        parse(request, text, (error, body) =>
-          error ? reject(error) : resolve(body),
-        ),
-      );
-    },
+    (request: FastifyRequest, text: string) =>
+      text.length <= usualMaxBytes
+        ? parse(request, text)
+        : largeBodies(async () => {
+            await setTimeout(pauseMs);
+            return setTimeout(pauseMs, await parse(request, text));
+          }),
   );
 };
