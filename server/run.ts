@@ -5,6 +5,7 @@ import {openDatabase} from './database';
 import {runHousekeeping} from './housekeeping';
 import {loggable} from './http/refusal';
 import {localUrl} from './http/web';
+import {syncPhotoFolders} from './media/files';
 import type {Settings} from './settings';
 import {makeFolder} from './storage/disk';
 
@@ -42,6 +43,7 @@ const start = async (
   );
   const {app, context} = await buildServer({settings, database, variant});
   report = error => app.log.error(loggable(error), 'background work failed');
+  await syncPhotoFolders(context);
   await app.listen({host: settings.HOST, port: settings.PORT});
 
   let chores = Promise.resolve();

@@ -1,6 +1,6 @@
 import {and, eq, inArray, isNull} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
-import {readFile, rename, rm, stat, writeFile} from 'node:fs/promises';
+import {open, readFile, readdir, rename, rm, stat} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import type {Context} from '../context';
 import {makeFolder, syncPath} from '../storage/disk';
@@ -8,13 +8,28 @@ import {media} from './schema';
 
 const batchSize = 500;
 
-const pathOf = ({settings}: Context, key: string): string =>
-  join(settings.DATA_DIR, 'photos', key.slice(0, 2), `${key}.jpg`);
+const photosFolder = ({settings}: Context): string =>
+  join(settings.DATA_DIR, 'photos');
+
+const pathOf = (context: Context, key: string): string =>
+  join(photosFolder(context), key.slice(0, 2), `${key}.jpg`);
 
 const ignoreMissing = (error: NodeJS.ErrnoException): undefined => {
   if (error.code !== 'ENOENT') {
     throw error;
   }
+};
+
+/** For folders that a format 1 server wrote to, and never synced. */
+export const syncPhotoFolders = async (context: Context): Promise<void> => {
+  const root = photosFolder(context);
+  await makeFolder(root);
+  for (const name of await readdir(root)) {
+    if (/^[\da-f]{2}$/.test(name)) {
+      await syncPath(join(root, name));
+    }
+  }
+  await syncPath(root);
 };
 
 /** Whole and on the disk, or not there at all. */
@@ -27,7 +42,11 @@ export const writePhoto = async (
   const draft = `${path}.${randomUUID()}.part`;
   await makeFolder(dirname(path));
   try {
-    await writeFile(draft, jpeg, {flush: true});
+    const file = await open(draft, 'wx');
+    await file
+      .writeFile(jpeg)
+      .then(() => file.sync())
+      .finally(() => file.close());
     await rename(draft, path);
     await syncPath(dirname(path));
   } finally {
