@@ -1,6 +1,9 @@
 // West of Greenwich, with summer time, so that a date taken as UTC shows up.
 process.env.TZ ??= 'America/Los_Angeles';
 
+const template = require.resolve('./__tests__/server/support/databaseTemplate');
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --require ${JSON.stringify(template)}`;
+
 /** SWC is many times quicker than Babel. */
 const swc = (parser, options) => [
   '@swc/jest',
@@ -53,7 +56,7 @@ const phoneProject = platform => ({
 module.exports = {
   testTimeout: 60_000,
   // Jest's default is one worker on two cores.
-  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  maxWorkers: Math.min(8, require('node:os').availableParallelism()),
   projects: [
     {
       displayName: 'node',

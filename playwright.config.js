@@ -1,13 +1,19 @@
 const {defineConfig} = require('@playwright/test');
+const {availableParallelism} = require('node:os');
 const {launchOptions} = require('./e2e/support/chromium');
 const {makerToken} = require('./e2e/support/maker');
 
 const port = Number(process.env.E2E_PORT ?? 4310);
 
+const chromium = launchOptions();
+// A page lives for seconds, too short for V8's optimising compilers to pay off.
+chromium.args.push('--js-flags=--max-opt=1');
+
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  // A test waits about a third of its time.
+  workers: Math.min(8, availableParallelism() + 1),
   // A test that passes only the second time is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
@@ -19,10 +25,13 @@ module.exports = defineConfig({
     locale: 'en-GB',
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
-    launchOptions: launchOptions(),
+    launchOptions: chromium,
   },
   webServer: {
-    command: 'npm run demo',
+    // `npm test` has built the app already.
+    command: process.env.PREBUILT
+      ? 'node bin/dive-logging.js demo'
+      : 'npm run demo',
     // Playwright empties test-results before each run.
     env: {
       PORT: String(port),

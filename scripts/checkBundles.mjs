@@ -1,10 +1,13 @@
 // Builds both release bundles as Xcode and Gradle would, and checks what is in them.
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, statSync} from 'node:fs';
-import {relative} from 'node:path';
+import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {relative, resolve} from 'node:path';
 
 const folder = '.cache/bundles';
+const transforms = resolve(folder, 'transforms');
+/** The optimiser takes most of hermesc's time, and reports no error of its own. */
+const quick = process.argv.includes('--quick');
 const hermesc = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -16,14 +19,23 @@ const hermesc = {
 const notForPhones = /^(web|server|__tests__|e2e|benchmarks)\/|\.web\.tsx?$/;
 
 const run = (program, options) =>
-  execFileSync(program, options, {stdio: ['ignore', 'ignore', 'inherit']});
+  execFileSync(program, options, {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {...process.env, SHARED_TRANSFORMS: transforms},
+  });
 
-mkdirSync(folder, {recursive: true});
+rmSync(folder, {recursive: true, force: true});
+mkdirSync(transforms, {recursive: true});
 for (const platform of ['ios', 'android']) {
   const bundle = `${folder}/${platform}.js`;
   run(process.execPath, [
+    // Babel spends less time collecting garbage in a larger young heap.
+    '--max-semi-space-size=64',
     'node_modules/react-native/cli.js',
     'bundle',
+    '--config=scripts/metro/config.js',
+    // Each further worker warms up its own Babel, and other stages need the cores.
+    ...(quick ? ['--max-workers=1'] : []),
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
@@ -54,7 +66,7 @@ for (const platform of ['ios', 'android']) {
     const bytecode = `${folder}/${platform}.hbc`;
     run(`node_modules/hermes-compiler/hermesc/${hermesc}`, [
       '-emit-binary',
-      '-O',
+      quick ? '-O0' : '-O',
       '-w',
       '-out',
       bytecode,

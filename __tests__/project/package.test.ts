@@ -35,10 +35,15 @@ beforeAll(() => {
     join(source, 'package.json'),
     JSON.stringify({...manifest, scripts: {}}),
   );
-  execFileSync(process.execPath, ['scripts/build.mjs', join(source, 'dist')], {
-    cwd: root,
-    env: {...process.env, NODE_ENV: 'production'},
-  });
+  const dist = join(source, 'dist');
+  if (process.env.PREBUILT) {
+    fs.cpSync(join(root, 'dist'), dist, {recursive: true});
+  } else {
+    execFileSync(process.execPath, ['scripts/build.mjs', dist], {
+      cwd: root,
+      env: {...process.env, NODE_ENV: 'production'},
+    });
+  }
   [packed] = JSON.parse(
     execFileSync('npm', ['pack', '--json', source], {cwd: folder}),
   );
@@ -67,7 +72,9 @@ test('it depends on exactly what its commands load', () => {
 });
 
 test('demo serves the app and lets anyone in', async () => {
-  const demo = await launch([command, 'demo'], {cwd: folder});
+  // It makes its own database, with no template.
+  const env = {NODE_OPTIONS: ''};
+  const demo = await launch([command, 'demo'], {cwd: folder, env});
   try {
     const page = await (await fetch(demo.url)).text();
     const script = await fetch(

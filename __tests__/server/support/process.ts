@@ -12,7 +12,12 @@ export const spawnServer = (entry, env, nodeOptions = []) => {
     [...nodeOptions, '--import', 'tsx', entry],
     {
       cwd: root,
-      env: {PATH: process.env.PATH, PORT: '0', ...env},
+      env: {
+        PATH: process.env.PATH,
+        NODE_OPTIONS: process.env.NODE_OPTIONS,
+        PORT: '0',
+        ...env,
+      },
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     },
   );
