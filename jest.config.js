@@ -34,6 +34,9 @@ const flow = {
   enums: true,
 };
 
+/** Reading a global is slow in Jest's sandbox, and these are read most. */
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Number', 'Object'];
+
 /** The phone's tests run twice, each time with that system's source files. */
 const phoneProject = platform => ({
   displayName: platform,
@@ -41,6 +44,7 @@ const phoneProject = platform => ({
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   testMatch: ['<rootDir>/__tests__/phone/**/*.test.ts?(x)'],
   resolver: '<rootDir>/__tests__/support/phone/resolver.js',
+  sandboxInjectedGlobals,
   setupFiles: ['<rootDir>/__tests__/support/phone/setup.ts'],
   transform: {
     '/node_modules/.*\\.tsx?$': swc(typeScript, asMetro),
@@ -61,6 +65,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      sandboxInjectedGlobals,
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/phone/'],
       transform: {
