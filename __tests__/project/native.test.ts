@@ -12,12 +12,13 @@ import {languages} from '../../models';
 const root = join(__dirname, '../..');
 const read = path => fs.readFileSync(join(root, path), 'utf8');
 const readPlist = name => plist.parse(read(`ios/DiveLogging/${name}`));
-const readXml = path =>
+const parseXml = text =>
   new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '',
     removeNSPrefix: true,
-  }).parse(read(`android/app/src/main/${path}`), true);
+  }).parse(text, true);
+const readXml = path => parseXml(read(`android/app/src/main/${path}`));
 
 const firebase = [
   '@react-native-firebase/app',
@@ -137,6 +138,8 @@ describe('a copy of the project, with no publisher’s files', () => {
       /AsyncStorage/,
       /rnscreens/,
       /rnsvg/,
+      /Clipboard/i,
+      /KeepAwake/,
     ]) {
       expect(files).toMatch(spec);
     }
@@ -167,11 +170,12 @@ describe('iOS', () => {
     key.endsWith('UsageDescription'),
   );
 
-  test('explains Bluetooth and photos in each of the seven languages', () => {
+  test('explains Bluetooth, photos and the camera in each of the seven languages', () => {
     expect(prompts).toEqual(
       expect.arrayContaining([
         'NSBluetoothAlwaysUsageDescription',
         'NSBluetoothPeripheralUsageDescription',
+        'NSCameraUsageDescription',
         'NSPhotoLibraryUsageDescription',
       ]),
     );
@@ -197,6 +201,29 @@ describe('iOS', () => {
     });
     expect(read('ios/Podfile')).toContain("attributes['PASSKEY_DOMAIN']");
     expect(read('ios/Podfile')).toContain("setup_permissions(['Bluetooth'])");
+  });
+
+  test('raises every pod target to the least iOS, and builds React from source for Firebase', () => {
+    const podfile = read('ios/Podfile');
+    expect(podfile).toMatch(
+      /react_native_post_install[^]*pods_project\.targets[^]*TARGET'\] = min_ios_version_supported/,
+    );
+    const [withFirebase] = podfile.match(/^if .*GoogleService-Info[^]*?^end/m);
+    expect(withFirebase).toContain("ENV['RCT_USE_PREBUILT_RNCORE'] = '0'");
+  });
+
+  test('opens divelogging: links, whether the app is running or not', () => {
+    expect(info.CFBundleURLTypes).toMatchObject([
+      {CFBundleURLSchemes: ['divelogging']},
+    ]);
+    // With scenes, iOS hands a link to the scene's delegate and never to the app's.
+    const [scene] = read('ios/DiveLogging/AppDelegate.swift').match(
+      /^class SceneDelegate[^]*?^}/m,
+    );
+    expect(scene).toMatch(
+      /connectionOptions\.urlContexts[^]*launchOptions\[\.url\] =[^]*launchOptions: launchOptions/,
+    );
+    expect(scene).toMatch(/openURLContexts[^]*RCTLinkingManager\.application/);
   });
 
   test('has a project whose files exist and reach the app', () => {
@@ -250,6 +277,67 @@ describe('Android', () => {
       'ACCESS_FINE_LOCATION 30',
       'WRITE_EXTERNAL_STORAGE remove',
     ]);
+  });
+
+  test('merged with its libraries’ manifests, declares each permission once, as Google Play demands', () => {
+    const permissionsOf = source =>
+      ['uses-permission', 'uses-permission-sdk-23'].flatMap(tag =>
+        [source[tag] ?? []].flat().map(entry => ({...entry, tag})),
+      );
+    const libraries = [...nativeLibraries, ...firebase]
+      .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter(path => fs.existsSync(join(root, path)))
+      .map(path => parseXml(read(path)).manifest);
+    // Gradle fetches this one, so its entries are written out, for this version.
+    expect(
+      read('node_modules/react-native-ble-plx/android/build.gradle'),
+    ).toContain('rxandroidble:1.17.2');
+    const rxAndroidBle = {
+      'uses-permission-sdk-23': [
+        {name: 'android.permission.ACCESS_COARSE_LOCATION'},
+        {name: 'android.permission.ACCESS_FINE_LOCATION'},
+      ],
+    };
+
+    // The merger matches entries by tag and name, and the app's own come last and win.
+    const merged = new Map(
+      [...libraries, rxAndroidBle, manifest]
+        .flatMap(permissionsOf)
+        .map(entry => [`${entry.tag} ${entry.name}`, entry]),
+    );
+    const declared = [...merged.values()]
+      .filter(({node}) => node !== 'remove')
+      .map(({name, maxSdkVersion = ''}) =>
+        `${name.split('.').pop()} ${maxSdkVersion}`.trim(),
+      );
+    expect(declared.sort()).toEqual([
+      'ACCESS_COARSE_LOCATION 30',
+      'ACCESS_FINE_LOCATION 30',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'BLUETOOTH 30',
+      'BLUETOOTH_ADMIN 30',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
+      'INTERNET',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ]);
+  });
+
+  test('opens divelogging: links in the one running app', () => {
+    expect(application.activity).toMatchObject({
+      launchMode: 'singleTask',
+      exported: 'true',
+    });
+    expect(application.activity['intent-filter']).toContainEqual({
+      action: {name: 'android.intent.action.VIEW'},
+      category: [
+        {name: 'android.intent.category.DEFAULT'},
+        {name: 'android.intent.category.BROWSABLE'},
+      ],
+      data: {scheme: 'divelogging'},
+    });
   });
 
   test('offers the seven languages', () => {
