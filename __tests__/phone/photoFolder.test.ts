@@ -1,3 +1,4 @@
+import {NativeModules} from 'react-native';
 import {openPhotos} from '../../services/photos';
 import {phone} from '../support/phone/natives';
 
@@ -53,6 +54,38 @@ test('closing the picker adds nothing; a refusal and a full phone say why', asyn
   await expect(photos.pick(1)).rejects.toThrow('photoPermission');
   Object.assign(files, {chosen: [reef], full: true});
   await expect(photos.pick(1)).rejects.toThrow('storeFailed');
+  expect(kept()).toEqual([]);
+});
+
+test('copies that a kill left behind go with the next pick or with the account, and no other file does', async () => {
+  const others = ['/caches/http-cache', '/tmp/upload.tmp'];
+  others.forEach(path => files.disk.set(path, {content: 'not a photo'}));
+  for (const next of [() => photos.pick(1), photos.clear]) {
+    files.chosen = [reef];
+    NativeModules.ImagePicker.launchImageLibrary({}, () => {});
+    expect(kept()).toContain(reef);
+    files.chosen = [];
+    await next();
+    expect([...files.disk.keys()]).toEqual(others);
+  }
+});
+
+test('a pick that ends takes nothing from another pick or from a download', async () => {
+  files.chosen = [reef, reef, reef];
+  const [, {keys}] = await Promise.all([photos.pick(1), photos.pick(3)]);
+  expect(keys).toHaveLength(3);
+
+  const {ReactNativeFs} = NativeModules;
+  const {mkdir} = ReactNativeFs;
+  files.chosen = [];
+  jest
+    .spyOn(ReactNativeFs, 'mkdir')
+    .mockImplementationOnce(async (...folder) => {
+      await photos.pick(1);
+      return mkdir(...folder);
+    });
+  await photos.write(keys[0], Uint8Array.of(255, 216, 255));
+  expect(kept()).toContain('/9j/');
 });
 
 test('each account writes, lists, removes and clears only its own', async () => {

@@ -47,15 +47,40 @@ const removePath = async (path: string): Promise<void> => {
   }
 };
 
+/** The picker's files on Android and on iOS, and the resizer's on Android. */
+const temporaryPhoto = /^(rn_image_picker_lib_temp_.*|[\da-f-]{36}\.\w+)$/i;
+let picksInProgress = 0;
+
+/**
+ * The picker's full-size copies still hold their GPS position. It doesn't name
+ * them all: Android makes two of each photo, and an error or a kill leaves more.
+ */
+const removeTemporaryPhotos = async (): Promise<void> => {
+  const entries = await files
+    .readDir(files.TemporaryDirectoryPath)
+    .catch(() => []);
+  if (picksInProgress === 0) {
+    await Promise.allSettled(
+      entries
+        .filter(({name}) => temporaryPhoto.test(name))
+        .map(({path}) => files.unlink(path)),
+    );
+  }
+};
+
 /** Only keys are stored elsewhere: iOS moves the app's folder on each update. */
 export const openPhotos = (ownerId: string): PhotoFolder => {
   const folder = `${files.DocumentDirectoryPath}/photos/${ownerId}`;
   const pathOf = (key: string): string => `${folder}/${key}.jpg`;
 
   const moveIn = async (key: string, from: string): Promise<void> => {
-    await files.mkdir(folder, {NSURLIsExcludedFromBackupKey: true});
-    await removePath(pathOf(key));
-    await files.moveFile(from, pathOf(key));
+    try {
+      await files.mkdir(folder, {NSURLIsExcludedFromBackupKey: true});
+      await removePath(pathOf(key));
+      await files.moveFile(from, pathOf(key));
+    } finally {
+      await removePath(from);
+    }
   };
 
   const uri = async (key: string): Promise<string | null> =>
@@ -64,12 +89,12 @@ export const openPhotos = (ownerId: string): PhotoFolder => {
   return {
     uri,
     pick: async limit => {
-      const chosen = await choose(limit);
+      picksInProgress += 1;
       try {
-        return await storeChosen(chosen, limit, resize, moveIn);
+        return await storeChosen(await choose(limit), limit, resize, moveIn);
       } finally {
-        // The picker's full-size copies, which still hold their GPS position.
-        await Promise.allSettled(chosen.map(copy => files.unlink(copy)));
+        picksInProgress -= 1;
+        await removeTemporaryPhotos();
       }
     },
     formPart: async key => {
@@ -80,7 +105,7 @@ export const openPhotos = (ownerId: string): PhotoFolder => {
     },
     write: (key, jpeg) => {
       // By way of the cache, so that a kill never leaves half a photo.
-      const draft = `${files.CachesDirectoryPath}/${key}.jpg`;
+      const draft = `${files.CachesDirectoryPath}/draft-${key}.jpg`;
       return files
         .writeFile(draft, fromByteArray(jpeg), 'base64')
         .then(() => moveIn(key, draft))
@@ -93,6 +118,9 @@ export const openPhotos = (ownerId: string): PhotoFolder => {
     remove: async keys => {
       await Promise.all(keys.map(pathOf).map(removePath)).catch(asStoreFailure);
     },
-    clear: () => removePath(folder).catch(asStoreFailure),
+    clear: async () => {
+      await removeTemporaryPhotos();
+      await removePath(folder).catch(asStoreFailure);
+    },
   };
 };

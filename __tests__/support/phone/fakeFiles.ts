@@ -1,6 +1,8 @@
 // The native modules of the file, photo picker and resizer libraries, on one disk in memory.
+import {randomUUID} from 'node:crypto';
 
-export const createFakeFiles = () => {
+export const createFakeFiles = os => {
+  const temporary = os === 'ios' ? '/tmp' : '/caches';
   const files = {
     /** By path: {content, mtimeMs}. */
     disk: new Map(),
@@ -12,7 +14,6 @@ export const createFakeFiles = () => {
     pickerOptions: null,
   };
   const {disk, folders} = files;
-  let serial = 0;
 
   const put = (path, content) => {
     if (files.full && path.startsWith('/documents')) {
@@ -22,7 +23,8 @@ export const createFakeFiles = () => {
   };
   const inside = folder =>
     [...disk.keys()].filter(path => path.startsWith(`${folder}/`));
-  const exists = path => disk.has(path) || folders.has(path);
+  const exists = path =>
+    disk.has(path) || folders.has(path) || path === temporary;
   const demand = path => {
     if (!exists(path)) {
       throw new Error(`ENOENT: ${path}`);
@@ -33,6 +35,7 @@ export const createFakeFiles = () => {
     getConstants: () => ({
       DocumentDirectoryPath: '/documents',
       CachesDirectoryPath: '/caches',
+      TemporaryDirectoryPath: temporary,
     }),
     addListener: () => {},
     removeListeners: () => {},
@@ -64,6 +67,15 @@ export const createFakeFiles = () => {
     },
   };
 
+  const copyPicked = photo => {
+    const name =
+      os === 'ios'
+        ? randomUUID().toUpperCase()
+        : `rn_image_picker_lib_temp_${randomUUID()}`;
+    put(`${temporary}/${name}.jpg`, photo);
+    return {uri: `file://${temporary}/${name}.jpg`};
+  };
+
   const ImagePicker = {
     launchImageLibrary: (options, answer) => {
       files.pickerOptions = options;
@@ -71,9 +83,11 @@ export const createFakeFiles = () => {
         return answer(files.chosen);
       }
       const assets = files.chosen.map(photo => {
-        const path = `/caches/picked-${serial++}.jpg`;
-        put(path, photo);
-        return {uri: `file://${path}`};
+        if (os === 'android') {
+          // Utils.getOriginalFilePath makes a copy that it tells nobody of.
+          copyPicked(photo);
+        }
+        return copyPicked(photo);
       });
       answer(assets.length > 0 ? {assets} : {didCancel: true});
     },
@@ -94,7 +108,7 @@ export const createFakeFiles = () => {
         maxHeight / height,
         onlyScaleDown ? 1 : Infinity,
       );
-      const path = `/caches/resized-${serial++}.jpg`;
+      const path = `/caches/${randomUUID()}.${format}`;
       put(path, {
         format,
         width: Math.round(width * scale),

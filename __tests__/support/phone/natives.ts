@@ -10,7 +10,7 @@ import {
 import {createFakeFiles} from './fakeFiles';
 
 const emitter = {addListener: () => {}, removeListeners: () => {}};
-const disk = createFakeFiles();
+const disk = createFakeFiles(Platform.OS);
 
 /** What the phone holds. It outlives the apps that a test file starts. */
 export const phone = {
