@@ -10,19 +10,25 @@ import {
 import {Failure, type Connection, type ConnectionListener} from '../../models';
 import {gatt, splitIntoChunks, wantedMtu} from '../../protocol/gatt';
 import {newId} from '../../protocol/ids';
-import {callLimitMs, hasCode, inTime, quietly, toFailure} from './nativeCall';
+import {
+  callLimitMs,
+  hasCode,
+  withTimeout,
+  ignoreFailure,
+  toFailure,
+} from './nativeCall';
 
 const connectLimitMs = 8000;
 /** Discovery is many round trips, on an interval that is still slow. */
 const discoveryLimitMs = 15_000;
 /** What every link carries, whatever the system reports. */
-const leastMtu = 23;
+const minMtu = 23;
 
 /** One connection to one computer, from the first call to the last. */
 export class GattConnection implements Connection {
   /** Set once closing begins. It resolves when the address is free again. */
   closed: Promise<void> | null = null;
-  private mtu = leastMtu;
+  private mtu = minMtu;
   private readonly subscriptions: Subscription[] = [];
   private readonly sending = new Mutex();
   /** Ends the call in flight, which the library may never answer. */
@@ -36,7 +42,7 @@ export class GattConnection implements Connection {
 
   async open(listener: ConnectionListener): Promise<void> {
     try {
-      await this.reach();
+      await this.connect();
     } catch (error) {
       await this.close();
       throw toFailure(error, 'notFound');
@@ -75,7 +81,7 @@ export class GattConnection implements Connection {
     if (!this.closed) {
       this.interrupt();
       this.subscriptions.forEach(subscription => subscription.remove());
-      this.closed = quietly(
+      this.closed = ignoreFailure(
         this.manager.cancelDeviceConnection(this.address),
       ).then(this.onClosed);
     }
@@ -83,9 +89,9 @@ export class GattConnection implements Connection {
   };
 
   /** Android often fails a first attempt at once (GATT status 133) and passes the next. */
-  private reach(): Promise<unknown> {
+  private connect(): Promise<unknown> {
     const attempt = () =>
-      inTime(
+      withTimeout(
         this.manager.connectToDevice(this.address, {timeout: connectLimitMs}),
         'notFound',
         connectLimitMs + callLimitMs,
@@ -103,12 +109,12 @@ export class GattConnection implements Connection {
 
   private async prepare({onChunk, onLost}: ConnectionListener): Promise<void> {
     const {manager, address} = this;
-    let handedOver = false;
+    let opened = false;
     // One fault can be reported several times, and so is our own closing.
     const lose = (): void => {
       if (!this.closed) {
         this.close();
-        if (handedOver) {
+        if (opened) {
           onLost();
         }
       }
@@ -134,7 +140,7 @@ export class GattConnection implements Connection {
       discoveryLimitMs,
     );
     this.requireOpen();
-    this.mtu = Math.max(mtu, leastMtu);
+    this.mtu = Math.max(mtu, minMtu);
     this.subscriptions.push(
       manager.monitorCharacteristicForDevice(
         address,
@@ -149,7 +155,7 @@ export class GattConnection implements Connection {
         },
       ),
     );
-    handedOver = true;
+    opened = true;
   }
 
   private requireOpen(): void {
@@ -170,9 +176,9 @@ export class GattConnection implements Connection {
       call(transactionId).then(resolve, reject);
     });
     try {
-      return await inTime(answer, 'silent', limitMs);
+      return await withTimeout(answer, 'silent', limitMs);
     } catch (error) {
-      quietly(this.manager.cancelTransaction(transactionId));
+      ignoreFailure(this.manager.cancelTransaction(transactionId));
       throw error;
     }
   }

@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import {Failure, type DeviceLink} from '../../models';
 import {GattConnection} from './connection';
 import {openRadio} from './radio';
@@ -33,7 +37,7 @@ export const createBluetoothLink = (): DeviceLink => {
             onFound: advert => !signal.aborted && onFound(advert),
             onFailed: reject,
           });
-          // What the scan had seen already may have been all that was wanted.
+          // Joining reports the computers seen so far, and the caller may stop at one.
           if (signal.aborted) {
             leave();
           } else {
@@ -50,10 +54,15 @@ export const createBluetoothLink = (): DeviceLink => {
       if (connections.has(address)) {
         throw new Failure('busy');
       }
-      const connection = new GattConnection(radio.manager, address, () =>
-        connections.delete(address),
-      );
+      const connection = new GattConnection(radio.manager, address, () => {
+        connections.delete(address);
+        if (connections.size === 0) {
+          deactivateKeepAwake();
+        }
+      });
       connections.set(address, connection);
+      // Auto-lock would suspend the app, and end a long import.
+      activateKeepAwake();
       await connection.open(listener);
       return connection;
     },

@@ -24,7 +24,7 @@ export const toFailure = (error: unknown, otherwise: FailureCode): Failure =>
         error,
       );
 
-export const inTime = <Value>(
+export const withTimeout = <Value>(
   call: Promise<Value>,
   failure: FailureCode = 'silent',
   limitMs = callLimitMs,
@@ -34,9 +34,9 @@ export const inTime = <Value>(
     call.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
-/** For tidying up, which fails when there is nothing left to tidy. */
-export const quietly = (call: Promise<unknown>): Promise<void> =>
-  inTime(call).then(
+/** For clean-up calls, which fail when there is nothing left to close. */
+export const ignoreFailure = (call: Promise<unknown>): Promise<void> =>
+  withTimeout(call).then(
     () => {},
     () => {},
   );

@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import {BleManager, State} from 'react-native-ble-plx';
 import {Failure, radioFailures, type RadioState} from '../../models';
-import {quietly, toFailure} from './nativeCall';
+import {ignoreFailure, toFailure} from './nativeCall';
 import {askPermission, isPermitted} from './permission';
 
 type Watcher = (state: RadioState) => void;
@@ -31,27 +31,27 @@ export const openRadio = (): Radio => {
   let refused = false;
   let asking: Promise<boolean> | null = null;
 
-  const present = (): RadioState =>
+  const current = (): RadioState =>
     refused && adapter !== 'unsupported' ? 'denied' : adapter;
 
   const change = (apply: () => void): void => {
-    const before = present();
+    const before = current();
     apply();
-    if (present() !== before) {
-      [...watchers].forEach(watcher => watcher(present()));
+    if (current() !== before) {
+      [...watchers].forEach(watcher => watcher(current()));
     }
   };
 
   const watch = (watcher: Watcher): (() => void) => {
     watchers.add(watcher);
-    watcher(present());
+    watcher(current());
     return () => watchers.delete(watcher);
   };
 
   /** A new manager takes a moment to learn the state. */
-  const known = async (): Promise<void> => {
+  const stateKnown = async (): Promise<void> => {
     let stop = (): void => {};
-    await quietly(
+    await ignoreFailure(
       new Promise(resolve => {
         stop = watch(state => state !== 'unknown' && resolve(state));
       }),
@@ -67,7 +67,7 @@ export const openRadio = (): Radio => {
   // The diver may come back from the system settings having allowed it.
   AppState.addEventListener('change', state => {
     if (state === 'active' && refused) {
-      quietly(
+      ignoreFailure(
         isPermitted().then(yes => yes && change(() => (refused = false))),
       );
     }
@@ -83,8 +83,8 @@ export const openRadio = (): Radio => {
         throw toFailure(error, 'permissionDenied');
       });
       change(() => (refused = !permitted));
-      await known();
-      const failure = radioFailures[present()];
+      await stateKnown();
+      const failure = radioFailures[current()];
       if (failure) {
         throw new Failure(failure);
       }

@@ -6,7 +6,7 @@ import {
 } from 'react-native-ble-plx';
 import type {Advert, Failure} from '../../models';
 import {gatt} from '../../protocol/gatt';
-import {hasCode, inTime, quietly, toFailure} from './nativeCall';
+import {hasCode, withTimeout, ignoreFailure, toFailure} from './nativeCall';
 
 export type ScanListener = {
   onFound: (advert: Advert) => void;
@@ -15,24 +15,29 @@ export type ScanListener = {
 
 /** Android refuses a sixth scan within 30 seconds, so the retries outlast that. */
 const retryAfterMs = 2000;
-const mostRetries = 16;
+const maxRetries = 16;
 
-/** The library has one scan, which all seekers share. Joining returns the way to leave. */
+/** The library has one scan, which all listeners share. Adding one returns the function that removes it. */
 export const createScanner = (
   manager: BleManager,
-): ((seeker: ScanListener) => () => void) => {
-  const seekers = new Set<ScanListener>();
+): ((listener: ScanListener) => () => void) => {
+  const listeners = new Set<ScanListener>();
   const seen = new Map<string, Advert>();
   let retry: ReturnType<typeof setTimeout> | undefined;
   let round = 0;
 
-  const hear = ({id: address, localName, name: cachedName}: Device): void => {
+  const onDevice = ({
+    id: address,
+    localName,
+    name: cachedName,
+  }: Device): void => {
     // iOS caches `name`, so it can be out of date.
     const name = localName ?? seen.get(address)?.name ?? cachedName;
     if (name && seen.get(address)?.name !== name) {
       seen.set(address, {address, name});
-      [...seekers].forEach(
-        seeker => seekers.has(seeker) && seeker.onFound({address, name}),
+      [...listeners].forEach(
+        listener =>
+          listeners.has(listener) && listener.onFound({address, name}),
       );
     }
   };
@@ -41,50 +46,52 @@ export const createScanner = (
     round += 1;
     clearTimeout(retry);
     seen.clear();
-    quietly(manager.stopDeviceScan());
+    ignoreFailure(manager.stopDeviceScan());
   };
 
   const start = (retries: number): void => {
-    const mine = round;
+    const startedIn = round;
     const fail = (error: unknown): void => {
-      if (round !== mine) {
+      if (round !== startedIn) {
         return;
       }
       stop();
-      const passing = hasCode(
+      const temporary = hasCode(
         error,
         BleErrorCode.ScanStartFailed,
         BleErrorCode.BluetoothInUnknownState,
         BleErrorCode.BluetoothResetting,
       );
-      if (passing && retries < mostRetries) {
+      if (temporary && retries < maxRetries) {
         retry = setTimeout(() => start(retries + 1), retryAfterMs);
       } else {
-        const failed = [...seekers];
-        seekers.clear();
-        failed.forEach(seeker => seeker.onFailed(toFailure(error, 'notFound')));
+        const failed = [...listeners];
+        listeners.clear();
+        failed.forEach(listener =>
+          listener.onFailed(toFailure(error, 'notFound')),
+        );
       }
     };
-    inTime(
+    withTimeout(
       manager.startDeviceScan(
         [gatt.service],
         // The name may come only with a later packet of the same computer.
         {scanMode: ScanMode.LowLatency, allowDuplicates: true},
-        (error, device) => (device ? hear(device) : fail(error)),
+        (error, device) => (device ? onDevice(device) : fail(error)),
       ),
       'notFound',
     ).catch(fail);
   };
 
-  return seeker => {
-    seekers.add(seeker);
-    if (seekers.size === 1) {
+  return listener => {
+    listeners.add(listener);
+    if (listeners.size === 1) {
       start(0);
     } else {
-      seen.forEach(advert => seeker.onFound(advert));
+      seen.forEach(advert => listener.onFound(advert));
     }
     return () => {
-      if (seekers.delete(seeker) && seekers.size === 0) {
+      if (listeners.delete(listener) && listeners.size === 0) {
         stop();
       }
     };

@@ -10,6 +10,7 @@ import {
   phones,
 } from '../../support/phone/bluetooth';
 import {beginScan, createEar, pass} from '../../support/phone/links';
+import {phone as device} from '../../support/phone/natives';
 
 jest.useFakeTimers();
 
@@ -40,6 +41,19 @@ describe.each(phones)('Bluetooth on $name', phone => {
   test('nothing is asked or started at launch', async () => {
     await pass(5000);
     expect([radio.created, permissions.prompts]).toEqual([false, []]);
+  });
+
+  test('the screen stays on until the last computer is closed or lost', async () => {
+    const hud = new VirtualComputer('hud');
+    ({radio} = fitBluetooth([handset, hud], phone));
+    const first = await finish(link.connect(address, createEar()));
+    expect(device.screenKeptOn).toBe(true);
+    await finish(link.connect(advertOf(hud).address, createEar()));
+    await finish(first.close());
+    expect(device.screenKeptOn).toBe(true);
+    radio.setState('PoweredOff');
+    await pass(100);
+    expect(device.screenKeptOn).toBe(false);
   });
 
   test('one prompt serves everything that waits, however long the diver takes', async () => {

@@ -2,6 +2,7 @@ import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {BleManager} from 'react-native-ble-plx';
 import {bleEvents, createFakeBlePlx} from './fakeBlePlx';
 import {createFakePermissions} from './fakePermissions';
+import {phone as device} from './natives';
 
 /** The phones of the system that this run stands for. */
 export const phones = [
@@ -18,6 +19,7 @@ export const fitBluetooth = (computers, phone = phones.at(-1)) => {
     DeviceEventEmitter.removeAllListeners(event),
   );
   BleManager.sharedInstance = null;
+  device.screenKeptOn = false;
   Object.defineProperty(Platform, 'Version', {
     value: phone.version,
     configurable: true,
@@ -54,5 +56,6 @@ export const leftovers = async radio => {
     ...[...radio.links.keys()].map(address => `a link to ${address}`),
     ...[...radio.transactions.values()].map(({method}) => `a ${method} call`),
     ...(radio.isScanning() ? ['a scan'] : []),
+    ...(device.screenKeptOn ? ['the screen kept on'] : []),
   ];
 };
