@@ -74,7 +74,7 @@ export const withOwnTags = (kind: string, record: AnyRecord): AnyRecord => {
 };
 
 /** A deletion, or a narrower privacy and nothing else. No limit holds these back. */
-export const onlyHides = (change: Revision, stored?: Revision): boolean =>
+const onlyHides = (change: Revision, stored?: Revision): boolean =>
   !change.record ||
   (stored !== undefined &&
     change.basedOn === null &&
