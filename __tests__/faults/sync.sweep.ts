@@ -203,6 +203,9 @@ const runSchedule = async (server, seed, photo) => {
     }
   }
 
+  if (restore) {
+    await restore();
+  }
   for (const index of [0, 1, 2, 0, 1, 2]) {
     const phone = holdPhone(index);
     Object.assign(phone, {offline: false, intercept: (_, pass) => pass()});

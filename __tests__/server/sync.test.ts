@@ -1,5 +1,7 @@
 import {eq} from 'drizzle-orm';
+import fc from 'fast-check';
 import {randomUUID} from 'node:crypto';
+import {diveSchema} from '../../models';
 import {syncRoutes} from '../../protocol/http';
 import {dives} from '../../server/sync/schema';
 import {
@@ -164,4 +166,41 @@ test('an upload without stamps costs a phone only the fields that it changed', a
   expect(await pullAll(user)).toMatchObject([
     {record: {notes: 'Mantas', buddies: ['Buddy']}},
   ]);
+});
+
+test('whatever an upload stamps, the stored dive stays a valid one', async () => {
+  const key = randomUUID();
+  const {id} = await putRecord(user, 'dive', {
+    photoKeys: [key],
+    sampleCount: 3,
+  });
+  const name = fc.constantFrom(
+    ...[
+      'samples',
+      'gases',
+      'metrics',
+      'photoKeys',
+      'id',
+      'constructor',
+      'extra',
+    ],
+    ...[`photo.${key}`, `species.${key}`, 'photo.none', 'x'.repeat(300)],
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.dictionary(name, fc.jsonValue(), {maxKeys: 1}),
+      fc.dictionary(name, fc.maxSafeNat(), {maxKeys: 2}),
+      async (fields, stamps) => {
+        const change = changeOf(user, 'dive', {id});
+        const record = {...change.record, ...fields};
+        const {status} = await user.send('PUT', '/dives', {
+          changes: [{...change, record, stamps, basedOn: null}],
+        });
+        expect([200, 400]).toContain(status);
+        const [version] = await pullAll(user);
+        expect(diveSchema.safeParse(version.record).error).toBeUndefined();
+      },
+    ),
+    {seed: 13, numRuns: 150},
+  );
 });

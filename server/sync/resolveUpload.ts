@@ -43,6 +43,12 @@ const faultOf = (change: Upload): string | null => {
   if (change.record && change.record.id !== change.id) {
     return 'record.id: differs from id';
   }
+  // A dot would pass for a photo's or a setting's field.
+  if (
+    Object.keys(change.record ?? {}).some(name => !/^\w{1,100}$/.test(name))
+  ) {
+    return 'record: a name must be up to 100 letters, digits or underscores';
+  }
   const {samples} = change;
   return samples && samples.length !== sampleCountOf(change)
     ? 'samples: their number differs from sampleCount'
@@ -73,13 +79,11 @@ export const withOwnTags = (kind: string, record: AnyRecord): AnyRecord => {
   return {...record, photoTags: Object.fromEntries(own)};
 };
 
-/** A deletion, or a narrower privacy and nothing else. No limit holds these back. */
-const onlyHides = (change: Revision, stored?: Revision): boolean =>
-  !change.record ||
-  (stored !== undefined &&
-    change.basedOn === null &&
-    equal(Object.keys(change.stamps ?? {}), ['privacy']) &&
-    !(stored.record && isWider(change.record, stored.record)));
+/** A privacy that is no wider, and nothing else. No limit holds that back. */
+const onlyHides = (stored: LiveRevision, change: LiveRevision): boolean =>
+  change.basedOn === null &&
+  equal(Object.keys(change.stamps ?? {}), ['privacy']) &&
+  !isWider(change.record, stored.record);
 
 const checkLimits = (kind: string, merged: Merged): void => {
   if (
@@ -168,10 +172,8 @@ export const resolveUpload = (
     };
   }
 
-  const [held, incoming] = [
-    stored as LiveRevision | undefined,
-    {...change, record},
-  ];
+  const held = stored as LiveRevision | undefined;
+  const incoming = {...change, record};
   const merged = !held
     ? {record, stamps: change.stamps ?? {}}
     : change.stamps
@@ -183,7 +185,7 @@ export const resolveUpload = (
   ) {
     return {outcome: 'superseded', version: held as Revision, changed: false};
   }
-  if (!onlyHides(change, stored)) {
+  if (!held || !onlyHides(held, incoming)) {
     checkLimits(kind, merged);
   }
   const takesSamples = lacksSamples(stored, merged);
