@@ -15,7 +15,7 @@ const [from, to] = [format - 1, format].map(each =>
 );
 
 /** Leaves some edits on the server, and others unsent. */
-const use = async phone => {
+const editRecords = async phone => {
   const {byKind} = phone.app.state().records;
   const [gear] = Object.values(byKind.gear);
   const [profile] = Object.values(byKind.profile);
@@ -60,7 +60,7 @@ const main = async () => {
   }
   const {user} = JSON.parse(databases.app.session);
   const phone = await startPhone(server.address, {user, token}, {disk});
-  await use(phone);
+  await editRecords(phone);
   phone.app.store.stop();
 
   mkdirSync(to);
