@@ -127,7 +127,9 @@ test('a second phone resumes a computer’s log, and sync never writes to the co
   expect(dives.map(dive => dive.deviceDiveIndex)).toEqual([0, 1, 2, 3, 4]);
   expect(requests.filter(({op}) => op !== 'readSettings')).toMatchObject([
     {op: 'listDives', since: -1},
+    {op: 'listDives', since: -1},
     {op: 'listDives', since: 2},
+    {op: 'listDives', since: 1},
   ]);
 });
 
