@@ -92,7 +92,14 @@ module.exports = {
     ],
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'react-native/no-color-literals': 'error',
-
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'JSXOpeningElement[name.name=/^(App)?Text$/] > JSXAttribute[name.name="aria-live"]',
+        message: 'On a phone, Text ignores aria-live. Use LiveText.',
+      },
+    ],
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [

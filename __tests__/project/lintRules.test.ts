@@ -1,11 +1,14 @@
 import {ESLint} from 'eslint';
 
-const brokenRules = async (filePath, source) => {
-  const [{messages}] = await new ESLint().lintText(`import '${source}';\n`, {
-    filePath,
-  });
+const eslint = new ESLint();
+
+const lint = async (filePath, code) => {
+  const [{messages}] = await eslint.lintText(code, {filePath});
   return messages.map(message => message.ruleId);
 };
+
+const brokenRules = (filePath, source) =>
+  lint(filePath, `import '${source}';\n`);
 
 test.each([
   ['models/new.ts', '../diving/input/units'],
@@ -37,3 +40,15 @@ test('the shared rules import nothing from React Native or Node', async () => {
     [],
   );
 }, 60_000);
+
+test.each([
+  ['Text', true],
+  ['AppText', true],
+  ['View', false],
+])('aria-live on %s is refused: %s', async (tag, refused) => {
+  const rules = await lint(
+    'components/New.tsx',
+    `<${tag} aria-live="polite" />;\n`,
+  );
+  expect(rules.includes('no-restricted-syntax')).toBe(refused);
+});
