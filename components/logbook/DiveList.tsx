@@ -80,6 +80,9 @@ const SyncButton = (): ReactElement => {
 // A dive that is added at the top must come into view, and not push the view down.
 const followTop = {disabled: true};
 
+/** FlashList's default on a phone. A browser would draw twice as far at each keystroke. */
+const drawDistance = 250;
+
 const idOf = (dive: Dive): string => dive.id;
 
 type Props = {filter: DiveFilter; query: string; onShowAll: () => void};
@@ -142,6 +145,7 @@ export const DiveList = memo(
           {...(signedIn && refresh)}
           data={found}
           keyExtractor={idOf}
+          drawDistance={drawDistance}
           maintainVisibleContentPosition={followTop}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
