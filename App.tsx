@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {usesMetricSystem} from 'react-native-localize';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {serverUrl} from './app.json';
@@ -29,6 +30,7 @@ export const buildApp = (standIns: Partial<Services> = {}): ComponentType => {
     openStore,
     openPhotos,
     createSimulatorLink,
+    regionUnits: usesMetricSystem() ? 'metric' : 'imperial',
     reportCrash,
     ...standIns,
   });

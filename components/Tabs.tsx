@@ -7,7 +7,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {GestureResponderEvent} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {themed, usePalette} from '../stylesheets';
+import {syncRequested, useAppDispatch} from '../store';
+import {themed, touchTarget, usePalette} from '../stylesheets';
 import {AccountStack} from './account';
 import {DevicesStack} from './devices';
 import {GearStack} from './gear';
@@ -47,11 +48,13 @@ const TabButton = ({onPress, ...props}: BottomTabBarButtonProps) => (
 
 export const Tabs = (): ReactElement => {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const palette = usePalette();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenListeners={{focus: () => dispatch(syncRequested())}}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
@@ -61,6 +64,7 @@ export const Tabs = (): ReactElement => {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, {height: barHeight + bottom}],
         tabBarLabelStyle: styles.label,
+        tabBarItemStyle: styles.item,
         tabBarActiveTintColor: palette.onBrand,
         tabBarInactiveTintColor: palette.onBrand,
         tabBarActiveBackgroundColor: palette.brandPale,
@@ -85,5 +89,7 @@ export const Tabs = (): ReactElement => {
 
 const useStyles = themed(palette => ({
   bar: {backgroundColor: palette.brand, borderTopWidth: 0},
-  label: {fontSize: 11, fontWeight: '600', marginHorizontal: -5, maxWidth: 120},
+  // A tab is as wide as its label needs, and shares the rest.
+  item: {flexBasis: 'auto', minWidth: touchTarget},
+  label: {fontSize: 11, fontWeight: '600', marginHorizontal: -3, maxWidth: 120},
 }));

@@ -1,5 +1,9 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, useColorScheme} from 'react-native';
 import {
@@ -11,18 +15,32 @@ import {
 } from '../store';
 import {usePalette} from '../stylesheets';
 import {applyLanguage} from '../translation';
+import {computerScreens} from './devices';
 import {FormatProvider} from './format';
 import {Button, FailureBanner, Page} from './generic';
 import {importScreens} from './logbook';
+import type {Routes} from './navigation';
 import {BlueStack, Stack} from './navigation/Stack';
 import {Notices} from './Notices';
 import {onboardingScreens} from './onboarding';
+import {profileScreens} from './profiles';
+import {OpenProfileLink, useIncomingLink} from './profiles/ProfileLinks';
 import {pushScreens} from './push';
+import {UnseenOutcome} from './push/UnseenOutcome';
 import {simulatorScreens} from './simulator';
 import {communityScreens, logbookScreens} from './stacks';
 import {Tabs} from './Tabs';
 
-const Screens = (): ReactElement => {
+const Screens = ({
+  link,
+  onLinkDone,
+}: {
+  link: string | null;
+  onLinkDone: () => void;
+}): ReactElement => {
+  const navigator = useNavigationContainerRef<Routes>();
+  const [route, setRoute] = useState<{name: string; params?: object}>();
+  const noteRoute = (): void => setRoute(navigator.getCurrentRoute());
   const {t} = useTranslation();
   const signedIn = useAppSelector(state => selectUser(state) !== null);
   const palette = usePalette();
@@ -36,7 +54,12 @@ const Screens = (): ReactElement => {
     },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={navigator}
+      onReady={noteRoute}
+      onStateChange={noteRoute}
+      theme={theme}
+      documentTitle={{enabled: false}}>
       <BlueStack>
         {signedIn ? (
           <Stack.Screen
@@ -51,8 +74,14 @@ const Screens = (): ReactElement => {
         {importScreens()}
         {simulatorScreens(t)}
         {communityScreens(t)}
+        {computerScreens(t)}
+        {profileScreens(t)}
         {pushScreens(t)}
       </BlueStack>
+      <UnseenOutcome route={route} />
+      {signedIn && route && link !== null && (
+        <OpenProfileLink link={link} onDone={onLinkDone} />
+      )}
     </NavigationContainer>
   );
 };
@@ -78,11 +107,16 @@ const LoadingScreen = (): ReactElement => {
 export const Navigator = (): ReactElement => {
   const ready = useAppSelector(state => state.account.ready);
   const language = useAppSelector(selectLanguage);
+  const [link, dropLink] = useIncomingLink();
   useEffect(() => applyLanguage(language), [language]);
   return (
     <FormatProvider>
       <StatusBar barStyle="dark-content" />
-      {ready ? <Screens /> : <LoadingScreen />}
+      {ready ? (
+        <Screens link={link} onLinkDone={dropLink} />
+      ) : (
+        <LoadingScreen />
+      )}
       <Notices />
     </FormatProvider>
   );

@@ -1,5 +1,5 @@
-import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
+import {expect, test} from '@playwright/test';
 import {button, field, openTab, signIn, signOut, text} from './support/app';
 import {
   addPhotos,
@@ -8,7 +8,7 @@ import {
   pairOwnHandset,
   unique,
 } from './support/community';
-import {row} from './support/devices';
+import {computerRow} from './support/devices';
 import {inspect} from './support/logbook';
 
 const yearIn = years => new Date().getUTCFullYear() + years;
@@ -84,7 +84,7 @@ test('a computer that is paired offline registers once online, and to one accoun
   await signIn(page);
   await context.setOffline(true);
   const serial = await pairOwnHandset(page);
-  await row(page, `Handset ${serial} Battery`).click();
+  await computerRow(page, `Handset ${serial}`).click();
   await expect(text(page, 'Registers when you are online')).toBeVisible();
   await context.setOffline(false);
   await expect(text(page, new RegExp(`^Until .*${yearIn(2)}`))).toBeVisible();
@@ -92,7 +92,7 @@ test('a computer that is paired offline registers once online, and to one accoun
   await signOut(page);
   await signIn(page);
   await pairOwnHandset(page, serial);
-  await row(page, `Handset ${serial} Battery`).click();
+  await computerRow(page, `Handset ${serial}`).click();
   await expect(text(page, 'Not registered to you')).toBeVisible();
   await openTab(page, 'Profile');
   await expect(text(page, 'No posts yet.')).toBeVisible();

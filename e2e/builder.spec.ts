@@ -1,95 +1,113 @@
 import {expect, test} from '@playwright/test';
-import {button, field, signIn, text} from './support/app';
-import {heldBy, pair, row} from './support/devices';
+import {button, field, tapTwice, text} from './support/app';
+import {heldBy, row} from './support/devices';
+import {isWhollyInView} from './support/fit';
 import {
   addGas,
+  diveCard,
   expectVerified,
+  fromMenu,
   gasBox,
   gasesIn,
-  includeSettings,
-  newProfile,
-  openProfiles,
-  sheet,
+  openLimits,
+  openStarter,
+  rename,
+  tapGas,
+  worstWarning,
 } from './support/profiles';
+
+const title = (page, name) => page.getByRole('heading', {name, exact: true});
 
 test('trimix 18/45, EAN50 and oxygen to 60 m is built from blank and asks for no confirmation', async ({
   page,
 }) => {
-  await signIn(page);
-  await pair(page);
-  await openProfiles(page);
-  await newProfile(page, 'Blank');
-  await field(page, 'Name').fill('Wreck <b>60</b>');
-  await field(page, 'Planned depth (m)').fill('60 m');
+  await openStarter(page, 'Blank', ['handset']);
+  await rename(page, 'Wreck <b>60</b>');
   await button(page, 'Add gas').click();
-  await expect(
-    text(page, 'Air has a MOD of 56 m, shallower than the planned 60 m'),
-  ).toBeVisible();
+  await field(page, 'Planned depth (m)').fill('60 m');
+  await button(page, 'Helium and role').click();
   await field(page, 'Gas 1 O₂ (%)').fill('１８ %');
   await field(page, 'Gas 1 He (%)').fill('45');
-  await addGas(page, 2, 'EAN50');
-  await addGas(page, 3, 'Oxygen');
-  await includeSettings(page, 'ppO₂ max deco');
-  await field(page, 'ppO₂ max (bar)').fill('1,4');
-
   await expect(gasBox(page, 1)).toContainText(
-    /starting gas.*MOD at 1.4\sbar67\sm.*1.26\sbarEND29\smDensity5.6/,
+    /MOD\s67\sm.*1.26\sbarEND29\smDensity5.6/,
   );
-  await expect(text(page, 'Use EAN50 at 22 m or shallower.')).toBeVisible();
+  await button(page, 'Add gas').click();
+  await button(page, 'Add gas').click();
+  await expect(gasBox(page, 2)).toContainText(/^EAN50Decoat\s21\sm/);
   await expect(page.getByRole('alert')).toHaveCount(0);
   await button(page, 'Save and push').click();
 
   await expectVerified(page);
-  await expect(
-    page.getByRole('heading', {name: 'Wreck <b>60</b>'}),
-  ).toBeVisible();
-  await expect(text(page, 'was Air · Bottom · MOD 56 m')).toBeVisible();
+  await expect(title(page, 'Wreck <b>60</b>')).toBeVisible();
   await expect(text(page, 'analyse every cylinder')).toBeVisible();
+  await row(page, /^What changed/).click();
+  await expect(text(page, 'was Air · Bottom · MOD 56 m')).toBeVisible();
   expect(gasesIn(await heldBy(page))).toEqual([
     '18/45 bottom 67',
-    '50/0 deco 22',
+    '50/0 deco 21',
     '100/0 deco 6',
   ]);
-  await button(page, 'Demo: virtual computers').click();
-  await expect(
-    page.getByRole('region', {name: 'Handset H-2041'}),
-  ).toContainText('Trimix 18/45');
 });
 
-test('an air dive to 18 m shows no warning, and needs no computer to be saved', async ({
+test('five gases, the depth and the limits are in view together', async ({
   page,
 }) => {
-  await signIn(page);
-  await openProfiles(page);
-  await newProfile(page, 'Recreational air');
-  await field(page, 'Planned depth (m)').fill('18');
-  await expect(gasBox(page, 1)).toContainText('56');
-  await expect(gasBox(page, 1).locator('[aria-live]')).toHaveCount(0);
-  await expect(page.getByRole('alert')).toHaveCount(0);
-  await button(page, 'Save').click();
-  await expect(text(page, 'Air · planned 18 m')).toBeVisible();
+  await openStarter(page, 'Trimix');
+  await addGas(page, 4, '35/25');
+  await addGas(page, 5, 'EAN80');
+  await tapGas(page, 5);
+  for (const part of [
+    field(page, 'Planned depth (m)'),
+    text(page, /GF\s30\/70 · ppO₂\s1.4\/1.6/),
+    gasBox(page, 5),
+  ]) {
+    expect(await isWhollyInView(part)).toBe(true);
+  }
+});
 
-  await page.reload();
-  await openProfiles(page);
-  await row(page, /^Recreational air/).click();
-  await button(page, 'Duplicate').click();
-  await expect(field(page, 'Name')).toHaveValue('Recreational air (copy)');
+test('a single nitrox hides helium, and its name follows its mix and depth until one is typed', async ({
+  page,
+}) => {
+  await openStarter(page, 'Recreational air');
+  await expect(title(page, 'Air to 30 m')).toBeVisible();
+  await expect(gasBox(page, 1)).not.toContainText(/He \(|Bottom|Density/);
+  await button(page, 'EAN36').click();
+  await field(page, 'Planned depth (m)').fill('18');
+  await expect(title(page, 'EAN36 to 18 m')).toBeVisible();
+  await rename(page, 'House reef');
+  await button(page, 'EAN32').click();
   await button(page, 'Save').click();
-  await row(page, /^Recreational air \(copy\)/).click();
-  await button(page, 'Delete').click();
-  await button(page, 'Delete profile').click();
-  await expect(text(page, 'Air · planned 18 m')).toHaveCount(1);
+  await expect(row(page, /^House reef/)).toContainText('EAN32 · planned 18 m');
+});
+
+test('the worst warning is in the footer, leads to its field, and offers the changes that end it', async ({
+  page,
+}) => {
+  await openStarter(page, 'Nitrox');
+  await field(page, 'Planned depth (m)').fill('36');
+  await tapGas(page, 1);
+  await expect(worstWarning(page)).toContainText(
+    'EAN32 is too rich for 36 m. Its MOD is 33 m.',
+  );
+  await text(page, 'EAN32 is too rich').click();
+  await expect(field(page, 'Gas 1 O₂ (%)')).toBeFocused();
+  await expect(button(page, 'Plan 33 m')).toBeVisible();
+  await button(page, 'Use EAN30').click();
+  await expect(field(page, 'Gas 1 O₂ (%)')).toHaveValue('30');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await button(gasBox(page, 1), /^END/).click();
+  await expect(
+    text(page, 'END is the equivalent narcotic depth'),
+  ).toBeVisible();
 });
 
 test('bad figures get their message and stop the save; leaving asks first', async ({
   page,
 }) => {
-  await signIn(page);
-  await openProfiles(page);
-  await newProfile(page, 'Nitrox');
+  await openStarter(page, 'Nitrox');
   for (const [typed, message] of [
-    ['31,8', 'Enter a whole percent'],
-    ['0.32', 'Enter a whole percent'],
+    ['31,85', 'Too many decimals'],
+    ['0.32', 'Enter a percent, such as 32'],
     ['', 'Enter a number from 5 to 100'],
     ['abc', 'That is not a number'],
   ]) {
@@ -97,9 +115,13 @@ test('bad figures get their message and stop the save; leaving asks first', asyn
     await expect(gasBox(page, 1)).toContainText(message);
   }
   await field(page, 'Gas 1 O₂ (%)').fill('60');
+  await field(page, 'Gas 1 MOD (m)').fill('0');
+  await expect(gasBox(page, 1)).toContainText('MOD: Must be from 1');
+  await field(page, 'Gas 1 MOD (m)').fill('');
+  await button(page, 'Helium and role').click();
   await field(page, 'Gas 1 He (%)').fill('50');
   await button(page, 'Save').click();
-  await expect(text(page, 'add up to more than 100%')).toHaveCount(2);
+  await expect(worstWarning(page)).toContainText('add up to more than 100%');
 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
@@ -109,77 +131,152 @@ test('bad figures get their message and stop the save; leaving asks first', asyn
   await expect(text(page, 'No profiles yet')).toBeVisible();
 });
 
-test('best mixes follow the planned depth, and gases can be reordered', async ({
+test('a half-typed field hides no red warning of the others', async ({
   page,
 }) => {
-  await signIn(page);
-  await openProfiles(page);
-  await newProfile(page, 'Nitrox');
-  await field(page, 'Planned depth (m)').fill('30');
-  await button(page, 'Best nitrox').click();
-  await expect(field(page, 'Gas 1 O₂ (%)')).toHaveValue('35');
-  await field(page, 'Planned depth (m)').fill('60');
-  await button(page, 'Best nitrox').click();
-  await expect(text(page, 'No nitrox suits 60 m')).toBeVisible();
-  await button(page, 'Best trimix').click();
-  await expect(gasBox(page, 1)).toContainText('Trimix 20/51');
-
-  await addGas(page, 2, 'Oxygen');
-  await button(page, 'Move gas 2 up').click();
-  await expect(gasBox(page, 1)).toContainText(
-    'The computer will start the dive on Oxygen',
-  );
+  await openStarter(page, 'Trimix');
+  await field(page, 'Planned depth (m)').fill('80');
+  await tapGas(page, 2);
+  await field(page, 'Gas 2 O₂ (%)').fill('');
+  await expect(gasBox(page, 1)).toContainText('past its MOD');
+  await expect(worstWarning(page)).toContainText(/Gas 2.*more\)/);
 });
 
-test('a red warning is accepted once for each version of a profile', async ({
+test('a switch depth stays with its own mix, and leaves with it', async ({
   page,
 }) => {
-  await signIn(page);
-  await pair(page);
-  await openProfiles(page);
-  await newProfile(page, 'Nitrox');
-  await field(page, 'Planned depth (m)').fill('34');
+  await openStarter(page, 'Trimix');
+  await tapGas(page, 2);
+  await field(page, 'Gas 2 MOD (m)').fill('18');
+  await button(gasBox(page, 2), 'EAN50').click();
+  await expect(gasBox(page, 2)).toContainText(/^EAN50Decoat\s18\sm/);
+  await field(page, 'Gas 2 O₂ (%)').fill('40');
+  await expect(gasBox(page, 2)).toContainText(/^EAN40Decoat\s30\sm/);
+});
+
+test('oxygen moved to the start asks, and a double tap removes one gas, which can be put back', async ({
+  page,
+}) => {
+  await openStarter(page, 'Trimix');
+  await tapGas(page, 3);
+  await button(page, 'Move gas 3 up').click();
+  await button(page, 'Move gas 2 up').click();
+  await expect(worstWarning(page)).toContainText(
+    'The computer will start the dive on Oxygen',
+  );
+  await tapTwice(button(page, 'Remove gas 1'));
+  await expect(page.getByRole('group', {name: /^Gas \d$/})).toHaveCount(2);
+  await expect(text(page, 'Oxygen was removed.')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Start on Trimix 18/45').click();
+  await expect(gasBox(page, 1)).toContainText('Trimix 18/45');
+  await expect(gasBox(page, 3)).toBeVisible();
+});
+
+test('a duplicate holds the edits, survives Back, and says that it is a copy', async ({
+  page,
+}) => {
+  await openStarter(page, 'Nitrox');
+  await rename(page, 'x'.repeat(80));
+  await button(page, 'Save').click();
+  await row(page, /^xxx/).click();
+  await button(page, 'EAN28').click();
+  await fromMenu(page, 'Duplicate');
+  await expect(page.getByRole('heading', {name: /\(copy\)$/})).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, /^x{80} /)).toContainText('EAN32');
+  await expect(row(page, /^x+ \(copy\)/)).toContainText('EAN28');
+
+  await row(page, /^x+ \(copy\)/).click();
+  await fromMenu(page, 'Delete');
+  await button(page, 'Delete profile').click();
+  await expect(text(page, '· planned')).toHaveCount(1);
+});
+
+test('GF 100/100 is accepted once for each version of a profile', async ({
+  page,
+}) => {
+  await openStarter(page, 'Nitrox', ['handset']);
+  await openLimits(page);
+  await page.getByRole('radio', {name: '35/75'}).click();
+  await expect(field(page, 'GF low (%)')).toHaveValue('35');
+  await field(page, 'GF low (%)').fill('100');
+  await field(page, 'GF high (%)').fill('100');
   await button(page, 'Save and push').click();
-  await expect(sheet(page)).toContainText(/EAN32 has a MOD of 33\sm/);
+  await expect(
+    text(page, 'leaves almost no decompression margin'),
+  ).toBeVisible();
   await expect(button(page, 'Push to 1 computer')).toBeDisabled();
   await page.getByRole('checkbox', {name: /I understand/}).click();
   await button(page, 'Push to 1 computer').click();
   await expectVerified(page);
   await button(page, 'Done').click();
 
-  await button(page, 'Push Nitrox').click();
+  await button(page, 'Push EAN32 to 30 m').click();
   await expect(text(page, 'It held all of this already')).toBeVisible();
   await button(page, 'Done').click();
 
-  await row(page, /^Nitrox/).click();
-  await field(page, 'Planned depth (m)').fill('35');
+  await row(page, /^EAN32 to/).click();
+  await field(page, 'Planned depth (m)').fill('31');
   await button(page, 'Save and push').click();
   await expect(button(page, 'Push to 1 computer')).toBeDisabled();
 });
 
-test('in feet, limits round to the safe side and the computer still gets metres', async ({
+test('in feet, EAN32 at 110 ft is amber, a switch at 70 ft stays 70, and the computer gets metres', async ({
   page,
 }) => {
-  await signIn(page, {units: 'imperial'});
-  await pair(page);
-  await openProfiles(page);
-  await newProfile(page, 'Nitrox');
-  await field(page, 'Planned depth (ft)').fill('112');
-  await expect(
-    text(page, 'MOD of 108 ft, shallower than the planned 112 ft'),
-  ).toBeVisible();
-  await field(page, 'Planned depth (ft)').fill('108 ft');
+  await openStarter(page, 'Nitrox', ['handset'], {units: 'imperial'});
+  await field(page, 'Planned depth (ft)').fill('115');
+  await expect(worstWarning(page)).toContainText(
+    'EAN32 is too rich for 115 ft',
+  );
+  await field(page, 'Planned depth (ft)').fill('110 ft');
+  await tapGas(page, 1);
+  await expect(gasBox(page, 1)).toContainText(
+    'works in whole metres and will alarm from 108 ft',
+  );
   await expect(page.getByRole('alert')).toHaveCount(0);
-  await includeSettings(page, 'ppO₂ max deco');
   await addGas(page, 2, 'EAN50');
   await field(page, 'Gas 2 MOD (ft)').fill('70');
-  await addGas(page, 3, 'Oxygen');
-  await expect(text(page, 'Use Oxygen at 20 ft or shallower')).toBeVisible();
+  await expect(gasBox(page, 2)).not.toContainText(/6[89]\sft/);
   await button(page, 'Save and push').click();
   await expectVerified(page);
+  await expect(diveCard(page)).toContainText(/EAN50.*70\sft/);
   expect(gasesIn(await heldBy(page))).toEqual([
     '32/0 bottom 33',
     '50/0 deco 21',
-    '100/0 deco 6',
   ]);
+
+  await button(page, 'Set the computer to feet').click();
+  await expect(diveCard(page)).toContainText('Feet');
+  expect(await heldBy(page)).toMatchObject({units: 'imperial'});
+});
+
+test('a rebreather’s diluent shows the loop’s figures, and its mode leaves with its gases', async ({
+  page,
+}) => {
+  await openStarter(page, 'Rebreather', ['handset']);
+  await tapGas(page, 1);
+  await expect(gasBox(page, 1)).toContainText(/Loop END.*Loop density/);
+  await tapGas(page, 1);
+  for (const number of [3, 2, 1]) {
+    await tapGas(page, number);
+    await button(page, `Remove gas ${number}`).click();
+  }
+  await button(page, 'Save and push').click();
+  await expectVerified(page);
+  expect(await heldBy(page)).toMatchObject({diveMode: 'oc', gfHigh: 70});
+});
+
+test('with no computer, Save and push saves, offers pairing, and goes on', async ({
+  page,
+}) => {
+  await openStarter(page, 'Nitrox');
+  await button(page, 'Save and push').click();
+  await expect(text(page, 'The profile is saved')).toBeVisible();
+  await row(page, 'Handset H-2041 Tap to pair').click();
+  await expectVerified(page);
+  expect(gasesIn(await heldBy(page))).toEqual(['32/0 bottom 33']);
+  await button(page, 'Done').click();
+  await expect(row(page, /^EAN32 to/)).toContainText('Last pushed');
 });

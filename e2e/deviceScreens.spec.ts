@@ -1,35 +1,55 @@
 import {expect, test} from '@playwright/test';
 import {button, field, signIn, text} from './support/app';
-import {openComputer, pair, setFaults} from './support/devices';
+import {computers, openComputer, pair, row, setFaults} from './support/devices';
 import {inspect} from './support/logbook';
-import {newProfile, openProfiles, sheet} from './support/profiles';
+import {
+  diveCard,
+  expectVerified,
+  newProfile,
+  openLimits,
+  openProfiles,
+  openStarter,
+  sheet,
+  tapGas,
+} from './support/profiles';
 
-test('the builder and the push pass axe, light and dark', async ({page}) => {
+test('the builder and its sharing pass axe, light and dark', async ({page}) => {
   await signIn(page);
-  await pair(page);
   await openProfiles(page);
   await inspect(page, 'profiles-empty');
-  await button(page, 'New profile').click();
-  await inspect(page, 'starters');
-  await page.mouse.click(5, 100);
-  await expect(sheet(page)).toHaveCount(0);
+  await newProfile(page, 'Nitrox');
+  await field(page, 'Planned depth (m)').fill('36');
+  await inspect(page, 'builder-nitrox');
+  await button(page, 'Plan 33 m').click();
+  await button(page, 'Save').click();
   await newProfile(page, 'Trimix');
-  await field(page, 'Planned depth (m)').fill('70');
   await inspect(page, 'builder');
-  await button(page, 'Choose settings').click();
-  await inspect(page, 'choose-settings');
-  await button(page, 'Done').click();
+  await tapGas(page, 1);
+  await inspect(page, 'builder-gas');
+  await openLimits(page);
+  await inspect(page, 'builder-limits');
+  await button(page, 'Name and actions').click();
+  await inspect(page, 'builder-menu');
+  await button(sheet(page), 'Share').click();
+  await inspect(page, 'share');
+});
+
+test('the push and its results pass axe, light and dark', async ({page}) => {
+  await openStarter(page, 'Trimix', ['handset', 'olderHandset', 'hud']);
   await button(page, 'Save and push').click();
-  await page.getByRole('checkbox', {name: /I understand/}).click();
-  await inspect(page, 'push-sheet');
-  await button(page, 'Push to 1 computer').click();
-  await expect(text(page, 'Verified', true)).toBeVisible();
-  await inspect(page, 'push-verified');
-  await button(page, 'Undo last write').click();
-  await expect(button(page, 'Accept and write')).toBeVisible();
-  await inspect(page, 'push-asking');
-  await setFaults(page, {ignoreKey: 'gas2.enabled'});
-  await button(page, 'Accept and write').click();
+  for (const {name} of [computers.handset, computers.olderHandset]) {
+    await page.getByRole('checkbox', {name}).click();
+  }
+  await inspect(page, 'push-choose');
+  await button(page, 'Push to 2 computers').click();
+  await expectVerified(page);
+  await diveCard(page).last().scrollIntoViewIfNeeded();
+  await inspect(page, 'push-two');
+  await row(page, /^Undo/).click();
+  await expect(button(page, 'Push these changes')).toBeVisible();
+  await inspect(page, 'push-preview');
+  await setFaults(page, {ignoreKey: 'gas1.he'}, 'olderHandset');
+  await button(page, 'Push these changes').click();
   await expect(text(page, 'Mismatch')).toBeVisible();
   await inspect(page, 'push-mismatch');
   await button(page, 'Done').click();
@@ -39,6 +59,13 @@ test('the builder and the push pass axe, light and dark', async ({page}) => {
 test('the device screens pass axe, light and dark', async ({page}) => {
   await signIn(page);
   await pair(page);
+  await row(page, /^New fill/).click();
+  await page.keyboard.type('31,6');
+  await inspect(page, 'new-fill');
+  await button(page, 'Push').click();
+  await expectVerified(page);
+  await inspect(page, 'push-verified');
+  await button(page, 'Done').click();
   await inspect(page, 'devices');
   await button(page, 'Add device').click();
   await expect(text(page, 'Already paired')).toBeVisible();

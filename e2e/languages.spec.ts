@@ -37,7 +37,13 @@ for (const {language, width, percent} of settings) {
     await button(page, devices.add).click();
     await look('scan');
     await row(page, 'Handset H-2041').click();
-    await row(page, devices.holding.none).click();
+    await row(page, /H-2041.*%/).waitFor();
+    await look('devices');
+    await row(page, words.fill.title).click();
+    await page.keyboard.type('39,5');
+    await look('fill');
+    await button(page, common.close).click();
+    await row(page, /H-2041.*%/).click();
     await look('device');
     await button(page, devices.settings).click();
     await look('settings');
@@ -48,14 +54,18 @@ for (const {language, width, percent} of settings) {
     await row(page, profiles.starterHints.trimix).click();
     await look('builder');
     await field(page, `${profiles.plannedDepth} (m)`).fill('70');
-    await page
-      .getByRole('group')
-      .first()
-      .evaluate(box => box.scrollIntoView());
-    await look('gas');
+    await look('warning');
     await field(page, `${profiles.plannedDepth} (m)`).fill('60');
+    await page.getByRole('group').first().getByRole('button').first().click();
+    await look('gas');
+    await row(page, profiles.limits).click();
+    await look('limits');
+    await button(page, profiles.menu).click();
+    await button(page, profiles.share).click();
+    await look('share');
+    await button(page, common.back).click();
     await button(page, profiles.saveAndPush).click();
-    await expect(text(page, words.push.outcomes.verified.text)).toBeVisible();
+    await expect(text(page, words.push.analyse)).toBeVisible();
     await look('result');
     await button(page, common.done).click();
     await look('profiles');

@@ -1,43 +1,35 @@
 import {expect, test} from '@playwright/test';
 import {button, field, openTab, signIn, tapTwice, text} from './support/app';
 import {
+  changeByHand,
+  computerRow,
   computers,
   heldBy,
   openComputer,
-  pair,
   row,
   setFaults,
 } from './support/devices';
 import {
   addGas,
+  diveCard,
   expectVerified,
   gasesIn,
   includeSettings,
   newProfile,
+  openLimits,
   openProfiles,
-  sheet,
+  openStarter,
 } from './support/profiles';
 
-const trimix = ['18/45 bottom 67', '50/0 deco 22', '100/0 deco 6'];
+const trimix = ['18/45 bottom 67', '50/0 deco 21', '100/0 deco 6'];
 
-const withStarter = async (page, starter, ...paired) => {
-  await signIn(page);
-  for (const computer of paired) {
-    await pair(page, computer);
-  }
-  await openProfiles(page);
-  await newProfile(page, starter);
-};
-
-const backToDevices = async page => {
-  await button(page, 'Done').click();
-  await button(page, 'Back').click();
-};
+const tick = (page, computer) =>
+  page.getByRole('checkbox', {name: computers[computer].name});
 
 test('check 7: a two-gas profile is pushed over five gases, and lastPushedAt moves', async ({
   page,
 }) => {
-  await withStarter(page, 'Trimix', 'handset');
+  await openStarter(page, 'Trimix', ['handset']);
   await addGas(page, 4, '35/25');
   await addGas(page, 5, 'EAN80');
   await button(page, 'Save and push').click();
@@ -48,13 +40,13 @@ test('check 7: a two-gas profile is pushed over five gases, and lastPushedAt mov
   await newProfile(page, 'Nitrox');
   await addGas(page, 2, 'EAN50');
   await button(page, 'Save').click();
-  await expect(row(page, /^Nitrox/)).toContainText('No verified push yet');
+  await expect(row(page, /^EAN32 to/)).toContainText('No verified push yet');
   await page.evaluate(() => {
     globalThis.heard = [];
     globalThis.virtualComputers.computers.handset.onRequest = ({op}) =>
       globalThis.heard.push(op);
   });
-  await tapTwice(button(page, 'Push Nitrox'));
+  await tapTwice(button(page, 'Push EAN32 to 30 m'));
   await expectVerified(page);
 
   expect(await page.evaluate(() => globalThis.heard)).toEqual([
@@ -63,115 +55,119 @@ test('check 7: a two-gas profile is pushed over five gases, and lastPushedAt mov
     'readSettings',
   ]);
   const held = await heldBy(page);
-  expect(gasesIn(held)).toEqual(['32/0 bottom 33', '50/0 deco 18']);
+  expect(gasesIn(held)).toEqual(['32/0 bottom 33', '50/0 deco 21']);
   expect([3, 4, 5].map(slot => held[`gas${slot}.enabled`])).toEqual([
     false,
     false,
     false,
   ]);
   await button(page, 'Done').click();
-  await expect(row(page, /^Nitrox/)).toContainText('Last pushed');
+  await expect(row(page, /^EAN32 to/)).toContainText('Last pushed');
 });
 
-test('check 6: GF low 80 over GF high 70 is not sent and stays pending', async ({
+test('undo says what comes back, shows it first, and is then called redo', async ({
   page,
 }) => {
-  await signIn(page);
-  await pair(page);
-  await openComputer(page);
-  await button(page, 'Settings').click();
-  await field(page, 'GF low (%)').fill('80');
-  await field(page, 'GF high (%)').fill('70');
-  await button(page, 'Send to computer').click();
-  await expect(
-    page.getByRole('alert').filter({hasText: 'Not sent'}),
-  ).toContainText(/GF low \(80\s%\) is above GF high \(70\s%\)/);
-  await expect(text(page, 'Pending', true)).toBeVisible();
-  expect(await heldBy(page)).toMatchObject({gfLow: 30, gfHigh: 85});
-
-  await field(page, 'GF low (%)').fill('45');
-  await field(page, 'Gas 1 O₂ (%)').fill('');
-  await field(page, 'Gas 1 O₂ (%)').pressSequentially('32');
-  await button(page, 'Send to computer').click();
-  await expectVerified(page);
-  expect(await heldBy(page)).toMatchObject({
-    gfLow: 45,
-    gfHigh: 70,
-    'gas1.o2': 32,
-    'gas1.mod': 33,
-  });
-  await button(page, 'Done').click();
-  await expect(text(page, 'Synced', true)).toBeVisible();
-});
-
-test('undo puts back what the computer held', async ({page}) => {
-  await withStarter(page, 'Trimix', 'handset');
+  await openStarter(page, 'Trimix', ['handset']);
   const before = await heldBy(page);
   await button(page, 'Save and push').click();
   await expectVerified(page);
-  await button(page, 'Undo last write').click();
-  // Air is checked at the 60 m that was last pushed.
-  await expect(text(page, 'Air has a MOD of 56 m')).toBeVisible();
-  await button(page, 'Accept and write').click();
-  await expectVerified(page);
+  await row(page, /^Undo: back to Air/).click();
+  await expect(text(page, 'was Trimix 18/45')).toBeVisible();
+  expect(gasesIn(await heldBy(page))).toEqual(trimix);
+  await button(page, 'Push these changes').click();
+  await expect(row(page, /^Redo: Trimix 18\/45/)).toBeVisible();
   expect(await heldBy(page)).toEqual(before);
 });
 
-test('one push to three computers gives each its own result', async ({
+test('one push to three computers gives each its own result, worst first, and a retry keeps the others', async ({
   page,
 }) => {
-  await withStarter(page, 'Rebreather', 'handset', 'hud', 'rebreather');
+  await openStarter(page, 'Rebreather', ['hud', 'rebreather', 'handset']);
   await includeSettings(page, 'Brightness');
   await page.getByRole('radio', {name: 'High', exact: true}).click();
   await button(page, 'Save and push').click();
   for (const computer of ['handset', 'hud', 'rebreather']) {
-    await page.getByRole('checkbox', {name: computers[computer].name}).click();
+    await tick(page, computer).click();
   }
-  await expect(sheet(page)).toContainText('Gases left out');
-  await expect(sheet(page)).toContainText('was Medium');
+  await expect(text(page, 'Gases left out')).toBeVisible();
   await setFaults(page, {diveStartsAfterRead: true});
   await button(page, 'Push to 3 computers').click();
 
-  const result = computer =>
-    page.getByRole('group', {name: computers[computer].name});
-  await expect(text(page, 'Verified on 2 of 3 computers')).toBeVisible();
-  await expect(result('handset')).toContainText(/Not sent.*dive in progress/);
-  await expect(result('hud')).toContainText(/U-0773Gases left out/);
-  await expect(result('rebreather')).toContainText(
-    'holds exactly what was sent',
+  const results = page.getByRole('group', {
+    name: /^(Handset|Head-up|Rebreather)/,
+  });
+  await expect(
+    text(page, /Verified on 2 of 3 computers. Look at Handset H-2041/),
+  ).toBeVisible();
+  await expect(results).toContainText([
+    /Not sent.*dive in progress/,
+    /Gases left out/,
+  ]);
+  await expect(diveCard(page).last()).toContainText(
+    /^Verified.*R-0158.*Closed circuit/,
   );
   expect(gasesIn(await heldBy(page))).toEqual(['21/0 bottom 56']);
   expect(await heldBy(page, 'hud')).toMatchObject({brightness: 'high'});
   expect(gasesIn(await heldBy(page, 'rebreather'))).toEqual([
     '21/35 diluent 56',
     '21/35 bailout 56',
-    '50/0 bailout 22',
+    '50/0 bailout 21',
   ]);
-  await backToDevices(page);
-  await expect(row(page, computers.hud.name)).toContainText(
-    'is partly on this computer',
+
+  await setFaults(page, {});
+  await page.evaluate(() =>
+    globalThis.virtualComputers.computers.handset.update({
+      diveInProgress: false,
+    }),
   );
+  await button(page, 'Try again').click();
+  await expect(text(page, 'Verified on 3 of 3 computers')).toBeVisible();
+  await expect(diveCard(page)).toHaveCount(3);
 });
 
-test('an unconfirmed push survives a reload and settles at the next read', async ({
+test('the choice of computers is remembered, and one that can take nothing is not ticked', async ({
   page,
 }) => {
-  await withStarter(page, 'Trimix', 'handset');
-  await setFaults(page, {vanishAfterWrite: true});
+  await openStarter(page, 'Nitrox', ['handset', 'olderHandset', 'rebreather']);
   await button(page, 'Save and push').click();
-  await expect(
-    text(page, 'Unconfirmed: check the computer before diving'),
-  ).toBeVisible({timeout: 30_000});
+  await expect(tick(page, 'rebreather')).toBeDisabled();
+  await expect(text(page, 'It needs closed circuit')).toBeVisible();
+  await tick(page, 'handset').click();
+  await tick(page, 'olderHandset').click();
+  await button(page, 'Push to 2 computers').click();
+  await expectVerified(page);
 
   await page.reload();
+  await openProfiles(page);
+  await button(page, 'Push EAN32 to 30 m').click();
+  await button(page, 'Push to 2 computers').click();
+  await expect(text(page, 'Verified on 2 of 2 computers')).toBeVisible();
+});
+
+test('an unconfirmed push that was left early is announced, survives a reload and settles at the next read', async ({
+  page,
+}) => {
+  await openStarter(page, 'Trimix', ['handset']);
+  await setFaults(page, {vanishAfterWrite: true});
+  await button(page, 'Save and push').click();
+  await expect(text(page, 'Step 4 / 4')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, /^Trimix 18\/45 to/)).toContainText(
+    'Handset H-2041: Unconfirmed',
+    {timeout: 30_000},
+  );
+
+  await page.reload();
+  await expect(text(page, /Unconfirmed.*Tap to see it/)).toBeVisible();
   await openTab(page, 'Devices');
-  await expect(row(page, computers.handset.name)).toContainText(
+  await expect(computerRow(page, computers.handset.name)).toContainText(
     'Check the computer before diving',
   );
   await setFaults(page, {});
   await openComputer(page);
   await expect(
-    text(page, '“Trimix with deco gases” is on this computer'),
+    text(page, '“Trimix 18/45 to 60 m” is on this computer'),
   ).toBeVisible();
   expect(gasesIn(await heldBy(page))).toEqual(trimix);
   await button(page, 'Profiles').click();
@@ -181,16 +177,21 @@ test('an unconfirmed push survives a reload and settles at the next read', async
 test('a range refusal and a dropped value each say what to do, and set no lastPushedAt', async ({
   page,
 }) => {
-  await withStarter(page, 'Trimix', 'olderHandset');
+  await openStarter(page, 'Trimix', ['olderHandset']);
+  await openLimits(page);
   await field(page, 'GF high (%)').fill('40');
   await button(page, 'Save and push').click();
+  await button(page, 'Push to 1 computer').click();
   await expect(text(page, 'refused a value as out of its range')).toBeVisible();
+  await expect(button(page, 'Try again')).toHaveCount(0);
   await button(page, 'Done').click();
 
   await row(page, /^Trimix/).click();
+  await openLimits(page);
   await field(page, 'GF high (%)').fill('70');
   await setFaults(page, {ignoreKey: 'gas1.o2'}, 'olderHandset');
   await button(page, 'Save and push').click();
+  await button(page, 'Push to 1 computer').click();
   await expect(
     text(page, 'Mismatch: check the computer before diving'),
   ).toBeVisible();
@@ -202,26 +203,24 @@ test('a range refusal and a dropped value each say what to do, and set no lastPu
 test('a computer says when its profile was edited or changed, and can be captured and removed', async ({
   page,
 }) => {
-  await withStarter(page, 'Nitrox', 'handset');
+  await openStarter(page, 'Nitrox', ['handset']);
   await button(page, 'Save and push').click();
   await button(page, 'Done').click();
-  await row(page, /^Nitrox/).click();
+  await row(page, /^EAN32 to/).click();
   await button(page, 'EAN28').click();
   await button(page, 'Save').click();
-  await expect(text(page, 'EAN28 · planned')).toBeVisible();
+  await expect(row(page, /^EAN28 to/)).toBeVisible();
   await button(page, 'Back').click();
-  await expect(
-    text(page, '“Nitrox” was edited since it was pushed'),
-  ).toBeVisible();
+  await expect(text(page, 'was edited since it was pushed')).toBeVisible();
 
-  await page.evaluate(() => {
-    const {handset} = globalThis.virtualComputers.computers;
-    handset.update({values: {...handset.state.values, 'gas1.o2': 30}});
-  });
+  await changeByHand(page, {'gas1.o2': 30, diveMode: 'gauge'});
   await openComputer(page);
-  await expect(
-    text(page, '“Nitrox” was changed on the computer'),
-  ).toBeVisible();
+  await expect(diveCard(page)).toContainText(
+    /^Changed on the computer.*Gauge mode/,
+  );
+  await changeByHand(page, {diveMode: 'oc'});
+  await button(page, 'Read again').click();
+  await expect(diveCard(page)).not.toContainText('Gauge mode');
   await button(page, 'Save as profile').click();
   await expect(field(page, 'Gas 1 O₂ (%)')).toHaveValue('30');
   await button(page, 'Save').click();
@@ -231,33 +230,18 @@ test('a computer says when its profile was edited or changed, and can be capture
   await expect(text(page, 'No computer is paired yet')).toBeVisible();
 });
 
-test('with Bluetooth off there is a banner, and the scan resumes when it is on', async ({
-  page,
-}) => {
-  await signIn(page);
-  await page.evaluate(() => globalThis.virtualComputers.link.setRadio('off'));
-  await openTab(page, 'Devices');
-  await button(page, 'Add device').click();
-  await expect(text(page, 'Bluetooth is off')).toBeVisible();
-  await page.evaluate(() => globalThis.virtualComputers.link.setRadio('on'));
-  await expect(text(page, 'Tap to pair')).toHaveCount(4);
-});
-
 test('what is pushed is what the editor shows, whatever another phone did meanwhile', async ({
   page,
   browser,
 }) => {
-  const {as} = await signIn(page);
-  await pair(page);
-  await openProfiles(page);
-  await newProfile(page, 'Nitrox');
+  const {as} = await openStarter(page, 'Nitrox', ['handset']);
   await button(page, 'Save').click();
-  await row(page, /^Nitrox/).click();
+  await row(page, /^EAN32 to/).click();
 
   const other = await browser.newPage();
   await signIn(other, {as});
   await openProfiles(other);
-  await row(other, /^Nitrox/).click();
+  await row(other, /^EAN32 to/).click();
   await button(other, 'EAN28').click();
   const uploaded = other.waitForResponse(
     reply => reply.request().method() === 'PUT',
@@ -268,26 +252,9 @@ test('what is pushed is what the editor shows, whatever another phone did meanwh
   await page.evaluate(() =>
     globalThis.document.dispatchEvent(new Event('visibilitychange')),
   );
-  await expect(page.getByText('EAN28 · planned')).toBeAttached();
+  await expect(page.getByText('EAN28 to 30 m')).toBeAttached();
 
   await button(page, 'Save and push').click();
   await expectVerified(page);
   expect(gasesIn(await heldBy(page))).toEqual(['32/0 bottom 33']);
-});
-
-test('Computer Settings sends the MOD that it shows, also after the limit is raised', async ({
-  page,
-}) => {
-  await signIn(page);
-  await pair(page);
-  await openComputer(page);
-  await button(page, 'Settings').click();
-  await button(page, 'EAN32').click();
-  await field(page, 'ppO₂ max (bar)').fill('1.6');
-  await expect(field(page, 'Gas 1 MOD (m)')).toHaveValue('33');
-  await field(page, 'Gas 1 MOD (m)').fill('');
-  await expect(text(page, 'MOD at 1.6 bar')).toBeVisible();
-  await button(page, 'Send to computer').click();
-  await expectVerified(page);
-  expect(gasesIn(await heldBy(page))).toEqual(['32/0 bottom 40']);
 });

@@ -5,11 +5,15 @@ import {
   choose,
   diveRows,
   figure,
-  fill,
   inspect,
   openSimulator,
 } from './support/logbook';
-import {newProfile, openProfiles} from './support/profiles';
+import {
+  fromMenu,
+  newProfile,
+  openProfiles,
+  openStarter,
+} from './support/profiles';
 
 const savePracticeAsGuest = async page => {
   await openApp(page, '/');
@@ -76,7 +80,9 @@ test('a changed setting sounds its alarm, and playing saves and pairs nothing', 
   await expect(text(page, 'No dives yet')).toBeVisible();
 });
 
-test('a saved trimix profile runs into deco on a deep dive', async ({page}) => {
+test('a saved profile is tried, and a waypoint out of order stops the dive', async ({
+  page,
+}) => {
   await signIn(page);
   await openProfiles(page);
   await newProfile(page, 'Trimix');
@@ -90,16 +96,19 @@ test('a saved trimix profile runs into deco on a deep dive', async ({page}) => {
   await expect(text(page, 'Must be later')).toBeVisible();
   await expect(button(page, 'Save as practice dive')).toBeDisabled();
   await inspect(page, 'simulator-waypoints');
-  await fill(page, {
-    'Waypoint 1: Depth (m)': '60',
-    'Waypoint 2: Depth (m)': '60',
-    'Waypoint 2: Dive time (min)': '25',
-  });
+});
+
+test('Try in Simulator dives an unsaved trimix to its planned depth, and comes up on its deco gases', async ({
+  page,
+}) => {
+  await openStarter(page, 'Trimix');
+  await fromMenu(page, 'Try in Simulator');
+  await expect(field(page, 'Waypoint 1: Depth (m)')).toHaveValue('60');
   await choose(page, '300×');
   await button(page, 'Play').click();
   await expect(figure(page, 'gas')).toContainText('Trimix 18/45');
-  await expect(text(page, 'Above the ceiling')).toBeVisible({timeout: 20_000});
+  await expect(figure(page, 'gas')).toContainText('Oxygen', {timeout: 20_000});
   await button(page, 'Pause').click();
-  await expect(figure(page, 'ceiling')).toBeVisible();
+  await expect(text(page, 'Above the ceiling')).toHaveCount(0);
   await inspect(page, 'simulator-deco');
 });

@@ -1,103 +1,114 @@
-import type {DeviceModel} from './device';
-import type {FailureCode} from './failure';
-import type {Finding} from './finding';
-import type {Mix} from './gas';
-import type {SettingValue, SettingValues} from './settings';
+import {z} from 'zod';
+import {deviceModels} from './device';
+import {instantSchema} from './fields';
+import {gasFieldsSchema} from './gas';
+import {limitationsSchema, originSchema, pushResultSchema} from './outcome';
+import {computerValuesSchema, settingValueSchema} from './settings';
 
 /** One reply to `readSettings`. */
-export type Reading = {
-  model: DeviceModel;
-  serial: string;
-  firmware: string;
+export const readingSchema = z.object({
+  model: z.enum(deviceModels),
+  serial: z.string(),
+  firmware: z.string(),
   /** Percent. */
-  battery: number | null;
-  diveInProgress: boolean;
-  newestDiveIndex: number | null;
-  logId: string | null;
+  battery: z.number().nullable(),
+  diveInProgress: z.boolean(),
+  newestDiveIndex: z.number().nullable(),
+  logId: z.string().nullable(),
   /** Everything that can be written: the settings and the gas table. */
-  values: SettingValues;
-};
+  values: computerValuesSchema,
+});
+export type Reading = z.infer<typeof readingSchema>;
 
-export type Change = {key: string; from?: SettingValue; to?: SettingValue};
+/** By slot, counted from 0. */
+const bySlot = <Value extends z.ZodType>(value: Value) =>
+  z.record(z.string().regex(/^\d+$/), value);
 
-/** What a computer can't take of a profile. */
-export type PushLimitations = {
-  gasesLeftOut: boolean;
-  keysLeftOut: string[];
-  loweredMods: {gas: number; mix: Mix; fromM: number; toM: number}[];
-};
+/** Edits made in Computer Settings. A gas is edited whole, and null switches it off. */
+export const editsSchema = z.object({
+  values: computerValuesSchema,
+  gases: bySlot(gasFieldsSchema.nullable()),
+});
+export type Edits = z.infer<typeof editsSchema>;
 
-/** The version of a profile that a computer was verified to hold. */
-export type HeldProfile = {
-  profileId: string;
-  name: string;
-  version: string;
-  values: SettingValues;
-  partial: boolean;
-  verifiedAt: string;
-};
+/** What the diver chose that a computer has no key for. */
+const setupSchema = z.object({
+  /** The last one with gases, or else the last one. `values` are what it wrote. */
+  profile: z
+    .object({
+      id: z.string(),
+      name: z.string(),
+      version: z.string(),
+      values: computerValuesSchema,
+      partial: z.boolean(),
+    })
+    .nullable(),
+  /** The depth at which its gases are checked. */
+  plannedDepthM: z.number().nullable(),
+  /** With their analysis and their MOD as typed. */
+  gases: bySlot(gasFieldsSchema),
+});
+export type Setup = z.infer<typeof setupSchema>;
 
-/** All that is known of a computer's set-up at one moment. */
-export type Setup = {
-  values: SettingValues;
-  held: HeldProfile | null;
-  plannedDepthM: number | null;
-};
+/** The value that one key should have, and where that came from. */
+const choiceSchema = z.object({
+  value: settingValueSchema,
+  /** `computer` is a value that no write should have changed. */
+  source: z.enum(['profile', 'settings', 'undo', 'computer']),
+  /** Set until the key is read to have the value. `before` is its gas or setting before the write. */
+  doubt: z.object({before: computerValuesSchema}).nullable(),
+});
+export type KeyChoice = z.infer<typeof choiceSchema>;
 
-export type WriteKind = 'profile' | 'settings' | 'undo';
+/** Each map holds the whole of every gas and setting that the write touched. */
+const undoSchema = z.object({
+  before: computerValuesSchema,
+  meant: computerValuesSchema,
+  after: computerValuesSchema,
+  setup: setupSchema,
+  /** The write was itself an undo. */
+  redo: z.boolean(),
+  /** The write ended in a mismatch, so its retries belong to it. */
+  mismatch: z.boolean(),
+});
+export type UndoRecord = z.infer<typeof undoSchema>;
 
-/** Stored before a write begins, so that any later read can settle it. */
-export type WriteIntent = {
-  kind: WriteKind;
-  before: Setup;
-  /** `values` is the frame; the rest applies once it is verified. */
-  sent: Setup;
-  /** The pending edits that it carries. */
-  edits: SettingValues;
-  shortfall: PushLimitations;
-};
+/** Stored before a write begins, so that any later reading can settle it. */
+const writeSchema = z.object({
+  origin: originSchema,
+  /** The reading that it was planned on. */
+  before: computerValuesSchema,
+  /** The frame. */
+  values: computerValuesSchema,
+  setup: setupSchema,
+  /** Older pending edits of the same keys, which it ends. */
+  replaces: editsSchema,
+  limitations: limitationsSchema,
+});
+export type Write = z.infer<typeof writeSchema>;
 
-export const pushSteps = ['connect', 'check', 'write', 'verify'] as const;
-export type PushStep = (typeof pushSteps)[number];
-
-export type NotSentReason =
-  | FailureCode
-  | 'diving'
-  | 'blocked'
-  | 'nothingToSend'
-  /** The computer lacks all that the profile holds. */
-  | 'nothingFits'
-  /** The link broke during the write, and a later read found nothing changed. */
-  | 'writeLost';
-
-export type Outcome =
-  | {kind: 'verified'; changes: Change[]; shortfall: PushLimitations}
-  | {
-      kind: 'notSent';
-      step: PushStep;
-      reason: NotSentReason;
-      blocks?: Finding[];
-      shortfall?: PushLimitations;
-    }
-  | {kind: 'refused'; refusal: string; changes: Change[]}
-  /** Each difference runs from what was meant to what the computer holds. */
-  | {kind: 'mismatch'; differences: Change[]}
-  | {kind: 'unconfirmed'; step: PushStep};
+/** What a computer was read to hold, and what the diver chose for it. */
+const contentsSchema = z.object({
+  reading: readingSchema,
+  readAt: instantSchema,
+  chosen: z.record(z.string(), choiceSchema),
+  setup: setupSchema,
+  edits: editsSchema,
+  unconfirmed: writeSchema.nullable(),
+  undo: undoSchema.nullable(),
+});
+export type ComputerContents = z.infer<typeof contentsSchema>;
 
 /** What this phone knows of one computer. It is never synced. */
-export type ComputerState = {
+export const computerStateSchema = z.object({
   /** Only a hint for reconnecting. */
-  address: string | null;
-  reading: Reading | null;
-  readAt: string | null;
-  held: HeldProfile | null;
-  plannedDepthM: number | null;
-  /** Edits made in Computer Settings and not yet verified. */
-  pending: SettingValues;
-  /** A write that began and that no read has settled. */
-  unconfirmed: WriteIntent | null;
-  /** A write after which the computer held neither the old nor the new. */
-  mismatched: WriteIntent | null;
-  undo: Setup | null;
-  lastOutcome: Outcome | null;
-};
+  address: z.string().nullable(),
+  /** Whether the diver last chose it for a push. */
+  selected: z.boolean(),
+  /** Its stored record could not be read, so any doubt in it was lost. */
+  damaged: z.boolean(),
+  lastPush: pushResultSchema.nullable(),
+  /** Null until it has been read. */
+  contents: contentsSchema.nullable(),
+});
+export type ComputerState = z.infer<typeof computerStateSchema>;

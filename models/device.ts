@@ -10,6 +10,7 @@ export const deviceSchema = extensibleObject({
   model: z.enum(deviceModels),
   serial: z.string().min(1).max(200),
   firmware: z.string().max(200),
+  nickname: z.string().max(30).optional(),
   /** Removing a computer only clears this, so pairing it again resumes its log. */
   paired: z.boolean(),
   lastSyncAt: instantSchema.nullable(),

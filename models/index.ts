@@ -10,6 +10,7 @@ export * from './finding';
 export * from './gas';
 export * from './gear';
 export * from './localStore';
+export * from './outcome';
 export * from './photos';
 export * from './profile';
 export * from './records';

@@ -10,6 +10,8 @@ export const plannedDepthRangeM = {min: 1, max: 300} as const;
 export const profileSchema = extensibleObject({
   ...recordFields,
   name: z.string().min(1).max(maxProfileNameLength),
+  /** Set while the name follows the gases and the depth; `name` is then only its last wording. */
+  autoName: z.enum(['plain', 'copy']).optional(),
   plannedDepthM: z
     .number()
     .min(plannedDepthRangeM.min)
@@ -25,10 +27,16 @@ export type Profile = z.infer<typeof profileSchema>;
 
 /** What a push needs of a profile, saved or still in the editor. */
 export type PushableProfile = ProfileContent &
-  Pick<Profile, 'id' | 'name' | 'accepted'>;
+  Pick<Profile, 'id' | 'name' | 'autoName' | 'accepted'>;
 
 /** The part of a profile that the checks and the computer see. */
 export type ProfileContent = Pick<
   Profile,
   'values' | 'gases' | 'plannedDepthM'
 >;
+
+/** A profile as a link carries it, and as the editor opens it. */
+export type SharedProfile = ProfileContent & {
+  /** Null where the name follows the gases. */
+  name: string | null;
+};

@@ -9,6 +9,7 @@ import type {DeviceLink} from './deviceLink';
 import type {LocalStore} from './localStore';
 import type {PhotoFolder} from './photos';
 import type {SimulatorLink} from './simulator';
+import type {Units} from './user';
 
 /** The ports through which sagas reach the platform. */
 export type Services = {
@@ -21,5 +22,7 @@ export type Services = {
   openStore: (name: string) => LocalStore;
   openPhotos: (ownerId: string) => PhotoFolder;
   createSimulatorLink: () => SimulatorLink;
+  /** What the phone's region uses, until the diver chooses. */
+  regionUnits: Units;
   reportCrash: (error: unknown) => void;
 };

@@ -1,8 +1,9 @@
 import {z} from 'zod';
 
+export const settingTextSchema = z.string().max(200);
+
 export const settingValueSchema = z.union([
-  z.number(),
-  z.string().max(200),
+  z.number(), settingTextSchema,
   z.boolean(),
 ]);
 export type SettingValue = z.infer<typeof settingValueSchema>;
@@ -13,5 +14,8 @@ export const settingValuesSchema = z.record(
   settingValueSchema,
 );
 export type SettingValues = z.infer<typeof settingValuesSchema>;
+
+/** As a computer reports them, with keys of any length. */
+export const computerValuesSchema = z.record(z.string(), settingValueSchema);
 
 export type SettingsStatus = 'synced' | 'pending' | 'sending' | 'failed';

@@ -22,6 +22,8 @@ export type DeviceClient = {
   writeSettings: (values: SettingValues) => Promise<WriteReply>;
   /** Hands over each dive, unchecked, as soon as it has fully arrived. */
   listDives: (since: number, onDive: (dive: unknown) => void) => Promise<void>;
+  /** Throws why the link has closed, if it has. */
+  assertOpen: () => void;
   close: () => Promise<void>;
 };
 
@@ -93,6 +95,12 @@ export const openDeviceClient = async (
         .then(restartTimeout, end);
     });
 
+  const assertOpen = (): void => {
+    if (ended) {
+      throw ended;
+    }
+  };
+
   let busy = false;
   const sendRequest = async <Reply>(
     request: Request,
@@ -104,9 +112,7 @@ export const openDeviceClient = async (
     }
     busy = true;
     try {
-      if (ended) {
-        throw ended;
-      }
+      assertOpen();
       return parse(await exchangeFrames(request, onDive));
     } catch (error) {
       end(error);
@@ -118,6 +124,7 @@ export const openDeviceClient = async (
   };
 
   return {
+    assertOpen,
     readSettings: () => sendRequest({op: 'readSettings'}, parseReading),
     writeSettings: values =>
       sendRequest({op: 'writeSettings', values}, frame =>

@@ -1,3 +1,4 @@
+export * from './agreedReading';
 export * from './deviceClient';
 export * from './frames';
 export * from './gatt';

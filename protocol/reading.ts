@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {isWholeGasTable, pickValues, readSlots} from '../diving';
+import {
+  atCataloguePrecision,
+  isWholeGasTable,
+  pickValues,
+  readSlots,
+} from '../diving';
 import {
   deviceModels,
   Failure,
@@ -65,5 +70,8 @@ export const parseReading = (frame: unknown): Reading => {
     throw new Failure('garbled');
   }
   readSlots(values).forEach(slot => parseReply(slotSchema, slot));
-  return {...parseReply(statusSchema, settings), values};
+  return {
+    ...parseReply(statusSchema, settings),
+    values: atCataloguePrecision(values),
+  };
 };

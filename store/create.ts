@@ -16,6 +16,7 @@ import {serveCommands} from './core/command';
 import {rootReducer, type RootState} from './reducer';
 import {endSessionsSaga} from './session/endSession';
 import {sessionSaga} from './session/saga';
+import {sessionChanged} from './session/slice';
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & {
@@ -47,6 +48,7 @@ export const createAppStore = (services: Services): AppStore => {
         immutableCheck: false,
       }).concat(forgetCommunityOnClose, communityApi.middleware, sagas),
   });
+  store.dispatch(sessionChanged({units: services.regionUnits}));
   const task = sagas.run(function* () {
     yield* all([
       serveCommands('app'),

@@ -59,9 +59,15 @@ test('a phone’s store opens whole, signed in, with its unsent edits', async ()
   ]);
   const [[deviceId, notes]] = storedUnder('computer');
   expect(selectComputerState(app.state(), deviceId)).toMatchObject({
-    ...notes,
-    held: {name: 'Trimix'},
-    pending: {gfHigh: 75},
+    address: notes.address,
+    damaged: false,
+    contents: {
+      reading: notes.reading,
+      readAt: notes.readAt,
+      setup: {profile: {name: 'Trimix'}, plannedDepthM: 60},
+      edits: {values: {gfHigh: 75}},
+      undo: {before: {'gas1.o2': notes.undo.values['gas1.o2']}},
+    },
   });
   expect([app.state().notices, app.crashes]).toEqual([[], []]);
 });

@@ -1,9 +1,18 @@
-import {holdingOf} from '../../diving';
+import {doubtedKeys} from '../../diving';
+import {
+  editSettings,
+  readComputer,
+  selectComputerStatus,
+  selectUnseenResults,
+} from '../../store';
 import {pairComputer, selectComputerState} from '../../store/devices';
-import {storeProfile, selectProfile} from '../../store/profiles';
-import {pushCancelled, startPush, warningsAccepted} from '../../store/push';
+import {selectProfile, storeProfile} from '../../store/profiles';
+import {startPush} from '../../store/push';
 import {advertOf, createVirtualLink, VirtualComputer} from '../../virtual';
+import {gasesIn} from '../faults/push/orders';
 import {startApp} from '../support/app';
+import {installClock} from '../support/clock';
+import {answerQuestions} from '../support/questions';
 
 export const gas = (o2, he = 0, role = 'bottom') => ({o2, he, role});
 
@@ -20,48 +29,95 @@ export const trimix = {
   gases: [gas(18, 45), gas(50, 0, 'deco'), gas(100, 0, 'deco')],
 };
 
+export const ean36 = {
+  ...nitrox,
+  name: 'EAN36',
+  plannedDepthM: 25,
+  gases: [gas(36)],
+};
+
+export const settingsOnly = values => ({
+  name: 'Settings',
+  plannedDepthM: 18,
+  values,
+  gases: [],
+});
+
 /** An app with one paired computer, whose diver answers each question with `accepts`. */
 export const withComputer = async (model = 'handset', values = {}) => {
   const computer = new VirtualComputer(model);
-  computer.update({values: {...computer.state.values, ...values}});
+  const byHand = changed =>
+    computer.update({values: {...computer.state.values, ...changed}});
+  byHand(values);
   const link = createVirtualLink([computer]);
-  const app = await startApp({link});
-  const deviceId = await app.run(pairComputer(advertOf(computer).address));
-  const diver = {accepts: true, asked: []};
-  const requests = [];
-  computer.onRequest = request => requests.push(request);
-  let answered = null;
-  app.store.subscribe(() => {
-    const asking = app.state().push?.runs[deviceId].asking;
-    if (asking && asking !== answered) {
-      answered = asking;
-      diver.asked.push(...asking.map(finding => finding.code));
-      setTimeout(() =>
-        app.store.dispatch(
-          (diver.accepts ? warningsAccepted : pushCancelled)(deviceId),
-        ),
-      );
-    }
-  });
-  const send = async order => {
-    await app.run(startPush({...order, deviceIds: [deviceId]}));
-    return app.state().push.runs[deviceId].outcome;
+  const diver = {accepts: true, asked: [], previews: []};
+  const launch = async disk => {
+    rig.app = await startApp({link, disk});
+    answerQuestions(rig.app.store, ({findings, changes}) => {
+      diver.asked.push(...findings.map(finding => finding.code));
+      diver.previews.push(...(changes ? [changes] : []));
+      return diver.accepts;
+    });
   };
-  const notes = () => selectComputerState(app.state(), deviceId);
-  return {
-    app,
+  const requests = [];
+  const state = () => selectComputerState(rig.app.state(), rig.deviceId);
+  const status = () => selectComputerStatus(rig.app.state(), rig.deviceId);
+  const send = async (order = {kind: 'settings'}) => {
+    await rig.app.run(startPush({...order, deviceIds: [rig.deviceId]}));
+    return state().lastPush.outcome;
+  };
+  const store = async profile => {
+    const id = await rig.app.run(storeProfile(profile));
+    return selectProfile(rig.app.state(), id);
+  };
+
+  const rig = {
     link,
     computer,
-    deviceId,
     diver,
     requests,
+    byHand,
     send,
-    notes,
+    store,
+    state,
+    status,
     push: async profile =>
-      send({kind: 'profile', profileId: await app.run(storeProfile(profile))}),
+      send({kind: 'profile', profile: await store(profile)}),
+    undo: () => send({kind: 'undo', redo: status().undo.redo}),
+    edit: (edited, gases) =>
+      rig.app.run(
+        editSettings({deviceId: rig.deviceId, edits: {values: edited, gases}}),
+      ),
+    read: () => rig.app.run(readComputer(rig.deviceId)),
+    restart: () => {
+      rig.app.store.stop();
+      return launch(rig.app.disk);
+    },
     held: () => computer.state.values,
-    holding: () =>
-      holdingOf(notes(), selectProfile(app.state(), notes().held?.profileId)),
+    gases: () => gasesIn(computer.state.values),
+    holding: () => (status().doubt ? 'inDoubt' : status().holding),
+    doubted: () => doubtedKeys(state().contents),
+    pending: () => state().contents.edits,
+    unseen: () =>
+      selectUnseenResults(rig.app.state()).map(
+        ({outcome}) => outcome.reason ?? outcome.kind,
+      ),
     writes: () => requests.filter(request => request.op === 'writeSettings'),
   };
+  await launch();
+  rig.deviceId = await rig.app.run(pairComputer(advertOf(computer).address));
+  computer.onRequest = request => requests.push(request);
+  return rig;
 };
+
+/** Runs a test on a clock that skips every wait. */
+export const quickly =
+  work =>
+  async (...given) => {
+    const clock = installClock();
+    try {
+      await clock.settle(work(...given));
+    } finally {
+      clock.uninstall();
+    }
+  };

@@ -106,6 +106,7 @@ export const startApp = async ({
     openStore: disk.open,
     openPhotos: photos.open,
     createSimulatorLink,
+    regionUnits: 'metric',
     reportCrash: error => crashes.push(error),
     ...services,
   });

@@ -1,35 +1,36 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {planWrite, setupOf} from '../../diving';
-import type {FailureCode, SettingValue, SettingValues} from '../../models';
+import type {ComputerContents, FailureCode, Result} from '../../models';
 import {
   discardEdits,
   editSettings,
   selectComputerState,
+  selectComputerStatus,
+  selectDevice,
   selectIsPushing,
-  selectSettingsStatus,
+  selectIsPushingTo,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {FreshReading} from '../devices/FreshReading';
-import {useFormat} from '../format';
-import {Findings} from '../gases/Findings';
-import {findingText} from '../gases/findingText';
+import {deviceName} from '../format';
+import {useLeaveGuard} from '../forms';
 import {
-  Banner,
+  AppText,
   Button,
   ConfirmSheet,
   FailureBanner,
+  Note,
   Page,
   Pill,
-  useStableCallback,
 } from '../generic';
-import type {ScreenProps} from '../navigation/routes';
+import type {ScreenProps} from '../navigation';
+import {CardHeading} from '../push/CardHeading';
+import {DoubtReport} from '../push/DoubtReport';
 import {useStartPush} from '../push/useStartPush';
-import {GasTable} from '../settings/GasTable';
-import {isShownBesideSetting, SettingsForm} from '../settings/SettingsForm';
+import {useSetupEditor} from '../settings';
+import {FreshReading} from './FreshReading';
 
 const statusTones = {
   synced: 'success',
@@ -38,120 +39,77 @@ const statusTones = {
   failed: 'danger',
 } as const;
 
-export const ComputerSettings = ({
-  route,
-}: ScreenProps<'ComputerSettings'>): ReactElement => {
+type Props = {deviceId: string; contents: ComputerContents; heading: ReactNode};
+
+const SettingsEditor = ({deviceId, contents, heading}: Props): ReactElement => {
   const {t} = useTranslation();
-  const format = useFormat();
   const dispatch = useAppDispatch();
   const start = useStartPush();
-  const {deviceId} = route.params;
-  const notes = useAppSelector(state => selectComputerState(state, deviceId));
-  const status = useAppSelector(state => selectSettingsStatus(state, deviceId));
+  const {settings, doubt} = useAppSelector(state =>
+    selectComputerStatus(state, deviceId),
+  );
+  const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
   const pushing = useAppSelector(selectIsPushing);
   const [failure, setFailure] = useState<FailureCode | null>(null);
-  const [tried, setTried] = useState(false);
   const [discarding, setDiscarding] = useState(false);
-
-  const onEdits = useStableCallback(async (edits: SettingValues) => {
-    const result = await dispatch(editSettings({deviceId, edits}));
+  const [stopped, setStopped] = useState(false);
+  const report = (result: Result<void>): void =>
     setFailure(result.ok ? null : result.failure);
+  const editor = useSetupEditor(contents, change => {
+    setStopped(false);
+    dispatch(editSettings({deviceId, ...change})).then(report);
   });
-  const onSetting = useStableCallback((key: string, value: SettingValue) =>
-    onEdits({[key]: value}),
-  );
-  const discard = async (): Promise<void> => {
-    setDiscarding(false);
-    const result = await dispatch(discardEdits(deviceId));
-    setFailure(result.ok ? null : result.failure);
-  };
+  // A pending edit outlives the screen; half-typed text does not.
+  const {question} = useLeaveGuard(editor.unfinished);
+  const edited = settings !== 'synced' || editor.unfinished;
+  const status = sending ? 'sending' : editor.unfinished ? 'pending' : settings;
 
-  const {reading, pending, plannedDepthM} = notes;
-  if (!reading) {
-    return (
-      <Page>
-        <FreshReading deviceId={deviceId} />
-      </Page>
-    );
-  }
-  const plan = planWrite(
-    {kind: 'settings', edits: pending},
-    reading.model,
-    setupOf(notes),
-  );
-  const findings = [...plan.blocks, ...plan.warnings];
-  const values = {...reading.values, ...pending};
-  const edited = Object.keys(pending).length > 0;
-  const [block] = plan.blocks;
   const send = (): void => {
-    Keyboard.dismiss();
-    setTried(Boolean(block));
-    if (!block) {
+    if (editor.showBlock()) {
+      setStopped(true);
+    } else {
+      Keyboard.dismiss();
       start({kind: 'settings', deviceIds: [deviceId]});
     }
   };
+  const discard = (): void => {
+    setDiscarding(false);
+    setStopped(false);
+    editor.reset();
+    dispatch(discardEdits(deviceId)).then(report);
+  };
 
-  const footer = (
-    <>
-      <FailureBanner failure={failure} />
-      {tried && block && (
-        <Banner
-          tone="danger"
-          title={t('push.outcomes.notSent')}
-          text={findingText(t, format, block)}
-        />
-      )}
-      <View style={layout.wrap}>
-        <View aria-live="polite" style={layout.shrink}>
-          <Pill
-            tone={statusTones[status]}
-            text={t(`settings.status.${status}`)}
-          />
-        </View>
-        <Button
-          kind="main"
-          icon="send"
-          label={t('settings.send')}
-          disabled={!edited || pushing}
-          onPress={send}
-          style={layout.grow}
-        />
-      </View>
-    </>
-  );
   return (
-    <Page footer={footer}>
-      <FreshReading deviceId={deviceId} />
-      {(notes.unconfirmed || notes.mismatched) && status !== 'sending' && (
-        <Banner tone="danger" text={t('devices.holding.inDoubt')} />
-      )}
-      <SettingsForm
-        values={values}
-        held={reading.values}
-        findings={findings.filter(isShownBesideSetting)}
-        onChange={onSetting}
-      />
-      <GasTable
-        values={values}
-        held={reading.values}
-        plannedDepthM={plannedDepthM}
-        findings={findings}
-        onChange={onEdits}
-      />
-      <Findings
-        findings={findings.filter(
-          finding =>
-            finding.gas === undefined && !isShownBesideSetting(finding),
-        )}
-      />
-      <Banner
-        tone="info"
-        text={
-          plannedDepthM === null
-            ? t('push.depthUnknown')
-            : t('settings.checkedAt', {depth: format.depth(plannedDepthM)})
-        }
-      />
+    <Page
+      footer={
+        <>
+          <FailureBanner failure={failure} />
+          {stopped && (
+            <Note strong tone="danger" text={t('push.outcomes.notSent')} />
+          )}
+          {editor.warning}
+          <View style={layout.wrap}>
+            {(status !== 'synced' || !doubt) && (
+              <View aria-live="polite" style={layout.shrink}>
+                <Pill
+                  tone={statusTones[status]}
+                  text={t(`settings.status.${status}`)}
+                />
+              </View>
+            )}
+            <Button
+              kind="main"
+              icon="send"
+              label={t('settings.send')}
+              disabled={!edited || pushing}
+              onPress={send}
+              style={layout.grow}
+            />
+          </View>
+        </>
+      }>
+      {heading}
+      {editor.fields}
       {edited && (
         <Button
           kind="danger"
@@ -169,6 +127,31 @@ export const ComputerSettings = ({
           onClose={() => setDiscarding(false)}
         />
       )}
+      {question}
     </Page>
+  );
+};
+
+export const ComputerSettings = ({
+  route,
+}: ScreenProps<'ComputerSettings'>): ReactElement => {
+  const {t} = useTranslation();
+  const {deviceId} = route.params;
+  const device = useAppSelector(state => selectDevice(state, deviceId));
+  const {contents} = useAppSelector(state =>
+    selectComputerState(state, deviceId),
+  );
+  const heading = (
+    <View style={layout.tight}>
+      <AppText kind="heading">{device ? deviceName(t, device) : ''}</AppText>
+      <CardHeading deviceId={deviceId} />
+      <DoubtReport deviceId={deviceId} />
+      <FreshReading deviceId={deviceId} />
+    </View>
+  );
+  return contents ? (
+    <SettingsEditor {...{deviceId, contents, heading}} />
+  ) : (
+    <Page>{heading}</Page>
   );
 };

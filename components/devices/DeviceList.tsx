@@ -1,17 +1,30 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Device} from '../../models';
 import {
   selectComputerState,
   selectPairedDevices,
   useAppSelector,
 } from '../../store';
+import {layout, themed} from '../../stylesheets';
 import {deviceIcons, deviceName, useFormat} from '../format';
-import {AppText, Button, EmptyState, LinkRow, Page, Section} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
-import {HoldingNote} from './HoldingNote';
-import {RadioBanner} from './RadioBanner';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  Icon,
+  LinkRow,
+  Note,
+  Page,
+  Touchable,
+} from '../generic';
+import type {ScreenProps} from '../navigation';
+import {NewFillButton} from '../profiles/NewFillButton';
+import {CardHeading} from '../push/CardHeading';
+import {gasLines} from '../push/cardLines';
+import {HoldingNote} from '../push/DiveCard';
+import {RadioBanner} from '../push/RadioBanner';
 
 const DeviceRow = ({
   device,
@@ -22,35 +35,56 @@ const DeviceRow = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {reading, readAt, held} = useAppSelector(state =>
+  const styles = useStyles();
+  const {contents} = useAppSelector(state =>
     selectComputerState(state, device.id),
   );
-  const battery = reading?.battery ?? null;
+  const name = deviceName(t, device);
+  const battery = contents?.reading.battery ?? null;
   const {firmware, lastSyncAt} = device;
+  const [first, ...others] =
+    contents && !contents.unconfirmed ? gasLines(t, format, contents) : [];
   return (
-    <LinkRow
-      icon={deviceIcons[device.model]}
-      title={deviceName(t, device)}
-      onPress={onPress}>
-      <AppText kind="small">
-        {t('devices.vitals', {
-          battery: battery === null ? '–' : format.amount(battery, 'percent'),
-          firmware,
-        })}
-      </AppText>
-      <AppText kind="small">
-        {t('common.labelled', {
-          label: t('devices.lastSync'),
-          text: lastSyncAt ? format.dateTime(lastSyncAt) : t('common.never'),
-        })}
-      </AppText>
-      <HoldingNote deviceId={device.id} />
-      {held && readAt ? (
-        <AppText kind="small">
-          {t('devices.readAt', {when: format.dateTime(readAt)})}
-        </AppText>
-      ) : null}
-    </LinkRow>
+    <View style={styles.row}>
+      <Touchable onPress={onPress} style={styles.summary}>
+        <Icon name={deviceIcons[device.model]} size={36} />
+        <View style={styles.lines}>
+          <AppText kind="strong">{name}</AppText>
+          {first && (
+            <AppText kind="section" role={undefined} colour="accent">
+              {others.length > 0
+                ? [first, ...others].map(({text}) => text).join(', ')
+                : `${first.text} · ${first.limit}`}
+            </AppText>
+          )}
+          {contents?.reading.values.diveMode === 'gauge' && (
+            <Note tone="danger" text={t('card.gauge.title')} />
+          )}
+          <CardHeading deviceId={device.id} />
+          {first?.analysis?.old && (
+            <Note tone="caution" text={first.analysis.text} />
+          )}
+          <HoldingNote deviceId={device.id} />
+          <AppText kind="small">
+            {t('devices.vitals', {
+              battery:
+                battery === null ? '–' : format.amount(battery, 'percent'),
+              firmware,
+            })}
+          </AppText>
+          <AppText kind="small">
+            {t('common.labelled', {
+              label: t('devices.lastSync'),
+              text: lastSyncAt
+                ? format.dateTime(lastSyncAt)
+                : t('common.never'),
+            })}
+          </AppText>
+        </View>
+        <Icon name="next" size={20} />
+      </Touchable>
+      <NewFillButton deviceId={device.id} name={name} style={styles.fill} />
+    </View>
   );
 };
 
@@ -60,24 +94,41 @@ export const DeviceList = ({
   const {t} = useTranslation();
   const devices = useAppSelector(selectPairedDevices);
   const paired = devices.length > 0;
+  const addDevice = (): void => navigation.navigate('AddDevice');
   return (
     <Page
       footer={
-        <Button
-          kind={paired ? 'plain' : 'main'}
-          icon="plus"
-          label={t('devices.add')}
-          onPress={() => navigation.navigate('AddDevice')}
-        />
+        <View style={layout.wrap}>
+          <Button
+            icon="profiles"
+            label={t('profiles.title')}
+            onPress={() => navigation.navigate('Profiles')}
+            style={layout.share}
+          />
+          <Button
+            kind={paired ? 'plain' : 'main'}
+            icon="plus"
+            label={t('devices.add')}
+            onPress={addDevice}
+            style={layout.share}
+          />
+        </View>
       }>
-      {paired && <RadioBanner />}
+      {paired ? (
+        <RadioBanner />
+      ) : (
+        <EmptyState icon="computer" text={t('devices.empty')} />
+      )}
       <View>
-        <LinkRow
-          icon="cylinder"
-          title={t('profiles.title')}
-          onPress={() => navigation.navigate('Profiles')}>
-          <AppText kind="small">{t('devices.profilesHint')}</AppText>
-        </LinkRow>
+        {devices.map(device => (
+          <DeviceRow
+            key={device.id}
+            device={device}
+            onPress={() =>
+              navigation.navigate('DeviceDetail', {deviceId: device.id})
+            }
+          />
+        ))}
         <LinkRow
           icon="play"
           title={t('devices.simulator')}
@@ -85,23 +136,17 @@ export const DeviceList = ({
           <AppText kind="small">{t('devices.simulatorHint')}</AppText>
         </LinkRow>
       </View>
-      {paired ? (
-        <Section title={t('devices.yours')}>
-          <View>
-            {devices.map(device => (
-              <DeviceRow
-                key={device.id}
-                device={device}
-                onPress={() =>
-                  navigation.navigate('DeviceDetail', {deviceId: device.id})
-                }
-              />
-            ))}
-          </View>
-        </Section>
-      ) : (
-        <EmptyState icon="computer" text={t('devices.empty')} />
-      )}
     </Page>
   );
 };
+
+const useStyles = themed(palette => ({
+  row: {
+    marginBottom: 12,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
+  },
+  summary: {...layout.row, gap: 12, paddingBottom: 10},
+  lines: {flex: 1, gap: 2},
+  fill: {marginBottom: 12},
+}));

@@ -1,5 +1,6 @@
 export * from './deviceName';
 export * from './diveText';
 export * from './format';
+export * from './profileText';
 export * from './settingText';
 export * from './useFormat';

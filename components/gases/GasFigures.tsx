@@ -1,58 +1,126 @@
 import isEqual from 'fast-deep-equal';
-import {memo, type ReactElement} from 'react';
+import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {GasReport} from '../../diving';
+import type {Finding} from '../../models';
+import type {Translation} from '../../translation/shape';
 import {useFormat} from '../format';
-import {AppText} from '../generic';
+import {AppText, Note, Touchable} from '../generic';
 
-const Figure = memo(({label, value}: {label: string; value: string | null}) => (
-  <View accessible style={styles.figure}>
-    <AppText kind="label">{label}</AppText>
-    <AppText kind="strong">{value ?? '–'}</AppText>
-  </View>
+type Term = keyof Translation['terms'];
+
+type FigureProps = {
+  term: Term;
+  label: string;
+  value: string;
+  open: boolean;
+  onPress: (term: Term) => void;
+};
+
+const Figure = memo(({term, label, value, open, onPress}: FigureProps) => (
+  <Touchable
+    aria-expanded={open}
+    onPress={() => onPress(term)}
+    style={styles.figure}>
+    <AppText kind="label" style={styles.term}>
+      {label}
+    </AppText>
+    <AppText kind="strong">{value}</AppText>
+  </Touchable>
 ));
 
-export const GasFigures = memo(({band, load}: GasReport): ReactElement => {
-  const {t} = useTranslation();
-  const format = useFormat();
-  return (
-    <View style={styles.figures}>
-      <Figure
-        label={
-          band && band.modM === band.fullModM
-            ? t('gas.figures.modAt', {limit: format.bar(band.ppo2Limit)})
-            : t('gas.figures.mod')
-        }
-        value={band && format.maxDepth(band.modM)}
-      />
-      <Figure
-        label={t('gas.figures.minDepth')}
-        value={band && format.minDepth(band.minDepthM)}
-      />
-      {load && (
-        <>
-          <Figure
-            label={t('gas.figures.ppo2At', {depth: format.depth(load.depthM)})}
-            value={format.bar(load.ppo2)}
-          />
-          <Figure
-            label={t('gas.figures.end')}
-            value={format.depth(load.endM)}
-          />
-          <Figure
-            label={t('gas.figures.density')}
-            value={t('gas.gramsPerLitre', {
-              density: format.number(load.density, 1, 1),
-            })}
-          />
-        </>
-      )}
-    </View>
-  );
-}, isEqual);
+type Props = {
+  report: GasReport | null;
+  /** END and density are those of a rebreather's loop. */
+  loop: boolean;
+  warned: Finding['code'][];
+  /** Without it, END and density show only when they are warned about. */
+  full: boolean;
+};
+
+/** Each figure explains its term on a tap. */
+export const GasFigures = memo(
+  ({report, loop, warned, full}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const [explained, setExplained] = useState<Term | null>(null);
+    const onPress = useCallback(
+      (term: Term) => setExplained(open => (open === term ? null : term)),
+      [],
+    );
+    const names = useMemo(
+      () => ({
+        mod: t('gas.mod'),
+        minDepth: t('gas.figures.minDepth'),
+        end: t(loop ? 'gas.figures.loopEnd' : 'gas.figures.end'),
+        density: t(loop ? 'gas.figures.loopDensity' : 'gas.figures.density'),
+      }),
+      [loop, t],
+    );
+    const {band, load} = report ?? {};
+    // Beside a red MOD warning, 1.404 must not read as 1.4.
+    const past =
+      band &&
+      load &&
+      load.depthM >= band.fullModM + 1 &&
+      load.ppo2 <= band.ppo2Limit;
+
+    const figures: [Term, string, string | null | undefined, boolean][] = [
+      ['mod', names.mod, band && format.maxDepth(band.exactModM), true],
+      [
+        'ppo2',
+        load
+          ? t('gas.figures.ppo2At', {depth: format.depth(load.depthM)})
+          : t('gas.figures.ppo2'),
+        load &&
+          (past ? `>\u00a0${format.bar(load.ppo2)}` : format.bar(load.ppo2)),
+        true,
+      ],
+      [
+        'minDepth',
+        names.minDepth,
+        band && format.minDepth(band.minDepthM),
+        Boolean(band?.minDepthM),
+      ],
+      [
+        'end',
+        names.end,
+        load && format.end(load.exactEndM, load.depthM),
+        full || warned.includes('narcosis'),
+      ],
+      [
+        'density',
+        names.density,
+        load &&
+          t('gas.gramsPerLitre', {density: format.number(load.density, 1, 1)}),
+        full || warned.includes('density'),
+      ],
+    ];
+    return (
+      <View>
+        <View style={styles.figures}>
+          {figures.map(
+            ([term, label, value, shown]) =>
+              shown && (
+                <Figure
+                  key={term}
+                  {...{term, label, onPress}}
+                  value={value ?? '–'}
+                  open={term === explained}
+                />
+              ),
+          )}
+        </View>
+        {explained && <Note tone="info" text={t(`terms.${explained}`)} />}
+      </View>
+    );
+  },
+  isEqual,
+);
 
 const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 8},
-  figure: {minWidth: '33%', maxWidth: '100%', paddingRight: 12},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 14},
+  figure: {flexGrow: 1, maxWidth: '100%', justifyContent: 'center'},
+  term: {textDecorationLine: 'underline', textDecorationStyle: 'dotted'},
 });

@@ -1,115 +1,216 @@
 import type {TFunction} from 'i18next';
-import type {Finding} from '../../models';
+import {air, type ProfileChange} from '../../diving';
+import type {Finding, Gas} from '../../models';
+import type {Translation} from '../../translation/shape';
 import {settingName, settingText, type Format} from '../format';
 
-/** A finding in words: the gas, the numbers and the way out. */
-export const findingText = (
+export type FindingWords = {fact: string; advice: string | null};
+
+const rangeName = (
+  t: TFunction,
+  {key, gas}: {key: string; gas?: number},
+): string => {
+  if (gas !== undefined) {
+    return t('gas.number', {number: gas + 1});
+  }
+  return key === 'plannedDepthM'
+    ? t('profiles.plannedDepth')
+    : settingName(t, key);
+};
+
+/** A finding in words: the gas and its figures, then the way out. `withHelium` is false for a single nitrox. */
+export const findingWords = (
   t: TFunction,
   format: Format,
   finding: Finding,
-): string => {
-  const level = finding.level === 'caution' ? 'caution' : 'confirm';
+  withHelium = true,
+): FindingWords => {
+  const red = finding.level !== 'caution';
+  const level = red ? 'confirm' : 'caution';
   const gas = 'mix' in finding ? format.mix(finding.mix) : '';
   const depth = 'depthM' in finding ? format.depth(finding.depthM) : '';
+  const words = (
+    fact: string,
+    advice?: keyof Translation['advice'] | false,
+  ): FindingWords => ({fact, advice: advice ? t(`advice.${advice}`) : null});
+  const lighter = withHelium ? 'addHelium' : 'stayShallower';
   switch (finding.code) {
     case 'mixInvalid':
-      return t(`findings.mixInvalid.${finding.fault}`);
+      return words(t(`findings.mixInvalid.${finding.fault}`));
     case 'tooManyGases':
-      return t('findings.tooManyGases', {limit: finding.limit});
+      return words(t('findings.tooManyGases', {limit: finding.limit}));
     case 'settingRange':
-      return t('findings.settingRange', {
-        name:
-          finding.gas === undefined
-            ? settingName(t, finding.key)
-            : t('gas.number', {number: finding.gas + 1}),
-      });
+      return words(t('findings.settingRange', {name: rangeName(t, finding)}));
     case 'settingOrder':
-      return t('findings.settingOrder', {
-        name: settingName(t, finding.key),
-        value: settingText(t, format, finding.key, finding.value),
-        upperName: settingName(t, finding.upperKey),
-        upper: settingText(t, format, finding.upperKey, finding.upper),
-      });
-    case 'modShallow':
-      return t(`findings.modShallow.${level}`, {
-        gas,
-        depth,
-        mod: format.maxDepth(finding.modM),
-      });
-    case 'ppo2High':
+      return words(
+        t('findings.settingOrder', {
+          name: settingName(t, finding.key),
+          value: settingText(t, format, finding.key, finding.value),
+          upperName: settingName(t, finding.upperKey),
+          upper: settingText(t, format, finding.upperKey, finding.upper),
+        }),
+        'reorder',
+      );
+    case 'modShallow': {
+      const {cause, exactModM} = finding.detail;
+      const mod = format.maxDepth(
+        cause === 'rounding' ? finding.modM : exactModM,
+      );
+      return words(
+        t(`findings.modShallow.${cause}`, {gas, depth, mod}),
+        red && (cause === 'oxygen' ? 'lessOxygen' : 'clearMod'),
+      );
+    }
+    case 'ppo2High': {
+      const limit = format.bar(finding.limit);
       return 'mix' in finding
-        ? t('findings.ppo2High.confirm', {
-            gas,
-            depth,
-            ppo2: format.bar(finding.ppo2),
-            limit: format.bar(finding.limit),
-          })
-        : t('findings.ppo2High.caution', {
-            setting: format.bar(finding.setting),
-            limit: format.bar(finding.limit),
-          });
+        ? words(
+            t('findings.ppo2High.confirm', {
+              gas,
+              depth,
+              limit,
+              ppo2: format.bar(finding.ppo2),
+            }),
+            'lessOxygen',
+          )
+        : words(
+            t('findings.ppo2High.caution', {
+              limit,
+              setting: format.bar(finding.setting),
+            }),
+          );
+    }
     case 'thinMargin':
-      return t('findings.thinMargin', {
-        gfHigh: finding.gfHigh,
-        limit: finding.limit,
-      });
+      return words(
+        t('findings.thinMargin', {
+          gfHigh: finding.gfHigh,
+          limit: finding.limit,
+        }),
+      );
     case 'hypoxic':
-      return t(`findings.hypoxic.${level}`, {
-        gas,
-        depth: format.minDepth(finding.minDepthM),
-      });
+      return words(
+        t(`findings.hypoxic.${level}`, {
+          gas,
+          depth: format.minDepth(finding.minDepthM),
+        }),
+        red && 'startBreathable',
+      );
     case 'depthGap':
-      return t('findings.depthGap', {
-        from: format.maxDepth(finding.fromM),
-        to: format.minDepth(finding.toM),
-      });
+      return words(
+        t('findings.depthGap', {
+          from: format.maxDepth(finding.fromM),
+          to: format.minDepth(finding.toM),
+        }),
+        'coverGap',
+      );
     case 'startGas':
-      return t(`findings.startGas.${finding.wanted}`, {gas});
+      return words(
+        t('findings.startGas', {gas}),
+        finding.wanted === 'bottom' ? 'bottomFirst' : 'diluentFirst',
+      );
     case 'diluentRich':
-      return t(`findings.diluentRich.${level}`, {
-        gas,
-        depth,
-        ppo2: format.bar(finding.ppo2),
-        limit: format.bar(finding.limit),
-      });
+      return words(
+        t(`findings.diluentRich.${level}`, {
+          gas,
+          depth,
+          ppo2: format.bar(finding.ppo2),
+          limit: format.bar(finding.limit),
+        }),
+        'lessOxygen',
+      );
     case 'setpointOverLimit':
-      return t('findings.setpointOverLimit', {
-        setpoint: format.bar(finding.setpoint),
-        limit: format.bar(finding.limit),
-      });
+      return words(
+        t('findings.setpointOverLimit', {
+          setpoint: format.bar(finding.setpoint),
+          limit: format.bar(finding.limit),
+        }),
+      );
     case 'narcosis':
-      return t('findings.narcosis', {
-        gas,
-        depth,
-        end: format.depth(finding.endM),
-        limit: format.depth(finding.limitM),
-      });
+      return words(
+        t('findings.narcosis', {
+          gas,
+          depth,
+          end: format.end(finding.detail.exactEndM, finding.depthM),
+          limit: format.depth(finding.limitM),
+        }),
+        lighter,
+      );
     case 'density':
-      return t('findings.density', {
-        gas,
-        depth,
-        density: format.number(finding.density, 1, 1),
-        limit: format.number(finding.limit, 1, 1),
-      });
+      return words(
+        t('findings.density', {
+          gas,
+          depth,
+          density: format.number(finding.density, 1, 1),
+          limit: format.number(finding.limit, 1, 1),
+        }),
+        lighter,
+      );
     case 'counterdiffusion':
-      return t('findings.counterdiffusion', {
-        gas,
-        from: format.mix(finding.fromMix),
-        rise: finding.n2Rise,
-        fall: finding.heFall,
-      });
+      return words(
+        t('findings.counterdiffusion', {
+          gas,
+          from: format.mix(finding.fromMix),
+          rise: finding.n2Rise,
+          fall: finding.heFall,
+        }),
+      );
     case 'duplicateGas':
-      return t('findings.duplicateGas', {gas, number: finding.first + 1});
+      return words(
+        t('findings.duplicateGas', {gas, number: finding.first + 1}),
+      );
     case 'modeUnsupported':
-      return t('findings.modeUnsupported', {
-        mode: settingText(t, format, 'diveMode', finding.mode),
-      });
+      return words(
+        t('findings.modeUnsupported', {
+          mode: settingText(t, format, 'diveMode', finding.mode),
+        }),
+      );
     case 'modeConflict':
-      return t(`findings.modeConflict.${finding.mode}`);
+      return words(t(`findings.modeConflict.${finding.mode}`));
     case 'noBottomGas':
     case 'noBailout':
     case 'gaugeMode':
     case 'startGasOff':
-      return t(`findings.${finding.code}`);
+      return words(t(`findings.${finding.code}`));
+  }
+};
+
+export const findingText = (
+  ...given: Parameters<typeof findingWords>
+): string => {
+  const {fact, advice} = findingWords(...given);
+  return advice ? `${fact} ${advice}` : fact;
+};
+
+/** A change on its button. */
+export const changeText = (
+  t: TFunction,
+  format: Format,
+  change: ProfileChange,
+  gases: Gas[],
+): string => {
+  const gas = 'gas' in change ? format.mix(gases[change.gas] ?? air) : '';
+  switch (change.kind) {
+    case 'depth':
+      return t('fixes.depth', {depth: format.depth(change.plannedDepthM)});
+    case 'settings':
+      return Object.entries(change.values)
+        .map(
+          ([key, value]) =>
+            `${settingName(t, key)} ${settingText(t, format, key, value)}`,
+        )
+        .join(', ');
+    case 'mix':
+      return t('fixes.mix', {gas: format.shortMix(change.mix)});
+    case 'role':
+      return t('common.labelled', {
+        label: gas,
+        text: t(`gas.roles.${change.role}`),
+      });
+    case 'clearMod':
+      return t('fixes.clearMod');
+    case 'moveFirst':
+      return t('fixes.moveFirst', {gas});
+    case 'add':
+      return t('fixes.add', {gas: format.mix(change.added)});
   }
 };

@@ -56,22 +56,20 @@ export const LinkRow = ({
 type CheckRowProps = {
   label: string;
   checked: boolean;
-  onChange: (checked: boolean) => void;
+  onChange: (checked: boolean) => void; disabled?: boolean;
   children?: ReactNode;
 };
 
 export const CheckRow = ({
   label,
   checked,
-  onChange,
-  children,
-}: CheckRowProps): ReactElement => {
+  onChange, disabled, children}: CheckRowProps): ReactElement => {
   const styles = useStyles();
   const {onBrand} = usePalette();
   return (
     <Touchable
       role="checkbox"
-      aria-checked={checked}
+      aria-checked={checked} disabled={disabled}
       onPress={() => onChange(!checked)}
       style={styles.row}>
       <View style={[styles.box, checked && styles.checked]}>

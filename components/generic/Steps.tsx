@@ -9,11 +9,11 @@ import {LiveText} from './LiveText';
 type Props = {
   names: string[];
   /** Counts from 0. */ current: number;
-  waiting?: boolean;
+  
 };
 
 /** Long work as named steps, for a blue ground. */
-export const Steps = ({names, current, waiting}: Props): ReactElement => {
+export const Steps = ({names, current}: Props): ReactElement => {
   const {t} = useTranslation();
   const {onBrand} = usePalette();
   return (
@@ -27,7 +27,7 @@ export const Steps = ({names, current, waiting}: Props): ReactElement => {
       </LiveText>
       {names.map((name, step) => (
         <View key={name} style={layout.row}>
-          {step === current && !waiting ? (
+          {step === current  ? (
             <ActivityIndicator
               color={onBrand}
               style={styles.mark}

@@ -1,7 +1,6 @@
-import {memo, useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement, type Ref} from 'react';
 import {
   PixelRatio,
-  Platform,
   TextInput,
   View,
   type StyleProp,
@@ -15,11 +14,12 @@ import {
   touchTarget,
   usePalette,
 } from '../../stylesheets';
-import {Banner} from './Banner';
 import {AppText} from './AppText';
+import {Banner} from './Banner';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
+  ref?: Ref<TextInput>;
   /** For screen readers, where several fields share a label. */
   spoken?: string;
   /** Shown inside the field, after the text. */
@@ -91,30 +91,6 @@ export const TextField = memo(
       </View>
     );
   },
-);
-
-type NumberFieldProps = TextFieldProps & {
-  keypad?: 'whole' | 'decimal' | 'signed';
-};
-
-// iOS has no minus sign on its number pads.
-const keypads = {
-  whole: 'number-pad',
-  decimal: 'decimal-pad',
-  signed: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
-} as const;
-
-/** Holds the text as typed; `readNumber` gives it a meaning. */
-export const NumberField = memo(
-  ({keypad = 'whole', ...field}: NumberFieldProps): ReactElement => (
-    <TextField
-      keyboardType={keypads[keypad]}
-      autoCorrect={false}
-
-      maxLength={20}
-      {...field}
-    />
-  ),
 );
 
 const useStyles = themed(palette => ({

@@ -12,9 +12,11 @@ import type {
   PushableProfile,
   Registration,
   SharedDiveFilter,
+  SharedProfile,
   Shop,
   Spot,
 } from '../../models';
+import type {ProfileInput} from '../../store';
 
 type AccountRoutes = {
   Welcome: undefined;
@@ -52,10 +54,12 @@ type DeviceRoutes = {
   Profiles: {deviceId: string} | undefined;
   ProfileEditor: {deviceId?: string} & (
     | {profileId: string}
-    | {copyOf: string}
+    | {shared: SharedProfile}
     | {starter: StarterName}
     | {captureFrom: string}
   );
+  ShareProfile: {profile: ProfileInput};
+  ChooseComputers: {profile: PushableProfile; deviceId?: string};
   Push: undefined;
 };
 type LogbookRoutes = {

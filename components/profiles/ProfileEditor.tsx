@@ -1,73 +1,93 @@
-import {memo, useState, type ReactElement} from 'react';
+import {memo, useCallback, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {
+  Keyboard,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 import {
   checkProfile,
-  completeValues,
-  isBlock,
-  profileVersion,
-  type NumberRule,
+  isSingleNitrox,
+  knownWarnings,
+  redsWorstFirst,
+  settingBlocks,
+  suggestFixes,
 } from '../../diving';
-import {maxProfileNameLength, plannedDepthRangeM} from '../../models';
-import {
-  selectIsPushing,
-  selectProfile,
-  storeProfile,
-  useAppSelector,
-  useAppStore,
-  useCommand,
-} from '../../store';
+import type {Finding, ProfileContent} from '../../models';
+import {selectIsPushing, useAppSelector, type ProfileInput} from '../../store';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
-import {useLeaveGuard} from '../forms';
-import {FigureField} from '../gases/FigureField';
-import {findingText} from '../gases/findingText';
-import {Page, TextField, useStableCallback} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
-import {usePushFlow} from '../push/usePushFlow';
-import {isShownBesideSetting} from '../settings/SettingsForm';
-import {DraftGases} from './DraftGases';
-import {DraftSettings} from './DraftSettings';
-import {EditorFooter} from './EditorFooter';
-import {openingDraft} from './openingDraft';
-import {ProfileActions} from './ProfileActions';
-import {useDraft, type DraftActions} from './useDraft';
+import {FocusRequest} from '../forms';
+import {
+  changeText,
+  findingWords,
+  gasFieldId,
+  settingOf,
+  WorstWarning,
+  type FieldFault,
+  type GasDraft,
+} from '../gases';
+import {Button, FailureBanner, Note, Page, useStableCallback} from '../generic';
+import type {ScreenProps} from '../navigation';
+import {usePushProfile} from '../push/usePushProfile';
+import {ProfileFields, type OpenPart} from './ProfileFields';
+import {ProfileMenu, useProfileHeader} from './ProfileMenu';
+import {limitKeys} from './ProfileSettings';
+import {depthFieldId, useProfileDraft} from './useProfileDraft';
+import {useSavedProfile} from './useSavedProfile';
 
-const depthRule: NumberRule = {...plannedDepthRangeM, unit: 'm', decimals: 0};
-
-type BasicsProps = {
-  name: string;
-  plannedDepthM: number;
-  nameMissing: boolean;
-  actions: DraftActions;
+type FooterProps = {
+  busy: boolean;
+  pushing: boolean;
+  onSave: () => void;
+  onPush: () => void;
 };
 
-const Basics = memo(
-  ({name, plannedDepthM, nameMissing, actions}: BasicsProps) => {
-    const {t} = useTranslation();
-    const {units} = useFormat();
-    return (
-      <View style={layout.columns}>
-        <TextField
-          label={t('profiles.name')}
-          value={name}
-          maxLength={maxProfileNameLength}
-          error={nameMissing}
-          onChangeText={actions.rename}
-          style={layout.wideColumn}
-        />
-        <FigureField
-          key={units}
-          label={t('profiles.plannedDepth')}
-          rule={depthRule}
-          value={plannedDepthM}
-          onChange={actions.setDepth}
-          style={layout.column}
-        />
-      </View>
-    );
-  },
-);
+const SaveButtons = memo(({busy, pushing, onSave, onPush}: FooterProps) => {
+  const {t} = useTranslation();
+  // A long label takes two lines before the buttons take two rows.
+  const wide = {flexGrow: 3, flexBasis: 140 * useWindowDimensions().fontScale};
+  return (
+    <View style={layout.wrap}>
+      <Button
+        label={t('common.save')}
+        busy={busy}
+        onPress={onSave}
+        style={layout.share}
+      />
+      <Button
+        kind="main"
+        label={t('profiles.saveAndPush')}
+        disabled={busy || pushing}
+        onPress={onPush}
+        style={wide}
+      />
+    </View>
+  );
+});
+
+/** The field that a finding is about. One about the whole set goes to the depth, or to gas 1. */
+const fieldOf = (
+  finding: Finding,
+  gases: GasDraft[],
+): Omit<FieldFault, 'text'> => {
+  const id = finding.code === 'depthGap' ? depthFieldId : settingOf(finding);
+  const gasKey = gases[finding.gas ?? 0]?.key ?? 0;
+  const ownMod =
+    finding.code === 'modShallow' && finding.detail.cause === 'ownLimit';
+  return id ? {id} : {gasKey, id: gasFieldId(gasKey, ownMod ? 'mod' : 'o2')};
+};
+
+/** A lone gas is open to edit, unless that would greet the diver with its warnings. */
+const firstOpen = (profile: ProfileContent): OpenPart => {
+  if (profile.gases.length === 0) {
+    return 'settings';
+  }
+  return profile.gases.length === 1 && checkProfile(profile).length === 0
+    ? 0
+    : null;
+};
 
 export const ProfileEditor = ({
   route: {params},
@@ -75,115 +95,138 @@ export const ProfileEditor = ({
 }: ScreenProps<'ProfileEditor'>): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const store = useAppStore();
-  const [start] = useState(() => openingDraft(t, store.getState(), params));
-  const {draft, gasKeys, edited, actions} = useDraft(start);
-  const saved = useAppSelector(state =>
-    selectProfile(state, 'profileId' in params ? params.profileId : null),
-  );
+  const {opening, saved, named, save, saveCopy, busy, failure} =
+    useSavedProfile(params);
+  const draft = useProfileDraft(opening);
   const pushing = useAppSelector(selectIsPushing);
-  const saving = useCommand(storeProfile);
-  const guard = useLeaveGuard(edited);
-  const pushFlow = usePushFlow(params.deviceId);
-  const [tried, setTried] = useState(false);
+  const pushProfile = usePushProfile();
+  const scroll = useRef<ScrollView>(null);
+  const [open, setOpen] = useState(() => firstOpen(opening));
+  const [focus, setFocus] = useState<{id: string} | null>(null);
+  const [menuOpen, setMenuOpen] = useState(false);
 
-  const name = draft.name.trim();
-  const content = {...draft, name, values: completeValues(draft)};
-  const findings = checkProfile(content);
-  const block = findings.find(isBlock);
-  const obstacle = block
-    ? findingText(t, format, block)
-    : name === ''
-      ? t('profiles.nameMissing')
-      : null;
+  const {known, content, faults} = draft;
+  const blocks = settingBlocks(known.values);
+  const findings = [...blocks, ...knownWarnings(known)];
+  const reds = redsWorstFirst(findings);
+  const [worst] = reds;
+  const profile = content && named(content, draft.name);
+  useProfileHeader(
+    profile?.name ?? null,
+    useCallback(() => setMenuOpen(true), []),
+  );
 
-  const close = useStableCallback(() => guard.leave(navigation.goBack));
-  const whenValid = (proceed: () => void): void => {
-    Keyboard.dismiss();
-    setTried(true);
-    if (!obstacle) {
-      proceed();
+  const goToWorst = useStableCallback(() => {
+    const {id, gasKey} =
+      faults[0] ?? (worst ? fieldOf(worst, draft.gases) : {id: depthFieldId});
+    if (id !== depthFieldId) {
+      setOpen(gasKey ?? (limitKeys.includes(id) ? 'limits' : 'settings'));
+    }
+    // A choice takes no focus, so it has to be scrolled to.
+    if (id === 'diveMode') {
+      requestAnimationFrame(() => scroll.current?.scrollToEnd());
+    }
+    setFocus({id});
+  });
+  const onOpen = useCallback((part: OpenPart) => {
+    setFocus(null);
+    setOpen(part);
+  }, []);
+
+  /** Goes on only with a profile that nothing blocks, and otherwise to the field that does. */
+  const whenValid = (proceed: (valid: ProfileInput) => unknown): void => {
+    setMenuOpen(false);
+    if (profile && blocks.length === 0) {
+      Keyboard.dismiss();
+      proceed(profile);
+    } else {
+      goToWorst();
     }
   };
-  // What is pushed is what is on screen, even if another phone's edit has arrived since.
-  const sameVersion = (): boolean =>
-    saved !== undefined && profileVersion(saved) === profileVersion(content);
-  const saveAndClose = async (): Promise<string | null> => {
-    const result =
-      saved?.name === name && sameVersion()
-        ? ({ok: true, value: saved.id} as const)
-        : await saving.run({...content, id: saved?.id});
-    if (result.ok) {
-      close();
-    }
-    return result.ok ? result.value : null;
-  };
-  const offerPush = (preview: boolean): void =>
-    whenValid(() => {
-      const accepted = saved && sameVersion() ? saved.accepted : [];
-      pushFlow.begin({
-        profile: {...content, id: saved?.id ?? '', accepted},
-        preview,
-        save: saveAndClose,
-      });
-    });
+  const close = (): void => draft.leave(navigation.goBack);
   const onSave = useStableCallback(() =>
-    saved && !edited ? close() : whenValid(saveAndClose),
+    saved && !draft.edited
+      ? close()
+      : whenValid(async valid => (await save(valid)) && close()),
   );
-  const onPush = useStableCallback(() => offerPush(false));
-  const onPreview = useStableCallback(() => offerPush(true));
-  const onDuplicate = useStableCallback(
-    () =>
-      saved &&
-      navigation.replace('ProfileEditor', {
-        copyOf: saved.id,
-        deviceId: params.deviceId,
+  const onPush = useStableCallback(() =>
+    whenValid(async valid => {
+      const pushable = await save(valid);
+      if (pushable) {
+        draft.leave(() => pushProfile(pushable, params.deviceId, 'replace'));
+      }
+    }),
+  );
+  const menuActions = {
+    share: (valid: ProfileInput) =>
+      navigation.navigate('ShareProfile', {profile: valid}),
+    simulate: (valid: ProfileInput) =>
+      navigation.navigate('Simulator', {
+        profile: {...valid, id: saved?.id ?? '', accepted: []},
       }),
-  );
+    duplicate: async (valid: ProfileInput) => {
+      const profileId = await saveCopy(valid);
+      if (profileId) {
+        draft.leave(() =>
+          navigation.replace('ProfileEditor', {
+            profileId,
+            deviceId: params.deviceId,
+          }),
+        );
+      }
+    },
+  };
+
+  const fixes =
+    content && worst ? suggestFixes(worst, content, format.units) : [];
+  const words =
+    worst && findingWords(t, format, worst, !isSingleNitrox(known.gases));
+  // The buttons say the way out, where there are any.
+  const sentence =
+    faults[0]?.text ??
+    (words &&
+      [words.fact, fixes.length === 0 && words.advice]
+        .filter(Boolean)
+        .join(' '));
 
   return (
     <Page
+      scrollRef={scroll}
       footer={
-        <EditorFooter
-          obstacle={tried ? obstacle : null}
-          redWarnings={
-            findings.filter(finding => finding.level === 'confirm').length
-          }
-          failure={saving.failure}
-          busy={saving.busy}
-          pushing={pushing}
-          onSave={onSave}
-          onPush={onPush}
-        />
+        <>
+          <FailureBanner failure={failure} />
+          {sentence ? (
+            <WorstWarning
+              text={sentence}
+              more={faults.length + reds.length - 1}
+              onPress={goToWorst}
+              fixes={fixes.map(fix => ({
+                label: changeText(t, format, fix, content?.gases ?? []),
+                onPress: () => draft.apply(fix),
+              }))}
+            />
+          ) : null}
+          <SaveButtons {...{busy, pushing, onSave, onPush}} />
+        </>
       }>
-      <Basics
-        name={draft.name}
-        plannedDepthM={draft.plannedDepthM}
-        nameMissing={tried && name === ''}
-        actions={actions}
-      />
-      <DraftGases
-        content={content}
-        gasKeys={gasKeys}
-        findings={findings}
-        actions={actions}
-      />
-      <DraftSettings
-        values={content.values}
-        hasGases={draft.gases.length > 0}
-        findings={findings.filter(
-          finding => finding.gas === undefined && isShownBesideSetting(finding),
-        )}
-        actions={actions}
-      />
-      <ProfileActions
-        saved={saved}
-        onPreview={onPreview}
-        onDuplicate={onDuplicate}
-        onDeleted={close}
-      />
-      {pushFlow.sheet}
-      {guard.question}
+      {'shared' in params && !draft.edited && (
+        <Note tone="info" text={t('share.opened')} />
+      )}
+      <FocusRequest value={focus}>
+        <ProfileFields {...{draft, findings, open, onOpen}} />
+      </FocusRequest>
+      {menuOpen && (
+        <ProfileMenu
+          name={draft.name}
+          autoName={named(content ?? opening, '').name}
+          saved={saved}
+          onRename={draft.actions.rename}
+          onAction={action => whenValid(menuActions[action])}
+          onDeleted={close}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+      {draft.question}
     </Page>
   );
 };

@@ -1,21 +1,30 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {starterNames} from '../../diving';
 import type {Profile} from '../../models';
-import {selectIsPushing, selectProfiles, useAppSelector} from '../../store';
 import {
+  selectIsPushing,
+  selectProfiles,
+  useAppSelector,
+  useSyncRefresh,
+} from '../../store';
+import {layout} from '../../stylesheets';
+import {profileName, useFormat} from '../format';
+import {
+  AppText,
   Button,
   EmptyState,
   LinkRow,
   Page,
   Sheet,
   useStableCallback,
-  AppText,
 } from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {usePushFlow} from '../push/usePushFlow';
+import {usePushProfile} from '../push/usePushProfile';
+import {readClipboard} from './clipboard';
+import {OpenProfileLink} from './ProfileLinks';
 import {ProfileRow} from './ProfileRow';
 
 const keepScrollOffset = {disabled: true};
@@ -28,30 +37,43 @@ export const ProfileList = ({
   const deviceId = route.params?.deviceId;
   const profiles = useAppSelector(selectProfiles);
   const pushing = useAppSelector(selectIsPushing);
-  const pushFlow = usePushFlow(deviceId);
+  const format = useFormat();
+  const pushProfile = usePushProfile();
+  const [pasted, setPasted] = useState<string | null>(null);
+  const closeLink = useCallback(() => setPasted(null), []);
   const [starting, setStarting] = useState(false);
   const onOpen = useStableCallback(({id}: Profile) =>
     navigation.navigate('ProfileEditor', {profileId: id, deviceId}),
   );
   const onPush = useStableCallback((profile: Profile) =>
-    pushFlow.begin({profile}),
+    pushProfile({...profile, name: profileName(t, format, profile)}, deviceId),
   );
   return (
     <Page
       list
       footer={
-        <Button
-          kind={profiles.length > 0 ? 'plain' : 'main'}
-          icon="plus"
-          label={t('profiles.create')}
-          onPress={() => setStarting(true)}
-        />
+        <View style={layout.wrap}>
+          <Button
+            icon="paste"
+            label={t('share.paste')}
+            onPress={() => readClipboard().then(setPasted, () => setPasted(''))}
+            style={layout.share}
+          />
+          <Button
+            kind={profiles.length > 0 ? 'plain' : 'main'}
+            icon="plus"
+            label={t('profiles.create')}
+            onPress={() => setStarting(true)}
+            style={layout.share}
+          />
+        </View>
       }>
       <FlashList
         data={profiles}
         extraData={pushing}
         keyExtractor={profile => profile.id}
         maintainVisibleContentPosition={keepScrollOffset}
+        {...useSyncRefresh()}
         renderItem={({item}) => (
           <ProfileRow
             profile={item}
@@ -61,7 +83,7 @@ export const ProfileList = ({
           />
         )}
         ListEmptyComponent={
-          <EmptyState icon="cylinder" text={t('profiles.empty')} />
+          <EmptyState icon="profiles" text={t('profiles.empty')} />
         }
       />
       {starting && (
@@ -85,7 +107,7 @@ export const ProfileList = ({
           </View>
         </Sheet>
       )}
-      {pushFlow.sheet}
+      {pasted !== null && <OpenProfileLink link={pasted} onDone={closeLink} />}
     </Page>
   );
 };

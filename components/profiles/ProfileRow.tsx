@@ -1,11 +1,14 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {checkProfile} from '../../diving';
+import {checkProfile, redsWorstFirst} from '../../diving';
 import type {Profile} from '../../models';
+import {selectUnseenResults, useAppSelector} from '../../store';
 import {gutter, layout, themed} from '../../stylesheets';
-import {useFormat} from '../format';
+import {deviceName, profileName, settingName, useFormat} from '../format';
+import {findingWords} from '../gases';
 import {AppText, Button, Note, Touchable} from '../generic';
+import {outcomeTitle} from '../push/OutcomeReport';
 
 type Props = {
   profile: Profile;
@@ -19,29 +22,36 @@ export const ProfileRow = memo(
     const {t} = useTranslation();
     const format = useFormat();
     const styles = useStyles();
-    const {name, gases, plannedDepthM, lastPushedAt} = profile;
-    const redWarnings = checkProfile(profile).filter(
-      finding => finding.level !== 'caution',
-    ).length;
-    const depth = format.depth(plannedDepthM);
+    const {id, autoName, gases, plannedDepthM, lastPushedAt} = profile;
+    const name = profileName(t, format, profile);
+    const summary = (gases.length > 0 ? gases.map(format.mix) : Object.keys(profile.values).map(key => settingName(t, key))).join(', ');
+const [worst] = redsWorstFirst(checkProfile(profile));
+    const failed = useAppSelector(selectUnseenResults).filter(
+      ({origin, outcome}) =>
+        origin.kind === 'profile' &&
+        origin.id === id &&
+        outcome.kind !== 'verified',
+    );
     return (
       <View style={styles.row}>
         <Touchable onPress={() => onOpen(profile)} style={styles.lines}>
           <AppText kind="strong">{name}</AppText>
           <AppText colour="accent">
-            {gases.length > 0
-              ? t('profiles.summary', {
-                  gases: gases.map(format.mix).join(', '),
-                  depth,
-                })
-              : t('profiles.settingsOnly', {depth})}
+            {autoName || gases.length === 0 ? summary : t('profiles.summary', {gases: summary, depth: format.depth(plannedDepthM)})}
           </AppText>
-          {redWarnings > 0 && (
-            <Note
-              tone="danger"
-              text={t('profiles.redWarnings', {count: redWarnings})}
-            />
+          {worst && (
+            <Note tone="danger" text={findingWords(t, format, worst).fact} />
           )}
+          {failed.map(({device, outcome}) => (
+            <Note
+              key={device.id}
+              tone="danger"
+              text={t('common.labelled', {
+                label: deviceName(t, device),
+                text: outcomeTitle(t, outcome),
+              })}
+            />
+          ))}
           <AppText kind="small">
             {lastPushedAt
               ? t('profiles.lastPushed', {when: format.dateTime(lastPushedAt)})

@@ -2,17 +2,33 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PushLimitations} from '../../models';
 import {settingName, useFormat} from '../format';
-import {Banner} from '../generic';
+import {Banner, Note} from '../generic';
 
 /** What a computer can't take. */
 export const LimitationNotes = ({
-  shortfall,
+  limitations,
 }: {
-  shortfall: PushLimitations;
+  limitations: PushLimitations;
 }): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {gasesLeftOut, keysLeftOut, loweredMods} = shortfall;
+  const {gasesLeftOut, keysLeftOut, loweredMods} = limitations;
+  const [first, ...others] = [
+    ...loweredMods.map(({mix, fromM, toM}) =>
+      t('push.modLowered', {
+        gas: format.mix(mix),
+        from: format.maxDepth(fromM),
+        to: format.maxDepth(toM),
+      }),
+    ),
+    ...(keysLeftOut.length > 0
+      ? [
+          t('push.keysLeftOut', {
+            names: keysLeftOut.map(key => settingName(t, key)).join(', '),
+          }),
+        ]
+      : []),
+  ];
   return (
     <>
       {gasesLeftOut && (
@@ -22,25 +38,13 @@ export const LimitationNotes = ({
           text={t('push.gasesLeftOut.text')}
         />
       )}
-      {loweredMods.map(({gas, mix, fromM, toM}) => (
-        <Banner
-          key={gas}
-          tone="caution"
-          text={t('push.modLowered', {
-            gas: format.mix(mix),
-            from: format.maxDepth(fromM),
-            to: format.maxDepth(toM),
-          })}
-        />
-      ))}
-      {keysLeftOut.length > 0 && (
-        <Banner
-          tone="caution"
-          text={t('push.keysLeftOut', {
-            names: keysLeftOut.map(key => settingName(t, key)).join(', '),
-          })}
-        />
-      )}
+      {first ? (
+        <Banner tone="caution" text={first}>
+          {others.map((text, index) => (
+            <Note key={index} tone="caution" text={text} />
+          ))}
+        </Banner>
+      ) : null}
     </>
   );
 };

@@ -6,10 +6,11 @@ import {
   pushSteps,
   type NotSentReason,
   type Outcome,
+  type PushOrigin,
   type PushStep,
 } from '../../models';
-import {Findings} from '../gases/Findings';
-import {Banner, AppText, SystemSettingsButton} from '../generic';
+import {Findings} from '../gases';
+import {AppText, Banner, Panel, SystemSettingsButton} from '../generic';
 import {ChangeList} from './ChangeList';
 import {LimitationNotes} from './LimitationNotes';
 
@@ -21,11 +22,29 @@ const reasonText = (t: TFunction, reason: NotSentReason): string => {
     case 'nothingFits':
     case 'writeLost':
     case 'cancelled':
+    case 'interrupted':
+    case 'readyNow':
       return t(`push.reasons.${reason}`);
     default:
       return t(`failure.${reason}`);
   }
 };
+
+export const outcomeTitle = (t: TFunction, outcome: Outcome): string => {
+  if (outcome.kind === 'notSent') {
+    return t(
+      outcome.reason === 'writeLost'
+        ? 'push.outcomes.notApplied'
+        : 'push.outcomes.notSent',
+    );
+  }
+  return t(
+    `push.outcomes.${outcome.kind === 'verified' && isPartial(outcome.limitations) ? 'partly' : outcome.kind}.title`,
+  );
+};
+
+export const originText = (t: TFunction, origin: PushOrigin): string =>
+  origin.kind === 'profile' ? origin.name : t(`push.headings.${origin.kind}`);
 
 const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
   const {t} = useTranslation();
@@ -40,45 +59,24 @@ const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
   );
 };
 
-/** How a write ended, and what to do about it. */
-export const OutcomeReport = ({outcome}: {outcome: Outcome}): ReactElement => {
+/** How a push ended, where the dive card and the doubt don't say so. */
+export const OutcomeReport = ({
+  outcome,
+}: {
+  outcome: Outcome;
+}): ReactElement | null => {
   const {t} = useTranslation();
+  const title = outcomeTitle(t, outcome);
   switch (outcome.kind) {
-    case 'verified': {
-      const {shortfall, changes} = outcome;
-      const extent = isPartial(shortfall) ? 'partly' : 'verified';
-      const verdict = (
-        <Banner
-          tone="success"
-          title={t(`push.outcomes.${extent}.title`)}
-          text={t(`push.outcomes.${extent}.text`)}
-        />
-      );
-      return (
-        <>
-          {!shortfall.gasesLeftOut && verdict}
-          <LimitationNotes shortfall={shortfall} />
-          {shortfall.gasesLeftOut && verdict}
-          <AppText kind="strong">
-            {t(changes.length > 0 ? 'push.changed' : 'push.unchanged')}
-          </AppText>
-          <ChangeList changes={changes} />
-        </>
-      );
-    }
     case 'notSent':
       return (
         <>
-          {outcome.shortfall && (
-            <LimitationNotes shortfall={outcome.shortfall} />
+          {outcome.limitations && (
+            <LimitationNotes limitations={outcome.limitations} />
           )}
           <Banner
             tone={outcome.reason === 'nothingFits' ? 'caution' : 'danger'}
-            title={t(
-              outcome.reason === 'writeLost'
-                ? 'push.outcomes.notApplied'
-                : 'push.outcomes.notSent',
-            )}
+            title={title}
             text={reasonText(t, outcome.reason)}>
             <StoppedAt step={outcome.step} />
             {outcome.reason === 'permissionDenied' && <SystemSettingsButton />}
@@ -88,48 +86,29 @@ export const OutcomeReport = ({outcome}: {outcome: Outcome}): ReactElement => {
       );
     case 'refused':
       return (
-        <>
-          <Banner
-            tone="danger"
-            title={t('push.outcomes.refused.title')}
-            text={
-              outcome.refusal === 'range'
-                ? t('push.outcomes.refused.range')
-                : t('push.outcomes.refused.other', {refusal: outcome.refusal})
-            }>
-            <StoppedAt step="write" />
-          </Banner>
-          <AppText kind="strong">{t('push.refusedChanges')}</AppText>
-          <ChangeList
-            mismatch
-            changes={outcome.changes.map(({key, from, to}) => ({
-              key,
-              from: to,
-              to: from,
-            }))}
-          />
-        </>
-      );
-    case 'mismatch':
-      return (
-        <>
-          <Banner
-            tone="danger"
-            title={t('push.outcomes.mismatch.title')}
-            text={t('push.outcomes.mismatch.text')}>
-            <StoppedAt step="verify" />
-          </Banner>
-          <ChangeList mismatch changes={outcome.differences} />
-        </>
-      );
-    case 'unconfirmed':
-      return (
         <Banner
           tone="danger"
-          title={t('push.outcomes.unconfirmed.title')}
-          text={t('push.outcomes.unconfirmed.text')}>
-          <StoppedAt step={outcome.step} />
+          title={title}
+          text={
+            outcome.refusal === 'range'
+              ? t('push.outcomes.refused.range')
+              : t('push.outcomes.refused.other', {refusal: outcome.refusal})
+          }>
+          <Panel>
+            <ChangeList
+              mismatch
+              changes={outcome.changes.map(({key, from, to}) => ({
+                key,
+                from: to,
+                to: from,
+              }))}
+            />
+          </Panel>
         </Banner>
       );
+    case 'unconfirmed':
+      return null;
+    default:
+      return <LimitationNotes limitations={outcome.limitations} />;
   }
 };

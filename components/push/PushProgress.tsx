@@ -1,40 +1,33 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {isPartial} from '../../diving';
-import type {Outcome} from '../../models';
+import type {ScrollView} from 'react-native';
+import {blankComputerState, originOf} from '../../diving';
 import {
+  markOutcomeSeen,
   pushCancelled,
-  selectProfile,
-  selectPush,
+  selectComputerStatus,
+  selectPairedDevices,
+  selectPushRuns,
   useAppDispatch,
   useAppSelector,
+  useAppStore,
 } from '../../store';
-import {layout} from '../../stylesheets';
-import {Banner, Button, Page, AppText} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
+import {AppText, Button, Note, Page} from '../generic';
+import type {ScreenProps} from '../navigation';
 import {ComputerRun} from './ComputerRun';
-import {useStartPush} from './useStartPush';
+import {originText} from './OutcomeReport';
+import {PushResults} from './PushResults';
 
-/** The computer lacks some or all of what was sent, which no retry can change. */
-const fellShort = (outcome: Outcome | null): boolean =>
-  outcome?.kind === 'verified'
-    ? isPartial(outcome.shortfall)
-    : outcome?.kind === 'notSent' && outcome.reason === 'nothingFits';
-
+/** A push under way, and then its results. */
 export const PushProgress = ({
   navigation,
-}: ScreenProps<'Push'>): ReactElement | null => {
+}: ScreenProps<'Push'>): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const start = useStartPush();
-  const push = useAppSelector(selectPush);
-  const profile = useAppSelector(state =>
-    selectProfile(
-      state,
-      push?.order.kind === 'profile' ? push.order.profileId : null,
-    ),
-  );
+  const store = useAppStore();
+  const runs = useAppSelector(selectPushRuns);
+  const states = useAppSelector(state => state.devices.states);
+  const devices = useAppSelector(selectPairedDevices);
 
   // Nothing is written later, unseen. A write that has begun runs on to its outcome.
   useEffect(
@@ -43,72 +36,78 @@ export const PushProgress = ({
     [dispatch, navigation],
   );
 
-  if (!push) {
-    return null;
-  }
-  const {order} = push;
-  const runs = Object.entries(push.runs);
-  const underWay = runs.filter(([, run]) => !run.outcome);
-  const failed = runs
-    .filter(
-      ([, {outcome}]) => outcome?.kind !== 'verified' && !fellShort(outcome),
-    )
-    .map(([deviceId]) => deviceId);
-  const blue = underWay.length === runs.length;
-  const verifiedCount = runs.filter(
-    ([, {outcome}]) => outcome?.kind === 'verified',
-  ).length;
+  const all = devices.flatMap(device => {
+    const run = runs[device.id];
+    return run ? {device, run} : [];
+  });
+  const underWay = all.filter(({run}) => !run.done);
+  const finished = all
+    .filter(({run}) => run.done)
+    .map(({device, run: {order}}) => ({
+      device,
+      order,
+      state: states[device.id] ?? blankComputerState,
+      status: selectComputerStatus(store.getState(), device.id),
+    }));
+  const blue = finished.length === 0;
+  const titles = [
+    ...new Set(
+      all.map(({run}) =>
+        run.order.redo
+          ? t('push.headings.redo')
+          : originText(t, originOf(run.order)),
+      ),
+    ),
+  ];
+  const gasesWent = finished.some(
+    ({state}) =>
+      state.lastPush?.outcome.kind === 'verified' &&
+      state.contents?.setup.plannedDepthM,
+  );
 
-  const footer =
-    underWay.length > 0 ? (
-      <Button
-        kind={blue ? 'onBrandPlain' : 'plain'}
-        label={t('common.cancel')}
-        disabled={underWay.every(
-          ([, {step}]) => step === 'write' || step === 'verify',
-        )}
-        onPress={() => dispatch(pushCancelled())}
-      />
-    ) : (
-      <>
-        {verifiedCount > 0 && <Banner tone="info" text={t('push.analyse')} />}
-        <View style={layout.columns}>
-          {failed.length > 0 && order.kind !== 'undo' && (
-            <Button
-              label={t('common.retry')}
-              onPress={() => start({...order, deviceIds: failed})}
-              style={layout.grow}
-            />
-          )}
-          <Button
-            kind="main"
-            label={t('common.done')}
-            onPress={navigation.goBack}
-            style={layout.grow}
-          />
-        </View>
-      </>
+  // What is asked or has gone wrong stands at the top.
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroll.current?.scrollTo({y: 0, animated: false});
+  }, [underWay.length]);
+
+  const done = (): void => {
+    finished.forEach(
+      ({device, state: {lastPush}}) =>
+        lastPush &&
+        dispatch(markOutcomeSeen({deviceId: device.id, shown: lastPush})),
     );
+    navigation.goBack();
+  };
 
   return (
-    <Page brand={blue} footer={footer}>
+    <Page
+      scrollRef={scroll}
+      brand={blue}
+      footer={
+        underWay.length === 0 ? (
+          <Button kind="main" label={t('common.done')} onPress={done} />
+        ) : (
+          underWay.some(({run}) => !run.question) && (
+            <Button
+              kind={blue ? 'onBrandPlain' : 'plain'}
+              label={t('common.cancel')}
+              disabled={underWay.every(
+                ({run}) => run.step === 'write' || run.step === 'verify',
+              )}
+              onPress={() => dispatch(pushCancelled())}
+            />
+          )
+        )
+      }>
       <AppText kind="heading" colour={blue ? 'onBrand' : 'accent'}>
-        {order.kind === 'profile'
-          ? profile?.name
-          : t(`push.headings.${order.kind}`)}
+        {titles.join(' · ')}
       </AppText>
-      {runs.length > 1 && runs.some(([, {outcome}]) => fellShort(outcome)) && (
-        <Banner tone="caution" text={t('push.tallyPartly')} />
-      )}
-      {runs.length > 1 && underWay.length === 0 && (
-        <Banner
-          tone={failed.length > 0 ? 'danger' : 'success'}
-          text={t('push.tally', {verified: verifiedCount, total: runs.length})}
-        />
-      )}
-      {runs.map(([deviceId, run]) => (
-        <ComputerRun key={deviceId} deviceId={deviceId} run={run} />
+      {underWay.map(each => (
+        <ComputerRun key={each.device.id} {...each} />
       ))}
+      <PushResults runs={finished} complete={underWay.length === 0} />
+      {gasesWent && <Note tone="info" text={t('push.analyse')} />}
     </Page>
   );
 };

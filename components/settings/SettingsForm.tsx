@@ -1,98 +1,253 @@
 import isEqual from 'fast-deep-equal';
-import {memo, type ReactElement} from 'react';
+import {Fragment, memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
-  isGasKey,
+  gfPresets,
+  isBlock,
+  isCriticalKey,
   isSettingKey,
+  pickValues,
   settingGroups,
   settingKeys,
   settingsCatalogue,
+  type SettingGroup,
 } from '../../diving';
-import type {Finding, SettingValue, SettingValues} from '../../models';
+import type {Finding, SettingValues} from '../../models';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../format';
-import {findingText} from '../gases/findingText';
-import {AppText} from '../generic';
+import {settingName, settingText, useFormat} from '../format';
+import {FieldMessage, useCodecs} from '../forms';
+import {Findings, settingOf} from '../gases';
+import {
+  AppText,
+  Choice,
+  Icon,
+  IconButton,
+  Note,
+  Touchable,
+  useStableCallback,
+} from '../generic';
+import {
+  draftsOfSettings,
+  type SettingDraft,
+  type SettingDrafts,
+} from './settingDraft';
 import {SettingField} from './SettingField';
 
 type Props = {
-  /** Each key gets a field, in its group. Gas keys are passed over. */
-  values: SettingValues;
-  held?: SettingValues;
-  /** Those that `isShownBesideSetting` stand beside their field. */
+  /** Each gets a field, in its group. */
+  keys: string[];
+  drafts: SettingDrafts;
+  /** What the computer holds, where edits of it may be pending. */
+  current?: SettingValues;
   findings: Finding[];
-  onChange: (key: string, value: SettingValue) => void;
+  onChange: (drafts: SettingDrafts) => void;
+  /** Takes a setting out of a profile. */
   onRemove?: (key: string) => void;
-  /** Keys that can't be removed. */
-  fixed?: string[];
+  /** Numbers that stay out of the profile while their field is empty. */
+  optionalKeys?: string[];
 };
 
-const keyOf = (finding: Finding): string | null => {
-  switch (finding.code) {
-    case 'settingOrder':
-      return finding.key;
-    case 'modeUnsupported':
-      return 'diveMode';
-    default:
-      return null;
-  }
-};
+type Group = SettingGroup | 'other';
 
-/** A field says for itself when it is out of range. */
-export const isShownBesideSetting = (finding: Finding): boolean =>
-  finding.code === 'settingRange' || keyOf(finding) !== null;
+const groupOf = (key: string): Group =>
+  isSettingKey(key) ? settingsCatalogue[key].group : 'other';
 
-export const SettingsForm = memo(
+const Heading = memo(
+  ({group, withSetpoint}: {group: Group; withSetpoint: boolean}) => {
+    const {t} = useTranslation();
+    const [open, setOpen] = useState(false);
+    const title = (
+      <AppText kind="strong" style={layout.shrink}>
+        {t(`settings.groups.${group}`)}
+      </AppText>
+    );
+    if (group !== 'gradientFactors' && group !== 'ppo2Limits') {
+      return title;
+    }
+    const terms =
+      group === 'gradientFactors'
+        ? (['gf'] as const)
+        : withSetpoint
+          ? (['ppo2', 'setpoint'] as const)
+          : (['ppo2'] as const);
+    return (
+      <View>
+        <Touchable
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+          style={layout.row}>
+          {title}
+          <Icon name="info" size={18} />
+        </Touchable>
+        {open &&
+          terms.map(term => (
+            <Note key={term} tone="info" text={t(`terms.${term}`)} />
+          ))}
+      </View>
+    );
+  },
+);
+
+const GfPresets = memo(
   ({
-    values,
-    held,
+    gfLow,
+    gfHigh,
+    onChange,
+  }: Record<'gfLow' | 'gfHigh', unknown> & Pick<Props, 'onChange'>) => {
+    const {t} = useTranslation();
+    const codecs = useCodecs();
+    return (
+      <Choice
+        bare
+        label={t('settings.gfPresets')}
+        options={gfPresets.map(value => ({
+          value,
+          label: `${value.gfLow}/${value.gfHigh}`,
+        }))}
+        value={gfPresets.find(
+          preset => preset.gfLow === gfLow && preset.gfHigh === gfHigh,
+        )}
+        onChange={preset =>
+          preset && onChange(draftsOfSettings(codecs, preset))
+        }
+      />
+    );
+  },
+);
+
+const isTypedNumber = (key: string): boolean =>
+  isSettingKey(key) &&
+  settingsCatalogue[key].type === 'number' &&
+  isCriticalKey(key);
+
+const SettingsGroup = memo(
+  ({
+    group,
+    keys,
+    drafts,
+    current,
     findings,
     onChange,
     onRemove,
-    fixed,
-  }: Props): ReactElement => {
+    optionalKeys,
+  }: Props & {group: Group}) => {
     const {t} = useTranslation();
     const format = useFormat();
-    const groups = [
-      ...settingGroups.map(group => ({
-        group,
-        keys: settingKeys.filter(
-          key => key in values && settingsCatalogue[key].group === group,
-        ),
-      })),
-      {
-        group: 'other',
-        keys: Object.keys(values).filter(
-          key => !isSettingKey(key) && !isGasKey(key),
-        ),
-      } as const,
-    ].filter(({keys}) => keys.length > 0);
+    const onField = useStableCallback((key: string, draft: SettingDraft) =>
+      onChange({[key]: draft}),
+    );
+    const field = (key: string): ReactElement => (
+      <SettingField
+        name={key}
+        draft={drafts[key]}
+        current={current?.[key]}
+        invalid={findings.some(
+          finding => isBlock(finding) && settingOf(finding) === key,
+        )}
+        onChange={onField}
+        onEmptied={optionalKeys?.includes(key) ? onRemove : undefined}
+      />
+    );
+    const notes = (key: string): ReactElement => {
+      const {value, error} = drafts[key] ?? {};
+      const pending = current && value !== undefined && value !== current[key];
+      return (
+        <Fragment key={key}>
+          {error ? (
+            <FieldMessage label={settingName(t, key)} error={error} />
+          ) : null}
+          {pending && (
+            <Note
+              tone="caution"
+              text={t('settings.pendingOver', {
+                name: settingName(t, key),
+                value: settingText(t, format, key, current[key]),
+              })}
+            />
+          )}
+        </Fragment>
+      );
+    };
+    const inRow = keys.filter(isTypedNumber);
     return (
-      <>
-        {groups.map(({group, keys}) => (
-          <View key={group} style={layout.stack}>
-            <AppText kind={held ? 'section' : 'strong'}>
-              {t(`settings.groups.${group}`)}
-            </AppText>
-            {keys.map(key => {
-              const finding = findings.find(each => keyOf(each) === key);
-              return (
-                <SettingField
-                  key={`${key} ${format.units}`}
-                  name={key}
-                  value={values[key] ?? ''}
-                  held={held?.[key]}
-                  message={finding && findingText(t, format, finding)}
-                  onChange={onChange}
-                  onRemove={fixed?.includes(key) ? undefined : onRemove}
-                />
-              );
-            })}
+      <View style={styles.group}>
+        {group !== 'gases' && (
+          <Heading group={group} withSetpoint={keys.includes('setpointHigh')} />
+        )}
+        {inRow.length > 0 && (
+          <View style={layout.columns}>
+            {inRow.map(key => (
+              <View key={key} style={layout.column}>
+                {field(key)}
+              </View>
+            ))}
           </View>
-        ))}
-      </>
+        )}
+        {inRow.map(notes)}
+        {keys.includes('gfLow') && keys.includes('gfHigh') && (
+          <GfPresets
+            gfLow={drafts.gfLow?.value}
+            gfHigh={drafts.gfHigh?.value}
+            onChange={onChange}
+          />
+        )}
+        {keys
+          .filter(key => !isTypedNumber(key))
+          .map(key => (
+            <Fragment key={key}>
+              <View style={layout.bottomRow}>
+                <View style={layout.fill}>{field(key)}</View>
+                {onRemove && (
+                  <IconButton
+                    icon="close"
+                    label={t('settings.leaveOut', {name: settingName(t, key)})}
+                    onPress={() => onRemove(key)}
+                  />
+                )}
+              </View>
+              {notes(key)}
+            </Fragment>
+          ))}
+        <Findings findings={findings} />
+      </View>
     );
   },
   isEqual,
 );
+
+/** Settings in their groups, each finding beside the setting that it is about. */
+export const SettingsForm = ({
+  keys,
+  drafts,
+  current,
+  findings,
+  ...props
+}: Props): ReactElement => (
+  <>
+    {[...settingGroups, 'other' as const].map(group => {
+      const own = [...new Set([...settingKeys, ...keys])].filter(
+        key => keys.includes(key) && groupOf(key) === group,
+      );
+      return (
+        own.length > 0 && (
+          <SettingsGroup
+            key={group}
+            {...props}
+            group={group}
+            keys={own}
+            drafts={Object.fromEntries(
+              Object.entries(drafts).filter(([key]) => own.includes(key)),
+            )}
+            current={current && pickValues(current, key => own.includes(key))}
+            findings={findings.filter(finding =>
+              own.includes(settingOf(finding) ?? ''),
+            )}
+          />
+        )
+      );
+    })}
+  </>
+);
+
+const styles = StyleSheet.create({group: {gap: 8}});

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {HeldProfile} from '../../models';
+import type {PushableProfile} from '../../models';
 import {selectUser, useAppSelector, type PracticeComputer} from '../../store';
 import {layout} from '../../stylesheets';
-import {Banner, Button, Choice, Section} from '../generic';
+import {Button, Choice, Section} from '../generic';
 import {ProfileSheet, SettingsSheet} from './SetupSheets';
 
 type Props = {
@@ -12,6 +12,7 @@ type Props = {
   chosen: PracticeComputer;
   plannedDepthM: number;
   onChange: (computer: PracticeComputer) => void;
+  onTryProfile: (profile: PushableProfile) => void;
 };
 
 /** Chooses the virtual computer, and changes its settings or gives it a profile. */
@@ -20,12 +21,12 @@ export const ComputerSetup = ({
   chosen,
   plannedDepthM,
   onChange,
+  onTryProfile,
 }: Props): ReactElement => {
   const {t} = useTranslation();
   const signedIn = useAppSelector(state => selectUser(state) !== null);
   const [open, setOpen] = useState<'settings' | 'profiles' | null>(null);
-  const [tried, setTried] = useState<HeldProfile | null>(null);
-  const OpenSheet = open === 'settings' ? SettingsSheet : ProfileSheet;
+  const close = (): void => setOpen(null);
   const nameOf = ({reading: {model, firmware}}: PracticeComputer): string =>
     computers.filter(each => each.reading.model === model).length > 1
       ? t('simulator.withFirmware', {
@@ -40,10 +41,7 @@ export const ComputerSetup = ({
         label={t('simulator.computer')}
         options={computers.map(value => ({value, label: nameOf(value)}))}
         value={chosen}
-        onChange={computer => {
-          setTried(null);
-          onChange(computer);
-        }}
+        onChange={onChange}
       />
       <View style={layout.columns}>
         <Button
@@ -61,26 +59,16 @@ export const ComputerSetup = ({
           />
         )}
       </View>
-      {tried && (
-        <Banner
-          tone={tried.partial ? 'caution' : 'success'}
-          text={t(
-            `simulator.${tried.partial ? 'profilePartial' : 'profileApplied'}`,
-            {name: tried.name},
-          )}
-        />
-      )}
-      {open && (
-        <OpenSheet
+      {open === 'settings' && (
+        <SettingsSheet
           computer={chosen}
           plannedDepthM={plannedDepthM}
-          onClose={() => setOpen(null)}
-          onWritten={(computer, {intent}) => {
-            onChange(computer);
-            setTried(intent.sent.held);
-            setOpen(null);
-          }}
+          onWritten={onChange}
+          onClose={close}
         />
+      )}
+      {open === 'profiles' && (
+        <ProfileSheet onChoose={onTryProfile} onClose={close} />
       )}
     </Section>
   );

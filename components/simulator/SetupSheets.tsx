@@ -1,7 +1,15 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {planWrite, type WritePlan, type WriteRequest} from '../../diving';
-import type {Finding, SettingValue, SettingValues} from '../../models';
+import {
+  contentsOf,
+  editedSubjects,
+  noEdits,
+  noSetup,
+  overlayEdits,
+  planWrite,
+  stillPending,
+} from '../../diving';
+import type {Profile, PushableProfile} from '../../models';
 import {
   selectProfiles,
   setUpPracticeComputer,
@@ -9,167 +17,128 @@ import {
   useCommand,
   type PracticeComputer,
 } from '../../store';
-import {useFormat} from '../format';
-import {Findings} from '../gases/Findings';
-import {findingText} from '../gases/findingText';
+import {profileName, useFormat} from '../format';
 import {
   AppText,
   Banner,
   Button,
   FailureBanner,
   LinkRow,
+  PickerSheet,
   Sheet,
-  useStableCallback,
 } from '../generic';
-import {GasTable} from '../settings/GasTable';
-import {isShownBesideSetting, SettingsForm} from '../settings/SettingsForm';
+import {useSetupEditor} from '../settings';
 
-type Props = {
+type SettingsProps = {
   computer: PracticeComputer;
   plannedDepthM: number;
-  onWritten: (computer: PracticeComputer, plan: WritePlan) => void;
+  onWritten: (computer: PracticeComputer) => void;
   onClose: () => void;
 };
 
-type Writer = {
-  plan: (request: WriteRequest) => WritePlan;
-  write: (request: WriteRequest) => Promise<void>;
-  busy: boolean;
-  /** Why the last write changed nothing. */
-  refusal: ReactElement;
-};
-
-/** Writes with the same checks and frames as for a real computer. */
-const useWriter = ({computer, plannedDepthM, onWritten}: Props): Writer => {
+/** Writes with the same editor, checks and frames as for a real computer. */
+export const SettingsSheet = ({
+  computer,
+  plannedDepthM,
+  onWritten,
+  onClose,
+}: SettingsProps): ReactElement => {
   const {t} = useTranslation();
-  const format = useFormat();
   const {run, busy, failure} = useCommand(setUpPracticeComputer);
-  const [block, setBlock] = useState<Finding | undefined>();
-  const {model, values} = computer.reading;
-  const plan: Writer['plan'] = request =>
-    planWrite(request, model, {values, plannedDepthM, held: null});
-  return {
-    busy,
-    plan,
-    write: async request => {
-      const planned = plan(request);
-      setBlock(planned.blocks[0]);
-      if (planned.blocks.length === 0) {
-        const result = await run({
-          computer,
-          values: planned.intent.sent.values,
-        });
-        if (result.ok) {
-          onWritten(result.value, planned);
-        }
-      }
-    },
-    refusal:
-      block || failure === 'recordInvalid' ? (
-        <Banner
-          tone="danger"
-          text={block ? findingText(t, format, block) : t('simulator.refused')}
-        />
-      ) : (
-        <FailureBanner failure={failure} />
-      ),
-  };
-};
-
-export const SettingsSheet = (props: Props): ReactElement => {
-  const {t} = useTranslation();
-  const {plan, write, busy, refusal} = useWriter(props);
-  const [edits, setEdits] = useState<SettingValues>({});
+  const [edits, setEdits] = useState(noEdits);
   // Closing with edits first offers to apply or discard them.
   const [leaving, setLeaving] = useState(false);
-  const onEdits = useStableCallback((more: SettingValues) =>
-    setEdits(before => ({...before, ...more})),
+  const contents = {
+    ...contentsOf(computer.reading, ''),
+    edits,
+    setup: {...noSetup, plannedDepthM},
+  };
+  const editor = useSetupEditor(contents, change =>
+    setEdits(before =>
+      stillPending(
+        overlayEdits(before, change.edits, change.cleared),
+        computer.reading.values,
+      ),
+    ),
   );
-  const onSetting = useStableCallback((key: string, value: SettingValue) =>
-    onEdits({[key]: value}),
-  );
-  const request = {kind: 'settings', edits} as const;
-  const {blocks, warnings} = plan(request);
-  const findings = [...blocks, ...warnings];
-  const held = props.computer.reading.values;
-  const values = {...held, ...edits};
-  const edited = Object.keys(edits).length > 0;
+  const edited = editedSubjects(edits).length > 0 || editor.unfinished;
+
+  const apply = async (): Promise<void> => {
+    const result =
+      !editor.showBlock() &&
+      (await run({
+        computer,
+        values: planWrite({kind: 'settings'}, contents).write.values,
+      }));
+    if (result && result.ok) {
+      onWritten(result.value);
+      onClose();
+    }
+  };
+
   return (
     <Sheet
       title={t('simulator.settings')}
-      onClose={edited && !leaving ? () => setLeaving(true) : props.onClose}
+      onClose={edited && !leaving ? () => setLeaving(true) : onClose}
       footer={
         <>
-          {refusal}
+          {editor.warning}
+          {failure === 'recordInvalid' ? (
+            <Banner tone="danger" text={t('simulator.refused')} />
+          ) : (
+            <FailureBanner failure={failure} />
+          )}
           {leaving && (
             <Button
               kind="danger"
               label={t('common.unsaved.discard')}
-              onPress={props.onClose}
+              onPress={onClose}
             />
           )}
           <Button
             kind="main"
             label={t('simulator.apply')}
             busy={busy}
-            onPress={() => write(request)}
+            onPress={apply}
           />
         </>
       }>
-      <SettingsForm
-        values={values}
-        held={held}
-        findings={findings.filter(isShownBesideSetting)}
-        onChange={onSetting}
-      />
-      <GasTable
-        values={values}
-        held={held}
-        plannedDepthM={props.plannedDepthM}
-        findings={findings}
-        onChange={onEdits}
-      />
-      <Findings
-        findings={findings.filter(
-          each => each.gas === undefined && !isShownBesideSetting(each),
-        )}
-      />
+      {editor.fields}
     </Sheet>
   );
 };
 
-const profilesPerPage = 30;
+type ProfileProps = {
+  onChoose: (profile: PushableProfile) => void;
+  onClose: () => void;
+};
 
-export const ProfileSheet = (props: Props): ReactElement => {
+export const ProfileSheet = ({
+  onChoose,
+  onClose,
+}: ProfileProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {write, refusal} = useWriter(props);
-  const profiles = useAppSelector(selectProfiles);
-  const [listed, setListed] = useState(profilesPerPage);
+  const nameOf = (profile: Profile): string => profileName(t, format, profile);
   return (
-    <Sheet
+    <PickerSheet
       title={t('simulator.tryProfile')}
-      onClose={props.onClose}
-      footer={refusal}>
-      {profiles.length === 0 && (
-        <AppText colour="muted">{t('simulator.noProfiles')}</AppText>
-      )}
-      {profiles.slice(0, listed).map(profile => (
+      empty={t('simulator.noProfiles')}
+      items={useAppSelector(selectProfiles)}
+      nameOf={nameOf}
+      onClose={onClose}
+      render={profile => (
         <LinkRow
-          key={profile.id}
-          title={profile.name}
-          onPress={() => write({kind: 'profile', profile})}>
+          title={nameOf(profile)}
+          onPress={() => {
+            onClose();
+            onChoose({...profile, name: nameOf(profile)});
+          }}>
           <AppText kind="small">
             {profile.gases.map(format.mix).join(' · ')}
           </AppText>
         </LinkRow>
-      ))}
-      {profiles.length > listed && (
-        <Button
-          label={t('simulator.moreProfiles')}
-          onPress={() => setListed(listed * 2)}
-        />
       )}
-    </Sheet>
+    />
   );
 };

@@ -145,6 +145,7 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
         chosen={chosen}
         plannedDepthM={Math.max(...waypoints.map(each => each.depthM))}
         onChange={choose}
+        onTryProfile={tryProfile}
       />
       <Waypoints typed={typed} route={route} onChange={setTyped} />
       {guest && (

@@ -1,38 +1,41 @@
-import type {DeviceModel, Finding, SettingValues} from '../../models';
-import {gasBlocks, settingBlocks, warningsOf} from '../gases/checkProfile';
+import type {DeviceModel, Finding, SettingValues, Setup} from '../../models';
+import {gasBlocks, settingBlocks} from '../gases/checkProfile';
+import {knownWarnings, validParts} from '../gases/partialProfile';
 import {modeFor} from '../gases/profileContent';
+import {subjectsOf} from './changes';
 import {
-  enabledGases,
   gasOfSlot,
-  isGasKey,
   readSlots,
+  slotGases,
+  slotKey,
   slotNumberOf,
 } from './gasTable';
 import {isSettingKey} from './settingsCatalogue';
 
-/** What stops `written` from going onto a computer that holds `held`. */
+/** What stops `written` from going onto a computer that holds `current`. */
 export const writeBlocks = (
   model: DeviceModel,
-  held: SettingValues,
+  current: SettingValues,
   written: SettingValues,
 ): Finding[] => {
-  const merged = {...held, ...written};
+  const merged = {...current, ...written};
   const slots = readSlots(merged);
-  const writesGases = Object.keys(written).some(isGasKey);
+  const writtenSlots = subjectsOf(Object.keys(written));
+
   const findings = [
     // A value that firmware allows beyond the catalogue may stay as it is.
     ...settingBlocks(merged).filter(
       finding =>
         finding.code !== 'settingRange' ||
-        merged[finding.key] !== held[finding.key],
+        merged[finding.key] !== current[finding.key],
     ),
     ...gasBlocks(slots.map(gasOfSlot)).filter(
-      ({gas = 0}) => writesGases || slots[gas]?.enabled,
+      ({gas = 0}) => slots[gas]?.enabled && writtenSlots.has(gas),
     ),
   ];
   for (const [key, value] of Object.entries(written)) {
-    // The catalogue vouches for its own keys; others keep the type that the computer gave them.
-    if (!isSettingKey(key) && typeof value !== typeof held[key]) {
+    // The catalogue checks its own keys; others keep the type that the computer gave them.
+    if (!isSettingKey(key) && typeof value !== typeof current[key]) {
       findings.push({
         code: 'settingRange',
         level: 'block',
@@ -45,7 +48,7 @@ export const writeBlocks = (
   if (model === 'rebreather' && mode !== undefined && mode !== 'ccr') {
     findings.push({code: 'modeUnsupported', level: 'block', mode});
   }
-  if (writesGases && !slots[0]?.enabled) {
+  if (written[slotKey(0, 'enabled')] === false) {
     findings.push({code: 'startGasOff', level: 'block', gas: 0});
   }
   return findings;
@@ -54,12 +57,14 @@ export const writeBlocks = (
 /** The warnings for diving a computer that holds these values. `gas` is a slot. */
 export const computerWarnings = (
   values: SettingValues,
-  plannedDepthM: number | null,
+  {plannedDepthM, gases: chosen}: Setup,
 ): Finding[] => {
-  const slots = readSlots(values);
-  const slotOfGas = slots.flatMap((slot, index) => (slot.enabled ? index : []));
-  const gases = enabledGases(slots);
-  const findings = warningsOf({values, gases, plannedDepthM}).map(finding => ({
+  const slots = slotGases(values, chosen);
+  const slotOfGas = slots.flatMap((gas, slot) => (gas ? slot : []));
+  const gases = slots.filter(gas => gas !== null);
+  const findings = knownWarnings(
+    validParts({values, gases, plannedDepthM}),
+  ).map(finding => ({
     ...finding,
     ...(finding.gas !== undefined && {gas: slotOfGas[finding.gas]}),
     ...(finding.code === 'duplicateGas' && {

@@ -1,11 +1,13 @@
 import {
   maxGases,
+  mixFault,
   type Gas,
   type GasRole,
   type SettingValues,
+  type Setup,
 } from '../../models';
 import {gasBand} from '../gases/gasFigures';
-import {air} from '../gases/mixes';
+import {air, sameMix} from '../gases/mixes';
 
 export const slotFields = ['enabled', 'o2', 'he', 'role', 'mod'] as const;
 export type SlotField = (typeof slotFields)[number];
@@ -22,12 +24,18 @@ export type Slot = {
 export const slotKey = (slot: number, field: SlotField): string =>
   `gas${slot + 1}.${field}`;
 
-const slotNumbers = Array.from({length: maxGases}, (_, slot) => slot);
+/** Far more than any computer has. */
+const mostSlots = 32;
+
+const slotNumbers = Array.from({length: mostSlots}, (_, slot) => slot);
+
+/** Built once, since the checks look them up at each keystroke. */
+const keysBySlot = slotNumbers.map(slot =>
+  slotFields.map(field => slotKey(slot, field)),
+);
 
 const slotOfKey = new Map(
-  slotNumbers.flatMap(slot =>
-    slotFields.map(field => [slotKey(slot, field), slot] as const),
-  ),
+  keysBySlot.flatMap((keys, slot) => keys.map(key => [key, slot] as const)),
 );
 
 export const slotNumberOf = (key: string): number | undefined =>
@@ -35,22 +43,28 @@ export const slotNumberOf = (key: string): number | undefined =>
 
 export const isGasKey = (key: string): boolean => slotOfKey.has(key);
 
-/** False when a slot lacks a field, or is missing between two others. */
+const slotCount = (values: SettingValues): number => {
+  const missing = keysBySlot.findIndex(
+    keys => !keys.every(key => key in values),
+  );
+  return missing < 0 ? mostSlots : missing;
+};
+
+/** False when one of the first five slots lacks a field, or is missing between two others. */
 export const isWholeGasTable = (values: SettingValues): boolean => {
-  const slots = Object.keys(values).flatMap(key => slotOfKey.get(key) ?? []);
-  return slots.length === (Math.max(-1, ...slots) + 1) * slotFields.length;
+  const count = slotCount(values);
+  return (
+    count >= maxGases ||
+    Object.keys(values).every(key => (slotOfKey.get(key) ?? -1) < count)
+  );
 };
 
 /** The slots that the values hold, unchecked. */
 export const readSlots = (values: SettingValues): Slot[] =>
-  slotNumbers
-    .filter(slot => slotKey(slot, 'enabled') in values)
-    .map(
-      slot =>
-        Object.fromEntries(
-          slotFields.map(field => [field, values[slotKey(slot, field)]]),
-        ) as Slot,
-    );
+  keysBySlot.slice(0, slotCount(values)).map(keys => {
+    const [enabled, o2, he, role, mod] = keys.map(key => values[key]);
+    return {enabled, o2, he, role, mod} as Slot;
+  });
 
 export const slotValues = (slot: Slot, index: number): SettingValues =>
   Object.fromEntries(
@@ -70,7 +84,71 @@ export const gasOfSlot = ({o2, he, role, mod}: Slot): Gas => ({
 export const enabledGases = (slots: Slot[]): Gas[] =>
   slots.filter(slot => slot.enabled).map(gasOfSlot);
 
-/** Unused slots are cleared and off: a leftover gas shortens the predicted decompression. */
+/** The keys that put one gas of a set into a slot, or switch the slot off. */
+export const gasValues = (
+  slot: number,
+  gas: Gas | null,
+  gases: Gas[],
+  limits: SettingValues,
+): SettingValues =>
+  gas
+    ? slotValues(
+        {
+          ...gas,
+          enabled: true,
+          mod: mixFault(gas) ? 0 : gasBand(gas, gases, limits).modM,
+        },
+        slot,
+      )
+    : {[slotKey(slot, 'enabled')]: false};
+
+/** Each slot's MOD at the computer's own limits. Null where it is off or holds no possible mix. */
+export const fullMods = (values: SettingValues): (number | null)[] => {
+  const slots = readSlots(values);
+  const gases = enabledGases(slots);
+  return slots.map(slot =>
+    slot.enabled && !mixFault(slot)
+      ? gasBand(slot, gases, values).fullModM
+      : null,
+  );
+};
+
+/** A slot's MOD as the diver typed it, while it still holds that gas: 21 m reads as 70 ft, not 68. */
+export const modAsTyped = (slot: Slot, chosen: Gas | undefined): number =>
+  chosen?.modLimitM !== undefined &&
+  sameMix(chosen, slot) &&
+  Math.floor(chosen.modLimitM) === slot.mod
+    ? chosen.modLimitM
+    : slot.mod;
+
+/**
+ * Each slot's gas, or null where it is off. One that still holds the gas chosen
+ * for it has that gas's analysis and its MOD as typed.
+ */
+export const slotGases = (
+  values: SettingValues,
+  chosen: Setup['gases'],
+): (Gas | null)[] => {
+  const slots = readSlots(values);
+  const gases = enabledGases(slots);
+  return slots.map((slot, index) => {
+    const {o2, he, role, mod} = slot;
+    const own = chosen[index];
+    const {modLimitM, ...gas}: Gas =
+      own && sameMix(own, slot) ? {...own, role} : {o2, he, role};
+    if (!slot.enabled) {
+      return null;
+    }
+    if (modLimitM !== undefined && Math.floor(modLimitM) === mod) {
+      return {...gas, modLimitM};
+    }
+    return mod < gasBand(gas, gases, values).fullModM
+      ? {...gas, modLimitM: mod}
+      : gas;
+  });
+};
+
+/** A whole gas table, with air in the unused slots. */
 export const slotsFor = (
   gases: Gas[],
   values: SettingValues,

@@ -1,94 +1,66 @@
-import type {
-  Change,
-  DeviceModel,
-  Finding,
-  PushableProfile,
-  PushLimitations,
-  SettingValues,
-  Setup,
-  WriteIntent,
+import {
+  maxGases,
+  type Change,
+  type ComputerContents,
+  type Edits,
+  type Finding,
+  type ProfileContent,
+  type PushableProfile,
+  type PushLimitations,
+  type PushOrigin,
+  type SettingValues,
+  type Setup,
+  type Write,
 } from '../../models';
 import {
   checkProfile,
+  countBlocks,
   findingKey,
-  gasBlocks,
   isBlock,
   unaccepted,
 } from '../gases/checkProfile';
-import {gasBand} from '../gases/gasFigures';
 import {mixOf} from '../gases/gasWarnings';
 import {completeValues, profileVersion} from '../gases/profileContent';
-import {listChanges} from './changes';
+import {isKnownKey, listChanges, subjectsOf} from './changes';
 import {computerWarnings, writeBlocks} from './checkComputer';
+import {editedValues, filterEdits} from './edits';
 import {
-  enabledGases,
-  gasOfSlot,
+  fullMods,
+  gasValues,
   isGasKey,
+  modAsTyped,
   readSlots,
   slotKey,
-  slotsFor,
-  tableValues,
 } from './gasTable';
-import {pickValues} from './settingsCatalogue';
+import {
+  atCataloguePrecision,
+  isSettingKey,
+  pickValues,
+} from './settingsCatalogue';
+import {undoValues} from './undo';
 
 export type WriteRequest =
   | {kind: 'profile'; profile: PushableProfile}
-  | {kind: 'settings'; edits: SettingValues}
-  | {kind: 'undo'; setup: Setup};
+  /** With no `edits`, the pending ones. */
+  | {kind: 'settings'; edits?: Edits}
+  | {kind: 'undo'};
 
 export type WritePlan = {
-  intent: WriteIntent;
+  write: Write;
   changes: Change[];
   blocks: Finding[];
-  /** For the computer as it will be. Empty when anything blocks. */
+  /** For the computer as it will be. */
   warnings: Finding[];
   /** Red warnings that the diver has not yet accepted or lived with. */
   toConfirm: Finding[];
-  /** Null when the rules that need a depth were skipped. */
-  checkedAtM: number | null;
 };
 
-const wantedValues = (
-  request: WriteRequest,
-  held: SettingValues,
-): SettingValues => {
-  if (request.kind === 'profile') {
-    const {gases} = request.profile;
-    const values = completeValues(request.profile);
-    const slotCount = readSlots(held).length;
-    return gases.length > 0 && slotCount > 0
-      ? {...values, ...tableValues(slotsFor(gases, values, slotCount))}
-      : values;
+export const originOf = (request: WriteRequest): PushOrigin => {
+  if (request.kind !== 'profile') {
+    return {kind: request.kind};
   }
-  const edits =
-    request.kind === 'settings'
-      ? request.edits
-      : pickValues(request.setup.values, (key, value) => held[key] !== value);
-  return Object.keys(edits).some(isGasKey)
-    ? {...pickValues(held, isGasKey), ...edits}
-    : edits;
-};
-
-/** MODs that lie deeper than the computer's own limits will allow after the write. */
-const modsToLower = (
-  held: SettingValues,
-  written: SettingValues,
-): PushLimitations['loweredMods'] => {
-  const merged = {...held, ...written};
-  const lowersLimit = ['ppo2Max', 'ppo2MaxDeco'].some(
-    key => Number(merged[key]) < Number(held[key]),
-  );
-  if (!lowersLimit && !Object.keys(written).some(isGasKey)) {
-    return [];
-  }
-  const slots = readSlots(merged);
-  const gases = enabledGases(slots);
-  return slots.flatMap((slot, gas) => {
-    const toM = gasBand(gasOfSlot(slot), gases, merged).fullModM;
-    return slot.enabled && toM < slot.mod
-      ? {gas, mix: mixOf(slot), fromM: slot.mod, toM}
-      : [];
-  });
+  const {id, name} = request.profile;
+  return {kind: 'profile', id, name, version: profileVersion(request.profile)};
 };
 
 export const isPartial = ({
@@ -98,89 +70,184 @@ export const isPartial = ({
 }: PushLimitations): boolean =>
   gasesLeftOut || keysLeftOut.length + loweredMods.length > 0;
 
+const hasGasKeys = (values: SettingValues): boolean =>
+  Object.keys(values).some(isGasKey);
+
+/** Every unused slot is switched off: a gas left from the last dive shortens the predicted decompression. */
+const profileValues = (
+  profile: ProfileContent,
+  current: SettingValues,
+): SettingValues => {
+  const {gases} = profile;
+  const settings = atCataloguePrecision(completeValues(profile));
+  const slots = gases.length > 0 ? readSlots(current) : [];
+  return Object.assign(
+    settings,
+    ...slots.map((_, slot) =>
+      gasValues(slot, gases[slot] ?? null, gases, settings),
+    ),
+  );
+};
+
+const wantedValues = (
+  request: WriteRequest,
+  {reading, edits, undo}: ComputerContents,
+): SettingValues => {
+  switch (request.kind) {
+    case 'profile':
+      return profileValues(request.profile, reading.values);
+    case 'settings':
+      return editedValues(request.edits ?? edits, reading.values);
+    case 'undo':
+      return undo ? undoValues(undo, reading.values) : {};
+  }
+};
+
+/** MODs that this write would leave deeper than the computer's own limits allow. */
+const modsToLower = (
+  current: SettingValues,
+  written: SettingValues,
+  chosen: Setup['gases'],
+): PushLimitations['loweredMods'] => {
+  const merged = {...current, ...written};
+  const [before = [], after = []] = [current, merged].map(fullMods);
+  return readSlots(merged).flatMap((slot, gas) => {
+    const toM = after[gas] ?? Infinity;
+    const affected =
+      slotKey(gas, 'mod') in written || toM < (before[gas] ?? Infinity);
+    return affected && toM < slot.mod
+      ? {gas, mix: mixOf(slot), fromM: modAsTyped(slot, chosen[gas]), toM}
+      : [];
+  });
+};
+
+/** Gases own the depth: a profile that writes none leaves the depth and the gas profile as they are. */
 const setupAfter = (
   request: WriteRequest,
-  before: Setup,
+  {setup, edits, undo}: ComputerContents,
   values: SettingValues,
-  shortfall: PushLimitations,
+  limitations: PushLimitations,
 ): Setup => {
-  if (request.kind !== 'profile') {
-    return {...(request.kind === 'undo' ? request.setup : before), values};
+  if (request.kind === 'undo') {
+    return undo && (hasGasKeys(values) || !hasGasKeys(undo.before))
+      ? undo.setup
+      : setup;
   }
-  const {profile} = request;
-
-  return {
-    values,
-    plannedDepthM: profile.plannedDepthM,
-    held: {
-      profileId: profile.id,
-      name: profile.name,
-      version: profileVersion(profile),
-      values,
-      // Without gases, the MODs that were lowered are the computer's own.
-      partial:
-        profile.gases.length > 0
-          ? isPartial(shortfall)
-          : shortfall.keysLeftOut.length > 0,
-      verifiedAt: '',
-    },
-  };
+  if (request.kind === 'settings') {
+    const gases = Object.entries({
+      ...setup.gases,
+      ...(request.edits ?? edits).gases,
+    });
+    return {
+      ...setup,
+      gases: Object.fromEntries(
+        gases.flatMap(([slot, gas]) => (gas ? [[slot, gas]] : [])),
+      ),
+    };
+  }
+  const {id, name, gases, plannedDepthM} = request.profile;
+  const version = profileVersion(request.profile);
+  if (gases.length > 0 && !limitations.gasesLeftOut) {
+    return {
+      plannedDepthM,
+      gases: Object.fromEntries(gases.entries()),
+      profile: {id, name, version, values, partial: isPartial(limitations)},
+    };
+  }
+  const partial = isPartial({...limitations, loweredMods: []});
+  return setup.plannedDepthM === null
+    ? {
+        ...setup,
+        profile: {
+          id,
+          name,
+          version,
+          partial,
+          values: pickValues(values, isSettingKey),
+        },
+      }
+    : setup;
 };
 
-const profileFindings = (
-  profile: PushableProfile,
-  slotCount: number,
-): Finding[] => {
-  const own = checkProfile({...profile, values: completeValues(profile)});
-  return own.some(isBlock) || slotCount === 0
-    ? own
-    : [...own, ...gasBlocks(profile.gases, slotCount)];
-};
-
-/** Merges a request over what a computer holds, and checks the result. */
+/** Lays a request over what a computer holds, and checks the result. */
 export const planWrite = (
   request: WriteRequest,
-  model: DeviceModel,
-  before: Setup,
+  contents: ComputerContents,
 ): WritePlan => {
-  const held = before.values;
+  const {model, values: current} = contents.reading;
   const profile = request.kind === 'profile' ? request.profile : null;
-  const slotCount = readSlots(held).length;
-  const wanted = wantedValues(request, held);
-  const supported = new Set(Object.keys(held));
-  const values = pickValues(wanted, key => supported.has(key));
+  const slotCount = readSlots(current).length;
+  const wanted = wantedValues(request, contents);
+  // A key outside the catalogue is written only where the diver edited it.
+  const values = pickValues(
+    wanted,
+    key => Object.hasOwn(current, key) && (!profile || isKnownKey(key)),
+  );
 
-  const own = profile ? profileFindings(profile, slotCount) : [];
-  const blocks = own.some(isBlock)
-    ? own.filter(isBlock)
-    : writeBlocks(model, held, values);
-  const shortfall: PushLimitations = {
+  const own = profile
+    ? checkProfile({...profile, values: completeValues(profile)})
+    : [];
+  const ownBlocks = [
+    ...own.filter(isBlock),
+    ...(profile && slotCount > 0
+      ? countBlocks(profile.gases, Math.min(slotCount, maxGases))
+      : []),
+  ];
+  const blocks = (
+    ownBlocks.length > 0 ? ownBlocks : writeBlocks(model, current, values)
+  ).filter(
+    // What an undo restores came from the computer, whose ranges may be wider than ours.
+    ({code}) => request.kind !== 'undo' || code !== 'settingRange',
+  );
+
+  const limitations: PushLimitations = {
     gasesLeftOut: slotCount === 0 && Boolean(profile?.gases.length),
-    keysLeftOut: Object.keys(wanted).filter(key => !supported.has(key)),
-    loweredMods: blocks.length > 0 ? [] : modsToLower(held, values),
+    keysLeftOut: Object.keys(wanted).filter(key => !(key in values)),
+    loweredMods:
+      blocks.length > 0
+        ? []
+        : modsToLower(
+            current,
+            values,
+            profile?.gases.length
+              ? Object.fromEntries(profile.gases.entries())
+              : contents.setup.gases,
+          ),
   };
-  for (const {gas, toM} of shortfall.loweredMods) {
+  for (const {gas, toM} of limitations.loweredMods) {
     values[slotKey(gas, 'mod')] = toM;
   }
 
-  const checkedAtM = (profile ?? before).plannedDepthM;
-  const warnings =
-    blocks.length > 0 ? [] : computerWarnings({...held, ...values}, checkedAtM);
-  const known =
-    profile?.accepted ?? computerWarnings(held, checkedAtM).map(findingKey);
+  const setup = setupAfter(request, contents, values, limitations);
+  const merged = {...current, ...values};
+  const warnings = computerWarnings(merged, setup);
+  const accepted = profile?.accepted ?? [];
+  const livedWith = profile?.gases.length
+    ? []
+    : computerWarnings(current, contents.setup).map(findingKey);
+  const written = subjectsOf(
+    Object.keys(values).filter(key => !key.endsWith('.mod')),
+  );
+  const sendsPending = request.kind === 'settings' && !request.edits;
+
   return {
-    intent: {
-      kind: request.kind,
-      before,
-      sent: setupAfter(request, before, values, shortfall),
-      edits: request.kind === 'settings' ? request.edits : {},
-      shortfall,
+    write: {
+      origin: originOf(request),
+      before: current,
+      values,
+      setup,
+      replaces: filterEdits(
+        contents.edits,
+        subject => !sendsPending && written.has(subject),
+      ),
+      limitations,
     },
-    changes: listChanges(held, {...held, ...values}),
+    changes: listChanges(current, merged),
     blocks,
     warnings,
     toConfirm:
-      blocks.length > 0 ? [] : unaccepted([...own, ...warnings], known),
-    checkedAtM,
+      blocks.length > 0
+        ? []
+        : unaccepted([...own, ...unaccepted(warnings, livedWith)], accepted),
   };
 };

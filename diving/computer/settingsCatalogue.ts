@@ -1,15 +1,24 @@
 import type {SettingValue, SettingValues} from '../../models';
 import {numberFault, type NumberRule} from '../input/typedNumber';
+import {roundTo} from '../input/units';
 
 export const settingGroups = [
-  'units',
+  'gases',
   'gradientFactors',
   'ppo2Limits',
+  'units',
   'alarms',
   'display',
   'salinity',
 ] as const;
 export type SettingGroup = (typeof settingGroups)[number];
+
+/** A change in these is shown before it is sent. */
+export const criticalGroups: SettingGroup[] = [
+  'gases',
+  'gradientFactors',
+  'ppo2Limits',
+];
 
 type Form =
   | {type: 'switch'; initial: boolean}
@@ -44,11 +53,15 @@ const bar = number('bar', 2);
 const metres = number('m', 6);
 const minutes = number('min', 0);
 
-/** Drives the forms, the checks and the list of changes. Keys are as on the wire. */
+/**
+ * Drives the forms, the checks and the list of changes. Keys are as on the wire.
+ * The ranges of the GFs and of ppO2 max are the product's requirements. The others
+ * follow OSTC and Suunto Vyper computers, or are our choice.
+ */
 export const settingsCatalogue = {
   units: {group: 'units', ...choice('metric', ['metric', 'imperial'])},
   timeFormat: {group: 'units', ...choice('24h', ['24h', '12h'])},
-  diveMode: {group: 'gradientFactors', ...choice('oc', ['oc', 'ccr', 'gauge'])},
+  diveMode: {group: 'gases', ...choice('oc', ['oc', 'ccr', 'gauge'])},
   gfLow: {group: 'gradientFactors', ...percent(30, 10, 100)},
   gfHigh: {group: 'gradientFactors', ...percent(85, 10, 100)},
   lastStopM: {group: 'gradientFactors', ...choice(3, [3, 4, 5, 6], 'm')},
@@ -80,7 +93,7 @@ export type SettingKey = keyof typeof settingsCatalogue;
 export const settingKeys = Object.keys(settingsCatalogue) as SettingKey[];
 
 export const isSettingKey = (key: string): key is SettingKey =>
-  (settingKeys as string[]).includes(key);
+  Object.hasOwn(settingsCatalogue, key);
 
 /** A key that the catalogue lacks has no range to break. */
 export const isInRange = (key: string, value: SettingValue): boolean => {
@@ -121,4 +134,25 @@ export const pickValues = (
 ): SettingValues =>
   Object.fromEntries(
     Object.entries(values).filter(([key, value]) => keep(key, value)),
+  );
+
+const atPrecision = (key: string, value: number): number => {
+  const setting: Setting | null = isSettingKey(key)
+    ? settingsCatalogue[key]
+    : null;
+  // A single-precision number is good for six digits.
+  return setting?.type === 'number'
+    ? roundTo(value, Math.min(setting.decimals, 2))
+    : Number(value.toPrecision(6));
+};
+
+/** 1.399999976 becomes 1.4, and a depth typed in feet goes to the centimetre. */
+export const atCataloguePrecision = (values: SettingValues): SettingValues =>
+  Object.fromEntries(
+    Object.entries(values).map(([key, value]) => [
+      key,
+      typeof value === 'number' && !Number.isInteger(value)
+        ? atPrecision(key, value)
+        : value,
+    ]),
   );

@@ -10,14 +10,30 @@ import {gasBand} from './gasFigures';
 import {depthWarnings} from './gasWarnings';
 import {air} from './mixes';
 
+/** The richest nitrox that recreational training covers. */
+const richestNitrox = 40;
+
+/** The least whole number in the range that passes, given that all above it do. */
+export const leastPassing = (
+  min: number,
+  max: number,
+  passes: (value: number) => boolean,
+): number | null => {
+  let [low, high] = [min, max + 1];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    [low, high] = passes(middle) ? [low, middle] : [middle + 1, high];
+  }
+  return low <= max ? low : null;
+};
+
 export type MixNeed = {
   role: Exclude<GasRole, 'deco'>;
   values: SettingValues;
   plannedDepthM: number;
+  /** Keeps a bailout the leanest of its set. */
+  maxO2?: number;
 };
-
-/** The richest nitrox that recreational training covers. */
-const richestNitrox = 40;
 
 const raises = (mix: Mix, need: MixNeed, codes: Finding['code'][]): boolean => {
   const gas = {...mix, role: need.role};
@@ -28,12 +44,12 @@ const raises = (mix: Mix, need: MixNeed, codes: Finding['code'][]): boolean => {
 };
 
 const bestO2 = (need: MixNeed, leanest: number): number | null => {
-  for (let o2 = richestNitrox; o2 >= leanest; o2--) {
-    if (!raises({o2, he: 0}, need, ['modShallow', 'ppo2High', 'diluentRich'])) {
-      return o2;
-    }
-  }
-  return null;
+  const richest = Math.min(richestNitrox, need.maxO2 ?? Infinity);
+  const tooRich = leastPassing(leanest, richest, o2 =>
+    raises({o2, he: 0}, need, ['modShallow', 'ppo2High', 'diluentRich']),
+  );
+  const o2 = (tooRich ?? richest + 1) - 1;
+  return o2 >= leanest ? o2 : null;
 };
 
 /** The richest of air to EAN40 that reaches the depth, or null if none does. */
@@ -42,13 +58,16 @@ export const bestNitrox = (need: MixNeed): Mix | null => {
   return o2 === null ? null : {o2, he: 0};
 };
 
-/** The richest O2 that reaches the depth, with the least helium that keeps it light and clear. */
+/** The richest O2 that reaches the depth, with the least helium that raises no narcosis or density warning. */
 export const bestTrimix = (need: MixNeed): Mix | null => {
   const o2 = bestO2(need, o2Range.min);
-  for (let he = 0; o2 !== null && he <= Math.min(heRange.max, 100 - o2); he++) {
-    if (!raises({o2, he}, need, ['narcosis', 'density'])) {
-      return {o2, he};
-    }
+  if (o2 === null) {
+    return null;
   }
-  return null;
+  const he = leastPassing(
+    0,
+    Math.min(heRange.max, 100 - o2),
+    each => !raises({o2, he: each}, need, ['narcosis', 'density']),
+  );
+  return he === null ? null : {o2, he};
 };

@@ -38,8 +38,8 @@ export const settingBlocks = (values: SettingValues): Finding[] => {
   return [...outOfRange, ...outOfOrder];
 };
 
-export const gasBlocks = (gases: Gas[], limit = maxGases): Finding[] => {
-  const findings = gases.flatMap((gas, index): Finding[] => {
+export const gasBlocks = (gases: Gas[]): Finding[] =>
+  gases.flatMap((gas, index): Finding[] => {
     const place = {level: 'block', gas: index} as const;
     const fault = mixFault(gas);
     if (fault) {
@@ -52,10 +52,9 @@ export const gasBlocks = (gases: Gas[], limit = maxGases): Finding[] => {
       ? []
       : [{...place, code: 'settingRange', key: 'mod'}];
   });
-  return gases.length > limit
-    ? [...findings, {code: 'tooManyGases', level: 'block', limit}]
-    : findings;
-};
+
+export const countBlocks = (gases: Gas[], limit: number): Finding[] =>
+  gases.length > limit ? [{code: 'tooManyGases', level: 'block', limit}] : [];
 
 const depthBlocks = (depthM: number | null): Finding[] =>
   depthM === null || (depthM > 0 && depthM <= plannedDepthRangeM.max)
@@ -140,13 +139,16 @@ export const warningsOf = (profile: Checkable): Finding[] => {
     : findings;
 };
 
+export const blocksOf = (profile: Checkable): Finding[] => [
+  ...depthBlocks(profile.gases.length > 0 ? profile.plannedDepthM : null),
+  ...settingBlocks(profile.values),
+  ...gasBlocks(profile.gases),
+  ...countBlocks(profile.gases, maxGases),
+];
+
 /** Every finding; where anything blocks, only the blocks. */
 export const checkProfile = (profile: Checkable): Finding[] => {
-  const blocks = [
-    ...depthBlocks(profile.plannedDepthM),
-    ...settingBlocks(profile.values),
-    ...gasBlocks(profile.gases),
-  ];
+  const blocks = blocksOf(profile);
   return blocks.length > 0 ? blocks : warningsOf(profile);
 };
 

@@ -1,7 +1,18 @@
-import type {Gas, ProfileContent, SettingValues} from '../../models';
-import {enabledGases, isGasKey, readSlots} from '../computer/gasTable';
-import {numberSetting, pickValues} from '../computer/settingsCatalogue';
-import {gasBand} from './gasFigures';
+import {
+  maxGases,
+  type ComputerContents,
+  type Gas,
+  type ProfileContent,
+  type SettingValues,
+} from '../../models';
+import {isGasKey, slotGases} from '../computer/gasTable';
+import {
+  isSettingKey,
+  numberSetting,
+  pickValues,
+  settingsCatalogue,
+} from '../computer/settingsCatalogue';
+import {isDeep} from './gasFigures';
 
 export const modeFor = (gases: Gas[]): 'oc' | 'ccr' =>
   gases.some(gas => gas.role === 'diluent') ? 'ccr' : 'oc';
@@ -26,27 +37,38 @@ export const profileVersion = (profile: ProfileContent): string =>
   JSON.stringify([
     profile.plannedDepthM,
     Object.entries(completeValues(profile)).sort(),
-    profile.gases.map(gas => [gas.o2, gas.he, gas.role, gas.modLimitM]),
+    profile.gases.map(({o2, he, role, modLimitM, analysedO2}) => [
+      o2,
+      he,
+      role,
+      modLimitM,
+      ...(analysedO2 ? [analysedO2] : []),
+    ]),
   ]);
 
-/** Keeps a MOD from a computer only where it is shallower than the derived one. */
-export const withOwnLimit = (
-  gas: Gas,
-  gases: Gas[],
+/** Once a set has a gas that is not a deep gas, it needs the deco limit, or EAN50 would end at 18 m. */
+export const needsDecoLimit = (gases: Gas[]): boolean =>
+  gases.some(gas => !isDeep(gas, gases));
+
+export const withDecoLimit = (
   values: SettingValues,
-): Gas => {
-  const {modLimitM, ...plain} = gas;
-  const {modM, fullModM} = gasBand(gas, gases, values);
-  return modM < fullModM ? {...plain, modLimitM} : plain;
-};
+  gases: Gas[],
+): SettingValues =>
+  needsDecoLimit(gases)
+    ? {ppo2MaxDeco: settingsCatalogue.ppo2MaxDeco.initial, ...values}
+    : values;
 
 /** What a computer holds, as a profile. In gauge mode it uses no gases, so none are taken. */
 export const captureProfile = (
-  values: SettingValues,
-  plannedDepthM: number,
+  {reading: {values}, setup}: ComputerContents,
+  defaultDepthM: number,
 ): ProfileContent => {
-  const held =
-    values.diveMode === 'gauge' ? [] : enabledGases(readSlots(values));
-  const gases = held.map(gas => withOwnLimit(gas, held, values));
-  return {plannedDepthM, gases, values: completeValues({values, gases})};
+  const slots =
+    values.diveMode === 'gauge' ? [] : slotGases(values, setup.gases);
+  const gases = slots.filter(gas => gas !== null).slice(0, maxGases);
+  return {
+    gases,
+    plannedDepthM: setup.plannedDepthM ?? defaultDepthM,
+    values: completeValues({values: pickValues(values, isSettingKey), gases}),
+  };
 };

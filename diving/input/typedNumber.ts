@@ -1,4 +1,4 @@
-import {heRange, o2Range, type Mix, type Units} from '../../models';
+import {heRange, o2Range, type Units} from '../../models';
 
 /** How divers end a number in each unit, in the app's seven languages. */
 const unitSpellings = {
@@ -31,6 +31,7 @@ export type TypingFault =
   | 'ambiguous'
   | 'wrongUnit'
   | 'notWhole'
+  | 'notPercent'
   | 'tooPrecise'
   | 'outOfRange';
 
@@ -78,23 +79,14 @@ export const readNumber = (text: string, rule: NumberRule): Typed => {
     return {fault: 'ambiguous'};
   }
   const value = Number(`${sign}0${whole}.${fraction}0`) + 0;
-  const fault = numberFault(value, rule);
+  // "0.32" is a fraction, where a percent is asked for.
+  const fault =
+    rule.unit === 'percent' && value > 0 && value < 1
+      ? 'notPercent'
+      : numberFault(value, rule);
   return fault ? {value, fault} : {value};
 };
 
-export const o2Rule: NumberRule = {...o2Range, unit: 'percent', decimals: 0};
-export const heRule: NumberRule = {...heRange, unit: 'percent', decimals: 0};
-
-export type TypedMix = {o2: Typed; he: Typed; mix: Mix | null};
-
-/** An empty O2 is an error, never air; an empty He is 0. `mix` may exceed 100%. */
-export const readMix = (o2Text: string, heText: string): TypedMix => {
-  const o2 = readNumber(o2Text, o2Rule);
-  const typedHe = readNumber(heText, heRule);
-  const he: Typed = typedHe.fault === 'empty' ? {value: 0} : typedHe;
-  return {
-    o2,
-    he,
-    mix: o2.fault || he.fault ? null : {o2: o2.value, he: he.value},
-  };
-};
+// As an analyser shows them.
+export const o2Rule: NumberRule = {...o2Range, unit: 'percent', decimals: 1};
+export const heRule: NumberRule = {...heRange, unit: 'percent', decimals: 1};

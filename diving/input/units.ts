@@ -22,11 +22,12 @@ export const maxDepthIn = (units: Units, depthM: number): number =>
 export const minDepthIn = (units: Units, depthM: number): number =>
   Math.ceil(depthIn(units, depthM));
 
-/** The deepest whole metre that shows as no deeper than the typed limit. */
-export const maxDepthToMetres = (units: Units, depth: number): number => {
-  const nearestM = Math.ceil(depthToMetres(units, depth));
-  return maxDepthIn(units, nearestM) <= depth ? nearestM : nearestM - 1;
-};
+/** A customary depth, which divers know by a round figure in each system. */
+export const usualDepthM = (
+  units: Units,
+  metres: number,
+  feet: number,
+): number => depthToMetres(units, units === 'metric' ? metres : feet);
 
 export const temperatureIn = (units: Units, tempC: number): number =>
   units === 'metric' ? tempC : tempC * 1.8 + 32;

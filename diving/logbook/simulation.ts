@@ -56,7 +56,10 @@ export const simulatedGases = (values: SettingValues): Gas[] => {
       : table.map(gas => ({...gas, role: 'bottom'}));
   }
   const diluent = table.find(gas => gas.role === 'diluent') ?? mainGas(table)!;
-  return [{...diluent, role: 'diluent'}, ...table.filter(gas => gas !== diluent)];
+  return [
+    {...diluent, role: 'diluent'},
+    ...table.filter(gas => gas !== diluent),
+  ];
 };
 
 export const modOf = (gas: Gas): number => gas.modLimitM ?? Infinity;
@@ -127,7 +130,9 @@ export const simulateDive = (
       gas = bestGas(gases, gas, neededM);
     } else if (tSec > turnSec) {
       // The tolerance is for a stop at a switch depth, not for the way up to it.
-      const reached = gases.filter(each => corners.has(tSec) || neededM <= modOf(each));
+      const reached = gases.filter(
+        each => corners.has(tSec) || neededM <= modOf(each),
+      );
       gas = bestGas(reached, gas, neededM);
     }
     // With no switch at all, the logbook would take the main gas for the start.

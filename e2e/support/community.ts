@@ -1,9 +1,9 @@
-import {expect} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
+import {expect} from '@playwright/test';
 import sharp from 'sharp';
 import {blank} from '../../__tests__/server/support/records';
 import {apiOf, button, makerToken, openTab} from './app';
-import {row} from './devices';
+import {computerRow, row} from './devices';
 
 /** Every test shares one server, so each names its own things. */
 export const unique = name => `${name} ${randomUUID().slice(0, 6)}`;
@@ -54,6 +54,6 @@ export const pairOwnHandset = async (
   await openTab(page, 'Devices');
   await button(page, 'Add device').click();
   await row(page, `Handset ${serial} Tap to pair`).click();
-  await expect(row(page, `Handset ${serial} Battery`)).toBeVisible();
+  await expect(computerRow(page, `Handset ${serial}`)).toBeVisible();
   return serial;
 };

@@ -12,17 +12,21 @@ export const computers = {
 export const row = (page, start) =>
   page.getByRole('button', {name: start}).first();
 
+/** A paired computer's row on the Devices list. */
+export const computerRow = (page, name) =>
+  row(page, new RegExp(`^${name} .*Battery`));
+
 /** Pairs a virtual computer, and ends on the Devices list. */
 export const pair = async (page, computer = 'handset') => {
   await openTab(page, 'Devices');
   await button(page, 'Add device').click();
   await row(page, `${computers[computer].advert} Tap to pair`).click();
-  await expect(row(page, `${computers[computer].name} Battery`)).toBeVisible();
+  await expect(computerRow(page, computers[computer].name)).toBeVisible();
 };
 
 /** From the Devices list to Device Detail. */
 export const openComputer = (page, computer = 'handset') =>
-  row(page, `${computers[computer].name} Battery`).click();
+  computerRow(page, computers[computer].name).click();
 
 export const heldBy = (page, computer = 'handset') =>
   page.evaluate(
@@ -38,3 +42,9 @@ export const setFaults = (page, faults, computer = 'handset') =>
     },
     [computer, faults],
   );
+
+export const changeByHand = (page, values) =>
+  page.evaluate(changed => {
+    const {handset} = globalThis.virtualComputers.computers;
+    handset.update({values: {...handset.state.values, ...changed}});
+  }, values);

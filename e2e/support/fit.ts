@@ -57,7 +57,9 @@ export const doubleText = page =>
   page.evaluate(() => {
     const {document, getComputedStyle} = globalThis;
     const fresh = [
-      ...document.querySelectorAll('#app [dir=auto]:not([data-doubled])'),
+      ...document.querySelectorAll(
+        ':is(#app, [role=dialog]) [dir=auto]:not([data-doubled])',
+      ),
     ]
       .filter(
         box =>
@@ -72,4 +74,13 @@ export const doubleText = page =>
       box.dataset.doubled = '';
       box.style.fontSize = `${size * 2}px`;
     }
+  });
+
+/** Whether all of it shows with no scrolling, and with nothing over its lower edge. */
+export const isWhollyInView = part =>
+  part.evaluate(box => {
+    const {left, top, bottom, width} = box.getBoundingClientRect();
+    return [top + 1, bottom - 1].every(y =>
+      box.contains(globalThis.document.elementFromPoint(left + width / 2, y)),
+    );
   });

@@ -12,7 +12,7 @@ import {failureCode} from '../../models';
 import {communitySaga} from '../community/saga';
 import {refuseCommandsWhile, serveCommands} from '../core/command';
 import {getServices} from '../core/context';
-import {loadComputerStates} from '../devices/computerState';
+import {loadComputerStates} from '../devices/storage';
 import {removeUnusedPhotos} from '../photos/saga';
 import {storeName, type AccountContext} from '../records/accountContext';
 import {openRecords} from '../records/load';

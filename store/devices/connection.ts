@@ -1,40 +1,49 @@
 import {
   call,
   cancelled,
+  delay,
   put,
   select,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import type {WriteReply} from '../../diving';
+import {doubtedKeys, meantBy, wrongKeys, type ReadBack} from '../../diving';
 import {
   advertises,
   Failure,
   failureCode,
+  type ComputerContents,
   type Device,
   type DeviceLink,
   type Reading,
 } from '../../models';
-import {openDeviceClient, type DeviceClient} from '../../protocol/deviceClient';
+import {
+  openDeviceClient,
+  readUntilAgreed,
+  type DeviceClient,
+} from '../../protocol';
 import {getServices} from '../core/context';
 import {withLock} from '../records/lock';
-import {noteFact, noteReading} from './computerState';
 import {selectComputerState, selectDevice} from './selectors';
 import {phaseChanged} from './slice';
+import {recordChange, recordReading} from './storage';
 
 const searchLimitMs = 10_000;
 
-/** An open client with a paired computer, known to be the right one. */
+/** How long a write that got no reply may still take to land. */
+export const lateWriteMs = 5000;
+
+/** An open link to a paired computer, known to be the right one. */
 export type OpenComputer = {
   client: DeviceClient;
   reading: Reading;
-  /** Reads again and records it. */
-  read: (write?: {reply: WriteReply | null}) => SagaGenerator<Reading>;
+  /** Reads again, and records it. */
+  read: (readBack?: ReadBack) => SagaGenerator<Reading>;
 };
 
 export type ConnectionOptions = {
   onConnected?: () => SagaGenerator<void>;
-  /** Given when the first reading is the read-back of this write. */
-  write?: {reply: WriteReply | null};
+  /** Given when the first reading follows straight on a write. */
+  readBack?: ReadBack;
 };
 
 const searchFor = async (
@@ -59,7 +68,7 @@ const searchFor = async (
 };
 
 /** Tries the address that worked last, then looks for the serial. */
-const reach = async (
+const connectTo = async (
   link: DeviceLink,
   device: Device,
   hint: string | null,
@@ -79,56 +88,64 @@ const reach = async (
     : search();
 };
 
-const shapeOf = ({values, ...status}: Reading): string =>
-  JSON.stringify([
-    Object.keys(values).sort(),
-    Object.values(status).map(value => value === null),
-    status.model,
-    status.serial,
-    status.firmware,
-  ]);
-
-/**
- * A reply that lost a chunk can still be sound JSON, with keys missing or
- * spliced. So a reading counts only once two agree in shape.
- */
-export const readWhole = async (
-  client: DeviceClient,
-  known: Reading | null,
-): Promise<Reading> => {
-  const first = await client.readSettings();
-  if (known && shapeOf(first) === shapeOf(known)) {
-    return first;
+/** The reading that would surprise nobody, and the keys that a write or a claim may rest on. */
+const expectation = (
+  contents: ComputerContents | null,
+  readBack?: ReadBack,
+): [Reading | null, string[]] => {
+  if (!contents) {
+    return [null, []];
   }
-  const second = await client.readSettings();
-  if (
-    ![first, known].some(other => other && shapeOf(other) === shapeOf(second))
-  ) {
-    throw new Failure('garbled');
-  }
-  return second;
+  const {reading, unconfirmed, edits, undo} = contents;
+  const applied = unconfirmed && readBack?.reply?.ok !== false;
+  return [
+    {
+      ...reading,
+      diveInProgress: false,
+      values: applied ? meantBy(unconfirmed) : reading.values,
+    },
+    [
+      ...doubtedKeys(contents),
+      ...Object.keys({
+        ...edits.values,
+        ...undo?.before,
+        ...unconfirmed?.values,
+      }),
+    ],
+  ];
 };
 
-function* readAndNote(
+/** Reads a computer until the reading can be trusted, and records it. */
+export function* readAndRecord(
   device: Device,
-  {address, client}: Awaited<ReturnType<typeof reach>>,
-  write: ConnectionOptions['write'],
+  {address, client}: {address: string; client: DeviceClient},
+  readBack?: ReadBack,
 ): SagaGenerator<Reading> {
-  const known = yield* select(selectComputerState, device.id);
-  const reading = yield* call(readWhole, client, known.reading);
+  const {contents} = yield* select(selectComputerState, device.id);
+  const read = () =>
+    readUntilAgreed(client, ...expectation(contents, readBack));
+  let reading = yield* call(read);
   if (reading.serial !== device.serial || reading.model !== device.model) {
-    yield* noteFact(device.id, notes => ({...notes, address: null}));
+    yield* recordChange(device.id, state => ({...state, address: null}));
     throw new Failure('wrongComputer');
   }
-  yield* noteReading(device.id, address, reading, write);
+  if (
+    contents?.unconfirmed &&
+    !readBack?.reply &&
+    wrongKeys(contents, contents.unconfirmed, reading.values).length > 0
+  ) {
+    yield* delay(lateWriteMs);
+    reading = yield* call(read);
+  }
+  yield* recordReading(device.id, address, reading, readBack);
   return reading;
 }
 
-/** Connects, reads, does the work and closes, however that ends. Hold the computer's turn. */
+/** Connects, reads, does the work and closes, however that ends. The caller holds the computer's lock. */
 export function* withConnection<Value>(
   deviceId: string,
   work: (open: OpenComputer) => SagaGenerator<Value>,
-  {onConnected, write}: ConnectionOptions = {},
+  {onConnected, readBack}: ConnectionOptions = {},
 ): SagaGenerator<Value> {
   const {link} = yield* getServices();
   const device = yield* select(selectDevice, deviceId);
@@ -137,31 +154,33 @@ export function* withConnection<Value>(
   }
   const {address} = yield* select(selectComputerState, deviceId);
   const stop = new AbortController();
-  const reaching = reach(link, device, address, stop);
+  const connecting = connectTo(link, device, address, stop);
   // Also closes a connection that comes through only after a cancel.
   const close = () =>
-    reaching.then(
+    connecting.then(
       open => open.client.close(),
       () => {},
     );
   try {
     yield* put(phaseChanged({deviceId, phase: 'scanning'}));
-    const open = yield* call(() => reaching);
+    const open = yield* call(() => connecting);
     yield* put(phaseChanged({deviceId, phase: 'connected'}));
     if (onConnected) {
       yield* onConnected();
     }
-    const reading = yield* readAndNote(device, open, write);
+    const reading = yield* readAndRecord(device, open, readBack);
     yield* put(phaseChanged({deviceId, phase: 'transferring'}));
     const value = yield* work({
       client: open.client,
       reading,
-      read: written => readAndNote(device, open, written),
+      read: written => readAndRecord(device, open, written),
     });
     yield* put(phaseChanged({deviceId, phase: 'done'}));
     return value;
   } catch (error) {
-    yield* put(phaseChanged({deviceId, phase: 'failed'}));
+    yield* put(
+      phaseChanged({deviceId, phase: 'failed', failure: failureCode(error)}),
+    );
     throw error;
   } finally {
     stop.abort();
@@ -172,7 +191,7 @@ export function* withConnection<Value>(
   }
 }
 
-/** One withConnection, in its turn, so that operations on a computer never interleave. */
+/** One connection under the computer's lock, so that work on a computer never interleaves. */
 export const withComputer = <Value>(
   deviceId: string,
   work: (open: OpenComputer) => SagaGenerator<Value>,

@@ -1,14 +1,37 @@
-import {call, put, race, take, type SagaGenerator} from 'typed-redux-saga';
-import {blankComputerState, withEdits} from '../../diving';
-import {failureCode, type SettingValues} from '../../models';
-import {deviceIdFor} from '../../protocol';
+import isEqual from 'fast-deep-equal';
+import {
+  call,
+  fork,
+  put,
+  race,
+  select,
+  take,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import {
+  noEdits,
+  overlayEdits,
+  withEdits,
+  withOutcomeSeen,
+  withValuesAccepted,
+  type Subject,
+} from '../../diving';
+import {
+  failureCode,
+  type Device,
+  type Edits,
+  type PushResult,
+  type SettingValues,
+} from '../../models';
+import {deviceIdFor, readUntilAgreed} from '../../protocol';
 import {openDeviceClient} from '../../protocol/deviceClient';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {getAccount, transact} from '../records/accountContext';
-import {changeComputerState, noteReading} from './computerState';
-import {readWhole, withComputer} from './connection';
+import {withComputer} from './connection';
+import {selectComputerState} from './selectors';
 import {advertSeen, radioChanged, scanStarted, scanStopped} from './slice';
+import {changeComputerState, recordChange, recordReading} from './storage';
 
 /** Follows the radio until the account closes. Not begun at launch: iOS asks permission then. */
 export const watchRadio = command('devices/watchRadio', function* () {
@@ -50,7 +73,7 @@ export const pairComputer = command(
     const {ownerId} = yield* getAccount();
     const reading = yield* call(async () => {
       const client = await openDeviceClient(link, address);
-      return readWhole(client, null).finally(client.close);
+      return readUntilAgreed(client, null).finally(client.close);
     });
     const {model, serial, firmware} = reading;
     const id = deviceIdFor(ownerId, reading);
@@ -66,40 +89,83 @@ export const pairComputer = command(
         paired: true,
       });
     });
-    yield* noteReading(id, address, reading);
+    // An unconfirmed write from before it was removed is left for the next reading, which waits for it.
+    if ((yield* select(selectComputerState, id)).contents?.unconfirmed) {
+      yield* recordChange(id, state => ({...state, address}));
+    } else {
+      yield* recordReading(id, address, reading);
+    }
     return id;
   },
 );
 
-/** Keeps a doubt about what it holds, for the day it is paired again. */
-export const removeComputer = command('devices/remove', function* (id: string) {
-  yield* transact(async transaction => {
+const changeDevice = (id: string, change: Partial<Device>) =>
+  transact(async transaction => {
     const device = (await transaction.get('device', id))?.record;
     if (device) {
-      await transaction.save('device', {...device, paired: false});
+      await transaction.save('device', {...device, ...change});
     }
   });
-  yield* changeComputerState(id, notes => ({
-    ...notes,
-    pending: blankComputerState.pending,
-  }));
+
+/** Keeps a doubt about what it holds, for the day it is paired again. */
+export const removeComputer = command('devices/remove', function* (id: string) {
+  yield* changeDevice(id, {paired: false});
+  yield* changeComputerState(id, state => withEdits(state, () => noEdits));
 });
+
+/** An empty nickname is none. */
+export const renameComputer = command(
+  'devices/rename',
+  ({deviceId, nickname}: {deviceId: string; nickname: string}) =>
+    changeDevice(deviceId, {nickname}),
+);
 
 export const readComputer = command('devices/read', (id: string) =>
   withComputer(id, function* (): SagaGenerator<void> {}),
 );
 
+type SettingsEdit = {
+  deviceId: string;
+  edits: Partial<Edits>;
+  cleared?: Subject[];
+};
+
 export const editSettings = command(
   'devices/editSettings',
-  ({deviceId, edits}: {deviceId: string; edits: SettingValues}) =>
-    changeComputerState(deviceId, notes => withEdits(notes, edits)),
+  ({deviceId, edits, cleared}: SettingsEdit) =>
+    changeComputerState(deviceId, state =>
+      withEdits(state, before => overlayEdits(before, edits, cleared)),
+    ),
 );
 
 export const discardEdits = command(
   'devices/discardEdits',
   (deviceId: string) =>
-    changeComputerState(deviceId, notes => ({
-      ...notes,
-      pending: blankComputerState.pending,
-    })),
+    changeComputerState(deviceId, state => withEdits(state, () => noEdits)),
+);
+
+/** Ends the doubt about values that a screen has shown. */
+export const acceptValues = command(
+  'devices/acceptValues',
+  ({deviceId, shown}: {deviceId: string; shown: SettingValues}) =>
+    changeComputerState(deviceId, state => withValuesAccepted(state, shown)),
+);
+
+/** Does nothing if the outcome has changed since it was shown. */
+export const markOutcomeSeen = command(
+  'devices/outcomeSeen',
+  ({deviceId, shown}: {deviceId: string; shown: PushResult}) =>
+    recordChange(deviceId, state =>
+      isEqual(state.lastPush, shown) ? withOutcomeSeen(state) : state,
+    ),
+);
+
+/** Remembers the diver's choice of computers for the next push. */
+export const chooseComputers = command(
+  'devices/choose',
+  function* (choices: Record<string, boolean>) {
+    for (const [id, selected] of Object.entries(choices)) {
+      yield* fork(() => recordChange(id, state => ({...state, selected})));
+    }
+  },
 );

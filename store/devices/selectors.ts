@@ -1,6 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {blankComputerState} from '../../diving';
-import type {ComputerState, Device, RadioState} from '../../models';
+import {blankComputerState, computerStatus} from '../../diving';
+import type {
+  ComputerState,
+  Device,
+  FailureCode,
+  Profile,
+  RadioState,
+} from '../../models';
+import {selectProfile} from '../profiles/selectors';
 import type {RootState} from '../reducer';
 import type {DevicesState, LinkPhase} from './slice';
 
@@ -22,7 +29,28 @@ export const selectPairedDevices = createSelector(
 export const selectComputerState = (
   state: RootState,
   id: string,
-): ComputerState => state.devices.notes[id] ?? blankComputerState;
+): ComputerState => state.devices.states[id] ?? blankComputerState;
+
+/** The saved profile that was last pushed to a computer, unless it has been deleted. */
+export const selectProfileOn = (
+  state: RootState,
+  id: string,
+): Profile | undefined =>
+  selectProfile(
+    state,
+    selectComputerState(state, id).contents?.setup.profile?.id,
+  );
+
+export const selectComputerStatus = createSelector(
+  selectComputerState,
+  selectProfileOn,
+  computerStatus,
+);
+
+export const selectLinkFailure = (
+  state: RootState,
+  id: string,
+): FailureCode | undefined => state.devices.failures[id];
 
 export const selectLinkPhase = (state: RootState, id: string): LinkPhase =>
   state.devices.phases[id] ?? 'idle';

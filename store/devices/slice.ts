@@ -10,15 +10,18 @@ export type LinkPhase =
   'idle' | 'scanning' | 'connected' | 'transferring' | 'done' | 'failed';
 
 export type DevicesState = {
-  notes: Record<string, ComputerState>;
-  /** By device id. */
+  /** These three are by device id. */
+  states: Record<string, ComputerState>;
   phases: Record<string, LinkPhase>;
+  /** Why the last connection failed, until one gets a reading. */
+  failures: Record<string, FailureCode>;
   radio: RadioState;
   scan: {running: boolean; found: Advert[]; failure: FailureCode | null};
 };
 
 const initialState: DevicesState = {
-  notes: {},
+  states: {},
+  failures: {},
   phases: {},
   radio: 'unknown',
   scan: {running: false, found: [], failure: null},
@@ -28,17 +31,28 @@ export const devicesSlice = createSlice({
   name: 'devices',
   initialState,
   reducers: {
-    computerStatesChanged: (
-      state,
-      {payload}: PayloadAction<Record<string, ComputerState>>,
+    computerStateChanged: (
+      {states},
+      {payload}: PayloadAction<{deviceId: string; state: ComputerState}>,
     ) => {
-      Object.assign(state.notes, payload);
+      states[payload.deviceId] = payload.state;
     },
     phaseChanged: (
-      state,
-      {payload}: PayloadAction<{deviceId: string; phase: LinkPhase}>,
+      {phases, failures},
+      {
+        payload: {deviceId, phase, failure},
+      }: PayloadAction<{
+        deviceId: string;
+        phase: LinkPhase;
+        failure?: FailureCode;
+      }>,
     ) => {
-      state.phases[payload.deviceId] = payload.phase;
+      phases[deviceId] = phase;
+      if (failure) {
+        failures[deviceId] = failure;
+      } else if (phase === 'transferring') {
+        delete failures[deviceId];
+      }
     },
     radioChanged: (state, {payload}: PayloadAction<RadioState>) => {
       state.radio = payload;
@@ -62,7 +76,7 @@ export const devicesSlice = createSlice({
 });
 
 export const {
-  computerStatesChanged,
+  computerStateChanged,
   phaseChanged,
   radioChanged,
   scanStarted,

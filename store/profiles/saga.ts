@@ -1,13 +1,16 @@
+import isEqual from 'fast-deep-equal';
 import {put, type SagaGenerator} from 'typed-redux-saga';
 import {
   checkProfile,
   completeValues,
   isBlock,
+  pickValues,
   profileVersion,
 } from '../../diving';
 import {
   Failure,
   failureCode,
+  type Profile,
   type ProfileContent,
   type PushableProfile,
 } from '../../models';
@@ -16,33 +19,68 @@ import {command} from '../core/command';
 import {noticeRaised} from '../notices/slice';
 import {transact} from '../records/accountContext';
 
-export type ProfileInput = ProfileContent & {id?: string; name: string};
+export type ProfileInput = ProfileContent & Pick<Profile, 'name' | 'autoName'>;
+
+/** `opened` is the saved profile as the editor found it. */
+type ProfileEdit = ProfileInput & {id?: string; opened?: ProfileInput};
 
 const mostAccepted = 200;
 
+/** What the editor touched, over what is stored. Another phone's edits to the rest stand. */
+const touchedOver = (
+  stored: ProfileInput,
+  opened: ProfileInput,
+  edited: ProfileInput,
+): ProfileInput => {
+  const touched = (field: keyof ProfileInput): boolean =>
+    !isEqual(opened[field], edited[field]);
+  const {name, autoName} =
+    touched('autoName') ||
+    (touched('name') && !edited.autoName) ||
+    stored.autoName
+      ? edited
+      : stored;
+  const isTouched = (key: string): boolean =>
+    opened.values[key] !== edited.values[key];
+  return {
+    name,
+    autoName,
+    gases: (touched('gases') ? edited : stored).gases,
+    plannedDepthM: (touched('plannedDepthM') ? edited : stored).plannedDepthM,
+    values: {
+      ...pickValues(stored.values, key => !isTouched(key)),
+      ...pickValues(edited.values, isTouched),
+    },
+  };
+};
+
 /** Returns the profile's id. One that was deleted elsewhere meanwhile is kept as a new one. */
 export const storeProfile = command(
-  'profiles/keep',
-  function* (input: ProfileInput) {
-    const {name, gases, plannedDepthM} = input;
-    const content = {gases, plannedDepthM, values: completeValues(input)};
-    if (checkProfile(content).some(isBlock)) {
+  'profiles/store',
+  function* ({id, opened, ...input}: ProfileEdit) {
+    const {name, autoName, gases, plannedDepthM} = input;
+    const edited = {
+      name,
+      autoName,
+      gases,
+      plannedDepthM,
+      values: completeValues(input),
+    };
+    if (checkProfile(edited).some(isBlock)) {
       throw new Failure('recordInvalid');
     }
     return yield* transact(async transaction => {
-      const before = input.id
-        ? (await transaction.get('profile', input.id))?.record
-        : null;
+      const stored = id ? (await transaction.get('profile', id))?.record : null;
+      const content =
+        stored && opened ? touchedOver(stored, opened, edited) : edited;
       const sameVersion =
-        before && profileVersion(before) === profileVersion(content);
-      const {id} = await transaction.save('profile', {
+        stored && profileVersion(stored) === profileVersion(content);
+      const saved = await transaction.save('profile', {
+        ...(stored ?? {id: newId(), lastPushedAt: null}),
         ...content,
-        id: before?.id ?? newId(),
-        name,
-        accepted: sameVersion ? before.accepted : [],
-        lastPushedAt: before?.lastPushedAt ?? null,
+        accepted: sameVersion ? stored.accepted : [],
       });
-      return id;
+      return saved.id;
     });
   },
 );

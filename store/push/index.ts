@@ -2,7 +2,8 @@ export * from './saga';
 export * from './selectors';
 export {
   pushCancelled,
-  warningsAccepted,
+  pushConfirmed,
   type PushOrder,
+  type PushQuestion,
   type PushRun,
 } from './slice';

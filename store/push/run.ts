@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import {
   call,
+  fork,
   put,
   race,
   select,
@@ -8,181 +10,197 @@ import {
 } from 'typed-redux-saga';
 import {
   findingKey,
+  isCriticalKey,
+  originOf,
   planWrite,
-  profileVersion,
-  setupOf,
   unaccepted,
+  withOutcome,
+  withWriteBegun,
+  withWriteWithdrawn,
+  type WritePlan,
   type WriteReply,
-  type WriteRequest,
 } from '../../diving';
 import {
+  Failure,
   failureCode,
-  type ComputerState,
+  type Change,
   type Finding,
   type NotSentReason,
   type Outcome,
   type PushLimitations,
   type PushStep,
-  type WriteIntent,
+  type Write,
 } from '../../models';
 import {getServices} from '../core/context';
-import {changeComputerState, noteFact} from '../devices/computerState';
 import {withConnection, type OpenComputer} from '../devices/connection';
 import {selectComputerState} from '../devices/selectors';
+import {changeComputerState, recordChange} from '../devices/storage';
 import {acceptWarnings} from '../profiles/saga';
 import {withLock} from '../records/lock';
-import {pushCancelled, runChanged, warningsAccepted} from './slice';
-
-/** Asked only after the check's reading, which may settle an earlier write. */
-export type RequestOf = (notes: ComputerState) => WriteRequest | null;
+import {
+  pushCancelled,
+  pushConfirmed,
+  runChanged,
+  type PushOrder,
+  type PushQuestion,
+} from './slice';
 
 /** One computer's way through the four steps. */
 type Progress = {
   deviceId: string;
-  requestOf: RequestOf;
+  order: PushOrder;
   accepted: string[];
-  /** An earlier write that was still unconfirmed as this one began. */
-  doubt: WriteIntent | null;
+  /** The changes that the diver has been shown. */
+  previewed: Change[] | null;
   step: PushStep;
-  /** True from just before the first byte of the write. */
-  written: boolean;
+  /** `sent` from just before the first byte. */
+  write: 'none' | 'stored' | 'sent';
   reply: WriteReply | null;
 };
 
-type Question = {kind: 'question'; findings: Finding[]; request: WriteRequest};
+/** An outcome that the run gives; null leaves the one that a reading gave. */
+type Ending = Outcome | null;
 
 const notSent = (
   {step}: Progress,
   reason: NotSentReason,
-  details?: {blocks: Finding[]} | {shortfall: PushLimitations},
-): Outcome => ({kind: 'notSent', step, reason, ...details});
+  details?: {blocks: Finding[]} | {limitations: PushLimitations},
+): Outcome => ({
+  kind: 'notSent',
+  step,
+  reason,
+  ...details,
+});
 
-function* enter(progress: Progress, step: PushStep): SagaGenerator<void> {
+function* enterStep(progress: Progress, step: PushStep): SagaGenerator<void> {
   progress.step = step;
   yield* put(runChanged({deviceId: progress.deviceId, step}));
-}
-
-/** The outcome that the last reading gave the write. */
-function* verdict({deviceId, step}: Progress): SagaGenerator<Outcome> {
-  const {unconfirmed, lastOutcome} = yield* select(
-    selectComputerState,
-    deviceId,
-  );
-  return !unconfirmed && lastOutcome
-    ? lastOutcome
-    : {kind: 'unconfirmed', step};
 }
 
 function* writeAndVerify(
   progress: Progress,
   {client, read}: OpenComputer,
-  intent: WriteIntent,
-): SagaGenerator<Outcome> {
+  write: Write,
+): SagaGenerator<null> {
   // Stored first: if the app dies from here on, it knows to doubt the computer.
-  yield* changeComputerState(progress.deviceId, notes => ({
-    ...notes,
-    unconfirmed: intent,
-    lastOutcome: {kind: 'unconfirmed', step: 'write'},
-  }));
-  progress.written = true;
-  yield* enter(progress, 'write');
-  progress.reply = yield* call(client.writeSettings, intent.sent.values);
-  yield* enter(progress, 'verify');
+  progress.write = 'stored';
+  yield* changeComputerState(progress.deviceId, state =>
+    withWriteBegun(state, write),
+  );
+  client.assertOpen();
+  progress.write = 'sent';
+  yield* enterStep(progress, 'write');
+  progress.reply = yield* call(client.writeSettings, write.values);
+  yield* enterStep(progress, 'verify');
   yield* read(progress);
-  return yield* verdict(progress);
+  return null;
 }
 
-/** Whether this is a retry of the unconfirmed write, which the check may have found to have landed. */
-const repeatsDoubt = (
-  {doubt}: Progress,
-  request: WriteRequest | null,
-): boolean =>
-  request?.kind === 'profile'
-    ? doubt?.kind === 'profile' &&
-      doubt.sent.held?.profileId === request.profile.id &&
-      doubt.sent.held.version === profileVersion(request.profile)
-    : !request && doubt?.kind === 'settings';
+/** A profile goes in one tap. Anything else that a diver breathes by is shown first. */
+const questionFor = (
+  {order, accepted, previewed}: Progress,
+  {changes, toConfirm, write}: WritePlan,
+): PushQuestion | null => {
+  const findings = unaccepted(toConfirm, accepted);
+  const shown = order.kind === 'profile' ? null : changes;
+  const needsPreview =
+    shown?.some(({key}) => isCriticalKey(key)) && !isEqual(shown, previewed);
+  return findings.length > 0 || needsPreview
+    ? {findings, changes: shown, write}
+    : null;
+};
 
 function* checkAndWrite(
   progress: Progress,
   open: OpenComputer,
-): SagaGenerator<Outcome | Question> {
-  const {deviceId} = progress;
-  const {diveInProgress, model} = open.reading;
-  const notes = yield* select(selectComputerState, deviceId);
-  const request = progress.requestOf(notes);
-  if (diveInProgress || !request) {
-    const {lastOutcome} = notes;
-    return lastOutcome?.kind === 'verified' && repeatsDoubt(progress, request)
-      ? lastOutcome
-      : notSent(progress, diveInProgress ? 'diving' : 'nothingToSend');
+): SagaGenerator<Ending | PushQuestion> {
+  const {deviceId, order} = progress;
+  const {contents, lastPush} = yield* select(selectComputerState, deviceId);
+  if (!contents) {
+    throw new Failure('unexpected');
   }
-  const plan = planWrite(request, model, setupOf(notes));
-  yield* put(runChanged({deviceId, depthUnknown: plan.checkedAtM === null}));
+  const plan = planWrite(order, contents);
+  const {values, limitations} = plan.write;
+  // The check's reading found that the write which this run repeats had landed.
+  const landed =
+    lastPush?.outcome.kind === 'verified' &&
+    isEqual(lastPush.origin, plan.write.origin) &&
+    !lastPush.seen;
+  const stale = order.kind === 'undo' && order.redo !== contents.undo?.redo;
+  if (landed && (stale || plan.changes.length === 0)) {
+    return null;
+  }
+  if (open.reading.diveInProgress) {
+    return notSent(progress, 'diving');
+  }
   if (plan.blocks.length > 0) {
     return notSent(progress, 'blocked', {blocks: plan.blocks});
   }
-  const {sent, shortfall} = plan.intent;
-  if (request.kind === 'profile' && Object.keys(sent.values).length === 0) {
-    return notSent(progress, 'nothingFits', {shortfall});
+  if (stale || Object.keys(values).length === 0) {
+    return order.kind === 'profile'
+      ? notSent(progress, 'nothingFits', {limitations})
+      : notSent(progress, 'nothingToSend');
   }
-  const findings = unaccepted(plan.toConfirm, progress.accepted);
-  return findings.length > 0
-    ? {kind: 'question', findings, request}
-    : yield* writeAndVerify(progress, open, plan.intent);
+  return (
+    questionFor(progress, plan) ??
+    (yield* writeAndVerify(progress, open, plan.write))
+  );
 }
 
 /** The link is closed while the diver thinks, and the check then runs afresh. */
-function* ask(
+function* askDiver(
   progress: Progress,
-  {findings, request}: Question,
+  question: PushQuestion,
 ): SagaGenerator<void> {
-  const {deviceId} = progress;
-  yield* put(runChanged({deviceId, asking: findings}));
+  const {deviceId, order} = progress;
+  yield* put(runChanged({deviceId, question}));
   yield* take(
     (action: {type: string}) =>
-      warningsAccepted.match(action) && action.payload === deviceId,
+      pushConfirmed.match(action) && action.payload === deviceId,
   );
-  yield* put(runChanged({deviceId, asking: null}));
-  progress.accepted.push(...findings.map(findingKey));
-  if (request.kind === 'profile') {
-    yield* acceptWarnings(request.profile, progress.accepted);
+  yield* put(runChanged({deviceId, question: null}));
+  progress.accepted.push(...question.findings.map(findingKey));
+  progress.previewed = question.changes;
+  if (order.kind === 'profile') {
+    yield* acceptWarnings(order.profile, progress.accepted);
   }
 }
 
-function* reconnectAndVerify(progress: Progress): SagaGenerator<Outcome> {
+/** If this fails too, the write stays unconfirmed. */
+function* reconnectAndVerify(progress: Progress): SagaGenerator<null> {
   try {
-    yield* enter(progress, 'verify');
-    return yield* withConnection(progress.deviceId, () => verdict(progress), {
-      write: progress,
+    yield* enterStep(progress, 'verify');
+    // Frames carry no id, so on a link that then failed the reply may have been another request's.
+    yield* withConnection(progress.deviceId, function* () {}, {
+      readBack: {reply: null},
     });
-  } catch {
-    return yield* verdict(progress);
-  }
+  } catch {}
+  return null;
 }
 
-function* attempt(progress: Progress): SagaGenerator<Outcome> {
+function* attempt(progress: Progress): SagaGenerator<Ending> {
   try {
     while (true) {
-      yield* enter(progress, 'connect');
-      const result = yield* withConnection(
-        progress.deviceId,
-        open => checkAndWrite(progress, open),
-        {
-          onConnected: () => enter(progress, 'check'),
-        },
+      yield* enterStep(progress, 'connect');
+      // Through `call`: delegated to directly, a cancelled connection would return here after closing.
+      const result = yield* call(() =>
+        withConnection(
+          progress.deviceId,
+          open => checkAndWrite(progress, open),
+          {onConnected: () => enterStep(progress, 'check')},
+        ),
       );
-      if (result.kind !== 'question') {
+      if (!result || 'kind' in result) {
         return result;
       }
-      yield* ask(progress, result);
+      yield* askDiver(progress, result);
     }
   } catch (error) {
     const code = failureCode(error);
     if (code === 'unexpected') {
       (yield* getServices()).reportCrash(error);
     }
-    return progress.written
+    return progress.write === 'sent'
       ? yield* reconnectAndVerify(progress)
       : notSent(progress, code);
   }
@@ -193,37 +211,43 @@ function* awaitCancel(progress: Progress): SagaGenerator<void> {
     (action: {type: string}) =>
       pushCancelled.match(action) &&
       (action.payload ?? progress.deviceId) === progress.deviceId &&
-      !progress.written,
+      progress.write !== 'sent',
   );
 }
 
-/** Takes one computer from Connect to a true outcome. It never throws. */
+/** Takes one computer from Connect to a true outcome, which it stores. It never throws. */
 export function* runPush(
   deviceId: string,
-  requestOf: RequestOf,
-  accepted: string[],
+  order: PushOrder,
 ): SagaGenerator<void> {
+  const origin = originOf(order);
   const progress: Progress = {
     deviceId,
-    requestOf,
-    accepted: [...accepted],
-    doubt: (yield* select(selectComputerState, deviceId)).unconfirmed,
+    order,
+    accepted: [...(order.accepted ?? [])],
+    previewed: null,
     step: 'connect',
-    written: false,
+    write: 'none',
     reply: null,
   };
-
-  const {outcome = notSent(progress, 'cancelled')} = yield* race({
-    outcome: call(() => withLock(deviceId, attempt(progress))),
+  // What the diver is told after a restart, unless the run gets further.
+  yield* fork(() =>
+    recordChange(deviceId, state =>
+      withOutcome(state, origin, notSent(progress, 'interrupted')),
+    ),
+  );
+  const {ending = notSent(progress, 'cancelled')} = yield* race({
+    ending: call(() => withLock(deviceId, attempt(progress))),
     cancel: call(awaitCancel, progress),
   });
-  if (!progress.written) {
-    // Withdraws an intent that was stored but never sent; an older doubt stands.
-    yield* noteFact(deviceId, notes =>
-      notes.unconfirmed && notes.unconfirmed === progress.doubt
-        ? notes
-        : {...notes, unconfirmed: null, lastOutcome: outcome},
+  if (ending) {
+    yield* recordChange(deviceId, state =>
+      withOutcome(
+        progress.write === 'stored' ? withWriteWithdrawn(state) : state,
+        origin,
+        ending,
+      ),
     );
   }
-  yield* put(runChanged({deviceId, outcome, asking: null}));
+  yield* put(runChanged({deviceId, done: true, question: null}));
 }

@@ -1,31 +1,31 @@
-import type {SettingsStatus} from '../../models';
-import {selectComputerState} from '../devices/selectors';
+import {createSelector} from '@reduxjs/toolkit';
+import type {Device, PushResult} from '../../models';
+import {selectPairedDevices} from '../devices/selectors';
 import type {RootState} from '../reducer';
 import type {PushState} from './slice';
 
-export const selectPush = (state: RootState): PushState => state.push;
+export const selectPushRuns = (state: RootState): PushState => state.push;
 
 export const selectIsPushing = (state: RootState): boolean =>
-  Object.values(state.push?.runs ?? {}).some(run => !run.outcome);
+  Object.values(state.push).some(run => !run.done);
 
 export const selectIsPushingTo = (
   state: RootState,
   deviceId: string,
-): boolean => state.push?.runs[deviceId]?.outcome === null;
+): boolean => state.push[deviceId]?.done === false;
 
-export const selectSettingsStatus = (
-  state: RootState,
-  deviceId: string,
-): SettingsStatus => {
-  const {pending, lastOutcome, unconfirmed, mismatched} = selectComputerState(
-    state,
-    deviceId,
-  );
-  if (selectIsPushingTo(state, deviceId)) {
-    return 'sending';
-  }
-  if (!unconfirmed && (mismatched || lastOutcome?.kind === 'refused')) {
-    return 'failed';
-  }
-  return unconfirmed || Object.keys(pending).length > 0 ? 'pending' : 'synced';
-};
+export type UnseenResult = PushResult & {device: Device};
+
+/** How pushes ended that the diver has not yet looked at. */
+export const selectUnseenResults = createSelector(
+  selectPairedDevices,
+  (state: RootState) => state.devices.states,
+  selectPushRuns,
+  (devices, states, runs): UnseenResult[] =>
+    devices.flatMap(device => {
+      const result = states[device.id]?.lastPush;
+      return result && !result.seen && runs[device.id]?.done !== false
+        ? {...result, device}
+        : [];
+    }),
+);

@@ -1,67 +1,64 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Finding, Outcome, PushStep} from '../../models';
+import type {WriteRequest} from '../../diving';
+import type {Change, Finding, PushStep, Write} from '../../models';
 
-import {computerStatesChanged} from '../devices/slice';
-
-export type PushOrder = {
+export type PushOrder = WriteRequest & {
   deviceIds: string[];
   /** Keys of the red warnings that the diver has just accepted. */
   accepted?: string[];
-} & ({kind: 'profile'; profileId: string} | {kind: 'settings' | 'undo'});
-
-export type PushRun = {
-  step: PushStep;
-  /** Red warnings that the diver has to accept before the write. */
-  asking: Finding[] | null;
-  /** Checked with no planned depth. */
-  depthUnknown: boolean;
-  outcome: Outcome | null;
+  /** Of an undo: whether the diver saw it as Redo. A second try must not take back the first. */
+  redo?: boolean;
+  /** Keeps the other computers' results on the screen. */
+  keepResults?: boolean;
 };
 
-/** The push that is running, or that ran last. There is one at a time. */
-export type PushState = {
+/** What the diver has to agree to before the write. */
+export type PushQuestion = {
+  findings: Finding[];
+  changes: Change[] | null;
+  write: Write;
+};
+
+/** Its outcome is stored with its computer, as `lastPush`. */
+export type PushRun = {
   order: PushOrder;
-  /** By device id. */
-  runs: Record<string, PushRun>;
-} | null;
+  step: PushStep;
+  question: PushQuestion | null;
+  done: boolean;
+};
+
+/** The push that is running, or that ran last, by device id. There is one at a time. */
+export type PushState = Record<string, PushRun>;
 
 export const pushSlice = createSlice({
   name: 'push',
-  initialState: null as PushState,
+  initialState: {} as PushState,
   reducers: {
-    pushBegan: (_, {payload}: PayloadAction<PushOrder>) => {
+    pushBegan: (runs, {payload: order}: PayloadAction<PushOrder>) => {
       const run: PushRun = {
+        order,
         step: 'connect',
-        asking: null,
-        depthUnknown: false,
-        outcome: null,
+        question: null,
+        done: false,
       };
-      const runs = Object.fromEntries(payload.deviceIds.map(id => [id, run]));
-      return {order: payload, runs};
+      return {
+        ...(order.keepResults && runs),
+        ...Object.fromEntries(order.deviceIds.map(id => [id, run])),
+      };
     },
     runChanged: (
-      state,
+      runs,
       {payload}: PayloadAction<{deviceId: string} & Partial<PushRun>>,
     ) => {
       const {deviceId, ...change} = payload;
-      Object.assign(state?.runs[deviceId] ?? {}, change);
+      Object.assign(runs[deviceId] ?? {}, change);
     },
   },
-  // A later read settles an unconfirmed run while its result is still shown.
-  extraReducers: builder =>
-    builder.addCase(computerStatesChanged, (state, {payload}) => {
-      for (const [deviceId, {lastOutcome}] of Object.entries(payload)) {
-        const run = state?.runs[deviceId];
-        if (run?.outcome?.kind === 'unconfirmed' && lastOutcome) {
-          run.outcome = lastOutcome;
-        }
-      }
-    }),
 });
 
 export const {pushBegan, runChanged} = pushSlice.actions;
 
-export const warningsAccepted = createAction<string>('push/warningsAccepted');
+export const pushConfirmed = createAction<string>('push/confirmed');
 
 /** Stops one computer's run, or all, unless its write has begun. */
 export const pushCancelled = createAction<string | undefined>('push/cancelled');

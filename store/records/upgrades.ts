@@ -1,4 +1,5 @@
 import {Failure, type LocalStore} from '../../models';
+import {upgradeComputerStates} from '../devices/upgrade';
 import {stampUnsentDives} from './format2';
 
 type Rows = Record<string, string>;
@@ -9,6 +10,7 @@ type Upgrade = (store: LocalStore) => Promise<Rows>;
 const keysPerWrite = 250;
 
 const toFormat2: Upgrade = async store => ({
+  ...(await upgradeComputerStates(store)),
   ...(await stampUnsentDives(store)),
 });
 

@@ -3,6 +3,8 @@ import {call} from 'typed-redux-saga';
 import {
   blankDive,
   clockFormat,
+  contentsOf,
+  isPartial,
   localDay,
   measureDive,
   planWrite,
@@ -68,13 +70,15 @@ export const setUpPracticeComputer = command(
 /** What a push of the profile would write, or null if a check blocks it. */
 const planProfile = (
   profile: PushableProfile,
-  {model, values}: Reading,
+  reading: Reading,
 ): {values: SettingValues; partial: boolean} | null => {
-  const setup = {values, plannedDepthM: null, held: null};
-  const {blocks, intent} = planWrite({kind: 'profile', profile}, model, setup);
+  const {blocks, write} = planWrite(
+    {kind: 'profile', profile},
+    contentsOf(reading, ''),
+  );
   return blocks.length > 0
     ? null
-    : {values: intent.sent.values, partial: Boolean(intent.sent.held?.partial)};
+    : {values: write.values, partial: isPartial(write.limitations)};
 };
 
 type ProfileTrial = {profile: PushableProfile; computers: PracticeComputer[]};

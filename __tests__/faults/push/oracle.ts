@@ -1,8 +1,8 @@
 // Holds the app's claims against what the computers really hold.
 import {isDeepStrictEqual as same} from 'node:util';
-import {holdingOf} from '../../../diving';
+import {selectComputerStatus} from '../../../store';
 import {selectComputerState} from '../../../store/devices';
-import {selectProfile} from '../../../store/profiles';
+import {changedKeys} from '../runs/values';
 import {holds} from './orders';
 
 export const snapshot = (world, name) => ({
@@ -17,7 +17,8 @@ export const judgeOutcome = (world, name, order, before, outcome) => {
   const written = now.writes - before.writes;
   const fulfilled =
     order === 'undo'
-      ? same(now.values, world.computers[name].model.factoryValues)
+      ? changedKeys(world.computers[name].model.factoryValues, now.values)
+          .length === 0
       : holds(now.values, order);
   if (written > 1) {
     return 'wrote twice';
@@ -30,7 +31,8 @@ export const judgeOutcome = (world, name, order, before, outcome) => {
       };
       return !fulfilled
         ? 'verified, but it holds something else'
-        : !same(listed, now.values) && 'listed the wrong changes';
+        : changedKeys(listed, now.values).length > 0 &&
+            'listed the wrong changes';
     }
     case 'notSent': {
       const admitsWrite = outcome.step === 'write';
@@ -43,9 +45,9 @@ export const judgeOutcome = (world, name, order, before, outcome) => {
       return !unchanged && 'refused, but it changed';
     case 'mismatch':
       return (
-        (outcome.differences.every(({from, to}) => from === to) ||
-          outcome.differences.some(({key, to}) => now.values[key] !== to)) &&
-        'listed the wrong differences'
+        Object.entries(outcome.sent).every(
+          ([key, value]) => now.values[key] === value,
+        ) && 'a mismatch, but it holds what was sent'
       );
     default:
       return written === 0 && 'unconfirmed, with nothing written';
@@ -55,20 +57,25 @@ export const judgeOutcome = (world, name, order, before, outcome) => {
 /** What is false in what the screens say of a computer at rest, if anything. */
 export const judgeRow = (world, state, name) => {
   const {values} = world.computers[name].state;
-  const notes = selectComputerState(state, world.deviceIds[name]);
-  const holding = holdingOf(notes, selectProfile(state, notes.held?.profileId));
-  if (!notes.unconfirmed && !same(notes.reading.values, values)) {
+  const {contents, lastPush} = selectComputerState(
+    state,
+    world.deviceIds[name],
+  );
+  const {doubt, holding} = selectComputerStatus(state, world.deviceIds[name]);
+  const profileName = contents.setup.profile?.name;
+  if (doubt?.kind !== 'unconfirmed' && !same(contents.reading.values, values)) {
     return 'shows values that it does not hold, and no doubt';
   }
   if (
+    !doubt &&
     (holding === 'exactly' || holding === 'partly') &&
-    !holds(values, notes.held.name)
+    !holds(values, profileName)
   ) {
-    return `says that ${notes.held.name} is on it`;
+    return `says that ${profileName} is on it`;
   }
   return (
-    notes.lastOutcome?.kind === 'mismatch' &&
-    holding !== 'inDoubt' &&
+    lastPush?.outcome.kind === 'mismatch' &&
+    !doubt &&
     'a mismatch left no warning'
   );
 };

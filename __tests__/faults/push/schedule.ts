@@ -7,32 +7,26 @@ import {selectProfile} from '../../../store/profiles';
 import {pushCancelled, startPush} from '../../../store/push';
 import {signIn, signOut} from '../../support/app';
 import {judgeOutcome, judgeRow, snapshot} from './oracle';
-import {edits, holds} from './orders';
+import {edits, holds, profiles} from './orders';
 import {createWorld} from './world';
 
 /** Judges each outcome at the moment when the app announces it. */
 const watchOutcomes = (world, app, orderNames, seen) => {
-  let current = null;
-  let before = {};
+  const current = {};
+  const before = {};
   app.store.subscribe(() => {
-    const {push} = app.state();
     world.onMoment('state change');
-    if (!push || !app.isAlive()) {
-      return;
-    }
-    const names = Object.keys(world.deviceIds).filter(
-      name => world.deviceIds[name] in push.runs,
-    );
-    if (push.order !== current) {
-      current = push.order;
-      before = Object.fromEntries(
-        names.map(name => [name, snapshot(world, name)]),
-      );
-    }
-    for (const name of names) {
-      const {outcome} = push.runs[world.deviceIds[name]];
-      if (outcome && before[name]) {
-        const order = orderNames.get(push.order);
+    for (const [name, deviceId] of Object.entries(
+      app.isAlive() ? world.deviceIds : {},
+    )) {
+      const run = app.state().push[deviceId];
+      if (run && run.order !== current[name]) {
+        current[name] = run.order;
+        before[name] = snapshot(world, name);
+      }
+      if (run?.done && before[name]) {
+        const {outcome} = selectComputerState(app.state(), deviceId).lastPush;
+        const order = orderNames.get(run.order);
         const falsehood = judgeOutcome(
           world,
           name,
@@ -74,7 +68,10 @@ const recover = async (world, names, lastPushedBefore, everHeld) => {
     computer.faults = {};
     computer.update({serial: computer.model.serial, diveInProgress: false});
     await app.run(readComputer(world.deviceIds[name]));
-    if (selectComputerState(app.state(), world.deviceIds[name]).unconfirmed) {
+    if (
+      selectComputerState(app.state(), world.deviceIds[name]).contents
+        .unconfirmed
+    ) {
       world.breaches.push(`${name} is still unconfirmed after a read`);
     }
   }
@@ -124,14 +121,18 @@ export const play = async (prepared, schedule) => {
   const push = name => {
     const profileId = world.profileIds[name];
     const given = profileId
-      ? {kind: 'profile', profileId, deviceIds}
-      : {kind: name, deviceIds};
+      ? {
+          kind: 'profile',
+          profile: {...profiles[name], id: profileId, accepted: []},
+          deviceIds,
+        }
+      : {kind: name, redo: false, deviceIds};
     orderNames.set(given, name);
     return app.store.dispatch(startPush(given));
   };
   if (order === 'settings') {
     for (const deviceId of deviceIds) {
-      await app.run(editSettings({deviceId, edits}));
+      await app.run(editSettings({deviceId, edits: {values: edits}}));
     }
   }
 

@@ -1,7 +1,8 @@
 import {Failure} from '../../../models';
+import {selectProfile} from '../../../store';
 import {pairComputer} from '../../../store/devices';
 import {storeProfile} from '../../../store/profiles';
-import {startPush, warningsAccepted} from '../../../store/push';
+import {startPush} from '../../../store/push';
 import {
   advertOf,
   createVirtualLink,
@@ -10,30 +11,16 @@ import {
 } from '../../../virtual';
 import {startApp} from '../../support/app';
 import {createDisk} from '../../support/memoryStore';
+import {answerQuestions} from '../../support/questions';
 import {profiles} from './orders';
 
 const never = new Promise(() => {});
 
-/** Accepts every warning that the check puts to the diver. */
-export const acceptAllWarnings = store => {
-  const seen = new WeakSet();
-  store.subscribe(() => {
-    for (const [deviceId, {asking}] of Object.entries(
-      store.getState().push?.runs ?? {},
-    )) {
-      if (asking && !seen.has(asking)) {
-        seen.add(asking);
-        setTimeout(() => store.dispatch(warningsAccepted(deviceId)), 2000);
-      }
-    }
-  });
-};
-
-/** A phone with four paired computers, each holding a verified profile. */
-export const prepare = async () => {
+/** A phone with four paired computers, each holding a verified profile if `pushFirst`. */
+export const prepare = async ({pushFirst = true} = {}) => {
   const computers = virtualModelNames.map(name => new VirtualComputer(name));
   const app = await startApp({link: createVirtualLink(computers)});
-  acceptAllWarnings(app.store);
+  answerQuestions(app.store, () => true);
   const profileIds = {};
   const deviceIds = {};
   for (const [name, profile] of Object.entries(profiles)) {
@@ -44,9 +31,12 @@ export const prepare = async () => {
     const profileId =
       profileIds[computer.name === 'rebreather' ? 'loop' : 'five'];
     deviceIds[computer.name] = deviceId;
-    await app.run(
-      startPush({kind: 'profile', profileId, deviceIds: [deviceId]}),
-    );
+    if (pushFirst) {
+      const profile = selectProfile(app.state(), profileId);
+      await app.run(
+        startPush({kind: 'profile', profile, deviceIds: [deviceId]}),
+      );
+    }
   }
   app.store.stop();
   return {
@@ -75,6 +65,8 @@ export const createWorld = (prepared, mtu) => {
     /** Hears each moment at which the app could be killed. */
     onMoment: () => {},
     onConnect: () => {},
+    onWrite: () => {},
+    onQuestion: () => true,
     storeFails: () => false,
   };
   const reportedDive = {};
@@ -82,8 +74,11 @@ export const createWorld = (prepared, mtu) => {
     const computer = new VirtualComputer(name);
     computer.state = prepared.states[index];
     computer.onRequest = ({op}) => {
+      // The answer to a request that the wire repeated is still on its way when the app writes.
       if (op === 'readSettings') {
-        reportedDive[name] = computer.state.diveInProgress;
+        reportedDive[name] =
+          computer.state.diveInProgress &&
+          computer.faults.repeatChunkIn === undefined;
       }
     };
     world.computers[name] = computer;
@@ -140,6 +135,7 @@ export const createWorld = (prepared, mtu) => {
               world.bytes.in += bytes.length;
               if (Buffer.from(bytes).includes('writeSettings')) {
                 noteWrite(name);
+                world.onWrite(name, JSON.parse(Buffer.from(bytes)).values);
               }
               return connection.send(bytes);
             }),
@@ -162,7 +158,7 @@ export const createWorld = (prepared, mtu) => {
       };
     };
     const app = await startApp({disk: {...disk, open}, link});
-    acceptAllWarnings(app.store);
+    answerQuestions(app.store, question => world.onQuestion(question), 2000);
     const kill = () => {
       alive = false;
       world.open.forEach(close);

@@ -1,14 +1,16 @@
 import {starterProfile} from '../../../diving';
 import {
-  storeProfile,
   pairComputer,
+  selectComputerState,
+  selectProfile,
   startPush,
-  warningsAccepted,
+  storeProfile,
 } from '../../../store';
 import {advertOf, VirtualComputer} from '../../../virtual';
-import {startApp, until} from '../../support/app';
+import {startApp} from '../../support/app';
 import {finish} from '../../support/phone/bluetooth';
 import {links} from '../../support/phone/links';
+import {answerQuestions} from '../../support/questions';
 
 jest.useFakeTimers();
 
@@ -33,8 +35,11 @@ describe.each(links)('a trimix push over $name', ({open}) => {
       storeProfile({...starterProfile('trimix', 'technical'), name: 'Wreck'}),
     );
     return async (kind = 'profile') => {
-      await run(startPush({kind, profileId, deviceIds}));
-      return deviceIds.map(id => app.state().push.runs[id].outcome);
+      const profile = selectProfile(app.state(), profileId);
+      await run(startPush({kind, profile, redo: false, deviceIds}));
+      return deviceIds.map(
+        id => selectComputerState(app.state(), id).lastPush.outcome,
+      );
     };
   };
 
@@ -51,13 +56,7 @@ describe.each(links)('a trimix push over $name', ({open}) => {
     expect(await push()).toMatchObject([{kind: 'verified'}]);
     expect(requests).toEqual(['readSettings', 'writeSettings', 'readSettings']);
     expect(holdsTrimix(handset)).toBe(true);
-    // Air is no gas for the 60 m that were pushed, so going back to it asks first.
-    until(app.store, state => Object.values(state.push.runs)[0].asking).then(
-      () =>
-        app.store.dispatch(
-          warningsAccepted(Object.keys(app.state().push.runs)[0]),
-        ),
-    );
+    answerQuestions(app.store, () => true);
     expect(await push('undo')).toMatchObject([{kind: 'verified'}]);
     expect(handset.state.values).toEqual(before);
   });

@@ -41,10 +41,9 @@ export const computers = {
       ambiguous: 'Das ist nicht eindeutig. Lass das Tausendertrennzeichen weg.',
       wrongUnit: 'Dieses Feld hat eine andere Einheit: {{min}} bis {{max}}.',
       notWhole: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
-      notWholePercent:
-        'Gib ganze Prozent von {{min}} bis {{max}} ein, z. B. 32.',
       tooPrecise: 'Zu viele Nachkommastellen. Erlaubt: höchstens {{decimals}}.',
       outOfRange: 'Erlaubt sind {{min}} bis {{max}}.',
+      notPercent: 'Gib Prozent ein, etwa 32, und keinen Bruchteil.',
     },
     unsaved: {
       title: 'Änderungen verwerfen?',
@@ -52,6 +51,7 @@ export const computers = {
       discard: 'Verwerfen',
       keep: 'Weiter bearbeiten',
     },
+    undo: 'Rückgängig',
   },
   forms: {
     required: 'Fülle dieses Feld aus.',
@@ -68,7 +68,6 @@ export const computers = {
       heliox: 'Heliox {{o2}}/{{he}}',
     },
     number: 'Gas {{number}}',
-    starting: 'Gas 1 · Startgas',
     field: 'Gas {{number}} {{field}}',
     o2: 'O₂',
     he: 'He',
@@ -80,28 +79,39 @@ export const computers = {
       bailout: 'Bailout',
     },
     summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
-    offHolding: 'Aus ({{gas}})',
     figures: {
-      mod: 'MOD',
-      modAt: 'MOD bei {{limit}}',
       minDepth: 'Min. Tiefe',
       ppo2At: 'ppO₂ auf {{depth}}',
       end: 'END',
       density: 'Dichte',
+      ppo2: 'ppO₂',
+      loopEnd: 'END im Loop',
+      loopDensity: 'Dichte im Loop',
     },
     gramsPerLitre: '{{density}}\u00a0g/L',
-    best: {
-      nitrox: 'Best Nitrox',
-      trimix: 'Best Trimix',
-    },
-    noBest: {
-      nitrox:
-        'Für {{depth}} eignet sich kein Nitrox, nicht einmal Luft. Versuche „Best Trimix“.',
-      trimix:
-        'Für {{depth}} eignet sich innerhalb der Grenzwerte kein Trimix. Plane flacher.',
-    },
     limitTooDeep:
       'Eine MOD lässt sich nur flacher einstellen. Dieses Gas behält seine MOD von {{mod}}.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: 'ab\u00a0{{depth}}',
+    start: 'Start',
+    more: 'Helium und Rolle',
+    best: 'Best Mix: {{gas}}',
+    analysedNote:
+      'Der Computer bekommt {{o2}}. Die MOD folgt dem höheren der beiden Werte.',
+    marks: {
+      modShallow: 'MOD überschritten',
+      atMod: 'an der MOD',
+      ppo2High: 'hoher ppO₂',
+      hypoxic: 'hypoxisch',
+      startGas: 'falsches Startgas',
+      diluentRich: 'viel O₂ im Diluent',
+      narcosis: 'narkotisch',
+      density: 'dicht',
+      counterdiffusion: 'Stickstoffsprung',
+      duplicateGas: 'doppelt',
+      invalid: 'bitte korrigieren',
+    },
   },
   findings: {
     mixInvalid: {
@@ -113,45 +123,32 @@ export const computers = {
       'Es sind zu viele Gase, Platz ist nur für {{limit}}. Entferne eines.',
     settingRange:
       '{{name}} liegt außerhalb des zulässigen Bereichs. Korrigiere zuerst den Wert.',
-    settingOrder:
-      '{{name}} ({{value}}) liegt über {{upperName}} ({{upper}}). Senke den ersten Wert oder erhöhe den zweiten.',
-    modShallow: {
-      confirm:
-        '{{gas}} hat eine MOD von {{mod}}, flacher als die geplanten {{depth}}. Nimm weniger Sauerstoff oder plane flacher.',
-      caution: 'Atme {{gas}} nur auf {{mod}} oder flacher.',
-    },
+    settingOrder: '{{name}} ({{value}}) liegt über {{upperName}} ({{upper}}).',
     hypoxic: {
       confirm:
-        '{{gas}} ist flacher als {{depth}} hypoxisch, ist aber das Startgas. Setze ein Reisegas an die erste Stelle.',
+        '{{gas}} ist flacher als {{depth}} hypoxisch, ist aber das Startgas.',
       caution:
         '{{gas}} ist hypoxisch. Atme dieses Gas nur auf {{depth}} oder tiefer.',
     },
     depthGap:
-      'Zwischen {{from}} und {{to}} ist kein Gas im offenen Kreislauf atembar. Füge eines hinzu, das diese Tiefen abdeckt.',
-    startGas: {
-      bottom:
-        'Der Computer beginnt den Tauchgang mit {{gas}}. Setze das Bottom-Gas an die erste Stelle.',
-      diluent:
-        'Der Computer beginnt den Tauchgang mit {{gas}}. Setze das Diluent an die erste Stelle.',
-    },
+      'Zwischen {{from}} und {{to}} ist kein Gas im offenen Kreislauf atembar.',
     noBottomGas:
       'Es gibt weder ein Bottom-Gas noch ein Diluent. Füge eines hinzu oder ändere die Verwendung eines Gases.',
     noBailout:
       'Es gibt ein Diluent, aber kein Bailout. Füge ein Bailout-Gas hinzu.',
     diluentRich: {
       confirm:
-        '{{gas}} ergibt auf {{depth}} einen ppO₂ von {{ppo2}}. Eine Diluent-Spülung kann den Kreislauf daher nicht unter den Setpoint von {{limit}} bringen. Nimm ein Diluent mit weniger Sauerstoff.',
+        '{{gas}} ergibt auf {{depth}} einen ppO₂ von {{ppo2}}. Spülen bringt den Loop nicht unter den Setpoint von {{limit}}.',
       caution:
-        '{{gas}} ergibt auf {{depth}} einen ppO₂ von {{ppo2}}, mehr als {{limit}}. Ein Diluent mit weniger Sauerstoff spült besser.',
+        '{{gas}} ergibt auf {{depth}} einen ppO₂ von {{ppo2}}, über {{limit}}, und spült den Loop daher schlecht.',
     },
     setpointOverLimit:
       'Der hohe Setpoint ({{setpoint}}) liegt über dem ppO₂-Grenzwert ({{limit}}). Senke den Setpoint.',
     gaugeMode:
       'Im Gauge-Modus zeigt der Computer keine Dekompressionsdaten an. Wähle einen anderen Tauchmodus, wenn das nicht gewollt ist.',
-    narcosis:
-      '{{gas}} hat auf {{depth}} eine END von {{end}}, mehr als {{limit}}. Nimm mehr Helium oder bleib flacher.',
+    narcosis: '{{gas}} hat auf {{depth}} eine END von {{end}}, über {{limit}}.',
     density:
-      '{{gas}} hat auf {{depth}} eine Dichte von {{density}}\u00a0g/L, mehr als {{limit}}. Nimm mehr Helium oder bleib flacher.',
+      '{{gas}} hat auf {{depth}} eine Dichte von {{density}}\u00a0g/L, über {{limit}}\u00a0g/L.',
     counterdiffusion:
       'Beim Wechsel von {{from}} auf {{gas}} steigt der Stickstoff um {{rise}} Prozentpunkte, während das Helium um {{fall}} sinkt. Manche Taucher geben hier Helium zu, um Gegendiffusion vorzubeugen.',
     duplicateGas:
@@ -165,12 +162,23 @@ export const computers = {
     startGasOff: 'Gas 1 ist das Startgas und muss eingeschaltet bleiben.',
     ppo2High: {
       confirm:
-        '{{gas}} ergibt auf {{depth}} einen ppO₂ von {{ppo2}}, mehr als die üblichen {{limit}}. Nimm weniger Sauerstoff oder plane flacher.',
+        '{{gas}} ergibt auf {{depth}} einen ppO₂ von {{ppo2}}, mehr als die üblichen {{limit}}.',
       caution:
         'Eine ppO₂-Grenze von {{setting}} liegt über den üblichen {{limit}}. Der Computer warnt also später.',
     },
     thinMargin:
       'GF High {{gfHigh}} lässt fast keine Deko-Reserve. Übliche Vorgaben enden bei {{limit}}.',
+    more_one: '(+{{count}} weitere)',
+    more_other: '(+{{count}} weitere)',
+    modShallow: {
+      oxygen: '{{gas}} hat zu viel O₂ für {{depth}}. Die MOD ist {{mod}}.',
+      ownLimit:
+        'Die geplanten {{depth}} liegen unter der für {{gas}} gesetzten MOD von {{mod}}.',
+      rounding:
+        '{{gas}} liegt auf {{depth}} innerhalb der Grenze, aber der Computer rechnet in ganzen Metern und warnt ab {{mod}}.',
+      switchDepth: 'Nutze {{gas}} auf {{mod}} oder flacher.',
+    },
+    startGas: 'Der Computer beginnt den Tauchgang mit {{gas}}.',
   },
   settings: {
     title: 'Computereinstellungen',
@@ -182,6 +190,7 @@ export const computers = {
       display: 'Anzeige',
       salinity: 'Salzgehalt',
       other: 'Sonstiges',
+      gases: 'Gase',
     },
     names: {
       units: 'Einheiten am Computer',
@@ -228,22 +237,28 @@ export const computers = {
       sending: 'Wird gesendet',
       failed: 'Fehlgeschlagen',
     },
-    gasTable: 'Gastabelle',
     leaveOut: '{{name}} weglassen',
-    pendingOver: 'Ausstehend. Zuletzt vom Computer gelesen: {{value}}',
+    pendingOver: 'Ausstehend. {{name}} auf dem Computer: {{value}}',
     checkedAt:
       'Die Gase werden für {{depth}} geprüft, die zuletzt auf diesen Computer übertragene geplante Tiefe.',
     send: 'An Computer senden',
     discard: 'Änderungen verwerfen',
     discardText:
       'Die nicht gesendeten Änderungen werden verworfen. Der Computer bleibt, wie er ist.',
+    depthUnknown:
+      'Kein Profil hat diesem Computer eine geplante Tiefe vorgegeben. Prüfungen, die eine Tiefe brauchen, entfallen daher.',
+    gfPresets: 'GF-Vorgaben',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
   },
   profiles: {
     title: 'Profile',
     empty:
       'Noch keine Profile. Ein Profil enthält die Gase und Einstellungen für einen Tauchgang, bereit zum Übertragen auf deinen Computer.',
     create: 'Neues Profil',
-    edit: 'Profil bearbeiten',
     startFrom: 'Vorlage',
     starters: {
       blank: 'Leer',
@@ -260,31 +275,17 @@ export const computers = {
       rebreather: 'Ein Trimix-Diluent und zwei Bailout-Gase',
     },
     summary: '{{gases}} · geplant {{depth}}',
-    settingsOnly: 'Nur Einstellungen · geplant {{depth}}',
     lastPushed: 'Zuletzt übertragen: {{when}}',
     neverPushed: 'Noch keine bestätigte Übertragung',
-    redWarnings_one: '{{count}} rote Warnung',
-    redWarnings_other: '{{count}} rote Warnungen',
     name: 'Name',
-    nameMissing: 'Gib dem Profil einen Namen.',
     plannedDepth: 'Geplante Tiefe',
-    gases: 'Gase',
     noGases: 'Ohne Gase im Profil behält der Computer seine bisherigen.',
     addGas: 'Gas hinzufügen',
-    full: 'Ein Computer fasst bis zu {{limit}} Gase.',
     moveUp: 'Gas {{number}} nach oben schieben',
     moveDown: 'Gas {{number}} nach unten schieben',
     removeGas: 'Gas {{number}} entfernen',
-    chart: {
-      planned: 'Geplante Tiefe {{depth}}',
-      band: '{{gas}} von {{from}} bis {{to}}',
-      legend:
-        'Wo jedes Gas atembar ist, im Vergleich zu den geplanten {{depth}}',
-    },
-    settings: 'Einstellungen',
     settingsHint:
-      'Nur diese werden geschrieben. Der Computer behält seine übrigen Einstellungen.',
-    modeFromGases: 'Tauchmodus, aus den Gasen abgeleitet',
+      'Nur diese werden übertragen. Der Computer behält seine übrigen Einstellungen.',
     chooseSettings: 'Einstellungen wählen',
     saveAndPush: 'Speichern & übertragen',
     duplicate: 'Duplizieren',
@@ -292,22 +293,34 @@ export const computers = {
     deleteTitle: '„{{name}}“ löschen?',
     deleteText: 'Computer mit diesem Profil bleiben, wie sie sind.',
     deleteConfirm: 'Profil löschen',
+    autoName: {
+      open: '{{gas}} bis {{depth}}',
+      loop: 'CCR {{gas}} bis {{depth}}',
+      settings: 'Nur Einstellungen',
+    },
+    menu: 'Name und Aktionen',
+    nameHint: 'Bleibt er leer, folgt er Gas und Tiefe: {{name}}',
+    share: 'Teilen',
+    simulate: 'Im Simulator testen',
+    limits: 'Grenzwerte',
+    noLimits: 'Wie auf dem Computer',
+    limitsHint: 'Ein leeres Feld lässt den Wert des Computers stehen.',
+    otherSettings: 'Weitere Werte ({{number}})',
+    removed: '{{gas}} wurde entfernt.',
   },
   push: {
-    title: 'An Computer senden',
     action: 'Übertragen',
     actionFor: '{{name}} übertragen',
-    preview: 'Änderungen vorab ansehen',
-    sheetTitle: '„{{name}}“ übertragen',
+    preview: 'Der Computer wurde eben gelesen. Das ändert sich:',
     nonePaired:
-      'Noch ist kein Computer gekoppelt. Füge einen hinzu, um dieses Profil zu übertragen.',
+      'Das Profil ist gespeichert. Kopple einen Computer, dann geht die Übertragung weiter.',
     choose: 'Computer wählen',
     toComputers_one: 'Auf {{count}} Computer übertragen',
     toComputers_other: 'Auf {{count}} Computer übertragen',
     accept_one: 'Ich verstehe diese Warnung und akzeptiere sie',
     accept_other: 'Ich verstehe diese {{count}} Warnungen und akzeptiere sie',
     notReadYet: 'Dieses Handy hat den Computer noch nicht ausgelesen.',
-    willChange: 'Laut dem letzten Auslesen ändert sich Folgendes:',
+    willChange: 'Was sich ändert ({{number}})',
     willNotChange: 'Laut dem letzten Auslesen ändert sich nichts.',
     was: 'vorher {{value}}',
     holds: 'Ist: {{value}}',
@@ -321,26 +334,23 @@ export const computers = {
       '{{gas}} erhält eine MOD von {{to}} statt {{from}}, passend zum ppO₂-Grenzwert dieses Computers.',
     headings: {
       settings: 'Deine Einstellungen',
-      undo: 'Letztes Schreiben rückgängig',
+      undo: 'Rückgängig',
+      redo: 'Wiederherstellen',
     },
     steps: {
       connect: 'Verbinden',
       check: 'Prüfen',
-      write: 'Schreiben',
+      write: 'Übertragen',
       verify: 'Gegenprüfen',
     },
     newWarnings:
-      'Mit den Werten auf diesem Computer hat die Prüfung Weiteres gefunden. Noch wurde nichts geschrieben.',
-    acceptAndWrite: 'Akzeptieren & schreiben',
-    dontWrite: 'Nicht schreiben',
+      'Mit den Werten dieses Computers gibt es weitere Warnungen. Noch wurde nichts übertragen.',
     outcomes: {
       verified: {
         title: 'Bestätigt',
-        text: 'Der Computer wurde erneut ausgelesen und enthält genau das, was gesendet wurde.',
       },
       partly: {
         title: 'Bestätigt, mit Unterschieden',
-        text: 'Der Computer wurde erneut ausgelesen und enthält alles, was er übernehmen kann.',
       },
       notSent: 'Nicht gesendet',
       notApplied: 'Nichts geändert',
@@ -349,41 +359,52 @@ export const computers = {
         range:
           'Der Computer hat einen Wert außerhalb seines Bereichs abgelehnt und enthält dasselbe wie zuvor. Suche den Wert unten, ändere ihn und sende erneut.',
         other:
-          'Der Computer hat das Schreiben abgelehnt („{{refusal}}“) und enthält dasselbe wie zuvor. Starte ihn neu und sende erneut.',
+          'Der Computer hat die Übertragung abgelehnt („{{refusal}}“) und behält seine Werte. Starte ihn neu und versuche es noch einmal.',
       },
       mismatch: {
         title: 'Abweichung: Prüfe den Computer vor dem Tauchen',
-        text: 'Der Computer enthält etwas anderes, als gesendet wurde. Sende erneut, mache es rückgängig oder korrigiere es am Computer.',
+        text: 'Er enthält etwas, das du nicht gewählt hast. Übertrage erneut, mache es rückgängig oder korrigiere es am Computer.',
+        didNotTake:
+          'Diese Änderung wurde nicht übernommen. Übertrage erneut oder stelle sie am Computer ein.',
       },
       unconfirmed: {
         title: 'Unbestätigt: Prüfe den Computer vor dem Tauchen',
-        text: 'Das Schreiben hat begonnen, aber der Computer ließ sich danach nicht auslesen. Er kann die alte oder die neue Konfiguration enthalten. Bring ihn in die Nähe und lies ihn erneut aus.',
+        text: 'Die Übertragung hat begonnen, aber der Computer ließ sich nicht zurücklesen. Er kann die alten oder die neuen Werte haben. Halte ihn nah und lies ihn erneut.',
+      },
+      damaged: {
+        title: 'Daten verloren: Prüfe den Computer vor dem Tauchen',
+        text: 'Die Daten dieses Handys zum Computer sind beschädigt, ihre Warnungen verloren. Prüfe Gase und Einstellungen, bevor du sie behältst.',
       },
     },
     reasons: {
       diving:
-        'Der Computer meldet einen laufenden Tauchgang. Warte, bis er den Tauchgang beendet hat, und sende dann erneut.',
+        'Der Computer meldete einen laufenden Tauchgang. Warte, bis er ihn beendet hat, und versuche es noch einmal.',
       blocked:
-        'Zusammen mit den Werten auf dem Computer verletzt das eine Regel. Es wurde nichts geschrieben.',
+        'Zusammen mit den Werten des Computers verletzt das eine Regel. Er bleibt, wie er ist.',
       nothingFits:
         'Das Profil enthält nichts, was dieser Computer übernehmen kann. Er bleibt unverändert.',
       nothingToSend: 'Es gab nichts mehr zu senden.',
       writeLost:
-        'Das Schreiben wurde unterbrochen. Der Computer wurde erneut ausgelesen und enthält dasselbe wie zuvor. Sende erneut.',
-      cancelled:
-        'Der Vorgang wurde abgebrochen, bevor etwas geschrieben wurde.',
+        'Die Übertragung wurde unterbrochen. Der Computer wurde erneut gelesen und hat seine alten Werte.',
+      cancelled: 'Es wurde abgebrochen, und der Computer bleibt, wie er ist.',
+      interrupted:
+        'Die App wurde vor der Übertragung geschlossen, und der Computer bleibt, wie er ist.',
+      readyNow:
+        'Der Computer war nicht bereit. Jetzt ist er es, übertrage also erneut.',
     },
-    changed: 'Was sich geändert hat',
+    changed: 'Geändert ({{number}})',
     unchanged: 'Er enthielt das alles bereits.',
-    refusedChanges: 'Was er nicht übernommen hat',
     tally: 'Auf {{verified}} von {{total}} Computern bestätigt.',
-    tallyPartly:
-      'Manche Computer konnten nicht alles übernehmen. Unten steht, was weggelassen wurde.',
-    depthUnknown:
-      'Kein Profil hat diesem Computer eine geplante Tiefe vorgegeben. Prüfungen, die eine Tiefe brauchen, entfallen daher.',
     analyse:
       'Analysiere vor dem Tauchen jede Flasche und vergleiche das Ergebnis mit dem Computer.',
-    undo: 'Letztes Schreiben rückgängig',
+    undo: 'Rückgängig: wieder {{what}}',
+    redo: 'Wiederherstellen: {{what}}',
+    acceptAndPush: 'Akzeptieren und übertragen',
+    confirm: 'Änderungen übertragen',
+    dontPush: 'Nicht übertragen',
+    keepValues: 'Werte des Computers behalten',
+    attention: 'Bitte ansehen: {{names}}.',
+    unseen: '{{what}} · {{name}}. Tippe zum Ansehen.',
   },
   demo: {
     title: 'Demo: virtuelle Computer',
@@ -391,7 +412,7 @@ export const computers = {
     diving: 'Tauchgang läuft',
     faults: {
       outOfRange: 'Außer Reichweite',
-      vanishAfterWrite: 'Nach dem nächsten Schreiben außer Reichweite',
+      vanishAfterWrite: 'Nach der nächsten Übertragung außer Reichweite',
       ignoreKey: 'O₂ von Gas 1 ignorieren',
       dropAfterDives: 'Verbindung nach 2 Tauchgängen trennen',
     },
@@ -406,11 +427,9 @@ export const computers = {
       rebreather: 'Rebreather {{serial}}',
       other: 'Tauchcomputer {{serial}}',
     },
-    yours: 'Deine Computer',
     empty:
       'Noch ist kein Computer gekoppelt. Füge einen hinzu, um ihn einzurichten und seine Tauchgänge zu importieren.',
     add: 'Gerät hinzufügen',
-    profilesHint: 'Gase und Einstellungen, geprüft und bereit zum Übertragen',
     simulator: 'Simulator',
     simulatorHint: 'Tauchgänge mit einem virtuellen Computer simulieren',
     vitals: 'Akku {{battery}} · Firmware {{firmware}}',
@@ -424,23 +443,18 @@ export const computers = {
     },
     openSettings: 'Systemeinstellungen öffnen',
     holding: {
-      none: 'Kein Profil auf dem Computer bekannt',
       exactly: '„{{name}}“ ist auf diesem Computer',
       partly: '„{{name}}“ ist teilweise auf diesem Computer',
       edited: '„{{name}}“ wurde seit dem Übertragen bearbeitet',
       changed: '„{{name}}“ wurde am Computer geändert',
-      inDoubt:
-        'Prüfe den Computer vor dem Tauchen: Ein Schreibvorgang wurde nicht bestätigt',
+      adjusted: '„{{name}}“ wurde von diesem Handy angepasst',
     },
     detailTitle: 'Gerät',
-    onIt: 'Auf diesem Computer',
-    readAt: 'Ausgelesen: {{when}}',
     searching: 'Wird verbunden…',
     reading: 'Wird ausgelesen…',
     readAgain: 'Neu auslesen',
     diving:
-      'Dieser Computer meldet einen laufenden Tauchgang. Bis zu dessen Ende wird nichts auf ihn geschrieben.',
-    lastWrite: 'Letzter Schreibversuch',
+      'Dieser Computer meldet einen laufenden Tauchgang. Bis zu dessen Ende wird nichts übertragen.',
     capture: 'Als Profil speichern',
     syncDives: 'Tauchgänge abrufen',
     settings: 'Einstellungen',
@@ -453,6 +467,9 @@ export const computers = {
     removeText:
       'Seine Tauchgänge bleiben in deinem Logbuch und der Computer bleibt, wie er ist. Nicht gesendete Änderungen werden verworfen.',
     removeConfirm: 'Gerät entfernen',
+    lastPush: 'Letzte Übertragung',
+    nickname: 'Spitzname',
+    nicknameHint: 'Etwa Backup oder Linker Arm.',
   },
   failure: {
     permissionDenied:
@@ -478,5 +495,92 @@ export const computers = {
       'Ein anderer Computer hat geantwortet. Halte den richtigen nah ans Handy und versuche es erneut.',
     cancelled: 'Der Vorgang wurde abgebrochen.',
     unexpected: 'Etwas ist schiefgelaufen. Versuche es erneut.',
+  },
+  terms: {
+    mod: 'Die MOD ist die maximale Einsatztiefe: Tiefer hat dieses Gas mehr Sauerstoff, als deine ppO₂-Grenze erlaubt.',
+    ppo2: 'Der ppO₂ ist der Druck des Sauerstoffs, den du atmest: Er steigt mit der Tiefe und kann, wenn er zu hoch ist, Krämpfe auslösen.',
+    minDepth:
+      'Oberhalb seiner Mindesttiefe hat dieses Gas zu wenig Sauerstoff, um dich bei Bewusstsein zu halten.',
+    end: 'Die END ist die äquivalente Narkosetiefe: die Tiefe, in der Luft dich so benebeln würde wie dieses Gas.',
+    density:
+      'Die Dichte ist das Gewicht eines Liters Gas in der Tiefe: Je dichter, desto schwerer atmest du und desto mehr CO₂ staut sich.',
+    gf: 'Gradientenfaktoren (GF) bestimmen deine Deko-Reserve: Ein kleinerer GF Low lässt die Stopps tiefer beginnen, ein kleinerer GF High macht sie länger.',
+    setpoint:
+      'Ein Setpoint ist der ppO₂, den ein Rebreather im Loop hält: der niedrige nahe der Oberfläche, der hohe in der Tiefe.',
+  },
+  advice: {
+    addHelium: 'Nimm Helium dazu oder bleib flacher.',
+    stayShallower: 'Bleib flacher.',
+    lessOxygen: 'Nimm weniger Sauerstoff oder plane flacher.',
+    clearMod: 'Lösche diese MOD oder plane flacher.',
+    reorder: 'Senke den ersten Wert oder erhöhe den zweiten.',
+    startBreathable:
+      'Setze ein Dekogas an den Anfang, das an der Oberfläche atembar ist.',
+    coverGap: 'Füge eines für diese Tiefen hinzu.',
+    bottomFirst: 'Setze das Gas für den Abstieg an den Anfang.',
+    diluentFirst: 'Setze das Diluent an den Anfang.',
+  },
+  fixes: {
+    depth: '{{depth}} planen',
+    mix: 'Nimm {{gas}}',
+    clearMod: 'MOD löschen',
+    moveFirst: 'Mit {{gas}} starten',
+    add: '{{gas}} dazu',
+  },
+  share: {
+    paste: 'Einfügen',
+    copy: 'Kopieren',
+    copied: 'Kopiert. Füge es in einen Chat ein.',
+    failed: 'Das Kopieren ging nicht. Zeige stattdessen den QR-Code.',
+    qrCode: 'QR-Code dieses Profils',
+    hint: 'Dein Buddy richtet die Handykamera auf den Code. Das geht ohne Verbindung, und deine Analysen bleiben bei dir.',
+    opened:
+      'Ein geteiltes Profil, noch nicht gespeichert. Analysiere deine eigenen Flaschen.',
+    refused: 'Kein Profil geöffnet',
+    faults: {
+      noLink:
+        'Es wurde kein Profil-Link gefunden. Kopiere die ganze Nachricht und füge sie noch einmal ein.',
+      cutShort:
+        'Der Link ist abgeschnitten. Kopiere ihn ganz oder lass ihn dir neu schicken.',
+      altered:
+        'Der Link wurde unterwegs verändert, seine Gase sind nicht verlässlich. Lass ihn dir neu schicken.',
+      laterVersion:
+        'Der Link stammt aus einer neueren Version von Dive Logging. Aktualisiere die App, um ihn zu öffnen.',
+    },
+  },
+  fill: {
+    title: 'Neue Füllung',
+    analysed: 'Analysierter O₂',
+    alsoChanges: 'Das ändert sich außerdem',
+    updates: 'Aktualisiert das Profil „{{name}}“.',
+    creates: 'Wird als neues Profil gespeichert.',
+  },
+  card: {
+    title: 'Tauchkarte von {{name}}',
+    verdict: {
+      verified: 'Bestätigt',
+      changed: 'Am Computer geändert',
+      inDoubt: 'Prüfe den Computer vor dem Tauchen',
+    },
+    notRead: 'noch nicht gelesen',
+    readJustNow: 'eben gelesen',
+    read: '{{ago}} gelesen',
+    analysedToday: 'heute mit {{o2}} analysiert',
+    analysedOn: 'am {{date}} mit {{o2}} analysiert, nicht heute',
+    water: 'Wasser: {{water}}',
+    notFromProfile: '{{text}} (nicht aus diesem Profil)',
+    units: {
+      metric: 'Meter',
+      imperial: 'Fuß',
+    },
+    setUnits: {
+      metric: 'Computer auf Meter stellen',
+      imperial: 'Computer auf Fuß stellen',
+    },
+    differs: 'anders als auf dem anderen Computer',
+    gauge: {
+      title: 'Gauge-Modus',
+      text: 'Er zeigt weder Dekompression noch Nullzeit.',
+    },
   },
 } as const;

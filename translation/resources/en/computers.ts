@@ -42,10 +42,9 @@ export const computers = {
         'That could be read two ways. Leave out the thousands separator.',
       wrongUnit: 'This field takes another unit: {{min}} to {{max}}.',
       notWhole: 'Enter a whole number from {{min}} to {{max}}.',
-      notWholePercent:
-        'Enter a whole percent from {{min}} to {{max}}, such as 32.',
       tooPrecise: 'Too many decimals. The most is {{decimals}}.',
       outOfRange: 'Must be from {{min}} to {{max}}.',
+      notPercent: 'Enter a percent, such as 32, and not a fraction.',
     },
     unsaved: {
       title: 'Discard your changes?',
@@ -53,6 +52,7 @@ export const computers = {
       discard: 'Discard changes',
       keep: 'Keep editing',
     },
+    undo: 'Undo',
   },
   forms: {
     required: 'Fill this in.',
@@ -69,7 +69,6 @@ export const computers = {
       heliox: 'Heliox {{o2}}/{{he}}',
     },
     number: 'Gas {{number}}',
-    starting: 'Gas 1 · starting gas',
     field: 'Gas {{number}} {{field}}',
     o2: 'O₂',
     he: 'He',
@@ -81,26 +80,39 @@ export const computers = {
       bailout: 'Bailout',
     },
     summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
-    offHolding: 'Off ({{gas}})',
     figures: {
-      mod: 'MOD',
-      modAt: 'MOD at {{limit}}',
       minDepth: 'Min. depth',
       ppo2At: 'ppO₂ at {{depth}}',
       end: 'END',
       density: 'Density',
+      ppo2: 'ppO₂',
+      loopEnd: 'Loop END',
+      loopDensity: 'Loop density',
     },
     gramsPerLitre: '{{density}}\u00a0g/L',
-    best: {
-      nitrox: 'Best nitrox',
-      trimix: 'Best trimix',
-    },
-    noBest: {
-      nitrox: 'No nitrox suits {{depth}}, not even air. Try Best trimix.',
-      trimix: 'No trimix suits {{depth}} within the limits. Plan shallower.',
-    },
     limitTooDeep:
       'A MOD can only be set shallower. This gas keeps its MOD of {{mod}}.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: 'at\u00a0{{depth}}',
+    start: 'start',
+    more: 'Helium and role',
+    best: 'Best: {{gas}}',
+    analysedNote:
+      'The computer gets {{o2}}. The MOD comes from the richer of the two figures.',
+    marks: {
+      modShallow: 'past its MOD',
+      atMod: 'at its MOD',
+      ppo2High: 'high ppO₂',
+      hypoxic: 'hypoxic',
+      startGas: 'wrong gas to start on',
+      diluentRich: 'rich diluent',
+      narcosis: 'narcotic',
+      density: 'dense',
+      counterdiffusion: 'nitrogen jump',
+      duplicateGas: 'repeated',
+      invalid: 'needs correcting',
+    },
   },
   findings: {
     mixInvalid: {
@@ -111,43 +123,30 @@ export const computers = {
     tooManyGases:
       'There are more gases than the {{limit}} that fit. Remove one.',
     settingRange: '{{name}} has a value outside its range. Correct it first.',
-    settingOrder:
-      '{{name}} ({{value}}) is above {{upperName}} ({{upper}}). Lower the first or raise the second.',
-    modShallow: {
-      confirm:
-        '{{gas}} has a MOD of {{mod}}, shallower than the planned {{depth}}. Use less oxygen or plan shallower.',
-      caution: 'Use {{gas}} at {{mod}} or shallower.',
-    },
+    settingOrder: '{{name}} ({{value}}) is above {{upperName}} ({{upper}}).',
     hypoxic: {
       confirm:
-        '{{gas}} is hypoxic shallower than {{depth}}, yet it is the starting gas. Put a travel gas first.',
+        '{{gas}} is hypoxic shallower than {{depth}}, yet the dive starts on it.',
       caution: '{{gas}} is hypoxic. Breathe it only at {{depth}} or deeper.',
     },
     depthGap:
-      'No open-circuit gas can be breathed between {{from}} and {{to}}. Add one that covers those depths.',
-    startGas: {
-      bottom:
-        'The computer will start the dive on {{gas}}. Move the bottom gas to first place.',
-      diluent:
-        'The computer will start the dive on {{gas}}. Move the diluent to first place.',
-    },
+      'No open-circuit gas can be breathed between {{from}} and {{to}}.',
     noBottomGas:
       'There is no bottom gas and no diluent. Add one, or change a role.',
     noBailout: 'There is a diluent but no bailout. Add a bailout gas.',
     diluentRich: {
       confirm:
-        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, so a diluent flush can’t bring the loop below the {{limit}} setpoint. Use a diluent with less oxygen.',
+        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, so a flush can’t bring the loop below the {{limit}} setpoint.',
       caution:
-        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, over {{limit}}. One with less oxygen flushes better.',
+        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, over {{limit}}, so it flushes the loop poorly.',
     },
     setpointOverLimit:
       'The high setpoint ({{setpoint}}) is above the ppO₂ limit ({{limit}}). Lower the setpoint.',
     gaugeMode:
       'In gauge mode the computer shows no decompression. Choose another dive mode unless you mean that.',
-    narcosis:
-      '{{gas}} has an END of {{end}} at {{depth}}, over {{limit}}. Add helium or stay shallower.',
+    narcosis: '{{gas}} has an END of {{end}} at {{depth}}, over {{limit}}.',
     density:
-      '{{gas}} has a density of {{density}}\u00a0g/L at {{depth}}, over {{limit}}\u00a0g/L. Add helium or stay shallower.',
+      '{{gas}} has a density of {{density}}\u00a0g/L at {{depth}}, over {{limit}}\u00a0g/L.',
     counterdiffusion:
       'From {{from}} to {{gas}}, nitrogen rises {{rise}} points as helium falls {{fall}}. Some divers add helium here against counterdiffusion.',
     duplicateGas:
@@ -161,12 +160,23 @@ export const computers = {
     startGasOff: 'Gas 1 is the starting gas and must stay on.',
     ppo2High: {
       confirm:
-        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, over the usual {{limit}}. Use less oxygen or plan shallower.',
+        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, over the usual {{limit}}.',
       caution:
         'A ppO₂ limit of {{setting}} is over the usual {{limit}}, so the computer will warn later.',
     },
     thinMargin:
       'GF high {{gfHigh}} leaves almost no decompression margin. The usual presets end at {{limit}}.',
+    more_one: '(+{{count}} more)',
+    more_other: '(+{{count}} more)',
+    modShallow: {
+      oxygen: '{{gas}} is too rich for {{depth}}. Its MOD is {{mod}}.',
+      ownLimit:
+        'The planned {{depth}} is past the MOD of {{mod}} that is set for {{gas}}.',
+      rounding:
+        '{{gas}} is within its limit at {{depth}}, but the computer works in whole metres and will alarm from {{mod}}.',
+      switchDepth: 'Use {{gas}} at {{mod}} or shallower.',
+    },
+    startGas: 'The computer will start the dive on {{gas}}.',
   },
   settings: {
     title: 'Computer Settings',
@@ -178,6 +188,7 @@ export const computers = {
       display: 'Display',
       salinity: 'Salinity',
       other: 'Other',
+      gases: 'Gases',
     },
     names: {
       units: 'Units on the computer',
@@ -224,22 +235,28 @@ export const computers = {
       sending: 'Sending',
       failed: 'Failed',
     },
-    gasTable: 'Gas table',
     leaveOut: 'Leave out {{name}}',
-    pendingOver: 'Pending. Last read from the computer: {{value}}',
+    pendingOver: 'Pending. {{name}} on the computer: {{value}}',
     checkedAt:
       'Gases are checked at {{depth}}, the planned depth last pushed to this computer.',
     send: 'Send to computer',
     discard: 'Discard pending edits',
     discardText:
       'The edits that have not been sent will be dropped. The computer stays as it is.',
+    depthUnknown:
+      'No profile has given this computer a planned depth, so the checks that need a depth are skipped.',
+    gfPresets: 'GF presets',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
   },
   profiles: {
     title: 'Profiles',
     empty:
       'No profiles yet. A profile holds the gases and settings for a dive, ready to push to your computer.',
     create: 'New profile',
-    edit: 'Edit profile',
     startFrom: 'Start from',
     starters: {
       blank: 'Blank',
@@ -256,30 +273,17 @@ export const computers = {
       rebreather: 'A trimix diluent and two bailouts',
     },
     summary: '{{gases}} · planned {{depth}}',
-    settingsOnly: 'Settings only · planned {{depth}}',
     lastPushed: 'Last pushed {{when}}',
     neverPushed: 'No verified push yet',
-    redWarnings_one: '{{count}} red warning',
-    redWarnings_other: '{{count}} red warnings',
     name: 'Name',
-    nameMissing: 'Give the profile a name.',
     plannedDepth: 'Planned depth',
-    gases: 'Gases',
     noGases: 'With no gases here, the computer keeps the ones it has.',
     addGas: 'Add gas',
-    full: 'A computer holds up to {{limit}} gases.',
     moveUp: 'Move gas {{number}} up',
     moveDown: 'Move gas {{number}} down',
     removeGas: 'Remove gas {{number}}',
-    chart: {
-      planned: 'Planned depth {{depth}}',
-      band: '{{gas}} from {{from}} to {{to}}',
-      legend: 'Where each gas can be breathed, against the planned {{depth}}',
-    },
-    settings: 'Settings',
     settingsHint:
-      'Only these are written. The computer keeps its other settings.',
-    modeFromGases: 'Dive mode, from the gases',
+      'Only these are pushed. The computer keeps its other settings.',
     chooseSettings: 'Choose settings',
     saveAndPush: 'Save and push',
     duplicate: 'Duplicate',
@@ -287,22 +291,33 @@ export const computers = {
     deleteTitle: 'Delete “{{name}}”?',
     deleteText: 'Computers that hold this profile stay as they are.',
     deleteConfirm: 'Delete profile',
+    autoName: {
+      open: '{{gas}} to {{depth}}',
+      loop: 'CCR {{gas}} to {{depth}}',
+      settings: 'Settings only',
+    },
+    menu: 'Name and actions',
+    nameHint: 'Left empty, it follows the gas and the depth: {{name}}',
+    share: 'Share',
+    simulate: 'Try in Simulator',
+    limits: 'Limits',
+    noLimits: 'As on the computer',
+    limitsHint: 'An empty field keeps what the computer has.',
+    otherSettings: 'Other settings ({{number}})',
+    removed: '{{gas}} was removed.',
   },
   push: {
-    title: 'Send to computer',
     action: 'Push',
     actionFor: 'Push {{name}}',
-    preview: 'See what a push changes',
-    sheetTitle: 'Push “{{name}}”',
-    nonePaired:
-      'No computer is paired yet. Add one to push this profile to it.',
+    preview: 'The computer was just read. This will change:',
+    nonePaired: 'The profile is saved. Pair a computer, and the push goes on.',
     choose: 'Choose a computer',
     toComputers_one: 'Push to {{count}} computer',
     toComputers_other: 'Push to {{count}} computers',
     accept_one: 'I understand this warning and accept it',
     accept_other: 'I understand these {{count}} warnings and accept them',
     notReadYet: 'This phone has not read the computer yet.',
-    willChange: 'Going by its last reading, this will change:',
+    willChange: 'What will change ({{number}})',
     willNotChange: 'Going by its last reading, nothing will change.',
     was: 'was {{value}}',
     holds: 'Holds {{value}}',
@@ -316,26 +331,23 @@ export const computers = {
       '{{gas}} gets a MOD of {{to}} instead of {{from}}, to fit this computer’s ppO₂ limit.',
     headings: {
       settings: 'Your settings',
-      undo: 'Undo last write',
+      undo: 'Undo',
+      redo: 'Redo',
     },
     steps: {
       connect: 'Connect',
       check: 'Check',
-      write: 'Write',
+      write: 'Push',
       verify: 'Verify',
     },
     newWarnings:
-      'With what this computer holds, the check found more warnings. Nothing has been written yet.',
-    acceptAndWrite: 'Accept and write',
-    dontWrite: 'Don’t write',
+      'With what this computer holds, there are more warnings. Nothing has been pushed yet.',
     outcomes: {
       verified: {
         title: 'Verified',
-        text: 'The computer was read back and holds exactly what was sent.',
       },
       partly: {
         title: 'Verified, with differences',
-        text: 'The computer was read back and holds all that it can take.',
       },
       notSent: 'Not sent',
       notApplied: 'Nothing changed',
@@ -344,40 +356,51 @@ export const computers = {
         range:
           'The computer refused a value as out of its range, and holds what it held before. Look for it below, change it and send again.',
         other:
-          'The computer refused the write (“{{refusal}}”), and holds what it held before. Restart it and send again.',
+          'The computer refused the push (“{{refusal}}”), and holds what it held before. Restart it and try again.',
       },
       mismatch: {
         title: 'Mismatch: check the computer before diving',
-        text: 'The computer holds something other than what was sent. Send again, undo, or correct it on the computer.',
+        text: 'It holds something that you did not choose. Push again, undo, or correct it on the computer.',
+        didNotTake:
+          'This change did not take. Push again, or set it on the computer.',
       },
       unconfirmed: {
         title: 'Unconfirmed: check the computer before diving',
-        text: 'The write began, but the computer could not be read back. It may hold the old set-up or the new one. Bring it near and read it again.',
+        text: 'The push began, but the computer could not be read back. It may hold the old set-up or the new one. Bring it near and read it again.',
+      },
+      damaged: {
+        title: 'Record lost: check the computer before diving',
+        text: 'This phone’s record of the computer was damaged, and any warning in it is lost. Check its gases and settings before you keep them.',
       },
     },
     reasons: {
       diving:
-        'The computer reports a dive in progress. Wait until it has ended the dive, then send again.',
+        'The computer reported a dive in progress. Wait until it has ended the dive, then try again.',
       blocked:
-        'Together with what the computer holds, this breaks a rule. Nothing was written.',
+        'Together with what the computer holds, this breaks a rule. It stays as it is.',
       nothingFits:
         'The profile holds nothing that this computer can take, so it stays as it is.',
       nothingToSend: 'There was nothing left to send.',
       writeLost:
-        'The write was interrupted. The computer was read again and holds what it held before. Send again.',
-      cancelled: 'It was cancelled before anything was written.',
+        'The push was interrupted. The computer was read again and holds what it held before.',
+      cancelled: 'It was cancelled, and the computer stays as it is.',
+      interrupted:
+        'The app was closed before the push, and the computer stays as it is.',
+      readyNow: 'The computer was not ready then. It is now, so push again.',
     },
-    changed: 'What changed',
+    changed: 'What changed ({{number}})',
     unchanged: 'It held all of this already.',
-    refusedChanges: 'What it did not take',
     tally: 'Verified on {{verified}} of {{total}} computers.',
-    tallyPartly:
-      'Some computers could not take everything. See below what was left out.',
-    depthUnknown:
-      'No profile has given this computer a planned depth, so the checks that need a depth are skipped.',
     analyse:
       'Before you dive, analyse every cylinder and compare it with the computer.',
-    undo: 'Undo last write',
+    undo: 'Undo: back to {{what}}',
+    redo: 'Redo: {{what}}',
+    acceptAndPush: 'Accept and push',
+    confirm: 'Push these changes',
+    dontPush: 'Don’t push',
+    keepValues: 'Keep what the computer holds',
+    attention: 'Look at {{names}}.',
+    unseen: '{{what}} · {{name}}. Tap to see it.',
   },
   demo: {
     title: 'Demo: virtual computers',
@@ -385,7 +408,7 @@ export const computers = {
     diving: 'Dive in progress',
     faults: {
       outOfRange: 'Out of range',
-      vanishAfterWrite: 'Leave range after the next write',
+      vanishAfterWrite: 'Leave range after the next push',
       ignoreKey: 'Ignore the O₂ of gas 1',
       dropAfterDives: 'Drop the link after 2 dives',
     },
@@ -400,11 +423,9 @@ export const computers = {
       rebreather: 'Rebreather {{serial}}',
       other: 'Dive computer {{serial}}',
     },
-    yours: 'Your computers',
     empty:
       'No computer is paired yet. Add one to set it up and import its dives.',
     add: 'Add device',
-    profilesHint: 'Gases and settings, checked and ready to push',
     simulator: 'Simulator',
     simulatorHint: 'Dry-dive a virtual computer',
     vitals: 'Battery {{battery}} · Firmware {{firmware}}',
@@ -418,22 +439,18 @@ export const computers = {
     },
     openSettings: 'Open system settings',
     holding: {
-      none: 'No profile is known to be on it',
       exactly: '“{{name}}” is on this computer',
       partly: '“{{name}}” is partly on this computer',
       edited: '“{{name}}” was edited since it was pushed',
       changed: '“{{name}}” was changed on the computer',
-      inDoubt: 'Check the computer before diving: a write was not verified',
+      adjusted: '“{{name}}” was adjusted from this phone',
     },
     detailTitle: 'Device',
-    onIt: 'On this computer',
-    readAt: 'As read on {{when}}',
     searching: 'Connecting…',
     reading: 'Reading…',
     readAgain: 'Read again',
     diving:
-      'This computer reports a dive in progress. Nothing is written to it until the dive ends.',
-    lastWrite: 'Last attempt to write',
+      'This computer reports a dive in progress. Nothing is pushed to it until the dive ends.',
     capture: 'Save as profile',
     syncDives: 'Sync dives',
     settings: 'Settings',
@@ -446,6 +463,9 @@ export const computers = {
     removeText:
       'Its dives stay in your logbook and the computer stays as it is. Edits that were not sent are dropped.',
     removeConfirm: 'Remove device',
+    lastPush: 'Last push',
+    nickname: 'Nickname',
+    nicknameHint: 'Such as Backup or Left wrist.',
   },
   failure: {
     permissionDenied:
@@ -469,5 +489,90 @@ export const computers = {
       'A different computer answered. Keep the right one near the phone and try again.',
     cancelled: 'It was cancelled.',
     unexpected: 'Something went wrong. Try again.',
+  },
+  terms: {
+    mod: 'MOD is the maximum operating depth: any deeper, this gas has more oxygen than your ppO₂ limit allows.',
+    ppo2: 'ppO₂ is the pressure of the oxygen that you breathe, which rises with depth and can cause a seizure when it is too high.',
+    minDepth:
+      'Any shallower than its minimum depth, this gas has too little oxygen to keep you conscious.',
+    end: 'END is the equivalent narcotic depth: the depth at which air would cloud your mind as much as this gas does.',
+    density:
+      'Density is the weight of a litre of the gas at depth: the denser it is, the harder you breathe and the more CO₂ builds up.',
+    gf: 'Gradient factors (GF) set your decompression margin: a lower GF low starts the stops deeper, and a lower GF high makes them longer.',
+    setpoint:
+      'A setpoint is the ppO₂ that a rebreather keeps in its loop: the low one near the surface, the high one at depth.',
+  },
+  advice: {
+    addHelium: 'Add helium or stay shallower.',
+    stayShallower: 'Stay shallower.',
+    lessOxygen: 'Use less oxygen or plan shallower.',
+    clearMod: 'Clear that MOD or plan shallower.',
+    reorder: 'Lower the first or raise the second.',
+    startBreathable:
+      'Put a deco gas first that can be breathed at the surface.',
+    coverGap: 'Add one that covers those depths.',
+    bottomFirst: 'Put the gas that you descend on first.',
+    diluentFirst: 'Put the diluent first.',
+  },
+  fixes: {
+    depth: 'Plan {{depth}}',
+    mix: 'Use {{gas}}',
+    clearMod: 'Clear the MOD',
+    moveFirst: 'Start on {{gas}}',
+    add: 'Add {{gas}}',
+  },
+  share: {
+    paste: 'Paste',
+    copy: 'Copy',
+    copied: 'Copied. Paste it into any chat.',
+    failed: 'It could not be copied. Show the QR code instead.',
+    qrCode: 'QR code of this profile',
+    hint: 'Your buddy points their phone’s camera at the code. It needs no connection, and your analyses are left out.',
+    opened: 'A shared profile, not yet saved. Analyse your own cylinders.',
+    refused: 'No profile was opened',
+    faults: {
+      noLink:
+        'No profile link was found. Copy the whole message, then paste again.',
+      cutShort: 'The link is cut short. Copy all of it, or ask for it again.',
+      altered:
+        'The link was altered on the way, so its gases can’t be trusted. Ask for it again.',
+      laterVersion:
+        'The link is from a later version of Dive Logging. Update the app to open it.',
+    },
+  },
+  fill: {
+    title: 'New fill',
+    analysed: 'Analysed O₂',
+    alsoChanges: 'This also changes',
+    updates: 'Updates the profile “{{name}}”.',
+    creates: 'Saved as a new profile.',
+  },
+  card: {
+    title: 'Dive card of {{name}}',
+    verdict: {
+      verified: 'Verified',
+      changed: 'Changed on the computer',
+      inDoubt: 'Check the computer before diving',
+    },
+    notRead: 'not read yet',
+    readJustNow: 'read just now',
+    read: 'read {{ago}}',
+    analysedToday: 'analysed {{o2}} today',
+    analysedOn: 'analysed {{o2}} on {{date}}, not today',
+    water: 'Water: {{water}}',
+    notFromProfile: '{{text}} (not from this profile)',
+    units: {
+      metric: 'Metres',
+      imperial: 'Feet',
+    },
+    setUnits: {
+      metric: 'Set the computer to metres',
+      imperial: 'Set the computer to feet',
+    },
+    differs: 'differs from the other computer',
+    gauge: {
+      title: 'Gauge mode',
+      text: 'It shows no decompression and no no-stop time.',
+    },
   },
 } as const;

@@ -43,10 +43,10 @@ export const computers = {
         'Ce nombre peut se lire de deux façons. Retirez le séparateur de milliers.',
       wrongUnit: 'Ce champ attend une autre unité\u00a0: de {{min}} à {{max}}.',
       notWhole: 'Saisissez un nombre entier de {{min}} à {{max}}.',
-      notWholePercent:
-        'Saisissez un pourcentage entier de {{min}} à {{max}}, par exemple 32.',
       tooPrecise: 'Trop de décimales. Maximum\u00a0: {{decimals}}.',
       outOfRange: 'La valeur doit aller de {{min}} à {{max}}.',
+      notPercent:
+        'Saisissez un pourcentage, par exemple 32, et non une fraction.',
     },
     unsaved: {
       title: 'Abandonner vos modifications\u00a0?',
@@ -54,6 +54,7 @@ export const computers = {
       discard: 'Abandonner',
       keep: 'Continuer la saisie',
     },
+    undo: 'Annuler',
   },
   forms: {
     required: 'Remplissez ce champ.',
@@ -70,7 +71,6 @@ export const computers = {
       heliox: 'Héliox {{o2}}/{{he}}',
     },
     number: 'Gaz {{number}}',
-    starting: 'Gaz 1 · gaz de départ',
     field: 'Gaz {{number}}, {{field}}',
     o2: 'O₂',
     he: 'He',
@@ -82,28 +82,39 @@ export const computers = {
       bailout: 'Bailout',
     },
     summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
-    offHolding: 'Désactivé ({{gas}})',
     figures: {
-      mod: 'MOD',
-      modAt: 'MOD à {{limit}}',
       minDepth: 'Prof. min.',
       ppo2At: 'ppO₂ à {{depth}}',
       end: 'END',
       density: 'Densité',
+      ppo2: 'ppO₂',
+      loopEnd: 'END de la boucle',
+      loopDensity: 'Densité de la boucle',
     },
     gramsPerLitre: '{{density}}\u00a0g/L',
-    best: {
-      nitrox: 'Nitrox optimal',
-      trimix: 'Trimix optimal',
-    },
-    noBest: {
-      nitrox:
-        'Aucun nitrox ne convient à {{depth}}, pas même l’air. Essayez «\u00a0Trimix optimal\u00a0».',
-      trimix:
-        'Aucun trimix ne convient à {{depth}} en respectant les limites. Prévoyez une profondeur plus faible.',
-    },
     limitTooDeep:
       'Une MOD ne peut être réglée qu’à une profondeur plus faible. Ce gaz garde sa MOD de {{mod}}.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: 'à\u00a0{{depth}}',
+    start: 'départ',
+    more: 'Hélium et rôle',
+    best: 'Idéal\u00a0: {{gas}}',
+    analysedNote:
+      'L’ordinateur reçoit {{o2}}. La MOD suit la plus riche des deux valeurs.',
+    marks: {
+      modShallow: 'au-delà de sa MOD',
+      atMod: 'à sa MOD',
+      ppo2High: 'ppO₂ élevée',
+      hypoxic: 'hypoxique',
+      startGas: 'mauvais gaz de départ',
+      diluentRich: 'diluant riche',
+      narcosis: 'narcotique',
+      density: 'dense',
+      counterdiffusion: 'saut d’azote',
+      duplicateGas: 'en double',
+      invalid: 'à corriger',
+    },
   },
   findings: {
     mixInvalid: {
@@ -115,45 +126,32 @@ export const computers = {
       'Le nombre de gaz dépasse le maximum de {{limit}}. Retirez-en un.',
     settingRange:
       '{{name}}\u00a0: la valeur est hors plage. Corrigez-la d’abord.',
-    settingOrder:
-      '{{name}} ({{value}}) dépasse {{upperName}} ({{upper}}). Baissez la première valeur ou augmentez la seconde.',
-    modShallow: {
-      confirm:
-        '{{gas}} a une MOD de {{mod}}, moins profonde que la profondeur prévue de {{depth}}. Réduisez l’oxygène ou prévoyez une profondeur plus faible.',
-      caution: 'Utilisez {{gas}} à {{mod}} ou moins profond.',
-    },
+    settingOrder: '{{name}} ({{value}}) dépasse {{upperName}} ({{upper}}).',
     hypoxic: {
       confirm:
-        '{{gas}} est hypoxique à moins de {{depth}} de profondeur, alors que c’est le gaz de départ. Placez un gaz de transit (travel) en premier.',
+        '{{gas}} est hypoxique au-dessus de {{depth}}, or la plongée commence avec.',
       caution:
         '{{gas}} est hypoxique. Ne le respirez qu’à {{depth}} ou plus profond.',
     },
     depthGap:
-      'Aucun gaz en circuit ouvert n’est respirable entre {{from}} et {{to}}. Ajoutez-en un qui couvre ces profondeurs.',
-    startGas: {
-      bottom:
-        'L’ordinateur commencera la plongée sur {{gas}}. Placez le gaz fond en premier.',
-      diluent:
-        'L’ordinateur commencera la plongée sur {{gas}}. Placez le diluant en premier.',
-    },
+      'Aucun gaz de circuit ouvert n’est respirable entre {{from}} et {{to}}.',
     noBottomGas:
       'Il n’y a ni gaz fond ni diluant. Ajoutez-en un ou changez un rôle.',
     noBailout:
       'Il y a un diluant, mais pas de bailout. Ajoutez un gaz de bailout.',
     diluentRich: {
       confirm:
-        '{{gas}} donne une ppO₂ de {{ppo2}} à {{depth}}\u00a0: un rinçage au diluant ne peut donc pas ramener la boucle sous le setpoint de {{limit}}. Utilisez un diluant plus pauvre en oxygène.',
+        '{{gas}} donne une ppO₂ de {{ppo2}} à {{depth}}\u00a0: un rinçage ne ramène pas la boucle sous le setpoint de {{limit}}.',
       caution:
-        '{{gas}} donne une ppO₂ de {{ppo2}} à {{depth}}, supérieure à {{limit}}. Un diluant plus pauvre en oxygène rince mieux.',
+        '{{gas}} donne une ppO₂ de {{ppo2}} à {{depth}}, plus de {{limit}}\u00a0: il rince mal la boucle.',
     },
     setpointOverLimit:
       'Le setpoint haut ({{setpoint}}) dépasse la limite de ppO₂ ({{limit}}). Baissez le setpoint.',
     gaugeMode:
       'En mode profondimètre, l’ordinateur n’affiche aucune information de décompression. Choisissez un autre mode de plongée, sauf si c’est voulu.',
-    narcosis:
-      '{{gas}} a une END de {{end}} à {{depth}}, supérieure à {{limit}}. Ajoutez de l’hélium ou restez moins profond.',
+    narcosis: '{{gas}} a une END de {{end}} à {{depth}}, au-delà de {{limit}}.',
     density:
-      '{{gas}} a une densité de {{density}}\u00a0g/L à {{depth}}, supérieure à {{limit}}. Ajoutez de l’hélium ou restez moins profond.',
+      '{{gas}} a une densité de {{density}}\u00a0g/L à {{depth}}, au-delà de {{limit}}\u00a0g/L.',
     counterdiffusion:
       'En passant de {{from}} à {{gas}}, l’azote augmente de {{rise}} points tandis que l’hélium baisse de {{fall}}. Certains plongeurs ajoutent ici de l’hélium pour limiter la contre-diffusion.',
     duplicateGas:
@@ -167,12 +165,23 @@ export const computers = {
     startGasOff: 'Le gaz 1 est le gaz de départ et doit rester activé.',
     ppo2High: {
       confirm:
-        '{{gas}} donne une ppO₂ de {{ppo2}} à {{depth}}, au-delà des {{limit}} habituels. Réduisez l’oxygène ou la profondeur.',
+        '{{gas}} donne une ppO₂ de {{ppo2}} à {{depth}}, au-delà des {{limit}} habituels.',
       caution:
         'Une limite de ppO₂ de {{setting}} dépasse les {{limit}} habituels\u00a0: l’ordinateur alertera plus tard.',
     },
     thinMargin:
       'Un GF haut de {{gfHigh}} ne laisse presque aucune marge de décompression. Les préréglages courants s’arrêtent à {{limit}}.',
+    more_one: '(+{{count}} autre)',
+    more_other: '(+{{count}} autres)',
+    modShallow: {
+      oxygen: '{{gas}} est trop riche pour {{depth}}. Sa MOD est de {{mod}}.',
+      ownLimit:
+        'Les {{depth}} prévus dépassent la MOD de {{mod}} fixée pour {{gas}}.',
+      rounding:
+        '{{gas}} reste dans sa limite à {{depth}}, mais l’ordinateur compte en mètres entiers et alertera dès {{mod}}.',
+      switchDepth: 'Utilisez {{gas}} à {{mod}} ou moins.',
+    },
+    startGas: 'L’ordinateur commencera la plongée avec {{gas}}.',
   },
   settings: {
     title: 'Réglages de l’ordinateur',
@@ -184,6 +193,7 @@ export const computers = {
       display: 'Affichage',
       salinity: 'Salinité',
       other: 'Autres',
+      gases: 'Gaz',
     },
     names: {
       units: 'Unités sur l’ordinateur',
@@ -230,23 +240,28 @@ export const computers = {
       sending: 'Envoi en cours',
       failed: 'Échec',
     },
-    gasTable: 'Liste des gaz',
     leaveOut: 'Exclure {{name}}',
-    pendingOver:
-      'En attente. Dernière valeur lue sur l’ordinateur\u00a0: {{value}}',
+    pendingOver: 'En attente. {{name}} sur l’ordinateur\u00a0: {{value}}',
     checkedAt:
       'Les gaz sont contrôlés à {{depth}}, la dernière profondeur prévue envoyée à cet ordinateur.',
     send: 'Envoyer à l’ordinateur',
     discard: 'Abandonner les modifications',
     discardText:
       'Les modifications non envoyées seront abandonnées. L’ordinateur reste tel quel.',
+    depthUnknown:
+      'Aucune configuration n’a donné de profondeur prévue à cet ordinateur\u00a0: les contrôles qui exigent une profondeur ne sont donc pas effectués.',
+    gfPresets: 'Préréglages GF',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
   },
   profiles: {
     title: 'Configurations',
     empty:
       'Aucune configuration pour l’instant. Une configuration réunit les gaz et les réglages d’une plongée, prêts à être envoyés à votre ordinateur.',
     create: 'Nouvelle configuration',
-    edit: 'Éditer la configuration',
     startFrom: 'Partir de',
     starters: {
       blank: 'Vierge',
@@ -263,31 +278,17 @@ export const computers = {
       rebreather: 'Un diluant trimix et deux bailouts',
     },
     summary: '{{gases}} · prof. prévue {{depth}}',
-    settingsOnly: 'Réglages seuls · prof. prévue {{depth}}',
     lastPushed: 'Dernier envoi\u00a0: {{when}}',
     neverPushed: 'Aucun envoi vérifié pour l’instant',
-    redWarnings_one: '{{count}} avertissement rouge',
-    redWarnings_other: '{{count}} avertissements rouges',
     name: 'Nom',
-    nameMissing: 'Donnez un nom à la configuration.',
     plannedDepth: 'Profondeur prévue',
-    gases: 'Gaz',
     noGases: 'Sans gaz ici, l’ordinateur garde ceux qu’il a déjà.',
     addGas: 'Ajouter un gaz',
-    full: 'Un ordinateur contient jusqu’à {{limit}} gaz.',
     moveUp: 'Monter le gaz {{number}} dans la liste',
     moveDown: 'Descendre le gaz {{number}} dans la liste',
     removeGas: 'Retirer le gaz {{number}}',
-    chart: {
-      planned: 'Profondeur prévue {{depth}}',
-      band: '{{gas}} de {{from}} à {{to}}',
-      legend:
-        'Profondeurs où chaque gaz est respirable, par rapport à la profondeur prévue de {{depth}}',
-    },
-    settings: 'Réglages',
     settingsHint:
-      'Seuls ces réglages sont écrits. L’ordinateur garde les autres.',
-    modeFromGases: 'Mode de plongée, d’après les gaz',
+      'Seuls ceux-ci sont envoyés. L’ordinateur garde ses autres réglages.',
     chooseSettings: 'Choisir les réglages',
     saveAndPush: 'Enregistrer et envoyer',
     duplicate: 'Dupliquer',
@@ -296,22 +297,34 @@ export const computers = {
     deleteText:
       'Les ordinateurs qui contiennent cette configuration restent tels quels.',
     deleteConfirm: 'Supprimer la configuration',
+    autoName: {
+      open: '{{gas}} à {{depth}}',
+      loop: 'CCR {{gas}} à {{depth}}',
+      settings: 'Réglages seuls',
+    },
+    menu: 'Nom et actions',
+    nameHint: 'Laissé vide, il suit le gaz et la profondeur\u00a0: {{name}}',
+    share: 'Partager',
+    simulate: 'Essayer dans le simulateur',
+    limits: 'Limites',
+    noLimits: 'Comme sur l’ordinateur',
+    limitsHint: 'Un champ vide conserve la valeur de l’ordinateur.',
+    otherSettings: 'Autres réglages ({{number}})',
+    removed: '{{gas}} a été retiré.',
   },
   push: {
-    title: 'Envoyer à l’ordinateur',
     action: 'Envoyer',
     actionFor: 'Envoyer {{name}}',
-    preview: 'Voir ce que l’envoi change',
-    sheetTitle: 'Envoyer «\u00a0{{name}}\u00a0»',
+    preview: 'L’ordinateur vient d’être lu. Voici ce qui va changer\u00a0:',
     nonePaired:
-      'Aucun ordinateur n’est encore associé. Ajoutez-en un pour lui envoyer cette configuration.',
+      'Le profil est enregistré. Associez un ordinateur et l’envoi continuera.',
     choose: 'Choisir un ordinateur',
     toComputers_one: 'Envoyer à {{count}} ordinateur',
     toComputers_other: 'Envoyer à {{count}} ordinateurs',
     accept_one: 'Je comprends cet avertissement et je l’accepte',
     accept_other: 'Je comprends ces {{count}} avertissements et je les accepte',
     notReadYet: 'Ce téléphone n’a pas encore lu l’ordinateur.',
-    willChange: 'D’après la dernière lecture, voici ce qui changera\u00a0:',
+    willChange: 'Ce qui va changer ({{number}})',
     willNotChange: 'D’après la dernière lecture, rien ne changera.',
     was: 'avant\u00a0: {{value}}',
     holds: 'Contient {{value}}',
@@ -326,26 +339,23 @@ export const computers = {
       '{{gas}} reçoit une MOD de {{to}} au lieu de {{from}}, pour respecter la limite de ppO₂ de cet ordinateur.',
     headings: {
       settings: 'Vos réglages',
-      undo: 'Annuler l’écriture',
+      undo: 'Annulation',
+      redo: 'Rétablissement',
     },
     steps: {
       connect: 'Connexion',
       check: 'Contrôle',
-      write: 'Écriture',
+      write: 'Envoi',
       verify: 'Vérification',
     },
     newWarnings:
-      'Compte tenu du contenu de cet ordinateur, le contrôle a relevé d’autres problèmes. Rien n’a encore été écrit.',
-    acceptAndWrite: 'Accepter et écrire',
-    dontWrite: 'Ne pas écrire',
+      'Avec ce que contient cet ordinateur, il y a d’autres alertes. Rien n’a encore été envoyé.',
     outcomes: {
       verified: {
         title: 'Vérifié',
-        text: 'L’ordinateur a été relu et contient exactement ce qui a été envoyé.',
       },
       partly: {
         title: 'Vérifié, avec des différences',
-        text: 'L’ordinateur a été relu et contient tout ce qu’il peut accepter.',
       },
       notSent: 'Non envoyé',
       notApplied: 'Rien n’a changé',
@@ -354,40 +364,52 @@ export const computers = {
         range:
           'L’ordinateur a refusé une valeur hors de sa plage et garde son contenu précédent. Cherchez cette valeur ci-dessous, modifiez-la et renvoyez.',
         other:
-          'L’ordinateur a refusé l’écriture («\u00a0{{refusal}}\u00a0») et garde son contenu précédent. Redémarrez-le et renvoyez.',
+          'L’ordinateur a refusé l’envoi («\u00a0{{refusal}}\u00a0») et garde ses valeurs. Redémarrez-le et réessayez.',
       },
       mismatch: {
         title: 'Non conforme\u00a0: vérifiez l’ordinateur avant de plonger',
-        text: 'L’ordinateur contient autre chose que ce qui a été envoyé. Renvoyez, annulez l’écriture ou corrigez sur l’ordinateur.',
+        text: 'Il contient une valeur que vous n’avez pas choisie. Renvoyez, annulez ou corrigez-la sur l’ordinateur.',
+        didNotTake:
+          'Ce changement n’a pas été pris. Renvoyez-le ou réglez-le sur l’ordinateur.',
       },
       unconfirmed: {
         title: 'Non confirmé\u00a0: vérifiez l’ordinateur avant de plonger',
-        text: 'L’écriture a commencé, mais l’ordinateur n’a pas pu être relu. Il peut contenir l’ancienne configuration ou la nouvelle. Rapprochez-le et relisez-le.',
+        text: 'L’envoi a commencé, mais l’ordinateur n’a pas pu être relu. Il peut contenir les anciens réglages ou les nouveaux. Rapprochez-le et relisez-le.',
+      },
+      damaged: {
+        title: 'Données perdues\u00a0: vérifiez l’ordinateur avant de plonger',
+        text: 'Les données de ce téléphone sur l’ordinateur sont abîmées, et leurs alertes perdues. Vérifiez ses gaz et ses réglages avant de les garder.',
       },
     },
     reasons: {
       diving:
-        'L’ordinateur signale une plongée en cours. Attendez qu’il ait terminé la plongée, puis renvoyez.',
+        'L’ordinateur a signalé une plongée en cours. Attendez qu’il la termine, puis réessayez.',
       blocked:
-        'Combiné au contenu de l’ordinateur, cet envoi enfreint une règle. Rien n’a été écrit.',
+        'Avec ce que contient l’ordinateur, cela enfreint une règle. Il reste tel quel.',
       nothingFits:
         'La configuration ne contient rien que cet ordinateur accepte. Il reste donc tel quel.',
       nothingToSend: 'Il ne restait rien à envoyer.',
       writeLost:
-        'L’écriture a été interrompue. L’ordinateur a été relu et garde son contenu précédent. Renvoyez.',
-      cancelled: 'L’envoi a été annulé avant toute écriture.',
+        'L’envoi a été interrompu. L’ordinateur a été relu et garde ses valeurs.',
+      cancelled: 'L’envoi a été annulé et l’ordinateur reste tel quel.',
+      interrupted:
+        'L’app a été fermée avant l’envoi et l’ordinateur reste tel quel.',
+      readyNow:
+        'L’ordinateur n’était pas prêt. Il l’est maintenant\u00a0: renvoyez.',
     },
-    changed: 'Ce qui a changé',
+    changed: 'Ce qui a changé ({{number}})',
     unchanged: 'Il contenait déjà tout cela.',
-    refusedChanges: 'Ce qu’il n’a pas accepté',
     tally: 'Ordinateurs vérifiés\u00a0: {{verified}} sur {{total}}.',
-    tallyPartly:
-      'Certains ordinateurs n’ont pas pu tout accepter. Voyez ci-dessous ce qui a été omis.',
-    depthUnknown:
-      'Aucune configuration n’a donné de profondeur prévue à cet ordinateur\u00a0: les contrôles qui exigent une profondeur ne sont donc pas effectués.',
     analyse:
       'Avant de plonger, analysez chaque bloc et comparez le résultat avec l’ordinateur.',
-    undo: 'Annuler la dernière écriture',
+    undo: 'Annuler\u00a0: revenir à {{what}}',
+    redo: 'Rétablir\u00a0: {{what}}',
+    acceptAndPush: 'Accepter et envoyer',
+    confirm: 'Envoyer ces changements',
+    dontPush: 'Ne pas envoyer',
+    keepValues: 'Garder les valeurs de l’ordinateur',
+    attention: 'À vérifier\u00a0: {{names}}.',
+    unseen: '{{what}} · {{name}}. Touchez pour voir.',
   },
   demo: {
     title: 'Démo\u00a0: modèles virtuels',
@@ -395,7 +417,7 @@ export const computers = {
     diving: 'Plongée en cours',
     faults: {
       outOfRange: 'Hors de portée',
-      vanishAfterWrite: 'Hors de portée après la prochaine écriture',
+      vanishAfterWrite: 'Hors de portée après le prochain envoi',
       ignoreKey: 'Ignorer l’O₂ du gaz 1',
       dropAfterDives: 'Couper la liaison après 2 plongées',
     },
@@ -410,11 +432,9 @@ export const computers = {
       rebreather: 'Recycleur {{serial}}',
       other: 'Ordinateur de plongée {{serial}}',
     },
-    yours: 'Vos ordinateurs',
     empty:
       'Aucun ordinateur n’est encore associé. Ajoutez-en un pour le régler et importer ses plongées.',
     add: 'Ajouter un appareil',
-    profilesHint: 'Gaz et réglages, contrôlés et prêts à envoyer',
     simulator: 'Simulateur',
     simulatorHint: 'Plongez à sec avec un ordinateur virtuel',
     vitals: 'Batterie {{battery}} · Firmware {{firmware}}',
@@ -428,23 +448,18 @@ export const computers = {
     },
     openSettings: 'Ouvrir les réglages système',
     holding: {
-      none: 'Aucune configuration connue sur cet ordinateur',
       exactly: '«\u00a0{{name}}\u00a0» est sur cet ordinateur',
       partly: '«\u00a0{{name}}\u00a0» est en partie sur cet ordinateur',
       edited: '«\u00a0{{name}}\u00a0» a été modifiée depuis son envoi',
       changed: '«\u00a0{{name}}\u00a0» a été modifiée sur l’ordinateur',
-      inDoubt:
-        'Vérifiez l’ordinateur avant de plonger\u00a0: une écriture n’a pas été vérifiée',
+      adjusted: '«\u00a0{{name}}\u00a0» a été ajusté depuis ce téléphone',
     },
     detailTitle: 'Appareil',
-    onIt: 'Sur cet ordinateur',
-    readAt: 'D’après la lecture du {{when}}',
     searching: 'Connexion…',
     reading: 'Lecture…',
     readAgain: 'Relire',
     diving:
-      'Cet ordinateur signale une plongée en cours. Rien n’y est écrit avant la fin de la plongée.',
-    lastWrite: 'Dernière tentative d’écriture',
+      'Cet ordinateur signale une plongée en cours. Rien ne lui est envoyé avant la fin de la plongée.',
     capture: 'En faire une configuration',
     syncDives: 'Importer les plongées',
     settings: 'Réglages',
@@ -457,6 +472,9 @@ export const computers = {
     removeText:
       'Ses plongées restent dans votre carnet et l’ordinateur reste tel quel. Les modifications non envoyées sont abandonnées.',
     removeConfirm: 'Retirer l’appareil',
+    lastPush: 'Dernier envoi',
+    nickname: 'Surnom',
+    nicknameHint: 'Par exemple Secours ou Poignet gauche.',
   },
   failure: {
     permissionDenied:
@@ -481,5 +499,90 @@ export const computers = {
       'Un autre ordinateur a répondu. Gardez le bon près du téléphone et réessayez.',
     cancelled: 'L’opération a été annulée.',
     unexpected: 'Une erreur s’est produite. Réessayez.',
+  },
+  terms: {
+    mod: 'La MOD est la profondeur maximale d’utilisation\u00a0: plus bas, l’oxygène de ce gaz dépasse votre limite de ppO₂.',
+    ppo2: 'La ppO₂ est la pression de l’oxygène respiré\u00a0: elle augmente avec la profondeur et, trop élevée, peut provoquer des convulsions.',
+    minDepth:
+      'Au-dessus de sa profondeur minimale, ce gaz contient trop peu d’oxygène pour rester conscient.',
+    end: 'L’END est la profondeur narcotique équivalente\u00a0: celle où l’air troublerait l’esprit autant que ce gaz.',
+    density:
+      'La densité est le poids d’un litre de gaz au fond\u00a0: plus elle est forte, plus on peine à respirer et plus le CO₂ s’accumule.',
+    gf: 'Les facteurs de gradient (GF) fixent la marge de décompression\u00a0: un GF bas plus faible fait commencer les paliers plus bas, un GF haut plus faible les allonge.',
+    setpoint:
+      'Un setpoint est la ppO₂ qu’un recycleur maintient dans sa boucle\u00a0: le bas près de la surface, le haut au fond.',
+  },
+  advice: {
+    addHelium: 'Ajoutez de l’hélium ou restez moins profond.',
+    stayShallower: 'Restez moins profond.',
+    lessOxygen: 'Réduisez l’oxygène ou la profondeur.',
+    clearMod: 'Effacez cette MOD ou réduisez la profondeur.',
+    reorder: 'Baissez le premier ou augmentez le second.',
+    startBreathable: 'Placez en premier un gaz de déco respirable en surface.',
+    coverGap: 'Ajoutez-en un pour ces profondeurs.',
+    bottomFirst: 'Placez en premier le gaz de la descente.',
+    diluentFirst: 'Placez le diluant en premier.',
+  },
+  fixes: {
+    depth: 'Prévoir {{depth}}',
+    mix: 'Prendre {{gas}}',
+    clearMod: 'Effacer la MOD',
+    moveFirst: 'Partir avec {{gas}}',
+    add: 'Ajouter {{gas}}',
+  },
+  share: {
+    paste: 'Coller',
+    copy: 'Copier',
+    copied: 'Copié. Collez-le dans une discussion.',
+    failed: 'La copie a échoué. Montrez plutôt le code QR.',
+    qrCode: 'Code QR de ce profil',
+    hint: 'Votre binôme vise le code avec l’appareil photo de son téléphone. Aucune connexion n’est requise, et vos analyses ne sont pas transmises.',
+    opened:
+      'Un profil partagé, pas encore enregistré. Analysez vos propres blocs.',
+    refused: 'Aucun profil ouvert',
+    faults: {
+      noLink:
+        'Aucun lien de profil trouvé. Copiez tout le message, puis collez à nouveau.',
+      cutShort: 'Le lien est tronqué. Copiez-le en entier ou redemandez-le.',
+      altered:
+        'Le lien a été modifié en route\u00a0: ses gaz ne sont pas fiables. Redemandez-le.',
+      laterVersion:
+        'Le lien vient d’une version plus récente de Dive Logging. Mettez l’app à jour pour l’ouvrir.',
+    },
+  },
+  fill: {
+    title: 'Nouveau gonflage',
+    analysed: 'O₂ analysé',
+    alsoChanges: 'Cela change aussi',
+    updates: 'Met à jour le profil «\u00a0{{name}}\u00a0».',
+    creates: 'Enregistré comme nouveau profil.',
+  },
+  card: {
+    title: 'Fiche de plongée de {{name}}',
+    verdict: {
+      verified: 'Vérifié',
+      changed: 'Modifié sur l’ordinateur',
+      inDoubt: 'Vérifiez l’ordinateur avant de plonger',
+    },
+    notRead: 'pas encore lu',
+    readJustNow: 'lu à l’instant',
+    read: 'lu {{ago}}',
+    analysedToday: 'analysé à {{o2}} aujourd’hui',
+    analysedOn: 'analysé à {{o2}} le {{date}}, pas aujourd’hui',
+    water: 'Eau\u00a0: {{water}}',
+    notFromProfile: '{{text}} (hors de ce profil)',
+    units: {
+      metric: 'Mètres',
+      imperial: 'Pieds',
+    },
+    setUnits: {
+      metric: 'Régler l’ordinateur en mètres',
+      imperial: 'Régler l’ordinateur en pieds',
+    },
+    differs: 'diffère de l’autre ordinateur',
+    gauge: {
+      title: 'Mode profondimètre',
+      text: 'Il n’affiche ni décompression ni temps sans palier.',
+    },
   },
 } as const;

@@ -42,10 +42,10 @@ export const computers = {
         'Si può leggere in due modi. Togli il separatore delle migliaia.',
       wrongUnit: 'Questo campo usa un’altra unità: da {{min}} a {{max}}.',
       notWhole: 'Inserisci un numero intero da {{min}} a {{max}}.',
-      notWholePercent:
-        'Inserisci una percentuale intera da {{min}} a {{max}}, ad esempio 32.',
       tooPrecise: 'Troppi decimali. Il massimo è {{decimals}}.',
       outOfRange: 'Il valore deve andare da {{min}} a {{max}}.',
+      notPercent:
+        'Inserisci una percentuale, ad esempio 32, e non una frazione.',
     },
     unsaved: {
       title: 'Scartare le modifiche?',
@@ -53,6 +53,7 @@ export const computers = {
       discard: 'Scarta le modifiche',
       keep: 'Continua a modificare',
     },
+    undo: 'Annulla',
   },
   forms: {
     required: 'Compila questo campo.',
@@ -68,7 +69,6 @@ export const computers = {
       heliox: 'Heliox {{o2}}/{{he}}',
     },
     number: 'Gas {{number}}',
-    starting: 'Gas 1 · gas iniziale',
     field: 'Gas {{number}}, {{field}}',
     o2: 'O₂',
     he: 'He',
@@ -80,28 +80,39 @@ export const computers = {
       bailout: 'Bailout',
     },
     summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
-    offHolding: 'Disattivato ({{gas}})',
     figures: {
-      mod: 'MOD',
-      modAt: 'MOD a {{limit}}',
       minDepth: 'Prof. min.',
       ppo2At: 'ppO₂ a {{depth}}',
       end: 'END',
       density: 'Densità',
+      ppo2: 'ppO₂',
+      loopEnd: 'END del loop',
+      loopDensity: 'Densità del loop',
     },
     gramsPerLitre: '{{density}}\u00a0g/L',
-    best: {
-      nitrox: 'Nitrox ottimale',
-      trimix: 'Trimix ottimale',
-    },
-    noBest: {
-      nitrox:
-        'Nessun nitrox è adatto a {{depth}}, nemmeno l’aria. Prova “Trimix ottimale”.',
-      trimix:
-        'Nessun trimix è adatto a {{depth}} entro i limiti. Pianifica una profondità minore.',
-    },
     limitTooDeep:
       'La MOD si può impostare solo a una profondità minore. Questo gas mantiene la sua MOD di {{mod}}.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: 'a\u00a0{{depth}}',
+    start: 'inizio',
+    more: 'Elio e ruolo',
+    best: 'Ideale: {{gas}}',
+    analysedNote:
+      'Il computer riceve {{o2}}. La MOD segue il più ricco dei due valori.',
+    marks: {
+      modShallow: 'oltre la MOD',
+      atMod: 'alla MOD',
+      ppo2High: 'ppO₂ alta',
+      hypoxic: 'ipossico',
+      startGas: 'gas iniziale errato',
+      diluentRich: 'diluente ricco',
+      narcosis: 'narcotico',
+      density: 'denso',
+      counterdiffusion: 'salto di azoto',
+      duplicateGas: 'ripetuto',
+      invalid: 'da correggere',
+    },
   },
   findings: {
     mixInvalid: {
@@ -112,44 +123,31 @@ export const computers = {
     tooManyGases:
       'Il numero di gas supera il massimo di {{limit}}. Rimuovine uno.',
     settingRange: '{{name}}: il valore è fuori intervallo. Prima correggilo.',
-    settingOrder:
-      '{{name}} ({{value}}) supera {{upperName}} ({{upper}}). Riduci il primo valore o aumenta il secondo.',
-    modShallow: {
-      confirm:
-        '{{gas}} ha una MOD di {{mod}}, meno profonda della profondità pianificata di {{depth}}. Usa meno ossigeno o pianifica una profondità minore.',
-      caution: 'Usa {{gas}} a {{mod}} o a profondità minore.',
-    },
+    settingOrder: '{{name}} ({{value}}) supera {{upperName}} ({{upper}}).',
     hypoxic: {
       confirm:
-        '{{gas}} è un gas ipossico a meno di {{depth}} di profondità, eppure è il gas iniziale. Metti al primo posto un gas di viaggio.',
+        '{{gas}} è ipossico sopra i {{depth}}, ma l’immersione inizia con questo gas.',
       caution:
         '{{gas}} è un gas ipossico. Respiralo solo a {{depth}} o a profondità maggiore.',
     },
     depthGap:
-      'Nessun gas in circuito aperto è respirabile tra {{from}} e {{to}}. Aggiungine uno che copra quelle profondità.',
-    startGas: {
-      bottom:
-        'Il computer inizierà l’immersione con {{gas}}. Sposta il gas di fondo al primo posto.',
-      diluent:
-        'Il computer inizierà l’immersione con {{gas}}. Sposta il diluente al primo posto.',
-    },
+      'Nessun gas a circuito aperto è respirabile tra {{from}} e {{to}}.',
     noBottomGas:
       'Non c’è né un gas di fondo né un diluente. Aggiungine uno o cambia un ruolo.',
     noBailout: 'C’è un diluente ma nessun bailout. Aggiungi un gas di bailout.',
     diluentRich: {
       confirm:
-        '{{gas}} dà una ppO₂ di {{ppo2}} a {{depth}}, quindi un lavaggio con diluente non può portare il loop sotto il setpoint di {{limit}}. Usa un diluente più povero di ossigeno.',
+        '{{gas}} dà una ppO₂ di {{ppo2}} a {{depth}}, quindi un lavaggio non porta il loop sotto il setpoint di {{limit}}.',
       caution:
-        '{{gas}} dà una ppO₂ di {{ppo2}} a {{depth}}, superiore a {{limit}}. Un diluente più povero di ossigeno rende il lavaggio più efficace.',
+        '{{gas}} dà una ppO₂ di {{ppo2}} a {{depth}}, oltre {{limit}}, quindi lava male il loop.',
     },
     setpointOverLimit:
       'Il setpoint alto ({{setpoint}}) supera il limite di ppO₂ ({{limit}}). Abbassa il setpoint.',
     gaugeMode:
       'In modalità profondimetro il computer non mostra alcun dato di decompressione. Scegli un’altra modalità di immersione, a meno che non sia voluto.',
-    narcosis:
-      '{{gas}} ha una END di {{end}} a {{depth}}, superiore a {{limit}}. Aggiungi elio o resta a profondità minore.',
+    narcosis: '{{gas}} ha una END di {{end}} a {{depth}}, oltre {{limit}}.',
     density:
-      '{{gas}} ha una densità di {{density}}\u00a0g/L a {{depth}}, superiore a {{limit}}. Aggiungi elio o resta a profondità minore.',
+      '{{gas}} ha una densità di {{density}}\u00a0g/L a {{depth}}, oltre {{limit}}\u00a0g/L.',
     counterdiffusion:
       'Passando da {{from}} a {{gas}}, l’azoto aumenta di {{rise}} punti mentre l’elio cala di {{fall}}. Alcuni subacquei qui aggiungono elio per limitare la controdiffusione.',
     duplicateGas:
@@ -163,12 +161,23 @@ export const computers = {
     startGasOff: 'Il gas 1 è il gas iniziale e deve restare attivato.',
     ppo2High: {
       confirm:
-        '{{gas}} dà una ppO₂ di {{ppo2}} a {{depth}}, oltre i consueti {{limit}}. Usa meno ossigeno o riduci la profondità.',
+        '{{gas}} dà una ppO₂ di {{ppo2}} a {{depth}}, oltre i consueti {{limit}}.',
       caution:
         'Un limite di ppO₂ di {{setting}} supera i consueti {{limit}}, quindi il computer avviserà più tardi.',
     },
     thinMargin:
       'Un GF alto di {{gfHigh}} non lascia quasi margine di decompressione. Le impostazioni consuete arrivano a {{limit}}.',
+    more_one: '(+{{count}} altro)',
+    more_other: '(+{{count}} altri)',
+    modShallow: {
+      oxygen: '{{gas}} è troppo ricco per {{depth}}. La sua MOD è {{mod}}.',
+      ownLimit:
+        'I {{depth}} pianificati superano la MOD di {{mod}} impostata per {{gas}}.',
+      rounding:
+        '{{gas}} è entro il limite a {{depth}}, ma il computer usa metri interi e darà l’allarme da {{mod}}.',
+      switchDepth: 'Usa {{gas}} a {{mod}} o meno.',
+    },
+    startGas: 'Il computer inizierà l’immersione con {{gas}}.',
   },
   settings: {
     title: 'Impostazioni computer',
@@ -180,6 +189,7 @@ export const computers = {
       display: 'Display',
       salinity: 'Salinità',
       other: 'Altro',
+      gases: 'Gas',
     },
     names: {
       units: 'Unità sul computer',
@@ -226,22 +236,28 @@ export const computers = {
       sending: 'Invio in corso',
       failed: 'Non riuscito',
     },
-    gasTable: 'Tabella dei gas',
     leaveOut: 'Escludi {{name}}',
-    pendingOver: 'In attesa. Ultimo valore letto dal computer: {{value}}',
+    pendingOver: 'In sospeso. {{name}} sul computer: {{value}}',
     checkedAt:
       'I gas sono controllati a {{depth}}, l’ultima profondità pianificata inviata a questo computer.',
     send: 'Invia al computer',
     discard: 'Scarta modifiche in attesa',
     discardText:
       'Le modifiche non inviate verranno scartate. Il computer resta com’è.',
+    depthUnknown:
+      'Nessuna configurazione ha dato a questo computer una profondità pianificata, quindi i controlli che richiedono una profondità non vengono eseguiti.',
+    gfPresets: 'Preimpostazioni GF',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
   },
   profiles: {
     title: 'Configurazioni',
     empty:
       'Ancora nessuna configurazione. Una configurazione contiene i gas e le impostazioni per un’immersione, pronti da inviare al tuo computer.',
     create: 'Nuova configurazione',
-    edit: 'Modifica configurazione',
     startFrom: 'Parti da',
     starters: {
       blank: 'Vuota',
@@ -258,31 +274,17 @@ export const computers = {
       rebreather: 'Un diluente trimix e due bailout',
     },
     summary: '{{gases}} · prof. pianificata {{depth}}',
-    settingsOnly: 'Solo impostazioni · prof. pianificata {{depth}}',
     lastPushed: 'Ultimo invio: {{when}}',
     neverPushed: 'Ancora nessun invio verificato',
-    redWarnings_one: '{{count}} avviso rosso',
-    redWarnings_other: '{{count}} avvisi rossi',
     name: 'Nome',
-    nameMissing: 'Dai un nome alla configurazione.',
     plannedDepth: 'Profondità pianificata',
-    gases: 'Gas',
     noGases: 'Se qui non ci sono gas, il computer mantiene quelli che ha.',
     addGas: 'Aggiungi gas',
-    full: 'Un computer contiene fino a {{limit}} gas.',
     moveUp: 'Sposta su il gas {{number}}',
     moveDown: 'Sposta giù il gas {{number}}',
     removeGas: 'Rimuovi il gas {{number}}',
-    chart: {
-      planned: 'Profondità pianificata {{depth}}',
-      band: '{{gas}} da {{from}} a {{to}}',
-      legend:
-        'Dove ogni gas è respirabile, rispetto alla profondità pianificata di {{depth}}',
-    },
-    settings: 'Impostazioni',
     settingsHint:
-      'Vengono scritte solo queste. Il computer mantiene le altre impostazioni.',
-    modeFromGases: 'Modalità di immersione, in base ai gas',
+      'Vengono inviate solo queste. Il computer mantiene le altre impostazioni.',
     chooseSettings: 'Scegli impostazioni',
     saveAndPush: 'Salva e invia',
     duplicate: 'Duplica',
@@ -291,22 +293,34 @@ export const computers = {
     deleteText:
       'I computer che contengono questa configurazione restano come sono.',
     deleteConfirm: 'Elimina configurazione',
+    autoName: {
+      open: '{{gas}} a {{depth}}',
+      loop: 'CCR {{gas}} a {{depth}}',
+      settings: 'Solo impostazioni',
+    },
+    menu: 'Nome e azioni',
+    nameHint: 'Se resta vuoto, segue il gas e la profondità: {{name}}',
+    share: 'Condividi',
+    simulate: 'Prova nel simulatore',
+    limits: 'Limiti',
+    noLimits: 'Come sul computer',
+    limitsHint: 'Un campo vuoto mantiene il valore del computer.',
+    otherSettings: 'Altre impostazioni ({{number}})',
+    removed: '{{gas}} è stato rimosso.',
   },
   push: {
-    title: 'Invia al computer',
     action: 'Invia',
     actionFor: 'Invia {{name}}',
-    preview: 'Vedi cosa cambia con l’invio',
-    sheetTitle: 'Invia “{{name}}”',
+    preview: 'Il computer è appena stato letto. Cambierà questo:',
     nonePaired:
-      'Nessun computer è ancora associato. Aggiungine uno per inviargli questa configurazione.',
+      'Il profilo è salvato. Associa un computer e l’invio proseguirà.',
     choose: 'Scegli un computer',
     toComputers_one: 'Invia a {{count}} computer',
     toComputers_other: 'Invia a {{count}} computer',
     accept_one: 'Comprendo questo avviso e lo accetto',
     accept_other: 'Comprendo questi {{count}} avvisi e li accetto',
     notReadYet: 'Questo telefono non ha ancora letto il computer.',
-    willChange: 'In base all’ultima lettura, cambierà questo:',
+    willChange: 'Cosa cambierà ({{number}})',
     willNotChange: 'In base all’ultima lettura, non cambierà nulla.',
     was: 'prima: {{value}}',
     holds: 'Contiene {{value}}',
@@ -321,26 +335,23 @@ export const computers = {
       '{{gas}} riceve una MOD di {{to}} invece di {{from}}, per rispettare il limite di ppO₂ di questo computer.',
     headings: {
       settings: 'Le tue impostazioni',
-      undo: 'Annulla ultima scrittura',
+      undo: 'Annulla',
+      redo: 'Ripristina',
     },
     steps: {
       connect: 'Connessione',
       check: 'Controllo',
-      write: 'Scrittura',
+      write: 'Invio',
       verify: 'Verifica',
     },
     newWarnings:
-      'Considerando ciò che contiene questo computer, il controllo ha trovato altri problemi. Non è stato ancora scritto nulla.',
-    acceptAndWrite: 'Accetta e scrivi',
-    dontWrite: 'Non scrivere',
+      'Con ciò che contiene questo computer ci sono altri avvisi. Non è stato ancora inviato nulla.',
     outcomes: {
       verified: {
         title: 'Verificato',
-        text: 'Il computer è stato riletto e contiene esattamente ciò che è stato inviato.',
       },
       partly: {
         title: 'Verificato, con differenze',
-        text: 'Il computer è stato riletto e contiene tutto ciò che può accettare.',
       },
       notSent: 'Non inviato',
       notApplied: 'Non è cambiato nulla',
@@ -349,40 +360,51 @@ export const computers = {
         range:
           'Il computer ha rifiutato un valore fuori dal suo intervallo e contiene ciò che conteneva prima. Cerca il valore qui sotto, modificalo e invia di nuovo.',
         other:
-          'Il computer ha rifiutato la scrittura (“{{refusal}}”) e contiene ciò che conteneva prima. Riavvialo e invia di nuovo.',
+          'Il computer ha rifiutato l’invio (“{{refusal}}”) e mantiene i valori di prima. Riavvialo e riprova.',
       },
       mismatch: {
         title: 'Non corrisponde: controlla il computer prima di immergerti',
-        text: 'Il computer contiene dati diversi da quelli inviati. Invia di nuovo, annulla la scrittura o correggi sul computer.',
+        text: 'Contiene un valore che non hai scelto. Invia di nuovo, annulla o correggilo sul computer.',
+        didNotTake:
+          'Questa modifica non è stata applicata. Invia di nuovo o impostala sul computer.',
       },
       unconfirmed: {
         title: 'Non confermato: controlla il computer prima di immergerti',
-        text: 'La scrittura è iniziata, ma non è stato possibile rileggere il computer. Potrebbe contenere la configurazione vecchia o quella nuova. Avvicinalo e rileggilo.',
+        text: 'L’invio è iniziato, ma non è stato possibile rileggere il computer. Può contenere i valori vecchi o quelli nuovi. Avvicinalo e rileggilo.',
+      },
+      damaged: {
+        title: 'Dati persi: controlla il computer prima di immergerti',
+        text: 'I dati del computer su questo telefono sono danneggiati e i loro avvisi sono persi. Controlla gas e impostazioni prima di mantenerli.',
       },
     },
     reasons: {
       diving:
-        'Il computer segnala un’immersione in corso. Attendi che l’abbia conclusa, poi invia di nuovo.',
+        'Il computer ha segnalato un’immersione in corso. Attendi che la termini, poi riprova.',
       blocked:
-        'Insieme a ciò che contiene il computer, questo invio viola una regola. Non è stato scritto nulla.',
+        'Insieme a ciò che contiene il computer, questo viola una regola. Resta com’è.',
       nothingFits:
         'La configurazione non contiene nulla che questo computer accetti, quindi resta com’è.',
       nothingToSend: 'Non restava nulla da inviare.',
       writeLost:
-        'La scrittura è stata interrotta. Il computer è stato riletto e contiene ciò che conteneva prima. Invia di nuovo.',
-      cancelled: 'L’invio è stato annullato prima di qualsiasi scrittura.',
+        'L’invio è stato interrotto. Il computer è stato riletto e mantiene i valori di prima.',
+      cancelled: 'È stato annullato e il computer resta com’è.',
+      interrupted:
+        'L’app è stata chiusa prima dell’invio e il computer resta com’è.',
+      readyNow: 'Il computer non era pronto. Ora lo è: invia di nuovo.',
     },
-    changed: 'Cosa è cambiato',
+    changed: 'Cosa è cambiato ({{number}})',
     unchanged: 'Conteneva già tutto questo.',
-    refusedChanges: 'Cosa non ha accettato',
     tally: 'Computer verificati: {{verified}} su {{total}}.',
-    tallyPartly:
-      'Alcuni computer non hanno potuto accettare tutto. Guarda qui sotto cosa è stato escluso.',
-    depthUnknown:
-      'Nessuna configurazione ha dato a questo computer una profondità pianificata, quindi i controlli che richiedono una profondità non vengono eseguiti.',
     analyse:
       'Prima di immergerti, analizza ogni bombola e confronta il risultato con il computer.',
-    undo: 'Annulla ultima scrittura',
+    undo: 'Annulla: torna a {{what}}',
+    redo: 'Ripristina: {{what}}',
+    acceptAndPush: 'Accetta e invia',
+    confirm: 'Invia queste modifiche',
+    dontPush: 'Non inviare',
+    keepValues: 'Mantieni i valori del computer',
+    attention: 'Da controllare: {{names}}.',
+    unseen: '{{what}} · {{name}}. Tocca per vedere.',
   },
   demo: {
     title: 'Demo: computer virtuali',
@@ -390,7 +412,7 @@ export const computers = {
     diving: 'Immersione in corso',
     faults: {
       outOfRange: 'Fuori portata',
-      vanishAfterWrite: 'Fuori portata dopo la prossima scrittura',
+      vanishAfterWrite: 'Fuori portata dopo il prossimo invio',
       ignoreKey: 'Ignora l’O₂ del gas 1',
       dropAfterDives: 'Interrompi il collegamento dopo 2 immersioni',
     },
@@ -405,11 +427,9 @@ export const computers = {
       rebreather: 'Rebreather {{serial}}',
       other: 'Computer subacqueo {{serial}}',
     },
-    yours: 'I tuoi computer',
     empty:
       'Nessun computer è ancora associato. Aggiungine uno per configurarlo e importarne le immersioni.',
     add: 'Aggiungi dispositivo',
-    profilesHint: 'Gas e impostazioni, controllati e pronti da inviare',
     simulator: 'Simulatore',
     simulatorHint: 'Immergiti a secco con un computer virtuale',
     vitals: 'Batteria {{battery}} · Firmware {{firmware}}',
@@ -423,23 +443,18 @@ export const computers = {
     },
     openSettings: 'Apri impostazioni di sistema',
     holding: {
-      none: 'Nessuna configurazione nota su questo computer',
       exactly: '“{{name}}” è su questo computer',
       partly: '“{{name}}” è in parte su questo computer',
       edited: '“{{name}}” è stata modificata dopo l’invio',
       changed: '“{{name}}” è stata modificata sul computer',
-      inDoubt:
-        'Controlla il computer prima di immergerti: una scrittura non è stata verificata',
+      adjusted: '“{{name}}” è stato ritoccato da questo telefono',
     },
     detailTitle: 'Dispositivo',
-    onIt: 'Su questo computer',
-    readAt: 'Ultima lettura: {{when}}',
     searching: 'Connessione…',
     reading: 'Lettura…',
     readAgain: 'Rileggi',
     diving:
-      'Questo computer segnala un’immersione in corso. Non vi viene scritto nulla finché l’immersione non termina.',
-    lastWrite: 'Ultimo tentativo di scrittura',
+      'Questo computer segnala un’immersione in corso. Non gli viene inviato nulla finché non termina.',
     capture: 'Salva come configurazione',
     syncDives: 'Scarica immersioni',
     settings: 'Impostazioni',
@@ -452,6 +467,9 @@ export const computers = {
     removeText:
       'Le sue immersioni restano nel tuo logbook e il computer resta com’è. Le modifiche non inviate vengono scartate.',
     removeConfirm: 'Rimuovi dispositivo',
+    lastPush: 'Ultimo invio',
+    nickname: 'Soprannome',
+    nicknameHint: 'Ad esempio Riserva o Polso sinistro.',
   },
   failure: {
     permissionDenied:
@@ -476,5 +494,90 @@ export const computers = {
       'Ha risposto un altro computer. Tieni quello giusto vicino al telefono e riprova.',
     cancelled: 'L’operazione è stata annullata.',
     unexpected: 'Qualcosa è andato storto. Riprova.',
+  },
+  terms: {
+    mod: 'La MOD è la massima profondità operativa: più in basso, l’ossigeno di questo gas supera il tuo limite di ppO₂.',
+    ppo2: 'La ppO₂ è la pressione dell’ossigeno che respiri: sale con la profondità e, se è troppo alta, può causare convulsioni.',
+    minDepth:
+      'Sopra la sua profondità minima, questo gas ha troppo poco ossigeno per mantenerti cosciente.',
+    end: 'La END è la profondità narcotica equivalente: quella a cui l’aria ti annebbierebbe quanto questo gas.',
+    density:
+      'La densità è il peso di un litro di gas in profondità: più è alta, più fatichi a respirare e più CO₂ si accumula.',
+    gf: 'I fattori di gradiente (GF) fissano il margine di decompressione: un GF basso minore inizia le tappe più in profondità, un GF alto minore le allunga.',
+    setpoint:
+      'Un setpoint è la ppO₂ che un rebreather mantiene nel loop: quello basso vicino alla superficie, quello alto in profondità.',
+  },
+  advice: {
+    addHelium: 'Aggiungi elio o resta meno profondo.',
+    stayShallower: 'Resta meno profondo.',
+    lessOxygen: 'Usa meno ossigeno o riduci la profondità.',
+    clearMod: 'Cancella quella MOD o riduci la profondità.',
+    reorder: 'Abbassa il primo o alza il secondo.',
+    startBreathable: 'Metti per primo un gas deco respirabile in superficie.',
+    coverGap: 'Aggiungine uno per quelle profondità.',
+    bottomFirst: 'Metti per primo il gas della discesa.',
+    diluentFirst: 'Metti per primo il diluente.',
+  },
+  fixes: {
+    depth: 'Pianifica {{depth}}',
+    mix: 'Usa {{gas}}',
+    clearMod: 'Cancella la MOD',
+    moveFirst: 'Inizia con {{gas}}',
+    add: 'Aggiungi {{gas}}',
+  },
+  share: {
+    paste: 'Incolla',
+    copy: 'Copia',
+    copied: 'Copiato. Incollalo in una chat.',
+    failed: 'Copia non riuscita. Mostra il codice QR.',
+    qrCode: 'Codice QR di questo profilo',
+    hint: 'Il tuo compagno inquadra il codice con la fotocamera del telefono. Non serve connessione e le tue analisi non sono incluse.',
+    opened:
+      'Un profilo condiviso, non ancora salvato. Analizza le tue bombole.',
+    refused: 'Nessun profilo aperto',
+    faults: {
+      noLink:
+        'Nessun link di profilo trovato. Copia tutto il messaggio e incolla di nuovo.',
+      cutShort: 'Il link è troncato. Copialo per intero o chiedilo di nuovo.',
+      altered:
+        'Il link è stato alterato, quindi i suoi gas non sono affidabili. Chiedilo di nuovo.',
+      laterVersion:
+        'Il link proviene da una versione più recente di Dive Logging. Aggiorna l’app per aprirlo.',
+    },
+  },
+  fill: {
+    title: 'Nuova ricarica',
+    analysed: 'O₂ analizzato',
+    alsoChanges: 'Cambia anche',
+    updates: 'Aggiorna il profilo “{{name}}”.',
+    creates: 'Salvato come nuovo profilo.',
+  },
+  card: {
+    title: 'Scheda d’immersione di {{name}}',
+    verdict: {
+      verified: 'Verificato',
+      changed: 'Modificato sul computer',
+      inDoubt: 'Controlla il computer prima di immergerti',
+    },
+    notRead: 'non ancora letto',
+    readJustNow: 'letto ora',
+    read: 'letto {{ago}}',
+    analysedToday: 'analizzato al {{o2}} oggi',
+    analysedOn: 'analizzato al {{o2}} il {{date}}, non oggi',
+    water: 'Acqua: {{water}}',
+    notFromProfile: '{{text}} (non da questo profilo)',
+    units: {
+      metric: 'Metri',
+      imperial: 'Piedi',
+    },
+    setUnits: {
+      metric: 'Imposta il computer in metri',
+      imperial: 'Imposta il computer in piedi',
+    },
+    differs: 'diverso dall’altro computer',
+    gauge: {
+      title: 'Modalità profondimetro',
+      text: 'Non mostra decompressione né tempo senza tappe.',
+    },
   },
 } as const;

@@ -42,10 +42,9 @@ export const computers = {
         '두 가지로 읽힐 수 있습니다. 천 단위 구분 기호를 빼고 입력하세요.',
       wrongUnit: '이 항목은 다른 단위를 사용합니다: {{min}}~{{max}}.',
       notWhole: '{{min}}~{{max}} 범위의 정수를 입력하세요.',
-      notWholePercent:
-        '{{min}}~{{max}} 범위의 퍼센트 값을 정수로 입력하세요(예: 32).',
       tooPrecise: '소수 자릿수가 너무 많습니다. 최대 {{decimals}}자리입니다.',
       outOfRange: '{{min}}~{{max}} 범위여야 합니다.',
+      notPercent: '소수 비율이 아니라 32처럼 퍼센트로 입력하세요.',
     },
     unsaved: {
       title: '변경 사항을 버릴까요?',
@@ -53,6 +52,7 @@ export const computers = {
       discard: '변경 사항 버리기',
       keep: '계속 편집',
     },
+    undo: '되돌리기',
   },
   forms: {
     required: '이 항목을 입력하세요.',
@@ -68,7 +68,6 @@ export const computers = {
       heliox: '헬리옥스 {{o2}}/{{he}}',
     },
     number: '기체 {{number}}',
-    starting: '기체 1 · 시작 기체',
     field: '기체 {{number}} {{field}}',
     o2: 'O₂',
     he: 'He',
@@ -80,28 +79,39 @@ export const computers = {
       bailout: '베일아웃',
     },
     summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
-    offHolding: '꺼짐({{gas}})',
     figures: {
-      mod: 'MOD',
-      modAt: '{{limit}} 기준 MOD',
       minDepth: '최소 수심',
       ppo2At: '{{depth}}에서 ppO₂',
       end: 'END',
       density: '밀도',
+      ppo2: 'ppO₂',
+      loopEnd: '루프 END',
+      loopDensity: '루프 밀도',
     },
     gramsPerLitre: '{{density}}\u00a0g/L',
-    best: {
-      nitrox: '최적 나이트록스',
-      trimix: '최적 트라이믹스',
-    },
-    noBest: {
-      nitrox:
-        '{{depth}}에 맞는 나이트록스가 없으며 공기도 맞지 않습니다. ‘최적 트라이믹스’를 사용해 보세요.',
-      trimix:
-        '한계 내에서 {{depth}}에 맞는 트라이믹스가 없습니다. 더 얕게 계획하세요.',
-    },
     limitTooDeep:
       'MOD는 더 얕게만 설정할 수 있습니다. 이 기체의 MOD는 {{mod}} 그대로 유지됩니다.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: '{{depth}}에서',
+    start: '시작',
+    more: '헬륨 및 용도',
+    best: '최적: {{gas}}',
+    analysedNote:
+      '컴퓨터에는 {{o2}}로 전송됩니다. MOD는 둘 중 더 높은 값으로 계산합니다.',
+    marks: {
+      modShallow: 'MOD 초과',
+      atMod: 'MOD 경계',
+      ppo2High: '높은 ppO₂',
+      hypoxic: '저산소',
+      startGas: '잘못된 시작 기체',
+      diluentRich: '산소가 많은 딜루언트',
+      narcosis: '마취성',
+      density: '고밀도',
+      counterdiffusion: '질소 급증',
+      duplicateGas: '중복',
+      invalid: '수정 필요',
+    },
   },
   findings: {
     mixInvalid: {
@@ -113,44 +123,32 @@ export const computers = {
       '기체가 최대 개수인 {{limit}}개보다 많습니다. 하나를 제거하세요.',
     settingRange: '{{name}} 값이 허용 범위를 벗어났습니다. 먼저 수정하세요.',
     settingOrder:
-      '{{name}} 값({{value}})이 {{upperName}} 값({{upper}})보다 높습니다. 앞의 값을 낮추거나 뒤의 값을 높이세요.',
-    modShallow: {
-      confirm:
-        '{{gas}}의 MOD({{mod}})가 계획 수심 {{depth}}보다 얕습니다. 산소 비율을 낮추거나 더 얕게 계획하세요.',
-      caution: '{{gas}} 기체는 {{mod}} 또는 그보다 얕은 수심에서만 사용하세요.',
-    },
+      '{{name}}({{value}}) 값이 {{upperName}}({{upper}})보다 높습니다.',
     hypoxic: {
       confirm:
-        '{{gas}} 기체는 {{depth}}보다 얕은 수심에서 저산소 상태인데도 시작 기체로 설정되어 있습니다. 트래블 기체를 첫 번째에 두세요.',
+        '{{gas}}: {{depth}}보다 얕은 곳에서는 저산소인데 시작 기체로 되어 있습니다.',
       caution:
         '{{gas}} 기체는 저산소 기체입니다. {{depth}} 또는 그보다 깊은 수심에서만 호흡하세요.',
     },
     depthGap:
-      '{{from}}~{{to}} 구간에서 호흡할 수 있는 개방회로 기체가 없습니다. 이 수심 구간에서 쓸 수 있는 기체를 추가하세요.',
-    startGas: {
-      bottom:
-        '컴퓨터가 {{gas}} 기체로 다이빙을 시작하게 됩니다. 바텀 기체를 첫 번째로 옮기세요.',
-      diluent:
-        '컴퓨터가 {{gas}} 기체로 다이빙을 시작하게 됩니다. 딜루언트를 첫 번째로 옮기세요.',
-    },
+      '{{from}}부터 {{to}} 사이에서 호흡할 수 있는 개방식 기체가 없습니다.',
     noBottomGas:
       '바텀 기체도 딜루언트도 없습니다. 하나를 추가하거나 기체의 용도를 바꾸세요.',
     noBailout:
       '딜루언트는 있지만 베일아웃이 없습니다. 베일아웃 기체를 추가하세요.',
     diluentRich: {
       confirm:
-        '{{depth}}에서 {{gas}}의 ppO₂는 {{ppo2}}입니다. 따라서 딜루언트 플러시로는 루프를 세트포인트({{limit}}) 아래로 낮출 수 없습니다. 산소 비율이 더 낮은 딜루언트를 사용하세요.',
+        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}여서 플러시해도 루프를 세트포인트 {{limit}} 아래로 낮출 수 없습니다.',
       caution:
-        '{{depth}}에서 {{gas}}의 ppO₂({{ppo2}})가 {{limit}}보다 높습니다. 산소 비율이 더 낮은 딜루언트가 플러시에 더 효과적입니다.',
+        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}로 {{limit}}를 넘어 루프 플러시 효과가 낮습니다.',
     },
     setpointOverLimit:
       '높은 세트포인트({{setpoint}})가 ppO₂ 한계({{limit}})보다 높습니다. 세트포인트를 낮추세요.',
     gaugeMode:
       '게이지 모드에서는 컴퓨터가 감압 정보를 표시하지 않습니다. 의도한 것이 아니라면 다른 다이빙 모드를 선택하세요.',
-    narcosis:
-      '{{depth}}에서 {{gas}}의 END({{end}})가 한계({{limit}})를 초과합니다. 헬륨을 늘리거나 더 얕은 수심에 머무르세요.',
+    narcosis: '{{gas}}: {{depth}}에서 END가 {{end}}로 {{limit}}를 넘습니다.',
     density:
-      '{{depth}}에서 {{gas}}의 밀도({{density}}\u00a0g/L)가 한계({{limit}})를 초과합니다. 헬륨을 늘리거나 더 얕은 수심에 머무르세요.',
+      '{{gas}}: {{depth}}에서 밀도가 {{density}}\u00a0g/L로 {{limit}}\u00a0g/L를 넘습니다.',
     counterdiffusion:
       '{{from}}에서 {{gas}} 기체로 전환하면 질소가 {{rise}}%p 늘고 헬륨이 {{fall}}%p 줄어듭니다. 역확산에 대비해 여기에 헬륨을 더하는 다이버도 있습니다.',
     duplicateGas:
@@ -164,12 +162,24 @@ export const computers = {
     startGasOff: '기체 1은 시작 기체이므로 켜 두어야 합니다.',
     ppo2High: {
       confirm:
-        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}로 통상 한계 {{limit}}를 넘습니다. 산소를 줄이거나 더 얕게 계획하세요.',
+        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}로 통상 한계 {{limit}}를 넘습니다.',
       caution:
         'ppO₂ 한계 {{setting}}는 통상 값 {{limit}}보다 높아 컴퓨터가 더 늦게 경고합니다.',
     },
     thinMargin:
       'GF High {{gfHigh}}에서는 감압 여유가 거의 없습니다. 통상 프리셋은 {{limit}}까지입니다.',
+    more_one: '(외 {{count}}개)',
+    more_other: '(외 {{count}}개)',
+    modShallow: {
+      oxygen:
+        '{{gas}}: {{depth}}에는 산소가 너무 많습니다. MOD는 {{mod}}입니다.',
+      ownLimit:
+        '계획 수심 {{depth}}가 {{gas}}에 설정한 MOD {{mod}}보다 깊습니다.',
+      rounding:
+        '{{gas}}: {{depth}}에서 한계 이내이지만, 컴퓨터는 미터 단위로 계산하므로 {{mod}}부터 경고합니다.',
+      switchDepth: '{{gas}}: {{mod}} 이내에서 사용하세요.',
+    },
+    startGas: '컴퓨터가 {{gas}} 기체로 다이빙을 시작합니다.',
   },
   settings: {
     title: '컴퓨터 설정',
@@ -181,6 +191,7 @@ export const computers = {
       display: '화면',
       salinity: '염도',
       other: '기타',
+      gases: '기체',
     },
     names: {
       units: '컴퓨터 표시 단위',
@@ -227,22 +238,28 @@ export const computers = {
       sending: '전송 중',
       failed: '실패',
     },
-    gasTable: '기체 목록',
     leaveOut: '{{name}} 제외',
-    pendingOver: '전송 대기 중. 컴퓨터에서 마지막으로 읽은 값: {{value}}',
+    pendingOver: '대기 중. 컴퓨터의 {{name}}: {{value}}',
     checkedAt:
       '이 컴퓨터에 마지막으로 전송한 계획 수심 {{depth}} 기준으로 기체를 점검합니다.',
     send: '컴퓨터로 전송',
     discard: '대기 중인 변경 버리기',
     discardText:
       '전송하지 않은 변경 사항을 버립니다. 컴퓨터는 그대로 유지됩니다.',
+    depthUnknown:
+      '이 컴퓨터에 계획 수심을 지정한 프로파일이 없어 수심이 필요한 점검은 건너뜁니다.',
+    gfPresets: 'GF 프리셋',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
   },
   profiles: {
     title: '프로파일',
     empty:
       '아직 프로파일이 없습니다. 프로파일에 다이빙용 기체와 설정을 담아 두면 컴퓨터로 바로 전송할 수 있습니다.',
     create: '새 프로파일',
-    edit: '프로파일 편집',
     startFrom: '템플릿',
     starters: {
       blank: '빈 프로파일',
@@ -259,29 +276,16 @@ export const computers = {
       rebreather: '트라이믹스 딜루언트 1개와 베일아웃 2개',
     },
     summary: '{{gases}} · 계획 수심 {{depth}}',
-    settingsOnly: '설정만 · 계획 수심 {{depth}}',
     lastPushed: '마지막 전송: {{when}}',
     neverPushed: '아직 검증된 전송 없음',
-    redWarnings_one: '빨간색 경고 {{count}}개',
-    redWarnings_other: '빨간색 경고 {{count}}개',
     name: '이름',
-    nameMissing: '프로파일 이름을 입력하세요.',
     plannedDepth: '계획 수심',
-    gases: '기체',
     noGases: '여기에 기체가 없으면 컴퓨터의 기존 기체가 유지됩니다.',
     addGas: '기체 추가',
-    full: '컴퓨터에는 기체를 최대 {{limit}}개 저장할 수 있습니다.',
     moveUp: '기체 {{number}} 위로 이동',
     moveDown: '기체 {{number}} 아래로 이동',
     removeGas: '기체 {{number}} 제거',
-    chart: {
-      planned: '계획 수심 {{depth}}',
-      band: '{{gas}}: {{from}}부터 {{to}}까지',
-      legend: '계획 수심 {{depth}} 대비 기체별 호흡 가능 구간',
-    },
-    settings: '설정',
-    settingsHint: '이 설정만 기록됩니다. 컴퓨터의 다른 설정은 유지됩니다.',
-    modeFromGases: '기체에 따른 다이빙 모드',
+    settingsHint: '이 설정만 전송됩니다. 컴퓨터의 나머지 설정은 유지됩니다.',
     chooseSettings: '설정 선택',
     saveAndPush: '저장 후 전송',
     duplicate: '복제',
@@ -289,22 +293,34 @@ export const computers = {
     deleteTitle: '“{{name}}” 프로파일을 삭제할까요?',
     deleteText: '이 프로파일이 들어 있는 컴퓨터는 그대로 유지됩니다.',
     deleteConfirm: '프로파일 삭제',
+    autoName: {
+      open: '{{gas}} {{depth}}',
+      loop: 'CCR {{gas}} {{depth}}',
+      settings: '설정만',
+    },
+    menu: '이름 및 작업',
+    nameHint: '비워 두면 기체와 수심을 따릅니다: {{name}}',
+    share: '공유',
+    simulate: '시뮬레이터에서 실행',
+    limits: '한계값',
+    noLimits: '컴퓨터 설정 유지',
+    limitsHint: '비워 둔 항목은 컴퓨터의 값을 유지합니다.',
+    otherSettings: '기타 설정 ({{number}})',
+    removed: '{{gas}} 삭제됨',
   },
   push: {
-    title: '컴퓨터로 전송',
     action: '전송',
     actionFor: '{{name}} 전송',
-    preview: '변경 내용 미리 보기',
-    sheetTitle: '“{{name}}” 전송',
+    preview: '방금 컴퓨터를 읽었습니다. 다음이 바뀝니다:',
     nonePaired:
-      '아직 페어링된 컴퓨터가 없습니다. 이 프로파일을 전송하려면 컴퓨터를 추가하세요.',
+      '프로파일을 저장했습니다. 컴퓨터를 페어링하면 전송이 이어집니다.',
     choose: '컴퓨터 선택',
     toComputers_one: '컴퓨터 {{count}}대로 전송',
     toComputers_other: '컴퓨터 {{count}}대로 전송',
     accept_one: '이 경고를 이해했으며 이를 감수합니다',
     accept_other: '경고 {{count}}개를 이해했으며 이를 감수합니다',
     notReadYet: '이 휴대폰에서 아직 컴퓨터를 읽지 않았습니다.',
-    willChange: '마지막으로 읽은 내용 기준으로 다음이 변경됩니다:',
+    willChange: '바뀔 항목 ({{number}})',
     willNotChange: '마지막으로 읽은 내용 기준으로는 변경되는 것이 없습니다.',
     was: '이전: {{value}}',
     holds: '실제 값: {{value}}',
@@ -318,26 +334,23 @@ export const computers = {
       '이 컴퓨터의 ppO₂ 한계에 맞춰 {{gas}}의 MOD는 {{from}} 대신 {{to}} 값으로 설정됩니다.',
     headings: {
       settings: '내 설정',
-      undo: '마지막 쓰기 되돌리기',
+      undo: '되돌리기',
+      redo: '다시 적용',
     },
     steps: {
       connect: '연결',
       check: '점검',
-      write: '쓰기',
+      write: '전송',
       verify: '검증',
     },
     newWarnings:
-      '이 컴퓨터에 저장된 내용과 함께 점검한 결과 문제가 더 발견되었습니다. 아직 아무것도 기록하지 않았습니다.',
-    acceptAndWrite: '감수하고 쓰기',
-    dontWrite: '쓰지 않기',
+      '이 컴퓨터의 현재 설정 때문에 경고가 더 있습니다. 아직 아무것도 전송하지 않았습니다.',
     outcomes: {
       verified: {
         title: '검증됨',
-        text: '컴퓨터를 다시 읽은 결과, 전송한 내용과 정확히 일치합니다.',
       },
       partly: {
         title: '검증됨, 차이 있음',
-        text: '컴퓨터를 다시 읽은 결과, 이 컴퓨터가 받을 수 있는 내용은 모두 저장되어 있습니다.',
       },
       notSent: '전송되지 않음',
       notApplied: '변경되지 않음',
@@ -346,40 +359,51 @@ export const computers = {
         range:
           '컴퓨터가 허용 범위를 벗어난 값을 거부했으며 이전 내용을 그대로 유지하고 있습니다. 아래에서 해당 값을 찾아 바꾼 뒤 다시 전송하세요.',
         other:
-          '컴퓨터가 쓰기를 거부했으며(“{{refusal}}”) 이전 내용을 그대로 유지하고 있습니다. 컴퓨터를 재시작한 뒤 다시 전송하세요.',
+          '컴퓨터가 전송을 거부했으며(“{{refusal}}”) 이전 값을 유지합니다. 재시작한 뒤 다시 시도하세요.',
       },
       mismatch: {
         title: '불일치: 다이빙 전에 컴퓨터를 확인하세요',
-        text: '컴퓨터에 저장된 내용이 전송한 내용과 다릅니다. 다시 전송하거나, 되돌리거나, 컴퓨터에서 직접 수정하세요.',
+        text: '선택하지 않은 값이 들어 있습니다. 다시 전송하거나 되돌리거나 컴퓨터에서 고치세요.',
+        didNotTake:
+          '이 변경이 적용되지 않았습니다. 다시 전송하거나 컴퓨터에서 설정하세요.',
       },
       unconfirmed: {
         title: '미확인: 다이빙 전에 컴퓨터를 확인하세요',
-        text: '쓰기를 시작했지만 컴퓨터를 다시 읽지 못했습니다. 이전 설정일 수도 있고 새 설정일 수도 있습니다. 컴퓨터를 가까이 두고 다시 읽으세요.',
+        text: '전송은 시작됐지만 컴퓨터를 다시 읽지 못했습니다. 이전 설정일 수도, 새 설정일 수도 있습니다. 가까이 두고 다시 읽으세요.',
+      },
+      damaged: {
+        title: '기록 손상: 다이빙 전에 컴퓨터를 확인하세요',
+        text: '이 휴대폰의 컴퓨터 기록이 손상되어 경고가 사라졌습니다. 유지하기 전에 기체와 설정을 확인하세요.',
       },
     },
     reasons: {
       diving:
-        '컴퓨터가 다이빙 중 상태입니다. 컴퓨터가 다이빙을 종료할 때까지 기다린 뒤 다시 전송하세요.',
+        '컴퓨터가 다이빙 중이라고 알렸습니다. 다이빙이 종료된 뒤 다시 시도하세요.',
       blocked:
-        '컴퓨터에 저장된 내용과 합치면 규칙에 어긋납니다. 아무것도 기록하지 않았습니다.',
+        '컴퓨터의 현재 설정과 합치면 규칙에 어긋납니다. 컴퓨터는 그대로 유지됩니다.',
       nothingFits:
         '프로파일에 이 컴퓨터가 받을 수 있는 항목이 없어 컴퓨터는 그대로 유지됩니다.',
       nothingToSend: '전송할 내용이 남아 있지 않았습니다.',
       writeLost:
-        '쓰기가 중단되었습니다. 컴퓨터를 다시 읽은 결과 이전 내용 그대로입니다. 다시 전송하세요.',
-      cancelled: '아무것도 기록하기 전에 취소되었습니다.',
+        '전송이 중단되었습니다. 컴퓨터를 다시 읽었으며 이전 값 그대로입니다.',
+      cancelled: '취소되었으며 컴퓨터는 그대로 유지됩니다.',
+      interrupted: '전송 전에 앱이 종료되어 컴퓨터는 그대로 유지됩니다.',
+      readyNow:
+        '그때는 컴퓨터가 준비되지 않았습니다. 지금은 준비되었으니 다시 전송하세요.',
     },
-    changed: '변경된 내용',
+    changed: '바뀐 항목 ({{number}})',
     unchanged: '이미 모두 저장되어 있었습니다.',
-    refusedChanges: '적용되지 않은 내용',
     tally: '컴퓨터 {{total}}대 중 {{verified}}대에서 검증되었습니다.',
-    tallyPartly:
-      '일부 컴퓨터에는 모든 내용을 적용하지 못했습니다. 제외된 내용을 아래에서 확인하세요.',
-    depthUnknown:
-      '이 컴퓨터에 계획 수심을 지정한 프로파일이 없어 수심이 필요한 점검은 건너뜁니다.',
     analyse:
       '다이빙 전에 모든 탱크의 기체를 분석하고 컴퓨터 설정과 비교하세요.',
-    undo: '마지막 쓰기 되돌리기',
+    undo: '되돌리기: {{what}}',
+    redo: '다시 적용: {{what}}',
+    acceptAndPush: '수락 후 전송',
+    confirm: '변경 사항 전송',
+    dontPush: '전송 안 함',
+    keepValues: '컴퓨터의 현재 값 유지',
+    attention: '확인 필요: {{names}}.',
+    unseen: '{{what}} · {{name}}. 탭해서 확인하세요.',
   },
   demo: {
     title: '데모: 가상 컴퓨터',
@@ -387,7 +411,7 @@ export const computers = {
     diving: '다이빙 중',
     faults: {
       outOfRange: '통신 범위 밖',
-      vanishAfterWrite: '다음 쓰기 후 통신 범위 이탈',
+      vanishAfterWrite: '다음 전송 후 범위 이탈',
       ignoreKey: '기체 1의 O₂ 무시',
       dropAfterDives: '다이빙 2개 전송 후 연결 끊기',
     },
@@ -402,11 +426,9 @@ export const computers = {
       rebreather: '재호흡기 {{serial}}',
       other: '다이브 컴퓨터 {{serial}}',
     },
-    yours: '내 컴퓨터',
     empty:
       '아직 페어링된 컴퓨터가 없습니다. 컴퓨터를 추가해 설정하고 다이빙 기록을 가져오세요.',
     add: '기기 추가',
-    profilesHint: '점검을 거쳐 바로 전송할 수 있는 기체와 설정',
     simulator: '시뮬레이터',
     simulatorHint: '가상 컴퓨터로 모의 다이빙',
     vitals: '배터리 {{battery}} · 펌웨어 {{firmware}}',
@@ -420,22 +442,18 @@ export const computers = {
     },
     openSettings: '시스템 설정 열기',
     holding: {
-      none: '저장된 것으로 확인된 프로파일 없음',
       exactly: '“{{name}}” 프로파일이 이 컴퓨터에 있습니다',
       partly: '“{{name}}” 프로파일이 이 컴퓨터에 일부만 있습니다',
       edited: '“{{name}}” 프로파일이 전송 후 편집되었습니다',
       changed: '“{{name}}” 프로파일이 컴퓨터에서 변경되었습니다',
-      inDoubt: '다이빙 전에 컴퓨터를 확인하세요: 쓰기가 검증되지 않았습니다',
+      adjusted: '“{{name}}” 프로파일을 이 휴대폰에서 조정했습니다',
     },
     detailTitle: '기기',
-    onIt: '이 컴퓨터에 저장된 내용',
-    readAt: '{{when}}에 읽은 내용',
     searching: '연결 중…',
     reading: '읽는 중…',
     readAgain: '다시 읽기',
     diving:
-      '이 컴퓨터는 다이빙 중 상태입니다. 다이빙이 끝날 때까지 컴퓨터에 아무것도 기록하지 않습니다.',
-    lastWrite: '마지막 쓰기 시도',
+      '이 컴퓨터는 다이빙 중입니다. 다이빙이 끝날 때까지 아무것도 전송하지 않습니다.',
     capture: '프로파일로 저장',
     syncDives: '다이빙 동기화',
     settings: '설정',
@@ -448,6 +466,9 @@ export const computers = {
     removeText:
       '다이빙 기록은 로그북에 남고 컴퓨터도 그대로 유지됩니다. 전송하지 않은 변경 사항은 사라집니다.',
     removeConfirm: '기기 제거',
+    lastPush: '마지막 전송',
+    nickname: '별명',
+    nicknameHint: '예: 백업, 왼쪽 손목',
   },
   failure: {
     permissionDenied:
@@ -471,5 +492,90 @@ export const computers = {
       '다른 컴퓨터가 응답했습니다. 올바른 컴퓨터를 휴대폰 가까이에 두고 다시 시도하세요.',
     cancelled: '취소되었습니다.',
     unexpected: '문제가 발생했습니다. 다시 시도하세요.',
+  },
+  terms: {
+    mod: 'MOD는 최대 운용 수심으로, 이보다 깊으면 이 기체의 산소가 ppO₂ 한계를 넘습니다.',
+    ppo2: 'ppO₂는 호흡하는 산소의 압력으로, 깊을수록 높아지며 너무 높으면 경련을 일으킬 수 있습니다.',
+    minDepth:
+      '최소 수심보다 얕은 곳에서는 이 기체의 산소가 부족해 의식을 잃을 수 있습니다.',
+    end: 'END는 등가 마취 수심으로, 공기가 이 기체와 같은 정도의 마취를 일으키는 수심입니다.',
+    density:
+      '밀도는 수심에서 기체 1리터의 무게로, 높을수록 호흡이 힘들고 CO₂가 더 쌓입니다.',
+    gf: '그래디언트 팩터(GF)는 감압 여유를 정하며, GF Low가 낮으면 정지가 더 깊이 시작되고 GF High가 낮으면 더 길어집니다.',
+    setpoint:
+      '세트포인트는 재호흡기가 루프에 유지하는 ppO₂로, 수면 근처에서는 낮은 값을, 깊은 곳에서는 높은 값을 씁니다.',
+  },
+  advice: {
+    addHelium: '헬륨을 추가하거나 더 얕게 다이빙하세요.',
+    stayShallower: '더 얕게 다이빙하세요.',
+    lessOxygen: '산소를 줄이거나 더 얕게 계획하세요.',
+    clearMod: '그 MOD를 지우거나 더 얕게 계획하세요.',
+    reorder: '앞의 값을 낮추거나 뒤의 값을 높이세요.',
+    startBreathable: '수면에서 호흡할 수 있는 감압 기체를 맨 앞에 두세요.',
+    coverGap: '그 수심에 맞는 기체를 추가하세요.',
+    bottomFirst: '하강할 때 쓰는 기체를 맨 앞에 두세요.',
+    diluentFirst: '딜루언트를 맨 앞에 두세요.',
+  },
+  fixes: {
+    depth: '{{depth}}로 계획',
+    mix: '{{gas}} 사용',
+    clearMod: 'MOD 지우기',
+    moveFirst: '시작 기체: {{gas}}',
+    add: '{{gas}} 추가',
+  },
+  share: {
+    paste: '붙여넣기',
+    copy: '복사',
+    copied: '복사했습니다. 채팅에 붙여 넣으세요.',
+    failed: '복사하지 못했습니다. 대신 QR 코드를 보여 주세요.',
+    qrCode: '이 프로파일의 QR 코드',
+    hint: '버디가 휴대폰 카메라로 코드를 비추면 됩니다. 연결이 필요 없으며 분석값은 포함되지 않습니다.',
+    opened:
+      '공유받은 프로파일이며 아직 저장되지 않았습니다. 본인의 탱크를 분석하세요.',
+    refused: '프로파일을 열지 못했습니다',
+    faults: {
+      noLink:
+        '프로파일 링크를 찾지 못했습니다. 메시지 전체를 복사한 뒤 다시 붙여 넣으세요.',
+      cutShort: '링크가 잘렸습니다. 전체를 복사하거나 다시 받으세요.',
+      altered:
+        '링크가 도중에 바뀌어 기체 정보를 믿을 수 없습니다. 다시 받으세요.',
+      laterVersion:
+        '더 새로운 Dive Logging 버전의 링크입니다. 앱을 업데이트하세요.',
+    },
+  },
+  fill: {
+    title: '새 충전',
+    analysed: '분석한 O₂',
+    alsoChanges: '함께 바뀌는 항목',
+    updates: '“{{name}}” 프로파일을 업데이트합니다.',
+    creates: '새 프로파일로 저장됩니다.',
+  },
+  card: {
+    title: '{{name}} 다이브 카드',
+    verdict: {
+      verified: '검증됨',
+      changed: '컴퓨터에서 변경됨',
+      inDoubt: '다이빙 전에 컴퓨터를 확인하세요',
+    },
+    notRead: '아직 읽지 않음',
+    readJustNow: '방금 읽음',
+    read: '{{ago}} 읽음',
+    analysedToday: '오늘 분석 {{o2}}',
+    analysedOn: '{{date}} 분석 {{o2}} (오늘 아님)',
+    water: '물: {{water}}',
+    notFromProfile: '{{text}} (이 프로파일의 값이 아님)',
+    units: {
+      metric: '미터',
+      imperial: '피트',
+    },
+    setUnits: {
+      metric: '컴퓨터를 미터로 설정',
+      imperial: '컴퓨터를 피트로 설정',
+    },
+    differs: '다른 컴퓨터와 다름',
+    gauge: {
+      title: '게이지 모드',
+      text: '감압 정보와 무감압 시간이 표시되지 않습니다.',
+    },
   },
 } as const;

@@ -42,10 +42,9 @@ export const computers = {
         'Isso pode ser lido de duas formas. Retire o separador de milhares.',
       wrongUnit: 'Este campo usa outra unidade: de {{min}} a {{max}}.',
       notWhole: 'Digite um número inteiro de {{min}} a {{max}}.',
-      notWholePercent:
-        'Digite um valor percentual inteiro de {{min}} a {{max}}, como 32.',
       tooPrecise: 'Casas decimais em excesso. O máximo é {{decimals}}.',
       outOfRange: 'Deve estar entre {{min}} e {{max}}.',
+      notPercent: 'Digite uma porcentagem, como 32, e não uma fração.',
     },
     unsaved: {
       title: 'Descartar as alterações?',
@@ -53,6 +52,7 @@ export const computers = {
       discard: 'Descartar alterações',
       keep: 'Continuar a editar',
     },
+    undo: 'Desfazer',
   },
   forms: {
     required: 'Preencha este campo.',
@@ -68,7 +68,6 @@ export const computers = {
       heliox: 'Heliox {{o2}}/{{he}}',
     },
     number: 'Gás {{number}}',
-    starting: 'Gás 1 · gás inicial',
     field: 'Gás {{number}}: {{field}}',
     o2: 'O₂',
     he: 'He',
@@ -80,28 +79,39 @@ export const computers = {
       bailout: 'Bailout',
     },
     summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
-    offHolding: 'Desligado ({{gas}})',
     figures: {
-      mod: 'MOD',
-      modAt: 'MOD a {{limit}}',
       minDepth: 'Prof. mín.',
       ppo2At: 'ppO₂ a {{depth}}',
       end: 'END',
       density: 'Densidade',
+      ppo2: 'ppO₂',
+      loopEnd: 'END do circuito',
+      loopDensity: 'Densidade do circuito',
     },
     gramsPerLitre: '{{density}}\u00a0g/L',
-    best: {
-      nitrox: 'Melhor nitrox',
-      trimix: 'Melhor trimix',
-    },
-    noBest: {
-      nitrox:
-        'Nenhum nitrox serve para {{depth}}, nem mesmo o ar. Tente “Melhor trimix”.',
-      trimix:
-        'Nenhum trimix serve para {{depth}} dentro dos limites. Escolha uma profundidade menor.',
-    },
     limitTooDeep:
       'A MOD só pode ser ajustada para uma profundidade menor. Este gás mantém a MOD de {{mod}}.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: 'a\u00a0{{depth}}',
+    start: 'início',
+    more: 'Hélio e função',
+    best: 'Ideal: {{gas}}',
+    analysedNote:
+      'O computador recebe {{o2}}. A MOD vem do mais rico dos dois valores.',
+    marks: {
+      modShallow: 'além da MOD',
+      atMod: 'na MOD',
+      ppo2High: 'ppO₂ alta',
+      hypoxic: 'hipóxico',
+      startGas: 'gás inicial errado',
+      diluentRich: 'diluente rico',
+      narcosis: 'narcótico',
+      density: 'denso',
+      counterdiffusion: 'salto de nitrogênio',
+      duplicateGas: 'repetido',
+      invalid: 'precisa de correção',
+    },
   },
   findings: {
     mixInvalid: {
@@ -113,43 +123,31 @@ export const computers = {
     settingRange:
       '{{name}} tem um valor fora do intervalo permitido. Corrija-o primeiro.',
     settingOrder:
-      '{{name}} ({{value}}) é maior do que {{upperName}} ({{upper}}). Reduza o primeiro valor ou aumente o segundo.',
-    modShallow: {
-      confirm:
-        '{{gas}} tem MOD de {{mod}}, menor do que a profundidade prevista de {{depth}}. Use menos oxigênio ou escolha uma profundidade menor.',
-      caution: 'Use {{gas}} a {{mod}} ou a menor profundidade.',
-    },
+      '{{name}} ({{value}}) está acima de {{upperName}} ({{upper}}).',
     hypoxic: {
       confirm:
-        '{{gas}} é hipóxico a menos de {{depth}} de profundidade, mas é o gás inicial. Coloque um gás de viagem em primeiro lugar.',
+        '{{gas}} é hipóxico acima de {{depth}}, mas o mergulho começa com ele.',
       caution:
         '{{gas}} é hipóxico. Respire-o apenas a {{depth}} ou a maior profundidade.',
     },
     depthGap:
-      'Nenhum gás de circuito aberto pode ser respirado entre {{from}} e {{to}}. Adicione um que cubra essas profundidades.',
-    startGas: {
-      bottom:
-        'O computador vai iniciar o mergulho com {{gas}}. Mova o gás de fundo para o primeiro lugar.',
-      diluent:
-        'O computador vai iniciar o mergulho com {{gas}}. Mova o diluente para o primeiro lugar.',
-    },
+      'Nenhum gás de circuito aberto pode ser respirado entre {{from}} e {{to}}.',
     noBottomGas:
       'Não há gás de fundo nem diluente. Adicione um ou mude a função de um gás.',
     noBailout: 'Há diluente, mas não há bailout. Adicione um gás de bailout.',
     diluentRich: {
       confirm:
-        '{{gas}} dá uma ppO₂ de {{ppo2}} a {{depth}}, por isso um flush de diluente não consegue levar a ppO₂ do circuito abaixo do setpoint de {{limit}}. Use um diluente com menos oxigênio.',
+        '{{gas}} dá uma ppO₂ de {{ppo2}} a {{depth}}, por isso uma lavagem não baixa o circuito do setpoint de {{limit}}.',
       caution:
-        '{{gas}} dá uma ppO₂ de {{ppo2}} a {{depth}}, superior a {{limit}}. Um diluente com menos oxigênio torna o flush mais eficaz.',
+        '{{gas}} dá uma ppO₂ de {{ppo2}} a {{depth}}, acima de {{limit}}, por isso lava mal o circuito.',
     },
     setpointOverLimit:
       'O setpoint alto ({{setpoint}}) excede o limite de ppO₂ ({{limit}}). Reduza o setpoint.',
     gaugeMode:
       'No modo profundímetro, o computador não mostra a descompressão. Escolha outro modo de mergulho, a menos que seja essa a intenção.',
-    narcosis:
-      '{{gas}} tem END de {{end}} a {{depth}}, maior do que {{limit}}. Adicione hélio ou fique a menor profundidade.',
+    narcosis: '{{gas}} tem END de {{end}} a {{depth}}, acima de {{limit}}.',
     density:
-      '{{gas}} tem densidade de {{density}}\u00a0g/L a {{depth}}, superior a {{limit}}. Adicione hélio ou fique a menor profundidade.',
+      '{{gas}} tem densidade de {{density}}\u00a0g/L a {{depth}}, acima de {{limit}}\u00a0g/L.',
     counterdiffusion:
       'Na troca de {{from}} para {{gas}}, o nitrogênio sobe {{rise}} pontos e o hélio desce {{fall}}. Alguns mergulhadores adicionam hélio aqui para evitar a contradifusão.',
     duplicateGas:
@@ -163,12 +161,23 @@ export const computers = {
     startGasOff: 'O gás 1 é o gás inicial e tem de ficar ligado.',
     ppo2High: {
       confirm:
-        '{{gas}} dá uma ppO₂ de {{ppo2}} a {{depth}}, acima dos {{limit}} habituais. Use menos oxigênio ou menos profundidade.',
+        '{{gas}} dá uma ppO₂ de {{ppo2}} a {{depth}}, acima dos {{limit}} habituais.',
       caution:
         'Um limite de ppO₂ de {{setting}} supera os {{limit}} habituais, por isso o computador avisará mais tarde.',
     },
     thinMargin:
       'Um GF alto de {{gfHigh}} quase não deixa margem de descompressão. Os ajustes habituais vão até {{limit}}.',
+    more_one: '(+{{count}} outro)',
+    more_other: '(+{{count}} outros)',
+    modShallow: {
+      oxygen: '{{gas}} é rico demais para {{depth}}. A sua MOD é {{mod}}.',
+      ownLimit:
+        'Os {{depth}} previstos passam da MOD de {{mod}} definida para {{gas}}.',
+      rounding:
+        '{{gas}} está dentro do limite a {{depth}}, mas o computador usa metros inteiros e avisará a partir de {{mod}}.',
+      switchDepth: 'Use {{gas}} a {{mod}} ou menos.',
+    },
+    startGas: 'O computador começará o mergulho com {{gas}}.',
   },
   settings: {
     title: 'Ajustes do computador',
@@ -180,6 +189,7 @@ export const computers = {
       display: 'Visor',
       salinity: 'Salinidade',
       other: 'Outros',
+      gases: 'Gases',
     },
     names: {
       units: 'Unidades no computador',
@@ -226,22 +236,28 @@ export const computers = {
       sending: 'Enviando',
       failed: 'Falhou',
     },
-    gasTable: 'Tabela de gases',
     leaveOut: 'Omitir {{name}}',
-    pendingOver: 'Pendente. Última leitura do computador: {{value}}',
+    pendingOver: 'Pendente. {{name}} no computador: {{value}}',
     checkedAt:
       'Os gases são conferidos a {{depth}}, a última profundidade prevista enviada a este computador.',
     send: 'Enviar ao computador',
     discard: 'Descartar pendentes',
     discardText:
       'As alterações não enviadas serão descartadas. O computador fica como está.',
+    depthUnknown:
+      'Nenhum perfil deu a este computador uma profundidade prevista, por isso as verificações que dependem dela não são feitas.',
+    gfPresets: 'Predefinições de GF',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
   },
   profiles: {
     title: 'Perfis',
     empty:
       'Ainda não há perfis. Um perfil reúne os gases e os ajustes de um mergulho, prontos para enviar ao seu computador.',
     create: 'Novo perfil',
-    edit: 'Editar perfil',
     startFrom: 'Começar com',
     starters: {
       blank: 'Em branco',
@@ -258,31 +274,17 @@ export const computers = {
       rebreather: 'Um diluente trimix e dois bailouts',
     },
     summary: '{{gases}} · prof. planejada {{depth}}',
-    settingsOnly: 'Só ajustes · prof. planejada {{depth}}',
     lastPushed: 'Último envio: {{when}}',
     neverPushed: 'Ainda sem envio verificado',
-    redWarnings_one: '{{count}} aviso vermelho',
-    redWarnings_other: '{{count}} avisos vermelhos',
     name: 'Nome',
-    nameMissing: 'Dê um nome ao perfil.',
     plannedDepth: 'Profundidade prevista',
-    gases: 'Gases',
     noGases: 'Sem gases aqui, o computador mantém os que tem.',
     addGas: 'Adicionar gás',
-    full: 'Um computador aceita até {{limit}} gases.',
     moveUp: 'Mover o gás {{number}} para cima',
     moveDown: 'Mover o gás {{number}} para baixo',
     removeGas: 'Remover o gás {{number}}',
-    chart: {
-      planned: 'Profundidade prevista {{depth}}',
-      band: '{{gas}} de {{from}} a {{to}}',
-      legend:
-        'Onde cada gás pode ser respirado, em relação à profundidade prevista de {{depth}}',
-    },
-    settings: 'Ajustes',
     settingsHint:
-      'Só estes são gravados. O computador mantém os outros ajustes.',
-    modeFromGases: 'Modo de mergulho, segundo os gases',
+      'Só estes são enviados. O computador mantém os outros ajustes.',
     chooseSettings: 'Escolher ajustes',
     saveAndPush: 'Guardar e enviar',
     duplicate: 'Duplicar',
@@ -290,22 +292,34 @@ export const computers = {
     deleteTitle: 'Apagar “{{name}}”?',
     deleteText: 'Os computadores que têm este perfil ficam como estão.',
     deleteConfirm: 'Apagar perfil',
+    autoName: {
+      open: '{{gas}} a {{depth}}',
+      loop: 'CCR {{gas}} a {{depth}}',
+      settings: 'Só ajustes',
+    },
+    menu: 'Nome e ações',
+    nameHint: 'Se ficar vazio, segue o gás e a profundidade: {{name}}',
+    share: 'Compartilhar',
+    simulate: 'Testar no simulador',
+    limits: 'Limites',
+    noLimits: 'Como no computador',
+    limitsHint: 'Um campo vazio mantém o valor do computador.',
+    otherSettings: 'Outros ajustes ({{number}})',
+    removed: '{{gas}} foi removido.',
   },
   push: {
-    title: 'Enviar ao computador',
     action: 'Enviar',
     actionFor: 'Enviar {{name}}',
-    preview: 'Ver o que o envio altera',
-    sheetTitle: 'Enviar “{{name}}”',
+    preview: 'O computador acabou de ser lido. Isto vai mudar:',
     nonePaired:
-      'Ainda não há nenhum computador emparelhado. Adicione um para lhe enviar este perfil.',
+      'O perfil está guardado. Pareie um computador e o envio continua.',
     choose: 'Escolha um computador',
     toComputers_one: 'Enviar a {{count}} computador',
     toComputers_other: 'Enviar a {{count}} computadores',
     accept_one: 'Compreendo e aceito este aviso',
     accept_other: 'Compreendo e aceito estes {{count}} avisos',
     notReadYet: 'Este telefone ainda não leu o computador.',
-    willChange: 'Segundo a última leitura, isto vai mudar:',
+    willChange: 'O que vai mudar ({{number}})',
     willNotChange: 'Segundo a última leitura, nada vai mudar.',
     was: 'antes: {{value}}',
     holds: 'Tem {{value}}',
@@ -320,26 +334,23 @@ export const computers = {
       '{{gas}} fica com MOD de {{to}} em vez de {{from}}, para respeitar o limite de ppO₂ deste computador.',
     headings: {
       settings: 'Os seus ajustes',
-      undo: 'Desfazer última gravação',
+      undo: 'Desfazer',
+      redo: 'Refazer',
     },
     steps: {
       connect: 'Conectar',
       check: 'Conferir',
-      write: 'Gravar',
+      write: 'Enviar',
       verify: 'Verificar',
     },
     newWarnings:
-      'Com o que este computador contém, surgiram mais avisos. Ainda não foi gravado nada.',
-    acceptAndWrite: 'Aceitar e gravar',
-    dontWrite: 'Não gravar',
+      'Com o que este computador contém há mais avisos. Nada foi enviado ainda.',
     outcomes: {
       verified: {
         title: 'Verificado',
-        text: 'O computador foi relido e contém exatamente o que foi enviado.',
       },
       partly: {
         title: 'Verificado, com diferenças',
-        text: 'O computador foi relido e contém tudo o que consegue aceitar.',
       },
       notSent: 'Não enviado',
       notApplied: 'Nada mudou',
@@ -348,40 +359,52 @@ export const computers = {
         range:
           'O computador recusou um valor por estar fora do seu intervalo e mantém o que tinha. Procure esse valor abaixo, altere-o e envie de novo.',
         other:
-          'O computador recusou a gravação (“{{refusal}}”) e mantém o que tinha. Reinicie-o e envie de novo.',
+          'O computador recusou o envio (“{{refusal}}”) e mantém o que tinha. Reinicie-o e tente de novo.',
       },
       mismatch: {
         title: 'Divergência: confira o computador antes de mergulhar',
-        text: 'O computador contém algo diferente do que foi enviado. Envie de novo, desfaça ou corrija no próprio computador.',
+        text: 'Ele contém algo que você não escolheu. Envie de novo, desfaça ou corrija no computador.',
+        didNotTake:
+          'Esta alteração não foi aplicada. Envie de novo ou ajuste no computador.',
       },
       unconfirmed: {
         title: 'Não confirmado: confira o computador antes de mergulhar',
-        text: 'A gravação começou, mas não foi possível reler o computador. Ele pode ter a configuração antiga ou a nova. Aproxime-o e leia-o de novo.',
+        text: 'O envio começou, mas não foi possível reler o computador. Ele pode ter os ajustes antigos ou os novos. Aproxime-o e leia de novo.',
+      },
+      damaged: {
+        title: 'Registro perdido: confira o computador antes de mergulhar',
+        text: 'O registro do computador neste telefone foi danificado e os avisos se perderam. Confira os gases e ajustes antes de mantê-los.',
       },
     },
     reasons: {
       diving:
-        'O computador indica um mergulho em curso. Espere até que ele encerre o mergulho e envie de novo.',
+        'O computador indicou um mergulho em andamento. Espere que ele o encerre e tente de novo.',
       blocked:
-        'Em conjunto com o que o computador contém, isto viola uma regra. Nada foi gravado.',
+        'Junto com o que o computador contém, isto quebra uma regra. Ele fica como está.',
       nothingFits:
         'O perfil não contém nada que este computador aceite, por isso ele fica como está.',
       nothingToSend: 'Não restava nada para enviar.',
       writeLost:
-        'A gravação foi interrompida. O computador foi relido e mantém o que tinha. Envie de novo.',
-      cancelled: 'Foi cancelado antes de qualquer gravação.',
+        'O envio foi interrompido. O computador foi relido e mantém o que tinha.',
+      cancelled: 'Foi cancelado e o computador fica como está.',
+      interrupted:
+        'O app foi fechado antes do envio e o computador fica como está.',
+      readyNow:
+        'O computador não estava pronto. Agora está, então envie de novo.',
     },
-    changed: 'O que mudou',
+    changed: 'O que mudou ({{number}})',
     unchanged: 'Já continha tudo isto.',
-    refusedChanges: 'O que não aceitou',
     tally: 'Verificado em {{verified}} de {{total}} computadores.',
-    tallyPartly:
-      'Alguns computadores não puderam aceitar tudo. Veja abaixo o que foi omitido.',
-    depthUnknown:
-      'Nenhum perfil deu a este computador uma profundidade prevista, por isso as verificações que dependem dela não são feitas.',
     analyse:
       'Antes de mergulhar, analise cada cilindro e compare o resultado com o computador.',
-    undo: 'Desfazer última gravação',
+    undo: 'Desfazer: voltar a {{what}}',
+    redo: 'Refazer: {{what}}',
+    acceptAndPush: 'Aceitar e enviar',
+    confirm: 'Enviar estas alterações',
+    dontPush: 'Não enviar',
+    keepValues: 'Manter o que está no computador',
+    attention: 'Confira: {{names}}.',
+    unseen: '{{what}} · {{name}}. Toque para ver.',
   },
   demo: {
     title: 'Demo: computador virtual',
@@ -389,7 +412,7 @@ export const computers = {
     diving: 'Mergulho em curso',
     faults: {
       outOfRange: 'Fora de alcance',
-      vanishAfterWrite: 'Sair do alcance após a próxima gravação',
+      vanishAfterWrite: 'Sair do alcance após o próximo envio',
       ignoreKey: 'Ignorar o O₂ do gás 1',
       dropAfterDives: 'Cortar a conexão após 2 mergulhos',
     },
@@ -404,11 +427,9 @@ export const computers = {
       rebreather: 'Rebreather {{serial}}',
       other: 'Computador de mergulho {{serial}}',
     },
-    yours: 'Os seus computadores',
     empty:
       'Ainda não há nenhum computador emparelhado. Adicione um para configurá-lo e importar os mergulhos.',
     add: 'Adicionar aparelho',
-    profilesHint: 'Gases e ajustes, conferidos e prontos para enviar',
     simulator: 'Simulador',
     simulatorHint: 'Mergulhe a seco com um computador virtual',
     vitals: 'Bateria {{battery}} · Firmware {{firmware}}',
@@ -422,23 +443,18 @@ export const computers = {
     },
     openSettings: 'Abrir ajustes do sistema',
     holding: {
-      none: 'Não se sabe se contém algum perfil',
       exactly: '“{{name}}” está neste computador',
       partly: '“{{name}}” está só em parte neste computador',
       edited: '“{{name}}” foi editado depois do envio',
       changed: '“{{name}}” foi alterado no computador',
-      inDoubt:
-        'Confira o computador antes de mergulhar: uma gravação não foi verificada',
+      adjusted: '“{{name}}” foi ajustado neste telefone',
     },
     detailTitle: 'Aparelho',
-    onIt: 'Neste computador',
-    readAt: 'Segundo a leitura de {{when}}',
     searching: 'Conectando…',
     reading: 'Lendo…',
     readAgain: 'Ler de novo',
     diving:
-      'Este computador indica um mergulho em curso. Nada é gravado nele até o mergulho terminar.',
-    lastWrite: 'Última tentativa de gravação',
+      'Este computador indica um mergulho em andamento. Nada é enviado até o mergulho terminar.',
     capture: 'Guardar como perfil',
     syncDives: 'Importar mergulhos',
     settings: 'Ajustes',
@@ -451,6 +467,9 @@ export const computers = {
     removeText:
       'Os mergulhos continuam no seu diário e o computador fica como está. As alterações não enviadas são descartadas.',
     removeConfirm: 'Remover aparelho',
+    lastPush: 'Último envio',
+    nickname: 'Apelido',
+    nicknameHint: 'Por exemplo, Reserva ou Pulso esquerdo.',
   },
   failure: {
     permissionDenied:
@@ -474,5 +493,90 @@ export const computers = {
       'Outro computador respondeu. Mantenha o computador certo perto do telefone e tente de novo.',
     cancelled: 'Foi cancelado.',
     unexpected: 'Ocorreu um erro. Tente de novo.',
+  },
+  terms: {
+    mod: 'A MOD é a profundidade máxima de operação: mais fundo, o oxigênio deste gás passa do seu limite de ppO₂.',
+    ppo2: 'A ppO₂ é a pressão do oxigênio que você respira, que sobe com a profundidade e, alta demais, pode causar convulsões.',
+    minDepth:
+      'Acima da profundidade mínima, este gás tem pouco oxigênio para manter você consciente.',
+    end: 'A END é a profundidade narcótica equivalente: aquela em que o ar afetaria a mente tanto quanto este gás.',
+    density:
+      'A densidade é o peso de um litro do gás no fundo: quanto maior, mais difícil respirar e mais CO₂ se acumula.',
+    gf: 'Os fatores de gradiente (GF) definem a margem de descompressão: um GF baixo menor começa as paradas mais fundo, e um GF alto menor as prolonga.',
+    setpoint:
+      'Um setpoint é a ppO₂ que um rebreather mantém no circuito: o baixo perto da superfície e o alto no fundo.',
+  },
+  advice: {
+    addHelium: 'Acrescente hélio ou fique mais raso.',
+    stayShallower: 'Fique mais raso.',
+    lessOxygen: 'Use menos oxigênio ou menos profundidade.',
+    clearMod: 'Apague essa MOD ou reduza a profundidade.',
+    reorder: 'Baixe o primeiro ou aumente o segundo.',
+    startBreathable: 'Ponha primeiro um gás de deco respirável na superfície.',
+    coverGap: 'Acrescente um que cubra essas profundidades.',
+    bottomFirst: 'Ponha primeiro o gás da descida.',
+    diluentFirst: 'Ponha o diluente primeiro.',
+  },
+  fixes: {
+    depth: 'Prever {{depth}}',
+    mix: 'Usar {{gas}}',
+    clearMod: 'Apagar a MOD',
+    moveFirst: 'Começar com {{gas}}',
+    add: 'Adicionar {{gas}}',
+  },
+  share: {
+    paste: 'Colar',
+    copy: 'Copiar',
+    copied: 'Copiado. Cole em qualquer conversa.',
+    failed: 'Não foi possível copiar. Mostre o código QR.',
+    qrCode: 'Código QR deste perfil',
+    hint: 'O seu dupla aponta a câmera do telefone para o código. Não precisa de conexão, e as suas análises ficam de fora.',
+    opened:
+      'Um perfil compartilhado, ainda não guardado. Analise os seus cilindros.',
+    refused: 'Nenhum perfil foi aberto',
+    faults: {
+      noLink:
+        'Nenhum link de perfil foi encontrado. Copie a mensagem inteira e cole de novo.',
+      cutShort: 'O link está cortado. Copie-o inteiro ou peça de novo.',
+      altered:
+        'O link foi alterado no caminho, por isso os gases não são confiáveis. Peça de novo.',
+      laterVersion:
+        'O link é de uma versão mais recente do Dive Logging. Atualize o app para abri-lo.',
+    },
+  },
+  fill: {
+    title: 'Nova recarga',
+    analysed: 'O₂ analisado',
+    alsoChanges: 'Isto também muda',
+    updates: 'Atualiza o perfil “{{name}}”.',
+    creates: 'Guardado como um novo perfil.',
+  },
+  card: {
+    title: 'Ficha de mergulho de {{name}}',
+    verdict: {
+      verified: 'Verificado',
+      changed: 'Alterado no computador',
+      inDoubt: 'Confira o computador antes de mergulhar',
+    },
+    notRead: 'ainda não lido',
+    readJustNow: 'lido agora',
+    read: 'lido {{ago}}',
+    analysedToday: 'analisado a {{o2}} hoje',
+    analysedOn: 'analisado a {{o2}} em {{date}}, não hoje',
+    water: 'Água: {{water}}',
+    notFromProfile: '{{text}} (não vem deste perfil)',
+    units: {
+      metric: 'Metros',
+      imperial: 'Pés',
+    },
+    setUnits: {
+      metric: 'Pôr o computador em metros',
+      imperial: 'Pôr o computador em pés',
+    },
+    differs: 'difere do outro computador',
+    gauge: {
+      title: 'Modo profundímetro',
+      text: 'Não mostra descompressão nem tempo sem paradas.',
+    },
   },
 } as const;

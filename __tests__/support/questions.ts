@@ -1,0 +1,17 @@
+import {pushCancelled, pushConfirmed} from '../../store';
+
+/** Answers each question of a push, after the diver's time to think. */
+export const answerQuestions = (store, agrees, thinkingMs = 0) => {
+  const answered = new WeakSet();
+  store.subscribe(() => {
+    for (const [deviceId, {question}] of Object.entries(
+      store.getState().push,
+    )) {
+      if (question && !answered.has(question)) {
+        answered.add(question);
+        const answer = agrees(question) ? pushConfirmed : pushCancelled;
+        setTimeout(() => store.dispatch(answer(deviceId)), thinkingMs);
+      }
+    }
+  });
+};

@@ -1,0 +1,66 @@
+import type {TFunction} from 'i18next';
+import {maxProfileNameLength, type SettingValues} from '../../models';
+import type {ProfileInput} from '../../store';
+import type {Format} from './format';
+
+/** The name is shortened where it must be, never the word that marks the copy. */
+export const copyName = (t: TFunction, name: string): string => {
+  const room = maxProfileNameLength - t('profiles.copyName', {name: ''}).length;
+  return t('profiles.copyName', {
+    name: name.slice(0, room).replace(/[\ud800-\udbff]$/, ''),
+  });
+};
+
+/** Until the diver types a name, it follows the gas for the planned depth. */
+export const profileName = (
+  t: TFunction,
+  format: Format,
+  profile: ProfileInput,
+): string => {
+  const {name, autoName, gases, plannedDepthM} = profile;
+  if (!autoName) {
+    return name;
+  }
+  const gas =
+    gases.find(({role}) => role === 'diluent') ??
+    gases.find(({role}) => role === 'bottom') ??
+    gases[0];
+  const depth = format.depth(plannedDepthM);
+  const own = !gas
+    ? t('profiles.autoName.settings')
+    : gas.role === 'diluent'
+      ? t('profiles.autoName.loop', {gas: format.shortMix(gas), depth})
+      : t('profiles.autoName.open', {gas: format.mix(gas), depth});
+  return autoName === 'copy' ? copyName(t, own) : own;
+};
+
+/** "GF 30/70", "ppO₂ 1.4/1.6" and "SP 0.7/1.3", of those that the values have. */
+export const limitTexts = (
+  t: TFunction,
+  format: Format,
+  values: SettingValues,
+): Partial<Record<'gf' | 'ppo2' | 'setpoint', string>> => {
+  const pairs = {
+    gf: ['gfLow', 'gfHigh'],
+    ppo2: ['ppo2Max', 'ppo2MaxDeco'],
+    setpoint: ['setpointLow', 'setpointHigh'],
+  };
+  return Object.fromEntries(
+    Object.entries(pairs).flatMap(([name, keys]) => {
+      const shown = name === 'ppo2' ? keys.filter(key => key in values) : keys;
+      const figures = shown.map(key =>
+        key in values
+          ? format.number(Number(values[key]), 2, name === 'gf' ? 0 : 1)
+          : '–',
+      );
+      return keys.some(key => key in values)
+        ? [
+            [
+              name,
+              `${t(`settings.short.${name as keyof typeof pairs}`)}\u00a0${figures.join('/')}`,
+            ],
+          ]
+        : [];
+    }),
+  );
+};

@@ -1,0 +1,210 @@
+import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  isKnownGas,
+  mixOf,
+  sameMix,
+  withFill,
+  withoutOwnMod,
+  withUsualSwitch,
+  type BestMixes,
+} from '../../diving';
+import type {GasRole, Mix} from '../../models';
+import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
+import {FieldMessage, ParsedField} from '../forms';
+import {Button, IconButton, Note, Panel, useStableCallback} from '../generic';
+import {Findings} from './Findings';
+import {
+  draftOfGas,
+  gasFieldId,
+  isOverfull,
+  modOfDraft,
+  useGasCodecs,
+  withTypedMod,
+  withTypedO2,
+  type GasDraft,
+  type GasItem,
+} from './gasDraft';
+import {GasFigures} from './GasFigures';
+import {MixChips} from './MixChips';
+import {RoleChoice} from './RoleChoice';
+
+type Props = {
+  item: GasItem;
+  /** A single nitrox, which shows no helium or role until they are asked for. */
+  simple: boolean;
+  first: boolean;
+  last: boolean;
+  best: BestMixes | null;
+  onChange: (draft: GasDraft) => void;
+  onRemove: (key: number) => void;
+  onMove?: (key: number, by: -1 | 1) => void;
+};
+
+type ActionProps = Pick<Props, 'first' | 'last' | 'onRemove' | 'onMove'> & {
+  gasKey: number;
+  number: number;
+  onMore?: () => void;
+};
+
+const GasActions = memo(
+  ({gasKey, number, first, last, onRemove, onMove, onMore}: ActionProps) => {
+    const {t} = useTranslation();
+    return (
+      <View style={layout.wrap}>
+        {onMore && (
+          <Button
+            kind="quiet"
+            icon="plus"
+            label={t('gas.more')}
+            onPress={onMore}
+          />
+        )}
+        {onMove && !(first && last) && (
+          <>
+            <IconButton
+              icon="up"
+              label={t('profiles.moveUp', {number})}
+              disabled={first}
+              onPress={() => onMove(gasKey, -1)}
+            />
+            <IconButton
+              icon="down"
+              label={t('profiles.moveDown', {number})}
+              disabled={last}
+              onPress={() => onMove(gasKey, 1)}
+            />
+          </>
+        )}
+        <View style={layout.fill} />
+        {(onMove || !first) && (
+          <IconButton
+            icon="trash"
+            colour="danger"
+            label={t('profiles.removeGas', {number})}
+            onPress={() => onRemove(gasKey)}
+          />
+        )}
+      </View>
+    );
+  },
+);
+
+/** The open gas: its fields, role, figures and warnings, and the mixes that suit its role. */
+export const GasEditor = ({
+  item,
+  simple,
+  best,
+  onChange,
+  ...actions
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const codecs = useGasCodecs();
+  const {draft, gas, number, report, findings} = item;
+  const [asked, setAsked] = useState(!simple);
+  const full = asked || !simple;
+  const known = isKnownGas(gas) ? gas : null;
+  const mod = modOfDraft(draft);
+  const fullModM = report?.band.fullModM;
+  const labels = useMemo(() => {
+    const labelled = (field: 'o2' | 'he' | 'mod') => ({
+      id: gasFieldId(draft.key, field),
+      label: t(`gas.${field}`),
+      spoken: t('gas.field', {number, field: t(`gas.${field}`)}),
+      style: layout.narrowColumn,
+    });
+    return {o2: labelled('o2'), he: labelled('he'), mod: labelled('mod')};
+  }, [draft.key, number, t]);
+  const overfull = isOverfull(draft);
+
+  // Its own chip changes nothing, so it keeps its switch depth and its analysis.
+  const onMix = useStableCallback((mix: Mix) => {
+    if (!known || !sameMix(known, mix)) {
+      const chosen = withUsualSwitch(
+        withFill(withoutOwnMod(draft.base), mix),
+        format.units,
+      );
+      onChange(draftOfGas(codecs, chosen, draft.key));
+    }
+  });
+  const onRole = useStableCallback((role: GasRole) =>
+    onChange({...draft, base: {...draft.base, role}}),
+  );
+  const onMore = useCallback(() => setAsked(true), []);
+
+  return (
+    <Panel style={styles.panel}>
+      <MixChips
+        role={gas.role}
+        chosen={known && mixOf(known)}
+        best={best}
+        withHelium={full}
+        onMix={onMix}
+      />
+      <View style={layout.columns}>
+        <ParsedField
+          {...labels.o2}
+          codec={codecs.o2}
+          value={draft.o2}
+          error={overfull}
+          onChange={o2 => onChange(withTypedO2(draft, o2))}
+        />
+        {full && (
+          <ParsedField
+            {...labels.he}
+            codec={codecs.he}
+            value={draft.he}
+            error={overfull}
+            onChange={he => onChange({...draft, he})}
+          />
+        )}
+        <ParsedField
+          {...labels.mod}
+          codec={codecs.mod}
+          value={mod}
+          placeholder={
+            fullModM === undefined ? undefined : codecs.mod.show(fullModM)
+          }
+          onChange={typed => onChange(withTypedMod(draft, typed))}
+        />
+      </View>
+      <FieldMessage label={labels.o2.label} error={draft.o2.error} />
+      <FieldMessage
+        label={labels.he.label}
+        error={overfull ? t('findings.mixInvalid.sum') : draft.he.error}
+      />
+      <FieldMessage label={labels.mod.label} error={mod.error} />
+      {fullModM !== undefined && (mod.value ?? 0) >= fullModM + 1 && (
+        <Note
+          tone="caution"
+          text={t('gas.limitTooDeep', {mod: format.maxDepth(fullModM)})}
+        />
+      )}
+      {known?.analysedO2 !== undefined && known.analysedO2 !== known.o2 && (
+        <Note
+          tone="info"
+          text={t('gas.analysedNote', {o2: format.amount(known.o2, 'percent')})}
+        />
+      )}
+      {full && <RoleChoice number={number} role={gas.role} onChange={onRole} />}
+      <GasFigures
+        report={report}
+        loop={gas.role === 'diluent'}
+        warned={findings.map(({code}) => code)}
+        full={full}
+      />
+      <Findings findings={findings} withHelium={full} />
+      <GasActions
+        {...actions}
+        gasKey={draft.key}
+        number={number}
+        onMore={full ? undefined : onMore}
+      />
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({panel: {marginBottom: 10, paddingBottom: 4}});

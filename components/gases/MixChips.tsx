@@ -1,0 +1,124 @@
+import isEqual from 'fast-deep-equal';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {mixesFor, sameMix, type BestMixes} from '../../diving';
+import type {GasRole, Mix} from '../../models';
+import {layout, radius, themed} from '../../stylesheets';
+import {useFormat} from '../format';
+import {AppText, Touchable} from '../generic';
+
+type ChipProps = {
+  label: string;
+  chosen: boolean;
+  mix: Mix;
+  onMix: (mix: Mix) => void;
+  onShown: (x: number) => void;
+};
+
+const Chip = memo(({label, chosen, mix, onMix, onShown}: ChipProps) => {
+  const styles = useStyles();
+  const [x, setX] = useState(0);
+  useEffect(() => {
+    if (chosen) {
+      onShown(x);
+    }
+  }, [chosen, onShown, x]);
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onMix(mix)}
+      onLayout={event => setX(event.nativeEvent.layout.x)}
+      style={[styles.chip, chosen && styles.chosen]}>
+      <AppText
+        kind="label"
+        colour={chosen ? 'onBrand' : 'accent'}
+        style={styles.text}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}, isEqual);
+
+type Props = {
+  role: GasRole;
+  chosen: Mix | null;
+  best: BestMixes | null;
+  withHelium: boolean;
+  onMix: (mix: Mix) => void;
+};
+
+/** Room for the chip before the chosen one, which shows that the strip goes on. */
+const leadPoints = 100;
+
+/** The mixes that suit a role, one tap each, with the chosen one in view. */
+export const MixChips = memo(
+  ({role, chosen, best, withHelium, onMix}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const styles = useStyles();
+    const strip = useRef<ScrollView>(null);
+    const onShown = useCallback(
+      (x: number) =>
+        strip.current?.scrollTo({
+          x: Math.max(0, x - leadPoints),
+          animated: false,
+        }),
+      [],
+    );
+    const suits = (mix: Mix | null | undefined): mix is Mix =>
+      Boolean(mix && (withHelium || mix.he === 0));
+    return (
+      <ScrollView
+        horizontal
+        ref={strip}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.strip}>
+        {(['nitrox', 'trimix'] as const).map(kind => {
+          const mix = best?.[kind];
+          return (
+            suits(mix) && (
+              <Chip
+                key={kind}
+                label={t('gas.best', {gas: format.shortMix(mix)})}
+                chosen={false}
+                {...{mix, onMix, onShown}}
+              />
+            )
+          );
+        })}
+        {mixesFor(role)
+          .filter(suits)
+          .map(mix => (
+            <Chip
+              key={`${mix.o2}/${mix.he}`}
+              label={format.shortMix(mix)}
+              chosen={chosen !== null && sameMix(chosen, mix)}
+              {...{mix, onMix, onShown}}
+            />
+          ))}
+      </ScrollView>
+    );
+  },
+  isEqual,
+);
+
+const useStyles = themed(palette => ({
+  strip: {gap: 6},
+  chip: {
+    ...layout.centred,
+    paddingHorizontal: 10,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.page,
+  },
+  chosen: {backgroundColor: palette.brand},
+  text: {fontWeight: '600'},
+}));

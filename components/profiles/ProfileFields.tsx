@@ -1,0 +1,253 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  bestMixes,
+  gasReports,
+  isRed,
+  modeFor,
+  needsDecoLimit,
+  proposeGas,
+} from '../../diving';
+import {
+  maxGases,
+  mixFault,
+  plannedDepthRangeM,
+  type Finding,
+} from '../../models';
+import {layout} from '../../stylesheets';
+import {limitTexts, useFormat} from '../format';
+import {ParsedField} from '../forms';
+import {
+  GasList,
+  groupFindings,
+  readGas,
+  settingOf,
+  useGasCodecs,
+  type GasDraft,
+} from '../gases';
+import {
+  AppText,
+  Button,
+  Disclosure,
+  LiveText,
+  useStableCallback,
+} from '../generic';
+import {readSettingDrafts} from '../settings';
+import {limitKeys, LimitsPanel, OtherSettingsPanel} from './ProfileSettings';
+import {depthFieldId, type ProfileDraft} from './useProfileDraft';
+
+/** The one part that is open: a gas by its key, the limits or the other settings. */
+export type OpenPart = number | 'limits' | 'settings' | null;
+
+type Props = {
+  draft: ProfileDraft;
+  findings: Finding[];
+  open: OpenPart;
+  onOpen: (part: OpenPart) => void;
+};
+
+const toneOf = (
+  findings: Finding[],
+  faulty: boolean,
+): 'danger' | 'caution' | undefined => {
+  if (faulty || findings.some(isRed)) {
+    return 'danger';
+  }
+  return findings.length > 0 ? 'caution' : undefined;
+};
+
+/** The planned depth, the limits, one row for each gas, and the other settings. */
+export const ProfileFields = ({
+  draft,
+  findings,
+  open,
+  onOpen,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {depth: depthCodec} = useGasCodecs();
+  const {known, content, settings, actions} = draft;
+  const [removed, setRemoved] = useState<{gas: GasDraft; index: number} | null>(
+    null,
+  );
+  const words = useMemo(
+    () => ({
+      depth: t('profiles.plannedDepth'),
+      limits: t('profiles.limits'),
+      addGas: t('profiles.addGas'),
+    }),
+    [t],
+  );
+
+  const hasGases = known.gases.length > 0;
+  const full = known.gases.length >= maxGases;
+  const set = draft.gases.map(({base}, index) => ({
+    ...base,
+    ...known.gases[index],
+  }));
+  const grouped = groupFindings(findings);
+  const reports = gasReports(known);
+  const isLimit = (key: string | undefined): boolean =>
+    limitKeys.includes(key ?? '');
+  const ofLimits = grouped.ofSettings.filter(finding =>
+    isLimit(settingOf(finding)),
+  );
+  const ofOthers = grouped.ofSettings.filter(
+    finding => !isLimit(settingOf(finding)),
+  );
+  const otherCount = Object.keys(settings).filter(key => !isLimit(key)).length;
+  const limits = useMemo(
+    () =>
+      Object.values(
+        limitTexts(t, format, readSettingDrafts(settings).values),
+      ).join(' · '),
+    [format, settings, t],
+  );
+
+  const toggleLimits = useStableCallback(() =>
+    onOpen(open === 'limits' ? null : 'limits'),
+  );
+  const toggleOthers = useStableCallback(() =>
+    onOpen(open === 'settings' ? null : 'settings'),
+  );
+  const addGas = useStableCallback(() => {
+    const plannedDepthM = known.plannedDepthM ?? plannedDepthRangeM.min;
+    setRemoved(null);
+    onOpen(
+      draft.apply(
+        proposeGas(
+          {
+            plannedDepthM,
+            values: known.values,
+            gases: set.filter(gas => !mixFault(gas)),
+          },
+          format.units,
+        ),
+      ) ?? null,
+    );
+  });
+  const removeGas = useStableCallback((key: number) => {
+    const index = draft.gases.findIndex(each => each.key === key);
+    const gas = draft.gases[index];
+    setRemoved(gas ? {gas, index} : null);
+    actions.removeGas(key);
+  });
+
+  return (
+    <View style={styles.fields}>
+      <View style={styles.top}>
+        {hasGases && (
+          <ParsedField
+            id={depthFieldId}
+            label={words.depth}
+            codec={depthCodec}
+            value={draft.depth}
+            onChange={actions.setDepth}
+            style={styles.depth}
+          />
+        )}
+        <Disclosure
+          caption={words.limits}
+          label={limits || t('profiles.noLimits')}
+          tone={toneOf(ofLimits, known.unknownKeys.some(isLimit))}
+          open={open === 'limits'}
+          onPress={toggleLimits}
+          style={styles.limits}
+        />
+      </View>
+      {open === 'limits' && (
+        <LimitsPanel
+          {...{settings, actions, hasGases}}
+          findings={ofLimits}
+          needsDeco={needsDecoLimit(set)}
+          hasDiluent={modeFor(set) === 'ccr'}
+        />
+      )}
+      {hasGases ? (
+        <GasList
+          items={draft.gases.map((each, index) => ({
+            draft: each,
+            gas: known.gases[index] ?? each.base,
+            number: index + 1,
+            report: reports[index] ?? null,
+            findings: grouped.ofGas(index),
+          }))}
+          findings={grouped.ofSet}
+          plannedDepthM={known.plannedDepthM}
+          openKey={typeof open === 'number' ? open : null}
+          onOpen={onOpen}
+          best={
+            content &&
+            bestMixes(
+              content,
+              draft.gases.findIndex(({key}) => key === open),
+            )
+          }
+          onChange={actions.setGas}
+          onMove={actions.moveGas}
+          onRemove={removeGas}
+        />
+      ) : (
+        <AppText colour="muted">{t('profiles.noGases')}</AppText>
+      )}
+      {removed && !full && (
+        <View style={layout.row}>
+          <LiveText colour="muted" style={layout.fill}>
+            {t('profiles.removed', {
+              gas: format.mix({...removed.gas.base, ...readGas(removed.gas)}),
+            })}
+          </LiveText>
+          <Button
+            kind="quiet"
+            icon="undo"
+            label={t('common.undo')}
+            onPress={() => {
+              actions.restoreGas(removed.gas, removed.index);
+              setRemoved(null);
+            }}
+          />
+        </View>
+      )}
+      <View style={styles.bottom}>
+        {!full && (
+          <Button
+            kind="quiet"
+            icon="plus"
+            label={words.addGas}
+            onPress={addGas}
+            style={styles.add}
+          />
+        )}
+        <Disclosure
+          label={t('profiles.otherSettings', {number: otherCount})}
+          tone={toneOf(ofOthers, !known.unknownKeys.every(isLimit))}
+          open={open === 'settings'}
+          onPress={toggleOthers}
+          style={layout.shrink}
+        />
+      </View>
+      {open === 'settings' && (
+        <OtherSettingsPanel
+          {...{settings, actions, hasGases}}
+          findings={ofOthers}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: {gap: 10},
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 16,
+    rowGap: 4,
+  },
+  depth: {flexGrow: 1, flexBasis: 104},
+  limits: {flexGrow: 6, flexBasis: 150, justifyContent: 'space-between'},
+  bottom: {...layout.wrap, justifyContent: 'space-between'},
+  add: {paddingHorizontal: 0},
+});

@@ -1,0 +1,3 @@
+export * from './settingDraft';
+export * from './SettingsForm';
+export * from './useSetupEditor';

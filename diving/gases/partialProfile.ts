@@ -1,0 +1,94 @@
+import isEqual from 'fast-deep-equal';
+import {heRange, mixFault, o2Range, type Finding, type Gas} from '../../models';
+import {
+  isInRange,
+  isSettingKey,
+  pickValues,
+  settingsCatalogue,
+  type Setting,
+} from '../computer/settingsCatalogue';
+import {warningsOf, type Checkable} from './checkProfile';
+import {gasBand, gasLoad, type GasBand, type GasLoad} from './gasFigures';
+
+/** A gas whose mix or MOD is half typed. */
+export type UnknownGas = Pick<Gas, 'role'>;
+
+/** A profile in which some fields have no valid value yet. */
+export type PartialProfile = Omit<Checkable, 'gases'> & {
+  gases: (Gas | UnknownGas)[];
+  /** Settings that it includes, but that are not among `values`. */
+  unknownKeys: string[];
+};
+
+export const isKnownGas = (gas: Gas | UnknownGas): gas is Gas => 'o2' in gas;
+
+/** Sets aside what is out of range. */
+export const validParts = ({
+  values,
+  gases,
+  plannedDepthM,
+}: Checkable): PartialProfile => ({
+  plannedDepthM,
+  values: pickValues(values, isInRange),
+  unknownKeys: Object.keys(
+    pickValues(values, (key, value) => !isInRange(key, value)),
+  ),
+  gases: gases.map(gas => (mixFault(gas) ? {role: gas.role} : gas)),
+});
+
+/** The profile with each unknown at the bottom of its range, and at the top. */
+const extremes = ({
+  gases,
+  values,
+  unknownKeys,
+  plannedDepthM,
+}: PartialProfile): Checkable[] =>
+  (['min', 'max'] as const).map(end => ({
+    plannedDepthM,
+    gases: gases.map(gas =>
+      isKnownGas(gas)
+        ? gas
+        : {...gas, o2: o2Range[end], he: end === 'min' ? heRange.max : 0},
+    ),
+    values: unknownKeys.filter(isSettingKey).reduce((all, key) => {
+      const setting: Setting = settingsCatalogue[key];
+      return setting.type === 'number' ? {...all, [key]: setting[end]} : all;
+    }, values),
+  }));
+
+/** What `work` gives whatever the unknowns turn out to be. */
+const regardless = <Item>(
+  profile: PartialProfile,
+  work: (whole: Checkable) => Item[],
+): (Item | null)[] => {
+  const {gases, unknownKeys} = profile;
+  if (unknownKeys.length === 0 && gases.every(isKnownGas)) {
+    return work({...profile, gases});
+  }
+  const [low = [], high = []] = extremes(profile).map(work);
+  return low.map(item =>
+    high.some(other => isEqual(item, other)) ? item : null,
+  );
+};
+
+/** The warnings that don't depend on an unknown, so that one bad field hides no other's. */
+export const knownWarnings = (profile: PartialProfile): Finding[] =>
+  regardless(profile, warningsOf).filter(finding => finding !== null);
+
+export type GasReport = {band: GasBand; load: GasLoad | null};
+
+/** Each gas's figures. What rests on an unknown is null, never a guess. */
+export const gasReports = (profile: PartialProfile): (GasReport | null)[] =>
+  regardless(profile, ({gases, values, plannedDepthM}) =>
+    gases.map((gas, index) => {
+      const band = gasBand(gas, gases, values);
+      return {
+        index,
+        band,
+        load:
+          plannedDepthM === null
+            ? null
+            : gasLoad(gas, band, values, plannedDepthM),
+      };
+    }),
+  ).map(report => report && {band: report.band, load: report.load});
