@@ -1,0 +1,5 @@
+export const check = (rule, holds, what) => {
+  if (!holds) {
+    throw new Error(`Rule ${rule}: ${what}`);
+  }
+};
