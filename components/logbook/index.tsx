@@ -7,8 +7,6 @@ import {DiveImport} from './DiveImport';
 import {DiveEditor} from './editor/DiveEditor';
 import {Logbook} from './Logbook';
 
-export {RefusedDives} from './RefusedDives';
-
 const DiveEditorForm = inOpeningUnits(DiveEditor);
 
 export const diveScreens = (t: TFunction): ReactElement => (

@@ -3,23 +3,23 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {Language} from '../../models';
 import {
-  selectDivesById,
+  selectDivesNewestFirst,
   signInWith,
   useAppSelector,
   useCommand,
   type SignInWay,
 } from '../../store';
 import {layout, usePalette} from '../../stylesheets';
-import {languageNames, LanguageSheet} from '../account/LanguageSheet';
-import {Banner, Button, FailureBanner, Icon, Page, AppText} from '../generic';
-import type {ScreenProps} from '../navigation/routes';
 import {AppleSignIn} from '../account/AppleSignIn';
+import {languageNames, LanguageSheet} from '../account/LanguageSheet';
+import {AppText, Banner, Button, FailureBanner, Icon, Page} from '../generic';
+import type {ScreenProps} from '../navigation/routes';
 
 export const Welcome = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
   const {t, i18n} = useTranslation();
   const {onBrand} = usePalette();
   const {appleOffered, refused} = useAppSelector(state => state.session);
-  const hasPractised = Object.keys(useAppSelector(selectDivesById)).length > 0;
+  const hasPractised = useAppSelector(selectDivesNewestFirst).length > 0;
   const {run, busy, failure} = useCommand(signInWith);
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const language = languageNames[i18n.language as Language];

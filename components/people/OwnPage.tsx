@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {diveTotals} from '../../diving';
 import type {User} from '../../models';
 import {
-  selectDivesById,
+  selectDivesNewestFirst,
   selectUser,
   useAppSelector,
   usePersonQuery,
@@ -23,8 +23,8 @@ import {
 const UserPage = ({user}: {user: User}): ReactElement => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const dives = useAppSelector(selectDivesById);
-  const totals = useMemo(() => diveTotals(Object.values(dives)), [dives]);
+  const dives = useAppSelector(selectDivesNewestFirst);
+  const totals = useMemo(() => diveTotals(dives), [dives]);
   const query = usePersonQuery(user.id);
   const shop = user.accountType === 'shop' ? query.data?.shop : null;
   return (

@@ -5,7 +5,7 @@ import {isShippedTip, rankTips, recentPattern} from '../../diving/community';
 import type {Tip} from '../../models';
 import {
   failureOf,
-  selectDivesById,
+  selectDivesNewestFirst,
   selectUser,
   useAppSelector,
   useRateTipMutation,
@@ -58,8 +58,8 @@ const TipCard = ({tip}: {tip: Tip}): ReactElement => {
 export const TipsView = (): ReactElement => {
   const {t} = useTranslation();
   const level = useAppSelector(selectUser)?.experienceLevel ?? 'beginner';
-  const dives = useAppSelector(selectDivesById);
-  const pattern = useMemo(() => recentPattern(Object.values(dives)), [dives]);
+  const dives = useAppSelector(selectDivesNewestFirst);
+  const pattern = useMemo(() => recentPattern(dives), [dives]);
   return (
     <Page>
       <AppText colour="muted">{t('tips.intro')}</AppText>
