@@ -224,7 +224,7 @@ const upgradeState = (old: OldState): ComputerState => {
   };
 };
 
-/** The rows to rewrite. One that can't be read is left, and loading it puts its computer in doubt. */
+/** The rows to rewrite. One that is upgraded already is left, and so is a damaged one, which loading puts in doubt. */
 export const upgradeComputerStates = async (
   store: LocalStore,
 ): Promise<Record<string, string>> => {
