@@ -8,21 +8,28 @@ export const freeBytes = async (folder: string): Promise<number> => {
   return bavail * bsize;
 };
 
-/** Puts a file's bytes, or a folder's list of names, on the disk. */
-export const syncPath = async (path: string): Promise<void> => {
-  // Windows syncs only what is open for writing, and never a folder.
-  if (process.platform !== 'win32') {
-    const handle = await open(path);
-    await handle.sync().finally(() => handle.close());
+/** As PostgreSQL does, we pass over a path that may not be read or that its system can't sync. */
+const ignoreUnsupported = (error: NodeJS.ErrnoException): void => {
+  if (!['EACCES', 'EINVAL', 'EPERM'].includes(error.code ?? '')) {
+    throw error;
   }
 };
 
+/** Puts a file's bytes, or a folder's list of names, on the disk. */
+export const syncPath = (path: string): Promise<void> =>
+  open(path)
+    .then(handle => handle.sync().finally(() => handle.close()))
+    .catch(ignoreUnsupported);
+
+const syncsAtOnce = 32;
+
 /** Syncs a folder and all that is in it. */
 export const syncTree = async (folder: string): Promise<void> => {
-  for (const entry of await readdir(folder, {withFileTypes: true})) {
-    await (entry.isDirectory() ? syncTree : syncPath)(join(folder, entry.name));
+  const names = ['.', ...(await readdir(folder, {recursive: true}))];
+  while (names.length > 0) {
+    const some = names.splice(0, syncsAtOnce);
+    await Promise.all(some.map(name => syncPath(join(folder, name))));
   }
-  await syncPath(folder);
 };
 
 /** Makes a folder, and any missing above it, so that it outlasts a power cut. */
