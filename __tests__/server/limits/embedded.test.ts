@@ -20,6 +20,9 @@ afterAll(async () => {
 
 const run = async text => (await server.db.execute(sql.raw(text))).rows[0];
 
+const logSinceCheckpoint =
+  'select pg_current_wal_insert_lsn() - redo_lsn as bytes from pg_control_checkpoint()';
+
 test('rewriting 18 MB eight times leaves neither the table nor the log that large', async () => {
   const notes = `(select string_agg(md5(random()::text), '') from generate_series(id, id + 599))`;
   await run(
@@ -30,14 +33,8 @@ test('rewriting 18 MB eight times leaves neither the table nor the log that larg
   const first = await size();
   for (let round = 0; round < 8; round++) {
     await run(`update notes set text = reverse(text)`);
-    const {lsn} = await run('select pg_current_wal_insert_lsn() as lsn');
     await until(
-      async () =>
-        (
-          await run(
-            `select redo_lsn >= '${lsn}' as done from pg_control_checkpoint()`,
-          )
-        ).done,
+      async () => Number((await run(logSinceCheckpoint)).bytes) <= 2 ** 24,
     );
   }
   expect(await size()).toBeLessThan(4.5 * first);

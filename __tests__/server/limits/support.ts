@@ -8,7 +8,11 @@ export const noise = length =>
 
 /** Waits for what a background task brings about. */
 export const until = async check => {
+  const deadline = performance.now() + 50_000;
   while (!(await check())) {
+    if (performance.now() > deadline) {
+      throw new Error(`Never true: ${check}`);
+    }
     await setTimeout(50);
   }
 };

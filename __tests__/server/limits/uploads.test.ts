@@ -100,7 +100,8 @@ test('unfinished uploads are bounded for an account and in all, and hold up no d
       },
     }).on('error', () => {});
     unfinished.write('--b\r\n');
-    await once(server.app.server, 'request');
+    const [incoming] = await once(server.app.server, 'request');
+    await once(incoming, 'resume');
     return unfinished;
   };
   const large = Buffer.concat([await jpeg()], 8_000_000);
@@ -108,12 +109,12 @@ test('unfinished uploads are bounded for an account and in all, and hold up no d
     (await send(large, {}, sender)).detail ?? '';
   const dive = await putRecord(user, 'dive');
   const open = [await begin(user), await begin(user), await begin(user)];
-  await until(async () => /from one account/.test(await refusalFor(user)));
+  expect(await refusalFor(user)).toMatch(/from one account/);
   for (let count = 0; count < 6; count++) {
     open.push(await begin(await server.addUser()));
   }
   const other = await server.addUser();
-  await until(async () => /on this server/.test(await refusalFor(other)));
+  expect(await refusalFor(other)).toMatch(/on this server/);
   expect(await deleteRecord(user, 'dive', dive.id)).toMatchObject([
     {outcome: 'stored'},
   ]);
