@@ -29,8 +29,6 @@ mkdirSync(transforms, {recursive: true});
 for (const platform of ['ios', 'android']) {
   const bundle = `${folder}/${platform}.js`;
   run(process.execPath, [
-    // Babel spends less time collecting garbage in a larger young heap.
-    '--max-semi-space-size=64',
     'node_modules/react-native/cli.js',
     'bundle',
     '--config=scripts/metro/config.js',
@@ -73,7 +71,9 @@ for (const platform of ['ios', 'android']) {
       bundle,
     ]);
     const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
-    console.log(`${platform}: ${megabytes} MB of Hermes bytecode`);
+    console.log(
+      `${platform}: ${megabytes} MB of ${quick ? 'unoptimised ' : ''}Hermes bytecode`,
+    );
   } else {
     console.log(`${platform}: bundled; hermesc has no build for this machine`);
   }

@@ -22,6 +22,14 @@ const lanes = quick
       ['bundles -- --quick'],
     ];
 
+const env = {
+  ...process.env,
+  // The tests that need dist/ take the one that is built below.
+  PREBUILT: '1',
+  // A larger young heap spares these tools much garbage collection.
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
+};
+
 const secondsSince = startMs => Math.round((Date.now() - startMs) / 1000);
 const failed = [];
 
@@ -32,8 +40,7 @@ const run = async stage => {
   const child = spawn(`npm run --silent ${stage}`, {
     shell: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    // The tests that need dist/ take the one that is built below.
-    env: {...process.env, PREBUILT: '1'},
+    env,
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

@@ -92,7 +92,13 @@ export const inspect = async (page, name) => {
     }
     const violations = await page.evaluate(
       async () =>
-        (await globalThis.axe.run({resultTypes: ['violations']})).violations,
+        (
+          await globalThis.axe.run({
+            resultTypes: ['violations'],
+            // It is slow, and never more than moderate.
+            rules: {region: {enabled: false}},
+          })
+        ).violations,
     );
     expect(
       violations

@@ -1,5 +1,6 @@
-// Metro's transformer, which the second system's bundle needn't wait for again:
-// a source file's output depends on the system only where it names `Platform`.
+// Metro's transformer, whose results for one system serve the other too:
+// a source file's output depends on the system only through `Platform.OS` and
+// `Platform.select`, which Metro inlines.
 const {createHash} = require('node:crypto');
 const {existsSync, readFileSync, writeFileSync} = require('node:fs');
 const {join} = require('node:path');
@@ -10,7 +11,9 @@ exports.getCacheKey = metro.getCacheKey;
 
 exports.transform = async (config, root, name, source, options) => {
   const transform = () => metro.transform(config, root, name, source, options);
-  if (options.type !== 'module' || source.includes('Platform')) {
+  const perSystem =
+    source.includes('Platform') && /\b(OS|select)\b/.test(source);
+  if (options.type !== 'module' || perSystem) {
     return transform();
   }
   const key = createHash('sha1').update(name).update(source).digest('hex');

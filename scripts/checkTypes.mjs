@@ -1,12 +1,24 @@
-// Finds text that JSX puts outside a Text. A browser forgives it, and a phone crashes.
+// What `tsc` checks, and then, with the same types, text that JSX puts outside
+// a Text. A browser forgives that, and a phone crashes.
 import ts from 'typescript';
 
 const {config} = ts.readConfigFile('tsconfig.json', ts.sys.readFile);
 const {fileNames, options} = ts.parseJsonConfigFileContent(config, ts.sys, '.');
-const named = process.argv.slice(2);
-const files =
-  named.length > 0 ? named : fileNames.filter(name => name.endsWith('.tsx'));
-const program = ts.createProgram(files, options);
+const builder = ts.createIncrementalProgram({rootNames: fileNames, options});
+const errors = [
+  ...builder.getOptionsDiagnostics(),
+  ...builder.getGlobalDiagnostics(),
+  ...builder.getSyntacticDiagnostics(),
+  ...builder.getSemanticDiagnostics(),
+];
+// Only saves what the next run can skip.
+builder.emit();
+if (errors.length > 0) {
+  console.error(ts.formatDiagnostics(errors, ts.createCompilerHost(options)));
+  process.exitCode = 1;
+}
+
+const program = builder.getProgram();
 const checker = program.getTypeChecker();
 const {StringLike, NumberLike} = ts.TypeFlags;
 
@@ -31,7 +43,7 @@ const isText = child =>
       child.expression &&
       mayBeText(checker.getTypeAtLocation(child.expression));
 
-for (const file of files.map(name => program.getSourceFile(name))) {
+for (const file of fileNames.map(name => program.getSourceFile(name))) {
   const visit = node => {
     if (!/^(App|Live)?Text$/.test(node.openingElement?.tagName.getText())) {
       for (const child of node.children?.filter(isText) ?? []) {
