@@ -21,8 +21,9 @@ import {
   subjectsOf,
 } from './changes';
 import {filterEdits, noEdits, stillPending} from './edits';
+import {pickValues} from './settingsCatalogue';
 import {settleWrite, type ReadBack} from './settleWrite';
-import {undoAccepting} from './undo';
+import {undoAccepting, undoAfterLanding} from './undo';
 
 export const blankComputerState: ComputerState = {
   address: null,
@@ -124,17 +125,20 @@ export const withReading = (
     };
     contents = settled.contents;
   }
+  const landed = pickValues(values, (key, value) => {
+    const choice = contents.chosen[key];
+    return Boolean(choice?.doubt) && choice?.value === value;
+  });
   const chosen = Object.entries(contents.chosen).map(([key, choice]) => [
     key,
-    choice.doubt && choice.value === values[key]
-      ? {...choice, doubt: null}
-      : choice,
+    key in landed ? {...choice, doubt: null} : choice,
   ]);
   contents = {
     ...contents,
     reading,
     readAt,
     chosen: Object.fromEntries(chosen),
+    undo: contents.undo && undoAfterLanding(contents.undo, landed),
     edits: stillPending(contents.edits, values),
   };
   return {

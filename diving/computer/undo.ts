@@ -48,6 +48,18 @@ export const undoAccepting = (
   });
 };
 
+/** Values that read as meant only later count as what the write left. */
+export const undoAfterLanding = (
+  undo: UndoRecord,
+  landed: SettingValues,
+): UndoRecord => ({
+  ...undo,
+  after: {
+    ...undo.after,
+    ...pickValues(landed, (key, value) => value === undo.meant[key]),
+  },
+});
+
 /** The gases and settings that a write sets anew, meant or not. Lowering a MOD sets no gas. */
 const replacedBy = (write: Write, after = write.before): Set<Subject> =>
   subjectsOf(

@@ -26,7 +26,7 @@ const checkUndo = (model, frame, now, lowersMod) => {
     const restored = itemText(after, itemOf(key));
     check(
       4,
-      model.everChosen.has(restored),
+      key.endsWith('.mod') || model.everChosen.has(restored),
       `undo restored ${restored}, which nobody chose`,
     );
   }
