@@ -32,7 +32,7 @@ export const sampleSchema: z.ZodType<Sample, Sample> = z.tuple([
   z.number(),
   z.number().nullable(),
   z.number().nullable(),
-  z.string().max(40).optional(),
+  z.string().max(40, {abort: true}).optional(),
 ]);
 
 /** Null is "not recorded". */
@@ -100,5 +100,6 @@ export type Dive = z.infer<typeof diveSchema>;
 export type Recording = {
   samples: Sample[];
   gases?: Dive['gases'];
-  gfHigh?: number; droppedSamples?: number;
+  gfHigh?: number;
+  droppedSamples?: number;
 };

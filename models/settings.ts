@@ -3,7 +3,8 @@ import {z} from 'zod';
 export const settingTextSchema = z.string().max(200);
 
 export const settingValueSchema = z.union([
-  z.number(), settingTextSchema,
+  z.number(),
+  settingTextSchema,
   z.boolean(),
 ]);
 export type SettingValue = z.infer<typeof settingValueSchema>;

@@ -4,9 +4,12 @@ import {execFileSync} from 'node:child_process';
 import {cpSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {startPostgres} from '../../benchmarks/server/postgres';
+import {editSettings, selectComputerState, startPush} from '../../store';
+import {createVirtualLink, VirtualComputer} from '../../virtual';
 import {samplesOf} from '../server/support/records';
 import {startServer} from '../server/support/server';
 import {createDisk} from '../support/memoryStore';
+import {answerQuestions} from '../support/questions';
 import {startPhone} from '../sync/phone';
 
 const format = Number(process.argv[2]);
@@ -37,6 +40,34 @@ const editRecords = async phone => {
   await phone.idle();
 };
 
+/** Leaves a gas in doubt, with an undo and a pending edit. */
+const pushFill = async ({app}, computer) => {
+  const [deviceId] = Object.keys(app.state().records.byKind.device);
+  const [profile] = Object.values(app.state().records.byKind.profile);
+  computer.update({
+    values: selectComputerState(app.state(), deviceId).contents.reading.values,
+  });
+  computer.faults = {ignoreKey: 'gas1.o2'};
+  answerQuestions(app.store, () => true);
+  const gases = [
+    {
+      o2: 17,
+      he: 45,
+      role: 'bottom',
+      analysedO2: 17.6,
+      analysedOn: '2026-12-01',
+    },
+  ];
+  await app.run(
+    startPush({
+      kind: 'profile',
+      profile: {...profile, gases},
+      deviceIds: [deviceId],
+    }),
+  );
+  await app.run(editSettings({deviceId, edits: {values: {gfHigh: 80}}}));
+};
+
 const main = async () => {
   const url = await startPostgres();
   execFileSync('psql', [
@@ -59,8 +90,11 @@ const main = async () => {
     disk.databases.set(name, new Map(Object.entries(rows)));
   }
   const {user} = JSON.parse(databases.app.session);
-  const phone = await startPhone(server.address, {user, token}, {disk});
+  const computer = new VirtualComputer('handset');
+  const link = createVirtualLink([computer]);
+  const phone = await startPhone(server.address, {user, token}, {disk, link});
   await editRecords(phone);
+  await pushFill(phone, computer);
   phone.app.store.stop();
 
   mkdirSync(to);

@@ -72,6 +72,11 @@ describe('deleting the account', () => {
   test.each([
     ['signed in', () => phone.chance('return')],
     ['signed out', () => signOut(phone.app)],
+    [
+      'away until after the purge',
+      () =>
+        purgeDeletedAccounts(server.context).then(() => phone.chance('return')),
+    ],
   ])('on another phone erases one that is %s, and says so', async (_, goOn) => {
     await user.call(accountRoutes.deleteAccount);
     await goOn();

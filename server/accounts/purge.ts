@@ -4,6 +4,7 @@ import type {Context} from '../context';
 import {loggable} from '../http/refusal';
 import {emptyTrash} from '../media/files';
 import {media} from '../media/schema';
+import {rememberPurge} from '../sync/deletions';
 import {appleIdentities, users} from './schema';
 import {dayMs} from './sessions';
 
@@ -24,6 +25,7 @@ export const purgeAccount = async (
   await emptyTrash(context);
   await context.db.transaction(async db => {
     await removeUserContent({...context, db}, userId);
+    await rememberPurge(db, userId);
     await db.delete(users).where(eq(users.id, userId));
   });
 };

@@ -62,19 +62,21 @@ export const serveMedia = async (
 
   serve(mediaRoutes.downloadPhoto, async ({user, params, reply}) => {
     const [photo] = await db
-      .select({key: media.key, ownerId: media.ownerId})
+      .select({key: media.key, ownerId: media.ownerId, stored: media.stored})
       .from(media)
       .innerJoin(users, eq(users.id, media.ownerId))
       .where(
         and(
           eq(media.key, params.key),
-          eq(media.stored, true),
           eq(media.trashed, false),
           isNull(users.deletedAt),
         ),
       );
     if (!photo || !(await maySeePhoto(db, user?.id ?? null, photo))) {
       throw new Refusal(404, 'missing');
+    }
+    if (!photo.stored) {
+      throw new Refusal(404, 'photoPending');
     }
     const jpeg = await readPhoto(context, photo.key);
     reply.type('image/jpeg');

@@ -32,6 +32,9 @@ export const media = pgTable(
     index()
       .on(table.key)
       .where(sql`trashed`),
+    index('media_awaited')
+      .on(table.ownerId)
+      .where(sql`not stored`),
     index('media_unmeasured')
       .on(table.key)
       .where(sql`stored and bytes is null`),

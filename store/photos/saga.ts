@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {fromByteArray} from 'base64-js';
 import {call, select, take, type SagaGenerator} from 'typed-redux-saga';
-import {Failure, failureCode, type Backend} from '../../models';
+import type {Backend} from '../../models';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {selectDivesNewestFirst} from '../records';
@@ -33,13 +33,7 @@ const download = async (
   recentByAccount.set(account, recent);
   let uri = recent.get(key);
   if (!uri) {
-    const jpeg = await backend.downloadPhoto(key).catch(error => {
-      // A dive syncs ahead of its photos, and drops the key of one that is removed.
-      const isAwaited =
-        failureCode(error) === 'missing' &&
-        selectLogbookPhotos(account.getState()).has(key);
-      throw isAwaited ? new Failure('photoPending') : error;
-    });
+    const jpeg = await backend.downloadPhoto(key);
     uri = `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
     recent.add(key, uri);
     // The logbook works offline, so its photos stay. A full phone still shows them.

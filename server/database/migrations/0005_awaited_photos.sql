@@ -1,0 +1,1 @@
+CREATE INDEX "media_awaited" ON "media" USING btree ("owner_id") WHERE not stored;
