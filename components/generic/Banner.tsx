@@ -17,7 +17,7 @@ export const Note = ({tone, text, strong}: NoteProps): ReactElement => {
   const colour = tone === 'info' ? 'accent' : tone;
   return (
     <View style={styles.note}>
-      <Icon name={tone} size={strong ? 22 : 18} color={usePalette()[colour]} />
+      <Icon name={tone} size={strong ? 20 : 18} color={usePalette()[colour]} />
       <AppText
         kind={strong ? 'strong' : 'small'}
         colour={colour}
