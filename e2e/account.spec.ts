@@ -146,3 +146,22 @@ test('the account’s screens pass axe', async ({page}) => {
   await button(page, 'Delete account').click();
   await inspect(page, 'account-deletion');
 });
+
+test.describe('on an American phone', () => {
+  test.use({locale: 'en-US'});
+
+  test('a guest’s Simulator and a new account start in feet', async ({
+    page,
+  }) => {
+    await openApp(page, `/?user=${randomUUID()}`);
+    await button(page, 'Try dry-diving').click();
+    await expect(field(page, 'Waypoint 1: Depth (ft)')).toHaveValue('60');
+    await button(page, 'Back').click();
+    await button(page, 'Sign in with a passkey').click();
+    await expect(page.getByRole('radio', {name: /^Imperial/})).toBeChecked();
+    await field(page, 'Display name').fill('Test diver');
+    await button(page, 'Start my logbook').click();
+    await button(page, 'Add a dive').click();
+    await expect(field(page, 'Maximum depth (ft)')).toBeVisible();
+  });
+});

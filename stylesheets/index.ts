@@ -1,4 +1,4 @@
-import {Platform, StyleSheet, useColorScheme} from 'react-native';
+import {Platform, PixelRatio, StyleSheet, useColorScheme} from 'react-native';
 import {dark, light, type Palette} from './palette';
 
 export type {Palette};
@@ -26,6 +26,8 @@ export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 };
 
+const textScale = PixelRatio.getFontScale();
+
 export const layout = StyleSheet.create({
   fill: {flex: 1},
   shrink: {flexShrink: 1},
@@ -39,9 +41,9 @@ export const layout = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 8,
   },
-  column: {flexGrow: 1, flexBasis: 110},
-  narrowColumn: {flexGrow: 1, flexBasis: 76},
-  wideColumn: {flexGrow: 2, flexBasis: 190},
+  column: {flexGrow: 1, flexBasis: 110 * textScale},
+  narrowColumn: {flexGrow: 1, flexBasis: 76 * textScale},
+  wideColumn: {flexGrow: 2, flexBasis: 190 * textScale},
   /** As wide as its words need, and then its share of the row. */
   grow: {flexGrow: 1, maxWidth: '100%'},
   /** Within `wrap`: shares a line while its words fit, else takes its own. */

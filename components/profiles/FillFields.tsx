@@ -35,7 +35,7 @@ export const FillFields = ({
     codec: codecs[name],
     value: draft[name],
     selectTextOnFocus: true,
-    style: layout.narrowColumn,
+    style: single ? styles.field : layout.narrowColumn,
   });
   return (
     <View style={layout.tight}>
@@ -69,6 +69,7 @@ export const FillFields = ({
 
 const styles = StyleSheet.create({
   fill: {...layout.columns, alignItems: 'flex-end'},
+  field: {...layout.column, minWidth: 150},
   mod: {flexGrow: 1, minWidth: 90, alignItems: 'flex-end'},
   large: {fontSize: 44, fontWeight: '700', lineHeight: 50},
   medium: {fontSize: 28, fontWeight: '700', paddingVertical: 8},

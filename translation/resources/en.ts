@@ -616,7 +616,7 @@ export const en = {
     analysed: 'Analysed O₂',
     alsoChanges: 'This also changes',
     updates: 'Updates the profile “{{name}}”.',
-    creates: 'Saved as a new profile.',
+    creates: 'Saves a new profile.',
   },
   card: {
     title: 'Dive card of {{name}}',
