@@ -1,6 +1,7 @@
 // Runs the stages of `npm test`, or with --quick those of `npm run check`, side by side.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {resolve} from 'node:path';
 
 const quick = process.argv.includes('--quick');
 
@@ -26,8 +27,12 @@ const env = {
   ...process.env,
   // The tests that need dist/ take the one that is built below.
   PREBUILT: '1',
-  // A larger young heap spares these tools much garbage collection.
-  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
+  NODE_OPTIONS: [
+    // A larger young heap spares these tools much garbage collection.
+    '--max-semi-space-size=64',
+    `--require ${JSON.stringify(resolve('scripts/optimiseLater.js'))}`,
+    process.env.NODE_OPTIONS,
+  ].join(' '),
 };
 
 const secondsSince = startMs => Math.round((Date.now() - startMs) / 1000);
