@@ -13,7 +13,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   // A test waits about a third of its time.
-  workers: Math.min(8, availableParallelism() + 1),
+  workers: Math.min(8, Math.ceil(availableParallelism() * 1.5)),
   // A test that passes only the second time is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 90_000,

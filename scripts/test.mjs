@@ -19,8 +19,8 @@ const lanes = quick
     ]
   : [
       ['unit', 'e2e'],
-      ['types', 'lint', 'format:check', 'faults -- --quick'],
-      ['bundles -- --quick'],
+      ['types', 'lint', 'format:check'],
+      ['bundles -- --quick', 'faults -- --quick'],
     ];
 
 const env = {
