@@ -58,7 +58,6 @@ const choiceSchema = z.object({
   /** Set until the key is read to have the value. `before` is its gas or setting before the write. */
   doubt: z.object({before: computerValuesSchema}).nullable(),
 });
-export type KeyChoice = z.infer<typeof choiceSchema>;
 
 /** Each map holds the whole of every gas and setting that the write touched. */
 const undoSchema = z.object({
