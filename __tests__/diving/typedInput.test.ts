@@ -60,7 +60,8 @@ test('"1,200" is 1.2 only where 1200 would not fit', () => {
 test('an empty O2 is never air, an empty He is 0, and a fraction asks for a percent', () => {
   expect(readMix('', '').mix).toBeNull();
   expect(readMix('32 %', ' ').mix).toEqual({o2: 32, he: 0});
-  expect(readMix('31,8', '').mix).toEqual({o2: 31, he: 0}); expect(readMix('0.32', '').o2.fault).toBe('notPercent');
+  expect(readMix('31,8', '').mix).toEqual({o2: 31, he: 0});
+  expect(readMix('0.32', '').o2.fault).toBe('notPercent');
 });
 
 test('any text gives a number within the rule, or a fault', () => {

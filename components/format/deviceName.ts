@@ -4,7 +4,8 @@ import type {Device, DeviceModel} from '../../models';
 
 export const deviceName = (
   t: TFunction,
-  {model, serial, nickname}: Pick<Device, 'model' | 'serial' | 'nickname'>): string => nickname || t(`devices.names.${model}`, {serial});
+  {model, serial, nickname}: Pick<Device, 'model' | 'serial' | 'nickname'>,
+): string => nickname || t(`devices.names.${model}`, {serial});
 
 export const deviceIcons: Record<DeviceModel, IconName> = {
   handset: 'computer',

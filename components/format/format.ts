@@ -28,12 +28,12 @@ export type Format = {
   maxDepth: (depthM: number) => string;
   minDepth: (depthM: number) => string;
   /** Converted before it is rounded, and never deeper than the depth that it is for. */
- end: (endM: number, depthM: number) => string;
- temperature: (tempC: number) => string;
+  end: (endM: number, depthM: number) => string;
+  temperature: (tempC: number) => string;
   bar: (pressure: number) => string;
   mix: (mix: Mix) => string;
-/** Trimix by its figures alone: 18/45. */
- shortMix: (mix: Mix) => string;
+  /** Trimix by its figures alone: 18/45. */
+  shortMix: (mix: Mix) => string;
   date: (iso: string) => string;
   /** A time with no zone is shown as written. */
   dateTime: (iso: string) => string;
@@ -86,13 +86,19 @@ export const createFormat = (
       amount(depthIn(units, depthM), length, units === 'metric' ? 1 : 0),
     maxDepth: depthM => amount(maxDepthIn(units, depthM), length),
     minDepth: depthM => amount(minDepthIn(units, depthM), length),
-    end: (endM, depthM) => amount(Math.min(Math.round(depthIn(units, endM)), depthIn(units, depthM)), length, units === 'metric' ? 1 : 0),
- temperature: tempC =>
+    end: (endM, depthM) =>
+      amount(
+        Math.min(Math.round(depthIn(units, endM)), depthIn(units, depthM)),
+        length,
+        units === 'metric' ? 1 : 0,
+      ),
+    temperature: tempC =>
       units === 'metric'
         ? amount(tempC, 'celsius', 1)
         : amount(temperatureIn(units, tempC), 'fahrenheit'),
     bar: pressure => `${number(pressure, 2, 1)}\u00a0${unit('bar')}`,
-    mix: ({o2, he}) => mixName(o2, he), shortMix: ({o2, he}) => (he > 0 ? `${o2}/${he}` : mixName(o2, he)),
+    mix: ({o2, he}) => mixName(o2, he),
+    shortMix: ({o2, he}) => (he > 0 ? `${o2}/${he}` : mixName(o2, he)),
     date: dated('ll'),
     dateTime: dated('lll'),
     typingFault: (fault, rule) =>

@@ -45,7 +45,11 @@ export const settingText = (
   return unit === 'bar' ? format.bar(value) : format.amount(value, unit, 6);
 };
 
-export const slotText = (t: TFunction, format: Format, slot: Omit<Slot, 'enabled'>): string =>
+export const slotText = (
+  t: TFunction,
+  format: Format,
+  slot: Omit<Slot, 'enabled'>,
+): string =>
   t('gas.summary', {
     mix: format.mix(slot),
     role: t(`gas.roles.${slot.role}`, {defaultValue: slot.role}),

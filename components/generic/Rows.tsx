@@ -56,20 +56,25 @@ export const LinkRow = ({
 type CheckRowProps = {
   label: string;
   checked: boolean;
-  onChange: (checked: boolean) => void; disabled?: boolean;
+  onChange: (checked: boolean) => void;
+  disabled?: boolean;
   children?: ReactNode;
 };
 
 export const CheckRow = ({
   label,
   checked,
-  onChange, disabled, children}: CheckRowProps): ReactElement => {
+  onChange,
+  disabled,
+  children,
+}: CheckRowProps): ReactElement => {
   const styles = useStyles();
   const {onBrand} = usePalette();
   return (
     <Touchable
       role="checkbox"
-      aria-checked={checked} disabled={disabled}
+      aria-checked={checked}
+      disabled={disabled}
       onPress={() => onChange(!checked)}
       style={styles.row}>
       <View style={[styles.box, checked && styles.checked]}>

@@ -9,7 +9,6 @@ import {LiveText} from './LiveText';
 type Props = {
   names: string[];
   /** Counts from 0. */ current: number;
-  
 };
 
 /** Long work as named steps, for a blue ground. */
@@ -27,7 +26,7 @@ export const Steps = ({names, current}: Props): ReactElement => {
       </LiveText>
       {names.map((name, step) => (
         <View key={name} style={layout.row}>
-          {step === current  ? (
+          {step === current ? (
             <ActivityIndicator
               color={onBrand}
               style={styles.mark}

@@ -24,8 +24,12 @@ export const ProfileRow = memo(
     const styles = useStyles();
     const {id, autoName, gases, plannedDepthM, lastPushedAt} = profile;
     const name = profileName(t, format, profile);
-    const summary = (gases.length > 0 ? gases.map(format.mix) : Object.keys(profile.values).map(key => settingName(t, key))).join(', ');
-const [worst] = redsWorstFirst(checkProfile(profile));
+    const summary = (
+      gases.length > 0
+        ? gases.map(format.mix)
+        : Object.keys(profile.values).map(key => settingName(t, key))
+    ).join(', ');
+    const [worst] = redsWorstFirst(checkProfile(profile));
     const failed = useAppSelector(selectUnseenResults).filter(
       ({origin, outcome}) =>
         origin.kind === 'profile' &&
@@ -37,7 +41,12 @@ const [worst] = redsWorstFirst(checkProfile(profile));
         <Touchable onPress={() => onOpen(profile)} style={styles.lines}>
           <AppText kind="strong">{name}</AppText>
           <AppText colour="accent">
-            {autoName || gases.length === 0 ? summary : t('profiles.summary', {gases: summary, depth: format.depth(plannedDepthM)})}
+            {autoName || gases.length === 0
+              ? summary
+              : t('profiles.summary', {
+                  gases: summary,
+                  depth: format.depth(plannedDepthM),
+                })}
           </AppText>
           {worst && (
             <Note tone="danger" text={findingWords(t, format, worst).fact} />

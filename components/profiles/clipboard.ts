@@ -2,4 +2,5 @@ import Clipboard from '@react-native-clipboard/clipboard';
 
 export const readClipboard = (): Promise<string> => Clipboard.getString();
 
-export const writeClipboard = async (text: string): Promise<void> => Clipboard.setString(text);
+export const writeClipboard = async (text: string): Promise<void> =>
+  Clipboard.setString(text);

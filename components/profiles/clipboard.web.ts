@@ -1,3 +1,5 @@
-export const readClipboard = async (): Promise<string> => navigator.clipboard.readText();
+export const readClipboard = async (): Promise<string> =>
+  navigator.clipboard.readText();
 
-export const writeClipboard = async (text: string): Promise<void> => navigator.clipboard.writeText(text);
+export const writeClipboard = async (text: string): Promise<void> =>
+  navigator.clipboard.writeText(text);

@@ -80,23 +80,39 @@ const Trouble = ({
   ) {
     return null;
   }
-  const inDoubtNow = outcome?.kind === 'mismatch' || outcome?.kind === 'unconfirmed';
+  const inDoubtNow =
+    outcome?.kind === 'mismatch' || outcome?.kind === 'unconfirmed';
   const actions = (
     <>
       {outcome?.kind === 'unconfirmed' && (
         <>
           <FailureBanner failure={reading.busy ? null : failure} />
-          <Button kind="main" icon="sync" label={t('devices.readAgain')} busy={reading.busy} onPress={() => reading.run(device.id)} />
+          <Button
+            kind="main"
+            icon="sync"
+            label={t('devices.readAgain')}
+            busy={reading.busy}
+            onPress={() => reading.run(device.id)}
+          />
         </>
       )}
-      {status.canRetry && <Button kind={outcome?.kind === 'unconfirmed' ? 'danger' : 'main'} label={t('common.retry')} disabled={pushing} onPress={() => start({...order, deviceIds: [device.id]})} />}
+      {status.canRetry && (
+        <Button
+          kind={outcome?.kind === 'unconfirmed' ? 'danger' : 'main'}
+          label={t('common.retry')}
+          disabled={pushing}
+          onPress={() => start({...order, deviceIds: [device.id]})}
+        />
+      )}
     </>
   );
-  return (<View role="group" aria-label={name} style={layout.stack}>
+  return (
+    <View role="group" aria-label={name} style={layout.stack}>
       {named && <AppText kind="section">{name}</AppText>}
       <DoubtReport deviceId={device.id}>{inDoubtNow && actions}</DoubtReport>
-{outcome && <OutcomeReport outcome={outcome} />}
-{!inDoubtNow && actions}</View>
+      {outcome && <OutcomeReport outcome={outcome} />}
+      {!inDoubtNow && actions}
+    </View>
   );
 };
 

@@ -28,7 +28,10 @@ export const UndoButton = ({
   }
   const lines = changeLines(t, format, undo.changes, undo.setup);
   const named = lines.flatMap(({short}) => short ?? []).slice(0, mostNamed);
-  const shown = named.length > 0 ? named : lines.slice(0, 1).map(({label, to}) => `${label} ${to}`);
+  const shown =
+    named.length > 0
+      ? named
+      : lines.slice(0, 1).map(({label, to}) => `${label} ${to}`);
   const what = shown.join(', ') + (lines.length > shown.length ? ' …' : '');
   return (
     <Button

@@ -16,7 +16,7 @@ export type ChangeLine = {
   from: string;
   to: string;
   /** What it becomes, in brief. Null for a gas that is switched off. */
- short: string | null;
+  short: string | null;
 };
 
 const slotOf = (changes: Change[], slot: number, side: 'from' | 'to'): Slot =>
@@ -55,9 +55,7 @@ export const changeLines = (
       label,
       from: text(from),
       to: text(to),
-      short: !to.enabled ? null : newMix
-          ? format.mix(to)
-          : text(to),
+      short: !to.enabled ? null : newMix ? format.mix(to) : text(to),
     };
   });
   const settingLines = changes
