@@ -52,11 +52,22 @@ export const limitConnections = (
   });
 };
 
-/** A connection that is busy as the server closes would be kept alive after its reply. */
+/**
+ * Node closes idle connections once. It would go on waiting for one that was busy
+ * just then, and for one that has never sent a request.
+ */
 export const closeConnectionsOnShutdown = (app: FastifyInstance): void => {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket: Socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+  const closeUnused = (): void => {
+    app.server.closeIdleConnections();
+    sockets.forEach(socket => socket.bytesRead === 0 && socket.destroy());
+  };
   let timer: NodeJS.Timeout | undefined;
   app.addHook('preClose', async () => {
-    timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    timer = setInterval(closeUnused, 50).unref();
   });
   app.addHook('onClose', async () => clearInterval(timer));
 };
