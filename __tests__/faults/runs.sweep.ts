@@ -10,6 +10,18 @@ import {createRig} from './runs/rig';
 
 const runsPerSeed = 250;
 
+const expectedOutcomes = [
+  'verified',
+  'mismatch',
+  'unconfirmed',
+  'refused',
+  'writeLost',
+  'diving',
+  'undo offered',
+  'redo offered',
+];
+
+
 /** Runs one seed's share. A failure is shrunk to its shortest run. */
 const runSeed = async (clock, prepared, seed, numRuns) => {
   const tally = {};
@@ -90,8 +102,9 @@ export const sweep = async ({quick}) => {
     `runs met: ${met.map(([name, count]) => `${count} ${name}`).join(', ')}`,
   );
   // An app that never dared to write or to claim anything would otherwise pass.
-  if (total.falseOutcomes.length === 0 && met.length < 9) {
-    total.falseOutcomes.push('not every outcome was met');
+    const unmet = expectedOutcomes.filter(name => !(name in total.tally));
+  if (total.falseOutcomes.length === 0 && unmet.length > 0) {
+    total.falseOutcomes.push(`never met: ${unmet.join(', ')}`);
   }
   return total;
 };
