@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   isKnownGas,
-  mixOf,
+  mixesFor,
   sameMix,
   withFill,
   withoutOwnMod,
@@ -139,7 +139,7 @@ export const GasEditor = ({
     <Panel style={styles.panel}>
       <MixChips
         role={gas.role}
-        chosen={known && mixOf(known)}
+        chosen={mixesFor(gas.role).find(mix => known && sameMix(mix, known))}
         best={best}
         withHelium={full}
         onMix={onMix}

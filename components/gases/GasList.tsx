@@ -1,22 +1,13 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  isKnownGas,
-  isRed,
-  isSingleNitrox,
-  mixOf,
-  type BestMixes,
-} from '../../diving';
+import {isSingleNitrox, type BestMixes} from '../../diving';
 import type {Finding} from '../../models';
-import {themed} from '../../stylesheets';
 import {useFormat} from '../format';
-import {Note, Touchable, useStableCallback} from '../generic';
-import {axisEndM, DepthAxis, DepthBand, DepthGaps} from './DepthBands';
+import {axisEndM, DepthAxis, DepthGaps} from './DepthBands';
 import {Findings} from './Findings';
 import type {GasDraft, GasItem} from './gasDraft';
 import {GasEditor} from './GasEditor';
-import {GasHeading, GasMarks, markOf} from './GasRow';
+import {GasRow} from './GasRow';
 
 type Props = {
   items: GasItem[];
@@ -33,25 +24,6 @@ type Props = {
   onMove?: (key: number, by: -1 | 1) => void;
 };
 
-const RowButton = ({
-  gasKey,
-  open,
-  onOpen,
-  children,
-}: {
-  gasKey: number;
-  open: boolean;
-  onOpen: Props['onOpen'];
-  children: ReactNode;
-}) => (
-  <Touchable
-    aria-expanded={open}
-    onPress={useStableCallback(() => onOpen(open ? null : gasKey))}
-    style={styles.summary}>
-    {children}
-  </Touchable>
-);
-
 /** One row for each gas, with its band on a shared depth axis. A tap opens one to edit. */
 export const GasList = ({
   items,
@@ -61,9 +33,7 @@ export const GasList = ({
   onOpen,
   ...editing
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const {units} = useFormat();
-  const {row} = useStyles();
   const deepestM =
     plannedDepthM ??
     Math.max(0, ...items.map(({report}) => report?.band.modM ?? 0));
@@ -81,42 +51,12 @@ export const GasList = ({
     <View>
       <DepthAxis endM={endM} />
       {gaps.length > 0 && <DepthGaps gaps={gaps} endM={endM} />}
-      {items.map((item, index) => {
-        const {draft, gas, number, report, findings: own, note} = item;
-        const known = isKnownGas(gas) ? gas : null;
-        const band = report?.band;
-        const open = draft.key === openKey;
-        const marks = known ? own.map(markOf) : ['invalid' as const];
-        return (
-          <View
-            key={draft.key}
-            role="group"
-            aria-label={t('gas.number', {number})}
-            style={row}>
-            <RowButton gasKey={draft.key} open={open} onOpen={onOpen}>
-              <GasHeading
-                mix={known && mixOf(known)}
-                role={simple ? null : gas.role}
-                starts={number === 1}
-                analysedO2={known?.analysedO2}
-                limit={band ? {depthM: band.exactModM, deep: band.deep} : null}
-                open={open}
-              />
-              <DepthBand
-                fromM={band?.minDepthM}
-                toM={band?.exactModM}
-                fallsShort={own.some(
-                  finding => finding.code === 'modShallow' && isRed(finding),
-                )}
-                plannedDepthM={plannedDepthM}
-                endM={endM}
-              />
-              {!open && marks.length > 0 && (
-                <GasMarks codes={marks} red={!known || own.some(isRed)} />
-              )}
-              {note ? <Note tone="caution" text={note} /> : null}
-            </RowButton>
-            {open && (
+      {items.map((item, index) => (
+        <GasRow
+          key={item.draft.key}
+          {...{item, simple, plannedDepthM, endM, onOpen}}
+          editor={
+            item.draft.key === openKey && (
               <GasEditor
                 {...editing}
                 item={item}
@@ -124,10 +64,10 @@ export const GasList = ({
                 first={index === 0}
                 last={index === items.length - 1}
               />
-            )}
-          </View>
-        );
-      })}
+            )
+          }
+        />
+      ))}
       {findings.length > 0 && (
         <View style={styles.findings}>
           <Findings findings={findings} />
@@ -137,14 +77,4 @@ export const GasList = ({
   );
 };
 
-const styles = StyleSheet.create({
-  summary: {gap: 5, paddingTop: 8, paddingBottom: 10},
-  findings: {gap: 8, paddingTop: 8},
-});
-
-const useStyles = themed(palette => ({
-  row: {
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.hairline,
-  },
-}));
+const styles = StyleSheet.create({findings: {gap: 8, paddingTop: 8}});

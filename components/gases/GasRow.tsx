@@ -1,13 +1,15 @@
 import isEqual from 'fast-deep-equal';
-import {memo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isRed} from '../../diving';
+import {isKnownGas, isRed, mixOf} from '../../diving';
 import type {Finding, GasRole, Mix} from '../../models';
-import {layout} from '../../stylesheets';
+import {layout, themed} from '../../stylesheets';
 import type {Translation} from '../../translation/shape';
 import {useFormat} from '../format';
-import {AppText, Icon, Note} from '../generic';
+import {AppText, Icon, Note, Touchable} from '../generic';
+import {DepthBand} from './DepthBands';
+import type {GasItem} from './gasDraft';
 
 type HeadingProps = {
   /** Null while it is half typed. */
@@ -20,7 +22,7 @@ type HeadingProps = {
   open: boolean;
 };
 
-export const GasHeading = memo(
+const GasHeading = memo(
   ({
     mix,
     role,
@@ -60,10 +62,10 @@ export const GasHeading = memo(
   isEqual,
 );
 
-export type MarkCode = keyof Translation['gas']['marks'];
+type MarkCode = keyof Translation['gas']['marks'];
 
 /** A word for each warning, until the gas is opened. */
-export const GasMarks = memo(
+const GasMarks = memo(
   ({codes, red}: {codes: MarkCode[]; red: boolean}): ReactElement => {
     const {t} = useTranslation();
     return (
@@ -88,7 +90,7 @@ const markCodes: string[] = [
   'duplicateGas',
 ] satisfies MarkCode[];
 
-export const markOf = (finding: Finding): MarkCode => {
+const markOf = (finding: Finding): MarkCode => {
   if (finding.code === 'modShallow' && !isRed(finding)) {
     return 'atMod';
   }
@@ -97,7 +99,79 @@ export const markOf = (finding: Finding): MarkCode => {
     : 'invalid';
 };
 
+type Props = {
+  item: GasItem;
+  /** A single nitrox, which shows no role. */
+  simple: boolean;
+  plannedDepthM: number | null;
+  endM: number;
+  onOpen: (key: number | null) => void;
+  /** False while the row is closed. */
+  editor: ReactElement | false;
+};
+
+/** A gas with its band. A closed row is redrawn only when its own figures change. */
+export const GasRow = memo(
+  ({
+    item,
+    simple,
+    plannedDepthM,
+    endM,
+    onOpen,
+    editor,
+  }: Props): ReactElement => {
+    const {t} = useTranslation();
+    const {row} = useStyles();
+    const {draft, gas, number, report, findings, note} = item;
+    const known = isKnownGas(gas) ? gas : null;
+    const band = report?.band;
+    const open = editor !== false;
+    const marks = known ? findings.map(markOf) : ['invalid' as const];
+    const name = useMemo(() => t('gas.number', {number}), [number, t]);
+    return (
+      <View role="group" aria-label={name} style={row}>
+        <Touchable
+          aria-expanded={open}
+          onPress={() => onOpen(open ? null : draft.key)}
+          style={styles.summary}>
+          <GasHeading
+            mix={known && mixOf(known)}
+            role={simple ? null : gas.role}
+            starts={number === 1}
+            analysedO2={known?.analysedO2}
+            limit={band ? {depthM: band.exactModM, deep: band.deep} : null}
+            open={open}
+          />
+          <DepthBand
+            fromM={band?.minDepthM}
+            toM={band?.exactModM}
+            fallsShort={findings.some(
+              finding => finding.code === 'modShallow' && isRed(finding),
+            )}
+            plannedDepthM={plannedDepthM}
+            endM={endM}
+          />
+          {!open && marks.length > 0 && (
+            <GasMarks codes={marks} red={!known || findings.some(isRed)} />
+          )}
+          {note ? <Note tone="caution" text={note} /> : null}
+        </Touchable>
+        {editor}
+      </View>
+    );
+  },
+  (before, next) => !before.editor && !next.editor && isEqual(before, next),
+);
+
+const useStyles = themed(palette => ({
+  row: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
+  },
+}));
+
 const styles = StyleSheet.create({
+  summary: {gap: 5, paddingTop: 8, paddingBottom: 10},
   names: {
     flex: 1,
     flexDirection: 'row',

@@ -49,7 +49,8 @@ const Chip = memo(({label, chosen, mix, onMix, onShown}: ChipProps) => {
 
 type Props = {
   role: GasRole;
-  chosen: Mix | null;
+  /** One of the role's mixes. */
+  chosen: Mix | undefined;
   best: BestMixes | null;
   withHelium: boolean;
   onMix: (mix: Mix) => void;
@@ -101,7 +102,7 @@ export const MixChips = memo(
             <Chip
               key={`${mix.o2}/${mix.he}`}
               label={format.shortMix(mix)}
-              chosen={chosen !== null && sameMix(chosen, mix)}
+              chosen={chosen !== undefined && sameMix(chosen, mix)}
               {...{mix, onMix, onShown}}
             />
           ))}

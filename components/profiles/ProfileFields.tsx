@@ -67,7 +67,7 @@ export const ProfileFields = ({
   const {t} = useTranslation();
   const format = useFormat();
   const {depth: depthCodec} = useGasCodecs();
-  const {known, content, settings, actions} = draft;
+  const {known, settings, actions} = draft;
   const [removed, setRemoved] = useState<{gas: GasDraft; index: number} | null>(
     null,
   );
@@ -88,6 +88,18 @@ export const ProfileFields = ({
   }));
   const grouped = groupFindings(findings);
   const reports = gasReports(known);
+  // A half-typed mix leaves the chips where they are.
+  const best =
+    known.plannedDepthM !== null && known.unknownKeys.length === 0
+      ? bestMixes(
+          {
+            plannedDepthM: known.plannedDepthM,
+            values: known.values,
+            gases: set,
+          },
+          draft.gases.findIndex(({key}) => key === open),
+        )
+      : null;
   const isLimit = (key: string | undefined): boolean =>
     limitKeys.includes(key ?? '');
   const ofLimits = grouped.ofSettings.filter(finding =>
@@ -177,13 +189,7 @@ export const ProfileFields = ({
           plannedDepthM={known.plannedDepthM}
           openKey={typeof open === 'number' ? open : null}
           onOpen={onOpen}
-          best={
-            content &&
-            bestMixes(
-              content,
-              draft.gases.findIndex(({key}) => key === open),
-            )
-          }
+          best={best}
           onChange={actions.setGas}
           onMove={actions.moveGas}
           onRemove={removeGas}
