@@ -80,8 +80,8 @@ const SyncButton = (): ReactElement => {
 // A dive that is added at the top must come into view, and not push the view down.
 const followTop = {disabled: true};
 
-/** FlashList's default on a phone. A browser would draw twice as far at each keystroke. */
-const drawDistance = 250;
+/** Each keystroke of a search redraws every row, so fewer are drawn ahead then. */
+const drawDistance = {usual: 250, searching: 80};
 
 const idOf = (dive: Dive): string => dive.id;
 
@@ -145,7 +145,7 @@ export const DiveList = memo(
           {...(signedIn && refresh)}
           data={found}
           keyExtractor={idOf}
-          drawDistance={drawDistance}
+          drawDistance={query ? drawDistance.searching : drawDistance.usual}
           maintainVisibleContentPosition={followTop}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -55,15 +55,6 @@ const textsOf = (dive: Dive): {site: string; all: string} => {
 /** Does the folding ahead of the first keystroke. */
 export const prepareSearch = (dives: Dive[]): void => dives.forEach(textsOf);
 
-const hasAll = (text: string, words: string[]): boolean => {
-  for (let i = 0; i < words.length; i += 1) {
-    if (!text.includes(words[i]!)) {
-      return false;
-    }
-  }
-  return true;
-};
-
 const wordsOf = (text: string): string[] => foldText(text).match(/\S+/g) ?? [];
 
 /** Every word of the query must occur in the site, buddies, notes or species. */
@@ -78,7 +69,6 @@ export const findDives = (
   const roundingM = units === 'metric' ? 0.0499 : depthToMetres(units, 0.499);
   const minDepthM = (filter.minDepthM ?? 0) - roundingM;
   const maxDepthM = (filter.maxDepthM ?? Infinity) + roundingM;
-  const words = wordsOf(query);
   const siteWords = wordsOf(filter.site ?? '');
   const passes = (dive: Dive): boolean =>
     (!source || dive.source === source) &&
@@ -87,11 +77,15 @@ export const findDives = (
     dive.maxDepthM >= minDepthM &&
     dive.maxDepthM <= maxDepthM &&
     (!gas || dive.gases.some(each => mixKind(each) === gas)) &&
-    (siteWords.length === 0 || hasAll(textsOf(dive).site, siteWords));
+    siteWords.every(word => textsOf(dive).site.includes(word));
   const filtered = countFilters(filter) > 0 ? dives.filter(passes) : dives;
-  return words.length > 0
-    ? filtered.filter(dive => hasAll(textsOf(dive).all, words))
-    : filtered;
+  // The longest word leaves the fewest dives for the others.
+  return wordsOf(query)
+    .sort((a, b) => b.length - a.length)
+    .reduce(
+      (found, word) => found.filter(dive => textsOf(dive).all.includes(word)),
+      filtered,
+    );
 };
 
 const later = (a: string, b: string): number => (a > b ? -1 : Number(a < b));
