@@ -16,7 +16,7 @@ export type ExperienceLevel = (typeof experienceLevels)[number];
 export type Units = (typeof unitSystems)[number];
 export type Language = (typeof languages)[number];
 
-export const maxDisplayNameLength = 60;
+const maxDisplayNameLength = 60;
 export const certCountRange = {min: 0, max: 200} as const;
 
 export const userSchema = z.object({

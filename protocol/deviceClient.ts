@@ -14,7 +14,7 @@ import {
 } from './reading';
 
 /** How long a computer may say nothing while a reply is due. */
-export const silenceLimitMs = 5000;
+const silenceLimitMs = 5000;
 
 /** An open link to one computer. After any failure it is closed. */
 export type DeviceClient = {

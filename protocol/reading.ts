@@ -26,7 +26,7 @@ const statusSchema = z.object({
   logId: label.nullable().default(null),
 });
 
-export const readOnlyKeys: string[] = Object.keys(statusSchema.shape);
+const readOnlyKeys: string[] = Object.keys(statusSchema.shape);
 
 const settingsReplySchema = z.object({
   settings: z.record(z.string(), z.unknown()),

@@ -52,7 +52,7 @@ export const settingCodec = (
   ) as Codec<SettingValue>;
 };
 
-export const draftOfSetting = (
+const draftOfSetting = (
   codecs: Codecs,
   key: string,
   value: SettingValue,

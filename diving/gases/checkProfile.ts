@@ -65,7 +65,7 @@ const depthBlocks = (depthM: number | null): Finding[] =>
 const richestTravelO2 = 50;
 
 /** The least cautious of the usual presets. */
-export const highestUsualGf = 95;
+const highestUsualGf = 95;
 
 const startGasWarnings = ({gases, values}: Checkable): Finding[] => {
   const [first] = gases;

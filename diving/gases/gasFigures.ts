@@ -23,7 +23,7 @@ export const modMeters = (o2: number, ppo2Max: number): number =>
 export const minDepthMeters = (o2: number, ppo2Min: number): number =>
   Math.max(0, Math.ceil(depthAtPpo2(o2, ppo2Min)));
 
-export const ppo2At = (o2: number, depthM: number): number =>
+const ppo2At = (o2: number, depthM: number): number =>
   Math.round((o2 * (depthM + 10)) / 10) / 100;
 
 /** Equivalent narcotic depth. Oxygen counts as narcotic. */

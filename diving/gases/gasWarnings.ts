@@ -5,11 +5,11 @@ import {nitrogenOf, sameMix} from './mixes';
 
 // Over the first figure is a caution; a deep gas over the second needs confirming.
 /** 30 m is usual in open-source planners; 40 m is our choice. */
-export const endLimitsM = {caution: 30, confirm: 40} as const;
+const endLimitsM = {caution: 30, confirm: 40} as const;
 /** In g/L. Both are usual in open-source planners. */
-export const densityLimits = {caution: 5.2, confirm: 6.2} as const;
+const densityLimits = {caution: 5.2, confirm: 6.2} as const;
 /** Our choice: a flush with a richer diluent hardly lowers the loop's ppO2. */
-export const diluentPpo2Caution = 1.1;
+const diluentPpo2Caution = 1.1;
 /** The usual limit for the working part of a dive, and the catalogue's default. */
 export const workingPpo2 = 1.4;
 

@@ -30,7 +30,7 @@ import {recordChange, recordReading} from './storage';
 const searchLimitMs = 10_000;
 
 /** How long a write that got no reply may still take to land. */
-export const lateWriteMs = 5000;
+const lateWriteMs = 5000;
 
 /** An open link to a paired computer, known to be the right one. */
 export type OpenComputer = {
@@ -116,7 +116,7 @@ const expectation = (
 };
 
 /** Reads a computer until the reading can be trusted, and records it. */
-export function* readAndRecord(
+function* readAndRecord(
   device: Device,
   {address, client}: {address: string; client: DeviceClient},
   readBack?: ReadBack,

@@ -14,7 +14,7 @@ import {computerStateChanged} from './slice';
 
 const prefix = 'computer/';
 
-export const computerKey = (deviceId: string): string => prefix + deviceId;
+const computerKey = (deviceId: string): string => prefix + deviceId;
 
 export const isComputerKey = (key: string): boolean => key.startsWith(prefix);
 

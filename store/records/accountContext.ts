@@ -33,7 +33,7 @@ export function* stampNow(): SagaGenerator<string> {
   return new Date((yield* getAccount()).nowMs()).toISOString();
 }
 
-export const transactIn = <Value>(
+const transactIn = <Value>(
   account: AccountContext,
   work: (transaction: Transaction) => Promise<Value> | Value,
 ): Promise<Value> =>

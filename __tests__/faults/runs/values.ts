@@ -27,8 +27,7 @@ export const itemOf = key => (slotOf(key) ? `gas${slotOf(key)}` : key);
 
 export const isCritical = key => /^(gas\d|diveMode|gf|ppo2)/.test(key);
 
-export const isOff = (values, key) =>
-  values[`gas${slotOf(key)}.enabled`] === false;
+const isOff = (values, key) => values[`gas${slotOf(key)}.enabled`] === false;
 
 /** The keys that differ, but for clocks and the mix of a slot that is off in both. */
 export const changedKeys = (from, to) =>

@@ -15,7 +15,7 @@ export type LogStatus = Pick<
   'logId' | 'newestDiveIndex' | 'diveInProgress' | 'firmware'
 >;
 
-export const statusOf = (reading: LogStatus): LogStatus => {
+const statusOf = (reading: LogStatus): LogStatus => {
   const {logId, newestDiveIndex, diveInProgress, firmware} = reading;
   return {logId, newestDiveIndex, diveInProgress, firmware};
 };
