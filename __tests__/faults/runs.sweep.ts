@@ -21,7 +21,6 @@ const expectedOutcomes = [
   'redo offered',
 ];
 
-
 /** Runs one seed's share. A failure is shrunk to its shortest run. */
 const runSeed = async (clock, prepared, seed, numRuns) => {
   const tally = {};
@@ -102,7 +101,7 @@ export const sweep = async ({quick}) => {
     `runs met: ${met.map(([name, count]) => `${count} ${name}`).join(', ')}`,
   );
   // An app that never dared to write or to claim anything would otherwise pass.
-    const unmet = expectedOutcomes.filter(name => !(name in total.tally));
+  const unmet = expectedOutcomes.filter(name => !(name in total.tally));
   if (total.falseOutcomes.length === 0 && unmet.length > 0) {
     total.falseOutcomes.push(`never met: ${unmet.join(', ')}`);
   }
