@@ -14,7 +14,7 @@ const lanes = quick
       ['lint'],
       ['types', 'format:check'],
       [
-        'unit -- --selectProjects=node "__tests__.(diving|logbook|protocol|push)"',
+        'unit -- --selectProjects=node --testPathPattern="__tests__.(diving|logbook|protocol|push)"',
       ],
     ]
   : [
