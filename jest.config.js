@@ -49,8 +49,9 @@ const phoneProject = platform => ({
   transform: {
     '/node_modules/.*\\.tsx?$': swc(typeScript, asMetro),
     '/node_modules/.*\\.[cm]?jsx?$': swc(flow, asMetro),
-    // The app's own code goes through the same preset as in a phone's bundle.
-    '\\.[jt]sx?$': 'babel-jest',
+    // One run takes the app's own code through Metro's preset, which is slow and
+    // the same for both systems.
+    '\\.tsx?$': platform === 'ios' ? 'babel-jest' : swc(typeScript),
   },
   transformIgnorePatterns: [
     '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@shopify|@reduxjs|react-redux|react-freeze|redux-saga|immer|uuid|standard-navigation))',

@@ -23,6 +23,7 @@ const lanes = quick
       ['bundles -- --quick', 'faults -- --quick'],
     ];
 
+const preload = path => `--require ${JSON.stringify(resolve(path))}`;
 const env = {
   ...process.env,
   // The tests that need dist/ take the one that is built below.
@@ -30,7 +31,8 @@ const env = {
   NODE_OPTIONS: [
     // A larger young heap spares these tools much garbage collection.
     '--max-semi-space-size=64',
-    `--require ${JSON.stringify(resolve('scripts/optimiseLater.js'))}`,
+    preload('scripts/optimiseLater.js'),
+    preload('__tests__/server/support/databaseTemplate.js'),
     process.env.NODE_OPTIONS,
   ].join(' '),
 };

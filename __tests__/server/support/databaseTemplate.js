@@ -1,4 +1,4 @@
-// Preloaded into every process and thread that Jest starts. Making an empty database takes
+// Preloaded into every process and thread of the tests. Making an empty database takes
 // PGlite seconds, so it is made once and each database thread starts from a copy.
 /* eslint-env node, browser */
 const fs = require('node:fs');
