@@ -3,8 +3,9 @@ import {execSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 
+/** The headless shell draws no window, so it is the quickest. */
 const onPath = () =>
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .flatMap(name =>
       (process.env.PATH ?? '')
         .split(delimiter)
