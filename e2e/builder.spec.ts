@@ -203,7 +203,7 @@ test('GF 100/100 is accepted once for each version of a profile', async ({
   await field(page, 'GF low (%)').fill('100');
   await field(page, 'GF high (%)').fill('100');
   await button(page, 'Save and push').click();
-    await expect(button(page, 'Push to 1 computer')).toBeDisabled();
+  await expect(button(page, 'Push to 1 computer')).toBeDisabled();
   await expect(
     text(page, 'leaves almost no decompression margin'),
   ).toBeVisible();
