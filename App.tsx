@@ -16,6 +16,7 @@ import {watchSyncTriggers} from './services/network';
 import {openPhotos} from './services/photos';
 import {authenticator} from './services/signIn';
 import {createAppStore} from './store';
+import {PaletteProvider} from './stylesheets';
 import {createSimulatorLink} from './virtual/simulatorLink';
 
 /** Builds the app on the real services, except where a stand-in is given. */
@@ -38,7 +39,9 @@ export const buildApp = (standIns: Partial<Services> = {}): ComponentType => {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <Provider store={store}>
-          <Navigator />
+          <PaletteProvider>
+            <Navigator />
+          </PaletteProvider>
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,8 @@
-import {Platform, PixelRatio, StyleSheet, useColorScheme} from 'react-native';
+import {Platform, PixelRatio, StyleSheet} from 'react-native';
 import {dark, light, type Palette} from './palette';
+import {usePalette} from './PaletteProvider';
 
+export {PaletteProvider, usePalette} from './PaletteProvider';
 export type {Palette};
 
 export const touchTarget = 48;
@@ -11,9 +13,6 @@ export const radius = {button: 5, sheet: 10} as const;
 export const chartFont = Platform.select({
   web: 'system-ui, Roboto, sans-serif',
 });
-
-export const usePalette = (): Palette =>
-  useColorScheme() === 'dark' ? dark : light;
 
 /** Builds both style sheets once, and returns the hook that picks one. */
 export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(

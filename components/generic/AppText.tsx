@@ -1,16 +1,19 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {usePalette} from '../../stylesheets';
+import {themed} from '../../stylesheets';
 
-type Colour =
-  | 'text'
-  | 'accent'
-  | 'muted'
-  | 'success'
-  | 'caution'
-  | 'danger'
-  | 'onBrand'
-  | 'onScrim';
+const useColours = themed(palette => ({
+  text: {color: palette.text},
+  accent: {color: palette.accent},
+  muted: {color: palette.muted},
+  success: {color: palette.success},
+  caution: {color: palette.caution},
+  danger: {color: palette.danger},
+  onBrand: {color: palette.onBrand},
+  onScrim: {color: palette.onScrim},
+}));
+
+type Colour = keyof ReturnType<typeof useColours>;
 
 const kinds = StyleSheet.create({
   heading: {fontSize: 25, fontWeight: '700'},
@@ -39,11 +42,11 @@ type Props = TextProps & {
 /** All of the app's text. */
 export const AppText = memo(
   ({kind = 'body', colour, centred, style, ...props}: Props): ReactElement => {
-    const color = usePalette()[colour ?? colourOfKind[kind]];
+    const coloured = useColours()[colour ?? colourOfKind[kind]];
     return (
       <Text
         role={kind === 'heading' || kind === 'section' ? 'heading' : undefined}
-        style={[kinds[kind], {color}, centred && styles.centred, style]}
+        style={[kinds[kind], coloured, centred && styles.centred, style]}
         {...props}
       />
     );

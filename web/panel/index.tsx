@@ -3,7 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Icon, Toggle, Touchable, AppText} from '../../components/generic';
-import {layout, themed} from '../../stylesheets';
+import {layout, PaletteProvider, themed} from '../../stylesheets';
 import type {VirtualComputers} from '../virtualComputers';
 import {ComputerCard} from './ComputerCard';
 
@@ -61,7 +61,9 @@ const DemoPanel = ({
 
 export const mountPanel = (virtualComputers: VirtualComputers): void =>
   createRoot(document.getElementById('panel') as HTMLElement).render(
-    <DemoPanel virtualComputers={virtualComputers} />,
+    <PaletteProvider>
+      <DemoPanel virtualComputers={virtualComputers} />
+    </PaletteProvider>,
   );
 
 const useStyles = themed(palette => ({
