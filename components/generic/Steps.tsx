@@ -8,7 +8,8 @@ import {LiveText} from './LiveText';
 
 type Props = {
   names: string[];
-  /** Counts from 0. */ current: number;
+  /** Counts from 0. */
+  current: number;
 };
 
 /** Long work as named steps, for a blue ground. */
