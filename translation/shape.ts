@@ -1,10 +1,5 @@
 import type {en} from './resources/en';
-
-type AnyWording<Strings> = {
-  [Key in keyof Strings]: Strings[Key] extends string
-    ? string
-    : AnyWording<Strings[Key]>;
-};
+import type {AnyWording} from './wording';
 
 /** Exactly the English keys. */
 export type Translation = AnyWording<typeof en>;
