@@ -5,7 +5,8 @@ import type {SettingValue} from './settings';
 export type FindingLevel = 'block' | 'confirm' | 'caution';
 
 /** Why a MOD is shallower than the planned depth. */
-export type ModCause = 'switchDepth' | 'rounding' | 'ownLimit' | 'oxygen';
+export type ModCause =
+  'switchDepth' | 'rounding' | 'ownLimit' | 'oxygen' | 'noDeepBailout';
 
 /** Each rule, with the figures that its message names. `detail` only words it. */
 export type FindingFacts =
@@ -29,6 +30,7 @@ export type FindingFacts =
   | {code: 'ppo2High'; mix: Mix; ppo2: number; limit: number; depthM: number}
   | {code: 'ppo2High'; setting: number; limit: number}
   | {code: 'thinMargin'; gfHigh: number; limit: number}
+  | {code: 'noHelium'; mix: Mix}
   | {code: 'hypoxic'; mix: Mix; minDepthM: number}
   | {code: 'depthGap'; fromM: number; toM: number}
   | {code: 'startGas'; mix: Mix; wanted: 'diluent' | 'bottom'}
@@ -54,7 +56,8 @@ export type FindingFacts =
       heFall: number;
     }
   | {code: 'duplicateGas'; mix: Mix; first: number}
-  // These three need the computer's own state, so only a write finds them.
+  // These need the computer's own state, so a profile never has them.
+  | {code: 'modTooDeep'; mix: Mix; modM: number; limitM: number}
   | {code: 'modeUnsupported'; mode: SettingValue}
   | {code: 'modeConflict'; mode: 'oc' | 'ccr'}
   | {code: 'startGasOff'};

@@ -6,6 +6,7 @@ import {settingValuesSchema} from './settings';
 export const maxGases = 5;
 export const maxProfileNameLength = 80;
 export const plannedDepthRangeM = {min: 1, max: 300} as const;
+export const altitudeRangeM = {min: 0, max: 4000} as const;
 
 export const profileSchema = extensibleObject({
   ...recordFields,
@@ -16,6 +17,12 @@ export const profileSchema = extensibleObject({
     .number()
     .min(plannedDepthRangeM.min)
     .max(plannedDepthRangeM.max),
+  /** Of the water's surface. Left out at sea level. */
+  altitudeM: z
+    .number()
+    .min(altitudeRangeM.min)
+    .max(altitudeRangeM.max)
+    .optional(),
   values: settingValuesSchema,
   gases: z.array(gasSchema).max(maxGases),
   /** The red warnings that the diver accepted for this version. */
@@ -32,7 +39,7 @@ export type PushableProfile = ProfileContent &
 /** The part of a profile that the checks and the computer see. */
 export type ProfileContent = Pick<
   Profile,
-  'values' | 'gases' | 'plannedDepthM'
+  'values' | 'gases' | 'plannedDepthM' | 'altitudeM'
 >;
 
 /** A profile as a link carries it, and as the editor opens it. */

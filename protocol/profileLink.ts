@@ -31,6 +31,7 @@ const payloadSchema = z.tuple([
   shape.plannedDepthM,
   z.array(gasRow),
   shape.values,
+  shape.altitudeM,
 ]);
 
 const checksumOf = (text: string): string =>
@@ -43,6 +44,7 @@ export const profileLink = ({
   plannedDepthM,
   gases,
   values,
+  altitudeM,
 }: SharedProfile): string => {
   const rows = gases.map(({o2, he, role, modLimitM}) => [
     o2,
@@ -55,6 +57,7 @@ export const profileLink = ({
     plannedDepthM,
     rows,
     pickValues(values, isSettingKey),
+    ...(altitudeM ? [altitudeM] : []),
   ]);
   const payload = fromByteArray(new TextEncoder().encode(json))
     .replace(/[=]/g, '')
@@ -68,7 +71,7 @@ const readPayload = (payload: string): SharedProfile => {
   const bytes = toByteArray(
     payload.padEnd(Math.ceil(payload.length / 4) * 4, '='),
   );
-  const [name, plannedDepthM, rows, values] = payloadSchema.parse(
+  const [name, plannedDepthM, rows, values, altitudeM] = payloadSchema.parse(
     JSON.parse(new TextDecoder().decode(bytes)),
   );
   const gases = rows.map(([o2, he, role, modLimitM]) => ({
@@ -77,7 +80,7 @@ const readPayload = (payload: string): SharedProfile => {
     role,
     ...(modLimitM !== undefined && {modLimitM}),
   }));
-  return {name, plannedDepthM, gases, values};
+  return {name, plannedDepthM, gases, values, altitudeM};
 };
 
 /** Finds the first link in a text, such as a chat message, even where a line breaks inside it. */

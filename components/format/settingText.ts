@@ -8,7 +8,7 @@ import {
   type Slot,
 } from '../../diving';
 import type {SettingValue} from '../../models';
-import type {Format} from '../format';
+import type {Format} from './format';
 
 /** A key that the catalogue lacks stands as the computer spells it. */
 export const settingName = (t: TFunction, key: string): string =>

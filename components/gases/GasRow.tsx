@@ -81,6 +81,8 @@ const GasMarks = memo(
 const markCodes: string[] = [
   'modShallow',
   'ppo2High',
+  'modTooDeep',
+  'noHelium',
   'hypoxic',
   'startGas',
   'diluentRich',

@@ -13,10 +13,21 @@ const rangeName = (
   if (gas !== undefined) {
     return t('gas.number', {number: gas + 1});
   }
+  if (key === 'altitudeM') {
+    return t('profiles.altitude');
+  }
   return key === 'plannedDepthM'
     ? t('profiles.plannedDepth')
     : settingName(t, key);
 };
+
+const modAdvice = {
+  oxygen: 'lessOxygen',
+  ownLimit: 'clearMod',
+  noDeepBailout: 'coverGap',
+  rounding: false,
+  switchDepth: false,
+} as const;
 
 /** A finding in words: the gas and its figures, then the way out. `withHelium` is false for a single nitrox. */
 export const findingWords = (
@@ -58,7 +69,7 @@ export const findingWords = (
       );
       return words(
         t(`findings.modShallow.${cause}`, {gas, depth, mod}),
-        red && (cause === 'oxygen' ? 'lessOxygen' : 'clearMod'),
+        modAdvice[cause],
       );
     }
     case 'ppo2High': {
@@ -87,6 +98,17 @@ export const findingWords = (
           limit: finding.limit,
         }),
       );
+    case 'modTooDeep':
+      return words(
+        t('findings.modTooDeep', {
+          gas,
+          mod: format.maxDepth(finding.modM),
+          limit: format.maxDepth(finding.limitM),
+        }),
+        'correctMod',
+      );
+    case 'noHelium':
+      return words(t('findings.noHelium', {gas}), 'checkMix');
     case 'hypoxic':
       return words(
         t(`findings.hypoxic.${level}`, {

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import {
   isSettingKey,
+  roundTo,
   settingsCatalogue,
   type NumberRule,
   type Setting,
@@ -11,7 +12,7 @@ import {
   type SettingValues,
 } from '../../models';
 import {settingName} from '../format';
-import type {Codec, Codecs, FieldText} from '../forms';
+import {converted, type Codec, type Codecs, type FieldText} from '../forms';
 import type {FieldFault} from '../gases';
 
 /** A setting while it is being typed. Only a number or a text has `text`. */
@@ -26,6 +27,14 @@ const anyNumber: NumberRule = {
   decimals: 4,
 };
 
+/** A depth that the computer takes in whole metres goes to the nearest, when typed in feet. */
+const depthCodec = (codecs: Codecs, rule: NumberRule): Codec<number> =>
+  converted(
+    codecs.depth(rule, Math.min(rule.decimals, 2), 0),
+    depthM => depthM,
+    depthM => roundTo(depthM, rule.decimals),
+  );
+
 /** Null for a setting that is chosen and not typed. A key outside the catalogue keeps the type of its value. */
 export const settingCodec = (
   codecs: Codecs,
@@ -38,7 +47,7 @@ export const settingCodec = (
   if (setting?.type === 'number') {
     return (
       setting.unit === 'm'
-        ? codecs.depth(setting, 2, 0)
+        ? depthCodec(codecs, setting)
         : codecs.number(setting)
     ) as Codec<SettingValue>;
   }

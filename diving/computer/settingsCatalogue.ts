@@ -51,6 +51,7 @@ const number =
 const percent = number('percent', 0);
 const bar = number('bar', 2);
 const metres = number('m', 6);
+const wholeMetres = number('m', 0);
 const minutes = number('min', 0);
 
 /**
@@ -68,8 +69,11 @@ export const settingsCatalogue = {
   ppo2Max: {group: 'ppo2Limits', ...bar(1.4, 1, 1.6)},
   ppo2MaxDeco: {group: 'ppo2Limits', ...bar(1.6, 1, 1.6)},
   ppo2Min: {group: 'ppo2Limits', ...bar(0.18, 0.16, 0.21)},
-  setpointLow: {group: 'ppo2Limits', ...bar(0.7, 0.5, 1)},
+  setpointLow: {group: 'ppo2Limits', ...bar(0.7, 0.4, 1)},
   setpointHigh: {group: 'ppo2Limits', ...bar(1.3, 1, 1.5)},
+  // Where the loop changes to high on the way down, and back on the way up. 0 is by hand.
+  setpointUpM: {group: 'ppo2Limits', ...wholeMetres(10, 0, 100)},
+  setpointDownM: {group: 'ppo2Limits', ...wholeMetres(0, 0, 100)},
   depthAlarmOn: {group: 'alarms', ...toggle(false)},
   depthAlarmM: {group: 'alarms', ...metres(40, 3, 120)},
   timeAlarmOn: {group: 'alarms', ...toggle(false)},

@@ -10,14 +10,12 @@ const leanestAir = 20.5;
  * is the safe side for decompression; the MOD still comes from the analysis.
  */
 export const wholeMix = ({o2, he}: Mix): Mix => {
-  const wholeO2 =
-    he === 0 && o2 >= leanestAir && o2 < air.o2 ? air.o2 : Math.floor(o2);
-  const nearestHe = Math.round(he);
-  // A sum that is over 100 even when rounded down stays so, and is refused.
-  return {
-    o2: wholeO2,
-    he: wholeO2 + nearestHe > 100 ? Math.floor(he) : nearestHe,
-  };
+  if (o2 + he > 100) {
+    // Rounded up, so that 55.5 and 45 are still over 100, and are refused.
+    return {o2: Math.ceil(o2), he: Math.ceil(he)};
+  }
+  const leastO2 = he === 0 && o2 >= leanestAir ? air.o2 : 0;
+  return {o2: Math.max(leastO2, Math.floor(o2)), he: Math.round(he)};
 };
 
 /** The gas with a fill in it. A figure that was analysed, on the day given, is kept beside the whole one. */

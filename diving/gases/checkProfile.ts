@@ -1,4 +1,5 @@
 import {
+  altitudeRangeM,
   gasRoles,
   maxGases,
   mixFault,
@@ -21,6 +22,7 @@ export type Checkable = {
   values: SettingValues;
   gases: Gas[];
   plannedDepthM: number | null;
+  altitudeM?: number;
 };
 
 export const settingBlocks = (values: SettingValues): Finding[] => {
@@ -61,13 +63,18 @@ const depthBlocks = (depthM: number | null): Finding[] =>
     ? []
     : [{code: 'settingRange', level: 'block', key: 'plannedDepthM'}];
 
+const altitudeBlocks = (altitudeM = 0): Finding[] =>
+  altitudeM >= altitudeRangeM.min && altitudeM <= altitudeRangeM.max
+    ? []
+    : [{code: 'settingRange', level: 'block', key: 'altitudeM'}];
+
 /** Our choice: a richer gas is too easily taken below its MOD on the way down. */
 const richestTravelO2 = 50;
 
 /** The least cautious of the usual presets. */
 const highestUsualGf = 95;
 
-const startGasWarnings = ({gases, values}: Checkable): Finding[] => {
+const startGasWarnings = ({gases, values, altitudeM}: Checkable): Finding[] => {
   const [first] = gases;
   const wanted = gases.some(gas => gas.role === 'diluent')
     ? 'diluent'
@@ -77,7 +84,7 @@ const startGasWarnings = ({gases, values}: Checkable): Finding[] => {
     wanted === 'bottom' &&
     richestO2(gas) <= richestTravelO2 &&
     candidates.some(bottom => {
-      const {minDepthM} = gasBand(bottom, gases, values);
+      const {minDepthM} = gasBand(bottom, gases, values, altitudeM);
       return minDepthM > 0 && gasBand(gas, gases, values).modM >= minDepthM;
     });
   return first &&
@@ -92,13 +99,14 @@ const wholeSetWarnings = ({
   gases,
   values,
   plannedDepthM,
+  altitudeM,
 }: Checkable): Finding[] => {
   const findings: Finding[] = [];
   const level = 'confirm';
   const has = (role: GasRole): boolean => gases.some(gas => gas.role === role);
   for (const gap of plannedDepthM === null
     ? []
-    : depthGaps(gases, values, plannedDepthM)) {
+    : depthGaps(gases, values, plannedDepthM, altitudeM)) {
     findings.push({code: 'depthGap', level, ...gap});
   }
   if (gases.length > 0 && !has('bottom') && !has('diluent')) {
@@ -126,7 +134,12 @@ const wholeSetWarnings = ({
 export const warningsOf = (profile: Checkable): Finding[] => {
   const findings = [
     ...startGasWarnings(profile),
-    ...gasWarnings(profile.gases, profile.values, profile.plannedDepthM),
+    ...gasWarnings(
+      profile.gases,
+      profile.values,
+      profile.plannedDepthM,
+      profile.altitudeM,
+    ),
     ...wholeSetWarnings(profile),
   ];
   const setting = numberSetting(profile.values, 'ppo2Max');
@@ -141,6 +154,7 @@ export const warningsOf = (profile: Checkable): Finding[] => {
 
 export const blocksOf = (profile: Checkable): Finding[] => [
   ...depthBlocks(profile.gases.length > 0 ? profile.plannedDepthM : null),
+  ...altitudeBlocks(profile.altitudeM),
   ...settingBlocks(profile.values),
   ...gasBlocks(profile.gases),
   ...countBlocks(profile.gases, maxGases),

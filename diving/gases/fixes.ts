@@ -24,7 +24,9 @@ import {bestMixes, deepAdditions, shallowAdditions} from './suggestedMixes';
 
 /** Most pressing first. Blocks come before all of these. */
 const urgency: Finding['code'][] = [
+  'modTooDeep',
   'modShallow',
+  'noHelium',
   'hypoxic',
   'startGas',
   'ppo2High',

@@ -1,7 +1,7 @@
 import type {Gas, Mix, SettingValues} from '../../models';
 import {numberSetting} from '../computer/settingsCatalogue';
 import {roundTo} from '../input/units';
-import {nitrogenOf} from './mixes';
+import {air, nitrogenOf} from './mixes';
 
 // Pressure is 1 bar at the surface and 1 bar more per 10 m. Limits are worked
 // in whole numbers: in floating point, EAN40 at 1.4 bar comes out 1 m short.
@@ -20,8 +20,23 @@ export const richestO2 = (gas: Gas): number =>
 export const modMeters = (o2: number, ppo2Max: number): number =>
   Math.floor(depthAtPpo2(o2, ppo2Max));
 
-export const minDepthMeters = (o2: number, ppo2Min: number): number =>
-  Math.max(0, Math.ceil(depthAtPpo2(o2, ppo2Min)));
+/** The pressure of the standard atmosphere at an altitude, with 1 bar at sea level. */
+export const surfaceBarAt = (altitudeM: number): number =>
+  roundTo((1 - 2.25577e-5 * altitudeM) ** 5.25588, 2);
+
+/** Rounded up. A gas as rich as air has none, since the diver breathes air at the surface anyway. */
+export const minDepthMeters = (
+  o2: number,
+  ppo2Min: number,
+  altitudeM = 0,
+): number => {
+  if (o2 >= air.o2) {
+    return 0;
+  }
+  const lacking =
+    100 * centibar(ppo2Min) - o2 * centibar(surfaceBarAt(altitudeM));
+  return Math.max(0, Math.ceil(lacking / (10 * o2)));
+};
 
 const ppo2At = (o2: number, depthM: number): number =>
   Math.round((o2 * (depthM + 10)) / 10) / 100;
@@ -59,31 +74,41 @@ export type GasBand = {
   fullModM: number;
   /** In the whole metres that a computer takes. */
   modM: number;
-  /** As the diver typed it, so that 70 ft still reads 70 ft. */
+  /** The MOD to show: as typed where the gas is within its limit there, so that 70 ft reads 70 ft; otherwise `modM`. */
   exactModM: number;
   minDepthM: number;
 };
 
-/** The depths between which one gas of a set can be breathed. */
+/**
+ * The depths between which one gas of a set can be breathed. Every MOD that is
+ * sent, shown or shared comes from here. Altitude moves only the minimum depth:
+ * the MOD of sea level is on the safe side.
+ */
 export const gasBand = (
   gas: Gas,
   gases: Gas[],
   values: SettingValues,
+  altitudeM?: number,
 ): GasBand => {
   const deep = isDeep(gas, gases);
   const ppo2Limit = numberSetting(
     values,
     !deep && 'ppo2MaxDeco' in values ? 'ppo2MaxDeco' : 'ppo2Max',
   );
-  const fullModM = modMeters(richestO2(gas), ppo2Limit);
-  const exactModM = Math.min(fullModM, gas.modLimitM ?? Infinity);
+  const limitM = depthAtPpo2(richestO2(gas), ppo2Limit);
+  const typedM = gas.modLimitM ?? Infinity;
+  const modM = Math.floor(Math.min(limitM, typedM));
   return {
     deep,
     ppo2Limit,
-    fullModM,
-    modM: Math.floor(exactModM),
-    exactModM,
-    minDepthM: minDepthMeters(gas.o2, numberSetting(values, 'ppo2Min')),
+    fullModM: Math.floor(limitM),
+    modM,
+    exactModM: typedM <= limitM ? typedM : modM,
+    minDepthM: minDepthMeters(
+      gas.o2,
+      numberSetting(values, 'ppo2Min'),
+      altitudeM,
+    ),
   };
 };
 
@@ -127,10 +152,11 @@ export const depthGaps = (
   gases: Gas[],
   values: SettingValues,
   plannedDepthM: number,
+  altitudeM?: number,
 ): DepthSpan[] => {
   const bands = gases
     .filter(gas => gas.role !== 'diluent')
-    .map(gas => gasBand(gas, gases, values));
+    .map(gas => gasBand(gas, gases, values, altitudeM));
   const bottomM = Math.min(
     plannedDepthM,
     Math.max(...bands.map(band => band.modM)),

@@ -1,13 +1,15 @@
 import type {Finding, Gas, Mix, ModCause, SettingValues} from '../../models';
 import {numberSetting} from '../computer/settingsCatalogue';
 import {gasBand, gasLoad, type GasBand, type GasLoad} from './gasFigures';
-import {nitrogenOf, sameMix} from './mixes';
+import {air, nitrogenOf, sameMix} from './mixes';
 
 // Over the first figure is a caution; a deep gas over the second needs confirming.
 /** 30 m is usual in open-source planners; 40 m is our choice. */
 const endLimitsM = {caution: 30, confirm: 40} as const;
 /** In g/L. Both are usual in open-source planners. */
 const densityLimits = {caution: 5.2, confirm: 6.2} as const;
+/** Our choice: nitrox at 100 ft is just over 5.2 g/L, and is an ordinary dive. */
+const densityCheckedBelowM = 30.5;
 /** Our choice: a flush with a richer diluent hardly lowers the loop's ppO2. */
 const diluentPpo2Caution = 1.1;
 /** The usual limit for the working part of a dive, and the catalogue's default. */
@@ -34,15 +36,11 @@ const modCause = (
   if (!band.deep) {
     return 'switchDepth';
   }
-  if (band.exactModM < band.fullModM && depthM > band.exactModM) {
-    return 'ownLimit';
-  }
   // In feet, a depth can lie between the whole metre and the true limit.
-  const onlyRounding =
-    depthM < band.modM + 1 &&
-    depthM <= (gas.modLimitM ?? Infinity) &&
-    ppo2 <= band.ppo2Limit;
-  return onlyRounding ? 'rounding' : 'oxygen';
+  if (depthM < band.fullModM + 1 && ppo2 <= band.ppo2Limit) {
+    return depthM > (gas.modLimitM ?? Infinity) ? 'ownLimit' : 'rounding';
+  }
+  return gas.role === 'bailout' ? 'noDeepBailout' : 'oxygen';
 };
 
 /** What is wrong with breathing this gas on a dive to the planned depth. */
@@ -58,7 +56,7 @@ export const depthWarnings = (
   const {depthM, ppo2, endM, exactEndM, density} = load;
 
   const cause = band.modM < plannedDepthM ? modCause(gas, band, load) : null;
-  const pastMod = cause === 'oxygen' || cause === 'ownLimit';
+  const pastMod = band.deep && cause !== null && cause !== 'rounding';
   if (cause) {
     findings.push({
       code: 'modShallow',
@@ -101,7 +99,7 @@ export const depthWarnings = (
     });
   }
   const dense = levelOver(density, densityLimits, band.deep);
-  if (dense) {
+  if (dense && depthM > densityCheckedBelowM) {
     findings.push({
       code: 'density',
       level: dense,
@@ -145,15 +143,19 @@ export const gasWarnings = (
   gases: Gas[],
   values: SettingValues,
   plannedDepthM: number | null,
+  altitudeM?: number,
 ): Finding[] => {
   const openCircuit = !gases.some(gas => gas.role === 'diluent');
   const ofEachGas = gases.flatMap((gas, index) => {
-    const band = gasBand(gas, gases, values);
+    const band = gasBand(gas, gases, values, altitudeM);
     const mix = mixOf(gas);
     const findings =
       plannedDepthM === null
         ? []
         : depthWarnings(gas, band, values, plannedDepthM);
+    if (gas.o2 < air.o2 && gas.he === 0) {
+      findings.push({code: 'noHelium', level: 'confirm', mix});
+    }
     if (band.minDepthM > 0) {
       const level = index === 0 && openCircuit ? 'confirm' : 'caution';
       findings.push({code: 'hypoxic', level, mix, minDepthM: band.minDepthM});

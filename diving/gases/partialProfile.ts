@@ -1,5 +1,12 @@
 import isEqual from 'fast-deep-equal';
-import {heRange, mixFault, o2Range, type Finding, type Gas} from '../../models';
+import {
+  altitudeRangeM,
+  heRange,
+  mixFault,
+  o2Range,
+  type Finding,
+  type Gas,
+} from '../../models';
 import {
   isInRange,
   isSettingKey,
@@ -16,7 +23,7 @@ export type UnknownGas = Pick<Gas, 'role'>;
 /** A profile in which some fields have no valid value yet. */
 export type PartialProfile = Omit<Checkable, 'gases'> & {
   gases: (Gas | UnknownGas)[];
-  /** Settings that it includes, but that are not among `values`. */
+  /** Settings that it includes but that are not among `values`, and `altitudeM` while that is half typed. */
   unknownKeys: string[];
 };
 
@@ -26,9 +33,9 @@ export const isKnownGas = (gas: Gas | UnknownGas): gas is Gas => 'o2' in gas;
 export const validParts = ({
   values,
   gases,
-  plannedDepthM,
+  ...dive
 }: Checkable): PartialProfile => ({
-  plannedDepthM,
+  ...dive,
   values: pickValues(values, isInRange),
   unknownKeys: Object.keys(
     pickValues(values, (key, value) => !isInRange(key, value)),
@@ -41,10 +48,11 @@ const extremes = ({
   gases,
   values,
   unknownKeys,
-  plannedDepthM,
+  ...dive
 }: PartialProfile): Checkable[] =>
   (['min', 'max'] as const).map(end => ({
-    plannedDepthM,
+    ...dive,
+    ...(unknownKeys.includes('altitudeM') && {altitudeM: altitudeRangeM[end]}),
     gases: gases.map(gas =>
       isKnownGas(gas)
         ? gas
@@ -79,9 +87,9 @@ export type GasReport = {band: GasBand; load: GasLoad | null};
 
 /** Each gas's figures. What rests on an unknown is null, never a guess. */
 export const gasReports = (profile: PartialProfile): (GasReport | null)[] =>
-  regardless(profile, ({gases, values, plannedDepthM}) =>
+  regardless(profile, ({gases, values, plannedDepthM, altitudeM}) =>
     gases.map((gas, index) => {
-      const band = gasBand(gas, gases, values);
+      const band = gasBand(gas, gases, values, altitudeM);
       return {
         index,
         band,

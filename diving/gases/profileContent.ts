@@ -44,6 +44,7 @@ export const profileVersion = (profile: ProfileContent): string =>
       modLimitM,
       ...(analysedO2 ? [analysedO2] : []),
     ]),
+    ...(profile.altitudeM ? [profile.altitudeM] : []),
   ]);
 
 /** Once a set has a gas that is not a deep gas, it needs the deco limit, or EAN50 would end at 18 m. */

@@ -111,7 +111,7 @@ export const shallowAdditions = (
 };
 
 const additionsFor = (profile: ProfileContent, units: Units): Addition[] => {
-  const {gases, values} = profile;
+  const {gases, values, altitudeM} = profile;
   const has = (role: GasRole): boolean => gases.some(gas => gas.role === role);
   if (has('diluent')) {
     return has('bailout')
@@ -123,7 +123,7 @@ const additionsFor = (profile: ProfileContent, units: Units): Addition[] => {
     ? shallowAdditions(
         profile,
         units,
-        gasBand(start, gases, values).minDepthM > 0,
+        gasBand(start, gases, values, altitudeM).minDepthM > 0,
       )
     : deepAdditions(profile, 'bottom');
 };

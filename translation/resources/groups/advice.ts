@@ -10,6 +10,8 @@ export const en = {
   coverGap: 'Add one that covers those depths.',
   bottomFirst: 'Put the gas that you descend on first.',
   diluentFirst: 'Put the diluent first.',
+  checkMix: 'Check the analysis, or enter the helium.',
+  correctMod: 'Correct the MOD in the computer’s Settings.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -22,6 +24,8 @@ export const fr: AnyWording<typeof en> = {
   coverGap: 'Ajoutez-en un pour ces profondeurs.',
   bottomFirst: 'Placez en premier le gaz de la descente.',
   diluentFirst: 'Placez le diluant en premier.',
+  checkMix: 'Vérifiez l’analyse ou saisissez l’hélium.',
+  correctMod: 'Corrigez la MOD dans les réglages de l’ordinateur.',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -35,6 +39,8 @@ export const es: AnyWording<typeof en> = {
   coverGap: 'Añade uno que cubra esas profundidades.',
   bottomFirst: 'Pon primero el gas con el que desciendes.',
   diluentFirst: 'Pon primero el diluyente.',
+  checkMix: 'Revisa el análisis o introduce el helio.',
+  correctMod: 'Corrige la MOD en los ajustes del ordenador.',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -47,6 +53,8 @@ export const it: AnyWording<typeof en> = {
   coverGap: 'Aggiungine uno per quelle profondità.',
   bottomFirst: 'Metti per primo il gas della discesa.',
   diluentFirst: 'Metti per primo il diluente.',
+  checkMix: 'Controlla l’analisi o inserisci l’elio.',
+  correctMod: 'Correggi la MOD nelle impostazioni del computer.',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -59,6 +67,8 @@ export const pt: AnyWording<typeof en> = {
   coverGap: 'Acrescente um que cubra essas profundidades.',
   bottomFirst: 'Ponha primeiro o gás da descida.',
   diluentFirst: 'Ponha o diluente primeiro.',
+  checkMix: 'Confira a análise ou informe o hélio.',
+  correctMod: 'Corrija a MOD nos ajustes do computador.',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -72,6 +82,8 @@ export const de: AnyWording<typeof en> = {
   coverGap: 'Füge eines für diese Tiefen hinzu.',
   bottomFirst: 'Setze das Gas für den Abstieg an den Anfang.',
   diluentFirst: 'Setze das Diluent an den Anfang.',
+  checkMix: 'Prüfe die Analyse oder trage das Helium ein.',
+  correctMod: 'Korrigiere die MOD in den Einstellungen des Computers.',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -84,4 +96,6 @@ export const ko: AnyWording<typeof en> = {
   coverGap: '그 수심에 맞는 기체를 추가하세요.',
   bottomFirst: '하강할 때 쓰는 기체를 맨 앞에 두세요.',
   diluentFirst: '딜루언트를 맨 앞에 두세요.',
+  checkMix: '분석값을 확인하거나 헬륨을 입력하세요.',
+  correctMod: '컴퓨터 설정에서 MOD를 고치세요.',
 };

@@ -59,8 +59,13 @@ export const en = {
     rounding:
       '{{gas}} is within its limit at {{depth}}, but the computer works in whole metres and will alarm from {{mod}}.',
     switchDepth: 'Use {{gas}} at {{mod}} or shallower.',
+    noDeepBailout:
+      'No bailout reaches {{depth}}. The deepest, {{gas}}, has a MOD of {{mod}}.',
   },
   startGas: 'The computer will start the dive on {{gas}}.',
+  noHelium: '{{gas}} has less oxygen than air, and no helium.',
+  modTooDeep:
+    'The computer has a MOD of {{mod}} for {{gas}}, which is too rich below {{limit}}.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -127,8 +132,13 @@ export const fr: AnyWording<typeof en> = {
     rounding:
       '{{gas}} reste dans sa limite à {{depth}}, mais l’ordinateur compte en mètres entiers et alertera dès {{mod}}.',
     switchDepth: 'Utilisez {{gas}} à {{mod}} ou moins.',
+    noDeepBailout:
+      'Aucun bailout n’atteint {{depth}}. Le plus profond, {{gas}}, a une MOD de {{mod}}.',
   },
   startGas: 'L’ordinateur commencera la plongée avec {{gas}}.',
+  noHelium: '{{gas}} contient moins d’oxygène que l’air, et pas d’hélium.',
+  modTooDeep:
+    'L’ordinateur a une MOD de {{mod}} pour {{gas}}, qui est trop riche au-delà de {{limit}}.',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -192,8 +202,13 @@ export const es: AnyWording<typeof en> = {
     rounding:
       '{{gas}} está dentro de su límite a {{depth}}, pero el ordenador usa metros enteros y avisará desde {{mod}}.',
     switchDepth: 'Usa {{gas}} a {{mod}} o menos.',
+    noDeepBailout:
+      'Ningún bailout llega a {{depth}}. El más profundo, {{gas}}, tiene una MOD de {{mod}}.',
   },
   startGas: 'El ordenador empezará la inmersión con {{gas}}.',
+  noHelium: '{{gas}} tiene menos oxígeno que el aire y nada de helio.',
+  modTooDeep:
+    'El ordenador tiene una MOD de {{mod}} para {{gas}}, que es demasiado rico a más de {{limit}}.',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -257,8 +272,13 @@ export const it: AnyWording<typeof en> = {
     rounding:
       '{{gas}} è entro il limite a {{depth}}, ma il computer usa metri interi e darà l’allarme da {{mod}}.',
     switchDepth: 'Usa {{gas}} a {{mod}} o meno.',
+    noDeepBailout:
+      'Nessun bailout arriva a {{depth}}. Il più profondo, {{gas}}, ha una MOD di {{mod}}.',
   },
   startGas: 'Il computer inizierà l’immersione con {{gas}}.',
+  noHelium: '{{gas}} ha meno ossigeno dell’aria e non ha elio.',
+  modTooDeep:
+    'Il computer ha una MOD di {{mod}} per {{gas}}, che è troppo ricco oltre {{limit}}.',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -323,8 +343,13 @@ export const pt: AnyWording<typeof en> = {
     rounding:
       '{{gas}} está dentro do limite a {{depth}}, mas o computador usa metros inteiros e avisará a partir de {{mod}}.',
     switchDepth: 'Use {{gas}} a {{mod}} ou menos.',
+    noDeepBailout:
+      'Nenhum bailout chega a {{depth}}. O mais fundo, {{gas}}, tem MOD de {{mod}}.',
   },
   startGas: 'O computador começará o mergulho com {{gas}}.',
+  noHelium: '{{gas}} tem menos oxigênio que o ar e nenhum hélio.',
+  modTooDeep:
+    'O computador tem uma MOD de {{mod}} para {{gas}}, que é rico demais além de {{limit}}.',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -391,8 +416,13 @@ export const de: AnyWording<typeof en> = {
     rounding:
       '{{gas}} liegt auf {{depth}} innerhalb der Grenze, aber der Computer rechnet in ganzen Metern und warnt ab {{mod}}.',
     switchDepth: 'Nutze {{gas}} auf {{mod}} oder flacher.',
+    noDeepBailout:
+      'Kein Bailout reicht bis {{depth}}. Das tiefste, {{gas}}, hat eine MOD von {{mod}}.',
   },
   startGas: 'Der Computer beginnt den Tauchgang mit {{gas}}.',
+  noHelium: '{{gas}} hat weniger Sauerstoff als Luft und kein Helium.',
+  modTooDeep:
+    'Der Computer hat für {{gas}} eine MOD von {{mod}}. Tiefer als {{limit}} hat das Gas zu viel Sauerstoff.',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -459,6 +489,11 @@ export const ko: AnyWording<typeof en> = {
     rounding:
       '{{gas}}: {{depth}}에서 한계 이내이지만, 컴퓨터는 미터 단위로 계산하므로 {{mod}}부터 경고합니다.',
     switchDepth: '{{gas}}: {{mod}} 이내에서 사용하세요.',
+    noDeepBailout:
+      '{{depth}}까지 쓸 수 있는 베일아웃이 없습니다. 가장 깊이 쓸 수 있는 {{gas}}의 MOD는 {{mod}}입니다.',
   },
   startGas: '컴퓨터가 {{gas}} 기체로 다이빙을 시작합니다.',
+  noHelium: '{{gas}}: 산소가 공기보다 적은데 헬륨이 없습니다.',
+  modTooDeep:
+    '컴퓨터에 설정된 {{gas}}의 MOD는 {{mod}}이지만, {{limit}}보다 깊으면 산소가 너무 많습니다.',
 };

@@ -52,6 +52,8 @@ export const en = {
     counterdiffusion: 'nitrogen jump',
     duplicateGas: 'repeated',
     invalid: 'needs correcting',
+    noHelium: 'no helium',
+    modTooDeep: 'MOD too deep',
   },
 } as const;
 
@@ -107,6 +109,8 @@ export const fr: AnyWording<typeof en> = {
     counterdiffusion: 'saut d’azote',
     duplicateGas: 'en double',
     invalid: 'à corriger',
+    noHelium: 'sans hélium',
+    modTooDeep: 'MOD trop profonde',
   },
 };
 
@@ -162,6 +166,8 @@ export const es: AnyWording<typeof en> = {
     counterdiffusion: 'salto de nitrógeno',
     duplicateGas: 'repetido',
     invalid: 'hay que corregirlo',
+    noHelium: 'sin helio',
+    modTooDeep: 'MOD demasiado profunda',
   },
 };
 
@@ -217,6 +223,8 @@ export const it: AnyWording<typeof en> = {
     counterdiffusion: 'salto di azoto',
     duplicateGas: 'ripetuto',
     invalid: 'da correggere',
+    noHelium: 'senza elio',
+    modTooDeep: 'MOD troppo profonda',
   },
 };
 
@@ -272,6 +280,8 @@ export const pt: AnyWording<typeof en> = {
     counterdiffusion: 'salto de nitrogênio',
     duplicateGas: 'repetido',
     invalid: 'precisa de correção',
+    noHelium: 'sem hélio',
+    modTooDeep: 'MOD funda demais',
   },
 };
 
@@ -327,6 +337,8 @@ export const de: AnyWording<typeof en> = {
     counterdiffusion: 'Stickstoffsprung',
     duplicateGas: 'doppelt',
     invalid: 'bitte korrigieren',
+    noHelium: 'kein Helium',
+    modTooDeep: 'MOD zu tief',
   },
 };
 
@@ -382,5 +394,7 @@ export const ko: AnyWording<typeof en> = {
     counterdiffusion: '질소 급증',
     duplicateGas: '중복',
     invalid: '수정 필요',
+    noHelium: '헬륨 없음',
+    modTooDeep: 'MOD가 너무 깊음',
   },
 };

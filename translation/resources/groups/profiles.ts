@@ -52,6 +52,7 @@ export const en = {
   limitsHint: 'An empty field keeps what the computer has.',
   otherSettings: 'Other settings ({{number}})',
   removed: '{{gas}} was removed.',
+  altitude: 'Altitude',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -108,6 +109,7 @@ export const fr: AnyWording<typeof en> = {
   limitsHint: 'Un champ vide conserve la valeur de l’ordinateur.',
   otherSettings: 'Autres réglages ({{number}})',
   removed: '{{gas}} a été retiré.',
+  altitude: 'Altitude',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -163,6 +165,7 @@ export const es: AnyWording<typeof en> = {
   limitsHint: 'Un campo vacío conserva el valor del ordenador.',
   otherSettings: 'Otros ajustes ({{number}})',
   removed: 'Se quitó {{gas}}.',
+  altitude: 'Altitud',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -219,6 +222,7 @@ export const it: AnyWording<typeof en> = {
   limitsHint: 'Un campo vuoto mantiene il valore del computer.',
   otherSettings: 'Altre impostazioni ({{number}})',
   removed: '{{gas}} è stato rimosso.',
+  altitude: 'Altitudine',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -273,6 +277,7 @@ export const pt: AnyWording<typeof en> = {
   limitsHint: 'Um campo vazio mantém o valor do computador.',
   otherSettings: 'Outros ajustes ({{number}})',
   removed: '{{gas}} foi removido.',
+  altitude: 'Altitude',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -328,6 +333,7 @@ export const de: AnyWording<typeof en> = {
   limitsHint: 'Ein leeres Feld lässt den Wert des Computers stehen.',
   otherSettings: 'Weitere Werte ({{number}})',
   removed: '{{gas}} wurde entfernt.',
+  altitude: 'Höhe',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -382,4 +388,5 @@ export const ko: AnyWording<typeof en> = {
   limitsHint: '비워 둔 항목은 컴퓨터의 값을 유지합니다.',
   otherSettings: '기타 설정 ({{number}})',
   removed: '{{gas}} 삭제됨',
+  altitude: '고도',
 };

@@ -35,6 +35,8 @@ export const en = {
     alwaysShowPpo2: 'Always show ppO₂',
     sampleIntervalSec: 'Sample interval',
     waterType: 'Water',
+    setpointUpM: 'Depth for high setpoint',
+    setpointDownM: 'Depth for low setpoint',
   },
   options: {
     metric: 'Metric',
@@ -73,6 +75,8 @@ export const en = {
     ppo2: 'ppO₂',
     setpoint: 'SP',
   },
+  switchHint:
+    'The loop changes to high on the way down, and to low on the way up. At 0 you switch by hand.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -110,6 +114,8 @@ export const fr: AnyWording<typeof en> = {
     alwaysShowPpo2: 'Toujours afficher la ppO₂',
     sampleIntervalSec: 'Intervalle de mesure',
     waterType: 'Eau',
+    setpointUpM: 'Profondeur du setpoint haut',
+    setpointDownM: 'Profondeur du setpoint bas',
   },
   options: {
     metric: 'Métriques',
@@ -148,6 +154,8 @@ export const fr: AnyWording<typeof en> = {
     ppo2: 'ppO₂',
     setpoint: 'SP',
   },
+  switchHint:
+    'La boucle passe au setpoint haut à la descente, et au bas à la remontée. À 0, vous changez à la main.',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -185,6 +193,8 @@ export const es: AnyWording<typeof en> = {
     alwaysShowPpo2: 'Mostrar siempre la ppO₂',
     sampleIntervalSec: 'Intervalo de muestreo',
     waterType: 'Agua',
+    setpointUpM: 'Profundidad del setpoint alto',
+    setpointDownM: 'Profundidad del setpoint bajo',
   },
   options: {
     metric: 'Métrico',
@@ -223,6 +233,8 @@ export const es: AnyWording<typeof en> = {
     ppo2: 'ppO₂',
     setpoint: 'SP',
   },
+  switchHint:
+    'El circuito pasa al alto al bajar y al bajo al subir. Con 0, cambias a mano.',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -260,6 +272,8 @@ export const it: AnyWording<typeof en> = {
     alwaysShowPpo2: 'Mostra sempre la ppO₂',
     sampleIntervalSec: 'Intervallo di campionamento',
     waterType: 'Acqua',
+    setpointUpM: 'Profondità del setpoint alto',
+    setpointDownM: 'Profondità del setpoint basso',
   },
   options: {
     metric: 'Metriche',
@@ -298,6 +312,8 @@ export const it: AnyWording<typeof en> = {
     ppo2: 'ppO₂',
     setpoint: 'SP',
   },
+  switchHint:
+    'Il loop passa all’alto in discesa e al basso in risalita. Con 0 cambi a mano.',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -335,6 +351,8 @@ export const pt: AnyWording<typeof en> = {
     alwaysShowPpo2: 'Mostrar sempre a ppO₂',
     sampleIntervalSec: 'Intervalo de amostragem',
     waterType: 'Água',
+    setpointUpM: 'Profundidade do setpoint alto',
+    setpointDownM: 'Profundidade do setpoint baixo',
   },
   options: {
     metric: 'Métrico',
@@ -373,6 +391,8 @@ export const pt: AnyWording<typeof en> = {
     ppo2: 'ppO₂',
     setpoint: 'SP',
   },
+  switchHint:
+    'O circuito passa ao alto na descida e ao baixo na subida. Com 0, você troca à mão.',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -410,6 +430,8 @@ export const de: AnyWording<typeof en> = {
     alwaysShowPpo2: 'ppO₂ immer anzeigen',
     sampleIntervalSec: 'Speicherintervall',
     waterType: 'Wasser',
+    setpointUpM: 'Tiefe für hohen Setpoint',
+    setpointDownM: 'Tiefe für niedrigen Setpoint',
   },
   options: {
     metric: 'Metrisch',
@@ -448,6 +470,8 @@ export const de: AnyWording<typeof en> = {
     ppo2: 'ppO₂',
     setpoint: 'SP',
   },
+  switchHint:
+    'Der Loop wechselt beim Abstieg auf hoch und beim Aufstieg auf niedrig. Bei 0 schaltest du von Hand.',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -485,6 +509,8 @@ export const ko: AnyWording<typeof en> = {
     alwaysShowPpo2: 'ppO₂ 항상 표시',
     sampleIntervalSec: '기록 간격',
     waterType: '물 종류',
+    setpointUpM: '높은 세트포인트 전환 수심',
+    setpointDownM: '낮은 세트포인트 전환 수심',
   },
   options: {
     metric: '미터법',
@@ -523,4 +549,6 @@ export const ko: AnyWording<typeof en> = {
     ppo2: 'ppO₂',
     setpoint: 'SP',
   },
+  switchHint:
+    '루프는 하강할 때 높은 값으로, 상승할 때 낮은 값으로 바뀝니다. 0이면 직접 전환합니다.',
 };
