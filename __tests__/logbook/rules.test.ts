@@ -101,7 +101,10 @@ describe('progress', () => {
 
 describe('search and filters', () => {
   const dives = [
-    dive('2026-05-23T23:30', 45, {siteName: 'Île Verte', buddies: ['Søren']}),
+    dive('2026-05-23T23:30', 45, {
+      siteName: 'Île Verte',
+      buddies: ['Søren', 'Anna', 'Ben'],
+    }),
     dive('2026-06-01T00:00', 45, {
       siteName: 'Weißensee',
       notes: 'Pike (big)',
@@ -117,7 +120,10 @@ describe('search and filters', () => {
     [{}, 'weissen', [1]],
     [{}, '(big', [1]],
     [{}, '문서', [2]],
-    [{}, '.*', []],
+    [{}, 'Anna, Ben', [0]],
+    [{}, 'Ben,Anna!', [0]],
+    [{site: 'Île-Verte'}, '', [0]],
+    [{}, '.+', []],
     [{source: 'computer'}, '', [1]],
     [{toDate: '2026-05-23'}, '', [0]],
     [{fromDate: '2026-06-01'}, '', [1, 2]],

@@ -6,13 +6,17 @@ const plainLetters: Record<string, string> = {
   ł: 'l',
   đ: 'd',
   ı: 'i',
-  '’': "'",
 };
 
-/** Without case or accents. Hangul stays in its letters, so a half-typed syllable matches. */
+/**
+ * The words alone, without case, accents or punctuation: "Devil’s Réef?" is "devils reef".
+ * Hangul stays in its letters, so a half-typed syllable matches.
+ */
 export const foldText = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđı’]/g, letter => plainLetters[letter] ?? letter);
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[ßæœøłđı]/g, letter => plainLetters[letter] ?? letter)
+    .replace(/[\s\p{P}]+/gu, ' ')
+    .trim();

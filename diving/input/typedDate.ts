@@ -1,5 +1,11 @@
 import moment from 'moment';
-import {foldText} from './foldText';
+
+const foldText = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace('’', "'");
 
 export const dayFormat = 'YYYY-MM-DD';
 
