@@ -3,7 +3,7 @@
 set -e
 
 if [ "$CONFIGURATION" = Release ] &&
-  ! grep -Eq "\"serverUrl\": *\"https://$PASSKEY_DOMAIN[\":/]" "$SRCROOT/../app.json"; then
+  ! grep -Eq "\"serverUrl\": *\"https://$SERVER_HOST[\":/]" "$SRCROOT/../app.json"; then
   echo "error: A release needs an https serverUrl in app.json. Set it, then run pod install." >&2
   exit 1
 fi

@@ -30,6 +30,7 @@ const nativeLibraries = [
   '@invertase/react-native-apple-authentication',
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
+  '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@sayem314/react-native-keep-awake',
   'react-native-ble-plx',
@@ -140,6 +141,7 @@ describe('a copy of the project, with no publisher’s files', () => {
       /rnsvg/,
       /Clipboard/i,
       /KeepAwake/,
+      /DateTimePicker/,
     ]) {
       expect(files).toMatch(spec);
     }
@@ -147,13 +149,13 @@ describe('a copy of the project, with no publisher’s files', () => {
   });
 
   test('an iOS release refuses a server that is not https, or not the passkeys’ domain', () => {
-    const build = (CONFIGURATION, serverUrl, PASSKEY_DOMAIN) => {
+    const build = (CONFIGURATION, serverUrl, SERVER_HOST) => {
       fs.writeFileSync(
         join(copy, 'app.json'),
         JSON.stringify({serverUrl}, null, 2),
       );
       const SRCROOT = join(copy, 'ios');
-      const env = {...process.env, SRCROOT, CONFIGURATION, PASSKEY_DOMAIN};
+      const env = {...process.env, SRCROOT, CONFIGURATION, SERVER_HOST};
       return spawnSync('sh', [join(SRCROOT, 'publisher-settings.sh')], {env})
         .status;
     };
@@ -192,14 +194,15 @@ describe('iOS', () => {
     }
   });
 
-  test('is entitled to passkeys and Sign in with Apple, and compiles the Bluetooth permission', () => {
+  test('is entitled to profile links, passkeys and Sign in with Apple, and compiles the Bluetooth permission', () => {
     expect(readPlist('DiveLogging.entitlements')).toEqual({
       'com.apple.developer.applesignin': ['Default'],
       'com.apple.developer.associated-domains': [
-        'webcredentials:$(PASSKEY_DOMAIN)',
+        'applinks:$(SERVER_HOST)',
+        'webcredentials:$(SERVER_HOST)',
       ],
     });
-    expect(read('ios/Podfile')).toContain("attributes['PASSKEY_DOMAIN']");
+    expect(read('ios/Podfile')).toContain("attributes['SERVER_HOST']");
     expect(read('ios/Podfile')).toContain("setup_permissions(['Bluetooth'])");
   });
 
@@ -212,7 +215,7 @@ describe('iOS', () => {
     expect(withFirebase).toContain("ENV['RCT_USE_PREBUILT_RNCORE'] = '0'");
   });
 
-  test('opens divelogging: links, whether the app is running or not', () => {
+  test('opens https and divelogging: links, whether the app is running or not', () => {
     expect(info.CFBundleURLTypes).toMatchObject([
       {CFBundleURLSchemes: ['divelogging']},
     ]);
@@ -222,6 +225,12 @@ describe('iOS', () => {
     );
     expect(scene).toMatch(
       /connectionOptions\.urlContexts[^]*launchOptions\[\.url\] =[^]*launchOptions: launchOptions/,
+    );
+    expect(scene).toMatch(
+      /connectionOptions\.userActivities[^]*launchOptions\[\.url\] =/,
+    );
+    expect(scene).toMatch(
+      /continue userActivity[^}]*RCTLinkingManager\.application/,
     );
     expect(scene).toMatch(/openURLContexts[^]*RCTLinkingManager\.application/);
   });
@@ -338,6 +347,34 @@ describe('Android', () => {
       ],
       data: {scheme: 'divelogging'},
     });
+  });
+
+  test('claims the server’s /profile as a verified link, and no other page', () => {
+    expect(
+      application.activity['intent-filter'].filter(
+        ({autoVerify}) => autoVerify === 'true',
+      ),
+    ).toMatchObject([
+      {
+        action: {name: 'android.intent.action.VIEW'},
+        data: {scheme: 'https', host: '${serverHost}', path: '/profile'},
+      },
+    ]);
+    expect(read('android/app/build.gradle')).toContain(
+      'manifestPlaceholders["serverHost"] = new URI(serverUrl).host',
+    );
+  });
+
+  test('keeps the newest link for a restarting app, and drops one that Recents replays', () => {
+    const activity = read(
+      'android/app/src/main/java/com/divelogging/app/MainActivity.kt',
+    );
+    expect(activity).toMatch(
+      /fun onNewIntent[^}]*setIntent\(intent\)[^}]*super\.onNewIntent/,
+    );
+    expect(activity).toMatch(
+      /LAUNCHED_FROM_HISTORY[^]*savedInstanceState != null[^]*setData\(null\)[^]*super\.onCreate/,
+    );
   });
 
   test('offers the seven languages', () => {

@@ -6,6 +6,7 @@ import {
   Linking,
   NativeModules,
   Platform,
+  TextInput,
 } from 'react-native';
 import {createFakeFiles} from './fakeFiles';
 
@@ -74,6 +75,15 @@ const RNLocalize = {
   uses24HourClock: () => !phone.languageTag.endsWith('US'),
 };
 
+/** Android's dialog. `open` resolves as {action, timestamp, utcOffset}. */
+const pickerDialog = () => ({
+  open: jest.fn(async () => ({action: 'dismissedAction'})),
+  dismiss: async () => true,
+});
+
+// React Native's own mock lacks this command.
+TextInput.prototype.setSelection = jest.fn();
+
 Object.defineProperty(Platform, 'Version', {
   value: Platform.select({ios: '26.0', android: 36}),
   configurable: true,
@@ -115,6 +125,10 @@ Object.assign(NativeModules, disk.native, {
     activate: () => (phone.screenKeptOn = true),
     deactivate: () => (phone.screenKeptOn = false),
   },
+  RNCDatePicker: pickerDialog(),
+  RNCTimePicker: pickerDialog(),
+  RNCMaterialDatePicker: pickerDialog(),
+  RNCMaterialTimePicker: pickerDialog(),
   RNMapsAirModule: {},
   Passkey: {create: jest.fn(), get: jest.fn()},
   RNAppleAuthModule: Platform.select({

@@ -47,6 +47,13 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
         <!-- A shared profile. With singleTask, a running app gets the link too. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" android:host="${serverHost}" android:path="/profile" />
+        </intent-filter>
+        <!-- A filter of its own: Android verifies none that has a custom scheme. -->
         <intent-filter>
             <action android:name="android.intent.action.VIEW" />
             <category android:name="android.intent.category.DEFAULT" />
