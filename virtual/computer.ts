@@ -1,5 +1,12 @@
+import moment, {type Moment} from 'moment';
 import {z} from 'zod';
-import {isInRange, pickValues, readSlots, settingBlocks} from '../diving';
+import {
+  clockFormat,
+  isInRange,
+  pickValues,
+  readSlots,
+  settingBlocks,
+} from '../diving';
 import {mixFault, settingValuesSchema, type SettingValues} from '../models';
 import type {Request} from '../protocol';
 import {
@@ -15,6 +22,8 @@ const tickingKeys = ['clockSec', 'cnsPct'];
 export type VirtualState = {
   serial: string;
   values: SettingValues;
+  /** How far its `clock` is ahead of the real local time. */
+  clockOffsetSec: number;
   diveInProgress: boolean;
   logId: string;
   /** Oldest first, as `listDives` sends them. They need not be sound. */
@@ -50,6 +59,10 @@ export type Faults = {
   appliesHalf?: boolean;
   /** Stores a write only so long after it came, or when the next one comes. */
   appliesAfterMs?: number;
+  /** Reads these keys back as written, and gives them these values when the link closes. */
+  correctsOnClose?: SettingValues;
+  /** Reads a write back, and loses it when the link closes. */
+  forgetsOnClose?: boolean;
   /** Reports 1.4 as 1.399999976. */
   singlePrecision?: boolean;
 };
@@ -87,6 +100,21 @@ const stored = (
   };
 };
 
+/** The local time, held as UTC so that summer time can't shift it. */
+const localTime = (): Moment => moment().utc(true).startOf('second');
+
+const parseClock = (text: unknown): Moment =>
+  moment.utc(String(text), clockFormat, true);
+
+/** A written `clock` becomes `clockOffsetSec`, so that it ticks on. */
+const withClockAsOffset = ({clock, ...values}: SettingValues): SettingValues =>
+  clock === undefined
+    ? values
+    : {
+        ...values,
+        clockOffsetSec: parseClock(clock).diff(localTime(), 'seconds'),
+      };
+
 /** A dive computer's firmware, as far as the three requests see it. */
 export class VirtualComputer {
   readonly model: VirtualModel;
@@ -96,12 +124,14 @@ export class VirtualComputer {
   onRequest?: (request: Request) => void;
   onChange?: () => void;
   private applyLateWrite?: () => void;
+  private storedOnClose: SettingValues = {};
 
   constructor(readonly name: VirtualModelName) {
     this.model = virtualModels[name];
     this.state = {
       serial: this.model.serial,
       values: this.model.factoryValues,
+      clockOffsetSec: 0,
       diveInProgress: false,
       logId: 'log-1',
       dives: [],
@@ -111,6 +141,19 @@ export class VirtualComputer {
   update(change: Partial<VirtualState>): void {
     this.state = {...this.state, ...change};
     this.onChange?.();
+  }
+
+  /** The `clock` key, if this model has one. */
+  clockValues(): SettingValues {
+    const time = localTime().add(this.state.clockOffsetSec, 'seconds');
+    return this.model.hasClock ? {clock: time.toISOString().slice(0, 19)} : {};
+  }
+
+  linkClosed(): void {
+    if (Object.keys(this.storedOnClose).length > 0) {
+      this.store(this.storedOnClose);
+      this.storedOnClose = {};
+    }
   }
 
   answer(frame: unknown): object {
@@ -154,6 +197,7 @@ export class VirtualComputer {
         diveInProgress,
         newestDiveIndex,
         logId,
+        ...this.clockValues(),
         ...(this.faults.singlePrecision ? inSinglePrecision(values) : values),
       },
     };
@@ -161,7 +205,7 @@ export class VirtualComputer {
 
   private write(written: SettingValues): object {
     this.applyLateWrite?.();
-    const current = this.state.values;
+    const current = {...this.clockValues(), ...this.state.values};
     if (this.state.diveInProgress) {
       return {ok: false, err: 'diving'};
     }
@@ -171,6 +215,7 @@ export class VirtualComputer {
         ([key, value]) =>
           typeof value === typeof current[key] &&
           isInRange(key, value) &&
+          (key !== 'clock' || parseClock(value).isValid()) &&
           this.model.takes(key, value),
       ) &&
       !settingBlocks(merged).some(({code}) => code === 'settingOrder') &&
@@ -178,11 +223,18 @@ export class VirtualComputer {
     if (!acceptable) {
       return {ok: false, err: 'range'};
     }
-    const values = stored(written, this.faults);
+    const values = withClockAsOffset(stored(written, this.faults));
+    const {forgetsOnClose = false, correctsOnClose = {}} = this.faults;
+    const before = {...current, clockOffsetSec: this.state.clockOffsetSec};
+    this.storedOnClose = {
+      ...pickValues(before, key => forgetsOnClose && key in values),
+      ...this.storedOnClose,
+      ...withClockAsOffset(pickValues(correctsOnClose, key => key in written)),
+    };
     const apply = (): void => {
       if (this.applyLateWrite === apply) {
         this.applyLateWrite = undefined;
-        this.update({values: {...this.state.values, ...values}});
+        this.store(values);
       }
     };
     this.applyLateWrite = apply;
@@ -192,5 +244,12 @@ export class VirtualComputer {
       apply();
     }
     return {ok: true};
+  }
+
+  private store({clockOffsetSec, ...values}: SettingValues): void {
+    this.update({
+      values: {...this.state.values, ...values},
+      clockOffsetSec: Number(clockOffsetSec ?? this.state.clockOffsetSec),
+    });
   }
 }

@@ -15,6 +15,7 @@ export type VirtualModel = {
   serial: string;
   firmware: string;
   battery: number;
+  hasClock: boolean;
   factoryValues: SettingValues;
   /** Its own limits, beyond the catalogue's. */
   takes: (key: string, value: SettingValue) => boolean;
@@ -41,6 +42,7 @@ export const virtualModels = {
     serial: 'H-2041',
     firmware: '3.2.1',
     battery: 86,
+    hasClock: true,
     factoryValues: factory(settingKeys, airOnly),
     takes: () => true,
   },
@@ -50,6 +52,7 @@ export const virtualModels = {
     serial: 'U-0773',
     firmware: '1.8.0',
     battery: 64,
+    hasClock: false,
     factoryValues: factory(
       [
         'units',
@@ -71,6 +74,7 @@ export const virtualModels = {
     serial: 'R-0158',
     firmware: '2.4.6',
     battery: 93,
+    hasClock: true,
     factoryValues: {
       ...factory(allBut('safetyStopMin', 'flipScreen'), [
         {...air, role: 'diluent'},
@@ -86,6 +90,7 @@ export const virtualModels = {
     serial: 'H-0312',
     firmware: '1.9.4',
     battery: 41,
+    hasClock: true,
     factoryValues: factory(allBut('ppo2MaxDeco'), airOnly),
     takes: (key, value) => key !== 'gfHigh' || Number(value) >= 45,
   },

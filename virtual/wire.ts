@@ -68,9 +68,16 @@ export const openWire = (computer: VirtualComputer, peer: WirePeer): Wire => {
   let decoder = createFrameDecoder();
   let open = true;
 
-  const drop = (): void => {
+  const close = (): void => {
     if (open) {
       open = false;
+      computer.linkClosed();
+    }
+  };
+
+  const drop = (): void => {
+    if (open) {
+      close();
       peer.onDrop();
     }
   };
@@ -147,8 +154,6 @@ export const openWire = (computer: VirtualComputer, peer: WirePeer): Wire => {
         drop();
       }
     },
-    close: () => {
-      open = false;
-    },
+    close,
   };
 };

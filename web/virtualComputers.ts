@@ -32,7 +32,8 @@ export const openVirtualComputers = async (): Promise<VirtualComputers> => {
     const text = saved[name];
     if (text) {
       const {state, outOfRange} = JSON.parse(text);
-      Object.assign(computer, {state, faults: {outOfRange}});
+      computer.update(state);
+      computer.faults = {outOfRange};
     } else {
       computer.update({dives: sampleDives(name)});
     }

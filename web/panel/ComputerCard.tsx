@@ -10,10 +10,14 @@ import {AppText, Button, Panel, Toggle} from '../../components/generic';
 import {isGasKey, readSlots} from '../../diving';
 import {advertOf, type Faults, type VirtualComputer} from '../../virtual';
 
+const hourSec = 3600;
+
 const faultSwitches = {
   outOfRange: {outOfRange: true},
   vanishAfterWrite: {vanishAfterWrite: true},
   ignoreKey: {ignoreKey: 'gas1.o2'},
+  correctsOnClose: {correctsOnClose: {'gas1.o2': 21}},
+  forgetsOnClose: {forgetsOnClose: true},
   dropAfterDives: {dropAfterDives: 2},
 } satisfies Partial<Record<keyof Faults, Faults>>;
 
@@ -25,7 +29,7 @@ export const ComputerCard = ({
   const {t, i18n} = useTranslation();
   const format = createFormat(t, i18n.language, 'metric');
   const [open, setOpen] = useState(false);
-  const {values, diveInProgress} = computer.state;
+  const {values, diveInProgress, clockOffsetSec} = computer.state;
   const {name} = advertOf(computer);
   const line = (label: string, text: string): ReactElement => (
     <AppText key={label} kind="small" colour="text">
@@ -63,6 +67,15 @@ export const ComputerCard = ({
             value={diveInProgress}
             onChange={on => computer.update({diveInProgress: on})}
           />
+          {computer.model.hasClock && (
+            <Toggle
+              label={t('demo.clockOut')}
+              value={Math.abs(clockOffsetSec) > hourSec / 2}
+              onChange={on =>
+                computer.update({clockOffsetSec: on ? hourSec : 0})
+              }
+            />
+          )}
           {(Object.keys(faultSwitches) as (keyof typeof faultSwitches)[]).map(
             fault => (
               <Toggle
