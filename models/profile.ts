@@ -27,6 +27,8 @@ export const profileSchema = extensibleObject({
   gases: z.array(gasSchema).max(maxGases),
   /** The red warnings that the diver accepted for this version. */
   accepted: z.array(z.string().max(300)).max(200),
+  /** Marks the copy that keeps the losing gases of two rival edits, until the diver saves it. */
+  conflictCopy: z.boolean().optional(),
   lastPushedAt: instantSchema.nullable(),
 });
 

@@ -1,5 +1,9 @@
 import type {TFunction} from 'i18next';
-import {maxProfileNameLength, type SettingValues} from '../../models';
+import {
+  maxProfileNameLength,
+  type ProfileContent,
+  type SettingValues,
+} from '../../models';
 import type {ProfileInput} from '../../store';
 import type {Format} from './format';
 
@@ -64,3 +68,16 @@ export const limitTexts = (
     }),
   );
 };
+
+/** "GF 30/70 · ppO₂ 1.4/1.6 · Altitude 1900 m" */
+export const limitsLine = (
+  t: TFunction,
+  format: Format,
+  {values, altitudeM}: Pick<ProfileContent, 'values' | 'altitudeM'>,
+): string =>
+  [
+    ...Object.values(limitTexts(t, format, values)),
+    ...(altitudeM
+      ? [`${t('profiles.altitude')}\u00a0${format.depth(altitudeM)}`]
+      : []),
+  ].join(' · ');

@@ -13,20 +13,18 @@ import {
 import type {GasRole, Mix} from '../../models';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
-import {FieldMessage, ParsedField} from '../forms';
+import {FieldMessage} from '../forms';
 import {Button, IconButton, Note, Panel, useStableCallback} from '../generic';
 import {Findings} from './Findings';
 import {
   draftOfGas,
-  gasFieldId,
   isOverfull,
   modOfDraft,
   useGasCodecs,
-  withTypedMod,
-  withTypedO2,
   type GasDraft,
   type GasItem,
 } from './gasDraft';
+import {GasField} from './GasField';
 import {GasFigures} from './GasFigures';
 import {MixChips} from './MixChips';
 import {RoleChoice} from './RoleChoice';
@@ -108,16 +106,17 @@ export const GasEditor = ({
   const full = asked || !simple;
   const known = isKnownGas(gas) ? gas : null;
   const mod = modOfDraft(draft);
-  const fullModM = report?.band.fullModM;
-  const labels = useMemo(() => {
-    const labelled = (field: 'o2' | 'he' | 'mod') => ({
-      id: gasFieldId(draft.key, field),
-      label: t(`gas.${field}`),
-      spoken: t('gas.field', {number, field: t(`gas.${field}`)}),
-      style: layout.narrowColumn,
-    });
-    return {o2: labelled('o2'), he: labelled('he'), mod: labelled('mod')};
-  }, [draft.key, number, t]);
+  const band = report?.band;
+  // In feet, oxygen's 6 m reads as the 20 ft that was typed.
+  const modUnused =
+    band &&
+    typeof mod.value === 'number' &&
+    format.maxDepth(mod.value) !== format.maxDepth(band.exactModM);
+  const labels = useMemo(
+    () => ({o2: t('gas.o2'), he: t('gas.he'), mod: t('gas.mod')}),
+    [t],
+  );
+  const field = {draft, number, onChange};
   const overfull = isOverfull(draft);
 
   // Its own chip changes nothing, so it keeps its switch depth and its analysis.
@@ -145,42 +144,27 @@ export const GasEditor = ({
         onMix={onMix}
       />
       <View style={layout.columns}>
-        <ParsedField
-          {...labels.o2}
-          codec={codecs.o2}
-          value={draft.o2}
-          error={overfull}
-          onChange={o2 => onChange(withTypedO2(draft, o2))}
-        />
-        {full && (
-          <ParsedField
-            {...labels.he}
-            codec={codecs.he}
-            value={draft.he}
-            error={overfull}
-            onChange={he => onChange({...draft, he})}
-          />
-        )}
-        <ParsedField
-          {...labels.mod}
-          codec={codecs.mod}
-          value={mod}
-          placeholder={
-            fullModM === undefined ? undefined : codecs.mod.show(fullModM)
-          }
-          onChange={typed => onChange(withTypedMod(draft, typed))}
+        <GasField name="o2" {...field} />
+        {full && <GasField name="he" {...field} />}
+        <GasField
+          name="mod"
+          {...field}
+          placeholder={band && codecs.mod.show(band.fullModM)}
         />
       </View>
-      <FieldMessage label={labels.o2.label} error={draft.o2.error} />
+      <FieldMessage label={labels.o2} error={draft.o2.error} />
       <FieldMessage
-        label={labels.he.label}
+        label={labels.he}
         error={overfull ? t('findings.mixInvalid.sum') : draft.he.error}
       />
-      <FieldMessage label={labels.mod.label} error={mod.error} />
-      {fullModM !== undefined && (mod.value ?? 0) >= fullModM + 1 && (
+      <FieldMessage label={labels.mod} error={mod.error} />
+      {modUnused && (
         <Note
           tone="caution"
-          text={t('gas.limitTooDeep', {mod: format.maxDepth(fullModM)})}
+          text={t('gas.limitTooDeep', {
+            mod: format.maxDepth(band.exactModM),
+            limit: format.bar(band.ppo2Limit),
+          })}
         />
       )}
       {known?.analysedO2 !== undefined && known.analysedO2 !== known.o2 && (

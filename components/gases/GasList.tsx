@@ -1,6 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {isSingleNitrox, type BestMixes} from '../../diving';
+import {
+  bestMixes,
+  deepestPlanM,
+  gasReports,
+  isKnownGas,
+  isSingleNitrox,
+  type PartialProfile,
+} from '../../diving';
 import type {Finding} from '../../models';
 import {useFormat} from '../format';
 import {axisEndM, DepthAxis, DepthGaps} from './DepthBands';
@@ -8,17 +15,18 @@ import {Findings} from './Findings';
 import type {GasDraft, GasItem} from './gasDraft';
 import {GasEditor} from './GasEditor';
 import {GasRow} from './GasRow';
+import {groupFindings} from './groupFindings';
 
 type Props = {
-  items: GasItem[];
-  /** Those about the set as a whole. */
+  drafts: GasDraft[];
+  /** What the drafts and the other fields read as. */
+  profile: PartialProfile;
   findings: Finding[];
-  plannedDepthM: number | null;
+  /** Set for a computer's gases, which are numbered by their slots. Gives a slot's line, if it has one. */
+  slotNote?: (slot: number) => string | undefined;
   openKey: number | null;
   onOpen: (key: number | null) => void;
   onChange: (draft: GasDraft) => void;
-  /** The best mixes for the open gas, where they can be worked out. */
-  best: BestMixes | null;
   onRemove: (key: number) => void;
   /** Left out where the order is fixed. */
   onMove?: (key: number, by: -1 | 1) => void;
@@ -26,14 +34,47 @@ type Props = {
 
 /** One row for each gas, with its band on a shared depth axis. A tap opens one to edit. */
 export const GasList = ({
-  items,
+  drafts,
+  profile,
   findings,
-  plannedDepthM,
+  slotNote,
   openKey,
   onOpen,
   ...editing
 }: Props): ReactElement => {
   const {units} = useFormat();
+  const {gases, values, plannedDepthM} = profile;
+  const {ofGas, ofSet} = groupFindings(findings);
+  const reports = gasReports(profile);
+  const items = drafts.map((draft, index): GasItem => {
+    const place = slotNote ? draft.key : index;
+    const gas = gases[index] ?? draft.base;
+    const report = reports[index] ?? null;
+    return {
+      draft,
+      gas,
+      report,
+      number: place + 1,
+      deepestM:
+        report?.band.deep && isKnownGas(gas)
+          ? deepestPlanM(gas, report.band, values, units)
+          : report?.band.exactModM,
+      findings: ofGas(place),
+      note: slotNote?.(place),
+    };
+  });
+  const best =
+    plannedDepthM !== null && profile.unknownKeys.length === 0
+      ? bestMixes(
+          // A half-typed mix leaves the chips where they are.
+          {
+            values,
+            plannedDepthM,
+            gases: items.map(({draft, gas}) => ({...draft.base, ...gas})),
+          },
+          drafts.findIndex(({key}) => key === openKey),
+        )
+      : null;
   const deepestM =
     plannedDepthM ??
     Math.max(0, ...items.map(({report}) => report?.band.modM ?? 0));
@@ -45,7 +86,7 @@ export const GasList = ({
   const simple = isSingleNitrox(
     items.map(({draft}) => ({role: draft.base.role, he: draft.he.value ?? 1})),
   );
-  const gaps = findings.filter(finding => finding.code === 'depthGap');
+  const gaps = ofSet.filter(finding => finding.code === 'depthGap');
 
   return (
     <View>
@@ -60,6 +101,7 @@ export const GasList = ({
               <GasEditor
                 {...editing}
                 item={item}
+                best={best}
                 simple={simple}
                 first={index === 0}
                 last={index === items.length - 1}
@@ -68,9 +110,9 @@ export const GasList = ({
           }
         />
       ))}
-      {findings.length > 0 && (
+      {ofSet.length > 0 && (
         <View style={styles.findings}>
-          <Findings findings={findings} />
+          <Findings findings={ofSet} />
         </View>
       )}
     </View>

@@ -18,7 +18,7 @@ type HeadingProps = {
   starts: boolean;
   analysedO2?: number;
   /** Its MOD, which for a gas that is not a deep gas reads as its switch depth. */
-  limit: {depthM: number; deep: boolean} | null;
+  limit: {depthM: number; deep: boolean; red: boolean} | null;
   open: boolean;
 };
 
@@ -47,7 +47,10 @@ const GasHeading = memo(
           <AppText kind="small" style={layout.shrink}>
             {details.join(', ')}
           </AppText>
-          <AppText kind="strong" colour="accent" style={styles.limit}>
+          <AppText
+            kind="strong"
+            colour={limit?.red ? 'danger' : 'accent'}
+            style={styles.limit}>
             {limit
               ? t(limit.deep ? 'gas.modIs' : 'gas.switchAt', {
                   depth: format.maxDepth(limit.depthM),
@@ -124,11 +127,12 @@ export const GasRow = memo(
   }: Props): ReactElement => {
     const {t} = useTranslation();
     const {row} = useStyles();
-    const {draft, gas, number, report, findings, note} = item;
+    const {draft, gas, number, report, deepestM, findings, note} = item;
     const known = isKnownGas(gas) ? gas : null;
     const band = report?.band;
     const open = editor !== false;
     const marks = known ? findings.map(markOf) : ['invalid' as const];
+    const tooDeep = findings.find(finding => finding.code === 'modTooDeep');
     const name = useMemo(() => t('gas.number', {number}), [number, t]);
     return (
       <View role="group" aria-label={name} style={row}>
@@ -141,14 +145,22 @@ export const GasRow = memo(
             role={simple ? null : gas.role}
             starts={number === 1}
             analysedO2={known?.analysedO2}
-            limit={band ? {depthM: band.exactModM, deep: band.deep} : null}
+            limit={
+              band
+                ? {
+                    depthM: tooDeep?.modM ?? band.exactModM,
+                    deep: band.deep,
+                    red: tooDeep !== undefined,
+                  }
+                : null
+            }
             open={open}
           />
           <DepthBand
             fromM={band?.minDepthM}
-            toM={band?.exactModM}
+            toM={deepestM}
             fallsShort={findings.some(
-              finding => finding.code === 'modShallow' && isRed(finding),
+              finding => 'depthM' in finding && isRed(finding),
             )}
             plannedDepthM={plannedDepthM}
             endM={endM}

@@ -8,7 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {mixesFor, sameMix, type BestMixes} from '../../diving';
 import type {GasRole, Mix} from '../../models';
 import {layout, radius, themed} from '../../stylesheets';
@@ -57,9 +57,9 @@ type Props = {
 };
 
 /** Room for the chip before the chosen one, which shows that the strip goes on. */
-const leadPoints = 100;
+const leadPoints = 70;
 
-/** The mixes that suit a role, one tap each, with the chosen one in view. */
+/** The mixes that suit a role, one tap each, with the chosen one in view. The best ones don't scroll away. */
 export const MixChips = memo(
   ({role, chosen, best, withHelium, onMix}: Props): ReactElement => {
     const {t} = useTranslation();
@@ -77,12 +77,7 @@ export const MixChips = memo(
     const suits = (mix: Mix | null | undefined): mix is Mix =>
       Boolean(mix && (withHelium || mix.he === 0));
     return (
-      <ScrollView
-        horizontal
-        ref={strip}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.strip}>
+      <View style={styles.chips}>
         {(['nitrox', 'trimix'] as const).map(kind => {
           const mix = best?.[kind];
           return (
@@ -96,23 +91,33 @@ export const MixChips = memo(
             )
           );
         })}
-        {mixesFor(role)
-          .filter(suits)
-          .map(mix => (
-            <Chip
-              key={`${mix.o2}/${mix.he}`}
-              label={format.shortMix(mix)}
-              chosen={chosen !== undefined && sameMix(chosen, mix)}
-              {...{mix, onMix, onShown}}
-            />
-          ))}
-      </ScrollView>
+        <ScrollView
+          horizontal
+          ref={strip}
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.strip}>
+          {mixesFor(role)
+            .filter(suits)
+            .map(mix => (
+              <Chip
+                key={`${mix.o2}/${mix.he}`}
+                label={format.shortMix(mix)}
+                chosen={chosen !== undefined && sameMix(chosen, mix)}
+                {...{mix, onMix, onShown}}
+              />
+            ))}
+        </ScrollView>
+      </View>
     );
   },
   isEqual,
 );
 
 const useStyles = themed(palette => ({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  scroller: {flexGrow: 1, flexBasis: 200},
   strip: {gap: 6},
   chip: {
     ...layout.centred,

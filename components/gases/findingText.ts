@@ -222,7 +222,10 @@ export const changeText = (
         )
         .join(', ');
     case 'mix':
-      return t('fixes.mix', {gas: format.shortMix(change.mix)});
+      return [
+        t('fixes.mix', {gas: format.shortMix(change.mix)}),
+        ...(change.travel ? [changeText(t, format, change.travel, gases)] : []),
+      ].join(' · ');
     case 'role':
       return t('common.labelled', {
         label: gas,

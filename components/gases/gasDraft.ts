@@ -15,6 +15,7 @@ import {
   type UnknownGas,
 } from '../../diving';
 import {
+  altitudeRangeM,
   mixFault,
   plannedDepthRangeM,
   type Finding,
@@ -48,6 +49,7 @@ export type GasCodecs = {
   he: Codec<number>;
   mod: Codec<number | null>;
   depth: Codec<number>;
+  altitude: Codec<number | null>;
 };
 
 export const useGasCodecs = (): GasCodecs => {
@@ -63,6 +65,7 @@ export const useGasCodecs = (): GasCodecs => {
         ...depth,
         show: depthM => number(maxDepthIn(units, depthM)),
       }),
+      altitude: optional(codecs.depth(altitudeRangeM, 0)),
       depth: {
         ...depth,
         show: depthM =>
@@ -80,7 +83,8 @@ export const draftOfGas = (
   key,
   base: gas,
   o2: fieldText(codecs.o2, gas.analysedO2 ?? gas.o2),
-  he: fieldText(codecs.he, gas.he),
+  // Heliox analysed at 10.4/89.6 is kept with 90% helium, which would add up to over 100.
+  he: fieldText(codecs.he, Math.min(gas.he, 100 - (gas.analysedO2 ?? 0))),
   // A stored MOD of 0 has to be corrected.
   mod:
     gas.modLimitM !== undefined && gas.modLimitM < 1
@@ -89,7 +93,8 @@ export const draftOfGas = (
   modFor: mixOf(gas),
 });
 
-const typedMix = ({o2, he}: GasDraft): Mix | null =>
+/** Null while a field has no valid value. */
+export const typedMix = ({o2, he}: GasDraft): Mix | null =>
   o2.value === undefined || he.value === undefined
     ? null
     : {o2: o2.value, he: he.value};
@@ -173,6 +178,8 @@ export type GasItem = {
   /** Its place, or its slot, counted from 1. */
   number: number;
   report: GasReport | null;
+  /** Where its band ends: at its MOD, or where a red warning begins. */
+  deepestM?: number;
   findings: Finding[];
   /** A line below its band. */
   note?: string;

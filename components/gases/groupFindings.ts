@@ -1,4 +1,5 @@
 import type {Finding} from '../../models';
+import {gasFieldId, type FieldFault} from './gasDraft';
 
 /** The setting that a finding stands beside, if any. */
 export const settingOf = (finding: Finding): string | undefined => {
@@ -22,6 +23,18 @@ export const settingOf = (finding: Finding): string | undefined => {
     default:
       return undefined;
   }
+};
+
+/** The field that a finding is about. `gasKey` is that of its gas, or of gas 1 if it is about the whole set. */
+export const fieldOf = (
+  finding: Finding,
+  gasKey = 0,
+): Omit<FieldFault, 'text'> => {
+  const id = settingOf(finding);
+  const aboutMod =
+    finding.code === 'modTooDeep' ||
+    (finding.code === 'modShallow' && finding.detail.cause === 'ownLimit');
+  return id ? {id} : {gasKey, id: gasFieldId(gasKey, aboutMod ? 'mod' : 'o2')};
 };
 
 export type GroupedFindings = {

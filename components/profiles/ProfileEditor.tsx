@@ -14,20 +14,12 @@ import {
   settingBlocks,
   suggestFixes,
 } from '../../diving';
-import type {Finding, ProfileContent} from '../../models';
+import type {ProfileContent} from '../../models';
 import {selectIsPushing, useAppSelector, type ProfileInput} from '../../store';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
 import {FocusRequest} from '../forms';
-import {
-  changeText,
-  findingWords,
-  gasFieldId,
-  settingOf,
-  WorstWarning,
-  type FieldFault,
-  type GasDraft,
-} from '../gases';
+import {changeText, findingWords, fieldOf, WorstWarning} from '../gases';
 import {Button, FailureBanner, Note, Page, useStableCallback} from '../generic';
 import type {ScreenProps} from '../navigation';
 import {usePushProfile} from '../push/usePushProfile';
@@ -66,18 +58,6 @@ const SaveButtons = memo(({busy, pushing, onSave, onPush}: FooterProps) => {
     </View>
   );
 });
-
-/** The field that a finding is about. One about the whole set goes to the depth, or to gas 1. */
-const fieldOf = (
-  finding: Finding,
-  gases: GasDraft[],
-): Omit<FieldFault, 'text'> => {
-  const id = finding.code === 'depthGap' ? depthFieldId : settingOf(finding);
-  const gasKey = gases[finding.gas ?? 0]?.key ?? 0;
-  const ownMod =
-    finding.code === 'modShallow' && finding.detail.cause === 'ownLimit';
-  return id ? {id} : {gasKey, id: gasFieldId(gasKey, ownMod ? 'mod' : 'o2')};
-};
 
 /** A lone gas is open to edit, unless that would greet the diver with its warnings. */
 const firstOpen = (profile: ProfileContent): OpenPart => {
@@ -118,7 +98,10 @@ export const ProfileEditor = ({
 
   const goToWorst = useStableCallback(() => {
     const {id, gasKey} =
-      faults[0] ?? (worst ? fieldOf(worst, draft.gases) : {id: depthFieldId});
+      faults[0] ??
+      (worst
+        ? fieldOf(worst, draft.gases[worst.gas ?? 0]?.key)
+        : {id: depthFieldId});
     if (id !== depthFieldId) {
       setOpen(gasKey ?? (limitKeys.includes(id) ? 'limits' : 'settings'));
     }
@@ -181,11 +164,14 @@ export const ProfileEditor = ({
     content && worst ? suggestFixes(worst, content, format.units) : [];
   const words =
     worst && findingWords(t, format, worst, !isSingleNitrox(known.gases));
-  // The buttons say the way out, where there are any.
+  // The buttons say the way out, where there are any. None can correct a mistyped analysis.
   const sentence =
     faults[0]?.text ??
     (words &&
-      [words.fact, fixes.length === 0 && words.advice]
+      [
+        words.fact,
+        (fixes.length === 0 || worst.code === 'noHelium') && words.advice,
+      ]
         .filter(Boolean)
         .join(' '));
 
@@ -213,7 +199,10 @@ export const ProfileEditor = ({
         <Note tone="info" text={t('share.opened')} />
       )}
       <FocusRequest value={focus}>
-        <ProfileFields {...{draft, findings, open, onOpen}} />
+        <ProfileFields
+          {...{draft, findings, open, onOpen}}
+          deviceId={params.deviceId}
+        />
       </FocusRequest>
       {menuOpen && (
         <ProfileMenu
@@ -222,7 +211,10 @@ export const ProfileEditor = ({
           saved={saved}
           onRename={draft.actions.rename}
           onAction={action => whenValid(menuActions[action])}
-          onDeleted={close}
+          onDeleted={() => {
+            setMenuOpen(false);
+            close();
+          }}
           onClose={() => setMenuOpen(false)}
         />
       )}

@@ -1,14 +1,7 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  bestMixes,
-  gasReports,
-  isRed,
-  modeFor,
-  needsDecoLimit,
-  proposeGas,
-} from '../../diving';
+import {isRed, modeFor, needsDecoLimit, proposeGas} from '../../diving';
 import {
   maxGases,
   mixFault,
@@ -16,7 +9,7 @@ import {
   type Finding,
 } from '../../models';
 import {layout} from '../../stylesheets';
-import {limitTexts, useFormat} from '../format';
+import {limitsLine, useFormat} from '../format';
 import {ParsedField} from '../forms';
 import {
   GasList,
@@ -43,6 +36,8 @@ export type OpenPart = number | 'limits' | 'settings' | null;
 type Props = {
   draft: ProfileDraft;
   findings: Finding[];
+  /** The computer that the profile is being made for, if any. */
+  deviceId?: string;
   open: OpenPart;
   onOpen: (part: OpenPart) => void;
 };
@@ -61,6 +56,7 @@ const toneOf = (
 export const ProfileFields = ({
   draft,
   findings,
+  deviceId,
   open,
   onOpen,
 }: Props): ReactElement => {
@@ -75,6 +71,7 @@ export const ProfileFields = ({
     () => ({
       depth: t('profiles.plannedDepth'),
       limits: t('profiles.limits'),
+      full: t('profiles.full', {limit: maxGases}),
       addGas: t('profiles.addGas'),
     }),
     [t],
@@ -87,19 +84,6 @@ export const ProfileFields = ({
     ...known.gases[index],
   }));
   const grouped = groupFindings(findings);
-  const reports = gasReports(known);
-  // A half-typed mix leaves the chips where they are.
-  const best =
-    known.plannedDepthM !== null && known.unknownKeys.length === 0
-      ? bestMixes(
-          {
-            plannedDepthM: known.plannedDepthM,
-            values: known.values,
-            gases: set,
-          },
-          draft.gases.findIndex(({key}) => key === open),
-        )
-      : null;
   const isLimit = (key: string | undefined): boolean =>
     limitKeys.includes(key ?? '');
   const ofLimits = grouped.ofSettings.filter(finding =>
@@ -109,12 +93,14 @@ export const ProfileFields = ({
     finding => !isLimit(settingOf(finding)),
   );
   const otherCount = Object.keys(settings).filter(key => !isLimit(key)).length;
+  const {altitudeM} = known;
   const limits = useMemo(
     () =>
-      Object.values(
-        limitTexts(t, format, readSettingDrafts(settings).values),
-      ).join(' · '),
-    [format, settings, t],
+      limitsLine(t, format, {
+        values: readSettingDrafts(settings).values,
+        altitudeM,
+      }),
+    [altitudeM, format, settings, t],
   );
 
   const toggleLimits = useStableCallback(() =>
@@ -131,12 +117,13 @@ export const ProfileFields = ({
         proposeGas(
           {
             plannedDepthM,
+            altitudeM,
             values: known.values,
             gases: set.filter(gas => !mixFault(gas)),
           },
           format.units,
         ),
-      ) ?? null,
+      ),
     );
   });
   const removeGas = useStableCallback((key: number) => {
@@ -171,6 +158,7 @@ export const ProfileFields = ({
       {open === 'limits' && (
         <LimitsPanel
           {...{settings, actions, hasGases}}
+          altitude={draft.altitude}
           findings={ofLimits}
           needsDeco={needsDecoLimit(set)}
           hasDiluent={modeFor(set) === 'ccr'}
@@ -178,18 +166,11 @@ export const ProfileFields = ({
       )}
       {hasGases ? (
         <GasList
-          items={draft.gases.map((each, index) => ({
-            draft: each,
-            gas: known.gases[index] ?? each.base,
-            number: index + 1,
-            report: reports[index] ?? null,
-            findings: grouped.ofGas(index),
-          }))}
-          findings={grouped.ofSet}
-          plannedDepthM={known.plannedDepthM}
+          drafts={draft.gases}
+          profile={known}
+          findings={findings}
           openKey={typeof open === 'number' ? open : null}
           onOpen={onOpen}
-          best={best}
           onChange={actions.setGas}
           onMove={actions.moveGas}
           onRemove={removeGas}
@@ -216,7 +197,11 @@ export const ProfileFields = ({
         </View>
       )}
       <View style={styles.bottom}>
-        {!full && (
+        {full ? (
+          <AppText kind="small" style={layout.shrink}>
+            {words.full}
+          </AppText>
+        ) : (
           <Button
             kind="quiet"
             icon="plus"
@@ -235,7 +220,7 @@ export const ProfileFields = ({
       </View>
       {open === 'settings' && (
         <OtherSettingsPanel
-          {...{settings, actions, hasGases}}
+          {...{settings, actions, hasGases, deviceId}}
           findings={ofOthers}
         />
       )}

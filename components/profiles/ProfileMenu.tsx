@@ -1,9 +1,17 @@
-import {useLayoutEffect, useRef, type ReactElement} from 'react';
+import {useLayoutEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {maxProfileNameLength, type Profile} from '../../models';
 import {deleteProfile, useCommand} from '../../store';
-import {DeleteButton, IconButton, LinkRow, Sheet, TextField} from '../generic';
+import {
+  Button,
+  ConfirmSheet,
+  FailureBanner,
+  IconButton,
+  LinkRow,
+  Sheet,
+  TextField,
+} from '../generic';
 import {useAppNavigation} from '../navigation';
 
 type Props = {
@@ -28,6 +36,19 @@ export const ProfileMenu = ({
 }: Props): ReactElement => {
   const {t} = useTranslation();
   const deletion = useCommand(deleteProfile);
+  const [deleting, setDeleting] = useState(false);
+  if (deleting && saved) {
+    return (
+      <ConfirmSheet
+        title={t('profiles.deleteTitle', {name: name || autoName})}
+        text={t('profiles.deleteText')}
+        confirmLabel={t('profiles.deleteConfirm')}
+        onConfirm={async () => (await deletion.run(saved.id)).ok && onDeleted()}
+        onClose={onClose}>
+        <FailureBanner failure={deletion.failure} />
+      </ConfirmSheet>
+    );
+  }
   return (
     <Sheet title={t('profiles.menu')} onClose={onClose}>
       <TextField
@@ -59,14 +80,11 @@ export const ProfileMenu = ({
         )}
       </View>
       {saved && (
-        <DeleteButton
+        <Button
+          kind="danger"
+          icon="trash"
           label={t('common.delete')}
-          title={t('profiles.deleteTitle', {name: name || autoName})}
-          text={t('profiles.deleteText')}
-          confirmLabel={t('profiles.deleteConfirm')}
-          id={saved.id}
-          removal={deletion}
-          onDeleted={onDeleted}
+          onPress={() => setDeleting(true)}
         />
       )}
     </Sheet>

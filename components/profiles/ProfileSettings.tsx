@@ -2,22 +2,30 @@ import isEqual from 'fast-deep-equal';
 import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {settingKeys, settingsCatalogue} from '../../diving';
+import {settingKeys} from '../../diving';
 import type {Finding} from '../../models';
+import {useAppStore} from '../../store';
 import {settingName} from '../format';
-import {useCodecs} from '../forms';
+import {FieldMessage, ParsedField, useCodecs} from '../forms';
+import {useGasCodecs} from '../gases';
 import {AppText, Button, CheckRow, Panel, Sheet} from '../generic';
 import {draftsOfSettings, SettingsForm, type SettingDrafts} from '../settings';
+import {selectStartingValue} from './startingValue';
 import type {ProfileDraft} from './useProfileDraft';
 
-export const limitKeys = [
+const limitSettings = [
   'gfLow',
   'gfHigh',
   'ppo2Max',
   'ppo2MaxDeco',
   'setpointLow',
   'setpointHigh',
+  'setpointUpM',
+  'setpointDownM',
 ];
+
+/** The ids of the fields under Limits. */
+export const limitKeys = [...limitSettings, 'altitudeM'];
 
 type Props = {
   settings: SettingDrafts;
@@ -26,22 +34,28 @@ type Props = {
   hasGases: boolean;
 };
 
-type LimitsProps = Props & {needsDeco: boolean; hasDiluent: boolean};
+type LimitsProps = Props & {
+  altitude: ProfileDraft['altitude'];
+  needsDeco: boolean;
+  hasDiluent: boolean;
+};
 
-/** The gradient factors, ppO2 limits and setpoints. An empty field leaves the computer's own. */
+/** The gradient factors, ppO2 limits, setpoints and altitude. An empty setting leaves the computer's own. */
 export const LimitsPanel = memo(
   ({
     settings,
     findings,
     actions,
     hasGases,
+    altitude,
     needsDeco,
     hasDiluent,
   }: LimitsProps): ReactElement => {
     const {t} = useTranslation();
+    const codecs = useGasCodecs();
     // A field that was emptied stays while the panel is open.
     const [opened] = useState(settings);
-    const keys = limitKeys.filter(
+    const keys = limitSettings.filter(
       key =>
         key in settings ||
         key in opened ||
@@ -61,6 +75,21 @@ export const LimitsPanel = memo(
           onRemove={actions.removeSetting}
         />
         <Hint text={t('profiles.limitsHint')} />
+        {hasGases && (
+          <ParsedField
+            id="altitudeM"
+            label={t('profiles.altitude')}
+            hint={t('profiles.altitudeHint')}
+            placeholder="0"
+            codec={codecs.altitude}
+            value={altitude}
+            onChange={actions.setAltitude}
+            style={styles.altitude}
+          />
+        )}
+        {hasGases && (
+          <FieldMessage label={t('profiles.altitude')} error={altitude.error} />
+        )}
       </Panel>
     );
   },
@@ -71,7 +100,14 @@ const Hint = ({text}: {text: string}) => <AppText kind="small">{text}</AppText>;
 
 /** The other settings that the diver chose to include, and the sheet to choose them. */
 export const OtherSettingsPanel = memo(
-  ({settings, findings, actions, hasGases}: Props): ReactElement => {
+  ({
+    settings,
+    findings,
+    actions,
+    hasGases,
+    deviceId,
+  }: Props & {deviceId?: string}): ReactElement => {
+    const store = useAppStore();
     const {t} = useTranslation();
     const codecs = useCodecs();
     const [choosing, setChoosing] = useState(false);
@@ -112,7 +148,11 @@ export const OtherSettingsPanel = memo(
                     checked
                       ? actions.setSettings(
                           draftsOfSettings(codecs, {
-                            [key]: settingsCatalogue[key].initial,
+                            [key]: selectStartingValue(
+                              store.getState(),
+                              key,
+                              deviceId,
+                            ),
                           }),
                         )
                       : actions.removeSetting(key)
@@ -128,4 +168,7 @@ export const OtherSettingsPanel = memo(
   isEqual,
 );
 
-const styles = StyleSheet.create({limits: {paddingTop: 0, gap: 4}});
+const styles = StyleSheet.create({
+  limits: {paddingTop: 0, gap: 4},
+  altitude: {marginTop: 8},
+});

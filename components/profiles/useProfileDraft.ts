@@ -1,23 +1,22 @@
-import {useRef, useState} from 'react';
+import isEqual from 'fast-deep-equal';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  applyChange,
+  changedGas,
   completeValues,
   isKnownGas,
   pickValues,
-  placesAfter,
+  reordered,
   settingsCatalogue,
   withDecoLimit,
   type PartialProfile,
   type ProfileChange,
 } from '../../diving';
-import type {ProfileContent, SharedProfile} from '../../models';
+import type {Gas, ProfileContent, SharedProfile} from '../../models';
 import {
-  asIs,
   fieldText,
   useCodecs,
-  useEditForm,
-  useField,
+  useLeaveGuard,
   type FieldText,
   type LeaveGuard,
 } from '../forms';
@@ -26,6 +25,7 @@ import {
   gasFault,
   readGas,
   useGasCodecs,
+  useGasDrafts,
   type FieldFault,
   type GasDraft,
 } from '../gases';
@@ -40,6 +40,7 @@ import {
 type DraftActions = {
   rename: (name: string) => void;
   setDepth: (depth: FieldText<number>) => void;
+  setAltitude: (altitude: FieldText<number | null>) => void;
   setSettings: (drafts: SettingDrafts) => void;
   removeSetting: (key: string) => void;
   setGas: (draft: GasDraft) => void;
@@ -52,6 +53,8 @@ export type ProfileDraft = LeaveGuard & {
   /** Empty while the name follows the gases. */
   name: string;
   depth: FieldText<number>;
+  /** Empty at sea level. */
+  altitude: FieldText<number | null>;
   gases: GasDraft[];
   settings: SettingDrafts;
   edited: boolean;
@@ -62,18 +65,11 @@ export type ProfileDraft = LeaveGuard & {
   faults: FieldFault[];
   /** These keep their identity, so that a keystroke redraws only what it changed. */
   actions: DraftActions;
-  /** Gives the key of a gas that it added. */
-  apply: (change: ProfileChange) => number | undefined;
+  /** Gives the key that an added gas gets. */
+  apply: (change: ProfileChange) => number;
 };
 
 export const depthFieldId = 'plannedDepthM';
-
-const fields = {
-  name: asIs<string>(),
-  depth: asIs<FieldText<number>>(),
-  gases: asIs<GasDraft[]>(),
-  settings: asIs<SettingDrafts>(),
-};
 
 /** The profile in the editor, read anew at each keystroke. */
 export const useProfileDraft = (opening: SharedProfile): ProfileDraft => {
@@ -83,7 +79,9 @@ export const useProfileDraft = (opening: SharedProfile): ProfileDraft => {
   const [initial] = useState(() => ({
     name: opening.name ?? '',
     depth: fieldText(gasCodecs.depth, opening.plannedDepthM),
-    gases: opening.gases.map((gas, key) => draftOfGas(gasCodecs, gas, key)),
+    altitude: fieldText(gasCodecs.altitude, opening.altitudeM ?? null),
+    /** The gases' keys. */
+    order: [...opening.gases.keys()],
     // The mode follows from the gases, and goes when they go.
     settings: draftsOfSettings(
       codecs,
@@ -93,125 +91,128 @@ export const useProfileDraft = (opening: SharedProfile): ProfileDraft => {
       ),
     ),
   }));
-  const form = useEditForm({fields, initial});
-  const [name, depth, gases, settings] = [
-    useField(form, 'name'),
-    useField(form, 'depth'),
-    useField(form, 'gases'),
-    useField(form, 'settings'),
-  ];
-  const nextKey = useRef(opening.gases.length);
+  const [form, setForm] = useState(initial);
+  const set = (changed: Partial<typeof form>): void =>
+    setForm(before => ({...before, ...changed}));
+  const {name, depth, altitude, order, settings} = form;
+  const {drafts, setDraft} = useGasDrafts(opening.gases);
+  const gases = order.flatMap(key => drafts[key] ?? []);
+  const [openingGases] = useState(gases);
+  const edited = !isEqual(form, initial) || !isEqual(gases, openingGases);
 
-  /** Gases bring the limits that they need. */
-  const setGases = (drafts: GasDraft[]): void => {
-    const set = drafts.map(draft => ({...draft.base, ...readGas(draft)}));
+  /** Gases bring the limits that they need, and set the mode. */
+  const setGases = (next: GasDraft[]): void => {
     const needed = withDecoLimit(
-      set.length > 0 ? {ppo2Max: settingsCatalogue.ppo2Max.initial} : {},
-      set,
+      next.length > 0 ? {ppo2Max: settingsCatalogue.ppo2Max.initial} : {},
+      next.map(draft => ({...draft.base, ...readGas(draft)})),
     );
-    const {diveMode, ...rest} = settings.value;
+    const {diveMode, ...rest} = settings;
     if (
       Object.keys(needed).some(key => !(key in rest)) ||
-      (diveMode && set.length > 0)
+      (diveMode && next.length > 0)
     ) {
-      settings.onChange({...draftsOfSettings(codecs, needed), ...rest});
+      set({settings: {...draftsOfSettings(codecs, needed), ...rest}});
     }
-    gases.onChange(drafts);
+    next.filter(draft => !gases.includes(draft)).forEach(setDraft);
+    set({order: next.map(({key}) => key)});
   };
 
   const actions = useStableCallbacks<DraftActions>({
-    rename: name.onChange,
-    setDepth: depth.onChange,
-    setSettings: drafts => settings.onChange({...settings.value, ...drafts}),
+    rename: typed => set({name: typed}),
+    setDepth: typed => set({depth: typed}),
+    setAltitude: typed => set({altitude: typed}),
+    setSettings: typed => set({settings: {...settings, ...typed}}),
     removeSetting: key =>
-      settings.onChange(
-        Object.fromEntries(
-          Object.entries(settings.value).filter(([each]) => each !== key),
+      set({
+        settings: Object.fromEntries(
+          Object.entries(settings).filter(([each]) => each !== key),
         ),
-      ),
+      }),
     setGas: draft =>
-      setGases(
-        gases.value.map(each => (each.key === draft.key ? draft : each)),
-      ),
+      setGases(gases.map(each => (each.key === draft.key ? draft : each))),
     moveGas: (key, by) => {
-      const moved = [...gases.value];
-      const index = moved.findIndex(each => each.key === key);
+      const moved = [...gases];
+      const index = order.indexOf(key);
       moved.splice(index + by, 0, ...moved.splice(index, 1));
       setGases(moved);
     },
-    removeGas: key => setGases(gases.value.filter(each => each.key !== key)),
+    removeGas: key => setGases(gases.filter(each => each.key !== key)),
     restoreGas: (draft, index) =>
-      setGases([
-        ...gases.value.slice(0, index),
-        draft,
-        ...gases.value.slice(index),
-      ]),
+      setGases([...gases.slice(0, index), draft, ...gases.slice(index)]),
   });
 
-  const read = gases.value.map(readGas);
-  const {values, unknownKeys} = readSettingDrafts(settings.value);
-  const {value: plannedDepthM = null, error: depthError} = depth.value;
-  const faults = [
-    ...(depthError && read.length > 0
+  const read = gases.map(readGas);
+  const hasGases = gases.length > 0;
+  const {values, unknownKeys} = readSettingDrafts(settings);
+  const altitudeM = (hasGases && altitude.value) || undefined;
+  const diveFault = (
+    id: string,
+    label: 'plannedDepth' | 'altitude',
+    text?: string,
+  ): FieldFault[] =>
+    text && hasGases
       ? [
           {
-            id: depthFieldId,
-            text: t('common.labelled', {
-              label: t('profiles.plannedDepth'),
-              text: depthError,
-            }),
+            id,
+            text: t('common.labelled', {label: t(`profiles.${label}`), text}),
           },
         ]
-      : []),
-    ...gases.value.flatMap(
-      (draft, index) => gasFault(t, draft, index + 1) ?? [],
-    ),
-    ...settingFaults(t, settings.value),
+      : [];
+  const faults = [
+    ...diveFault(depthFieldId, 'plannedDepth', depth.error),
+    ...diveFault('altitudeM', 'altitude', altitude.error),
+    ...gases.flatMap((draft, index) => gasFault(t, draft, index + 1) ?? []),
+    ...settingFaults(t, settings),
   ];
-  const content =
-    faults.length === 0
-      ? {
-          values,
-          gases: read.filter(isKnownGas),
-          plannedDepthM: plannedDepthM ?? opening.plannedDepthM,
-        }
-      : null;
 
-  const apply = (change: ProfileChange): number | undefined => {
+  const apply = (change: ProfileChange): number => {
+    const draftOf = (gas: Gas, key = drafts.length): GasDraft =>
+      draftOfGas(gasCodecs, gas, key);
     if (change.kind === 'depth') {
-      depth.onChange(fieldText(gasCodecs.depth, change.plannedDepthM));
+      set({depth: fieldText(gasCodecs.depth, change.plannedDepthM)});
     } else if (change.kind === 'settings') {
       actions.setSettings(draftsOfSettings(codecs, change.values));
     } else {
-      const changed = content && applyChange(content, change).gases;
-      setGases(
-        placesAfter(read.length, change).flatMap((place, index) => {
-          const draft = gases.value[place];
-          const gas =
-            change.kind === 'add'
-              ? !draft && change.added
-              : place === change.gas && changed?.[index];
-          return gas
-            ? draftOfGas(gasCodecs, gas, draft?.key ?? nextKey.current++)
-            : (draft ?? []);
-        }),
-      );
+      const changed = gases.map((draft, place) => {
+        const gas = readGas(draft);
+        return 'gas' in change && change.gas === place && isKnownGas(gas)
+          ? draftOf(changedGas(gas, change), draft.key)
+          : draft;
+      });
+      setGases(reordered(changed, change, draftOf));
     }
-    return change.kind === 'add' ? nextKey.current - 1 : undefined;
+    return drafts.length;
   };
 
   return {
-    question: form.question,
-    leave: form.leave,
-    edited: form.edited,
-    name: name.value,
-    depth: depth.value,
-    gases: gases.value,
-    settings: settings.value,
-    known: {values, unknownKeys, plannedDepthM, gases: read},
-    content,
+    ...useLeaveGuard(edited),
+    edited,
+    name,
+    depth,
+    altitude,
+    gases,
+    settings,
     faults,
     actions,
     apply,
+    known: {
+      values,
+      altitudeM,
+      gases: read,
+      plannedDepthM: depth.value ?? null,
+      unknownKeys:
+        altitude.error && hasGases
+          ? [...unknownKeys, 'altitudeM']
+          : unknownKeys,
+    },
+    content:
+      faults.length === 0
+        ? {
+            values,
+            altitudeM,
+            gases: read.filter(isKnownGas),
+            plannedDepthM: depth.value ?? opening.plannedDepthM,
+          }
+        : null,
   };
 };

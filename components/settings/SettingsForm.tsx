@@ -185,6 +185,9 @@ const SettingsGroup = memo(
           </View>
         )}
         {inRow.map(notes)}
+        {keys.some(key => key === 'setpointUpM' || key === 'setpointDownM') && (
+          <AppText kind="small">{t('settings.switchHint')}</AppText>
+        )}
         {keys.includes('gfLow') && keys.includes('gfHigh') && (
           <GfPresets
             gfLow={drafts.gfLow?.value}

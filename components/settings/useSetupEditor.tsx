@@ -1,50 +1,33 @@
-import isEqual from 'fast-deep-equal';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
-  bestMixes,
-  editedGases,
-  gasReports,
-  isGasKey,
   isKnownGas,
-  isSettingKey,
   isSingleNitrox,
-  pickValues,
   planWrite,
   proposeGas,
   readSlots,
   redsWorstFirst,
-  type Subject,
+  slotNumberOf,
 } from '../../diving';
-import type {ComputerContents, Edits} from '../../models';
+import type {ComputerContents} from '../../models';
 import {layout} from '../../stylesheets';
 import {slotText, useFormat} from '../format';
-import {FocusRequest, useCodecs} from '../forms';
+import {FocusRequest} from '../forms';
 import {
-  draftOfGas,
+  fieldOf,
   findingText,
+  findingWords,
   gasFault,
-  gasFieldId,
   GasList,
   groupFindings,
   readGas,
-  settingOf,
-  useGasCodecs,
   WorstWarning,
-  type GasDraft,
 } from '../gases';
-import {AppText, Button, Note, Section, useStableCallback} from '../generic';
-import {
-  draftsOfSettings,
-  readSettingDrafts,
-  settingFaults,
-  type SettingDraft,
-  type SettingDrafts,
-} from './settingDraft';
+import {AppText, Button, Note, Section} from '../generic';
+import {readSettingDrafts, settingFaults} from './settingDraft';
 import {SettingsForm} from './SettingsForm';
-
-export type EditsChange = {edits: Partial<Edits>; cleared?: Subject[]};
+import {useEditDrafts, type EditsChange} from './useEditDrafts';
 
 type SetupEditor = {
   fields: ReactElement;
@@ -52,14 +35,11 @@ type SetupEditor = {
   warning: ReactElement | null;
   /** Whether a field holds text that has no valid value, and so is in no edit. */
   unfinished: boolean;
-  /** Goes to what stops a send, and says whether anything does. */
+  /** Call before a send. Goes to what stops it and returns true, or else forgets what was typed. */
   showBlock: () => boolean;
   /** Forgets what was typed. */
   reset: () => void;
 };
-
-/** Text as it was typed, and what the computer held then. A newer reading replaces it. */
-type Typed<Draft> = Record<string, {draft: Draft; over: unknown}>;
 
 /** The editor of a computer's gases and settings, for Computer Settings and the Simulator. */
 export const useSetupEditor = (
@@ -68,55 +48,28 @@ export const useSetupEditor = (
 ): SetupEditor => {
   const {t} = useTranslation();
   const format = useFormat();
-  const codecs = useCodecs();
-  const gasCodecs = useGasCodecs();
-  const [typedSettings, setTypedSettings] = useState<Typed<SettingDraft>>({});
-  const [typedGases, setTypedGases] = useState<Typed<GasDraft>>({});
   const [openKey, setOpenKey] = useState<number | null>(null);
   const [focus, setFocus] = useState<{id: string} | null>(null);
   const {reading, edits, setup} = contents;
   const current = reading.values;
   const slots = readSlots(current);
 
-  const drafts = draftsOfSettings(
-    codecs,
-    pickValues({...current, ...edits.values}, key => !isGasKey(key)),
-  );
-  for (const [key, {draft, over}] of Object.entries(typedSettings)) {
-    Object.assign(
-      drafts,
-      (over === current[key] || !isSettingKey(key)) && {[key]: draft},
-    );
-  }
-  const gasDrafts = editedGases(edits, current, setup.gases).flatMap(
-    (gas, slot) => {
-      const typed = typedGases[slot];
-      return typed && isEqual(typed.over, slots[slot])
-        ? typed.draft
-        : gas
-          ? draftOfGas(gasCodecs, gas, slot)
-          : [];
-    },
+  const plan = planWrite({kind: 'settings'}, contents);
+  const {gasDrafts, drafts, actions} = useEditDrafts(
+    contents,
+    plan.write.values,
+    onChange,
   );
   const faults = [
     ...gasDrafts.flatMap(draft => gasFault(t, draft, draft.key + 1) ?? []),
     ...settingFaults(t, drafts),
   ];
-
-  const plan = planWrite({kind: 'settings'}, contents);
   const findings = [...plan.blocks, ...plan.warnings].filter(
     ({gas}) => !faults.some(({gasKey}) => gas !== undefined && gasKey === gas),
   );
-  const grouped = groupFindings(findings);
   const gases = gasDrafts.map(readGas);
   const {plannedDepthM} = setup;
   const {values, unknownKeys} = readSettingDrafts(drafts);
-  const reports = gasReports({values, unknownKeys, gases, plannedDepthM});
-  const content = {
-    values,
-    gases: gases.filter(isKnownGas),
-    plannedDepthM: plannedDepthM ?? 18,
-  };
   const freeSlot = slots.findIndex(
     (_, slot) => !gasDrafts.some(({key}) => key === slot),
   );
@@ -128,80 +81,61 @@ export const useSetupEditor = (
     });
   };
 
-  const onSettings = useStableCallback((changed: SettingDrafts) => {
-    const typed = Object.entries(changed).map(([key, draft]) => [
-      key,
-      {draft, over: current[key]},
-    ]);
-    setTypedSettings(before => ({...before, ...Object.fromEntries(typed)}));
-    const read = readSettingDrafts(changed);
-    onChange({edits: {values: read.values}, cleared: read.unknownKeys});
-  });
-  const onGas = useStableCallback((draft: GasDraft) => {
-    const gas = readGas(draft);
-    setTypedGases(before => ({
-      ...before,
-      [draft.key]: {draft, over: slots[draft.key]},
-    }));
-    onChange(
-      isKnownGas(gas)
-        ? {edits: {gases: {[draft.key]: gas}}}
-        : {edits: {}, cleared: [draft.key]},
-    );
-  });
-  const onRemove = useStableCallback((slot: number) => {
-    setTypedGases(({[slot]: _removed, ...rest}) => rest);
-    onChange({edits: {gases: {[slot]: null}}});
-  });
   const addGas = (): void => {
+    const content = {
+      values,
+      gases: gases.filter(isKnownGas),
+      plannedDepthM: plannedDepthM ?? 18,
+    };
     onChange({
       edits: {gases: {[freeSlot]: proposeGas(content, format.units).added}},
     });
     setOpenKey(freeSlot);
   };
 
-  const [worst, ...others] = [
-    ...faults,
-    ...redsWorstFirst(findings).map(finding => ({
-      text: findingText(t, format, finding, !isSingleNitrox(gases)),
-      gasKey: finding.gas,
-      id: settingOf(finding) ?? gasFieldId(finding.gas ?? 0, 'o2'),
-    })),
-  ];
+  const reds = redsWorstFirst(findings).map(finding => {
+    const field = fieldOf(finding, finding.gas);
+    if (finding.code !== 'modTooDeep') {
+      return {
+        ...field,
+        text: findingText(t, format, finding, !isSingleNitrox(gases)),
+      };
+    }
+    // An edited gas is sent whole, with the MOD of its own mix.
+    const fixes = gasDrafts
+      .filter(({key}) => key === finding.gas)
+      .map(draft => ({
+        label: t('fixes.mod', {mod: format.maxDepth(finding.limitM)}),
+        onPress: () => actions.setGas(draft),
+      }));
+    return {...field, text: findingWords(t, format, finding).fact, fixes};
+  });
+  const [worst, ...others] = [...faults, ...reds];
   const goToWorst = (): void => {
     setOpenKey(worst?.gasKey ?? null);
     setFocus(worst ? {id: worst.id} : null);
   };
-  const openIndex = gasDrafts.findIndex(({key}) => key === openKey);
 
   const fields = (
     <FocusRequest value={focus}>
       {slots.length > 0 && (
         <Section title={t('settings.groups.gases')}>
           <GasList
-            items={gasDrafts.map((draft, index) => ({
-              draft,
-              gas: gases[index] ?? draft.base,
-              number: draft.key + 1,
-              report: reports[index] ?? null,
-              findings: grouped.ofGas(draft.key),
-              note:
-                draft.key in edits.gases ? slotBefore(draft.key) : undefined,
-            }))}
-            findings={grouped.ofSet}
-            plannedDepthM={plannedDepthM}
+            drafts={gasDrafts}
+            profile={{...setup, values, unknownKeys, gases}}
+            findings={findings}
+            slotNote={slot =>
+              plan.changes.some(({key}) => slotNumberOf(key) === slot)
+                ? slotBefore(slot)
+                : undefined
+            }
             openKey={openKey}
             onOpen={key => {
               setFocus(null);
               setOpenKey(key);
             }}
-            best={
-              plannedDepthM !== null && faults.length === 0
-                ? bestMixes(content, openIndex)
-                : null
-            }
-            onChange={onGas}
-            onRemove={onRemove}
+            onChange={actions.setGas}
+            onRemove={actions.removeGas}
           />
           {Object.keys(edits.gases)
             .map(Number)
@@ -235,8 +169,8 @@ export const useSetupEditor = (
         keys={Object.keys(drafts)}
         drafts={drafts}
         current={current}
-        findings={grouped.ofSettings}
-        onChange={onSettings}
+        findings={groupFindings(findings).ofSettings}
+        onChange={actions.setSettings}
       />
     </FocusRequest>
   );
@@ -244,23 +178,18 @@ export const useSetupEditor = (
   return {
     fields,
     warning: worst ? (
-      <WorstWarning
-        text={worst.text}
-        more={others.length}
-        onPress={goToWorst}
-      />
+      <WorstWarning {...worst} more={others.length} onPress={goToWorst} />
     ) : null,
     unfinished: faults.length > 0,
     showBlock: () => {
       const blocked = faults.length + plan.blocks.length > 0;
       if (blocked) {
         goToWorst();
+      } else {
+        actions.forget();
       }
       return blocked;
     },
-    reset: () => {
-      setTypedSettings({});
-      setTypedGases({});
-    },
+    reset: actions.forget,
   };
 };

@@ -1,5 +1,4 @@
 import {
-  heRange,
   o2Range,
   type Finding,
   type GasRole,
@@ -12,6 +11,9 @@ import {air} from './mixes';
 
 /** The richest nitrox that recreational training covers. */
 const richestNitrox = 40;
+
+/** Nobody blends 1% of helium. */
+const heliumStep = 5;
 
 /** The least whole number in the range that passes, given that all above it do. */
 export const leastPassing = (
@@ -64,10 +66,10 @@ export const bestTrimix = (need: MixNeed): Mix | null => {
   if (o2 === null) {
     return null;
   }
-  const he = leastPassing(
+  const steps = leastPassing(
     0,
-    Math.min(heRange.max, 100 - o2),
-    each => !raises({o2, he: each}, need, ['narcosis', 'density']),
+    Math.floor((100 - o2) / heliumStep),
+    each => !raises({o2, he: each * heliumStep}, need, ['narcosis', 'density']),
   );
-  return he === null ? null : {o2, he};
+  return steps === null ? null : {o2, he: steps * heliumStep};
 };

@@ -3,6 +3,7 @@ import {
   type Finding,
   type Gas,
   type GasRole,
+  type Mix,
   type ProfileContent,
   type SettingValues,
   type Units,
@@ -10,17 +11,26 @@ import {
 import {depthIn, depthToMetres} from '../input/units';
 import {leastPassing} from './bestMix';
 import {isBlock} from './checkProfile';
-import {gasBand} from './gasFigures';
+import {gasBand, type GasBand} from './gasFigures';
 import {depthWarnings} from './gasWarnings';
+import {air} from './mixes';
 import {
   createChangeTester,
   isRed,
   warningId,
   type ProfileChange,
+  type Reordering,
 } from './profileChange';
 import {modeFor} from './profileContent';
 import {gfPresets} from './starters';
-import {bestMixes, deepAdditions, shallowAdditions} from './suggestedMixes';
+import {
+  bestMixes,
+  deepAdditions,
+  deepTrimixes,
+  nitroxes,
+  shallowAdditions,
+  suitsDepth,
+} from './suggestedMixes';
 
 /** Most pressing first. Blocks come before all of these. */
 const urgency: Finding['code'][] = [
@@ -52,77 +62,127 @@ export const redsWorstFirst = (findings: Finding[]): Finding[] =>
 export const isSingleNitrox = (gases: Partial<Gas>[]): boolean =>
   gases.length === 1 && gases[0]?.role === 'bottom' && !gases[0].he;
 
-/** The deepest whole metre or foot at which a gas has no red warning, and is within its MOD. */
+/** The deepest whole metre or foot at which a gas is within its MOD and has no red warning. */
+export const deepestPlanM = (
+  gas: Gas,
+  band: GasBand,
+  values: SettingValues,
+  units: Units,
+): number => {
+  const mod = Math.floor(depthIn(units, band.exactModM));
+  const firstRed = leastPassing(1, mod, depth =>
+    depthWarnings(gas, band, values, depthToMetres(units, depth)).some(isRed),
+  );
+  return depthToMetres(units, firstRed === null ? mod : firstRed - 1);
+};
+
 const shallowerPlan = (
-  {gases, values, plannedDepthM}: ProfileContent,
-  index: number,
+  {gases, values}: ProfileContent,
+  gas: Gas,
   units: Units,
 ): ProfileChange[] => {
-  const gas = gases[index];
-  if (!gas) {
-    return [];
-  }
-  const band = gasBand(gas, gases, values);
-  const least = Math.ceil(depthIn(units, plannedDepthRangeM.min));
-  const tooDeep = leastPassing(
-    least,
-    Math.ceil(depthIn(units, plannedDepthM)),
-    depth => {
-      const depthM = depthToMetres(units, depth);
-      return (
-        depthM > band.exactModM ||
-        depthWarnings(gas, band, values, depthM).some(isRed)
-      );
-    },
+  const plannedDepthM = deepestPlanM(
+    gas,
+    gasBand(gas, gases, values),
+    values,
+    units,
   );
-  return tooDeep && tooDeep > least
-    ? [{kind: 'depth', plannedDepthM: depthToMetres(units, tooDeep - 1)}]
+  return plannedDepthM >= plannedDepthRangeM.min
+    ? [{kind: 'depth', plannedDepthM}]
     : [];
 };
 
-const otherMixes = (profile: ProfileContent, gas: number): ProfileChange[] => {
-  const {nitrox, trimix} = bestMixes(profile, gas);
-  const keepsHelium = profile.gases[gas]?.he
-    ? [trimix, nitrox]
-    : [nitrox, trimix];
-  return (isSingleNitrox(profile.gases) ? [nitrox] : keepsHelium).flatMap(
-    mix => (mix ? {kind: 'mix', gas, mix} : []),
+/** Ways to have another gas for the shallows. A rebreather still starts on its diluent. */
+const otherStarts = (profile: ProfileContent, units: Units): Reordering[] => [
+  ...profile.gases.map((_, gas): Reordering => ({kind: 'moveFirst', gas})),
+  ...shallowAdditions(profile, units, modeFor(profile.gases) === 'oc'),
+];
+
+/** Other mixes for a deep gas. Those that filling stations keep come before a computed one. */
+const otherMixes = (
+  profile: ProfileContent,
+  gas: Gas,
+  index: number,
+  units: Units,
+): ProfileChange[] => {
+  const {gases, values, altitudeM} = profile;
+  const best = bestMixes(profile, index);
+  const nitrox = best.nitrox ? [...nitroxes(36, 32), best.nitrox] : [];
+  const trimix =
+    best.trimix && !isSingleNitrox(gases) ? [...deepTrimixes, best.trimix] : [];
+  return (gas.he > 0 ? [...trimix, ...nitrox] : [...nitrox, ...trimix]).flatMap(
+    mix => {
+      const other = {...mix, role: gas.role};
+      const change = {kind: 'mix', gas: index, mix} as const;
+      if (!suitsDepth(other, profile)) {
+        return [];
+      }
+      return gasBand(other, gases, values, altitudeM).minDepthM > 0
+        ? [
+            change,
+            ...otherStarts(profile, units).map(travel => ({...change, travel})),
+          ]
+        : change;
+    },
   );
 };
 
 const settings = (...options: SettingValues[]): ProfileChange[] =>
   options.map(values => ({kind: 'settings', values}));
 
-/** Lists of changes that might end a finding. The first that does, of each list, is offered. */
-const candidatesFor = (
+/** Lists of changes that might end a finding about one gas. */
+const candidatesForGas = (
   finding: Finding,
+  index: number,
   profile: ProfileContent,
   units: Units,
 ): ProfileChange[][] => {
-  const {gas = 0} = finding;
-  const places = profile.gases.map((_, place) => place);
-  const moves = places
-    .slice(1)
-    .map((place): ProfileChange => ({kind: 'moveFirst', gas: place}));
-  const withRole = (role: GasRole) =>
-    places.map((place): ProfileChange => ({kind: 'role', gas: place, role}));
+  const gas = profile.gases[index] as Gas;
+  const withMix = (mix: Mix): ProfileChange => ({kind: 'mix', gas: index, mix});
   switch (finding.code) {
     case 'modShallow':
       return [
         shallowerPlan(profile, gas, units),
-        [{kind: 'clearMod', gas}, ...otherMixes(profile, gas)],
+        [
+          ...(finding.detail.cause === 'noDeepBailout'
+            ? deepAdditions(profile, 'bailout')
+            : [{kind: 'clearMod', gas: index} as const]),
+          ...otherMixes(profile, gas, index, units),
+        ],
       ];
     case 'ppo2High':
     case 'diluentRich':
     case 'narcosis':
     case 'density':
-      return [shallowerPlan(profile, gas, units), otherMixes(profile, gas)];
+      return [
+        shallowerPlan(profile, gas, units),
+        otherMixes(profile, gas, index, units),
+      ];
     case 'hypoxic':
     case 'startGas':
       return [
-        [...moves, ...shallowAdditions(profile, units, true)],
-        otherMixes(profile, gas),
+        otherStarts(profile, units),
+        otherMixes(profile, gas, index, units),
       ];
+    case 'noHelium':
+      return [
+        deepTrimixes.filter(({o2}) => o2 === gas.o2).map(withMix),
+        [withMix(air)],
+      ];
+    default:
+      return [];
+  }
+};
+
+/** The same for a finding about a setting or the whole set. */
+const candidatesForProfile = (
+  finding: Finding,
+  profile: ProfileContent,
+  units: Units,
+): ProfileChange[][] => {
+  const withRole = (role: GasRole) =>
+    profile.gases.map((_, gas): ProfileChange => ({kind: 'role', gas, role}));
+  switch (finding.code) {
     case 'depthGap':
       // A gap at the surface needs a travel gas, which goes first.
       return [
@@ -163,7 +223,9 @@ export const suggestFixes = (
     const {standing, raised} = tryChange(change);
     return raised.length === 0 && !standing.includes(warningId(finding));
   };
-  return candidatesFor(finding, profile, units).flatMap(
-    changes => changes.find(works) ?? [],
-  );
+  const candidates =
+    finding.gas === undefined
+      ? candidatesForProfile(finding, profile, units)
+      : candidatesForGas(finding, finding.gas, profile, units);
+  return candidates.flatMap(changes => changes.find(works) ?? []);
 };

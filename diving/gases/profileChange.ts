@@ -11,39 +11,54 @@ import {blocksOf} from './checkProfile';
 import {knownWarnings, validParts} from './partialProfile';
 import {withDecoLimit} from './profileContent';
 
+export type Addition = {kind: 'add'; added: Gas; first: boolean};
+export type Reordering = Addition | {kind: 'moveFirst'; gas: number};
+
 /** One step that the builder can take for the diver. `gas` counts from 0. */
 export type ProfileChange =
   | {kind: 'depth'; plannedDepthM: number}
   | {kind: 'settings'; values: SettingValues}
-  | {kind: 'mix'; gas: number; mix: Mix}
+  /** `travel` gives a hypoxic mix the gas that is breathed above it. */
+  | {kind: 'mix'; gas: number; mix: Mix; travel?: Reordering}
   | {kind: 'role'; gas: number; role: GasRole}
   | {kind: 'clearMod'; gas: number}
-  | {kind: 'moveFirst'; gas: number}
-  | {kind: 'add'; added: Gas; first: boolean};
+  | Reordering;
 
-/** For each gas after the change, its place before it. An added gas has −1. */
-export const placesAfter = (count: number, change: ProfileChange): number[] => {
-  const places = Array.from({length: count}, (_, place) => place);
-  if (change.kind === 'moveFirst') {
-    return [change.gas, ...places.filter(place => place !== change.gas)];
+/** Puts a list with an item for each gas into the order that the gases have after the change. */
+export const reordered = <Item>(
+  items: Item[],
+  change: ProfileChange | undefined,
+  itemFor: (added: Gas) => Item,
+): Item[] => {
+  switch (change?.kind) {
+    case 'mix':
+      return reordered(items, change.travel, itemFor);
+    case 'moveFirst': {
+      const others = [...items];
+      return [...others.splice(change.gas, 1), ...others];
+    }
+    case 'add':
+      return change.first
+        ? [itemFor(change.added), ...items]
+        : [...items, itemFor(change.added)];
+    default:
+      return items;
   }
-  return change.kind !== 'add'
-    ? places
-    : change.first
-      ? [-1, ...places]
-      : [...places, -1];
 };
 
 export const withoutOwnMod = ({modLimitM: _own, ...gas}: Gas): Gas => gas;
 
-const changedGas = (gas: Gas, change: ProfileChange): Gas => {
+/** What a change makes of the gas that it names. */
+export const changedGas = (gas: Gas, change: ProfileChange): Gas => {
   switch (change.kind) {
     case 'mix':
       return withFill(withoutOwnMod(gas), change.mix);
     case 'role':
       return {...gas, role: change.role};
+    case 'clearMod':
+      return withoutOwnMod(gas);
     default:
-      return change.kind === 'clearMod' ? withoutOwnMod(gas) : gas;
+      return gas;
   }
 };
 
@@ -57,21 +72,18 @@ export const applyChange = (
   if (change.kind === 'settings') {
     return {...profile, values: {...profile.values, ...change.values}};
   }
-  const gases = placesAfter(profile.gases.length, change).flatMap(place => {
-    const gas = profile.gases[place];
-    if (change.kind === 'add') {
-      return gas ?? change.added;
-    }
-    return gas && place === change.gas ? changedGas(gas, change) : (gas ?? []);
-  });
+  const edited = profile.gases.map((gas, place) =>
+    'gas' in change && place === change.gas ? changedGas(gas, change) : gas,
+  );
+  const gases = reordered(edited, change, added => added);
   return {...profile, gases, values: withDecoLimit(profile.values, gases)};
 };
 
-/** Names a warning across a change, whatever happens to its figures or its gas's place. */
-export const warningId = (finding: Finding, gas = finding.gas): string =>
+/** Names a warning across a change, whatever happens to its figures. */
+export const warningId = (finding: Finding): string =>
   [
     finding.code,
-    gas,
+    finding.gas,
     'fromM' in finding && finding.fromM,
     'key' in finding && finding.key,
   ].join();
@@ -92,13 +104,19 @@ export type ChangeEffect = {
 export const createChangeTester = (
   profile: ProfileContent,
 ): ((change: ProfileChange) => ChangeEffect) => {
-  const before = redsOf(profile).map(finding => warningId(finding));
+  const before = redsOf(profile).map(warningId);
   return change => {
-    const places = placesAfter(profile.gases.length, change);
+    // Each gas keeps the number that it had before the change.
+    const places = reordered(
+      [...profile.gases.keys()],
+      change,
+      () => profile.gases.length,
+    );
     const idOf = (finding: Finding): string =>
       warningId(
-        finding,
-        finding.gas === undefined ? undefined : places[finding.gas],
+        finding.gas === undefined
+          ? finding
+          : {...finding, gas: places[finding.gas]},
       );
     const after = redsOf(applyChange(profile, change));
     return {

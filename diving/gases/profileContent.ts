@@ -32,6 +32,9 @@ export const completeValues = ({
       };
 };
 
+export const isEmptyProfile = ({values, gases}: ProfileContent): boolean =>
+  gases.length === 0 && Object.keys(values).length === 0;
+
 /** Equal for two profiles exactly when a diver would breathe the same by them. */
 export const profileVersion = (profile: ProfileContent): string =>
   JSON.stringify([
@@ -59,14 +62,20 @@ export const withDecoLimit = (
     ? {ppo2MaxDeco: settingsCatalogue.ppo2MaxDeco.initial, ...values}
     : values;
 
-/** What a computer holds, as a profile. In gauge mode it uses no gases, so none are taken. */
+/**
+ * What a computer holds, as a profile. A profile's gases set the dive mode,
+ * so they are left out where they would change it: in gauge mode, or in closed
+ * circuit with no diluent.
+ */
 export const captureProfile = (
   {reading: {values}, setup}: ComputerContents,
   defaultDepthM: number,
 ): ProfileContent => {
-  const slots =
-    values.diveMode === 'gauge' ? [] : slotGases(values, setup.gases);
-  const gases = slots.filter(gas => gas !== null).slice(0, maxGases);
+  const held = slotGases(values, setup.gases)
+    .filter(gas => gas !== null)
+    .slice(0, maxGases);
+  const {diveMode = modeFor(held)} = values;
+  const gases = diveMode === modeFor(held) ? held : [];
   return {
     gases,
     plannedDepthM: setup.plannedDepthM ?? defaultDepthM,

@@ -4,22 +4,31 @@ import {bestNitrox, bestTrimix} from './bestMix';
 import {gasBand, isDeep} from './gasFigures';
 import {depthWarnings} from './gasWarnings';
 import {air, sameMix, standardMixes} from './mixes';
-import {createChangeTester, isRed, type ProfileChange} from './profileChange';
+import {
+  createChangeTester,
+  isRed,
+  withoutOwnMod,
+  type Addition,
+} from './profileChange';
 import {modeFor} from './profileContent';
 
-const nitroxes = (...percents: number[]): Mix[] =>
+export const nitroxes = (...percents: number[]): Mix[] =>
   percents.map(o2 => ({o2, he: 0}));
 const trimixes = standardMixes.filter(mix => mix.he > 0);
+/** From 21/35 down to 10/70. */
+export const deepTrimixes = trimixes.filter(mix => mix.o2 <= air.o2);
+/** 35/25 and 21/35. */
+const decoTrimixes = trimixes.filter(mix => mix.o2 >= air.o2);
 
 /** The standard mixes that are used in each role. */
 export const mixesFor = (role: GasRole): Mix[] => {
   switch (role) {
     case 'bottom':
-      return [...nitroxes(21, 28, 32, 36, 40), ...trimixes.slice(1)];
+      return [...nitroxes(21, 28, 32, 36, 40), ...deepTrimixes];
     case 'deco':
-      return [...nitroxes(100, 80, 50, 40, 36, 32), ...trimixes.slice(0, 2)];
+      return [...nitroxes(100, 80, 50, 40, 36, 32), ...decoTrimixes];
     case 'diluent':
-      return [air, ...trimixes.slice(1)];
+      return [air, ...deepTrimixes];
     case 'bailout':
       return standardMixes;
   }
@@ -33,13 +42,23 @@ export const withUsualSwitch = (gas: Gas, units: Units): Gas =>
     ? {...gas, modLimitM: usualDepthM(units, 21, 70)}
     : gas;
 
+/** Whether a deep gas is free of red warnings at the planned depth. */
+export const suitsDepth = (
+  gas: Gas,
+  {values, plannedDepthM}: ProfileContent,
+): boolean =>
+  !depthWarnings(gas, gasBand(gas, [gas], values), values, plannedDepthM).some(
+    isRed,
+  );
+
 export type BestMixes = {nitrox: Mix | null; trimix: Mix | null};
 
 /** The best mixes for one gas of a set. Nitrox is null where it would raise a red warning that helium avoids. */
 export const bestMixes = (
-  {gases, values, plannedDepthM}: ProfileContent,
+  profile: ProfileContent,
   index: number,
 ): BestMixes => {
+  const {gases, values, plannedDepthM} = profile;
   const gas = gases[index];
   if (!gas || gas.role === 'deco' || !isDeep(gas, gases)) {
     return {nitrox: null, trimix: null};
@@ -55,19 +74,14 @@ export const bestMixes = (
     maxO2: Math.min(...others.map(other => other.o2 - 1)),
   };
   const [nitrox, trimix] = [bestNitrox(need), bestTrimix(need)];
-  const best = nitrox && {...nitrox, role: gas.role};
-  const tooDeep =
-    best &&
-    depthWarnings(
-      best,
-      gasBand(best, [best], values),
-      values,
-      plannedDepthM,
-    ).some(isRed);
-  return {nitrox: tooDeep ? null : nitrox, trimix: trimix?.he ? trimix : null};
+  return {
+    nitrox:
+      nitrox && suitsDepth({...nitrox, role: gas.role}, profile)
+        ? nitrox
+        : null,
+    trimix: trimix?.he ? trimix : null,
+  };
 };
-
-type Addition = Extract<ProfileChange, {kind: 'add'}>;
 
 /** Gases for the whole depth, the most usual first. */
 export const deepAdditions = (
@@ -76,7 +90,7 @@ export const deepAdditions = (
 ): Addition[] => {
   const best = bestTrimix({role, values, plannedDepthM});
   const first = role === 'bottom' && gases.length > 0;
-  return [air, ...trimixes.slice(1), ...(best ? [best] : [])].map(mix => ({
+  return [air, ...deepTrimixes, ...(best ? [best] : [])].map(mix => ({
     kind: 'add',
     added: {...mix, role},
     first,
@@ -91,8 +105,7 @@ export const shallowAdditions = (
 ): Addition[] => {
   const role = modeFor(gases) === 'ccr' ? 'bailout' : 'deco';
   // Our choice: past 60 m, the first switch is to a gas with helium.
-  const deep =
-    plannedDepthM > usualDepthM(units, 60, 200) ? trimixes.slice(0, 2) : [];
+  const deep = plannedDepthM > usualDepthM(units, 60, 200) ? decoTrimixes : [];
   return [
     ...nitroxes(50, 100),
     ...deep,
@@ -114,7 +127,10 @@ const additionsFor = (profile: ProfileContent, units: Units): Addition[] => {
   const {gases, values, altitudeM} = profile;
   const has = (role: GasRole): boolean => gases.some(gas => gas.role === role);
   if (has('diluent')) {
-    return has('bailout')
+    const reachesBottom = gases.some(
+      gas => gas.role === 'bailout' && suitsDepth(withoutOwnMod(gas), profile),
+    );
+    return reachesBottom
       ? shallowAdditions(profile, units, false)
       : deepAdditions(profile, 'bailout');
   }

@@ -6,6 +6,7 @@ export const en = {
   clearMod: 'Clear the MOD',
   moveFirst: 'Start on {{gas}}',
   add: 'Add {{gas}}',
+  mod: 'Set the MOD to {{mod}}',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -14,6 +15,7 @@ export const fr: AnyWording<typeof en> = {
   clearMod: 'Effacer la MOD',
   moveFirst: 'Partir avec {{gas}}',
   add: 'Ajouter {{gas}}',
+  mod: 'Régler la MOD à {{mod}}',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -22,6 +24,7 @@ export const es: AnyWording<typeof en> = {
   clearMod: 'Borrar la MOD',
   moveFirst: 'Empezar con {{gas}}',
   add: 'Añadir {{gas}}',
+  mod: 'Poner la MOD en {{mod}}',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -30,6 +33,7 @@ export const it: AnyWording<typeof en> = {
   clearMod: 'Cancella la MOD',
   moveFirst: 'Inizia con {{gas}}',
   add: 'Aggiungi {{gas}}',
+  mod: 'Imposta la MOD a {{mod}}',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -38,6 +42,7 @@ export const pt: AnyWording<typeof en> = {
   clearMod: 'Apagar a MOD',
   moveFirst: 'Começar com {{gas}}',
   add: 'Adicionar {{gas}}',
+  mod: 'Ajustar a MOD para {{mod}}',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -46,6 +51,7 @@ export const de: AnyWording<typeof en> = {
   clearMod: 'MOD löschen',
   moveFirst: 'Mit {{gas}} starten',
   add: '{{gas}} dazu',
+  mod: 'MOD auf {{mod}} setzen',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -54,4 +60,5 @@ export const ko: AnyWording<typeof en> = {
   clearMod: 'MOD 지우기',
   moveFirst: '시작 기체: {{gas}}',
   add: '{{gas}} 추가',
+  mod: 'MOD를 {{mod}}로 설정',
 };

@@ -31,7 +31,7 @@ export const en = {
   },
   gramsPerLitre: '{{density}}\u00a0g/L',
   limitTooDeep:
-    'A MOD can only be set shallower. This gas keeps its MOD of {{mod}}.',
+    'At that depth this gas is over its ppO₂ limit of {{limit}}, so its MOD stays {{mod}}.',
   mod: 'MOD',
   modIs: 'MOD\u00a0{{depth}}',
   switchAt: 'at\u00a0{{depth}}',
@@ -88,7 +88,7 @@ export const fr: AnyWording<typeof en> = {
   },
   gramsPerLitre: '{{density}}\u00a0g/L',
   limitTooDeep:
-    'Une MOD ne peut être réglée qu’à une profondeur plus faible. Ce gaz garde sa MOD de {{mod}}.',
+    'À cette profondeur, ce gaz dépasse sa limite de ppO₂ de {{limit}}. Sa MOD reste donc de {{mod}}.',
   mod: 'MOD',
   modIs: 'MOD\u00a0{{depth}}',
   switchAt: 'à\u00a0{{depth}}',
@@ -145,7 +145,7 @@ export const es: AnyWording<typeof en> = {
   },
   gramsPerLitre: '{{density}}\u00a0g/L',
   limitTooDeep:
-    'La MOD solo se puede ajustar a menos profundidad. Este gas mantiene su MOD de {{mod}}.',
+    'A esa profundidad, este gas supera su límite de ppO₂ de {{limit}}, así que su MOD sigue en {{mod}}.',
   mod: 'MOD',
   modIs: 'MOD\u00a0{{depth}}',
   switchAt: 'a\u00a0{{depth}}',
@@ -202,7 +202,7 @@ export const it: AnyWording<typeof en> = {
   },
   gramsPerLitre: '{{density}}\u00a0g/L',
   limitTooDeep:
-    'La MOD si può impostare solo a una profondità minore. Questo gas mantiene la sua MOD di {{mod}}.',
+    'A quella profondità questo gas supera il suo limite di ppO₂ di {{limit}}, quindi la MOD resta {{mod}}.',
   mod: 'MOD',
   modIs: 'MOD\u00a0{{depth}}',
   switchAt: 'a\u00a0{{depth}}',
@@ -259,7 +259,7 @@ export const pt: AnyWording<typeof en> = {
   },
   gramsPerLitre: '{{density}}\u00a0g/L',
   limitTooDeep:
-    'A MOD só pode ser ajustada para uma profundidade menor. Este gás mantém a MOD de {{mod}}.',
+    'Nessa profundidade, este gás passa do limite de ppO₂ de {{limit}}, então a MOD continua em {{mod}}.',
   mod: 'MOD',
   modIs: 'MOD\u00a0{{depth}}',
   switchAt: 'a\u00a0{{depth}}',
@@ -316,7 +316,7 @@ export const de: AnyWording<typeof en> = {
   },
   gramsPerLitre: '{{density}}\u00a0g/L',
   limitTooDeep:
-    'Eine MOD lässt sich nur flacher einstellen. Dieses Gas behält seine MOD von {{mod}}.',
+    'In dieser Tiefe liegt das Gas über seiner ppO₂-Grenze von {{limit}}. Die MOD bleibt daher {{mod}}.',
   mod: 'MOD',
   modIs: 'MOD\u00a0{{depth}}',
   switchAt: 'ab\u00a0{{depth}}',
@@ -373,7 +373,7 @@ export const ko: AnyWording<typeof en> = {
   },
   gramsPerLitre: '{{density}}\u00a0g/L',
   limitTooDeep:
-    'MOD는 더 얕게만 설정할 수 있습니다. 이 기체의 MOD는 {{mod}} 그대로 유지됩니다.',
+    '그 수심에서는 이 기체가 ppO₂ 한계({{limit}})를 넘으므로 MOD는 {{mod}}로 유지됩니다.',
   mod: 'MOD',
   modIs: 'MOD\u00a0{{depth}}',
   switchAt: '{{depth}}에서',

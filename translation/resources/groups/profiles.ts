@@ -53,6 +53,14 @@ export const en = {
   otherSettings: 'Other settings ({{number}})',
   removed: '{{gas}} was removed.',
   altitude: 'Altitude',
+  altitudeHint:
+    'For a mountain lake, where a lean mix is hypoxic to a greater depth.',
+  full: '{{limit}} gases at most',
+  nothingToPush: 'Nothing to push yet. Add a gas or a setting.',
+  capturedName: 'From {{name}}',
+  captured: 'From {{name}}, as it was read {{ago}}.',
+  gasesNotCaptured:
+    'Its gases are left out, because they would change its dive mode.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -110,6 +118,14 @@ export const fr: AnyWording<typeof en> = {
   otherSettings: 'Autres réglages ({{number}})',
   removed: '{{gas}} a été retiré.',
   altitude: 'Altitude',
+  altitudeHint:
+    'Pour un lac de montagne, où un mélange pauvre reste hypoxique plus profond.',
+  full: '{{limit}} gaz au maximum',
+  nothingToPush: 'Rien à envoyer pour l’instant. Ajoutez un gaz ou un réglage.',
+  capturedName: 'Depuis {{name}}',
+  captured: 'Depuis {{name}}, d’après la lecture faite {{ago}}.',
+  gasesNotCaptured:
+    'Ses gaz sont omis, car ils changeraient son mode de plongée.',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -166,6 +182,13 @@ export const es: AnyWording<typeof en> = {
   otherSettings: 'Otros ajustes ({{number}})',
   removed: 'Se quitó {{gas}}.',
   altitude: 'Altitud',
+  altitudeHint:
+    'Para un lago de montaña, donde una mezcla pobre es hipóxica hasta más profundidad.',
+  full: '{{limit}} gases como máximo',
+  nothingToPush: 'Aún no hay nada que enviar. Añade un gas o un ajuste.',
+  capturedName: 'De {{name}}',
+  captured: 'De {{name}}, tal como se leyó {{ago}}.',
+  gasesNotCaptured: 'Sus gases se omiten porque cambiarían su modo de buceo.',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -223,6 +246,14 @@ export const it: AnyWording<typeof en> = {
   otherSettings: 'Altre impostazioni ({{number}})',
   removed: '{{gas}} è stato rimosso.',
   altitude: 'Altitudine',
+  altitudeHint:
+    'Per un lago di montagna, dove una miscela povera resta ipossica più in profondità.',
+  full: 'Al massimo {{limit}} gas',
+  nothingToPush: 'Ancora niente da inviare. Aggiungi un gas o un’impostazione.',
+  capturedName: 'Da {{name}}',
+  captured: 'Da {{name}}, secondo la lettura di {{ago}}.',
+  gasesNotCaptured:
+    'I suoi gas sono esclusi, perché ne cambierebbero la modalità di immersione.',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -278,6 +309,14 @@ export const pt: AnyWording<typeof en> = {
   otherSettings: 'Outros ajustes ({{number}})',
   removed: '{{gas}} foi removido.',
   altitude: 'Altitude',
+  altitudeHint:
+    'Para um lago de montanha, onde uma mistura pobre é hipóxica até mais fundo.',
+  full: 'No máximo {{limit}} gases',
+  nothingToPush: 'Ainda não há nada para enviar. Adicione um gás ou um ajuste.',
+  capturedName: 'De {{name}}',
+  captured: 'De {{name}}, conforme a leitura feita {{ago}}.',
+  gasesNotCaptured:
+    'Os gases ficam de fora, porque mudariam o modo de mergulho.',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -334,6 +373,14 @@ export const de: AnyWording<typeof en> = {
   otherSettings: 'Weitere Werte ({{number}})',
   removed: '{{gas}} wurde entfernt.',
   altitude: 'Höhe',
+  altitudeHint:
+    'Für Bergseen: Dort ist ein sauerstoffarmes Gemisch bis in größere Tiefe hypoxisch.',
+  full: 'Höchstens {{limit}} Gase',
+  nothingToPush:
+    'Noch nichts zu übertragen. Füge ein Gas oder eine Einstellung hinzu.',
+  capturedName: 'Von {{name}}',
+  captured: 'Von {{name}}, wie {{ago}} gelesen.',
+  gasesNotCaptured: 'Die Gase fehlen, weil sie den Tauchmodus ändern würden.',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -389,4 +436,11 @@ export const ko: AnyWording<typeof en> = {
   otherSettings: '기타 설정 ({{number}})',
   removed: '{{gas}} 삭제됨',
   altitude: '고도',
+  altitudeHint:
+    '고산 호수에서는 산소가 적은 기체가 더 깊은 곳까지 저산소 상태입니다.',
+  full: '기체는 최대 {{limit}}개',
+  nothingToPush: '아직 전송할 내용이 없습니다. 기체나 설정을 추가하세요.',
+  capturedName: '{{name}}에서 가져옴',
+  captured: '{{name}}에서 {{ago}}에 읽은 내용입니다.',
+  gasesNotCaptured: '기체는 다이빙 모드를 바꾸게 되므로 제외했습니다.',
 };

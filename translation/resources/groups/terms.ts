@@ -1,7 +1,7 @@
 import type {AnyWording} from '../../wording';
 
 export const en = {
-  mod: 'MOD is the maximum operating depth: any deeper, this gas has more oxygen than your ppO₂ limit allows.',
+  mod: 'MOD is the maximum operating depth: any deeper, the oxygen in this gas can cause a seizure, and you could drown.',
   ppo2: 'ppO₂ is the pressure of the oxygen that you breathe, which rises with depth and can cause a seizure when it is too high.',
   minDepth:
     'Any shallower than its minimum depth, this gas has too little oxygen to keep you conscious.',
@@ -14,7 +14,7 @@ export const en = {
 } as const;
 
 export const fr: AnyWording<typeof en> = {
-  mod: 'La MOD est la profondeur maximale d’utilisation\u00a0: plus bas, l’oxygène de ce gaz dépasse votre limite de ppO₂.',
+  mod: 'La MOD est la profondeur maximale d’utilisation\u00a0: plus bas, l’oxygène de ce gaz peut provoquer des convulsions et la noyade.',
   ppo2: 'La ppO₂ est la pression de l’oxygène respiré\u00a0: elle augmente avec la profondeur et, trop élevée, peut provoquer des convulsions.',
   minDepth:
     'Au-dessus de sa profondeur minimale, ce gaz contient trop peu d’oxygène pour rester conscient.',
@@ -27,7 +27,7 @@ export const fr: AnyWording<typeof en> = {
 };
 
 export const es: AnyWording<typeof en> = {
-  mod: 'La MOD es la profundidad máxima operativa: más abajo, el oxígeno de este gas supera tu límite de ppO₂.',
+  mod: 'La MOD es la profundidad máxima operativa: más abajo, el oxígeno de este gas puede causar convulsiones y podrías ahogarte.',
   ppo2: 'La ppO₂ es la presión del oxígeno que respiras, que sube con la profundidad y, si es excesiva, puede causar convulsiones.',
   minDepth:
     'Por encima de su profundidad mínima, este gas tiene muy poco oxígeno para mantenerte consciente.',
@@ -40,7 +40,7 @@ export const es: AnyWording<typeof en> = {
 };
 
 export const it: AnyWording<typeof en> = {
-  mod: 'La MOD è la massima profondità operativa: più in basso, l’ossigeno di questo gas supera il tuo limite di ppO₂.',
+  mod: 'La MOD è la massima profondità operativa: più in basso, l’ossigeno di questo gas può causare convulsioni e potresti annegare.',
   ppo2: 'La ppO₂ è la pressione dell’ossigeno che respiri: sale con la profondità e, se è troppo alta, può causare convulsioni.',
   minDepth:
     'Sopra la sua profondità minima, questo gas ha troppo poco ossigeno per mantenerti cosciente.',
@@ -53,7 +53,7 @@ export const it: AnyWording<typeof en> = {
 };
 
 export const pt: AnyWording<typeof en> = {
-  mod: 'A MOD é a profundidade máxima de operação: mais fundo, o oxigênio deste gás passa do seu limite de ppO₂.',
+  mod: 'A MOD é a profundidade máxima de operação: mais fundo, o oxigênio deste gás pode causar convulsões, e você pode se afogar.',
   ppo2: 'A ppO₂ é a pressão do oxigênio que você respira, que sobe com a profundidade e, alta demais, pode causar convulsões.',
   minDepth:
     'Acima da profundidade mínima, este gás tem pouco oxigênio para manter você consciente.',
@@ -66,7 +66,7 @@ export const pt: AnyWording<typeof en> = {
 };
 
 export const de: AnyWording<typeof en> = {
-  mod: 'Die MOD ist die maximale Einsatztiefe: Tiefer hat dieses Gas mehr Sauerstoff, als deine ppO₂-Grenze erlaubt.',
+  mod: 'Die MOD ist die maximale Einsatztiefe: Tiefer kann der Sauerstoff in diesem Gas Krämpfe auslösen, und du kannst ertrinken.',
   ppo2: 'Der ppO₂ ist der Druck des Sauerstoffs, den du atmest: Er steigt mit der Tiefe und kann, wenn er zu hoch ist, Krämpfe auslösen.',
   minDepth:
     'Oberhalb seiner Mindesttiefe hat dieses Gas zu wenig Sauerstoff, um dich bei Bewusstsein zu halten.',
@@ -79,7 +79,7 @@ export const de: AnyWording<typeof en> = {
 };
 
 export const ko: AnyWording<typeof en> = {
-  mod: 'MOD는 최대 운용 수심으로, 이보다 깊으면 이 기체의 산소가 ppO₂ 한계를 넘습니다.',
+  mod: 'MOD는 최대 운용 수심으로, 이보다 깊으면 이 기체의 산소가 경련을 일으켜 익사할 수 있습니다.',
   ppo2: 'ppO₂는 호흡하는 산소의 압력으로, 깊을수록 높아지며 너무 높으면 경련을 일으킬 수 있습니다.',
   minDepth:
     '최소 수심보다 얕은 곳에서는 이 기체의 산소가 부족해 의식을 잃을 수 있습니다.',
