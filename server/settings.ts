@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {communitySettings} from './community/settings';
 
 const whole = z.coerce.number().int().min(0);
+const months = whole.min(1).max(1200);
 const text = z.string().optional();
 
 const fingerprint = z
@@ -36,7 +36,8 @@ const settingsSchema = z.object({
     .transform(list => list.split(','))
     .pipe(z.array(fingerprint))
     .default([]),
-  ...communitySettings,
+  WARRANTY_MONTHS: months.default(24),
+  EXTENDED_WARRANTY_MONTHS: months.default(36),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

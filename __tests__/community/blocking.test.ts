@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {accountRoutes, peopleRoutes, postRoutes} from '../../protocol/http';
 import {commands} from '../../server/maker/commands';
-import {audienceOf} from '../../server/privacy/sockets';
+import {audienceOf} from '../../server/privacy';
 import {pullAll, putRecord} from '../server/support/records';
 import {startServer} from '../server/support/server';
 import {

@@ -80,6 +80,9 @@ export const passkeys = pgTable(
     /** COSE, in base64url. */
     publicKey: text().notNull(),
     counter: bigint({mode: 'number'}).notNull(),
+    /** These tell an account's passkeys apart. Formats 1 and 2 kept neither. */
+    createdAt: instant(),
+    lastUsedAt: instant(),
   },
   table => [index().on(table.userId)],
 );

@@ -1,52 +1,15 @@
-import {and, desc, eq, gte, isNull} from 'drizzle-orm';
-import {randomUUID} from 'node:crypto';
+import {and, eq, gte, isNull} from 'drizzle-orm';
 import {currentOffers} from '../../diving/community';
-import {
-  communityLimits,
-  type Ticket,
-  type TicketMessage,
-  type TicketReply,
-} from '../../models';
 import {benefitRoutes} from '../../protocol/http';
 import {dayMs} from '../accounts/sessions';
-import {
-  asPage,
-  before,
-  idTaken,
-  setPhotos,
-  withIsoDate,
-  writeAs,
-} from '../community/shared';
+import {idTaken, newestPage, writeAs} from '../community/shared';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
+import {setPhotos} from '../media/uses';
+import {changeTicket, withReply} from './conversation';
 import {asRegistration} from './registration';
 import {offers, registrations, tickets} from './schema';
-
-type Conversation = Pick<Ticket, 'thread' | 'answer' | 'status'>;
-
-/** A reply reopens its ticket. One that is sent again replaces itself. */
-const withReply = (
-  {thread, answer, status}: Conversation,
-  {id, message: text}: TicketReply,
-): Partial<Conversation> => {
-  const reply: TicketMessage = {id, from: 'owner', text};
-  const isThis = (each: TicketMessage) =>
-    each.id === id && each.from === 'owner';
-  if (thread.some(isThis)) {
-    return {thread: thread.map(each => (isThis(each) ? reply : each))};
-  }
-  if (status === 'closed' || thread.length >= communityLimits.ticketMessages) {
-    throw new Refusal(409, 'ticketClosed');
-  }
-  const answered: TicketMessage[] =
-    answer === null ? [] : [{id: randomUUID(), from: 'maker', text: answer}];
-  return {
-    thread: [...thread, ...answered, reply],
-    answer: null,
-    status: 'open',
-  };
-};
 
 export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
   serve(benefitRoutes.benefits, async ({user}) => {
@@ -73,15 +36,14 @@ export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
     };
   });
 
-  serve(benefitRoutes.tickets, async ({query: {cursor, limit}, user}) => {
-    const rows = await db
-      .select()
-      .from(tickets)
-      .where(and(eq(tickets.ownerId, user.id), before(tickets.seq, cursor)))
-      .orderBy(desc(tickets.seq))
-      .limit(limit + 1);
-    return asPage(rows.map(withIsoDate), limit, row => row.seq);
-  });
+  serve(benefitRoutes.tickets, ({query, user}) =>
+    newestPage(
+      db.select().from(tickets),
+      tickets,
+      query,
+      eq(tickets.ownerId, user.id),
+    ),
+  );
 
   serve(benefitRoutes.openTicket, ({body, user: {id: ownerId}}) =>
     writeAs(db, ownerId, async tx => {
@@ -106,7 +68,7 @@ export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
           ...computer,
           ownerId,
           priority: true,
-          createdAt: now(),
+          createdAt: now().toISOString(),
         })
         .onConflictDoUpdate({
           target: tickets.id,
@@ -121,7 +83,7 @@ export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
         holder: 'ticket',
         holderId: ticket.id,
       });
-      return withIsoDate(ticket);
+      return ticket;
     }),
   );
 
@@ -132,15 +94,7 @@ export const serveBenefits = (serve: Serve, {db, now}: Context): void => {
         eq(tickets.id, params.id),
         eq(tickets.ownerId, user.id),
       );
-      const [ticket] = await tx
-        .select()
-        .from(tickets)
-        .where(isOwn)
-        .for('update');
-      if (!ticket) {
-        throw new Refusal(404, 'ticketGone');
-      }
-      await tx.update(tickets).set(withReply(ticket, body)).where(isOwn);
+      await changeTicket(tx, isOwn, withReply(body));
       return {};
     }),
   );

@@ -11,7 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {deviceModels, ticketStatuses, type TicketMessage} from '../../models';
 import {userReference, users} from '../accounts/schema';
-import {instant} from '../database/columns';
+import {instant, isoInstant} from '../database/columns';
 
 const computerColumns = () => ({
   model: text({enum: deviceModels}).notNull(),
@@ -64,7 +64,7 @@ export const tickets = pgTable(
     status: text({enum: ticketStatuses}).notNull().default('open'),
     thread: jsonb().$type<TicketMessage[]>().notNull().default([]),
     answer: text(),
-    createdAt: instant().notNull(),
+    createdAt: isoInstant().notNull(),
   },
   table => [
     index().on(table.ownerId, table.seq),

@@ -146,7 +146,7 @@ export const seedSamples = ({db, now}: Context): Promise<void> =>
       samplePosts.map((post, index) => ({
         ...post,
         id: idOf(`post ${index}`),
-        createdAt: inDays((index - samplePosts.length) / 3),
+        createdAt: inDays((index - samplePosts.length) / 3).toISOString(),
       })),
     );
   });

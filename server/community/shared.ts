@@ -1,19 +1,17 @@
 import {
   and,
+  desc,
   eq,
   isNull,
   lt,
-  notInArray,
   sql,
   type Column,
   type SQL,
 } from 'drizzle-orm';
-import type {Paged} from '../../models';
+import type {FailureCode, Paged} from '../../models';
 import {users} from '../accounts/schema';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
-import {photoUses} from '../media/schema';
-import {attachPhotos, type Holder} from '../media/uses';
 import {shops} from '../people/schema';
 
 const shopName = sql`(
@@ -60,28 +58,6 @@ export const publishAs = <Value>(
     return work(tx);
   });
 
-/** Leaves a post or a ticket with just these photos, also when it is sent again. */
-export const setPhotos = async (
-  tx: Db,
-  ownerId: string,
-  keys: string[],
-  holder: Holder,
-): Promise<void> => {
-  await tx
-    .delete(photoUses)
-    .where(
-      and(
-        eq(photoUses.holder, holder.holder),
-        eq(photoUses.holderId, holder.holderId),
-        notInArray(photoUses.key, keys),
-      ),
-    );
-  await attachPhotos(tx, ownerId, keys, holder);
-};
-
-export const before = (seq: Column, cursor?: string): SQL | undefined =>
-  cursor ? lt(seq, Number(cursor)) : undefined;
-
 /** Takes one row more than the limit, which tells that a page follows. */
 export const asPage = <Row>(
   rows: Row[],
@@ -95,12 +71,38 @@ export const asPage = <Row>(
   };
 };
 
-export const withIsoDate = <Row extends {createdAt: Date}>(
-  row: Row,
-): Omit<Row, 'createdAt'> & {createdAt: string} => ({
-  ...row,
-  createdAt: row.createdAt.toISOString(),
-});
+type Selection<Row> = {
+  where: (condition: SQL | undefined) => {
+    orderBy: (order: SQL) => {limit: (count: number) => PromiseLike<Row[]>};
+  };
+};
+
+/** A page of the rows that meet the condition, from the highest `seq` down. */
+export const newestPage = async <Row extends {seq: number}>(
+  selection: Selection<Row>,
+  {seq}: {seq: Column},
+  {cursor, limit}: {cursor?: string; limit: number},
+  condition?: SQL,
+): Promise<Paged<Row>> => {
+  const rows = await selection
+    .where(and(condition, cursor ? lt(seq, Number(cursor)) : undefined))
+    .orderBy(desc(seq))
+    .limit(limit + 1);
+  return asPage(rows, limit, row => row.seq);
+};
+
+/** The query's first row. Without one, the reply is a 404. */
+export const requireRow = async <Row>(
+  code: FailureCode,
+  query: PromiseLike<Row[]>,
+  detail?: string,
+): Promise<Row> => {
+  const [row] = await query;
+  if (!row) {
+    throw new Refusal(404, code, detail);
+  }
+  return row;
+};
 
 export const idTaken = (): Refusal =>
   new Refusal(409, 'badRequest', 'body.id: is already in use');

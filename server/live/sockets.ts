@@ -1,18 +1,18 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import websocket, {type WebSocket} from '@fastify/websocket';
+import {Mutex} from 'async-mutex';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {finished} from 'node:stream';
 import {liveBeatMs, type LiveEvent} from '../../models';
-import {livePath, postRoutes} from '../../protocol/http';
+import {livePath, liveTokenProtocol, postRoutes} from '../../protocol/http';
+import {authenticate} from '../accounts/sessions';
 import type {Context} from '../context';
 import {createCapacity} from '../http/capacity';
 import {maxConnections} from '../http/connections';
 import {parseInput} from '../http/input';
-import {createQueue, type Queue} from '../http/queue';
 import {loggable, Refusal} from '../http/refusal';
-import {posts} from '../posts/schema';
-import {isShown} from '../posts/writing';
-import {audienceOf, socketViewer} from '../privacy/sockets';
+import {requirePost} from '../posts/writing';
+import {audienceOf} from '../privacy';
 import {idLength, liveChannel} from './events';
 
 const maxBacklogBytes = 256 * 1024;
@@ -21,7 +21,7 @@ type Readers = {
   /** Null is a guest. */
   viewerIds: Map<WebSocket, string | null>;
   /** Keeps the post's events in order. */
-  deliveries: Queue;
+  deliveries: Mutex;
 };
 
 const signal = (type: 'ready' | 'beat'): string =>
@@ -32,6 +32,22 @@ const send = (socket: WebSocket, text: string): void =>
   socket.bufferedAmount > maxBacklogBytes
     ? socket.terminate()
     : socket.send(text);
+
+/** Whose socket this is, by the token among its subprotocols. Null is a guest's. */
+const socketViewer = async (
+  context: Context,
+  {headers}: FastifyRequest,
+): Promise<string | null> => {
+  const [name, token] = headers['sec-websocket-protocol']?.split(',') ?? [];
+  if (name !== liveTokenProtocol) {
+    return null;
+  }
+  const user = await authenticate(context, token?.trim() ?? '');
+  if (!user) {
+    throw new Refusal(401, 'signedOut');
+  }
+  return user.id;
+};
 
 /** Pushes a post's likes and comments to whoever has it open. */
 export const serveLive = async (
@@ -98,7 +114,7 @@ export const serveLive = async (
     payload => {
       const postId = payload.slice(0, idLength);
       const ofPost = readers.get(postId);
-      ofPost?.deliveries(() =>
+      ofPost?.deliveries.runExclusive(() =>
         deliver(postId, payload.slice(idLength), ofPost),
       );
     },
@@ -119,9 +135,7 @@ export const serveLive = async (
         }
         const viewerId = await socketViewer(context, request);
         viewerOf.set(request, viewerId);
-        if ((await db.$count(posts, isShown(params.id, viewerId))) === 0) {
-          throw new Refusal(404, 'postGone');
-        }
+        await requirePost(db, params.id, viewerId);
         if (!ws) {
           throw new Refusal(426, 'badRequest', 'This is a WebSocket');
         }
@@ -131,7 +145,7 @@ export const serveLive = async (
       const postId = request.params.id.toLowerCase();
       const ofPost: Readers = readers.get(postId) ?? {
         viewerIds: new Map(),
-        deliveries: createQueue(),
+        deliveries: new Mutex(),
       };
       ofPost.viewerIds.set(socket, viewerOf.get(request) ?? null);
       readers.set(postId, ofPost);

@@ -2,7 +2,7 @@ import {and, desc, eq, getTableColumns, isNull, sql} from 'drizzle-orm';
 import {communityLimits} from '../../models';
 import {makerRoutes} from '../../protocol/http';
 import {users} from '../accounts/schema';
-import {asPage, authorColumns, before} from '../community/shared';
+import {authorColumns, newestPage, requireRow} from '../community/shared';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
@@ -14,7 +14,7 @@ import {accountReports, comments, posts, reports} from '../posts/schema';
 import {dropPost} from '../posts/writing';
 import {mayMakerSeePhoto} from '../privacy';
 
-const servePostReview = (serve: Serve, context: Context): void => {
+export const serveModeration = (serve: Serve, context: Context): void => {
   const {db} = context;
 
   serve(makerRoutes.photo, async ({params}) => {
@@ -29,8 +29,8 @@ const servePostReview = (serve: Serve, context: Context): void => {
     return {jpegBase64: (await readPhoto(context, key)).toString('base64')};
   });
 
-  serve(makerRoutes.hiddenPosts, async ({query: {cursor, limit}}) => {
-    const rows = await db
+  serve(makerRoutes.hiddenPosts, ({query}) => {
+    const rows = db
       .select({
         ...getTableColumns(posts),
         author: authorColumns.displayName,
@@ -40,23 +40,20 @@ const servePostReview = (serve: Serve, context: Context): void => {
           order by 1)`,
       })
       .from(posts)
-      .leftJoin(users, eq(users.id, posts.authorId))
-      .where(and(sql`${posts.hidden}`, before(posts.seq, cursor)))
-      .orderBy(desc(posts.seq))
-      .limit(limit + 1);
-    return asPage(rows, limit, row => row.seq);
+      .leftJoin(users, eq(users.id, posts.authorId));
+    return newestPage(rows, posts, query, sql`${posts.hidden}`);
   });
 
   serve(makerRoutes.restore, ({params: {id}}) =>
     db.transaction(async tx => {
-      const restored = await tx
-        .update(posts)
-        .set({hidden: false})
-        .where(eq(posts.id, id))
-        .returning({id: posts.id});
-      if (restored.length === 0) {
-        throw new Refusal(404, 'postGone');
-      }
+      await requireRow(
+        'postGone',
+        tx
+          .update(posts)
+          .set({hidden: false})
+          .where(eq(posts.id, id))
+          .returning(),
+      );
       await tx
         .update(reports)
         .set({overruled: true})
@@ -69,11 +66,9 @@ const servePostReview = (serve: Serve, context: Context): void => {
     await db.transaction(tx => dropPost(tx, eq(posts.id, params.id)));
     return {};
   });
-};
 
-const serveAccountReview = (serve: Serve, {db}: Context): void => {
-  serve(makerRoutes.reports, async ({query: {cursor, limit}}) => {
-    const rows = await db
+  serve(makerRoutes.reports, ({query}) => {
+    const rows = db
       .select({
         ...getTableColumns(accountReports),
         account: authorColumns,
@@ -85,11 +80,8 @@ const serveAccountReview = (serve: Serve, {db}: Context): void => {
       })
       .from(accountReports)
       .innerJoin(users, eq(users.id, accountReports.accountId))
-      .leftJoin(comments, eq(comments.id, accountReports.commentId))
-      .where(before(accountReports.seq, cursor))
-      .orderBy(desc(accountReports.seq))
-      .limit(limit + 1);
-    return asPage(rows, limit, row => row.seq);
+      .leftJoin(comments, eq(comments.id, accountReports.commentId));
+    return newestPage(rows, accountReports, query);
   });
 
   serve(makerRoutes.dismissReport, async ({params}) => {
@@ -149,9 +141,4 @@ const serveAccountReview = (serve: Serve, {db}: Context): void => {
       .where(and(sql`${users.suspended}`, isNull(users.deletedAt)))
       .orderBy(users.displayName),
   );
-};
-
-export const serveModeration = (serve: Serve, context: Context): void => {
-  servePostReview(serve, context);
-  serveAccountReview(serve, context);
 };

@@ -1,28 +1,26 @@
-import {and, desc, eq, getTableColumns} from 'drizzle-orm';
+import {eq, getTableColumns} from 'drizzle-orm';
 import {warrantyEndOf} from '../../diving/community';
 import {makerRoutes} from '../../protocol/http';
 import {users} from '../accounts/schema';
+import {changeTicket, withAnswer} from '../benefits/conversation';
 import {asRegistration, isComputer} from '../benefits/registration';
 import {offers, registrations, releases, tickets} from '../benefits/schema';
-import {asPage, before, withIsoDate} from '../community/shared';
+import {newestPage, requireRow} from '../community/shared';
 import type {Context} from '../context';
-import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {posts} from '../posts/schema';
 import {tips} from '../tips/schema';
 
-const unregistered = () =>
-  new Refusal(
-    404,
-    'notRegistered',
-    'Nobody has registered that model and serial',
-  );
+const unregistered = 'Nobody has registered that model and serial';
 
-const servePublishing = (serve: Serve, {db, now}: Context): void => {
+export const serveMaker = (
+  serve: Serve,
+  {db, now, settings}: Context,
+): void => {
   serve(makerRoutes.news, async ({body}) => {
     await db
       .insert(posts)
-      .values({...body, kind: 'news', createdAt: now()})
+      .values({...body, kind: 'news', createdAt: now().toISOString()})
       .onConflictDoNothing();
     return {};
   });
@@ -42,20 +40,15 @@ const servePublishing = (serve: Serve, {db, now}: Context): void => {
       .onConflictDoUpdate({target: tips.id, set: body});
     return {};
   });
-};
 
-const serveSupport = (serve: Serve, {db, settings}: Context): void => {
   serve(makerRoutes.extend, ({body}) =>
     db.transaction(async tx => {
       const isThis = isComputer(registrations, body);
-      const [row] = await tx
-        .select()
-        .from(registrations)
-        .where(isThis)
-        .for('update');
-      if (!row) {
-        throw unregistered();
-      }
+      const row = await requireRow(
+        'notRegistered',
+        tx.select().from(registrations).where(isThis).for('update'),
+        unregistered,
+      );
       const end = warrantyEndOf(
         row.registeredAt,
         settings.EXTENDED_WARRANTY_MONTHS,
@@ -71,13 +64,12 @@ const serveSupport = (serve: Serve, {db, settings}: Context): void => {
 
   serve(makerRoutes.release, ({body}) =>
     db.transaction(async tx => {
-      const [row] = await tx
-        .delete(registrations)
-        .where(isComputer(registrations, body))
-        .returning();
-      if (!row) {
-        throw unregistered();
-      }
+      const isThis = isComputer(registrations, body);
+      const row = await requireRow(
+        'notRegistered',
+        tx.delete(registrations).where(isThis).returning(),
+        unregistered,
+      );
       const {ownerId} = row;
       if (ownerId) {
         await tx
@@ -89,36 +81,19 @@ const serveSupport = (serve: Serve, {db, settings}: Context): void => {
     }),
   );
 
-  serve(makerRoutes.tickets, async ({query: {status, cursor, limit}}) => {
-    const rows = await db
+  serve(makerRoutes.tickets, ({query: {status, ...query}}) => {
+    const rows = db
       .select({...getTableColumns(tickets), owner: users.displayName})
       .from(tickets)
-      .innerJoin(users, eq(users.id, tickets.ownerId))
-      .where(
-        and(
-          status === 'all' ? undefined : eq(tickets.status, status),
-          before(tickets.seq, cursor),
-        ),
-      )
-      .orderBy(desc(tickets.seq))
-      .limit(limit + 1);
-    return asPage(rows.map(withIsoDate), limit, row => row.seq);
+      .innerJoin(users, eq(users.id, tickets.ownerId));
+    const matches = status === 'all' ? undefined : eq(tickets.status, status);
+    return newestPage(rows, tickets, query, matches);
   });
 
-  serve(makerRoutes.answer, async ({params, body: {answer, close}}) => {
-    const answered = await db
-      .update(tickets)
-      .set({answer, status: close ? 'closed' : 'answered'})
-      .where(eq(tickets.id, params.id))
-      .returning({id: tickets.id});
-    if (answered.length === 0) {
-      throw new Refusal(404, 'ticketGone', 'No ticket has that id');
-    }
+  serve(makerRoutes.answer, async ({params, body}) => {
+    await db.transaction(tx =>
+      changeTicket(tx, eq(tickets.id, params.id), withAnswer(body)),
+    );
     return {};
   });
-};
-
-export const serveMaker = (serve: Serve, context: Context): void => {
-  servePublishing(serve, context);
-  serveSupport(serve, context);
 };

@@ -1,6 +1,6 @@
+import {Mutex} from 'async-mutex';
 import sharp from 'sharp';
 import {photoLongEdgePx, photoQualityPct} from '../../models';
-import {createQueue} from '../http/queue';
 import {Refusal} from '../http/refusal';
 
 /** Our choice: within these, decoding takes under 300 MB. */
@@ -19,7 +19,7 @@ sharp.unblock({
 // No upload is decoded twice, so a cache would only hold memory.
 sharp.cache(false);
 
-const decoding = createQueue();
+const decoding = new Mutex();
 
 const refuseAsNoImage = (): never => {
   throw new Refusal(415, 'notAnImage', 'Send a whole JPEG, PNG or WebP');
@@ -45,7 +45,7 @@ const checkPixels = async (upload: Buffer): Promise<void> => {
 /** Encoding it afresh proves that it is an image, and drops its metadata. */
 export const asCleanJpeg = async (upload: Buffer): Promise<Buffer> => {
   await checkPixels(upload);
-  return decoding(() =>
+  return decoding.runExclusive(() =>
     sharp(upload)
       .rotate()
       .resize(photoLongEdgePx, photoLongEdgePx, {

@@ -1,8 +1,7 @@
 import multipart from '@fastify/multipart';
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {maxPhotoBytes, mediaRoutes} from '../../protocol/http';
-import {users} from '../accounts/schema';
 import type {Context} from '../context';
 import {Refusal, tooLarge} from '../http/refusal';
 import type {Serve} from '../http/serve';
@@ -62,16 +61,9 @@ export const serveMedia = async (
 
   serve(mediaRoutes.downloadPhoto, async ({user, params, reply}) => {
     const [photo] = await db
-      .select({key: media.key, ownerId: media.ownerId, stored: media.stored})
+      .select()
       .from(media)
-      .innerJoin(users, eq(users.id, media.ownerId))
-      .where(
-        and(
-          eq(media.key, params.key),
-          eq(media.trashed, false),
-          isNull(users.deletedAt),
-        ),
-      );
+      .where(and(eq(media.key, params.key), eq(media.trashed, false)));
     if (!photo || !(await maySeePhoto(db, user?.id ?? null, photo))) {
       throw new Refusal(404, 'missing');
     }

@@ -1,20 +1,26 @@
-import {and, eq, inArray, notExists, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, notExists, notInArray, type SQL} from 'drizzle-orm';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
 import {media, photoUses, type photoHolders} from './schema';
 
-export type Holder = {holder: (typeof photoHolders)[number]; holderId: string};
+type Holder = {holder: (typeof photoHolders)[number]; holderId: string};
 
 export const isUnused = (db: Db): SQL =>
   notExists(db.select().from(photoUses).where(eq(photoUses.key, media.key)));
 
-/** Attaches photos that the owner has uploaded, and refuses any other key. */
-export const attachPhotos = async (
+const isHeldBy = ({holder, holderId}: Holder) =>
+  and(eq(photoUses.holder, holder), eq(photoUses.holderId, holderId));
+
+/** Leaves a post or a ticket with just these photos, which its owner must have uploaded. */
+export const setPhotos = async (
   db: Db,
   ownerId: string,
   keys: string[],
   holder: Holder,
 ): Promise<void> => {
+  await db
+    .delete(photoUses)
+    .where(and(isHeldBy(holder), notInArray(photoUses.key, keys)));
   if (keys.length === 0) {
     return;
   }
@@ -40,13 +46,10 @@ export const attachPhotos = async (
 };
 
 /** For a deleted post or ticket: its photos go too, unless used elsewhere. */
-export const releasePhotos = async (
-  db: Db,
-  {holder, holderId}: Holder,
-): Promise<void> => {
+export const releasePhotos = async (db: Db, holder: Holder): Promise<void> => {
   const released = await db
     .delete(photoUses)
-    .where(and(eq(photoUses.holder, holder), eq(photoUses.holderId, holderId)))
+    .where(isHeldBy(holder))
     .returning();
   const keys = released.map(use => use.key);
   await db

@@ -1,8 +1,8 @@
-import {and, desc, eq, or} from 'drizzle-orm';
+import {and, eq, or} from 'drizzle-orm';
 import {communityLimits} from '../../models';
 import {peopleRoutes} from '../../protocol/http';
 import {users} from '../accounts/schema';
-import {asPage, authorColumns, before, writeAs} from '../community/shared';
+import {authorColumns, newestPage, writeAs} from '../community/shared';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
@@ -40,14 +40,11 @@ export const serveBlocks = (serve: Serve, {db}: Context): void => {
     }),
   );
 
-  serve(peopleRoutes.blockedPeople, async ({query: {cursor, limit}, user}) => {
-    const rows = await db
+  serve(peopleRoutes.blockedPeople, ({query, user}) => {
+    const blocked = db
       .select({...authorColumns, seq: blocks.seq})
       .from(blocks)
-      .innerJoin(users, eq(users.id, blocks.blockedId))
-      .where(and(eq(blocks.blockerId, user.id), before(blocks.seq, cursor)))
-      .orderBy(desc(blocks.seq))
-      .limit(limit + 1);
-    return asPage(rows, limit, row => row.seq);
+      .innerJoin(users, eq(users.id, blocks.blockedId));
+    return newestPage(blocked, blocks, query, eq(blocks.blockerId, user.id));
   });
 };

@@ -1,5 +1,4 @@
 import {and, desc, eq, isNull, sql, type SQL} from 'drizzle-orm';
-import {diveTotals} from '../../diving';
 import {
   communityLimits,
   type Author,
@@ -7,39 +6,43 @@ import {
 } from '../../models';
 import {peopleRoutes} from '../../protocol/http';
 import {users, type UserRow} from '../accounts/schema';
-import {asPage, authorColumns, publishAs} from '../community/shared';
+import {
+  asPage,
+  authorColumns,
+  publishAs,
+  requireRow,
+} from '../community/shared';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
-import {isSharedWith, isVisibleTo, sharedFields} from '../privacy';
+import {
+  isSharedWith,
+  isShownAtSpots,
+  isVisibleTo,
+  sharedFields,
+} from '../privacy';
 import {dives} from '../sync/schema';
 import {follows, shops} from './schema';
+import {sharedTotals} from './totals';
 
 type PersonRow = Author &
   Pick<UserRow, 'experienceLevel' | 'certCount' | 'suspended'>;
 
-export const findPerson = async (
+export const findPerson = (
   db: Db,
   id: string,
   condition?: SQL,
 ): Promise<PersonRow> => {
   const {experienceLevel, certCount, suspended} = users;
-  const [person] = await db
-    .select({...authorColumns, experienceLevel, certCount, suspended})
-    .from(users)
-    .where(
-      and(
-        eq(users.id, id),
-        eq(users.onboarded, true),
-        isNull(users.deletedAt),
-        condition,
-      ),
-    );
-  if (!person) {
-    throw new Refusal(404, 'personGone');
-  }
-  return person;
+  const isActive = and(eq(users.onboarded, true), isNull(users.deletedAt));
+  return requireRow(
+    'personGone',
+    db
+      .select({...authorColumns, experienceLevel, certCount, suspended})
+      .from(users)
+      .where(and(eq(users.id, id), isActive, condition)),
+  );
 };
 
 export const isFollow = (
@@ -63,11 +66,7 @@ const diveLists: Record<
     ...diveLists.diver(id, viewerId),
     sql`${dives.record} -> 'photoKeys' <> '[]'`,
   ],
-  spot: (id, viewerId) => [
-    eq(dives.siteId, id),
-    eq(dives.privacy, 'public'),
-    isSharedWith(viewerId),
-  ],
+  spot: (id, viewerId) => [eq(dives.siteId, id), isShownAtSpots(viewerId)],
   shop: (id, viewerId) => [eq(dives.shopId, id), isSharedWith(viewerId)],
 };
 
@@ -80,18 +79,9 @@ const olderThan = (cursor: string): SQL => {
 export const servePeople = (serve: Serve, {db}: Context): void => {
   serve(peopleRoutes.person, async ({params: {id}, user}) => {
     const person = await findPerson(db, id, isVisibleTo(user.id, id));
-    const [shared, [shop], followerCount, followingCount, followed] =
+    const [figures, [shop], followerCount, followingCount, followed] =
       await Promise.all([
-        db
-          .select({
-            source: dives.source,
-            startAt: dives.startAt,
-            durationSec: dives.durationSec,
-            maxDepthM: dives.maxDepthM,
-            deviceId: sql<string | null>`${dives.record} ->> 'deviceId'`,
-          })
-          .from(dives)
-          .where(and(...diveLists.diver(id, user.id))),
+        sharedTotals(db, id, user.id),
         db.select().from(shops).where(eq(shops.userId, id)),
         db.$count(follows, eq(follows.followeeId, id)),
         db.$count(follows, eq(follows.followerId, id)),
@@ -99,7 +89,7 @@ export const servePeople = (serve: Serve, {db}: Context): void => {
       ]);
     return {
       ...person,
-      figures: diveTotals(shared),
+      figures,
       followerCount,
       followingCount,
       followed: followed > 0,

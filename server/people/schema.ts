@@ -1,7 +1,10 @@
+import {sql} from 'drizzle-orm';
 import {
   bigserial,
+  boolean,
   doublePrecision,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -38,3 +41,25 @@ export const shops = pgTable('shops', {
   services: text().array().notNull(),
   website: text(),
 });
+
+/** A month of one diver's totals, as the public sees them or as followers do. */
+export const monthTotals = pgTable(
+  'month_totals',
+  {
+    ownerId: userReference(),
+    privacy: text({enum: ['public', 'followers']}).notNull(),
+    /** As 2026-05. */
+    month: text().notNull(),
+    /** Set by a trigger on `dives` when a shared dive in or near the month changes. */
+    stale: boolean().notNull().default(true),
+    dives: integer().notNull().default(0),
+    bottomSec: doublePrecision().notNull().default(0),
+    deepestM: doublePrecision().notNull().default(0),
+  },
+  table => [
+    primaryKey({columns: [table.ownerId, table.month, table.privacy]}),
+    index('month_totals_stale')
+      .on(table.ownerId)
+      .where(sql`stale`),
+  ],
+);

@@ -1,13 +1,11 @@
-import {and, desc, eq, notExists, or, type SQL} from 'drizzle-orm';
+import {and, eq, notExists, or, type SQL} from 'drizzle-orm';
 import {postRoutes} from '../../protocol/http';
 import {users} from '../accounts/schema';
 import {
-  asPage,
   authorColumns,
-  before,
   idTaken,
+  newestPage,
   publishAs,
-  withIsoDate,
   writeAs,
 } from '../community/shared';
 import type {Context} from '../context';
@@ -17,7 +15,7 @@ import type {Serve} from '../http/serve';
 import {announce} from '../live/events';
 import {isCommentShownTo} from '../privacy';
 import {accountReports, comments, posts} from './schema';
-import {isShown, lockPost} from './writing';
+import {lockPost, requirePost} from './writing';
 
 const selectComments = (db: Db) =>
   db
@@ -56,22 +54,14 @@ export const dropComment = async (
 };
 
 export const serveComments = (serve: Serve, {db, now}: Context): void => {
-  serve(postRoutes.comments, async ({params, query: {cursor, limit}, user}) => {
+  serve(postRoutes.comments, async ({params, query, user}) => {
     const viewerId = user?.id ?? null;
-    if ((await db.$count(posts, isShown(params.id, viewerId))) === 0) {
-      throw new Refusal(404, 'postGone');
-    }
-    const rows = await selectComments(db)
-      .where(
-        and(
-          eq(comments.postId, params.id),
-          before(comments.seq, cursor),
-          isCommentShownTo(viewerId),
-        ),
-      )
-      .orderBy(desc(comments.seq))
-      .limit(limit + 1);
-    return asPage(rows.map(withIsoDate), limit, row => row.seq);
+    await requirePost(db, params.id, viewerId);
+    const shown = and(
+      eq(comments.postId, params.id),
+      isCommentShownTo(viewerId),
+    );
+    return newestPage(selectComments(db), comments, query, shown);
   });
 
   // Sent again after a lost reply, a draft replaces its comment, unless someone has reported that.
@@ -90,18 +80,22 @@ export const serveComments = (serve: Serve, {db, now}: Context): void => {
       const isNew = (await tx.$count(comments, isOwn)) === 0;
       await tx
         .insert(comments)
-        .values({...body, postId, authorId: user.id, createdAt: now()})
+        .values({
+          ...body,
+          postId,
+          authorId: user.id,
+          createdAt: now().toISOString(),
+        })
         .onConflictDoUpdate({
           target: comments.id,
           set: {text: body.text},
           setWhere: and(isOwn, notExists(reported)),
         });
-      const [row] = await selectComments(tx).where(isOwn);
-      if (!row) {
+      const [comment] = await selectComments(tx).where(isOwn);
+      if (!comment) {
         throw idTaken();
       }
       const commentCount = post.commentCount + Number(isNew);
-      const comment = withIsoDate(row);
       await tx.update(posts).set({commentCount}).where(eq(posts.id, postId));
       await announce(tx, postId, {type: 'comment', comment, commentCount});
       return {comment, commentCount};

@@ -1,9 +1,8 @@
 import {and, desc, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {FeedTab, Paged, Post, PostKind, SharedDive} from '../../models';
 import {users} from '../accounts/schema';
-import {asPage, authorColumns, withIsoDate} from '../community/shared';
+import {asPage, authorColumns, requireRow} from '../community/shared';
 import type {Db} from '../database';
-import {Refusal} from '../http/refusal';
 import {follows} from '../people/schema';
 import {
   isPostShownTo,
@@ -110,7 +109,7 @@ type Request = {
   kind?: PostKind;
 };
 
-export type PostReader = {
+type PostReader = {
   page: (list: List, request: Request) => Promise<Paged<Post>>;
   one: (viewerId: string | null, postId: string) => Promise<Post>;
 };
@@ -127,16 +126,14 @@ export const createPostReader = (db: Db): PostReader => {
       ...values,
       before: Number(cursor ?? Number.MAX_SAFE_INTEGER),
     });
-    return asPage(rows.map(withIsoDate), limit, row => row.seq);
+    return asPage(rows, limit, row => row.seq);
   };
   return {
     page,
-    one: async (viewerId, postId) => {
-      const {items} = await page('one', {viewerId, id: postId, limit: 1});
-      if (!items[0]) {
-        throw new Refusal(404, 'postGone');
-      }
-      return items[0];
-    },
+    one: (viewerId, postId) =>
+      requireRow(
+        'postGone',
+        page('one', {viewerId, id: postId, limit: 1}).then(({items}) => items),
+      ),
   };
 };

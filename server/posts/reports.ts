@@ -29,7 +29,11 @@ const reportAccount = async (
 export const serveReports = (serve: Serve, {db}: Context): void => {
   serve(postRoutes.report, ({body: {postId, reason}, user}) =>
     publishAs(db, user.id, async tx => {
-      const {authorId} = await lockPost(tx, postId, user.id);
+      const {authorId, kind} = await lockPost(tx, postId, user.id);
+      // News may be a recall, which no three users should be able to hide.
+      if (kind === 'news') {
+        throw new Refusal(403, 'forbidden', 'News can’t be reported');
+      }
       if (authorId === user.id) {
         return {counted: false, hidden: false};
       }

@@ -7,7 +7,7 @@ import type {Serve} from '../http/serve';
 import {announce} from '../live/events';
 import {createPostReader} from './reader';
 import {likes, posts} from './schema';
-import {dropPost, lockPost, storePost, makeDivePublic} from './writing';
+import {dropPost, lockPost, shareDive, storePost} from './writing';
 
 export const servePosts = (serve: Serve, context: Context): void => {
   const {db, now} = context;
@@ -38,10 +38,10 @@ export const servePosts = (serve: Serve, context: Context): void => {
 
   serve(postRoutes.publish, async ({body: {mayUnveil, ...draft}, user}) => {
     await publishAs(db, user.id, async tx => {
-      if (mayUnveil && draft.diveId) {
-        await makeDivePublic({...context, db: tx}, user.id, draft.diveId);
+      if (draft.diveId) {
+        await shareDive({...context, db: tx}, user.id, draft.diveId, mayUnveil);
       }
-      await storePost(tx, user, draft, now());
+      await storePost(tx, user, draft, now().toISOString());
     });
     return reader.one(user.id, draft.id);
   });

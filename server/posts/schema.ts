@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {postKinds, reportReasons} from '../../models';
 import {userReference, users} from '../accounts/schema';
-import {instant} from '../database/columns';
+import {isoInstant} from '../database/columns';
 import {spots} from '../spots/schema';
 
 export const posts = pgTable(
@@ -33,7 +33,7 @@ export const posts = pgTable(
     likeCount: integer().notNull().default(0),
     commentCount: integer().notNull().default(0),
     hidden: boolean().notNull().default(false),
-    createdAt: instant().notNull(),
+    createdAt: isoInstant().notNull(),
   },
   table => [
     index().on(table.authorId, table.hidden, table.seq),
@@ -77,7 +77,7 @@ export const comments = pgTable(
     postId: postReference(),
     authorId: userReference(),
     text: text().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: isoInstant().notNull(),
   },
   table => [index().on(table.postId, table.seq), index().on(table.authorId)],
 );

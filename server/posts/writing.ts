@@ -2,12 +2,12 @@ import {and, eq, notExists, type SQL} from 'drizzle-orm';
 import {isAchievementCode} from '../../diving/community';
 import {postFault, type PostDraft} from '../../models';
 import type {UserRow} from '../accounts/schema';
-import {idTaken, setPhotos} from '../community/shared';
+import {idTaken, requireRow} from '../community/shared';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
 import {announce} from '../live/events';
-import {releasePhotos} from '../media/uses';
+import {releasePhotos, setPhotos} from '../media/uses';
 import {isPostShownTo} from '../privacy';
 import {spots} from '../spots/schema';
 import {dives} from '../sync/schema';
@@ -15,7 +15,7 @@ import {storeChanges} from '../sync/store';
 import {posts, reports} from './schema';
 
 const checkDraft = async (tx: Db, author: UserRow, draft: PostDraft) => {
-  const {kind, diveId, spotId, achievement} = draft;
+  const {kind, spotId, achievement} = draft;
   const fault = postFault(draft);
   if (fault) {
     throw new Refusal(400, fault);
@@ -29,41 +29,35 @@ const checkDraft = async (tx: Db, author: UserRow, draft: PostDraft) => {
   if (spotId && (await tx.$count(spots, eq(spots.id, spotId))) === 0) {
     throw new Refusal(404, 'spotGone');
   }
-  if (diveId) {
-    const [dive] = await tx
-      .select({privacy: dives.privacy})
-      .from(dives)
-      .where(and(eq(dives.ownerId, author.id), eq(dives.id, diveId)));
-    if (!dive) {
-      throw new Refusal(404, 'diveNotOnServer');
-    }
-    if (dive.privacy === 'private') {
-      throw new Refusal(409, 'divePrivate');
-    }
-  }
 };
 
-/** Makes a private dive public, as an edit that its owner's phones will pull. */
-export const makeDivePublic = async (
+/** A post can't link a private dive. With consent, it is made public by an edit that phones will pull. */
+export const shareDive = async (
   context: Context,
   ownerId: string,
   diveId: string,
+  mayMakePublic: boolean,
 ): Promise<void> => {
-  const [dive] = await context.db
-    .select({record: dives.record})
-    .from(dives)
-    .where(and(eq(dives.ownerId, ownerId), eq(dives.id, diveId)));
-  if (dive?.record.privacy === 'private') {
-    await storeChanges(context, ownerId, 'dive', [
-      {
-        kind: 'dive',
-        id: dive.record.id,
-        basedOn: dive.record.updatedAt,
-        updatedAt: context.now().toISOString(),
-        record: {...dive.record, privacy: 'public'},
-      },
-    ]);
+  const isThis = and(eq(dives.ownerId, ownerId), eq(dives.id, diveId));
+  const {record} = await requireRow(
+    'diveNotOnServer',
+    context.db.select().from(dives).where(isThis),
+  );
+  if (record.privacy !== 'private') {
+    return;
   }
+  if (!mayMakePublic) {
+    throw new Refusal(409, 'divePrivate');
+  }
+  await storeChanges(context, ownerId, 'dive', [
+    {
+      kind: 'dive',
+      id: record.id,
+      basedOn: record.updatedAt,
+      updatedAt: context.now().toISOString(),
+      record: {...record, privacy: 'public'},
+    },
+  ]);
 };
 
 /** Sent again after a lost reply, a draft replaces its post, unless someone has reported that. */
@@ -71,7 +65,7 @@ export const storePost = async (
   tx: Db,
   author: UserRow,
   draft: PostDraft,
-  createdAt: Date,
+  createdAt: string,
 ): Promise<void> => {
   await checkDraft(tx, author, draft);
   const isOwn = and(eq(posts.id, draft.id), eq(posts.authorId, author.id));
@@ -103,41 +97,28 @@ export const dropPost = async (
   tx: Db,
   condition: SQL | undefined,
 ): Promise<void> => {
-  const [dropped] = await tx
-    .delete(posts)
-    .where(condition)
-    .returning({id: posts.id});
-  if (!dropped) {
-    throw new Refusal(404, 'postGone');
-  }
+  const dropped = await requireRow(
+    'postGone',
+    tx.delete(posts).where(condition).returning(),
+  );
   await releasePhotos(tx, {holder: 'post', holderId: dropped.id});
   await announce(tx, dropped.id, {type: 'gone'});
 };
 
-export const isShown = (
-  postId: string,
-  viewerId: string | null = null,
-): SQL | undefined => and(eq(posts.id, postId), isPostShownTo(viewerId));
+type PostRow = typeof posts.$inferSelect;
 
-type LockedPost = Pick<
-  typeof posts.$inferSelect,
-  'authorId' | 'likeCount' | 'commentCount'
->;
+const selectShown = (db: Db, id: string, viewerId: string | null) =>
+  db
+    .select()
+    .from(posts)
+    .where(and(eq(posts.id, id), isPostShownTo(viewerId)));
+
+export const requirePost = (
+  db: Db,
+  id: string,
+  viewerId: string | null,
+): Promise<PostRow> => requireRow('postGone', selectShown(db, id, viewerId));
 
 /** Locks a post that the viewer may see, so that its counts and their events keep one order. */
-export const lockPost = async (
-  tx: Db,
-  postId: string,
-  viewerId: string,
-): Promise<LockedPost> => {
-  const {authorId, likeCount, commentCount} = posts;
-  const [post] = await tx
-    .select({authorId, likeCount, commentCount})
-    .from(posts)
-    .where(isShown(postId, viewerId))
-    .for('no key update');
-  if (!post) {
-    throw new Refusal(404, 'postGone');
-  }
-  return post;
-};
+export const lockPost: typeof requirePost = (tx, id, viewerId) =>
+  requireRow('postGone', selectShown(tx, id, viewerId).for('no key update'));

@@ -1,13 +1,5 @@
-import {
-  and,
-  eq,
-  isNotNull,
-  or,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
-import {sharedDiveSchema, type SharedDive} from '../../models';
+import {and, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {sharedDiveSchema, type LiveEvent, type SharedDive} from '../../models';
 import {users} from '../accounts/schema';
 import {tickets} from '../benefits/schema';
 import type {Db} from '../database';
@@ -17,7 +9,7 @@ import {comments, posts} from '../posts/schema';
 import {dives} from '../sync/schema';
 
 /** A user's id, as a value or in SQL. Null is a guest as a viewer, and the maker as an author. */
-export type UserId = string | SQLWrapper | null;
+type UserId = string | SQLWrapper | null;
 
 /**
  * The one rule of whose content a viewer gets: their own, and that of accounts
@@ -36,16 +28,26 @@ export const isVisibleTo = (viewerId: UserId, personId: UserId): SQL => {
       from ${users} person where person.id = ${person}))`;
 };
 
-/** A condition on `dives`. A private dive is shared with nobody: its owner gets it by sync alone. */
-export const isSharedWith = (viewer: UserId): SQL => sql`(
-  (${dives.privacy} = 'public'
-    or ${dives.privacy} = 'followers' and (
-      ${dives.ownerId} = ${viewer}
+/**
+ * The one rule of who sees a dive, as a condition on `dives` or on their totals.
+ * A private dive is shared with nobody: its owner gets it by sync alone.
+ */
+export const isSharedWith = (
+  viewer: UserId,
+  {ownerId, privacy}: Record<'ownerId' | 'privacy', SQLWrapper> = dives,
+): SQL => sql`(
+  (${privacy} = 'public'
+    or ${privacy} = 'followers' and (
+      ${ownerId} = ${viewer}
       or exists (
         select from ${follows}
         where ${follows.followerId} = ${viewer}
-          and ${follows.followeeId} = ${dives.ownerId})))
-  and ${isVisibleTo(viewer, dives.ownerId)})`;
+          and ${follows.followeeId} = ${ownerId})))
+  and ${isVisibleTo(viewer, ownerId)})`;
+
+/** A spot's page and the trends show public dives alone, also to a follower. */
+export const isShownAtSpots = (viewer: UserId): SQL =>
+  sql`(${dives.privacy} = 'public' and ${isSharedWith(viewer)})`;
 
 /** A condition on `posts`. */
 export const isPostShownTo = (viewer: UserId): SQL =>
@@ -113,22 +115,32 @@ export const mayMakerSeePhoto = async (
   db: Db,
   key: string,
 ): Promise<boolean> => {
-  const uses = await db
-    .select({key: photoUses.key})
-    .from(photoUses)
-    .leftJoin(
-      tickets,
-      and(eq(photoUses.holder, 'ticket'), eq(tickets.id, photoUses.holderId)),
+  const isForMaker = sql`(
+    holder = 'ticket' and exists (select from ${tickets} where id = holder_id)
+    or holder = 'post' and exists (select from ${posts} where id = holder_id and hidden))`;
+  return (
+    (await db.$count(photoUses, and(eq(photoUses.key, key), isForMaker))) > 0
+  );
+};
+
+/** Those of a post's viewers who may hear an event, as of now, in one query. */
+export const audienceOf = async (
+  db: Db,
+  postId: string,
+  event: LiveEvent,
+  viewerIds: (string | null)[],
+): Promise<Set<string | null>> => {
+  if (event.type === 'gone') {
+    return new Set(viewerIds);
+  }
+  const viewer = sql<string | null>`viewer.id`;
+  const writerId = event.type === 'comment' ? event.comment.author.id : null;
+  const rows = await db
+    .select({id: viewer})
+    .from(
+      sql`unnest(${sql.param([...new Set(viewerIds)])}::uuid[]) viewer (id)`,
     )
-    .leftJoin(
-      posts,
-      and(eq(photoUses.holder, 'post'), eq(posts.id, photoUses.holderId)),
-    )
-    .where(
-      and(
-        eq(photoUses.key, key),
-        or(isNotNull(tickets.id), eq(posts.hidden, true)),
-      ),
-    );
-  return uses.length > 0;
+    .innerJoin(posts, eq(posts.id, postId))
+    .where(sql`${isPostShownTo(viewer)} and ${isVisibleTo(viewer, writerId)}`);
+  return new Set(rows.map(({id}) => id));
 };

@@ -8,14 +8,14 @@ import {communityLimits, spotSchema, type Spot} from '../../models';
 import {spotRoutes} from '../../protocol/http';
 import {users} from '../accounts/schema';
 import {dayMs} from '../accounts/sessions';
-import {asPage, idTaken, publishAs} from '../community/shared';
+import {asPage, idTaken, publishAs, requireRow} from '../community/shared';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {parseInput} from '../http/input';
 import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
 import {shops} from '../people/schema';
-import {isSharedWith, isVisibleTo} from '../privacy';
+import {isShownAtSpots, isVisibleTo} from '../privacy';
 import {dives} from '../sync/schema';
 import {spots} from './schema';
 
@@ -25,6 +25,9 @@ const trendCount = 10;
 
 /** A spot is a place, so no block takes its pin away. Its author's suspension does. */
 const isOnMap = isVisibleTo(null, spots.createdBy);
+
+const findSpot = (db: Db, id: string) =>
+  requireRow('spotGone', db.select().from(spots).where(eq(spots.id, id)));
 
 const refuseDuplicate = async (tx: Db, spot: Spot): Promise<void> => {
   // One at a time, or two divers could add the same spot at once.
@@ -82,17 +85,11 @@ export const serveSpots = (serve: Serve, {db, now}: Context): void => {
   });
 
   serve(spotRoutes.spot, async ({params, user}) => {
-    const [found] = await db
-      .select({
-        spot: spots,
-        authorVisible: isVisibleTo(user.id, spots.createdBy).mapWith(Boolean),
-      })
-      .from(spots)
-      .where(eq(spots.id, params.id));
-    if (!found) {
-      throw new Refusal(404, 'spotGone');
-    }
-    const {spot, authorVisible} = found;
+    const spot = await findSpot(db, params.id);
+    const authorVisible = await db.$count(
+      spots,
+      and(eq(spots.id, spot.id), isVisibleTo(user.id, spot.createdBy)),
+    );
     const description = authorVisible ? spot.description : '';
     return {...spot, description, own: spot.createdBy === user.id};
   });
@@ -119,16 +116,12 @@ export const serveSpots = (serve: Serve, {db, now}: Context): void => {
 
   serve(spotRoutes.editSpot, ({params, body, user}) =>
     publishAs(db, user.id, async tx => {
-      const isThis = eq(spots.id, params.id);
-      const [spot] = await tx.select().from(spots).where(isThis);
-      if (!spot) {
-        throw new Refusal(404, 'spotGone');
-      }
+      const spot = await findSpot(tx, params.id);
       if (spot.createdBy !== user.id) {
         throw new Refusal(403, 'forbidden', 'Only its author corrects a spot');
       }
       const edited = parseInput('body', spotSchema, {...spot, ...body}) as Spot;
-      await tx.update(spots).set(edited).where(isThis);
+      await tx.update(spots).set(edited).where(eq(spots.id, spot.id));
       if ('name' in body || 'lat' in body || 'lng' in body) {
         await refuseDuplicate(tx, edited);
       }
@@ -146,8 +139,7 @@ export const serveSpots = (serve: Serve, {db, now}: Context): void => {
       .innerJoin(spots, eq(spots.id, dives.siteId))
       .where(
         and(
-          eq(dives.privacy, 'public'),
-          isSharedWith(user.id),
+          isShownAtSpots(user.id),
           ne(dives.source, 'simulated'),
           between(dives.startAt, clockIn(-trendDays), clockIn(1)),
         ),
