@@ -7,55 +7,22 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
-import {Banner, Button, ConfirmSheet, FailureBanner, Section} from '../generic';
-
-type QuestionProps = {onClose: () => void};
-
-const SignOutQuestion = ({onClose}: QuestionProps): ReactElement => {
-  const {t} = useTranslation();
-  const {run, busy} = useCommand(signOutOfAccount);
-  const count = useAppSelector(selectQueue).length;
-  const counted = useAppSelector(state => state.records.complete);
-  return (
-    <ConfirmSheet
-      title={t('account.signOutTitle')}
-      text={t('account.signOutText')}
-      confirmLabel={t('account.signOut')}
-      busy={busy || !counted}
-      onConfirm={() => run()}
-      onClose={onClose}>
-      {count > 0 && (
-        <Banner tone="caution" text={t('account.signOutUnsent', {count})} />
-      )}
-    </ConfirmSheet>
-  );
-};
-
-const DeleteQuestion = ({onClose}: QuestionProps): ReactElement => {
-  const {t} = useTranslation();
-  const {run, busy, failure} = useCommand(deleteAccount);
-  return (
-    <ConfirmSheet
-      title={t('account.deleteTitle')}
-      text={t('account.deleteText')}
-      confirmLabel={t('account.deleteConfirm')}
-      busy={busy}
-      onConfirm={() => run()}
-      onClose={onClose}>
-      <FailureBanner failure={failure} />
-    </ConfirmSheet>
-  );
-};
+import {Banner, Button, ConfirmSheet, Section} from '../generic';
 
 /** Signing out and deleting the account, each after a question. */
 export const AccountActions = (): ReactElement => {
   const {t} = useTranslation();
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const signOut = useCommand(signOutOfAccount);
+  const deletion = useCommand(deleteAccount);
+  const count = useAppSelector(state => selectQueue(state).length);
+  const counted = useAppSelector(state => state.records.complete);
   const close = (): void => setAsking(null);
   return (
     <Section title={t('account.title')}>
       <Button
         label={t('account.signOut')}
+        disabled={!counted}
         onPress={() => setAsking('signOut')}
       />
       <Button
@@ -64,8 +31,28 @@ export const AccountActions = (): ReactElement => {
         label={t('account.delete')}
         onPress={() => setAsking('delete')}
       />
-      {asking === 'signOut' && <SignOutQuestion onClose={close} />}
-      {asking === 'delete' && <DeleteQuestion onClose={close} />}
+      {asking === 'signOut' && (
+        <ConfirmSheet
+          title={t('account.signOutTitle')}
+          text={t('account.signOutText')}
+          confirmLabel={t('account.signOut')}
+          onConfirm={signOut.run}
+          onClose={close}>
+          {count > 0 && (
+            <Banner tone="caution" text={t('account.signOutUnsent', {count})} />
+          )}
+        </ConfirmSheet>
+      )}
+      {asking === 'delete' && (
+        <ConfirmSheet
+          title={t('account.deleteTitle')}
+          text={t('account.deleteText')}
+          confirmLabel={t('account.deleteConfirm')}
+          failure={deletion.failure}
+          onConfirm={deletion.run}
+          onClose={close}
+        />
+      )}
     </Section>
   );
 };

@@ -7,12 +7,11 @@ export const AccountEditor = ({
   navigation,
 }: ScreenProps<'AccountEditor'>): ReactElement | null => {
   const user = useAppSelector(selectUser);
-  const {run, busy, failure} = useCommand(editAccount);
+  const {run, failure} = useCommand(editAccount);
   return (
     user && (
       <DetailsForm
         initial={user}
-        busy={busy}
         failure={failure}
         onSubmit={async ({changes}, leave) =>
           (await run(changes)).ok && leave(navigation.goBack)

@@ -28,13 +28,12 @@ type Props = {
   initial: OnboardingFields;
   intro?: string;
   action?: string;
-  busy: boolean;
   failure: FailureCode | null;
   /** `leave` navigates without the question about unsaved edits. */
   onSubmit: (
     submitted: {values: OnboardingFields; changes: Partial<OnboardingFields>},
     leave: LeaveGuard['leave'],
-  ) => void;
+  ) => unknown;
   /** More fields, below these. */
   children?: ReactNode;
 };

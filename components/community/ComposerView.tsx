@@ -65,7 +65,7 @@ export const ComposerView = ({
   const dive = useAppSelector(
     state => selectDivesById(state)[linked.value ?? ''],
   );
-  const {run, busy, failure} = useCommand(publishPost);
+  const {run, failure} = useCommand(publishPost);
   const [resizing, setResizing] = useState(false);
   const {id} = useDraftId();
   const [asking, setAsking] = useState(false);
@@ -95,7 +95,7 @@ export const ComposerView = ({
     <FormScreen
       form={form}
       action={t('community.composer.publish')}
-      busy={busy || resizing}
+      busy={resizing}
       failure={failure}
       message={form.errors.kind}
       onSubmit={({values}) => publish(values, false)}>
@@ -113,7 +113,6 @@ export const ComposerView = ({
         name="text"
         label={t('community.composer.text')}
         hint={t('community.composer.public')}
-        editable={!busy}
       />
       <PhotoPicker
         keys={photos.value}

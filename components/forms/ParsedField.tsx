@@ -1,13 +1,5 @@
-import {
-  createContext,
-  memo,
-  useContext,
-  useEffect,
-  useRef,
-  type ReactElement,
-} from 'react';
+import {createContext, memo, useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
 import {
   Note,
   TextField,
@@ -44,18 +36,12 @@ export const ParsedField = <Value,>({
   error,
   ...props
 }: Props<Value>): ReactElement => {
-  const input = useRef<TextInput>(null);
   const request = useContext(FocusRequest);
-  useEffect(() => {
-    if (request?.id === id) {
-      input.current?.focus();
-    }
-  }, [id, request]);
   return (
     <TextField
       {...codec.input}
       {...props}
-      ref={input}
+      focusRequest={request?.id === id && request}
       value={value.text}
       error={value.error !== undefined || Boolean(error)}
       onChangeText={useStableCallback(text =>

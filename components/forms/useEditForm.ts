@@ -6,6 +6,7 @@ import {
   type FieldValues,
   type RefCallBack,
 } from 'react-hook-form';
+import {useBusy} from '../generic';
 import {
   openDraft,
   readDraft,
@@ -22,6 +23,8 @@ export type EditForm<Of extends Fields> = LeaveGuard & {
   fields: Of;
   control: Control<FieldValues, unknown, Submitted<Of>>;
   edited: boolean;
+  /** True until the promise of `submit`'s `save` has settled. */
+  saving: boolean;
   /** After a submit, the messages of the fields that stopped it. */
   errors: FieldErrors<Of>;
   /** Runs `save` if every field is valid, and otherwise focuses the first that isn't. */
@@ -72,9 +75,14 @@ export const useEditForm = <Of extends Fields>({
         : {values: submitted, errors: {}};
     },
   });
+  const [saving, whileSaving] = useBusy();
 
   return {
-    ...useLeaveGuard(asksBeforeLeaving && formState.isDirty),
+    ...useLeaveGuard(
+      asksBeforeLeaving && formState.isDirty,
+      asksBeforeLeaving && saving,
+    ),
+    saving,
     fields,
     control,
     edited: formState.isDirty,
@@ -85,7 +93,7 @@ export const useEditForm = <Of extends Fields>({
       ]),
     ) as FieldErrors<Of>,
     submit: async save => {
-      await handleSubmit(save)();
+      await handleSubmit(submitted => whileSaving(() => save(submitted)))();
     },
     draft: getValues as () => DraftOf<Of>,
     reset: () => reset(),

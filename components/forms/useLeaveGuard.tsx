@@ -14,22 +14,20 @@ export type LeaveGuard = {
   leave: (navigate: () => void) => void;
 };
 
-/** Asks before unsaved edits are lost, by any way of going back. */
-export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
+/**
+ * Asks before unsaved edits are lost, by any way of going back. While they are
+ * `saving`, it says that leaving won't stop the save.
+ */
+export const useLeaveGuard = (unsaved: boolean, saving = false): LeaveGuard => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
   const [blocked, setBlocked] = useState<NavigationAction | null>(null);
+  const state = saving ? 'saving' : 'unsaved';
+  // When the save ends, its result takes the place of the question.
+  useEffect(() => setBlocked(null), [saving]);
 
-  const mounted = useRef(false);
-  useEffect(() => {
-    mounted.current = true;
-    return () => {
-      mounted.current = false;
-    };
-  }, []);
-
-  usePreventRemove(unsaved, ({data}) =>
+  usePreventRemove(unsaved || saving, ({data}) =>
     released.current
       ? navigation.dispatch(data.action)
       : setBlocked(data.action),
@@ -38,17 +36,22 @@ export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
   return {
     leave: navigate => {
       released.current = true;
-      // After a slow save the screen may be gone, and another on top.
-      if (mounted.current) {
+      // After a slow save another screen may be on top, and that one must stay.
+      if (navigation.isFocused()) {
         navigate();
+      } else {
+        const stopWaiting = navigation.addListener('focus', () => {
+          stopWaiting();
+          navigate();
+        });
       }
     },
     question: blocked && (
       <ConfirmSheet
-        title={t('common.unsaved.title')}
-        text={t('common.unsaved.text')}
-        confirmLabel={t('common.unsaved.discard')}
-        cancelLabel={t('common.unsaved.keep')}
+        title={t(`common.${state}.title`)}
+        text={t(`common.${state}.text`)}
+        confirmLabel={t(`common.${state}.discard`)}
+        cancelLabel={t(`common.${state}.keep`)}
         onConfirm={() => {
           setBlocked(null);
           navigation.dispatch(blocked);

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FailureCode, Result} from '../../models';
-import {FailureBanner} from './Banner';
 import {Button} from './Button';
 import {ConfirmSheet} from './Sheet';
 
@@ -14,7 +13,6 @@ type Props = {
   id: string;
   removal: {
     run: (id: string) => Promise<Result<unknown>>;
-    busy: boolean;
     failure: FailureCode | null;
   };
   onDeleted: () => void;
@@ -53,11 +51,10 @@ export const DeleteButton = ({
           title={title}
           text={text}
           confirmLabel={confirmLabel ?? t('common.delete')}
-          busy={removal.busy}
+          failure={removal.failure}
           onConfirm={confirm}
-          onClose={() => setAsking(false)}>
-          <FailureBanner failure={removal.failure} />
-        </ConfirmSheet>
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -1,9 +1,18 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {HeaderHeightContext} from '@react-navigation/elements';
-import {useContext, type ReactElement, type ReactNode, type Ref} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {gutter, layout, themed} from '../../stylesheets';
+import {ScrollArea} from './ScrollArea';
 
 type Props = {
   children: ReactNode;
@@ -14,6 +23,27 @@ type Props = {
   /** Full-screen blue, as for Welcome. */
   brand?: boolean;
   scrollRef?: Ref<ScrollView>;
+};
+
+/** A page that mounts after its screen's transition hears of no end. */
+const longestTransitionMs = 700;
+
+const useTransitionEnded = (): boolean => {
+  const navigation = useContext(NavigationContext);
+  const [ended, setEnded] = useState(false);
+  useEffect(() => {
+    const end = (): void => setEnded(true);
+    const timer = setTimeout(end, longestTransitionMs);
+    const stopListening = navigation?.addListener(
+      'transitionEnd' as never,
+      end,
+    );
+    return () => {
+      clearTimeout(timer);
+      stopListening?.();
+    };
+  }, [navigation]);
+  return ended;
 };
 
 /** A screen's ground: it scrolls, and keeps clear of the bars and the keyboard. */
@@ -28,6 +58,7 @@ export const Page = ({
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const opened = useTransitionEnded();
   const clearance = {
     paddingTop: headerHeight > 0 ? 0 : insets.top,
     paddingBottom: aboveTabs ? 0 : insets.bottom,
@@ -43,18 +74,22 @@ export const Page = ({
         {list ? (
           <View style={layout.fill}>{children}</View>
         ) : (
-          <ScrollView
+          <ScrollArea
             ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+            opened={opened}
+            style={styles.body}
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         )}
         {footer ? (
-          <View style={[styles.footer, brand && styles.brandFooter]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={[styles.footer, brand && styles.brandFooter]}
+            contentContainerStyle={styles.footerContent}>
             {footer}
-          </View>
+          </ScrollView>
         ) : null}
       </KeyboardAvoidingView>
     </View>
@@ -64,13 +99,14 @@ export const Page = ({
 const useStyles = themed(palette => ({
   page: {flex: 1, backgroundColor: palette.page},
   brand: {backgroundColor: palette.brand},
+  // Room for a field, however tall the footer grows.
+  body: {flex: 1, minHeight: 90},
   content: {flexGrow: 1, padding: gutter, gap: 16},
   footer: {
-    gap: 8,
-    paddingHorizontal: gutter,
-    paddingVertical: 10,
+    flexGrow: 0,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: palette.hairline,
   },
+  footerContent: {gap: 8, paddingHorizontal: gutter, paddingVertical: 10},
   brandFooter: {borderTopWidth: 0},
 }));

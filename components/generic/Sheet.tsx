@@ -1,12 +1,17 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Pressable, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Pressable, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {FailureCode} from '../../models';
 import {gutter, layout, radius, themed} from '../../stylesheets';
 import {AppText} from './AppText';
+import {FailureBanner} from './Banner';
+import {Busy, useBusy} from './busy';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
+import {OneModal} from './OneModal';
+import {ScrollArea} from './ScrollArea';
 import {isSecondTap} from './Touchable';
 
 const orientations: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
@@ -16,18 +21,22 @@ type SheetProps = {
   onClose: () => void;
   children: ReactNode;
   footer?: ReactNode;
+  /** While its request runs, it can be neither changed nor closed. */
+  busy?: boolean;
 };
 
-/** Rises from the bottom while it is rendered. Android's back button closes it. */
-export const Sheet = ({
+const SheetModal = ({
   title,
   onClose,
   children,
   footer,
+  busy,
 }: SheetProps): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [opened, setOpened] = useState(false);
+  const close = () => busy || onClose();
   return (
     <Modal
       isVisible
@@ -40,11 +49,12 @@ export const Sheet = ({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={event => isSecondTap(event) || onClose()}
+          onPress={event => isSecondTap(event) || close()}
           style={styles.backdrop}
         />
       }
-      onBackButtonPress={onClose}
+      onBackButtonPress={close}
+      onModalShow={() => setOpened(true)}
       style={styles.modal}>
       {/* The modal's own keyboard handling is for iOS alone. */}
       <KeyboardAvoidingView behavior="padding" style={styles.holder}>
@@ -59,12 +69,9 @@ export const Sheet = ({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+          <ScrollArea opened={opened} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
@@ -72,16 +79,27 @@ export const Sheet = ({
   );
 };
 
+/** Rises from the bottom while it is rendered. Android's back button closes it. */
+export const Sheet = (props: SheetProps): ReactElement => (
+  <OneModal>
+    <Busy value={props.busy ?? false}>
+      <SheetModal {...props} />
+    </Busy>
+  </OneModal>
+);
+
 type ConfirmProps = {
   title: string;
   text: string;
   confirmLabel: string;
-  onConfirm: () => void;
+  /** The sheet is busy until the promise that this returns has settled. */
+  onConfirm: () => unknown;
   onClose: () => void;
   cancelLabel?: string;
   /** False when nothing is lost by confirming. */
   destructive?: boolean;
   busy?: boolean;
+  failure?: FailureCode | null;
   children?: ReactNode;
 };
 
@@ -93,12 +111,14 @@ export const ConfirmSheet = ({
   onClose,
   cancelLabel,
   destructive = true,
-  busy,
+  failure,
   children,
 }: ConfirmProps): ReactElement => {
   const {t} = useTranslation();
+  const [busy, whileBusy] = useBusy();
   return (
     <Sheet
+      busy={busy}
       title={title}
       onClose={onClose}
       footer={
@@ -107,13 +127,14 @@ export const ConfirmSheet = ({
             kind={destructive ? 'danger' : 'main'}
             label={confirmLabel}
             busy={busy}
-            onPress={onConfirm}
+            onPress={() => whileBusy(onConfirm)}
           />
           <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         </>
       }>
       <AppText>{text}</AppText>
       {children}
+      <FailureBanner failure={failure} />
     </Sheet>
   );
 };

@@ -1,6 +1,17 @@
-import {memo, useState, type ReactElement, type Ref} from 'react';
+import {
+  memo,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   PixelRatio,
+  Platform,
   TextInput,
   View,
   type StyleProp,
@@ -16,10 +27,14 @@ import {
 } from '../../stylesheets';
 import {AppText} from './AppText';
 import {Banner} from './Banner';
+import {Busy} from './busy';
+import {FieldContext} from './ScrollArea';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
   ref?: Ref<TextInput>;
+  /** Takes the focus, as `autoFocus` does, at each new object. */
+  focusRequest?: object | false;
   /** For screen readers, where several fields share a label. */
   spoken?: string;
   /** Shown inside the field, after the text. */
@@ -33,6 +48,9 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
 /** With their unit. In less room, large text would show 100% as 10%. */
 const threeDigits = 76;
 
+/** Android's own `selectTextOnFocus` selects again at the next resize, and so loses typed digits. */
+const selectsByCommand = Platform.OS === 'android';
+
 export const TextField = memo(
   ({
     label,
@@ -41,16 +59,36 @@ export const TextField = memo(
     hint,
     error,
     style,
+    ref,
+    autoFocus,
+    focusRequest,
+    selectTextOnFocus,
     onFocus,
     onBlur,
-    ...input
+    ...props
   }: TextFieldProps): ReactElement => {
+    const {t} = useTranslation();
     const styles = useStyles();
     const {muted} = usePalette();
     const [focused, setFocused] = useState(false);
     const name = spoken ?? label;
+    const busy = useContext(Busy);
+    const {canFocus, focusedField} = useContext(FieldContext);
+    const field = useRef<View>(null);
+    const input = useRef<TextInput>(null);
+    useImperativeHandle(ref, () => input.current as TextInput, []);
+
+    // On iOS `focus()` selects the text, and the input's own `autoFocus` doesn't.
+    const wantsFocus = focusRequest || autoFocus;
+    useEffect(() => {
+      if (wantsFocus && canFocus) {
+        input.current?.focus();
+      }
+    }, [wantsFocus, canFocus]);
+
     return (
       <View
+        ref={field}
         style={[
           layout.tight,
           {minWidth: threeDigits * PixelRatio.getFontScale()},
@@ -64,19 +102,31 @@ export const TextField = memo(
             Boolean(error) && styles.invalid,
           ]}>
           <TextInput
+            ref={input}
             aria-label={unit ? `${name} (${unit})` : name}
             aria-invalid={Boolean(error)}
             placeholderTextColor={muted}
+            readOnly={busy}
+            selectTextOnFocus={selectTextOnFocus && !selectsByCommand}
+            // iOS puts this key above a number pad, which has no return key.
+            inputAccessoryViewButtonLabel={t('common.done')}
             onFocus={event => {
               setFocused(true);
+              focusedField.current = field.current;
+              if (selectTextOnFocus && selectsByCommand) {
+                input.current?.setSelection(0, props.value?.length ?? 0);
+              }
               onFocus?.(event);
             }}
             onBlur={event => {
               setFocused(false);
+              if (focusedField.current === field.current) {
+                focusedField.current = null;
+              }
               onBlur?.(event);
             }}
-            style={[styles.input, input.multiline && styles.multiline]}
-            {...input}
+            style={[styles.input, props.multiline && styles.multiline]}
+            {...props}
           />
           {unit ? (
             <AppText kind="small" style={styles.unit}>

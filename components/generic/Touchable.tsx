@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useContext, type ReactElement} from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {layout, touchTarget} from '../../stylesheets';
+import {Busy} from './busy';
 
 type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
@@ -42,19 +43,23 @@ export const Touchable = ({
   onPress,
   repeatable,
   ...props
-}: Props): ReactElement => (
-  <Pressable
-    role="button"
-    {...props}
-    onPress={event => (!isSecondTap(event) || repeatable) && onPress?.(event)}
-    style={({pressed}) => [
-      styles.target,
-      style,
-      pressed && layout.pressed,
-      props.disabled && layout.disabled,
-    ]}
-  />
-);
+}: Props): ReactElement => {
+  const disabled = useContext(Busy) || props.disabled;
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      disabled={disabled}
+      onPress={event => (!isSecondTap(event) || repeatable) && onPress?.(event)}
+      style={({pressed}) => [
+        styles.target,
+        style,
+        pressed && layout.pressed,
+        disabled && layout.disabled,
+      ]}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   target: {minHeight: touchTarget, minWidth: touchTarget},

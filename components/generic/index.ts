@@ -1,5 +1,6 @@
 export * from './AppText';
 export * from './Banner';
+export * from './busy';
 export * from './Button';
 export * from './Choice';
 export * from './DeleteButton';
@@ -9,6 +10,7 @@ export * from './Figures';
 export * from './Icon';
 export * from './IconButton';
 export * from './LiveText';
+export * from './OneModal';
 export * from './Page';
 export * from './Panel';
 export * from './PickerSheet';

@@ -21,7 +21,7 @@ const blank: OnboardingFields = {
 export const Onboarding = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {run, busy, failure} = useCommand(finishOnboarding);
+  const {run, failure} = useCommand(finishOnboarding);
   useEffect(
     () => () => {
       dispatch(abandonOnboarding());
@@ -33,7 +33,6 @@ export const Onboarding = (): ReactElement => {
       initial={blank}
       intro={t('onboarding.intro')}
       action={t('onboarding.finish')}
-      busy={busy}
       failure={failure}
       onSubmit={({values}) => run(values)}>
       <UnitsChoice />

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {Touchable} from '../generic';
+import {OneModal, Touchable} from '../generic';
 import {Photo} from './Photo';
 import {PhotoViewer} from './PhotoViewer';
 
@@ -40,12 +40,14 @@ export const PhotoStrip = ({keys, captionOf}: Props): ReactElement | null => {
         )}
       />
       {openKey && keys.includes(openKey) && (
-        <PhotoViewer
-          keys={keys}
-          startIndex={keys.indexOf(openKey)}
-          captionOf={captionOf}
-          onClose={() => setOpenKey(null)}
-        />
+        <OneModal>
+          <PhotoViewer
+            keys={keys}
+            startIndex={keys.indexOf(openKey)}
+            captionOf={captionOf}
+            onClose={() => setOpenKey(null)}
+          />
+        </OneModal>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import type {FailureCode} from '../../models';
 import {failureOf} from '../../store';
-import {ConfirmSheet, FailureBanner} from '../generic';
+import {ConfirmSheet} from '../generic';
 
 type Props = {
   title: string;
@@ -18,21 +18,14 @@ export const ConfirmRequest = ({
   onDone,
   ...sheet
 }: Props): ReactElement => {
-  const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<FailureCode | null>(null);
   const confirm = async (): Promise<void> => {
-    setBusy(true);
     const {error} = await send();
-    setBusy(false);
     setFailure(failureOf(error));
     if (!error) {
       sheet.onClose();
       onDone?.();
     }
   };
-  return (
-    <ConfirmSheet {...sheet} busy={busy} onConfirm={confirm}>
-      <FailureBanner failure={failure} />
-    </ConfirmSheet>
-  );
+  return <ConfirmSheet {...sheet} failure={failure} onConfirm={confirm} />;
 };

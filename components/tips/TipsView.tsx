@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isShippedTip, rankTips, recentPattern} from '../../diving/community';
@@ -23,12 +23,27 @@ import {
 } from '../generic';
 import {Remote} from '../remote';
 
-const TipCard = ({tip}: {tip: Tip}): ReactElement => {
+type CardProps = {tip: Tip; dismissed: boolean};
+
+/** A dismissed tip keeps its height, so that the next one never moves under the finger. */
+const TipCard = ({tip, dismissed}: CardProps): ReactElement => {
   const {t} = useTranslation();
-  const [rate, {error}] = useRateTipMutation();
+  const [rate, {error, isLoading}] = useRateTipMutation();
   const {id, level, tags, text, helpful} = tip;
+  const height = useRef(0);
+  if (dismissed) {
+    return (
+      <Panel style={[layout.centred, {minHeight: height.current}]}>
+        <AppText colour="muted">{t('tips.dismissed')}</AppText>
+      </Panel>
+    );
+  }
   return (
-    <Panel role="article">
+    <Panel
+      role="article"
+      onLayout={({nativeEvent}) =>
+        (height.current = nativeEvent.layout.height)
+      }>
       <View style={layout.wrap}>
         <Pill text={t(`people.level.${level}`)} />
         {tags.map(tag => (
@@ -41,12 +56,14 @@ const TipCard = ({tip}: {tip: Tip}): ReactElement => {
           icon={helpful ? 'success' : 'pending'}
           label={t(helpful ? 'tips.markedHelpful' : 'tips.helpful')}
           style={layout.share}
+          disabled={isLoading}
           onPress={() => rate({id, helpful: !helpful})}
         />
         <Button
           kind="quiet"
           label={t('tips.dismiss')}
           style={layout.share}
+          disabled={isLoading}
           onPress={() => rate({id, dismissed: true})}
         />
       </View>
@@ -60,6 +77,8 @@ export const TipsView = (): ReactElement => {
   const level = useAppSelector(selectUser)?.experienceLevel ?? 'beginner';
   const dives = useAppSelector(selectDivesNewestFirst);
   const pattern = useMemo(() => recentPattern(dives), [dives]);
+  // The server leaves out dismissed tips, whose places stay until the screen is left.
+  const shown = useRef(new Map<string, Tip>()).current;
   return (
     <Page>
       <AppText colour="muted">{t('tips.intro')}</AppText>
@@ -67,9 +86,12 @@ export const TipsView = (): ReactElement => {
         {tips => {
           // A newer server may ship tips whose text this app lacks.
           const readable = tips.filter(tip => tip.text || isShippedTip(tip.id));
-          const ranked = rankTips(readable, level, pattern);
+          readable.forEach(tip => shown.set(tip.id, tip));
+          const ranked = rankTips([...shown.values()], level, pattern);
           return ranked.length > 0 ? (
-            ranked.map(tip => <TipCard key={tip.id} tip={tip} />)
+            ranked.map(tip => (
+              <TipCard key={tip.id} tip={tip} dismissed={!tips.includes(tip)} />
+            ))
           ) : (
             <EmptyState icon="tip" text={t('tips.none')} />
           );

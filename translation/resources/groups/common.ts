@@ -47,6 +47,12 @@ export const en = {
     outOfRange: 'Must be from {{min}} to {{max}}.',
     notPercent: 'Enter a percent, such as 32, and not a fraction.',
   },
+  saving: {
+    title: 'Still sending',
+    text: 'Leaving won’t stop it. If it fails after you leave, what you entered is lost.',
+    discard: 'Leave anyway',
+    keep: 'Wait',
+  },
   unsaved: {
     title: 'Discard your changes?',
     text: 'What you entered here has not been saved.',
@@ -104,6 +110,12 @@ export const fr: AnyWording<typeof en> = {
     notPercent:
       'Saisissez un pourcentage, par exemple 32, et non une fraction.',
   },
+  saving: {
+    title: 'Envoi en cours',
+    text: 'Quitter ne l’arrêtera pas. S’il échoue ensuite, votre saisie sera perdue.',
+    discard: 'Quitter quand même',
+    keep: 'Attendre',
+  },
   unsaved: {
     title: 'Abandonner vos modifications\u00a0?',
     text: 'Ce que vous avez saisi ici n’a pas été enregistré.',
@@ -158,6 +170,12 @@ export const es: AnyWording<typeof en> = {
     tooPrecise: 'Demasiados decimales. El máximo es {{decimals}}.',
     outOfRange: 'Debe estar entre {{min}} y {{max}}.',
     notPercent: 'Escribe un porcentaje, como 32, y no una fracción.',
+  },
+  saving: {
+    title: 'Aún se está enviando',
+    text: 'Salir no lo detendrá. Si falla después de salir, se perderá lo que has introducido.',
+    discard: 'Salir de todos modos',
+    keep: 'Esperar',
   },
   unsaved: {
     title: '¿Descartar los cambios?',
@@ -215,6 +233,12 @@ export const it: AnyWording<typeof en> = {
     outOfRange: 'Il valore deve andare da {{min}} a {{max}}.',
     notPercent: 'Inserisci una percentuale, ad esempio 32, e non una frazione.',
   },
+  saving: {
+    title: 'Invio in corso',
+    text: 'Uscire non lo interrompe. Se poi non riesce, quello che hai inserito andrà perso.',
+    discard: 'Esci comunque',
+    keep: 'Attendi',
+  },
   unsaved: {
     title: 'Scartare le modifiche?',
     text: 'Quello che hai inserito qui non è stato salvato.',
@@ -271,6 +295,12 @@ export const pt: AnyWording<typeof en> = {
     outOfRange: 'Deve estar entre {{min}} e {{max}}.',
     notPercent: 'Digite uma porcentagem, como 32, e não uma fração.',
   },
+  saving: {
+    title: 'Envio em curso',
+    text: 'Sair não interrompe o envio. Se o envio falhar depois de sair, perde o que inseriu.',
+    discard: 'Sair mesmo assim',
+    keep: 'Aguardar',
+  },
   unsaved: {
     title: 'Descartar as alterações?',
     text: 'O que inseriu aqui não foi guardado.',
@@ -325,6 +355,12 @@ export const de: AnyWording<typeof en> = {
     tooPrecise: 'Zu viele Nachkommastellen. Erlaubt: höchstens {{decimals}}.',
     outOfRange: 'Erlaubt sind {{min}} bis {{max}}.',
     notPercent: 'Gib Prozent ein, etwa 32, und keinen Bruchteil.',
+  },
+  saving: {
+    title: 'Wird noch gesendet',
+    text: 'Verlassen hält das Senden nicht auf. Schlägt es danach fehl, gehen deine Eingaben verloren.',
+    discard: 'Trotzdem verlassen',
+    keep: 'Warten',
   },
   unsaved: {
     title: 'Änderungen verwerfen?',
@@ -381,6 +417,12 @@ export const ko: AnyWording<typeof en> = {
     tooPrecise: '소수 자릿수가 너무 많습니다. 최대 {{decimals}}자리입니다.',
     outOfRange: '{{min}}~{{max}} 범위여야 합니다.',
     notPercent: '소수 비율이 아니라 32처럼 퍼센트로 입력하세요.',
+  },
+  saving: {
+    title: '아직 전송 중입니다',
+    text: '나가도 전송은 중단되지 않습니다. 나간 뒤 전송에 실패하면 입력한 내용이 사라집니다.',
+    discard: '그래도 나가기',
+    keep: '기다리기',
   },
   unsaved: {
     title: '변경 사항을 버릴까요?',

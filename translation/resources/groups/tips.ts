@@ -8,6 +8,7 @@ export const en = {
   helpful: 'Helpful',
   markedHelpful: 'Marked helpful',
   dismiss: 'Dismiss',
+  dismissed: 'You won’t see this tip again.',
   tag: {
     deep: 'Deep',
     cold: 'Cold water',
@@ -85,6 +86,7 @@ export const fr: AnyWording<typeof en> = {
   helpful: 'Utile',
   markedHelpful: 'Jugé utile',
   dismiss: 'Masquer',
+  dismissed: 'Ce conseil ne s’affichera plus.',
   tag: {
     deep: 'Profonde',
     cold: 'Eau froide',
@@ -162,6 +164,7 @@ export const es: AnyWording<typeof en> = {
   helpful: 'Útil',
   markedHelpful: 'Marcado como útil',
   dismiss: 'Descartar',
+  dismissed: 'No volverás a ver este consejo.',
   tag: {
     deep: 'Profundo',
     cold: 'Agua fría',
@@ -239,6 +242,7 @@ export const it: AnyWording<typeof en> = {
   helpful: 'Utile',
   markedHelpful: 'Segnato come utile',
   dismiss: 'Nascondi',
+  dismissed: 'Non vedrai più questo consiglio.',
   tag: {
     deep: 'Profonda',
     cold: 'Acqua fredda',
@@ -316,6 +320,7 @@ export const pt: AnyWording<typeof en> = {
   helpful: 'Útil',
   markedHelpful: 'Marcada como útil',
   dismiss: 'Dispensar',
+  dismissed: 'Esta dica não volta a aparecer.',
   tag: {
     deep: 'Profundo',
     cold: 'Água fria',
@@ -393,6 +398,7 @@ export const de: AnyWording<typeof en> = {
   helpful: 'Hilfreich',
   markedHelpful: 'Als hilfreich markiert',
   dismiss: 'Ausblenden',
+  dismissed: 'Dieser Tipp wird nicht mehr angezeigt.',
   tag: {
     deep: 'Tief',
     cold: 'Kaltwasser',
@@ -470,6 +476,7 @@ export const ko: AnyWording<typeof en> = {
   helpful: '도움 됨',
   markedHelpful: '도움 됨 표시함',
   dismiss: '숨기기',
+  dismissed: '이 팁은 다시 표시되지 않습니다.',
   tag: {
     deep: '딥 다이빙',
     cold: '찬물',
