@@ -9,9 +9,10 @@ import {
   type SharedProfile,
 } from '../models';
 
-// divelogging://profile/<version>.<JSON as base64url>.<CRC-32 of what is before it>
+// <server>/profile#<version>.<JSON as base64url>.<CRC-32 of the version and the JSON>
 
-const prefix = 'divelogging://profile/';
+/** Any server's address will do, since it is never asked. The server's page opens the app by the second form. */
+const linkStart = /\/profile#|divelogging:\/\/profile\//i;
 const version = 1;
 
 /** Three times a profile with every setting and the longest name. */
@@ -39,13 +40,10 @@ const checksumOf = (text: string): string =>
   (CRC32.str(text) >>> 0).toString(16).padStart(8, '0');
 
 /** It holds the whole profile but its analyses, which are of the sender's cylinders. */
-export const profileLink = ({
-  name,
-  plannedDepthM,
-  gases,
-  values,
-  altitudeM,
-}: SharedProfile): string => {
+export const profileLink = (
+  serverAddress: string,
+  {name, plannedDepthM, gases, values, altitudeM}: SharedProfile,
+): string => {
   const rows = gases.map(({o2, he, role, modLimitM}) => [
     o2,
     he,
@@ -64,7 +62,7 @@ export const profileLink = ({
     .replace(/\+/g, '-')
     .replace(/\//g, '_');
   const body = `${version}.${payload}`;
-  return `${prefix}${body}.${checksumOf(body)}`;
+  return `${serverAddress}/profile#${body}.${checksumOf(body)}`;
 };
 
 const readPayload = (payload: string): SharedProfile => {
@@ -83,17 +81,11 @@ const readPayload = (payload: string): SharedProfile => {
   return {name, plannedDepthM, gases, values, altitudeM};
 };
 
-/** Finds the first link in a text, such as a chat message, even where a line breaks inside it. */
-export const readProfileLink = (
-  text: string,
-): {profile: SharedProfile; fault?: undefined} | {fault: LinkFault} => {
-  const start = text.search(/divelogging:\/\/profile\//i);
-  if (start < 0) {
-    return {fault: 'noLink'};
-  }
-  const rest = text
-    .slice(start + prefix.length, start + longestLink)
-    .replace(/[\s\u00ad\u200b]/g, '');
+type LinkReading =
+  {profile: SharedProfile; fault?: undefined} | {fault: LinkFault};
+
+/** `rest` is what follows the start of a link, and may run on into other text. */
+const readLink = (rest: string): LinkReading => {
   const [, number, payload = '', checksum] =
     /^(?:(\d+)\.([\w-]*)(?:\.([\da-f]{8}))?)?/.exec(rest) ?? [];
   if (checksum && checksum !== checksumOf(`${number}.${payload}`)) {
@@ -114,4 +106,14 @@ export const readProfileLink = (
   } catch {
     return {fault: 'altered'};
   }
+};
+
+/** Finds the first whole link in a text, such as a chat, even where a line breaks inside it. */
+export const readProfileLink = (text: string): LinkReading => {
+  const links = text
+    .replace(/[\s\u00ad\u200b]/g, '')
+    .split(linkStart)
+    .slice(1)
+    .map(rest => readLink(rest.slice(0, longestLink)));
+  return links.find(({fault}) => !fault) ?? links[0] ?? {fault: 'noLink'};
 };

@@ -4,11 +4,13 @@ import {checkProfile, settingsCatalogue, starterProfile} from '../../diving';
 import {profileLink, readProfileLink} from '../../protocol/profileLink';
 
 const seeded = {seed: 5, numRuns: 500};
+const server = 'https://dives.example.com';
 const shared = {
   ...starterProfile('trimix', 'technical', 'imperial'),
+  altitudeM: 1900,
   name: '난파선 <b>Épave</b> 🐢',
 };
-const link = profileLink(shared);
+const link = profileLink(server, shared);
 
 test('a link holds the whole profile, but no analysis', () => {
   expect(readProfileLink(link)).toEqual({profile: shared});
@@ -24,9 +26,36 @@ test('a link holds the whole profile, but no analysis', () => {
       },
     ],
   };
-  expect(readProfileLink(profileLink(analysed)).profile.gases).toEqual([
+  expect(readProfileLink(profileLink(server, analysed)).profile.gases).toEqual([
     {o2: 31, he: 0, role: 'bottom'},
   ]);
+});
+
+test('it is an https address, with the profile after the # so that the server never sees it', () => {
+  const {origin, pathname, search, hash} = new URL(link);
+  expect([origin, pathname, search]).toEqual([server, '/profile', '']);
+  expect(hash).toMatch(/^#1\.[\w-]+\.[\da-f]{8}$/);
+});
+
+test('a link that the first release shared still opens', () =>
+  expect(
+    readProfileLink(
+      'divelogging://profile/1.W251bGwsMzAsW1szMiwwLCJib3R0b20iXV0seyJwcG8yTWF4IjoxLjR9XQ.949e265b',
+    ),
+  ).toEqual({
+    profile: {
+      name: null,
+      plannedDepthM: 30,
+      gases: [{o2: 32, he: 0, role: 'bottom'}],
+      values: {ppo2Max: 1.4},
+    },
+  }));
+
+test('a chat with a cut link and a whole one opens the whole one', () => {
+  const cut = link.slice(0, 70);
+  for (const chat of [`${cut}\nSorry, again: ${link}`, `${link}\n> ${cut}…`]) {
+    expect(readProfileLink(chat)).toEqual({profile: shared});
+  }
 });
 
 test('it is found in a chat’s text, with line breaks around it and inside it', () =>
@@ -34,7 +63,7 @@ test('it is found in a chat’s text, with line breaks around it and inside it',
     fc.property(
       fc.string({unit: 'binary'}),
       fc.string({unit: 'binary'}),
-      fc.integer({min: 22, max: link.length}),
+      fc.integer({min: 0, max: link.length}),
       (before, after, at) => {
         const pasted = `${before}\r\n${link.slice(0, at)}\n${link.slice(at)}${after}`;
         expect(readProfileLink(pasted)).toEqual({profile: shared});
@@ -45,7 +74,7 @@ test('it is found in a chat’s text, with line breaks around it and inside it',
 
 test('cut short anywhere, it is refused as cut short', () => {
   for (
-    let length = 'divelogging://profile/'.length;
+    let length = `${server}/profile#`.length;
     length < link.length;
     length++
   ) {
@@ -123,6 +152,8 @@ test('the longest profile is a third of the longest link', () => {
     values,
     gases: Array(5).fill({o2: 18, he: 45, role: 'bailout', modLimitM: 21.336}),
   };
-  expect(readProfileLink(profileLink(longest))).toEqual({profile: longest});
-  expect(profileLink(longest).length).toBeLessThan(4000 / 3);
+  expect(readProfileLink(profileLink(server, longest))).toEqual({
+    profile: longest,
+  });
+  expect(profileLink(server, longest).length).toBeLessThan(4000 / 3);
 });

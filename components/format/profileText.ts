@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {gasBand} from '../../diving';
 import {
   maxProfileNameLength,
   type ProfileContent,
@@ -6,6 +7,7 @@ import {
 } from '../../models';
 import type {ProfileInput} from '../../store';
 import type {Format} from './format';
+import {settingName, settingText, slotText} from './settingText';
 
 /** The name is shortened where it must be, never the word that marks the copy. */
 export const copyName = (t: TFunction, name: string): string => {
@@ -81,3 +83,51 @@ export const limitsLine = (
       ? [`${t('profiles.altitude')}\u00a0${format.depth(altitudeM)}`]
       : []),
   ].join(' · ');
+
+const gasLines = (
+  t: TFunction,
+  format: Format,
+  {gases, values}: ProfileContent,
+): string[] =>
+  gases.map(gas =>
+    slotText(t, format, {...gas, mod: gasBand(gas, gases, values).exactModM}),
+  );
+
+/** A profile in words, for a reader who doesn't have the app. */
+export const profileLines = (
+  t: TFunction,
+  format: Format,
+  profile: ProfileContent,
+): string[] => {
+  const depth = t('common.labelled', {
+    label: t('profiles.plannedDepth'),
+    text: format.depth(profile.plannedDepthM),
+  });
+  return [
+    ...gasLines(t, format, profile),
+    profile.gases.length > 0 ? depth : '',
+    limitsLine(t, format, profile),
+  ].filter(Boolean);
+};
+
+/** The gases and settings of a profile that some of `others` don't have. */
+export const distinctions = (
+  t: TFunction,
+  format: Format,
+  profile: ProfileContent,
+  others: ProfileContent[],
+): string[] => {
+  const factsOf = (each: ProfileContent): string[] => [
+    ...gasLines(t, format, each),
+    ...Object.entries(each.values).map(([key, value]) =>
+      t('common.labelled', {
+        label: settingName(t, key),
+        text: settingText(t, format, key, value),
+      }),
+    ),
+  ];
+  const theirs = others.map(factsOf);
+  return factsOf(profile).filter(fact =>
+    theirs.some(facts => !facts.includes(fact)),
+  );
+};

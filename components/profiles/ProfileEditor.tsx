@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {
   checkProfile,
+  isEmptyProfile,
   isSingleNitrox,
   knownWarnings,
   redsWorstFirst,
@@ -23,6 +24,7 @@ import {changeText, findingWords, fieldOf, WorstWarning} from '../gases';
 import {Button, FailureBanner, Note, Page, useStableCallback} from '../generic';
 import type {ScreenProps} from '../navigation';
 import {usePushProfile} from '../push/usePushProfile';
+import {CaptureNote} from './CaptureNote';
 import {ProfileFields, type OpenPart} from './ProfileFields';
 import {ProfileMenu, useProfileHeader} from './ProfileMenu';
 import {limitKeys} from './ProfileSettings';
@@ -31,12 +33,12 @@ import {useSavedProfile} from './useSavedProfile';
 
 type FooterProps = {
   busy: boolean;
-  pushing: boolean;
+  canPush: boolean;
   onSave: () => void;
   onPush: () => void;
 };
 
-const SaveButtons = memo(({busy, pushing, onSave, onPush}: FooterProps) => {
+const SaveButtons = memo(({busy, canPush, onSave, onPush}: FooterProps) => {
   const {t} = useTranslation();
   // A long label takes two lines before the buttons take two rows.
   const wide = {flexGrow: 3, flexBasis: 140 * useWindowDimensions().fontScale};
@@ -51,7 +53,7 @@ const SaveButtons = memo(({busy, pushing, onSave, onPush}: FooterProps) => {
       <Button
         kind="main"
         label={t('profiles.saveAndPush')}
-        disabled={busy || pushing}
+        disabled={busy || !canPush}
         onPress={onPush}
         style={wide}
       />
@@ -91,6 +93,7 @@ export const ProfileEditor = ({
   const reds = redsWorstFirst(findings);
   const [worst] = reds;
   const profile = content && named(content, draft.name);
+  const empty = content !== null && isEmptyProfile(content);
   useProfileHeader(
     profile?.name ?? null,
     useCallback(() => setMenuOpen(true), []),
@@ -192,11 +195,21 @@ export const ProfileEditor = ({
               }))}
             />
           ) : null}
-          <SaveButtons {...{busy, pushing, onSave, onPush}} />
+          {empty && <Note tone="info" text={t('profiles.nothingToPush')} />}
+          <SaveButtons
+            {...{busy, onSave, onPush}}
+            canPush={!pushing && !empty}
+          />
         </>
       }>
       {'shared' in params && !draft.edited && (
         <Note tone="info" text={t('share.opened')} />
+      )}
+      {'captureFrom' in params && (
+        <CaptureNote
+          deviceId={params.captureFrom}
+          hasGases={opening.gases.length > 0}
+        />
       )}
       <FocusRequest value={focus}>
         <ProfileFields

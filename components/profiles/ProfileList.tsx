@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {starterNames} from '../../diving';
@@ -25,7 +25,7 @@ import type {ScreenProps} from '../navigation/routes';
 import {usePushProfile} from '../push/usePushProfile';
 import {readClipboard} from './clipboard';
 import {OpenProfileLink} from './ProfileLinks';
-import {ProfileRow} from './ProfileRow';
+import {ProfileRow, rowWords} from './ProfileRow';
 
 const keepScrollOffset = {disabled: true};
 
@@ -38,6 +38,16 @@ export const ProfileList = ({
   const profiles = useAppSelector(selectProfiles);
   const pushing = useAppSelector(selectIsPushing);
   const format = useFormat();
+  const rows = useMemo(() => {
+    const byWords = new Map<string, Profile[]>();
+    return profiles.map(profile => {
+      const words = JSON.stringify(rowWords(t, format, profile));
+      const alike = byWords.get(words) ?? [];
+      alike.push(profile);
+      byWords.set(words, alike);
+      return {profile, alike};
+    });
+  }, [format, profiles, t]);
   const pushProfile = usePushProfile();
   const [pasted, setPasted] = useState<string | null>(null);
   const closeLink = useCallback(() => setPasted(null), []);
@@ -69,14 +79,14 @@ export const ProfileList = ({
         </View>
       }>
       <FlashList
-        data={profiles}
+        data={rows}
         extraData={pushing}
-        keyExtractor={profile => profile.id}
+        keyExtractor={({profile}) => profile.id}
         maintainVisibleContentPosition={keepScrollOffset}
         {...useSyncRefresh()}
         renderItem={({item}) => (
           <ProfileRow
-            profile={item}
+            {...item}
             pushing={pushing}
             onOpen={onOpen}
             onPush={onPush}

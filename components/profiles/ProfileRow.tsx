@@ -1,34 +1,69 @@
+import type {TFunction} from 'i18next';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {checkProfile, redsWorstFirst} from '../../diving';
+import {checkProfile, isEmptyProfile, redsWorstFirst} from '../../diving';
 import type {Profile} from '../../models';
 import {selectUnseenResults, useAppSelector} from '../../store';
 import {gutter, layout, themed} from '../../stylesheets';
-import {deviceName, profileName, settingName, useFormat} from '../format';
+import {
+  deviceName,
+  distinctions,
+  limitsLine,
+  profileName,
+  settingName,
+  useFormat,
+  type Format,
+} from '../format';
 import {findingWords} from '../gases';
 import {AppText, Button, Note, Touchable} from '../generic';
 import {outcomeTitle} from '../push/OutcomeReport';
 
+/** What every row says of its profile. */
+export const rowWords = (
+  t: TFunction,
+  format: Format,
+  profile: Profile,
+): Record<'name' | 'summary' | 'limits', string> => {
+  const {autoName, gases, values, plannedDepthM} = profile;
+  const contents = (
+    gases.length > 0
+      ? gases.map(format.mix)
+      : Object.keys(values).map(key => settingName(t, key))
+  ).join(', ');
+  return {
+    name: profileName(t, format, profile),
+    summary:
+      autoName || gases.length === 0
+        ? contents
+        : t('profiles.summary', {
+            gases: contents,
+            depth: format.depth(plannedDepthM),
+          }),
+    limits: limitsLine(t, format, profile),
+  };
+};
+
 type Props = {
   profile: Profile;
+  /** The profiles whose rows have the same words. */
+  alike: Profile[];
   pushing: boolean;
   onOpen: (profile: Profile) => void;
   onPush: (profile: Profile) => void;
 };
 
 export const ProfileRow = memo(
-  ({profile, pushing, onOpen, onPush}: Props): ReactElement => {
+  ({profile, alike, pushing, onOpen, onPush}: Props): ReactElement => {
     const {t} = useTranslation();
     const format = useFormat();
     const styles = useStyles();
-    const {id, autoName, gases, plannedDepthM, lastPushedAt} = profile;
-    const name = profileName(t, format, profile);
-    const summary = (
-      gases.length > 0
-        ? gases.map(format.mix)
-        : Object.keys(profile.values).map(key => settingName(t, key))
-    ).join(', ');
+    const {id, lastPushedAt} = profile;
+    const {name, summary, limits} = rowWords(t, format, profile);
+    const details = [limits, ...distinctions(t, format, profile, alike)].filter(
+      Boolean,
+    );
+    const empty = isEmptyProfile(profile);
     const [worst] = redsWorstFirst(checkProfile(profile));
     const failed = useAppSelector(selectUnseenResults).filter(
       ({origin, outcome}) =>
@@ -41,13 +76,13 @@ export const ProfileRow = memo(
         <Touchable onPress={() => onOpen(profile)} style={styles.lines}>
           <AppText kind="strong">{name}</AppText>
           <AppText colour="accent">
-            {autoName || gases.length === 0
-              ? summary
-              : t('profiles.summary', {
-                  gases: summary,
-                  depth: format.depth(plannedDepthM),
-                })}
+            {empty ? t('profiles.nothingToPush') : summary}
           </AppText>
+          {details.length > 0 && (
+            <AppText kind="small" colour="text">
+              {details.join('\n')}
+            </AppText>
+          )}
           {worst && (
             <Note tone="danger" text={findingWords(t, format, worst).fact} />
           )}
@@ -71,7 +106,7 @@ export const ProfileRow = memo(
           kind="main"
           label={t('push.action')}
           spoken={t('push.actionFor', {name})}
-          disabled={pushing}
+          disabled={pushing || empty}
           onPress={() => onPush(profile)}
         />
       </View>

@@ -1,30 +1,12 @@
-import {profileLink} from '../../store';
-import type {TFunction} from 'i18next';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Share, View} from 'react-native';
-import {gasBand, mixOf, withFill} from '../../diving';
-import type {ProfileContent} from '../../models';
+import {linkToProfile, useAppDispatch} from '../../store';
 import {layout} from '../../stylesheets';
-import {limitTexts, slotText, useFormat, type Format} from '../format';
+import {profileLines, useFormat} from '../format';
 import {AppText, Banner, Button, Page, QrCode} from '../generic';
 import type {ScreenProps} from '../navigation';
 import {writeClipboard} from './clipboard';
-
-/** The gases in words, for a reader who doesn't have the app. */
-const gasLines = (
-  t: TFunction,
-  format: Format,
-  {gases, values}: ProfileContent,
-): string[] =>
-  gases.map(gas => {
-    // The link leaves the analysis out, so the words do too.
-    const plain = withFill(gas, mixOf(gas));
-    return slotText(t, format, {
-      ...plain,
-      mod: gasBand(plain, gases, values).exactModM,
-    });
-  });
 
 export const ShareProfile = ({
   route,
@@ -33,24 +15,11 @@ export const ShareProfile = ({
   const format = useFormat();
   const {profile} = route.params;
   const [state, setState] = useState<'copied' | 'failed' | null>(null);
-  const link = profileLink({
-    ...profile,
-    name: profile.autoName ? null : profile.name,
-  });
-  const hasGases = profile.gases.length > 0;
-  const lines = [
-    ...gasLines(t, format, profile),
-    [
-      hasGases &&
-        t('common.labelled', {
-          label: t('profiles.plannedDepth'),
-          text: format.depth(profile.plannedDepthM),
-        }),
-      ...Object.values(limitTexts(t, format, profile.values)),
-    ]
-      .filter(Boolean)
-      .join(' · '),
-  ].filter(Boolean);
+  const dispatch = useAppDispatch();
+  const link = dispatch(
+    linkToProfile({...profile, name: profile.autoName ? null : profile.name}),
+  );
+  const lines = profileLines(t, format, profile);
   const message = [profile.name, ...lines, link].join('\n');
   const copy = (): Promise<void> =>
     writeClipboard(message).then(

@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -12,11 +13,12 @@ import type {
   ProfileContent,
   PushableProfile,
   SharedProfile,
-  Units,
 } from '../../models';
 import {
   selectComputerState,
+  selectDevice,
   selectProfile,
+  selectProfiles,
   selectUser,
   storeProfile,
   useAppStore,
@@ -24,32 +26,68 @@ import {
   type ProfileInput,
   type RootState,
 } from '../../store';
-import {copyName, profileName, useFormat} from '../format';
+import {
+  copyName,
+  deviceName,
+  profileName,
+  useFormat,
+  type Format,
+} from '../format';
 import type {Routes} from '../navigation';
 
 type Source = Routes['ProfileEditor'];
 
+/** Null where the name can follow the gases. If another profile has that name: "From Wrist", then "From Wrist (2)". */
+const capturedName = (
+  t: TFunction,
+  format: Format,
+  state: RootState,
+  deviceId: string,
+  content: ProfileContent,
+): string | null => {
+  const taken = new Set(
+    selectProfiles(state).map(profile => profileName(t, format, profile)),
+  );
+  const device = selectDevice(state, deviceId);
+  const automatic = profileName(t, format, {
+    ...content,
+    name: '',
+    autoName: 'plain',
+  });
+  if (!device || !taken.has(automatic)) {
+    return null;
+  }
+  const first = t('profiles.capturedName', {name: deviceName(t, device)});
+  let name: string = first;
+  for (let count = 2; taken.has(name); count++) {
+    name = `${first} (${count})`;
+  }
+  return name;
+};
+
 const openingOf = (
+  t: TFunction,
+  format: Format,
   state: RootState,
   source: Source,
-  units: Units,
 ): SharedProfile => {
   const starter = (name: StarterName) =>
     starterProfile(
       name,
       selectUser(state)?.experienceLevel ?? 'beginner',
-      units,
+      format.units,
     );
   if ('shared' in source) {
     return source.shared;
   }
   if ('captureFrom' in source) {
     const {contents} = selectComputerState(state, source.captureFrom);
+    const content = contents
+      ? captureProfile(contents, starter('air').plannedDepthM)
+      : starter('blank');
     return {
-      ...(contents
-        ? captureProfile(contents, starter('air').plannedDepthM)
-        : starter('blank')),
-      name: null,
+      ...content,
+      name: capturedName(t, format, state, source.captureFrom, content),
     };
   }
   const saved = 'profileId' in source && selectProfile(state, source.profileId);
@@ -78,7 +116,7 @@ export const useSavedProfile = (source: Source): SavedProfile => {
   const format = useFormat();
   const store = useAppStore();
   const [{opening, saved}] = useState(() => ({
-    opening: openingOf(store.getState(), source, format.units),
+    opening: openingOf(t, format, store.getState(), source),
     saved: selectProfile(
       store.getState(),
       'profileId' in source ? source.profileId : null,

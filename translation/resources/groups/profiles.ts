@@ -58,9 +58,11 @@ export const en = {
   full: '{{limit}} gases at most',
   nothingToPush: 'Nothing to push yet. Add a gas or a setting.',
   capturedName: 'From {{name}}',
-  captured: 'From {{name}}, as it was read {{ago}}.',
   gasesNotCaptured:
     'Its gases are left out, because they would change its dive mode.',
+  capturedUnreached:
+    'The computer could not be read again, so it may hold something else by now.',
+  captured: 'From {{name}}, as it was read {{ago}}.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -123,9 +125,11 @@ export const fr: AnyWording<typeof en> = {
   full: '{{limit}} gaz au maximum',
   nothingToPush: 'Rien à envoyer pour l’instant. Ajoutez un gaz ou un réglage.',
   capturedName: 'Depuis {{name}}',
-  captured: 'Depuis {{name}}, d’après la lecture faite {{ago}}.',
   gasesNotCaptured:
     'Ses gaz sont omis, car ils changeraient son mode de plongée.',
+  capturedUnreached:
+    'L’ordinateur n’a pas pu être relu. Son contenu a peut-être changé depuis.',
+  captured: 'Depuis {{name}}, d’après la lecture faite {{ago}}.',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -187,8 +191,10 @@ export const es: AnyWording<typeof en> = {
   full: '{{limit}} gases como máximo',
   nothingToPush: 'Aún no hay nada que enviar. Añade un gas o un ajuste.',
   capturedName: 'De {{name}}',
-  captured: 'De {{name}}, tal como se leyó {{ago}}.',
   gasesNotCaptured: 'Sus gases se omiten porque cambiarían su modo de buceo.',
+  capturedUnreached:
+    'No se pudo volver a leer el ordenador, así que quizá ya tenga otros valores.',
+  captured: 'De {{name}}, tal como se leyó {{ago}}.',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -251,9 +257,11 @@ export const it: AnyWording<typeof en> = {
   full: 'Al massimo {{limit}} gas',
   nothingToPush: 'Ancora niente da inviare. Aggiungi un gas o un’impostazione.',
   capturedName: 'Da {{name}}',
-  captured: 'Da {{name}}, secondo la lettura di {{ago}}.',
   gasesNotCaptured:
     'I suoi gas sono esclusi, perché ne cambierebbero la modalità di immersione.',
+  capturedUnreached:
+    'Non è stato possibile rileggere il computer, quindi ora potrebbe avere altri valori.',
+  captured: 'Da {{name}}, secondo la lettura di {{ago}}.',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -314,9 +322,11 @@ export const pt: AnyWording<typeof en> = {
   full: 'No máximo {{limit}} gases',
   nothingToPush: 'Ainda não há nada para enviar. Adicione um gás ou um ajuste.',
   capturedName: 'De {{name}}',
-  captured: 'De {{name}}, conforme a leitura feita {{ago}}.',
   gasesNotCaptured:
     'Os gases ficam de fora, porque mudariam o modo de mergulho.',
+  capturedUnreached:
+    'Não foi possível ler o computador de novo, então ele pode ter outros valores agora.',
+  captured: 'De {{name}}, conforme a leitura feita {{ago}}.',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -379,8 +389,10 @@ export const de: AnyWording<typeof en> = {
   nothingToPush:
     'Noch nichts zu übertragen. Füge ein Gas oder eine Einstellung hinzu.',
   capturedName: 'Von {{name}}',
-  captured: 'Von {{name}}, wie {{ago}} gelesen.',
   gasesNotCaptured: 'Die Gase fehlen, weil sie den Tauchmodus ändern würden.',
+  capturedUnreached:
+    'Der Computer ließ sich nicht erneut lesen. Er kann inzwischen andere Werte haben.',
+  captured: 'Von {{name}}, wie {{ago}} gelesen.',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -441,6 +453,8 @@ export const ko: AnyWording<typeof en> = {
   full: '기체는 최대 {{limit}}개',
   nothingToPush: '아직 전송할 내용이 없습니다. 기체나 설정을 추가하세요.',
   capturedName: '{{name}}에서 가져옴',
-  captured: '{{name}}에서 {{ago}}에 읽은 내용입니다.',
   gasesNotCaptured: '기체는 다이빙 모드를 바꾸게 되므로 제외했습니다.',
+  capturedUnreached:
+    '컴퓨터를 다시 읽지 못했으므로 지금은 내용이 다를 수 있습니다.',
+  captured: '{{name}}에서 {{ago}}에 읽은 내용입니다.',
 };
