@@ -5,6 +5,8 @@ export type LinkFailure =
   | 'bluetoothUnsupported'
   | 'notFound'
   | 'busy'
+  | 'pairingFailed'
+  | 'bondLost'
   | 'linkLost'
   | 'silent'
   | 'garbled'
@@ -25,8 +27,8 @@ export type Advert = {address: string; name: string};
 
 export type ConnectionListener = {
   onChunk: (bytes: Uint8Array) => void;
-  /** Called at most once, and not after `close`. */
-  onLost: () => void;
+  /** Called at most once, and not after `close`. With no reason, it is `linkLost`. */
+  onLost: (reason?: Error) => void;
 };
 
 export type Connection = {
@@ -34,6 +36,11 @@ export type Connection = {
   send: (bytes: Uint8Array) => Promise<void>;
   /** Never rejects, and may be called twice. */
   close: () => Promise<void>;
+};
+
+export type ConnectOptions = {
+  /** Leaves the diver time to answer the system's pairing prompt, if the computer wants a bond. */
+  pairing?: boolean;
 };
 
 /** Moves bytes to and from dive computers. It fails only with a `Failure`. */
@@ -49,5 +56,6 @@ export type DeviceLink = {
   connect: (
     address: string,
     listener: ConnectionListener,
+    options?: ConnectOptions,
   ) => Promise<Connection>;
 };

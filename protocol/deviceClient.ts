@@ -1,6 +1,8 @@
 import type {WriteReply} from '../diving';
 import {
   Failure,
+  type ConnectionListener,
+  type ConnectOptions,
   type DeviceLink,
   type Reading,
   type SettingValues,
@@ -37,6 +39,7 @@ type Exchange = {
 export const openDeviceClient = async (
   link: DeviceLink,
   address: string,
+  options?: ConnectOptions,
 ): Promise<DeviceClient> => {
   let exchange: Exchange | null = null;
   let ended: unknown = null;
@@ -46,11 +49,12 @@ export const openDeviceClient = async (
     exchange?.fail(reason);
   };
 
-  const connection = await link.connect(address, {
+  const listener: ConnectionListener = {
     onChunk: chunk =>
       exchange ? exchange.onChunk(chunk) : end(new Failure('garbled')),
-    onLost: () => end(new Failure('linkLost')),
-  });
+    onLost: (reason = new Failure('linkLost')) => end(reason),
+  };
+  const connection = await link.connect(address, listener, options);
 
   const exchangeFrames = (request: Request, onDive?: (dive: unknown) => void) =>
     new Promise<unknown>((resolve, reject) => {

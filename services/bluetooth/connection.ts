@@ -10,6 +10,7 @@ import {
 import {Failure, type Connection, type ConnectionListener} from '../../models';
 import {gatt, splitIntoChunks, wantedMtu} from '../../protocol/gatt';
 import {newId} from '../../protocol/ids';
+import {bondFailure} from './bond';
 import {
   callLimitMs,
   hasCode,
@@ -21,6 +22,8 @@ import {
 const connectLimitMs = 8000;
 /** Discovery is many round trips, on an interval that is still slow. */
 const discoveryLimitMs = 15_000;
+/** Bluetooth gives each step of a pairing 30 s, and a phone may ask twice: to pair, then for the code. */
+const pairingLimitMs = 65_000;
 /** What every link carries, whatever the system reports. */
 const minMtu = 23;
 
@@ -29,6 +32,8 @@ export class GattConnection implements Connection {
   /** Set once closing begins. It resolves when the address is free again. */
   closed: Promise<void> | null = null;
   private mtu = minMtu;
+  /** A computer that has acknowledged a write has the bond that it wants. */
+  private acknowledged = false;
   private readonly subscriptions: Subscription[] = [];
   private readonly sending = new Mutex();
   /** Ends the call in flight, which the library may never answer. */
@@ -37,6 +42,7 @@ export class GattConnection implements Connection {
   constructor(
     private readonly manager: BleManager,
     private readonly address: string,
+    private readonly pairing: boolean,
     private readonly onClosed: () => void,
   ) {}
 
@@ -45,13 +51,13 @@ export class GattConnection implements Connection {
       await this.connect();
     } catch (error) {
       await this.close();
-      throw toFailure(error, 'notFound');
+      throw toFailure(error, bondFailure(error) ?? 'notFound');
     }
     try {
       await this.prepare(listener);
     } catch (error) {
       await this.close();
-      throw toFailure(error, 'linkLost');
+      throw this.failureOf(error);
     }
   }
 
@@ -69,11 +75,12 @@ export class GattConnection implements Connection {
               transactionId,
             ),
           );
+          this.acknowledged = true;
         }
       } catch (error) {
         // Half a frame may lie in the computer, so nothing may follow it.
         this.close();
-        throw toFailure(error, 'linkLost');
+        throw this.failureOf(error);
       }
     });
 
@@ -111,29 +118,37 @@ export class GattConnection implements Connection {
     const {manager, address} = this;
     let opened = false;
     // One fault can be reported several times, and so is our own closing.
-    const lose = (): void => {
+    const lose = (error?: unknown): void => {
       if (!this.closed) {
         this.close();
         if (opened) {
-          onLost();
+          onLost(this.failureOf(error));
         }
       }
     };
     // Not earlier: a failed attempt to connect is reported as a disconnection too.
-    this.subscriptions.push(manager.onDeviceDisconnected(address, lose));
+    // The event never has the reason, so the error of a call gets time to come first.
+    this.subscriptions.push(
+      manager.onDeviceDisconnected(address, () => setTimeout(lose, 100)),
+    );
 
     // iOS sets both by itself. A refusal of either only makes the link slower.
     if (Platform.OS === 'android') {
+      const carryOn = (error: unknown): void => {
+        if (bondFailure(error)) {
+          throw error;
+        }
+      };
       await this.transact(id =>
         manager.requestConnectionPriorityForDevice(
           address,
           ConnectionPriority.High,
           id,
         ),
-      ).catch(() => {});
+      ).catch(carryOn);
       await this.transact(id =>
         manager.requestMTUForDevice(address, wantedMtu, id),
-      ).catch(() => {});
+      ).catch(carryOn);
     }
     const {mtu} = await this.transact(
       id => manager.discoverAllServicesAndCharacteristicsForDevice(address, id),
@@ -148,7 +163,7 @@ export class GattConnection implements Connection {
         gatt.notify,
         (error, characteristic) => {
           if (error) {
-            lose();
+            lose(error);
           } else if (characteristic?.value && !this.closed) {
             onChunk(toByteArray(characteristic.value));
           }
@@ -156,6 +171,19 @@ export class GattConnection implements Connection {
       ),
     );
     opened = true;
+  }
+
+  private get awaitsPairing(): boolean {
+    return this.pairing && !this.acknowledged;
+  }
+
+  private failureOf(error: unknown): Failure {
+    const named = this.acknowledged ? undefined : bondFailure(error);
+    const failure = toFailure(error, named ?? 'linkLost');
+    // Android may answer a dismissed prompt with nothing, or only by hanging up.
+    return this.awaitsPairing && ['linkLost', 'silent'].includes(failure.code)
+      ? new Failure('pairingFailed', error)
+      : failure;
   }
 
   private requireOpen(): void {
@@ -176,7 +204,11 @@ export class GattConnection implements Connection {
       call(transactionId).then(resolve, reject);
     });
     try {
-      return await withTimeout(answer, 'silent', limitMs);
+      return await withTimeout(
+        answer,
+        'silent',
+        this.awaitsPairing ? pairingLimitMs : limitMs,
+      );
     } catch (error) {
       ignoreFailure(this.manager.cancelTransaction(transactionId));
       throw error;

@@ -46,7 +46,7 @@ export const createBluetoothLink = (): DeviceLink => {
         }, reject);
       }),
 
-    connect: async (address, listener) => {
+    connect: async (address, listener, {pairing = false} = {}) => {
       const {radio} = bluetooth();
       await radio.ready();
       await connections.get(address)?.closed;
@@ -54,12 +54,17 @@ export const createBluetoothLink = (): DeviceLink => {
       if (connections.has(address)) {
         throw new Failure('busy');
       }
-      const connection = new GattConnection(radio.manager, address, () => {
-        connections.delete(address);
-        if (connections.size === 0) {
-          deactivateKeepAwake();
-        }
-      });
+      const connection = new GattConnection(
+        radio.manager,
+        address,
+        pairing,
+        () => {
+          connections.delete(address);
+          if (connections.size === 0) {
+            deactivateKeepAwake();
+          }
+        },
+      );
       connections.set(address, connection);
       // Auto-lock would suspend the app, and end a long import.
       activateKeepAwake();

@@ -19,8 +19,10 @@ const codeOfState = {
   Unknown: 103,
   Resetting: 104,
 };
-const errorText = errorCode => JSON.stringify({errorCode});
-const bleError = errorCode => new Error(errorText(errorCode));
+/** An error is the library's code, or an object with the system's codes too. */
+const errorText = error =>
+  JSON.stringify(typeof error === 'number' ? {errorCode: error} : error);
+const bleError = error => new Error(errorText(error));
 const later = (work, ms = 1) => setTimeout(work, ms);
 
 /** `mtu` is the most that phone and computer can agree on. */
@@ -37,6 +39,11 @@ export const createFakeBlePlx = ({os, mtu, computers, emit}) => {
     state: 'PoweredOn',
     /** By method: an error code, or 'hang', for each of its next calls. */
     faults: {},
+    /**
+     * Set when the computers want a bond. `state` is none, bonded or lost; the
+     * diver's `answer` to the prompt is accept or refuse, after `answerMs`.
+     */
+    bond: null,
     /** What the app did that a real phone punishes. */
     breaches: [],
     calls: [],
@@ -47,7 +54,7 @@ export const createFakeBlePlx = ({os, mtu, computers, emit}) => {
       radio.state = state;
       emit('StateChangeEvent', state);
       if (state !== 'PoweredOn') {
-        [...links.keys()].forEach(drop);
+        [...links.keys()].forEach(id => drop(id));
         failScan(codeOfState[state]);
       }
     },
@@ -68,13 +75,17 @@ export const createFakeBlePlx = ({os, mtu, computers, emit}) => {
     }
   };
 
-  const drop = id => {
+  const drop = (id, error = 201) => {
     const link = links.get(id);
     if (!link) {
       return;
     }
     links.delete(id);
     link.wire.close();
+    if (error !== 201) {
+      // On Android this event, which has no reason, can overtake the calls' errors.
+      emit('DisconnectionEvent', [null, {id}]);
+    }
     later(() => {
       for (const [transactionId, open] of transactions) {
         if (open.link === link && ios && transactionId === link.monitor) {
@@ -82,7 +93,7 @@ export const createFakeBlePlx = ({os, mtu, computers, emit}) => {
           emit('ReadEvent', [errorText(201), null, transactionId]);
           open.fail(2);
         } else if (open.link === link) {
-          open.fail(201);
+          open.fail(error);
         }
       }
       emit('DisconnectionEvent', [null, {id}]);
@@ -94,17 +105,46 @@ export const createFakeBlePlx = ({os, mtu, computers, emit}) => {
     return radio.faults[method]?.shift();
   };
 
+  /** The system holds a subscription or a write while its prompt is up. Resolves with its error, if any. */
+  const askToPair = (id, link) =>
+    (link.prompt ??= new Promise(resolve =>
+      later(() => {
+        if (links.get(id) !== link) {
+          return;
+        }
+        if (radio.bond.answer === 'accept') {
+          radio.bond.state = 'bonded';
+          resolve(undefined);
+        } else if (ios) {
+          resolve({errorCode: 403, attErrorCode: 15});
+        } else {
+          // Android answers no call, and hangs up a little later.
+          later(() => drop(id, {errorCode: 201, attErrorCode: 22}), 3000);
+        }
+      }, radio.bond.answerMs),
+    ));
+
   /** A call on an open link. With no `work` it stays open, as a monitor does. */
   const transact = (method, id, transactionId, work) =>
     new Promise((resolve, reject) => {
-      const fault = nextFault(method);
+      let fault = nextFault(method);
       const link = links.get(id);
       const fail = code => {
         transactions.delete(transactionId);
         reject(bleError(code));
       };
       transactions.set(transactionId, {method, link, fail});
-      later(() => {
+      later(async () => {
+        if (link && radio.bond?.state === 'lost') {
+          return drop(id, {errorCode: 201, attErrorCode: 6});
+        }
+        if (
+          link &&
+          radio.bond?.state === 'none' &&
+          ['monitor', 'write'].includes(method)
+        ) {
+          fault ??= await askToPair(id, link);
+        }
         if (!transactions.has(transactionId) || fault === 'hang') {
           return;
         }
@@ -189,6 +229,8 @@ export const createFakeBlePlx = ({os, mtu, computers, emit}) => {
           return;
         } else if (fault) {
           later(() => fail(fault));
+        } else if (computer && ios && radio.bond?.state === 'lost') {
+          later(() => fail({errorCode: 200, iosErrorCode: 14}));
         } else if (computer) {
           later(() => {
             if (radio.state === 'PoweredOn') {

@@ -12,7 +12,12 @@ export const en = {
     'The computer was not found. Wake it, switch on its Bluetooth and keep it near the phone.',
   busy: 'Another transfer is still running. Wait for it to finish.',
   linkLost: 'The link to the computer broke. Move closer and try again.',
-  silent: 'The computer stopped answering. Wake it and try again.',
+  pairingFailed:
+    'The phone could not pair with the computer. Tap the computer under Add device, and accept the phone’s pairing request. If none appears, first forget the computer in the phone’s Bluetooth settings.',
+  bondLost:
+    'The computer no longer knows this phone. Forget the computer in the phone’s Bluetooth settings, then tap it under Add device.',
+  silent:
+    'The computer stopped answering. Wake it and try again. If the phone asked to pair, tap the computer under Add device.',
   garbled:
     'The computer’s reply could not be understood. Try again, and restart the computer if it keeps happening.',
   replyTooLarge:
@@ -35,7 +40,12 @@ export const fr: AnyWording<typeof en> = {
   busy: 'Un autre transfert est encore en cours. Attendez qu’il se termine.',
   linkLost:
     'La liaison avec l’ordinateur a été coupée. Rapprochez-vous et réessayez.',
-  silent: 'L’ordinateur ne répond plus. Réveillez-le et réessayez.',
+  pairingFailed:
+    'Le téléphone n’a pas pu s’associer à l’ordinateur. Touchez l’ordinateur dans «\u00a0Ajouter un appareil\u00a0» et acceptez la demande d’association du téléphone. Si elle n’apparaît pas, oubliez d’abord l’ordinateur dans les réglages Bluetooth du téléphone.',
+  bondLost:
+    'L’ordinateur ne reconnaît plus ce téléphone. Oubliez l’ordinateur dans les réglages Bluetooth du téléphone, puis touchez-le dans «\u00a0Ajouter un appareil\u00a0».',
+  silent:
+    'L’ordinateur ne répond plus. Réveillez-le et réessayez. Si le téléphone a demandé une association, touchez l’ordinateur dans «\u00a0Ajouter un appareil\u00a0».',
   garbled:
     'La réponse de l’ordinateur est incompréhensible. Réessayez, et redémarrez l’ordinateur si cela se reproduit.',
   replyTooLarge:
@@ -58,8 +68,12 @@ export const es: AnyWording<typeof en> = {
   busy: 'Hay otra transferencia en curso. Espera a que termine.',
   linkLost:
     'Se ha cortado la conexión con el ordenador. Acércate y vuelve a intentarlo.',
+  pairingFailed:
+    'El teléfono no ha podido vincularse con el ordenador. Toca el ordenador en «Añadir aparato» y acepta la solicitud de vinculación del teléfono. Si no aparece, olvida antes el ordenador en los ajustes de Bluetooth del teléfono.',
+  bondLost:
+    'El ordenador ya no reconoce este teléfono. Olvida el ordenador en los ajustes de Bluetooth del teléfono y luego tócalo en «Añadir aparato».',
   silent:
-    'El ordenador ha dejado de responder. Actívalo y vuelve a intentarlo.',
+    'El ordenador ha dejado de responder. Actívalo y vuelve a intentarlo. Si el teléfono ha pedido vincularse, toca el ordenador en «Añadir aparato».',
   garbled:
     'No se ha entendido la respuesta del ordenador. Vuelve a intentarlo y, si sigue pasando, reinicia el ordenador.',
   replyTooLarge:
@@ -82,7 +96,12 @@ export const it: AnyWording<typeof en> = {
   busy: 'È ancora in corso un altro trasferimento. Attendi che finisca.',
   linkLost:
     'Il collegamento con il computer si è interrotto. Avvicinati e riprova.',
-  silent: 'Il computer ha smesso di rispondere. Riattivalo e riprova.',
+  pairingFailed:
+    'Il telefono non è riuscito ad associarsi al computer. Tocca il computer in «Aggiungi dispositivo» e accetta la richiesta di associazione del telefono. Se non compare, dissocia prima il computer nelle impostazioni Bluetooth del telefono.',
+  bondLost:
+    'Il computer non riconosce più questo telefono. Dissocia il computer nelle impostazioni Bluetooth del telefono, poi toccalo in «Aggiungi dispositivo».',
+  silent:
+    'Il computer ha smesso di rispondere. Riattivalo e riprova. Se il telefono ha chiesto l’associazione, tocca il computer in «Aggiungi dispositivo».',
   garbled:
     'La risposta del computer è incomprensibile. Riprova e, se continua a succedere, riavvia il computer.',
   replyTooLarge:
@@ -104,7 +123,12 @@ export const pt: AnyWording<typeof en> = {
     'O computador não foi encontrado. Ative-o, ligue o Bluetooth dele e mantenha-o perto do telefone.',
   busy: 'Há outra transferência em curso. Espere que termine.',
   linkLost: 'A conexão com o computador caiu. Aproxime-se e tente de novo.',
-  silent: 'O computador deixou de responder. Ative-o e tente de novo.',
+  pairingFailed:
+    'O telefone não conseguiu emparelhar com o computador. Toque no computador em “Adicionar aparelho” e aceite o pedido de emparelhamento do telefone. Se não aparecer, esqueça primeiro o computador nos ajustes de Bluetooth do telefone.',
+  bondLost:
+    'O computador já não reconhece este telefone. Esqueça o computador nos ajustes de Bluetooth do telefone e depois toque nele em “Adicionar aparelho”.',
+  silent:
+    'O computador deixou de responder. Ative-o e tente de novo. Se o telefone pediu para emparelhar, toque no computador em “Adicionar aparelho”.',
   garbled:
     'Não foi possível entender a resposta do computador. Tente de novo e, se continuar a acontecer, reinicie o computador.',
   replyTooLarge:
@@ -127,8 +151,12 @@ export const de: AnyWording<typeof en> = {
   busy: 'Eine andere Übertragung läuft noch. Warte, bis sie fertig ist.',
   linkLost:
     'Die Verbindung zum Computer ist abgerissen. Geh näher heran und versuche es erneut.',
+  pairingFailed:
+    'Das Handy konnte sich nicht mit dem Computer koppeln. Tippe unter „Gerät hinzufügen“ auf den Computer und nimm die Kopplungsanfrage des Handys an. Erscheint keine, entferne den Computer zuerst in den Bluetooth-Einstellungen des Handys.',
+  bondLost:
+    'Der Computer kennt dieses Handy nicht mehr. Entferne den Computer in den Bluetooth-Einstellungen des Handys und tippe dann unter „Gerät hinzufügen“ auf ihn.',
   silent:
-    'Der Computer antwortet nicht mehr. Wecke ihn und versuche es erneut.',
+    'Der Computer antwortet nicht mehr. Wecke ihn und versuche es erneut. Hat das Handy nach einer Kopplung gefragt, tippe unter „Gerät hinzufügen“ auf den Computer.',
   garbled:
     'Die Antwort des Computers war unverständlich. Versuche es erneut und starte den Computer neu, wenn es wieder passiert.',
   replyTooLarge:
@@ -150,7 +178,12 @@ export const ko: AnyWording<typeof en> = {
     '컴퓨터를 찾지 못했습니다. 컴퓨터를 깨우고 컴퓨터의 블루투스를 켠 뒤 휴대폰 가까이에 두세요.',
   busy: '다른 전송이 아직 진행 중입니다. 끝날 때까지 기다리세요.',
   linkLost: '컴퓨터와의 연결이 끊겼습니다. 더 가까이에서 다시 시도하세요.',
-  silent: '컴퓨터가 응답을 멈췄습니다. 컴퓨터를 깨우고 다시 시도하세요.',
+  pairingFailed:
+    '휴대폰을 컴퓨터와 페어링하지 못했습니다. ‘기기 추가’에서 컴퓨터를 탭하고 휴대폰의 페어링 요청을 수락하세요. 요청이 나타나지 않으면 먼저 휴대폰의 블루투스 설정에서 컴퓨터를 지우세요.',
+  bondLost:
+    '컴퓨터가 이 휴대폰을 더 이상 인식하지 못합니다. 휴대폰의 블루투스 설정에서 컴퓨터를 지운 뒤 ‘기기 추가’에서 탭하세요.',
+  silent:
+    '컴퓨터가 응답을 멈췄습니다. 컴퓨터를 깨우고 다시 시도하세요. 휴대폰이 페어링을 요청했다면 ‘기기 추가’에서 컴퓨터를 탭하세요.',
   garbled:
     '컴퓨터의 응답을 해석하지 못했습니다. 다시 시도하고, 문제가 계속되면 컴퓨터를 재시작하세요.',
   replyTooLarge:
