@@ -16,6 +16,7 @@ export const diveLimits = {
 
 export const diveSources = ['manual', 'computer', 'simulated'] as const;
 export type DiveSource = (typeof diveSources)[number];
+export const waterTypes = ['fresh', 'en13319', 'salt'] as const;
 export const privacyLevels = ['private', 'followers', 'public'] as const;
 
 /** An event is such as "gas:2", a switch to the second gas. */
@@ -72,8 +73,10 @@ export const diveSchema = extensibleObject({
   siteName: z.string().max(diveLimits.nameLength),
   sitePosition: coordinatesSchema.nullable(),
   gases: z.array(gasSchema).max(diveLimits.gases),
-  /** What the computer was set to, where it said so. */
+  /** These three are there if the computer sent them. */
   gfHigh: z.number().min(10).max(100).optional(),
+  surfaceBar: z.number().min(0.4).max(1.2).optional(),
+  waterType: z.enum(waterTypes).optional(),
   buddies: z
     .array(z.string().max(diveLimits.buddyLength))
     .max(diveLimits.buddies),
@@ -86,7 +89,7 @@ export const diveSchema = extensibleObject({
   metrics: diveMetricsSchema,
   /** Its samples lie under their own key. Only a fuller copy from the computer replaces them. */
   sampleCount: z.int().min(0).max(maxSamplesPerDive),
-  /** Bad samples that the import left out. Dives from format 1 lack it. */
+  /** Bad samples that the import left out. */
   droppedSamples: z.int().min(0).optional(),
   /** Changes whenever the samples do. */
   samplesDigest: z.string().max(64).optional(),
@@ -97,9 +100,7 @@ export const diveSchema = extensibleObject({
 export type Dive = z.infer<typeof diveSchema>;
 
 /** A dive as a computer records it. */
-export type Recording = {
-  samples: Sample[];
-  gases?: Dive['gases'];
-  gfHigh?: number;
-  droppedSamples?: number;
-};
+export type Recording = {samples: Sample[]; gases?: Dive['gases']} & Pick<
+  Dive,
+  'gfHigh' | 'surfaceBar' | 'waterType' | 'droppedSamples'
+>;

@@ -1,23 +1,17 @@
-import {diveMetrics, divesBefore, divesNear} from '../../diving';
+import {diveMetrics} from '../../diving';
 import {
-  readDiveSamples,
   removeDive,
   reportDive,
   saveDiveEdit,
   selectDivesNewestFirst,
 } from '../../store';
+import cases from '../cases/logs.json';
 import {listedDive} from '../support/dives';
 import {divesOf, startWithLog} from '../support/importing';
-import {readReference} from '../support/reference';
 
 /** The newest dive, as its page works it out. */
-const reportNewest = async app => {
-  const dives = selectDivesNewestFirst(app.state());
-  const [dive] = dives;
-  const samples = await app.run(readDiveSamples(dive.id));
-  const earlier = divesBefore(dive, divesNear(dive, dives));
-  return app.run(reportDive({dive, samples, earlier}));
-};
+const reportNewest = app =>
+  app.run(reportDive(selectDivesNewestFirst(app.state())[0].id));
 
 const importedFigures = async log => {
   const app = await startWithLog(log);
@@ -28,24 +22,18 @@ const importedFigures = async log => {
 };
 
 const tolerances = {cnsPct: 0.5, gfEnd: 1, decoSec: 60};
-const cases = readReference('cases/logs.json') ?? [
-  {name: 'the reference logs'},
-];
 
-(cases[0].dives ? test : test.skip).each(cases)(
-  '$name',
-  async ({dives, sameAs, expected}) => {
-    const got = await importedFigures(dives);
-    const wanted = expected ?? (await importedFigures([sameAs]));
-    const off = Object.keys(wanted).filter(key =>
-      wanted[key] === null || got[key] === null
-        ? got[key] !== wanted[key]
-        : !(Math.abs(got[key] - wanted[key]) <= (tolerances[key] ?? 0.02)),
-    );
-    expect(off).toEqual([]);
-    expect(got).toMatchObject(diveMetrics(dives.at(-1), dives.slice(0, -1)));
-  },
-);
+test.each(cases)('$name', async ({dives, sameAs, expected}) => {
+  const got = await importedFigures(dives);
+  const wanted = expected ?? (await importedFigures([sameAs]));
+  const off = Object.keys(wanted).filter(key =>
+    wanted[key] === null || got[key] === null
+      ? got[key] !== wanted[key]
+      : !(Math.abs(got[key] - wanted[key]) <= (tolerances[key] ?? 0.02)),
+  );
+  expect(off).toEqual([]);
+  expect(got).toMatchObject(diveMetrics(dives.at(-1), dives.slice(0, -1)));
+});
 
 describe('earlier dives', () => {
   const at = (start, index = 0, count = 80) => ({

@@ -96,16 +96,17 @@ test.each([
     const log = listedDives(3);
     log[1] = spoil(log[1]);
     const app = await startWithLog(log);
-    const {outcome, rejected} = await app.sync();
+    const {outcome, refused} = await app.sync();
     expect(outcome).toBe('done');
-    expect(Object.values(rejected).map(each => each.fault)).toEqual([fault]);
+    expect(refused.map(each => each.fault)).toEqual([fault]);
     expect(indexesOf(app)).toEqual([0, 2]);
-    const raw = rowsOf(app).get(`${Object.keys(rejected)[0]}/0`);
+    const [{key}] = await app.run(listRefusedDives(app.deviceId));
+    const raw = rowsOf(app).get(`${key}/0`);
     const {index, start} = log[1];
     expect(JSON.parse(JSON.parse(raw))).toEqual(
       fault === 'tooLarge' ? {index, start} : log[1],
     );
-    expect((await app.sync()).rejected).toEqual({});
+    expect((await app.sync()).refused).toEqual([]);
     expect(await app.run(listRefusedDives(app.deviceId))).toMatchObject([
       {fault},
     ]);
@@ -252,7 +253,7 @@ test.each(virtualModelNames)(
     const app = await startWithLog(sampleDives(name));
     expect(await app.sync()).toMatchObject({
       added: sampleDives(name).length,
-      rejected: {},
+      refused: [],
     });
     expect(app.listedSince).toEqual([-1, -1]);
     for (const {metrics} of divesOf(app)) {

@@ -30,8 +30,8 @@ const asTyped = (waypoints, stepM) =>
   }));
 
 /** Looks at each waypoint, just before it and half way to it. */
-const alarmsOf = (waypoints, values) => {
-  const dive = simulateDive(waypoints, values);
+const alarmsOf = (waypoints, values, altitudeM) => {
+  const dive = simulateDive(waypoints, values, altitudeM);
   return waypoints
     .flatMap(({tSec}, i) => [
       tSec - 1,
@@ -93,6 +93,8 @@ test('any plan fits the Simulator and sounds no ceiling, ascent or MOD alarm, in
     gfLow: fc.integer({min: 10, max: 100}),
     gfHigh: fc.integer({min: 10, max: 100}),
     lastStopM: fc.integer({min: 3, max: 6}),
+    setpointUpM: fc.nat(40),
+    setpointDownM: fc.nat(21),
     waterType: fc.constantFrom('fresh', 'en13319', 'salt'),
   });
   const share = fc.integer({min: 4, max: 100}).map(percent => percent / 100);
@@ -102,10 +104,11 @@ test('any plan fits the Simulator and sounds no ceiling, ascent or MOD alarm, in
       fc.noBias(settings),
       fc.noBias(share),
       fc.constantFrom(0.1, 0.3048),
-      ([gases, deepestM, diveMode = 'oc'], chosen, part, stepM) => {
+      fc.constantFrom(0, 0, 1900, 4000),
+      ([gases, deepestM, diveMode = 'oc'], chosen, part, stepM, altitudeM) => {
         const gfHigh = Math.max(chosen.gfLow, chosen.gfHigh);
         const values = computerWith(gases, {...chosen, gfHigh, diveMode});
-        const waypoints = plannedWaypoints(deepestM * part, values);
+        const waypoints = plannedWaypoints(deepestM * part, values, altitudeM);
         expect(waypoints.length).toBeLessThanOrEqual(waypointLimits.count);
         expect(waypoints.at(-1).tSec).toBeLessThanOrEqual(
           waypointLimits.minutes * 60,
@@ -113,7 +116,9 @@ test('any plan fits the Simulator and sounds no ceiling, ascent or MOD alarm, in
         if (gfHigh >= 70 && deepestM * part <= 67) {
           expect(waypoints[1].depthM).toBeCloseTo(deepestM * part, 0);
         }
-        expect(alarmsOf(asTyped(waypoints, stepM), values)).toEqual([]);
+        expect(alarmsOf(asTyped(waypoints, stepM), values, altitudeM)).toEqual(
+          [],
+        );
       },
     ),
     {seed: 5, numRuns: Number(process.env.RUNS ?? 60), endOnFailure: true},

@@ -11,7 +11,7 @@ import {
   useAppSelector,
   type DiveImport as ImportState,
 } from '../../store';
-import {RefusalBanner} from './RefusedDives';
+import {RefusedBanner} from './RefusedDives';
 import {
   AppText,
   Banner,
@@ -77,7 +77,7 @@ const Report = ({state}: {state: ImportState}): ReactElement => {
       {state.running && (
         <Banner tone="caution" text={t('diveImport.running')} />
       )}
-      <RefusalBanner dives={Object.values(state.rejected)} />
+      <RefusedBanner dives={state.refused} />
     </>
   );
 };

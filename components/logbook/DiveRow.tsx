@@ -19,7 +19,7 @@ type Props = {
     | 'outlineM'
   >;
   number?: number;
-  /** A longer entry of the same dive counts in its place. */
+  /** Another entry of the same dive counts in its place. */
   overlapped?: boolean;
   onPress?: (diveId: string) => void;
 };
@@ -35,19 +35,16 @@ export const DiveRow = memo(
         <DiveThumbnail outlineM={dive.outlineM} number={number} />
         <View style={styles.lines}>
           <View style={styles.place}>
-            <AppText kind="small">
+            <AppText kind={dive.siteName ? 'small' : 'strong'}>
               {format.dateTime(dive.startAt).replace(/ (?=[AP]M$)/, '\u00a0')}
             </AppText>
             {dive.source === 'simulated' && (
               <Pill tone="caution" text={t('logbook.practice')} />
             )}
             {overlapped && <Pill text={t('logbook.overlapped')} />}
-            {(dive.siteName !== '' || dive.source !== 'simulated') && (
-              <AppText
-                kind="strong"
-                colour={dive.siteName ? 'text' : 'muted'}
-                numberOfLines={2}>
-                {dive.siteName || t('logbook.noSite')}
+            {dive.siteName !== '' && (
+              <AppText kind="strong" numberOfLines={2}>
+                {dive.siteName}
               </AppText>
             )}
           </View>

@@ -1,7 +1,6 @@
 import {
   useCallback,
   useDeferredValue,
-  useEffect,
   useLayoutEffect,
   useState,
   type ReactElement,
@@ -15,14 +14,7 @@ import {
   type DiveFilter,
 } from '../../diving';
 import {diveLimits} from '../../models';
-import {
-  checkStoredDives,
-  selectDivesNewestFirst,
-  selectRecordsComplete,
-  selectUser,
-  useAppDispatch,
-  useAppSelector,
-} from '../../store';
+import {selectDivesNewestFirst, selectUser, useAppSelector} from '../../store';
 import {gutter, layout} from '../../stylesheets';
 import {Button, IconButton, Page, TextField} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
@@ -31,14 +23,10 @@ import {FilterSheet} from './FilterSheet';
 
 export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
   const {t} = useTranslation();
-
   const signedIn = useAppSelector(state => selectUser(state) !== null);
   const dives = useAppSelector(selectDivesNewestFirst);
-
-  const complete = useAppSelector(selectRecordsComplete);
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<DiveFilter>(noFilter);
-
   const [filtering, setFiltering] = useState(false);
   const query = useDeferredValue(typed).trim();
   const active = countFilters(filter);
@@ -47,12 +35,10 @@ export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
     setFilter(noFilter);
   }, []);
 
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    if (complete) {
-      dispatch(checkStoredDives());
-    }
-  }, [complete, dispatch]);
+  // An empty logbook shows no search or filters, so none may stay on unseen.
+  if (dives.length === 0 && (typed !== '' || active > 0)) {
+    showAll();
+  }
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -1,16 +1,16 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {listRefusedDives, useAppDispatch, type DiveRefusal} from '../../store';
+import {listRefusedDives, useLoad, type RefusedDive} from '../../store';
 import {useFormat} from '../format';
 import {AppText, Banner, Button} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 
 const mostListed = 20;
 
-type BannerProps = {dives: DiveRefusal[]; onReadAgain?: () => void};
+type BannerProps = {dives: RefusedDive[]; onReadAgain?: () => void};
 
-export const RefusalBanner = ({
+export const RefusedBanner = ({
   dives,
   onReadAgain,
 }: BannerProps): ReactElement | null => {
@@ -51,19 +51,11 @@ export const RefusalBanner = ({
 
 /** The dives of this computer that could not be imported. Nothing, if there are none. */
 export const RefusedDives = ({deviceId}: {deviceId: string}): ReactElement => {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [dives, setDives] = useState<DiveRefusal[]>([]);
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(listRefusedDives(deviceId)).then(
-        result => result.ok && setDives(result.value),
-      );
-    }, [deviceId, dispatch]),
-  );
+  const listed = useLoad(listRefusedDives, deviceId, useIsFocused());
   return (
-    <RefusalBanner
-      dives={dives}
+    <RefusedBanner
+      dives={listed?.ok ? listed.value : []}
       onReadAgain={() =>
         navigation.navigate('DiveImport', {deviceId, readRefused: true})
       }

@@ -1,15 +1,16 @@
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {plannedWaypoints, simulateDive} from '../../diving';
-import type {PushableProfile, Result} from '../../models';
+import {plannedWaypoints, simulateDive, type SimulatedDive} from '../../diving';
+import type {PushableProfile} from '../../models';
 import {
   loadPracticeProfile,
   savePracticeDive,
+  selectOwnDive,
   selectUser,
   startPracticeComputers,
-  useAppDispatch,
   useAppSelector,
   useCommand,
+  useLoad,
   type PracticeComputer,
 } from '../../store';
 import {useFormat} from '../format';
@@ -28,7 +29,12 @@ import type {ScreenProps} from '../navigation';
 import {useAppNavigation} from '../navigation/routes';
 import {ComputerSetup} from './ComputerSetup';
 import {Player} from './Player';
-import {firstRoute, readRoute, showRoute} from './waypointDraft';
+import {
+  firstRoute,
+  readRoute,
+  showRoute,
+  type WaypointText,
+} from './waypointDraft';
 import {Waypoints} from './Waypoints';
 
 const trialTones = {
@@ -37,7 +43,14 @@ const trialTones = {
   profileRefused: 'danger',
 } as const;
 
-type Trial = {name: string; outcome: keyof typeof trialTones};
+type Trial = {
+  name: string;
+  outcome: keyof typeof trialTones;
+  /** The profile's own dive. */
+  planned?: WaypointText[];
+};
+
+type Saved = {id: string; dive: SimulatedDive; typed: WaypointText[]};
 
 type ViewProps = {factory: PracticeComputer[]; profile?: PushableProfile};
 
@@ -51,9 +64,14 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
   const [computers, setComputers] = useState(factory);
   const [chosen, setChosen] = useState(factory[0] as PracticeComputer);
   const [typed, setTyped] = useState(() => firstRoute(format));
-  const [saved, setSaved] = useState(typed);
+  const [suggested, setSuggested] = useState(typed);
+  const [saved, setSaved] = useState<Saved | null>(null);
+  const savedId = useAppSelector(state => selectOwnDive(state, saved?.id)?.id);
   const [trial, setTrial] = useState<Trial | null>(null);
-  const {question} = useLeaveGuard(typed !== saved);
+  const [altitudeM, setAltitudeM] = useState(0);
+  const {question} = useLeaveGuard(
+    typed !== suggested && typed !== saved?.typed,
+  );
 
   const route = useMemo(() => readRoute(t, codecs, typed), [t, codecs, typed]);
   // While a waypoint is half typed, the last valid dive stays on the screen.
@@ -63,8 +81,8 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
   }
   const {values} = chosen.reading;
   const dive = useMemo(
-    () => simulateDive(waypoints, values),
-    [waypoints, values],
+    () => simulateDive(waypoints, values, altitudeM),
+    [waypoints, values, altitudeM],
   );
 
   const choose = (computer: PracticeComputer): void => {
@@ -75,6 +93,11 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
     );
   };
 
+  const suggest = (planned: WaypointText[]): void => {
+    setTyped(planned);
+    setSuggested(planned);
+  };
+
   const loading = useCommand(loadPracticeProfile);
   const tryProfile = useStableCallback(async (tried: PushableProfile) => {
     const result = await loading.run({profile: tried, computers});
@@ -82,12 +105,20 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
       const {computer, partial} = result.value;
       const planned = showRoute(
         format,
-        plannedWaypoints(tried.plannedDepthM, computer.reading.values),
+        plannedWaypoints(
+          tried.plannedDepthM,
+          computer.reading.values,
+          tried.altitudeM,
+        ),
       );
       choose(computer);
-      setTyped(planned);
-      setSaved(planned);
+      setAltitudeM(tried.altitudeM ?? 0);
+      // Waypoints that the diver typed stay until they ask for the profile's.
+      if (typed === suggested) {
+        suggest(planned);
+      }
       setTrial({
+        planned,
         name: tried.name,
         outcome: partial ? 'profilePartial' : 'profileApplied',
       });
@@ -102,9 +133,12 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
   }, [profile, tryProfile]);
 
   const keep = async (): Promise<void> => {
+    if (savedId && saved?.dive === dive) {
+      return navigation.navigate('LoggedDive', {diveId: savedId});
+    }
     const result = await save.run(dive);
     if (result.ok) {
-      setSaved(typed);
+      setSaved({id: result.value, dive, typed});
       navigation.navigate('LoggedDive', {diveId: result.value});
     }
   };
@@ -136,7 +170,19 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
       {trial && (
         <Banner
           tone={trialTones[trial.outcome]}
-          text={t(`simulator.${trial.outcome}`, {name: trial.name})}
+          text={t(`simulator.${trial.outcome}`, {name: trial.name})}>
+          {trial.planned && trial.planned !== suggested && (
+            <Button
+              label={t('simulator.usePlanned')}
+              onPress={() => suggest(trial.planned!)}
+            />
+          )}
+        </Banner>
+      )}
+      {altitudeM > 0 && (
+        <Note
+          tone="info"
+          text={t('simulator.altitude', {altitude: format.depth(altitudeM)})}
         />
       )}
       <Player dive={dive} values={values} disabled={!route.waypoints} />
@@ -161,15 +207,7 @@ const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
 };
 
 export const Simulator = ({route}: ScreenProps<'Simulator'>): ReactElement => {
-  const dispatch = useAppDispatch();
-  const {units} = useFormat();
-  const [started, setStarted] = useState<Result<PracticeComputer[]> | null>(
-    null,
-  );
-  useEffect(() => {
-    setStarted(null);
-    dispatch(startPracticeComputers({units})).then(setStarted);
-  }, [dispatch, units]);
+  const started = useLoad(startPracticeComputers, useFormat().units);
   return started?.ok ? (
     <SimulatorView factory={started.value} profile={route.params?.profile} />
   ) : (

@@ -4,14 +4,9 @@ import {roundTo} from '../input/units';
 import {exposureOf, heliumShare, inertBar} from './exposure';
 import {ascentWindowSec, metricLimits} from './metrics';
 import {depthReader} from './samples';
-import {
-  ambientBar,
-  barPerMetreFor,
-  depthToleranceM,
-  isBelowMod,
-  type SimulatedDive,
-} from './simulation';
-import {pressures, type Tissues} from './tissues';
+import {depthToleranceM, isBelowMod, type SimulatedDive} from './simulation';
+import {ambientBar, surroundingsOf} from './surroundings';
+import type {Tissues} from './tissues';
 
 // These limits are our choice, after those of common computers.
 export const longestNoStopMin = 99;
@@ -50,9 +45,7 @@ export const ceilingOf = (
   tissues.needsStop()
     ? Math.max(
         numberSetting(values, 'lastStopM'),
-        (tissues.ceilingBar(numberSetting(values, 'gfLow') / 100) -
-          pressures.surfaceBar) /
-          barPerMetreFor(values),
+        tissues.ceilingM(numberSetting(values, 'gfLow') / 100),
       )
     : null;
 
@@ -96,10 +89,7 @@ export const displayAt = (
   const logged = dive.samples.filter(sample => sample[0] <= tSec);
   const now: Sample = [tSec, depthM, null, logged[logged.length - 1]![3]];
   const samples = [...logged, now];
-  const exposure = exposureOf(
-    {...dive, samples},
-    {barPerMetre: barPerMetreFor(values), gfLow: setting('gfLow')},
-  )!;
+  const exposure = exposureOf({...dive, samples}, {gfLow: setting('gfLow')})!;
   const {ppo2, cnsPct, tissues} = exposure;
   const gas = exposure.gas!;
   const computes = values.diveMode !== 'gauge';
@@ -122,7 +112,7 @@ export const displayAt = (
     time: values.timeAlarmOn === true && tSec >= setting('timeAlarmMin') * 60,
   };
   const atStopDepth = depthM <= safetyStop.fromM && ceilingM === null;
-  const inert = inertBar(gas, ambientBar(depthM, values), ppo2);
+  const inert = inertBar(gas, ambientBar(depthM, surroundingsOf(dive)), ppo2);
   return {
     depthM,
     gas,

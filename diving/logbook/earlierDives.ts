@@ -1,7 +1,8 @@
-import {diveLimits, type Dive, type Recording} from '../../models';
+import type {Dive, Recording} from '../../models';
 import {exposureOf, isExposureKnown, type Residual} from './exposure';
 import {surfacingIndex} from './samples';
-import {longestApart, overlaps, spanOf, type Span} from './spans';
+import {spanOf, type Span} from './sameDive';
+import {surroundingsOf} from './surroundings';
 
 /** After this long the slowest tissue keeps 4% of its load. Our choice. */
 const carryOverMs = 48 * 3600_000;
@@ -11,37 +12,33 @@ const cnsHalfTimeMs = 90 * 60_000;
 /** A dive typed by hand has no samples. */
 export type EarlierDive = Span & {recording: Recording};
 
-const carriesOver = ({toMs}: Span, startMs: number): boolean =>
-  toMs <= startMs && toMs >= startMs - carryOverMs;
+const carriesOver = (endMs: number, startMs: number): boolean =>
+  endMs <= startMs && endMs >= startMs - carryOverMs;
 
-/** From a list that is newest first, the others that could overlap this dive or carry over to it. */
-export const divesNear = (dive: Dive, newestFirst: Dive[]): Dive[] => {
-  const {fromMs, toMs} = spanOf(dive);
-  const placeOf = (ms: number): number => {
-    let [low, high] = [0, newestFirst.length];
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      [low, high] =
-        spanOf(newestFirst[middle]!).fromMs > ms
-          ? [middle + 1, high]
-          : [low, middle];
-    }
-    return low;
-  };
-  const earliestMs = fromMs - carryOverMs - diveLimits.durationSec * 1000;
-  return newestFirst
-    .slice(placeOf(toMs), placeOf(earliestMs))
-    .filter(each => each.id !== dive.id);
+/**
+ * Of the logbook's grouped entries, the dives that carry over to this one. Clocks
+ * differ, so each is timed by this dive's computer if that recorded it too.
+ */
+export const divesBefore = (
+  dive: Dive,
+  groups: Dive[][],
+): (Span & {dive: Dive})[] => {
+  const startMs = spanOf(dive).fromMs;
+  const isEarlier = (entry: Dive): boolean =>
+    carriesOver(spanOf(entry).toMs, startMs);
+  return (dive.source === 'simulated' ? [] : groups)
+    .filter(entries => entries.some(isEarlier) && !entries.includes(dive))
+    .map(entries => {
+      const own = entries.filter(
+        ({deviceId}) => deviceId && deviceId === dive.deviceId,
+      );
+      const timed = own.length > 0 ? own : entries.slice(0, 1);
+      const toMs = Math.max(...timed.map(entry => spanOf(entry).toMs));
+      const best =
+        entries.find(entry => entry.metrics.gfEnd !== null) ?? entries[0]!;
+      return {dive: best, fromMs: toMs - best.durationSec * 1000, toMs};
+    });
 };
-
-/** Those that carry over to this dive. A practice dive neither gives nor takes. */
-export const divesBefore = (dive: Dive, others: Dive[]): Dive[] =>
-  others.filter(
-    each =>
-      dive.source !== 'simulated' &&
-      each.source !== 'simulated' &&
-      carriesOver(spanOf(each), spanOf(dive).fromMs),
-  );
 
 export type CarryOver = {
   /** Undefined when no earlier dive could be counted. */
@@ -51,35 +48,34 @@ export type CarryOver = {
   incomplete: boolean;
 };
 
-const afterInterval = ({tissues, cnsPct}: Residual, ms: number): Residual => {
-  tissues.rest(ms / 1000);
-  return {tissues, cnsPct: cnsPct * 0.5 ** (ms / cnsHalfTimeMs)};
-};
-
-/** What a diver brings to a dive. A dive that two computers recorded counts once. */
-export const carryOver = (startMs: number, all: EarlierDive[]): CarryOver => {
-  const earlier = all.filter(each => carriesOver(each, startMs));
-  const counted = longestApart(
-    earlier.filter(({recording}) => isExposureKnown(recording)),
-    overlaps,
-  ).sort((a, b) => a.fromMs - b.fromMs);
+/** What a diver brings to a dive. */
+export const carryOver = (
+  dive: Pick<Dive, 'startAt' | 'surfaceBar'>,
+  others: EarlierDive[],
+): CarryOver => {
+  const startMs = spanOf({...dive, durationSec: 0}).fromMs;
+  const earlier = others.filter(each => carriesOver(each.toMs, startMs));
+  const counted = earlier
+    .filter(({recording}) => isExposureKnown(recording))
+    .sort((a, b) => a.fromMs - b.fromMs);
   let residual: Residual | undefined;
   counted.forEach(({recording, toMs}, i) => {
     const {samples} = recording;
     const underWater = samples.slice(0, surfacingIndex(samples) + 1);
-    residual = afterInterval(
+    const {tissues, cnsPct} =
       exposureOf({...recording, samples: underWater}, {residual}) ??
-        exposureOf(recording, {residual})!,
-      (counted[i + 1]?.fromMs ?? startMs) - toMs,
-    );
+      exposureOf(recording, {residual})!;
+    // The interval is spent at the altitude of the next dive.
+    const next = counted[i + 1] ?? {fromMs: startMs, recording: dive};
+    const intervalMs = Math.max(0, next.fromMs - toMs);
+    tissues.rest(intervalMs / 1000, surroundingsOf(next.recording));
+    residual = {tissues, cnsPct: cnsPct * 0.5 ** (intervalMs / cnsHalfTimeMs)};
   });
   const surfacedMs = Math.max(...earlier.map(each => each.toMs));
   return {
     residual,
     surfaceIntervalSec:
       earlier.length > 0 ? (startMs - surfacedMs) / 1000 : null,
-    incomplete: earlier.some(
-      each => !counted.some(other => other === each || overlaps(each, other)),
-    ),
+    incomplete: counted.length < earlier.length,
   };
 };

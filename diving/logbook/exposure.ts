@@ -1,8 +1,7 @@
 import type {Gas, Recording} from '../../models';
 import {surfacingIndex, switchesOf, switchOf} from './samples';
-import {pressures, Tissues} from './tissues';
-
-const {surfaceBar, vapourBar} = pressures;
+import {ambientBar, surroundingsOf} from './surroundings';
+import {Tissues, vapourBar} from './tissues';
 
 /** For a dive whose computer gave none. Our choice, and a common default. */
 export const defaultGfHigh = 85;
@@ -69,9 +68,8 @@ export type Exposure = Residual & {
   gfEnd: number;
 };
 
-export type ExposureOptions = {
+type ExposureOptions = {
   residual?: Residual;
-  barPerMetre?: number;
   /** Given where the depth of the ceiling is wanted. */
   gfLow?: number;
 };
@@ -79,7 +77,7 @@ export type ExposureOptions = {
 /** Null when the dive doesn't say what was breathed. */
 export const exposureOf = (
   recording: Recording,
-  {residual, barPerMetre = pressures.barPerMetre, gfLow}: ExposureOptions = {},
+  {residual, gfLow}: ExposureOptions = {},
 ): Exposure | null => {
   const breathed = gasesBreathed(recording);
   if (!isExposureKnown(recording, breathed)) {
@@ -103,7 +101,8 @@ export const exposureOf = (
     return (offLoop ? null : reading) ?? (gas.o2 / 100) * bar;
   };
 
-  const tissues = new Tissues(gfHigh / 100, residual?.tissues);
+  const surroundings = surroundingsOf(recording);
+  const tissues = new Tissues(gfHigh / 100, surroundings, residual?.tissues);
   let heShare = heliumShare(gas);
   let ppo2 = 0;
   let ppo2Min = Infinity;
@@ -117,7 +116,7 @@ export const exposureOf = (
 
   for (let i = 0; i < samples.length; i += 1) {
     const sample = samples[i]!;
-    const bar = surfaceBar + sample[1] * barPerMetre;
+    const bar = ambientBar(sample[1], surroundings);
     const toPpo2 = ppo2At(bar, sample[3]);
     const toInert = inertBar(gas, bar, toPpo2);
     const intervalSec = sample[0] - lastSec;

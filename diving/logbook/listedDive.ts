@@ -20,12 +20,7 @@ export type ListedDive =
   | {index: number | null; startAt: string | null; fault: DiveFault};
 
 /** A dive's fields as a computer sent them. */
-export type UncheckedDive = {
-  samples?: unknown;
-  gases?: unknown;
-  gfHigh?: unknown;
-  start?: unknown;
-};
+export type UncheckedDive = {[Field in keyof Recording | 'start']?: unknown};
 
 export const clockFormat = 'YYYY-MM-DDTHH:mm:ss';
 export const waterRangeC = {min: -5, max: 50} as const;
@@ -86,10 +81,12 @@ export const readRecording = (
   const {samples, droppedSamples, fault} = cleanSamples(
     Array.isArray(listed.samples) ? listed.samples : [],
   );
-  const gfHigh = diveSchema.shape.gfHigh.safeParse(listed.gfHigh).data;
+  const {gfHigh, surfaceBar, waterType} = diveSchema.shape;
   const recording = {
     ...readGases(listed.gases, samples),
-    gfHigh,
+    gfHigh: gfHigh.safeParse(listed.gfHigh).data,
+    surfaceBar: surfaceBar.safeParse(listed.surfaceBar).data,
+    waterType: waterType.safeParse(listed.waterType).data,
     droppedSamples,
   };
   const lasts = samples.length > 1 && samples.at(-1)![0] > samples[0]![0];

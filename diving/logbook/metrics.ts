@@ -7,9 +7,9 @@ import {
 } from '../../models';
 import {roundTo} from '../input/units';
 import {carryOver, type EarlierDive} from './earlierDives';
-import {exposureOf, type Residual} from './exposure';
+import {exposureOf, isExposureKnown, type Residual} from './exposure';
 import {readRecording, readStart, type UncheckedDive} from './listedDive';
-import {spanOf} from './spans';
+import {overlaps, spanOf} from './sameDive';
 import {
   depthReader,
   isSubmerged,
@@ -43,7 +43,7 @@ export const pastLimits = (metrics: DiveMetrics): LimitedMetric[] => {
 };
 
 /** Over the same span as the duration: a log runs on after surfacing. */
-const averageDepthM = (samples: Sample[]): number | null => {
+export const averageDepthM = (samples: Sample[]): number | null => {
   const last = surfacingIndex(samples);
   let area = 0;
   for (let i = 1; i <= last; i += 1) {
@@ -99,28 +99,33 @@ const figuresOf = (recording: Recording, residual?: Residual): DiveFigures => ({
 const durationOf = (samples: Sample[]): number =>
   Math.round(samples[surfacingIndex(samples)]?.[0] ?? 0);
 
-const asEarlier = (listed: UncheckedDive): EarlierDive[] => {
-  const startAt = readStart(listed.start);
-  const {recording, fault} = readRecording(listed);
-  const durationSec = durationOf(recording.samples);
-  return startAt && !fault
-    ? [{...spanOf({startAt, durationSec}), recording}]
-    : [];
-};
+/** These don't name their computer, so only those that overlap are one dive. The longer counts. */
+const readEarlier = (listed: UncheckedDive[]): EarlierDive[] =>
+  listed
+    .flatMap(each => {
+      const startAt = readStart(each.start);
+      const {recording, fault} = readRecording(each);
+      const durationSec = durationOf(recording.samples);
+      return startAt && !fault && isExposureKnown(recording)
+        ? {...spanOf({startAt, durationSec}), durationSec, recording}
+        : [];
+    })
+    .sort((a, b) => b.durationSec - a.durationSec)
+    .filter(
+      (each, i, all) => !all.slice(0, i).some(longer => overlaps(longer, each)),
+    );
 
 /** For dives as `listDives` sends them. Carry-over needs each one's `start`. What can't be known is null. */
 export const diveMetrics = (
   dive: UncheckedDive,
   earlier: UncheckedDive[] = [],
 ): DiveFigures => {
+  const {recording} = readRecording(dive);
   const startAt = earlier.length > 0 && readStart(dive.start);
   const carried = startAt
-    ? carryOver(
-        spanOf({startAt, durationSec: 0}).fromMs,
-        earlier.flatMap(asEarlier),
-      )
+    ? carryOver({...recording, startAt}, readEarlier(earlier))
     : null;
-  return figuresOf(readRecording(dive).recording, carried?.residual);
+  return figuresOf(recording, carried?.residual);
 };
 
 const coldestC = (samples: Sample[]): number | null => {
@@ -131,6 +136,9 @@ const coldestC = (samples: Sample[]): number | null => {
   return coldest === Infinity ? null : coldest;
 };
 
+export const waterTempC = (samples: Sample[]): number | null =>
+  coldestC(samples.filter(isSubmerged)) ?? coldestC(samples);
+
 export type Measured = Pick<
   Dive,
   | 'durationSec'
@@ -139,6 +147,8 @@ export type Measured = Pick<
   | 'minTempC'
   | 'gases'
   | 'gfHigh'
+  | 'surfaceBar'
+  | 'waterType'
   | 'metrics'
   | 'sampleCount'
   | 'droppedSamples'
@@ -149,7 +159,8 @@ export type Measured = Pick<
 export const measureDive = (
   recording: Recording,
 ): {measured: Measured; samples: Sample[]} => {
-  const {samples: all, gases = [], gfHigh, droppedSamples = 0} = recording;
+  const {samples: all, gases = [], droppedSamples = 0} = recording;
+  const {gfHigh, surfaceBar, waterType} = recording;
   const {avgDepthM, ...metrics} = figuresOf(recording);
   const samples = thinSamples(all, maxSamplesPerDive);
   return {
@@ -158,9 +169,11 @@ export const measureDive = (
       durationSec: durationOf(all),
       maxDepthM: all.reduce((most, sample) => Math.max(most, sample[1]), 0),
       avgDepthM,
-      minTempC: coldestC(all.filter(isSubmerged)) ?? coldestC(all),
+      minTempC: waterTempC(all),
       gases,
       gfHigh,
+      surfaceBar,
+      waterType,
       metrics,
       sampleCount: samples.length,
       droppedSamples,

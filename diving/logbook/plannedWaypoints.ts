@@ -3,17 +3,17 @@ import {numberSetting} from '../computer/settingsCatalogue';
 import {ceilingOf, noStopMinutes, safetyStop} from './display';
 import {exposureOf, heliumShare, inertBar} from './exposure';
 import {
-  ambientBar,
   ascentMpm,
-  barPerMetreFor,
   bestGas,
   depthToleranceM,
   loopPpo2,
   modOf,
+  setpointAfter,
   simulatedGases,
   simulateDive,
   waypointLimits,
 } from './simulation';
+import {ambientBar} from './surroundings';
 import type {Tissues} from './tissues';
 
 // All these figures are our choice, for a dive to play and never to make.
@@ -28,14 +28,22 @@ const stepsPerMinute = 6;
 
 type Diver = {minute: number; depthM: number; gas: Gas; tissues: Tissues};
 
-type Plan = {values: SettingValues; gases: Gas[]; bottomM: number};
+type Plan = {
+  values: SettingValues;
+  gases: Gas[];
+  bottomM: number;
+  altitudeM: number;
+};
 
-const inertAt = (gas: Gas, depthM: number, {values, bottomM}: Plan): number =>
-  inertBar(
-    gas,
-    ambientBar(depthM + marginM, values),
-    loopPpo2(gas, depthM - marginM, bottomM - marginM, values),
-  );
+const inertAt = ({gas, tissues}: Diver, depthM: number, plan: Plan): number => {
+  const {values, bottomM} = plan;
+  const atBottom = setpointAfter('setpointLow', 0, bottomM, values);
+  const setpoint = setpointAfter(atBottom, bottomM, depthM, values);
+  const leastBar = ambientBar(depthM - marginM, tissues.surroundings);
+  const mostBar = ambientBar(depthM + marginM, tissues.surroundings);
+  const ppo2 = loopPpo2(gas, leastBar, numberSetting(values, setpoint));
+  return inertBar(gas, mostBar, ppo2);
+};
 
 /** The diver after a steady move to that depth, or null if it passes the ceiling. */
 const move = (
@@ -47,10 +55,10 @@ const move = (
   const {gas} = from;
   const tissues = from.tissues.copy();
   const steps = minutes * stepsPerMinute;
-  let inert = inertAt(gas, from.depthM, plan);
+  let inert = inertAt(from, from.depthM, plan);
   for (let step = 1; step <= steps; step += 1) {
     const depthM = from.depthM + ((toM - from.depthM) * step) / steps;
-    const rise = inertAt(gas, depthM, plan) - inert;
+    const rise = inertAt(from, depthM, plan) - inert;
     tissues.breathe(60 / stepsPerMinute, inert, rise, heliumShare(gas));
     inert += rise;
     const ceilingM = ceilingOf(tissues, plan.values) ?? 0;
@@ -63,17 +71,13 @@ const move = (
 
 /** The diver at the end of the bottom time, on the gas that the Simulator will have chosen. */
 const descend = (plan: Plan, bottom: Waypoint[]): Diver => {
-  const {values, bottomM} = plan;
+  const {values, bottomM, altitudeM} = plan;
   const {tSec} = bottom[bottom.length - 1]!;
-  const dive = simulateDive(bottom, values);
+  const dive = simulateDive(bottom, values, altitudeM);
   const samples = dive.samples.filter(sample => sample[0] <= tSec);
-  const {tissues, gas} = exposureOf(
-    {...dive, samples},
-    {
-      barPerMetre: barPerMetreFor(values) * (1 + marginM / bottomM),
-      gfLow: numberSetting(values, 'gfLow'),
-    },
-  )!;
+  samples.forEach(sample => (sample[1] += marginM));
+  const gfLow = numberSetting(values, 'gfLow');
+  const {tissues, gas} = exposureOf({...dive, samples}, {gfLow})!;
   const own = plan.gases[dive.gases.indexOf(gas!)]!;
   return {minute: tSec / 60, depthM: bottomM, gas: own, tissues};
 };
@@ -145,7 +149,7 @@ const bottomMinutes = (arrived: Diver, plan: Plan): number => {
   const noStopMin = Math.min(
     noStopDive.longestMin,
     minute +
-      noStopMinutes(tissues, gas, inertAt(gas, depthM, plan)) -
+      noStopMinutes(tissues, gas, inertAt(arrived, depthM, plan)) -
       noStopDive.spareMin,
   );
   const technical = plan.gases.length > 1 || depthM > noStopDive.deepestM;
@@ -160,6 +164,7 @@ const bottomMinutes = (arrived: Diver, plan: Plan): number => {
 export const plannedWaypoints = (
   plannedDepthM: number,
   values: SettingValues,
+  altitudeM = 0,
 ): Waypoint[] => {
   const gases = simulatedGases(values);
   // Just below a MOD, rounding would decide which gas is breathed.
@@ -171,7 +176,7 @@ export const plannedWaypoints = (
       .filter(modM => modM > 0 && modM > plannedDepthM - 2 * depthToleranceM),
   );
   const arrival = {tSec: Math.ceil(bottomM / descentMpm) * 60, depthM: bottomM};
-  const plan = {values, bottomM, gases};
+  const plan = {values, bottomM, gases, altitudeM};
   const longestMin = bottomMinutes(descend(plan, [arrival]), plan);
   const shortestMin = arrival.tSec / 60 + 1;
   for (let minutes = longestMin; minutes >= shortestMin; minutes -= 4) {
@@ -187,5 +192,5 @@ export const plannedWaypoints = (
       }
     }
   }
-  return plannedWaypoints(Math.floor(bottomM * 0.8), values);
+  return plannedWaypoints(Math.floor(bottomM * 0.8), values, altitudeM);
 };

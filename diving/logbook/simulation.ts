@@ -1,35 +1,26 @@
-import type {
-  Gas,
-  Recording,
-  Sample,
-  SettingValues,
-  Waypoint,
+import {
+  waterTypes,
+  type Gas,
+  type Recording,
+  type Sample,
+  type SettingValues,
+  type Waypoint,
 } from '../../models';
 import {enabledGases, readSlots} from '../computer/gasTable';
 import {numberSetting} from '../computer/settingsCatalogue';
+import {surfaceBarAt} from '../gases/gasFigures';
 import {air} from '../gases/mixes';
 import {roundTo} from '../input/units';
 import {mainGas} from './exposure';
 import {depthReader, switchEvent} from './samples';
-import {barPerMetreOf, pressures} from './tissues';
+import {ambientBar, seaLevelBar, surroundingsOf} from './surroundings';
+import {vapourBar} from './tissues';
 
 // The Simulator's limits and habits are all our choice.
 export const waypointLimits = {count: 30, depthM: 150, minutes: 300} as const;
 export const ascentMpm = 9;
 /** So that the customary 20 ft, which is 6.1 m, counts as 6 m. */
 export const depthToleranceM = 0.2;
-const highSetpointBelowM = 10;
-
-/** In kg/m³. EN 13319 takes 10 m for one bar. */
-const waterDensities: Record<string, number> = {fresh: 1000, salt: 1025};
-
-export const barPerMetreFor = (values: SettingValues): number => {
-  const density = waterDensities[String(values.waterType)];
-  return density ? barPerMetreOf(density) : pressures.barPerMetre;
-};
-
-export const ambientBar = (depthM: number, values: SettingValues): number =>
-  pressures.surfaceBar + depthM * barPerMetreFor(values);
 
 /** The waypoints from the surface, and back to it if the last lies deeper. */
 const pathOf = (waypoints: Waypoint[]): Sample[] => {
@@ -76,19 +67,30 @@ export const bestGas = (gases: Gas[], current: Gas, depthM: number): Gas => {
     : choices.reduce((a, b) => (modOf(b) > modOf(a) ? b : a));
 };
 
-/** The loop takes its high setpoint on the way down, and keeps it to the surface. */
+export type Setpoint = 'setpointLow' | 'setpointHigh';
+
+/** The loop's setpoint after a move. A switch depth of 0 means by hand, and is never crossed. */
+export const setpointAfter = (
+  before: Setpoint,
+  fromM: number,
+  toM: number,
+  values: SettingValues,
+): Setpoint => {
+  const upM = numberSetting(values, 'setpointUpM') - depthToleranceM;
+  const downM = numberSetting(values, 'setpointDownM') - depthToleranceM;
+  if (fromM < upM && toM >= upM) {
+    return 'setpointHigh';
+  }
+  return fromM >= downM && toM < downM ? 'setpointLow' : before;
+};
+
+/** A loop holds no less oxygen than its diluent, and no more than pure oxygen. */
 export const loopPpo2 = (
   diluent: Gas,
-  depthM: number,
-  deepestM: number,
-  values: SettingValues,
+  bar: number,
+  setpointBar: number,
 ): number => {
-  const bar = ambientBar(depthM, values);
-  const setpoint = numberSetting(
-    values,
-    deepestM > highSetpointBelowM ? 'setpointHigh' : 'setpointLow',
-  );
-  const reached = Math.min(setpoint, bar - pressures.vapourBar);
+  const reached = Math.min(setpointBar, bar - vapourBar);
   return roundTo(Math.max(reached, (bar * diluent.o2) / 100), 2);
 };
 
@@ -101,7 +103,11 @@ export type SimulatedDive = Recording & {gases: Gas[]; gfHigh: number};
 export const simulateDive = (
   waypoints: Waypoint[],
   values: SettingValues,
+  altitudeM = 0,
 ): SimulatedDive => {
+  const surfaceBar = roundTo(seaLevelBar * surfaceBarAt(altitudeM), 5);
+  const waterType = waterTypes.find(type => type === values.waterType);
+  const surroundings = surroundingsOf({surfaceBar, waterType});
   const gases = simulatedGases(values);
   const path = pathOf(waypoints);
   const depthAt = depthReader(path);
@@ -116,12 +122,14 @@ export const simulateDive = (
   const [turnSec] = path.reduce((a, b) => (b[1] >= a[1] ? b : a));
 
   let gas = gases[0]!;
-  let deepestM = 0;
+  let setpoint: Setpoint = 'setpointLow';
   const samples = times.map((tSec, i): Sample => {
     const depthM = depths[i]!;
-    deepestM = Math.max(deepestM, depthM);
     if (gas.role === 'diluent') {
-      return [tSec, depthM, null, loopPpo2(gas, depthM, deepestM, values)];
+      setpoint = setpointAfter(setpoint, depths[i - 1] ?? 0, depthM, values);
+      const bar = ambientBar(depthM, surroundings);
+      const ppo2 = loopPpo2(gas, bar, numberSetting(values, setpoint));
+      return [tSec, depthM, null, ppo2];
     }
     // A gas is breathed until the next sample, so it must last that far.
     const neededM = Math.max(depthM, depths[i + 1] ?? 0);
@@ -140,5 +148,6 @@ export const simulateDive = (
       ? [tSec, depthM, null, null, switchEvent(gases.indexOf(gas))]
       : [tSec, depthM, null, null];
   });
-  return {samples, gases, gfHigh: numberSetting(values, 'gfHigh')};
+  const gfHigh = numberSetting(values, 'gfHigh');
+  return {samples, gases, gfHigh, surfaceBar, waterType};
 };

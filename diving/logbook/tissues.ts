@@ -1,102 +1,36 @@
-// Bühlmann ZHL-16C with compartment 1b. Half-times are in minutes, `a` in bar.
-export const nitrogen = {
-  halfTimes: [
-    5, 8, 12.5, 18.5, 27, 38.3, 54.3, 77, 109, 146, 187, 239, 305, 390, 498,
-    635,
-  ],
-  a: Float64Array.of(
-    1.1696,
-    1,
-    0.8618,
-    0.7562,
-    0.62,
-    0.5043,
-    0.441,
-    0.4,
-    0.375,
-    0.35,
-    0.3295,
-    0.3065,
-    0.2835,
-    0.261,
-    0.248,
-    0.2327,
-  ),
-  b: Float64Array.of(
-    0.5578,
-    0.6514,
-    0.7222,
-    0.7825,
-    0.8126,
-    0.8434,
-    0.8693,
-    0.891,
-    0.9092,
-    0.9222,
-    0.9319,
-    0.9403,
-    0.9477,
-    0.9544,
-    0.9602,
-    0.9653,
-  ),
-};
-export const helium = {
-  halfTimes: [
-    1.88, 3.02, 4.72, 6.99, 10.21, 14.48, 20.53, 29.11, 41.2, 55.19, 70.69,
-    90.34, 115.29, 147.42, 188.24, 240.03,
-  ],
-  a: Float64Array.of(
-    1.6189,
-    1.383,
-    1.1919,
-    1.0458,
-    0.922,
-    0.8205,
-    0.7305,
-    0.6502,
-    0.595,
-    0.5545,
-    0.5333,
-    0.5189,
-    0.5181,
-    0.5176,
-    0.5172,
-    0.5119,
-  ),
-  b: Float64Array.of(
-    0.477,
-    0.5747,
-    0.6527,
-    0.7223,
-    0.7582,
-    0.7957,
-    0.8279,
-    0.8553,
-    0.8757,
-    0.8903,
-    0.8997,
-    0.9073,
-    0.9122,
-    0.9171,
-    0.9217,
-    0.9267,
-  ),
-};
-const compartments = 16;
+import type {Surroundings} from './surroundings';
+
+// Bühlmann ZHL-16C with compartment 1b. A row is one compartment: the half-time
+// in minutes, `a` in bar and `b` for nitrogen, then the same for helium.
+const table = [
+  [5, 1.1696, 0.5578, 1.88, 1.6189, 0.477],
+  [8, 1, 0.6514, 3.02, 1.383, 0.5747],
+  [12.5, 0.8618, 0.7222, 4.72, 1.1919, 0.6527],
+  [18.5, 0.7562, 0.7825, 6.99, 1.0458, 0.7223],
+  [27, 0.62, 0.8126, 10.21, 0.922, 0.7582],
+  [38.3, 0.5043, 0.8434, 14.48, 0.8205, 0.7957],
+  [54.3, 0.441, 0.8693, 20.53, 0.7305, 0.8279],
+  [77, 0.4, 0.891, 29.11, 0.6502, 0.8553],
+  [109, 0.375, 0.9092, 41.2, 0.595, 0.8757],
+  [146, 0.35, 0.9222, 55.19, 0.5545, 0.8903],
+  [187, 0.3295, 0.9319, 70.69, 0.5333, 0.8997],
+  [239, 0.3065, 0.9403, 90.34, 0.5189, 0.9073],
+  [305, 0.2835, 0.9477, 115.29, 0.5181, 0.9122],
+  [390, 0.261, 0.9544, 147.42, 0.5176, 0.9171],
+  [498, 0.248, 0.9602, 188.24, 0.5172, 0.9217],
+  [635, 0.2327, 0.9653, 240.03, 0.5119, 0.9267],
+];
+const column = (place: number): Float64Array =>
+  Float64Array.from(table, row => row[place]!);
+export const nitrogen = {halfTimes: column(0), a: column(1), b: column(2)};
+export const helium = {halfTimes: column(3), a: column(4), b: column(5)};
+const compartments = table.length;
 const {a: n2A, b: n2B} = nitrogen;
 const {a: heA, b: heB} = helium;
 
-export const barPerMetreOf = (kgPerCubicMetre: number): number =>
-  (kgPerCubicMetre * 9.80665) / 1e5;
-
-export const pressures = {
-  surfaceBar: 1.01325,
-  vapourBar: 0.0627,
-  barPerMetre: barPerMetreOf(1020),
-};
-const {surfaceBar, vapourBar} = pressures;
-const nitrogenAtSurfaceBar = (surfaceBar - vapourBar) * 0.79;
+/** Water vapour in the lungs. */
+export const vapourBar = 0.0627;
+const nitrogenInAir = (bar: number): number => (bar - vapourBar) * 0.79;
 
 /**
  * Schreiner's equation for one length of step, as four weights a compartment.
@@ -133,9 +67,7 @@ const weightsOf = (seconds: number): Float64Array => {
 
 /** The inert gas in a diver, who starts saturated on air or with what `from` holds. */
 export class Tissues {
-  private readonly n2 = new Float64Array(compartments).fill(
-    nitrogenAtSurfaceBar,
-  );
+  private readonly n2 = new Float64Array(compartments);
   private readonly he = new Float64Array(compartments);
   /** What each may hold at the surface as nitrogen. With helium it may hold more. */
   private readonly leastLimits: Float64Array;
@@ -145,13 +77,17 @@ export class Tissues {
   /** The compartment last found over its limit, and so the first to ask. */
   private leading = -1;
   /** The deepest ceiling at GF low so far, from which the factor rises to `gf`. */
-  private firstStopBar = surfaceBar;
+  private firstStopBar: number;
 
   /** `gf` is the gradient factor for surfacing; 1 is the M-value. */
   constructor(
     private readonly gf: number,
+    readonly surroundings: Surroundings,
     from?: Tissues,
   ) {
+    const {surfaceBar} = surroundings;
+    this.firstStopBar = surfaceBar;
+    this.n2.fill(nitrogenInAir(surfaceBar));
     if (from) {
       this.n2.set(from.n2);
       this.he.set(from.he);
@@ -164,15 +100,15 @@ export class Tissues {
   }
 
   copy(): Tissues {
-    const copy = new Tissues(this.gf, this);
+    const copy = new Tissues(this.gf, this.surroundings, this);
     copy.firstStopBar = this.firstStopBar;
     return copy;
   }
 
   /** Breathes air at the surface. */
-  rest(seconds: number): void {
+  rest(seconds: number, {surfaceBar}: Surroundings): void {
     if (seconds > 0) {
-      this.breathe(seconds, nitrogenAtSurfaceBar, 0, 0);
+      this.breathe(seconds, nitrogenInAir(surfaceBar), 0, 0);
     }
   }
 
@@ -244,9 +180,10 @@ export class Tissues {
   }
 
   /** Baker's gradient factors: each limit runs straight from GF low at the first stop to `gf` at the surface. */
-  ceilingBar(gfLow: number): number {
+  ceilingM(gfLow: number): number {
     this.noteFirstStop(gfLow);
     const {gf, firstStopBar} = this;
+    const {surfaceBar, barPerMetre} = this.surroundings;
     let share = 0;
     for (let i = 0; i < compartments; i += 1) {
       const a = this.blend(n2A, heA, i);
@@ -259,7 +196,7 @@ export class Tissues {
         share = Math.max(share, excessBar / (atFirstStop - atSurface));
       }
     }
-    return surfaceBar + share * (firstStopBar - surfaceBar);
+    return (share * (firstStopBar - surfaceBar)) / barPerMetre;
   }
 
   private blend(ofN2: Float64Array, ofHe: Float64Array, i: number): number {
@@ -272,6 +209,7 @@ export class Tissues {
   private surfacingGfOf(i: number): number {
     const n2 = this.n2[i]!;
     const he = this.he[i]!;
+    const {surfaceBar} = this.surroundings;
     const excessBar = n2 + he - surfaceBar;
     const heShare = he / (n2 + he);
     const a = n2A[i]! + (heA[i]! - n2A[i]!) * heShare;

@@ -1,72 +1,8 @@
-import type {Dive} from '../../models';
-import {longestApart, overlaps, spanOf} from './spans';
+import {groupEntries, type DiveSummary} from './sameDive';
 
-/** All that totals and achievements need of a dive. */
-export type DiveSummary = Pick<
-  Dive,
-  'source' | 'deviceId' | 'startAt' | 'durationSec' | 'maxDepthM'
->;
-
-/** Two entries of one dive: from two computers, or from one and typed by hand. */
-export const isSameDescent = (a: DiveSummary, b: DiveSummary): boolean =>
-  a.deviceId !== b.deviceId &&
-  a.source !== 'simulated' &&
-  b.source !== 'simulated' &&
-  overlaps(spanOf(a), spanOf(b));
-
-/** Takes entries with no surface time between them, and keeps their order. */
-const withoutCopies = <Item extends DiveSummary>(run: Item[]): Item[] => {
-  if (run.every(dive => dive.deviceId === run[0]?.deviceId)) {
-    return run;
-  }
-  const deepestFirst = run
-    .map(dive => ({dive, ...spanOf(dive)}))
-    .sort((a, b) => b.dive.maxDepthM - a.dive.maxDepthM);
-  const kept = longestApart(deepestFirst, (a, b) =>
-    isSameDescent(a.dive, b.dive),
-  ).map(({dive}) => dive);
-  return run.filter(dive => kept.includes(dive));
-};
-
-/** Dives with one start come in the reverse of the order given, as the list is newest first. */
-const oldestFirst = <Item extends DiveSummary>(dives: Item[]): Item[] => {
-  const reversed = [...dives].reverse();
-  for (let i = 1; i < reversed.length; i += 1) {
-    if (reversed[i]!.startAt < reversed[i - 1]!.startAt) {
-      return reversed.sort((a, b) => spanOf(a).fromMs - spanOf(b).fromMs);
-    }
-  }
-  return reversed;
-};
-
-/** The dives that count, oldest first: no practice dives, and only the longer entry of one dive. */
-export const countedDives = <Item extends DiveSummary>(
-  dives: Item[],
-): Item[] => {
-  const counted: Item[] = [];
-  let runFrom = 0;
-  let untilMs = -Infinity;
-  const endRun = (): void => {
-    if (counted.length - runFrom > 1) {
-      counted.push(...withoutCopies(counted.splice(runFrom)));
-    }
-    runFrom = counted.length;
-  };
-  const sorted = oldestFirst(dives);
-  for (let i = 0; i < sorted.length; i += 1) {
-    const dive = sorted[i]!;
-    if (dive.source !== 'simulated') {
-      const {fromMs, toMs} = spanOf(dive);
-      if (fromMs >= untilMs) {
-        endRun();
-      }
-      counted.push(dive);
-      untilMs = toMs > untilMs ? toMs : untilMs;
-    }
-  }
-  endRun();
-  return counted;
-};
+/** One entry for each dive, oldest first, and no practice dives. */
+export const countedDives = <Item extends DiveSummary>(dives: Item[]): Item[] =>
+  groupEntries(dives).map(entries => entries[0]!);
 
 export type Totals = {dives: number; bottomSec: number; deepestM: number};
 

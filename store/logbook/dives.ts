@@ -14,7 +14,7 @@ export const readDiveSamples = command('logbook/samples', loadSamples);
 export type DiveEdit = {
   diveId?: string;
   changes: Partial<Dive>;
-  /** The dive as the editor opened it, so that photos added since then stay. */
+  /** The dive as the editor opened it, to tell the diver's changes from another phone's. */
   opened?: Dive;
 };
 
@@ -36,12 +36,8 @@ export const saveDiveEdit = command(
         return diveId;
       }
       const shown = opened ?? before;
-      const {photoKeys, photoTags} = applyEdit('dive', before, shown, {
-        ...shown,
-        ...changes,
-      });
-      const dive = {...before, ...changes, photoKeys, photoTags};
-      if (photoKeys.length > maxPhotosPerDive) {
+      const dive = applyEdit('dive', before, shown, {...shown, ...changes});
+      if (dive.photoKeys.length > maxPhotosPerDive) {
         throw new Failure('photosOverLimit');
       }
       if (dive.sampleCount > 0 && !equal(dive.gases, before.gases)) {

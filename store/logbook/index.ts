@@ -8,5 +8,6 @@ export {
   importDismissed,
   importSteps,
   type DiveImport,
-  type DiveRefusal,
+  type RefusedDive,
 } from './slice';
+export * from './useLoad';

@@ -1,7 +1,10 @@
+import {take, type SagaGenerator} from 'typed-redux-saga';
 import {cleanSamples} from '../../diving';
 import type {Sample} from '../../models';
+import {selectRecordsComplete} from '../records';
+import {getAccount} from '../records/accountContext';
 import {samplesKey} from '../records/slice';
-import type {Transaction} from '../records/transaction';
+import type {Transaction, Unstamped} from '../records/transaction';
 
 /** A damaged row blocks nothing: it counts as missing. */
 export const readRow = <Value>(
@@ -18,3 +21,21 @@ export const soundSamples = async (
   const stored = await readRow(transaction, samplesKey(diveId));
   return Array.isArray(stored) ? cleanSamples(stored).samples : [];
 };
+
+/** Stores what was measured. On another phone, what the diver typed wins over it. */
+export const storeDive = async (
+  transaction: Transaction,
+  dive: Unstamped<'dive'>,
+  samples: Sample[],
+): Promise<void> => {
+  await transaction.save('dive', dive, {minor: true});
+  transaction.setValue(samplesKey(dive.id), samples);
+};
+
+/** A large logbook is still being read after the first screen shows. */
+export function* allDivesRead(): SagaGenerator<void> {
+  const {getState} = yield* getAccount();
+  while (!selectRecordsComplete(getState())) {
+    yield* take('*');
+  }
+}

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
-  countedDives,
   divesPerMonth,
+  groupEntries,
   sumDives,
   unlockedAchievements,
 } from '../../diving';
@@ -15,9 +15,13 @@ export const selectOwnDive = (
   id: string | undefined,
 ): Dive | undefined => (id ? state.records.byKind.dive[id] : undefined);
 
-const selectCounted = createSelector(
+export const selectEntryGroups = createSelector(
   selectDivesNewestFirst,
-  countedDives<Dive>,
+  groupEntries<Dive>,
+);
+
+const selectCounted = createSelector(selectEntryGroups, groups =>
+  groups.map(entries => entries[0]!),
 );
 
 const selectNumbering = createSelector(selectCounted, dives => {

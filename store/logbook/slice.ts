@@ -3,12 +3,13 @@ import type {DiveFault} from '../../diving';
 import type {FailureCode} from '../../models';
 
 export const importSteps = ['connect', 'transfer', 'verify'] as const;
-export type ImportStep = (typeof importSteps)[number];
+type ImportStep = (typeof importSteps)[number];
 
-export type DiveRefusal = {
+/** A dive that could not be imported. */
+export type RefusedDive = {
   index: number | null;
   startAt: string | null;
-  /** Only format 1 refused a dive for its gases. */
+  /** `gases` is found only in lists that an earlier release stored. */
   fault: DiveFault | 'gases';
 };
 
@@ -22,19 +23,9 @@ export type DiveImport = {
   /** In the reading that is under way. */
   checked: number;
   added: number;
-  /** By the key under which each is kept. */
-  rejected: Record<string, DiveRefusal>;
+  refused: RefusedDive[];
   /** The computer was on a dive, so its last entry was left for later. */
   running: boolean;
-};
-
-type Advance = {
-  deviceId: string;
-  added: number;
-  received?: number;
-  remaining?: number | null;
-  checked?: number;
-  refused?: (DiveRefusal & {key: string})[];
 };
 
 type Change = Partial<DiveImport> & {deviceId: string};
@@ -51,28 +42,13 @@ export const logbookSlice = createSlice({
         received: 0,
         checked: 0,
         added: 0,
-        rejected: {},
+        refused: [],
         running: false,
       };
     },
     importChanged: ({imports}, {payload}: PayloadAction<Change>) => {
       const {deviceId, ...change} = payload;
       Object.assign(imports[deviceId] ?? {}, change);
-    },
-    importAdvanced: ({imports}, {payload}: PayloadAction<Advance>) => {
-      const state = imports[payload.deviceId];
-      if (!state) {
-        return;
-      }
-      state.added += payload.added;
-      state.received += payload.received ?? 0;
-      state.checked += payload.checked ?? 0;
-      if (typeof payload.remaining === 'number') {
-        state.expected = state.received + payload.remaining;
-      }
-      for (const dive of payload.refused ?? []) {
-        state.rejected[dive.key] = dive;
-      }
     },
     /** Ends that computer's sync, and forgets its result. */
     importDismissed: ({imports}, {payload}: PayloadAction<string>) => {
@@ -81,5 +57,5 @@ export const logbookSlice = createSlice({
   },
 });
 
-export const {importStarted, importChanged, importAdvanced, importDismissed} =
+export const {importStarted, importChanged, importDismissed} =
   logbookSlice.actions;

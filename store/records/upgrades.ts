@@ -1,5 +1,6 @@
 import {Failure, type LocalStore} from '../../models';
 import {upgradeComputerStates} from '../devices/upgrade';
+import {upgradeImports} from '../logbook/upgrade';
 import {stampUnsentDives} from './format2';
 
 type Rows = Record<string, string>;
@@ -14,8 +15,10 @@ const toFormat2: Upgrade = async store => ({
   ...(await stampUnsentDives(store)),
 });
 
+const toFormat3: Upgrade = upgradeImports;
+
 /** The first turns format 1 into 2, and so on. Append only. */
-const upgrades: Upgrade[] = [toFormat2];
+const upgrades: Upgrade[] = [toFormat2, toFormat3];
 const latestFormat = upgrades.length + 1;
 
 export const upgradeStore = async (store: LocalStore): Promise<void> => {

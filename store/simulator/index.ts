@@ -5,7 +5,6 @@ import {
   clockFormat,
   contentsOf,
   isPartial,
-  localDay,
   measureDive,
   planWrite,
 } from '../../diving';
@@ -16,13 +15,13 @@ import {
   type Reading,
   type Recording,
   type SettingValues,
+  type Units,
 } from '../../models';
-import {derivedId} from '../../protocol';
+import {newId} from '../../protocol';
 import {openDeviceClient} from '../../protocol/deviceClient';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
-import {checksum} from '../logbook/import/readLog';
-import {getAccount, transact} from '../records/accountContext';
+import {transact} from '../records/accountContext';
 import {samplesKey} from '../records/slice';
 
 /** One of the Simulator's computers. Only the open Simulator holds it. */
@@ -47,14 +46,14 @@ const writeAndRead = async (
   }
 };
 
-/** Switches on one computer of each model, with these settings over the factory's. */
+/** Switches on one computer of each model, set to the diver's units. */
 export const startPracticeComputers = command(
   'simulator/start',
-  function* (values: SettingValues) {
+  function* (units: Units) {
     const {link, adverts} = (yield* getServices()).createSimulatorLink();
     return yield* call(() =>
       Promise.all(
-        adverts.map(({address}) => writeAndRead({link, address}, values)),
+        adverts.map(({address}) => writeAndRead({link, address}, {units})),
       ),
     );
   },
@@ -111,33 +110,18 @@ export const loadPracticeProfile = command(
     }),
 );
 
-/**
- * The only way from the Simulator into the logbook. Returns the dive's id, which
- * is the same when the same dive is saved again that day.
- */
-export const savePracticeDive = command(
-  'simulator/save',
-  function* (recording: Recording) {
-    const {ownerId} = yield* getAccount();
-    const sum = checksum(JSON.stringify(recording));
-    return yield* transact(async transaction => {
-      let id = derivedId('practice', ownerId, localDay(), sum);
-      // A deleted dive's id can't be used again.
-      while ((await transaction.get('dive', id))?.record === null) {
-        id = derivedId(id);
-      }
-      if (!(await transaction.get('dive', id))) {
-        const {measured, samples} = measureDive(recording);
-        await transaction.save('dive', {
-          ...blankDive,
-          ...measured,
-          id,
-          source: 'simulated',
-          startAt: moment().format(clockFormat),
-        });
-        transaction.setValue(samplesKey(id), samples);
-      }
-      return id;
+/** The only way from the Simulator into the logbook. Returns the dive's id. */
+export const savePracticeDive = command('simulator/save', (dive: Recording) =>
+  transact(async transaction => {
+    const {measured, samples} = measureDive(dive);
+    const {id} = await transaction.save('dive', {
+      ...blankDive,
+      ...measured,
+      id: newId(),
+      source: 'simulated',
+      startAt: moment().format(clockFormat),
     });
-  },
+    transaction.setValue(samplesKey(id), samples);
+    return id;
+  }),
 );

@@ -15,7 +15,7 @@ import {
   usePlacesQuery,
 } from '../../../store';
 import {layout} from '../../../stylesheets';
-import {useFormat} from '../../format';
+import {minutesText, useFormat} from '../../format';
 import {
   AppText,
   Banner,
@@ -44,7 +44,10 @@ const Heading = ({dive}: PartProps): ReactElement => {
   return (
     <View style={layout.columns}>
       <View style={styles.title}>
-        <AppText kind="heading">{dive.siteName || t('logbook.noSite')}</AppText>
+        <AppText kind="heading">
+          {dive.siteName ||
+            `${format.depth(dive.maxDepthM)} · ${minutesText(format, dive.durationSec)}`}
+        </AppText>
         {dive.source === 'simulated' ? (
           <Pill tone="caution" text={t('logbook.practice')} />
         ) : (
@@ -213,6 +216,5 @@ export const LoggedDive = ({
 const styles = StyleSheet.create({
   title: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 4},
   date: {gap: 0, alignItems: 'center', paddingVertical: 8},
-
   gas: {flexGrow: 1, flexBasis: 140},
 });

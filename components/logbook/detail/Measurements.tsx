@@ -2,18 +2,35 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Dive} from '../../../models';
-import {minutesText, shown, useFormat} from '../../format';
-import {Banner, FailureBanner, Figures, Loading} from '../../generic';
+import {
+  reportDive,
+  selectDivesNewestFirst,
+  selectRecordsComplete,
+  useAppSelector,
+  useLoad,
+} from '../../../store';
+import {minutesText, shown, totalTimeText, useFormat} from '../../format';
+import {
+  AppText,
+  Banner,
+  FailureBanner,
+  Figures,
+  Loading,
+  type Figure,
+} from '../../generic';
 import {DepthChart} from './DepthChart';
 import {Metrics} from './Metrics';
-import {useDiveReport} from './useDiveReport';
 
 /** The chart and every figure of a dive. */
 export const Measurements = ({dive}: {dive: Dive}): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {report, overlapping} = useDiveReport(dive);
-  const figures = [
+  const logbook = useAppSelector(
+    state => selectRecordsComplete(state) && selectDivesNewestFirst(state),
+  );
+  const loaded = useLoad(reportDive, dive.id, logbook);
+  const report = loaded?.ok ? loaded.value : null;
+  const figures: Figure[] = [
     {label: t('logbook.fields.maxDepth'), value: format.depth(dive.maxDepthM)},
     {
       label: t('logbook.fields.duration'),
@@ -28,27 +45,37 @@ export const Measurements = ({dive}: {dive: Dive}): ReactElement => {
       value: shown(dive.visibilityM, format.depth),
     },
   ];
+  if (report?.surfaceIntervalSec != null) {
+    figures.push({
+      label: t('logbook.detail.surfaceInterval'),
+      value: totalTimeText(t, format, report.surfaceIntervalSec),
+    });
+  }
+  const recorded = dive.sampleCount > 0;
   return (
     <>
-      {overlapping[0] && (
+      {report?.twin && (
         <Banner
           tone="info"
-          text={t('logbook.detail.overlaps', {
-            start: format.dateTime(overlapping[0].startAt),
+          text={t('logbook.detail.sameDive', {
+            start: format.dateTime(report.twin.startAt),
           })}
         />
       )}
-      {!report && dive.sampleCount > 0 && (
+      {!loaded && recorded && (
         <View style={styles.chartRoom}>
           <Loading />
         </View>
       )}
-      {report?.ok === false && <FailureBanner failure={report.failure} />}
-      {report?.ok && report.value.samples.length > 0 && (
-        <DepthChart samples={report.value.samples} gases={dive.gases} />
+      {loaded?.ok === false && <FailureBanner failure={loaded.failure} />}
+      {report && recorded && (
+        <DepthChart samples={report.samples} gases={dive.gases} />
       )}
       <Figures figures={figures} />
-      {report?.ok && <Metrics report={report.value} />}
+      {report && recorded && <Metrics report={report} />}
+      {!recorded && (
+        <AppText kind="small">{t('logbook.detail.noSamples')}</AppText>
+      )}
     </>
   );
 };

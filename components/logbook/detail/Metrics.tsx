@@ -4,13 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {defaultGfHigh, metricLimits, pastLimits} from '../../../diving';
 import type {Dive} from '../../../models';
 import type {DiveReport} from '../../../store';
-import {
-  percentText,
-  shown,
-  totalTimeText,
-  useFormat,
-  type Format,
-} from '../../format';
+import {percentText, shown, useFormat, type Format} from '../../format';
 import {AppText, Figures, Note, Section, type Figure} from '../../generic';
 
 const metricTexts = (t: TFunction, format: Format) => ({
@@ -28,14 +22,13 @@ const basisText = (t: TFunction, dive: Dive): string => {
       ? t('logbook.detail.basisAssumed', {gfHigh: defaultGfHigh})
       : t('logbook.detail.basis', {gfHigh: dive.gfHigh});
   }
-  const lacking = dive.gases.length > 0 ? 'noPpo2' : 'noGases';
-  return t(`logbook.detail.${dive.sampleCount > 0 ? lacking : 'noSamples'}`);
+  return t(`logbook.detail.${dive.gases.length > 0 ? 'noPpo2' : 'noGases'}`);
 };
 
 export const Metrics = ({report}: {report: DiveReport}): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {dive, surfaceIntervalSec, carriedOver, incomplete} = report;
+  const {dive, carriedOver, incomplete} = report;
   const {maxAscentMpm, decoSec, ppo2Min, ppo2Max, cnsPct, gfEnd} = dive.metrics;
   const texts = metricTexts(t, format);
   const figures: Figure[] = [
@@ -65,12 +58,6 @@ export const Metrics = ({report}: {report: DiveReport}): ReactElement => {
     {label: t('logbook.detail.cns'), value: shown(cnsPct, texts.cnsPct)},
     {label: t('logbook.detail.gfEnd'), value: shown(gfEnd, texts.gfEnd)},
   ];
-  if (surfaceIntervalSec !== null) {
-    figures.push({
-      label: t('logbook.detail.surfaceInterval'),
-      value: totalTimeText(t, format, surfaceIntervalSec),
-    });
-  }
   const computed = decoSec !== null;
   return (
     <Section title={t('logbook.detail.metrics')}>

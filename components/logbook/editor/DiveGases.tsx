@@ -3,16 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {air, switchesOf} from '../../../diving';
 import {diveLimits, type Dive} from '../../../models';
+import {readDiveSamples, useLoad} from '../../../store';
 import {layout} from '../../../stylesheets';
 import {useField} from '../../forms';
 import {MixFields, type MixText} from '../../gases/MixFields';
 import {AppText, Button, IconButton, Panel, Section} from '../../generic';
-import {useDiveSamples} from '../useDiveSamples';
 import type {DiveFormProps} from './diveFields';
 
 /** Samples name a gas by its place, so those up to the last one named can't be removed. */
 const useFixedGases = (saved: Dive | undefined): number => {
-  const samples = useDiveSamples(saved);
+  const samples = useLoad(readDiveSamples, saved?.id);
   if (!saved?.sampleCount) {
     return 0;
   }

@@ -1,30 +1,25 @@
-import {Failure, type Device, type Dive} from '../../../models';
+import equal from 'fast-deep-equal';
+import type {Device, Dive, Reading} from '../../../models';
 import type {Transaction} from '../../records/transaction';
-import {readRow} from '../rows';
-import {importAdvanced, type DiveRefusal} from '../slice';
+import {readRow, storeDive} from '../rows';
+import {importChanged, type RefusedDive} from '../slice';
 import {
-  addDive,
   aliasKey,
   correctDive,
   findDive,
-  format1Id,
-  hasDive,
-  indexDives,
   readEntry,
   type FirstReading,
-  type KnownDives,
+  type ReadDive,
 } from './importedDives';
-import type {LogEntry, LogStatus} from './readLog';
+import {checksum, type LogEntry} from './readLog';
 import {
-  rawKey,
-  storeRaw,
-  storeRefused,
-  withoutRefused,
-  type RefusedDive,
+  dropText,
+  isReadAgain,
+  keepText,
+  readRefused,
+  refusedKey,
+  type KeptDive,
 } from './refusedDives';
-
-/** An entry that one reading has shown, with the dive if that reading added it. */
-type SeenOnce = {dive?: FirstReading};
 
 /**
  * What one sync knows of a computer's log. Each method changes it together with
@@ -35,285 +30,224 @@ export class LogImport {
   receivedThrough = -1;
   /** Two readings have agreed up to this index. */
   verifiedThrough = -1;
-  /** By signature. */
-  private readonly seenOnce = new Map<string, SeenOnce>();
-  private readonly addedNow = new Set<string>();
-  private readonly known: KnownDives;
-  private readonly seenPrefix: string;
-  /** Holds `verifiedThrough` while that lies behind the device's `lastDiveIndex`. */
-  private readonly verifiedKey: string;
+  /** Entries that await a second reading, by signature, each with the dive that it added. */
+  private readonly readOnce = new Map<string, {dive?: FirstReading}>();
+  private readonly added = new Set<string>();
+  private refused: KeptDive[] = [];
+  private newlyRefused: RefusedDive[] = [];
+  private received = 0;
+  private checked = 0;
 
   constructor(
     private readonly deviceId: string,
-    private readonly status: LogStatus,
-    private refused: RefusedDive[],
-    dives: Dive[],
-  ) {
-    this.known = {deviceId, verified: indexDives(dives), unverified: new Map()};
-    this.seenPrefix = `unverified/${deviceId}/`;
-    this.verifiedKey = `doubt/${deviceId}`;
-  }
+    private readonly status: Reading,
+    /** This computer's dives in the logbook, as the sync began. */
+    private readonly logged: Dive[],
+  ) {}
 
-  /** Refused dives are read again if asked for, or if the firmware has changed. */
   async open(
     transaction: Transaction,
     storeKeys: string[],
-    readRefused: boolean,
+    retryRefused: boolean,
   ): Promise<void> {
-    for (const key of storeKeys.filter(each =>
-      each.startsWith(this.seenPrefix),
-    )) {
-      const row = await readRow<SeenOnce>(transaction, key);
-      this.remember(key.slice(this.seenPrefix.length), row ?? {});
+    const prefix = this.readOnceKey('');
+    for (const key of storeKeys.filter(each => each.startsWith(prefix))) {
+      const signature = key.slice(prefix.length);
+      this.readOnce.set(signature, (await readRow(transaction, key)) ?? {});
     }
     const {logId, newestDiveIndex, firmware} = this.status;
-    const device = await this.device(transaction);
+    const device = await transaction.getRecord('device', this.deviceId);
     const erased =
       device.logId !== logId ||
       device.lastDiveIndex > (newestDiveIndex ?? Infinity);
     this.receivedThrough = erased ? -1 : device.lastDiveIndex;
-    const stored = await transaction
-      .getValue<number | null>(this.verifiedKey)
+    const verified = await transaction
+      .getValue<number | null>(`doubt/${this.deviceId}`)
       .catch(() => -1);
-    this.verifiedThrough = this.refused
-      .filter(dive => readRefused || dive.firmware !== firmware)
-      .reduce(
-        (least, dive) => Math.min(least, (dive.index ?? 0) - 1),
-        Math.min(this.receivedThrough, stored ?? Infinity),
-      );
-    this.refused = this.refused.map(dive => ({...dive, firmware}));
-    storeRefused(transaction, this.deviceId, this.refused);
-    await this.storeCursors(transaction);
-  }
-
-  async restart(transaction: Transaction): Promise<void> {
-    this.receivedThrough = -1;
-    this.verifiedThrough = -1;
-    await this.storeCursors(transaction);
-  }
-
-  /** A first reading: sound dives enter the logbook at once. */
-  async receive(transaction: Transaction, batch: LogEntry[]): Promise<void> {
-    let added = 0;
-    for (const entry of batch) {
-      // An index past the newest was altered, or its dive has only just begun.
-      const listed = entry.cursor <= (this.status.newestDiveIndex ?? Infinity);
-      const read = readEntry(this.deviceId, entry);
-      if (
-        listed &&
-        !read.fault &&
-        !(await findDive(transaction, this.known, read))
-      ) {
-        const dive = await addDive(transaction, this.deviceId, read);
-        this.noteSeen(transaction, entry, {dive});
-        this.addedNow.add(dive.id);
-        added += 1;
-      } else {
-        this.noteSeen(transaction, entry);
-      }
-      this.receivedThrough = listed ? entry.cursor : this.receivedThrough;
-    }
-    await this.storeCursors(transaction);
-    const newest = this.status.newestDiveIndex;
-    transaction.announce(
-      importAdvanced({
-        deviceId: this.deviceId,
-        added,
-        received: batch.length,
-        remaining: newest === null ? null : newest - this.receivedThrough,
-      }),
+    const refused = await readRefused(transaction, this.deviceId);
+    this.verifiedThrough = Math.min(
+      this.receivedThrough,
+      verified ?? Infinity,
+      ...refused
+        .filter(dive => retryRefused || dive.firmware !== firmware)
+        .map(dive => (dive.index ?? 0) - 1),
     );
+    this.refused = refused.map(dive => ({...dive, firmware}));
+    transaction.setValue(refusedKey(this.deviceId), this.refused);
+    await this.storeProgress(transaction);
   }
 
-  /** Whether the log still has, at the last verified index, a dive that is known. */
+  restart(): void {
+    this.receivedThrough = this.verifiedThrough = -1;
+    this.received = this.checked = 0;
+  }
+
+  /** The first reading: a sound dive enters the logbook at once. */
+  async receive(transaction: Transaction, entry: LogEntry): Promise<void> {
+    this.noteReading(transaction, entry);
+    // An index past the newest was misread, or its dive has only just begun.
+    if (entry.cursor > (this.status.newestDiveIndex ?? Infinity)) {
+      return;
+    }
+    const read = readEntry(this.deviceId, entry);
+    if (!read.fault && !(await this.find(transaction, read))) {
+      const {id, deviceDiveIndex, startAt, gases, minTempC} = read.dive;
+      const dive = {id, deviceDiveIndex, startAt, gases, minTempC};
+      await storeDive(transaction, read.dive, read.samples);
+      this.noteReading(transaction, entry, {dive});
+      this.added.add(id);
+    }
+    this.received += 1;
+    this.receivedThrough = entry.cursor;
+    await this.storeProgress(transaction);
+  }
+
+  /** Whether the log still holds the same entry at the last verified index. */
   async isLastVerified(
     transaction: Transaction,
     entry: LogEntry,
   ): Promise<boolean> {
     const read = readEntry(this.deviceId, entry);
-    if (read.index !== this.verifiedThrough) {
-      return false;
-    }
-    if (read.fault) {
-      const key = rawKey(this.deviceId, entry);
-      return (
-        this.refused.some(dive => dive.key === key) ||
-        this.wasImported(transaction, read)
-      );
-    }
-    const match = await findDive(transaction, this.known, read);
-    return Boolean(match?.exact && !this.known.unverified.has(match.diveId));
+    const copy = !read.fault && (await this.find(transaction, read));
+    const known = copy
+      ? copy.exact && !copy.first
+      : this.refused.some(dive => dive.key === this.textKey(entry));
+    return known && read.index === this.verifiedThrough;
   }
 
-  /**
-   * A later reading: entries are final as far as it agrees with an earlier one.
-   * Returns whether it still agrees.
-   */
-  async verify(
+  /** Remembers a reading, so that a later one can agree with it. */
+  noteReading(
     transaction: Transaction,
-    batch: LogEntry[],
-    agreedSoFar: boolean,
-  ): Promise<boolean> {
-    const refusedBefore = this.refused;
-    let agreed = agreedSoFar;
-    let added = 0;
-    for (const entry of batch) {
-      agreed &&= this.seenOnce.has(entry.signature);
-      if (agreed) {
-        added += Number(await this.accept(transaction, entry));
-        this.forget(transaction, entry.signature);
-        this.verifiedThrough = entry.cursor;
-      } else {
-        this.noteSeen(transaction, entry);
-      }
+    {signature}: LogEntry,
+    row = this.readOnce.get(signature) ?? {},
+  ): void {
+    this.readOnce.set(signature, row);
+    transaction.setValue(this.readOnceKey(signature), row);
+  }
+
+  wasReadBefore({signature}: LogEntry): boolean {
+    return this.readOnce.has(signature);
+  }
+
+  /** Two readings agree on this entry, so it is final. */
+  async verify(transaction: Transaction, entry: LogEntry): Promise<void> {
+    // Mostly the first reading stored the dive, and nothing is left to do.
+    if (!this.readOnce.get(entry.signature)?.dive || this.refused.length > 0) {
+      await this.storeVerified(transaction, entry);
     }
-    this.receivedThrough = Math.max(this.receivedThrough, this.verifiedThrough);
-    await this.storeCursors(transaction);
-    if (this.refused !== refusedBefore) {
-      storeRefused(transaction, this.deviceId, this.refused);
-    }
-    transaction.announce(
-      importAdvanced({
-        deviceId: this.deviceId,
-        added,
-        checked: batch.length,
-        refused: this.refused.filter(dive => !refusedBefore.includes(dive)),
-      }),
-    );
-    return agreed;
+    this.forget(transaction, entry.signature);
+    this.checked += 1;
+    this.verifiedThrough = entry.cursor;
+    this.receivedThrough = Math.max(this.receivedThrough, entry.cursor);
+    await this.storeProgress(transaction);
   }
 
   /**
-   * Ends a sync whose readings agree. If the log stood still meanwhile, a dive that
-   * only its first reading had was misread. One from an earlier sync may have been
-   * erased since, and stays.
+   * Ends a sync whose readings agree. If the log did not change meanwhile, a dive
+   * that only this sync's first reading had was misread, and is deleted. One that an
+   * earlier sync read once stays: the computer may have erased it since.
    */
   async close(
     transaction: Transaction,
-    logStoodStill: boolean,
+    logUnchanged: boolean,
     lastSyncAt: string,
   ): Promise<void> {
-    let added = 0;
-    for (const [signature, {dive}] of logStoodStill ? this.seenOnce : []) {
-      if (
-        dive &&
-        this.addedNow.has(dive.id) &&
-        this.known.unverified.has(dive.id)
-      ) {
+    for (const [signature, {dive}] of logUnchanged ? this.readOnce : []) {
+      if (dive && this.added.delete(dive.id)) {
         await transaction.delete('dive', dive.id);
-        added -= 1;
       }
       this.forget(transaction, signature);
     }
     this.receivedThrough = this.verifiedThrough;
-    await this.storeCursors(transaction, {lastSyncAt});
-    transaction.announce(importAdvanced({deviceId: this.deviceId, added}));
+    await this.storeProgress(transaction, {lastSyncAt});
   }
 
-  /** Makes an entry final. Returns whether it adds a dive to the logbook. */
-  private async accept(
+  /** Refuses the entry's dive, adds it, or corrects the logbook's copy of it. */
+  private async storeVerified(
     transaction: Transaction,
     entry: LogEntry,
-  ): Promise<boolean> {
-    const {deviceId, known} = this;
-    const first = this.seenOnce.get(entry.signature)?.dive;
-    if (first && this.refused.length === 0) {
-      known.unverified.delete(first.id);
-      return false;
-    }
-    const read = readEntry(deviceId, entry);
-    const key = rawKey(deviceId, entry);
-    this.refused = withoutRefused(transaction, this.refused, read, key);
+  ): Promise<void> {
+    const read = readEntry(this.deviceId, entry);
+    const key = this.textKey(entry);
+    const replaced = this.refused.filter(
+      dive => dive.key === key || isReadAgain(dive, read),
+    );
+    replaced.forEach(dive => dropText(transaction, dive));
+    this.refused = this.refused.filter(dive => !replaced.includes(dive));
+    const copy = !read.fault && (await this.find(transaction, read));
     if (read.fault) {
-      if (!(await this.wasImported(transaction, read))) {
-        const slices = storeRaw(transaction, key, entry.text);
-        const {firmware} = this.status;
-        this.refused = [...this.refused, {...read, key, slices, firmware}];
+      const slices = keepText(transaction, key, entry.text);
+      this.refused.push({...read, key, slices, firmware: this.status.firmware});
+      this.newlyRefused = [...this.newlyRefused, read];
+    } else if (!copy) {
+      await storeDive(transaction, read.dive, read.samples);
+      this.added.add(read.dive.id);
+    } else {
+      if (!copy.exact || copy.first) {
+        await correctDive(transaction, copy.id, read, copy.first);
       }
-      return false;
-    }
-    const match = await findDive(transaction, known, read);
-    if (!match) {
-      await addDive(transaction, deviceId, read);
-      return true;
-    }
-    const {diveId, exact} = match;
-    const unverified = known.unverified.get(diveId);
-    if (!exact || (unverified && !first)) {
-      await correctDive(transaction, diveId, read, unverified);
-    }
-    if (diveId !== read.id) {
-      transaction.setValue(aliasKey(read.id), diveId);
-    }
-    known.unverified.delete(diveId);
-    for (const [signature, {dive}] of unverified && !first
-      ? this.seenOnce
-      : []) {
-      if (dive?.id === diveId) {
-        this.noteSeen(transaction, {signature}, {});
+      if (copy.id !== read.dive.id) {
+        transaction.setValue(aliasKey(read.dive.id), copy.id);
+      }
+      for (const [signature, {dive}] of this.readOnce) {
+        if (dive?.id === copy.id) {
+          this.forget(transaction, signature);
+        }
       }
     }
-    return false;
+    transaction.setValue(refusedKey(this.deviceId), this.refused);
   }
 
-  /** Format 1 took some dives that are now refused. */
-  private wasImported(
-    transaction: Transaction,
-    {index, startAt}: DiveRefusal,
-  ): Promise<boolean> {
-    return hasDive(transaction, format1Id(this.deviceId, index, startAt));
+  /** The logbook's copy of a dive, with its first reading if it has had no second. */
+  private async find(transaction: Transaction, read: ReadDive) {
+    const unverified = [...this.readOnce.values()]
+      .map(row => row.dive)
+      .filter(dive => dive !== undefined);
+    const copy = await findDive(transaction, read, this.logged, unverified);
+    return copy && {...copy, first: unverified.find(({id}) => id === copy.id)};
   }
 
-  private remember(signature: string, row: SeenOnce): void {
-    this.seenOnce.set(signature, row);
-    if (row.dive) {
-      this.known.unverified.set(row.dive.id, row.dive);
-    }
+  private readOnceKey(signature: string): string {
+    return `unverified/${this.deviceId}/${signature}`;
   }
 
-  private noteSeen(
-    transaction: Transaction,
-    {signature}: Pick<LogEntry, 'signature'>,
-    row: SeenOnce = this.seenOnce.get(signature) ?? {},
-  ): void {
-    this.remember(signature, row);
-    transaction.setValue(this.seenPrefix + signature, row);
+  private textKey({text}: LogEntry): string {
+    return `rejected/${this.deviceId}/${checksum(text)}`;
   }
 
   private forget(transaction: Transaction, signature: string): void {
-    this.seenOnce.delete(signature);
-    transaction.removeValue(this.seenPrefix + signature);
+    this.readOnce.delete(signature);
+    transaction.removeValue(this.readOnceKey(signature));
   }
 
-  private async device(transaction: Transaction): Promise<Device> {
-    const device = (await transaction.get('device', this.deviceId))?.record;
-    if (!device) {
-      throw new Failure('recordDeleted');
-    }
-    return device;
-  }
-
-  private async storeCursors(
+  /** Stores both cursors, and tells the screen. */
+  private async storeProgress(
     transaction: Transaction,
-    more?: Pick<Device, 'lastSyncAt'>,
+    finished?: Pick<Device, 'lastSyncAt'>,
   ): Promise<void> {
-    const {receivedThrough: lastDiveIndex, verifiedThrough} = this;
-    const {logId} = this.status;
-    const device = await this.device(transaction);
-    if (
-      more ||
-      device.lastDiveIndex !== lastDiveIndex ||
-      device.logId !== logId
-    ) {
-      await transaction.save(
-        'device',
-        {...device, ...more, lastDiveIndex, logId},
-        {minor: true},
-      );
+    const {deviceId, receivedThrough: lastDiveIndex, verifiedThrough} = this;
+    const {logId, newestDiveIndex: newest} = this.status;
+    const device = await transaction.getRecord('device', deviceId);
+    const advanced = {...device, ...finished, lastDiveIndex, logId};
+    if (!equal(advanced, device)) {
+      await transaction.save('device', advanced, {minor: true});
     }
-    transaction.setValue(
-      this.verifiedKey,
-      verifiedThrough < lastDiveIndex ? verifiedThrough : null,
+    // Null follows `lastDiveIndex`, which another phone's sync may move on.
+    const behind = verifiedThrough < lastDiveIndex;
+    transaction.setValue(`doubt/${deviceId}`, behind ? verifiedThrough : null);
+    const {received, checked} = this;
+    transaction.announce(
+      importChanged({
+        deviceId,
+        received,
+        checked,
+        added: this.added.size,
+        refused: this.newlyRefused,
+        expected:
+          received && newest !== null
+            ? received + newest - lastDiveIndex
+            : null,
+      }),
     );
   }
 }

@@ -1,111 +1,87 @@
-import equal from 'fast-deep-equal';
+// Frames have no checksum, so a log is read at least twice. The first reading shows
+// each dive as it arrives. A dive is final once a later reading agrees on it.
 import {call, put, race, take, type SagaGenerator} from 'typed-redux-saga';
 import {Failure, failureCode} from '../../../models';
-import type {DeviceClient} from '../../../protocol/deviceClient';
 import {command} from '../../core/command';
 import {withComputer, type OpenComputer} from '../../devices/connection';
-import {selectDivesNewestFirst, selectRecordsComplete} from '../../records';
+import {selectDivesNewestFirst} from '../../records';
 import {getAccount, stampNow, transact} from '../../records/accountContext';
+import {allDivesRead} from '../rows';
 import {importChanged, importDismissed, importStarted} from '../slice';
 import {LogImport} from './LogImport';
-import {confirmStatus, readLog, type LogStatus} from './readLog';
-import {loadRefused} from './refusedDives';
+import {confirmStatus, isSameLogStatus, readLog} from './readLog';
 
-/** So many readings in a row that verify nothing end the sync. */
-const mostFruitlessReadings = 4;
-
-type Job = {deviceId: string; client: DeviceClient; log: LogImport};
-
-function* openLog(
-  deviceId: string,
-  status: LogStatus,
-  readRefused: boolean,
-): SagaGenerator<LogImport> {
-  const {getState, store} = yield* getAccount();
-  while (!selectRecordsComplete(getState())) {
-    yield* take('*');
-  }
-  const dives = selectDivesNewestFirst(getState()).filter(
-    dive => dive.deviceId === deviceId,
-  );
-  const log = new LogImport(
-    deviceId,
-    status,
-    yield* loadRefused(deviceId),
-    dives,
-  );
-  yield* transact(async each =>
-    log.open(each, await store.keys(), readRefused),
-  );
-  return log;
-}
-
-/** Returns the last index that it read. */
-function* transfer(
-  {deviceId, client, log}: Job,
-  status: LogStatus,
-): SagaGenerator<number> {
-  yield* put(
-    importChanged({deviceId, step: 'transfer', received: 0, expected: null}),
-  );
-  const since = log.receivedThrough;
-  return yield* readLog({client, status, since, endedThrough: since}, batch =>
-    transact(each => log.receive(each, batch)),
-  );
-}
-
-/** Reads what is unverified, starting one dive earlier to see that the log is the same. */
-function* readAgain(
-  {deviceId, client, log}: Job,
-  status: LogStatus,
-): SagaGenerator<{sameLog: boolean; agreed: boolean; lastIndex: number}> {
-  yield* put(importChanged({deviceId, step: 'verify', checked: 0}));
-  const endedThrough = log.verifiedThrough;
-  const since = Math.max(-1, endedThrough - 1);
-  let sameLog = endedThrough < 0 ? true : undefined;
-  let agreed = true;
-  const lastIndex = yield* readLog(
-    {client, status, since, endedThrough},
-    batch =>
-      transact(async each => {
-        sameLog ??= await log.isLastVerified(each, batch.shift()!);
-        agreed = await log.verify(each, batch, agreed && sameLog);
-      }),
-  );
-  return {sameLog: sameLog ?? false, agreed, lastIndex};
-}
+/** The sync fails after so many readings in a row that verify no dive. */
+const maxRetries = 4;
 
 function* importLog(
   deviceId: string,
   {client, reading}: OpenComputer,
-  readRefused: boolean,
+  retryRefused: boolean,
 ): SagaGenerator<void> {
   const opening = yield* call(confirmStatus, client, reading);
-  const log = yield* openLog(deviceId, opening, readRefused);
-  const job = {deviceId, client, log};
   let status = opening;
-  let lastIndex = yield* transfer(job, status);
-  let strangeReadings = 0;
-  for (let fruitless = 0; fruitless < mostFruitlessReadings;) {
+  yield* allDivesRead();
+  const {getState, store} = yield* getAccount();
+  const logged = selectDivesNewestFirst(getState()).filter(
+    dive => dive.deviceId === deviceId,
+  );
+  const log = new LogImport(deviceId, opening, logged);
+  yield* transact(async each =>
+    log.open(each, await store.keys(), retryRefused),
+  );
+
+  function* readNewDives(): SagaGenerator<number> {
+    yield* put(importChanged({deviceId, step: 'transfer'}));
+    const since = log.receivedThrough;
+    return yield* readLog({client, status, since, endedThrough: since}, entry =>
+      transact(each => log.receive(each, entry)),
+    );
+  }
+
+  /** Starts one dive before the unverified ones, to see that the log is still the same. */
+  function* readAgain() {
+    yield* put(importChanged({deviceId, step: 'verify'}));
+    const endedThrough = log.verifiedThrough;
+    const since = Math.max(-1, endedThrough - 1);
+    let sameLog = endedThrough < 0 ? true : undefined;
+    let agreed = true;
+    const last = yield* readLog({client, status, since, endedThrough}, entry =>
+      transact(async each => {
+        if (sameLog === undefined) {
+          sameLog = await log.isLastVerified(each, entry);
+        } else if (sameLog && agreed && log.wasReadBefore(entry)) {
+          await log.verify(each, entry);
+        } else {
+          agreed = false;
+          log.noteReading(each, entry);
+        }
+      }),
+    );
+    return {sameLog, agreed, last};
+  }
+
+  let lastBefore = yield* readNewDives();
+  let otherLogs = 0;
+  for (let retries = 0; retries < maxRetries;) {
     status = yield* call(confirmStatus, client, status);
     const verifiedBefore = log.verifiedThrough;
-    const again = yield* readAgain(job, status);
-    if (again.sameLog && again.agreed && again.lastIndex === lastIndex) {
+    const {sameLog, agreed, last} = yield* readAgain();
+    if (sameLog && agreed && last === lastBefore) {
       const running = status.diveInProgress;
-      const stoodStill = !running && equal(status, opening);
+      const unchanged = !running && isSameLogStatus(status, opening);
       const now = yield* stampNow();
-      yield* transact(each => log.close(each, stoodStill, now));
+      yield* transact(each => log.close(each, unchanged, now));
       yield* put(importChanged({deviceId, running}));
       return;
     }
-    lastIndex = again.lastIndex;
-    fruitless = log.verifiedThrough > verifiedBefore ? 0 : fruitless + 1;
-    // Once may be the wire's doing. Twice, the log was erased or renumbered.
-    strangeReadings += Number(!again.sameLog);
-    if (!again.sameLog && strangeReadings === 2) {
-      yield* transact(each => log.restart(each));
-      lastIndex = yield* transfer(job, status);
-      fruitless = 0;
+    lastBefore = last;
+    retries = log.verifiedThrough > verifiedBefore ? 0 : retries + 1;
+    // Once may be a misreading. Twice, the log was erased or renumbered.
+    if (!sameLog && ++otherLogs === 2) {
+      log.restart();
+      lastBefore = yield* readNewDives();
+      retries = 0;
     }
   }
   throw new Failure('garbled');
@@ -114,13 +90,13 @@ function* importLog(
 /** Runs until it ends or is dismissed. What has arrived stays either way. */
 function* runImport(
   deviceId: string,
-  readRefused: boolean,
+  retryRefused: boolean,
 ): SagaGenerator<void> {
   yield* put(importStarted(deviceId));
   try {
     const {dismissed} = yield* race({
       done: call(() =>
-        withComputer(deviceId, open => importLog(deviceId, open, readRefused)),
+        withComputer(deviceId, open => importLog(deviceId, open, retryRefused)),
       ),
       dismissed: take(
         (action: {type: string}) =>

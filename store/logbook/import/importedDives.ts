@@ -6,21 +6,21 @@ import {
   measureDive,
   readListedDive,
   sharedSamples,
+  waterTempC,
   type Measured,
 } from '../../../diving';
 import type {Dive, Sample} from '../../../models';
 import {derivedId} from '../../../protocol';
-import {entryKey, samplesKey} from '../../records/slice';
-import type {Transaction} from '../../records/transaction';
-import {readRow, soundSamples} from '../rows';
-import type {DiveRefusal} from '../slice';
+import {entryKey} from '../../records/slice';
+import type {Transaction, Unstamped} from '../../records/transaction';
+import {readRow, soundSamples, storeDive} from '../rows';
+import type {RefusedDive} from '../slice';
 import {checksum, type LogEntry} from './readLog';
 
-export type SoundDive = {
-  /** From its start and samples, so it is the same at any index and on every phone. */
-  id: string;
+export type ReadDive = {
   index: number;
   startAt: string;
+  dive: Unstamped<'dive'>;
   measured: Measured;
   samples: Sample[];
   fault?: undefined;
@@ -29,7 +29,7 @@ export type SoundDive = {
 export const readEntry = (
   deviceId: string,
   {text, fault}: LogEntry,
-): SoundDive | DiveRefusal => {
+): ReadDive | RefusedDive => {
   const listed = JSON.parse(text);
   const read = readListedDive(listed);
   if (fault || read.fault) {
@@ -37,176 +37,104 @@ export const readEntry = (
     return {index, startAt, fault: fault ?? read.fault!};
   }
   const {index, startAt, recording} = read;
+  const {measured, samples} = measureDive(recording);
   const sum = checksum(JSON.stringify(listed.samples));
-  const id = derivedId('dive', deviceId, startAt, sum);
-  return {id, index, startAt, ...measureDive(recording)};
+  const dive: ReadDive['dive'] = {
+    ...blankDive,
+    ...measured,
+    // The same at any index and on every phone.
+    id: derivedId('dive', deviceId, startAt, sum),
+    source: 'computer',
+    deviceId,
+    deviceDiveIndex: index,
+    startAt,
+  };
+  return {index, startAt, dive, measured, samples};
 };
 
-/** The id that format 1 gave an imported dive. */
-export const format1Id = (
-  deviceId: string,
-  index: number | null,
-  startAt: string | null,
-): string => derivedId('dive', deviceId, index ?? '', startAt ?? '');
-
-/** Names the dive that holds this one under another id, also once that is deleted. */
-export const aliasKey = (id: string): string => `imported/${id}`;
-
-/** A deleted dive and a damaged one count too. */
-export const hasDive = async (
-  transaction: Transaction,
-  id: string,
-): Promise<boolean> => Boolean(await transaction.getText(entryKey('dive', id)));
-
-const storeDive = async (
-  transaction: Transaction,
-  dive: Omit<Dive, 'ownerId' | 'updatedAt'>,
-  samples: Sample[],
-): Promise<void> => {
-  await transaction.save('dive', dive, {minor: true});
-  transaction.setValue(samplesKey(dive.id), samples);
-};
-
-/** A dive's first reading, in the fields that tell it apart or that the diver can correct. */
+/** A dive as it was first read, in the fields that tell it apart or that the diver can edit. */
 export type FirstReading = Pick<
   Dive,
   'id' | 'deviceDiveIndex' | 'startAt' | 'gases' | 'minTempC'
 >;
 
-export const addDive = async (
-  transaction: Transaction,
-  deviceId: string,
-  {id, index, startAt, measured, samples}: SoundDive,
-): Promise<FirstReading> => {
-  const {gases, minTempC} = measured;
-  const first = {id, deviceDiveIndex: index, startAt, gases, minTempC};
-  await storeDive(
-    transaction,
-    {...blankDive, ...measured, ...first, deviceId, source: 'computer'},
-    samples,
-  );
-  return first;
-};
-
-/** Replaces what was read of a dive, under the diver's own corrections. */
+/** Gives a stored dive a better reading, and keeps what the diver has edited since the first. */
 export const correctDive = async (
   transaction: Transaction,
   diveId: string,
-  {index, startAt, measured, samples}: SoundDive,
+  {index, startAt, measured, samples}: ReadDive,
   first: FirstReading | undefined,
 ): Promise<void> => {
-  const dive = (await transaction.get('dive', diveId))?.record;
-  if (!dive) {
+  const stored = (await transaction.get('dive', diveId))?.record;
+  if (!stored) {
     return;
   }
-  const stored = await soundSamples(transaction, diveId);
   const before = first ?? {
     startAt,
     gases: [],
-    minTempC:
-      stored.length > 0
-        ? measureDive({samples: stored}).measured.minTempC
-        : null,
+    minTempC: waterTempC(await soundSamples(transaction, diveId)),
   };
-  const read = {...measured, startAt};
-  const kept = <Field extends 'startAt' | 'gases' | 'minTempC'>(
-    field: Field,
-  ) => (equal(dive[field], before[field]) ? read[field] : dive[field]);
-  const gases = kept('gases');
-  await storeDive(
-    transaction,
-    {
-      ...dive,
-      ...measured,
-      deviceDiveIndex: index,
-      startAt: kept('startAt'),
-      minTempC: kept('minTempC'),
-      gases,
-      metrics: {
-        ...measured.metrics,
-        ...gasMetrics({...measured, gases, samples}),
-      },
-    },
-    samples,
-  );
-};
-
-/** One computer's dives in the logbook. */
-export type KnownDives = {
-  deviceId: string;
-  /** By index and by start. */
-  verified: Map<number | string | null, Dive[]>;
-  /** By id. */
-  unverified: Map<string, FirstReading>;
-};
-
-export const indexDives = (dives: Dive[]): KnownDives['verified'] => {
-  const byKey: KnownDives['verified'] = new Map();
-  for (const dive of dives) {
-    for (const key of [dive.deviceDiveIndex, dive.startAt]) {
-      const others = byKey.get(key);
-      others ? others.push(dive) : byKey.set(key, [dive]);
+  const dive = {...stored, ...measured, startAt, deviceDiveIndex: index};
+  for (const field of ['startAt', 'gases', 'minTempC'] as const) {
+    if (!equal(stored[field], before[field])) {
+      Object.assign(dive, {[field]: stored[field]});
     }
   }
-  return byKey;
+  dive.metrics = {...dive.metrics, ...gasMetrics({...dive, samples})};
+  await storeDive(transaction, dive, samples);
 };
+
+/** A corrected dive keeps the id of its first reading. This row leads there from the right one's. */
+export const aliasKey = (id: string): string => `imported/${id}`;
 
 /** Two readings of one dive share more of their samples than this, and two dives far fewer. */
 const sameDiveShare = 0.8;
 
-/** `exact` when the logbook's copy needs no correction for its samples. */
-export type Match = {diveId: string; exact: boolean};
-
-/** The logbook's copy of a dive: the same reading, a damaged or shorter one, or a deleted one. */
+/** The logbook's copy of a dive, even a deleted one. It is `exact` if its samples need no correction. */
 export const findDive = async (
   transaction: Transaction,
-  {deviceId, verified, unverified}: KnownDives,
-  {id, index, startAt, measured, samples}: SoundDive,
-): Promise<Match | null> => {
-  const oldId = format1Id(deviceId, index, startAt);
-  await transaction.prefetch([
-    entryKey('dive', id),
-    entryKey('dive', oldId),
-    aliasKey(id),
-    samplesKey(oldId),
-  ]);
-  const diveId = (await hasDive(transaction, id))
-    ? id
-    : await readRow<string>(transaction, aliasKey(id));
-  if (diveId) {
-    return {diveId, exact: true};
+  {index, startAt, dive, samples}: ReadDive,
+  logged: Dive[],
+  unverified: FirstReading[],
+): Promise<{id: string; exact: boolean} | null> => {
+  const isStored = (id: string) => transaction.getText(entryKey('dive', id));
+  const knownId = (await isStored(dive.id))
+    ? dive.id
+    : await readRow<string>(transaction, aliasKey(dive.id));
+  if (knownId) {
+    return {id: knownId, exact: true};
   }
 
+  // A misread copy has the same index, and the same start or most of the samples.
   const clockSet = isClockSet(startAt);
-
-  for (const first of unverified.values()) {
+  for (const first of unverified) {
     if (
       first.deviceDiveIndex === index &&
       ((clockSet && first.startAt === startAt) ||
         sharedSamples(await soundSamples(transaction, first.id), samples) >=
           sameDiveShare)
     ) {
-      return {diveId: first.id, exact: false};
+      return {id: first.id, exact: false};
     }
   }
 
-  const candidates = [
-    ...(verified.get(index) ?? []).filter(dive => dive.startAt === startAt),
-    ...(verified.get(startAt) ?? []).filter(
-      dive => clockSet || dive.maxDepthM === measured.maxDepthM,
-    ),
-  ];
-  for (const other of new Set([oldId, ...candidates.map(dive => dive.id)])) {
-    const stored = await soundSamples(transaction, other);
-    if (stored.length === 0) {
-      // Deleted or damaged: only a clock that is set shows that it is the same dive.
-      if (clockSet && other === oldId && (await hasDive(transaction, oldId))) {
-        return {diveId: oldId, exact: true};
-      }
-    } else if (
-      sharedSamples(stored, samples) >= (clockSet ? sameDiveShare : 1)
-    ) {
-      return {diveId: other, exact: equal(stored, samples)};
+  // A copy that was cut short has the same start. The oldest ids name a dive by
+  // index and start, and of a deleted dive only its id is left.
+  const indexId = derivedId('dive', dive.deviceId!, index, startAt);
+  const sameStart = logged.filter(
+    each =>
+      each.startAt === startAt &&
+      (clockSet ||
+        each.deviceDiveIndex === index ||
+        each.maxDepthM === dive.maxDepthM),
+  );
+  for (const id of [indexId, ...sameStart.map(each => each.id)]) {
+    const stored = await soundSamples(transaction, id);
+    if (sharedSamples(stored, samples) >= (clockSet ? sameDiveShare : 1)) {
+      return {id, exact: equal(stored, samples)};
+    }
+    if (id === indexId && clockSet && !stored.length && (await isStored(id))) {
+      return {id, exact: true};
     }
   }
   return null;

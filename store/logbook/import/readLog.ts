@@ -1,36 +1,30 @@
-import equal from 'fast-deep-equal';
-import {call, type SagaGenerator} from 'typed-redux-saga';
+import {channel} from 'redux-saga';
+import {call, take, type SagaGenerator} from 'typed-redux-saga';
 import {readIndex} from '../../../diving';
 import {Failure, type Reading} from '../../../models';
 import {OversizedDive} from '../../../protocol';
 import type {DeviceClient} from '../../../protocol/deviceClient';
-
 import {digestOf} from '../../../protocol/sync';
 
 export const checksum = (text: string): string =>
   `${text.length}-${digestOf(text)}`;
 
-export type LogStatus = Pick<
-  Reading,
-  'logId' | 'newestDiveIndex' | 'diveInProgress' | 'firmware'
->;
+const logKeys = ['logId', 'newestDiveIndex', 'diveInProgress'] as const;
 
-const statusOf = (reading: LogStatus): LogStatus => {
-  const {logId, newestDiveIndex, diveInProgress, firmware} = reading;
-  return {logId, newestDiveIndex, diveInProgress, firmware};
-};
+export const isSameLogStatus = (a: Reading, b: Reading): boolean =>
+  logKeys.every(key => a[key] === b[key]);
 
 const mostStatusReadings = 3;
 
-/** Reads until two readings agree, counting the one given. */
+/** Reads the computer's status until two readings agree, counting the one given. */
 export const confirmStatus = async (
   client: DeviceClient,
-  earlier: LogStatus,
-): Promise<LogStatus> => {
-  const seen = [statusOf(earlier)];
+  earlier: Reading,
+): Promise<Reading> => {
+  const seen = [earlier];
   while (seen.length <= mostStatusReadings) {
-    const status = statusOf(await client.readSettings());
-    if (seen.some(other => equal(other, status))) {
+    const status = await client.readSettings();
+    if (seen.some(other => isSameLogStatus(other, status))) {
       return status;
     }
     seen.push(status);
@@ -42,17 +36,16 @@ export const confirmStatus = async (
 export type LogEntry = {
   /** JSON, which is far smaller in memory. */
   text: string;
-  checksum: string;
-  /** Its checksum and the index before it, so that readings which skip a dive differ. */
+  /** The index before it and its checksum, so that a reading which skips a dive differs too. */
   signature: string;
-  /** The last usable index, its own included. */
+  /** Its index or, if that is unusable, the one before. */
   cursor: number;
   fault?: 'index' | 'tooLarge';
 };
 
-export type LogRequest = {
+type LogRequest = {
   client: DeviceClient;
-  status: LogStatus;
+  status: Reading;
   since: number;
   /** Dives up to this index are known to have ended. */
   endedThrough: number;
@@ -60,13 +53,11 @@ export type LogRequest = {
 
 /** Asks again while dives remain, since firmware may send only some in one reply. */
 const listEntries = async (
-  {client, status, since, endedThrough}: LogRequest,
+  {client, status, since}: LogRequest,
   onEntry: (entry: LogEntry) => void,
 ): Promise<void> => {
   let cursor = since;
   let from: number;
-  // During a dive the last entry may be that dive, so each waits for the next.
-  let waiting: LogEntry | undefined;
   do {
     from = cursor;
     const indexes = new Set<number | null>();
@@ -80,66 +71,36 @@ const listEntries = async (
       const repeated = indexes.has(index);
       indexes.add(index);
       const text = JSON.stringify(listed);
-      const sum = checksum(text);
-      const signature = `${cursor}-${sum}`;
+      const signature = `${cursor}-${checksum(text)}`;
       cursor = repeated ? cursor : (index ?? cursor);
       const fault = repeated ? 'index' : oversized ? 'tooLarge' : undefined;
-      const entry = {text, checksum: sum, signature, cursor, fault} as const;
-      if (waiting) {
-        onEntry(waiting);
-      }
-      waiting =
-        status.diveInProgress && cursor > endedThrough ? entry : undefined;
-      if (!waiting) {
-        onEntry(entry);
-      }
+      onEntry({text, signature, cursor, fault});
     });
   } while (cursor > from && cursor < (status.newestDiveIndex ?? Infinity));
 };
 
-/** Dives that arrive during a write share the next one, up to these sizes. */
-const batchLimits = {dives: 100, characters: 2_000_000};
-
-const takeBatch = (queue: LogEntry[]): LogEntry[] => {
-  let count = 0;
-  let characters = 0;
-  while (
-    count < Math.min(queue.length, batchLimits.dives) &&
-    characters < batchLimits.characters
-  ) {
-    characters += queue[count]?.text.length ?? 0;
-    count += 1;
-  }
-  return queue.splice(0, count);
-};
-
-/** Hands the log over as it arrives, also up to a broken link. Returns the last index. */
+/** Hands over each entry that arrives, also if the link then breaks. Returns the last index. */
 export function* readLog(
   request: LogRequest,
-  onBatch: (batch: LogEntry[]) => SagaGenerator<void>,
+  onEntry: (entry: LogEntry) => SagaGenerator<void>,
 ): SagaGenerator<number> {
-  const queue: LogEntry[] = [];
-  let ended = false;
-  let wake = (): void => {};
-  const end = (): void => {
-    ended = true;
-    wake();
-  };
-  const listing = listEntries(request, entry => {
-    queue.push(entry);
-    wake();
-  });
+  const arrivals = channel<{entry?: LogEntry}>();
+  const listing = listEntries(request, entry => arrivals.put({entry}));
+  const end = (): void => arrivals.put({});
   listing.then(end, end);
 
   let lastIndex = request.since;
-  while (queue.length > 0 || !ended) {
-    const batch = takeBatch(queue);
-    if (batch.length === 0) {
-      yield* call(() => new Promise<void>(resolve => (wake = resolve)));
-    } else {
-      lastIndex = batch[batch.length - 1]!.cursor;
-      yield* onBatch(batch);
+  let {entry} = yield* take(arrivals);
+  while (entry) {
+    // During a dive the last entry may be that dive, so each waits for the next.
+    const mayBeRunning =
+      request.status.diveInProgress && entry.cursor > request.endedThrough;
+    const next = mayBeRunning ? yield* take(arrivals) : null;
+    if (!next || next.entry) {
+      lastIndex = entry.cursor;
+      yield* onEntry(entry);
     }
+    ({entry} = next ?? (yield* take(arrivals)));
   }
   yield* call(() => listing);
   return lastIndex;

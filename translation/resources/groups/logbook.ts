@@ -109,7 +109,8 @@ export const en = {
       'An estimate: the computer sent no gases, so all inert gas counts as nitrogen.',
     noGases:
       'The computer sent no usable gas and no ppO₂. Edit the dive and add its gas to see the other metrics.',
-    noSamples: 'A manual dive has no depth samples, so no chart or metrics.',
+    noSamples:
+      'A manual dive has no depth samples, so its metrics are not recorded.',
     share: 'Share to community',
     delete: 'Delete dive',
     deleteTitle: 'Delete this dive?',
@@ -132,8 +133,7 @@ export const en = {
       cnsPct: 'CNS is above {{limit}}.',
       gfEnd: 'End GF is above {{limit}}: past the model’s limit for surfacing.',
     },
-    overlaps:
-      'This dive overlaps the entry of {{start}}. Progress counts only the longer one.',
+    sameDive: 'The entry of {{start}} is the same dive. They count once.',
     privacyPending:
       'The new privacy setting has not reached the server yet. Until it does, others may still see this dive.',
   },
@@ -283,8 +283,8 @@ export const fr: AnyWording<typeof en> = {
       gfEnd:
         'Le GF final dépasse {{limit}}\u00a0: au-delà de la limite du modèle pour faire surface.',
     },
-    overlaps:
-      'Cette plongée chevauche celle du {{start}}. Seule la plus longue compte dans la progression.',
+    sameDive:
+      'L’entrée du {{start}} est la même plongée. Elle ne compte qu’une fois.',
     privacyPending:
       'Le nouveau réglage de confidentialité n’a pas encore atteint le serveur. D’ici là, d’autres peuvent encore voir cette plongée.',
   },
@@ -431,8 +431,8 @@ export const es: AnyWording<typeof en> = {
       gfEnd:
         'El GF final supera el {{limit}}: más allá del límite del modelo para salir a superficie.',
     },
-    overlaps:
-      'Esta inmersión se solapa con la del {{start}}. En el progreso solo cuenta la más larga.',
+    sameDive:
+      'La entrada del {{start}} es la misma inmersión. Solo cuenta una vez.',
     privacyPending:
       'El nuevo ajuste de privacidad aún no ha llegado al servidor. Hasta entonces, otros pueden seguir viendo esta inmersión.',
   },
@@ -580,8 +580,8 @@ export const it: AnyWording<typeof en> = {
       gfEnd:
         'Il GF finale supera il {{limit}}: oltre il limite del modello per l’emersione.',
     },
-    overlaps:
-      'Questa immersione si sovrappone a quella del {{start}}. Nei progressi conta solo la più lunga.',
+    sameDive:
+      'La voce del {{start}} è la stessa immersione. Conta una sola volta.',
     privacyPending:
       'La nuova impostazione di privacy non è ancora arrivata al server. Fino ad allora altri potrebbero ancora vedere questa immersione.',
   },
@@ -727,8 +727,7 @@ export const pt: AnyWording<typeof en> = {
       gfEnd:
         'O GF final passa de {{limit}}: além do limite do modelo para emergir.',
     },
-    overlaps:
-      'Este mergulho coincide com o de {{start}}. No progresso só conta o mais longo.',
+    sameDive: 'A entrada de {{start}} é o mesmo mergulho. Conta só uma vez.',
     privacyPending:
       'A nova configuração de privacidade ainda não chegou ao servidor. Até lá, outras pessoas ainda podem ver este mergulho.',
   },
@@ -876,8 +875,8 @@ export const de: AnyWording<typeof en> = {
       gfEnd:
         'Der GF am Ende liegt über {{limit}}: jenseits der Grenze des Modells fürs Auftauchen.',
     },
-    overlaps:
-      'Dieser Tauchgang überschneidet sich mit dem Eintrag vom {{start}}. Im Fortschritt zählt nur der längere.',
+    sameDive:
+      'Der Eintrag vom {{start}} ist derselbe Tauchgang. Er zählt nur einmal.',
     privacyPending:
       'Die neue Sichtbarkeit hat den Server noch nicht erreicht. Bis dahin können andere diesen Tauchgang noch sehen.',
   },
@@ -1021,8 +1020,7 @@ export const ko: AnyWording<typeof en> = {
       cnsPct: 'CNS가 한계({{limit}})를 넘었습니다.',
       gfEnd: '종료 시 GF가 모델의 출수 한계({{limit}})를 넘었습니다.',
     },
-    overlaps:
-      '이 다이빙은 {{start}} 기록과 시간이 겹칩니다. 더 긴 쪽만 집계됩니다.',
+    sameDive: '{{start}} 기록과 같은 다이빙입니다. 한 번만 집계됩니다.',
     privacyPending:
       '새 공개 범위가 아직 서버에 반영되지 않았습니다. 그때까지는 다른 사람이 이 다이빙을 볼 수 있습니다.',
   },

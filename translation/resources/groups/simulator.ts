@@ -17,6 +17,8 @@ export const en = {
   noProfiles: 'You have no saved profiles yet. Build one in the Devices tab.',
   profileApplied: 'The virtual computer now runs “{{name}}”.',
   profilePartial: 'This model takes only a part of “{{name}}”.',
+  usePlanned: 'Replace my waypoints with its dive',
+  altitude: 'This dive is at an altitude of {{altitude}}.',
   refused: 'This model refuses those values, and keeps the ones it had.',
   waypoints: 'Waypoints',
   waypointsHint:
@@ -81,6 +83,8 @@ export const fr: AnyWording<typeof en> = {
     'L’ordinateur virtuel utilise maintenant «\u00a0{{name}}\u00a0».',
   profilePartial:
     'Ce modèle n’accepte qu’une partie de «\u00a0{{name}}\u00a0».',
+  usePlanned: 'Remplacer mes points de passage par sa plongée',
+  altitude: 'Cette plongée a lieu à {{altitude}} d’altitude.',
   refused: 'Ce modèle refuse ces valeurs et garde celles qu’il avait.',
   waypoints: 'Points de passage',
   waypointsHint:
@@ -143,6 +147,8 @@ export const es: AnyWording<typeof en> = {
     'Aún no tienes perfiles guardados. Crea uno en la pestaña Aparatos.',
   profileApplied: 'El ordenador virtual usa ahora «{{name}}».',
   profilePartial: 'Este modelo solo admite una parte de «{{name}}».',
+  usePlanned: 'Sustituir mis puntos de paso por su inmersión',
+  altitude: 'Esta inmersión es a {{altitude}} de altitud.',
   refused: 'Este modelo rechaza esos valores y conserva los que tenía.',
   waypoints: 'Puntos de paso',
   waypointsHint:
@@ -205,6 +211,8 @@ export const it: AnyWording<typeof en> = {
     'Non hai ancora configurazioni salvate. Creane una nella scheda Computer.',
   profileApplied: 'Ora il computer virtuale usa “{{name}}”.',
   profilePartial: 'Questo modello accetta solo una parte di “{{name}}”.',
+  usePlanned: 'Sostituisci i miei punti con la sua immersione',
+  altitude: 'Questa immersione è a {{altitude}} di altitudine.',
   refused: 'Questo modello rifiuta quei valori e mantiene quelli che aveva.',
   waypoints: 'Punti di passaggio',
   waypointsHint:
@@ -266,6 +274,8 @@ export const pt: AnyWording<typeof en> = {
   noProfiles: 'Ainda não tem perfis guardados. Crie um em Aparelhos.',
   profileApplied: 'O computador virtual agora usa “{{name}}”.',
   profilePartial: 'Este modelo só aceita uma parte de “{{name}}”.',
+  usePlanned: 'Substituir os meus pontos pelo mergulho do perfil',
+  altitude: 'Este mergulho é a {{altitude}} de altitude.',
   refused: 'Este modelo recusa esses valores e mantém os que tinha.',
   waypoints: 'Pontos de passagem',
   waypointsHint:
@@ -328,6 +338,8 @@ export const de: AnyWording<typeof en> = {
     'Du hast noch keine Profile gespeichert. Erstelle eines im Tab „Geräte“.',
   profileApplied: 'Der virtuelle Computer nutzt jetzt „{{name}}“.',
   profilePartial: 'Dieses Modell übernimmt nur einen Teil von „{{name}}“.',
+  usePlanned: 'Meine Wegpunkte durch seinen Tauchgang ersetzen',
+  altitude: 'Dieser Tauchgang liegt auf {{altitude}} Höhe.',
   refused: 'Dieses Modell lehnt diese Werte ab und behält die bisherigen.',
   waypoints: 'Wegpunkte',
   waypointsHint:
@@ -389,6 +401,8 @@ export const ko: AnyWording<typeof en> = {
   noProfiles: '아직 저장된 프로파일이 없습니다. 기기 탭에서 만들어 보세요.',
   profileApplied: '가상 컴퓨터에 “{{name}}” 프로파일이 적용되었습니다.',
   profilePartial: '이 모델에는 “{{name}}” 프로파일의 일부만 적용됩니다.',
+  usePlanned: '내 웨이포인트를 프로파일의 다이빙으로 바꾸기',
+  altitude: '고도 {{altitude}}에서 하는 다이빙입니다.',
   refused: '이 모델은 해당 값을 거부하고 기존 값을 유지합니다.',
   waypoints: '웨이포인트',
   waypointsHint:
