@@ -10,6 +10,7 @@ const mayImport = {
   services: pure,
   store: pure,
   virtual: pure,
+  firmware: pure,
   server: pure,
   components: [
     'models',

@@ -54,7 +54,7 @@ const phoneProject = platform => ({
     '\\.tsx?$': platform === 'ios' ? 'babel-jest' : swc(typeScript),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@shopify|@reduxjs|react-redux|react-freeze|redux-saga|immer|uuid|standard-navigation))',
+    '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@shopify|@reduxjs|react-redux|react-freeze|redux-saga|immer|uuid|standard-navigation|d3-|internmap))',
   ],
 });
 
@@ -71,10 +71,10 @@ module.exports = {
       testPathIgnorePatterns: ['/__tests__/phone/'],
       transform: {
         '\\.ts$': swc(typeScript),
-        '\\.c?js$': swc({syntax: 'ecmascript'}),
+        '\\.[cm]?js$': swc({syntax: 'ecmascript'}),
       },
       transformIgnorePatterns: [
-        '/node_modules/(?!(.*/)?(jose|cookie|content-disposition|@electric-sql/pglite)/)',
+        '/node_modules/(?!(.*/)?(d3-geo|d3-array|internmap|jose|cookie|content-disposition|@electric-sql/pglite)/)',
       ],
     },
     phoneProject('ios'),

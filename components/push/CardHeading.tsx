@@ -1,7 +1,6 @@
-import moment from 'moment';
-import {useEffect, useReducer, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState, View} from 'react-native';
+import {View} from 'react-native';
 import {
   selectComputerState,
   selectComputerStatus,
@@ -9,6 +8,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {AppText, Note} from '../generic';
+import {useAge} from './useAge';
 
 const tones = {
   inDoubt: 'danger',
@@ -16,29 +16,6 @@ const tones = {
   verified: 'success',
   read: 'info',
 } as const;
-
-const tickMs = 30_000;
-
-/** "just now", then "3 minutes ago", moving on while it is shown. */
-const useAge = (instant: string | undefined): string => {
-  const {t, i18n} = useTranslation();
-  const [, tick] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => {
-    const timer = setInterval(tick, tickMs);
-    const waking = AppState.addEventListener('change', tick);
-    return () => {
-      clearInterval(timer);
-      waking.remove();
-    };
-  }, []);
-  if (!instant) {
-    return t('card.notRead');
-  }
-  const time = moment(instant).locale(i18n.language);
-  return moment().diff(time, 'seconds') < 45
-    ? t('card.readJustNow')
-    : t('card.read', {ago: time.fromNow()});
-};
 
 type Props = {deviceId: string; name?: string};
 

@@ -1,0 +1,27 @@
+import moment from 'moment';
+import {useEffect, useReducer} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
+
+const tickMs = 30_000;
+
+/** "just now", then "3 minutes ago", moving on while it is shown. */
+export const useAge = (instant: string | undefined): string => {
+  const {t, i18n} = useTranslation();
+  const [, tick] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, tickMs);
+    const waking = AppState.addEventListener('change', tick);
+    return () => {
+      clearInterval(timer);
+      waking.remove();
+    };
+  }, []);
+  if (!instant) {
+    return t('card.notRead');
+  }
+  const time = moment(instant).locale(i18n.language);
+  return moment().diff(time, 'seconds') < 45
+    ? t('card.readJustNow')
+    : t('card.read', {ago: time.fromNow()});
+};
