@@ -3,6 +3,7 @@ export type StoreFailure =
   | 'storeTooNew'
   | 'recordUnreadable'
   | 'recordInvalid'
+  | 'gasesConflict'
   | 'recordDeleted';
 
 /** One database of strings. */

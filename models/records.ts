@@ -26,8 +26,8 @@ export type AnyRecord = RecordTypes[RecordKind];
 /** When each field was last edited, in ms since 1970. One that never was has no stamp. */
 export type Stamps = Record<string, number>;
 
-/** A record as one phone, or the server, knows it. */
-export type Revision<Kind extends RecordKind = RecordKind> = {
+/** A record at one time, with the stamps of its fields. */
+export type Version<Kind extends RecordKind = RecordKind> = {
   kind: Kind;
   id: string;
   /** Rises with every change. */
@@ -39,10 +39,10 @@ export type Revision<Kind extends RecordKind = RecordKind> = {
   basedOn?: string | null;
 };
 
-/** A record as the phone stores it. The unsent ones are the upload queue. */
-export type Entry<Kind extends RecordKind = RecordKind> = Revision<Kind> & {
+/** A version as the phone stores it. The unsent ones are the upload queue. */
+export type Entry<Kind extends RecordKind = RecordKind> = Version<Kind> & {
   unsent: boolean;
-  /** Why the server refused this revision for good. */
+  /** Why the server will never take this version. */
   parked?: FailureCode;
   /** The server may still share this dive more widely than the diver wants. */
   privacyPending?: boolean;

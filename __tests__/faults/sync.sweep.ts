@@ -11,13 +11,13 @@ import {jpeg, startServer} from '../server/support/server';
 import {until} from '../support/app';
 import {backUp} from '../sync/backup';
 import {startPhone} from '../sync/phone';
-import {diveEdits, edits} from './sync/edits';
+import {diveEdits, edits, profileEdits} from './sync/edits';
 import {createModel} from './sync/model';
+import {audiences} from './sync/rivals';
 
 const hourMs = 3_600_000;
 const stepMs = 120_000;
 const kinds = ['dive', 'gear', 'profile', 'device'];
-const audiences = ['private', 'followers', 'public'];
 
 const oneOf = (...values) => fc.constantFrom(...values);
 const stepOf = actions =>
@@ -45,13 +45,24 @@ const stepOf = actions =>
   });
 const usual = [
   ...Array(14).fill('edit'),
-  ...['addPhoto', 'share', 'tagPhoto', 'correct', 'sync', 'flightMode'].flatMap(
-    each => [each, each],
-  ),
+  ...['share', 'refill', 'move'].flatMap(each => Array(4).fill(each)),
+  ...[
+    'addPhoto',
+    'rename',
+    'tagPhoto',
+    'correct',
+    'sync',
+    'flightMode',
+  ].flatMap(each => [each, each]),
   ...['add', 'remove', 'removePhoto', 'restart', 'revoke'],
 ];
 /** One to a schedule. A damaged row and a restore together could lose the last copy. */
-const mishaps = [[], ['jump'], ['backUp', 'restore'], ['damage', 'damage']];
+const mishaps = [
+  [],
+  ['jump', 'jump', 'jump'],
+  ['backUp', 'restore'],
+  ['damage', 'damage'],
+];
 
 const runSchedule = async (server, seed, photo) => {
   const mishap = mishaps[seed % mishaps.length];
@@ -154,7 +165,15 @@ const runSchedule = async (server, seed, photo) => {
   for (const [n, {action, fates, ...step}] of steps.entries()) {
     server.clock.aheadMs += stepMs;
     const phone = holdPhone(step.index);
-    phone.intercept = async (name, forward) => {
+    phone.intercept = async (name, send) => {
+      const {reached, carry} = model.rivals;
+      const sent = name.startsWith('PUT') ? reached(phone) : [];
+      const forward = async () => {
+        carry(sent, server);
+        const response = await send();
+        carry(reached(server), phone);
+        return response;
+      };
       const fate = fates.shift() ?? 'pass';
       if (fate === 'error') {
         return new Response('', {status: 503});
@@ -179,14 +198,19 @@ const runSchedule = async (server, seed, photo) => {
       }
       throw new TypeError('Network request failed');
     };
-    const kind = action in diveEdits ? 'dive' : step.kind;
+    const kind =
+      action in diveEdits
+        ? 'dive'
+        : action in profileEdits
+          ? 'profile'
+          : step.kind;
     // The two oldest, so that the phones' edits often meet.
     const oldest = [...model.records.keys()]
       .flatMap(id => phone.held(kind, id) ?? [])
       .slice(0, 2);
     const held = oldest[step.pick % 7 === 0 ? oldest.length - 1 : 0];
     if (held || action in events || action === 'add') {
-      const act = {...edits, ...diveEdits, ...events}[action];
+      const act = {...edits, ...diveEdits, ...profileEdits, ...events}[action];
       await act({...step, phone, model, kind, held, n, photo});
     }
     await recover(phone);
@@ -215,16 +239,26 @@ const runSchedule = async (server, seed, photo) => {
   }
 
   const live = (await pullAll(user)).filter(({record}) => record);
+  const profiles = live
+    .filter(({kind}) => kind === 'profile')
+    .map(({record}) => record);
+  const copies = profiles.filter(({conflictCopy}) => conflictCopy);
+  faults.push(...model.rivals.gasFaults(profiles, copies));
   expectSame(
     'records that exist',
-    live.map(({id}) => id).sort(),
+    live
+      .filter(({record}) => !copies.includes(record))
+      .map(({id}) => id)
+      .sort(),
     [...model.records].flatMap(([id, {deleted}]) => (deleted ? [] : id)).sort(),
   );
   for (const {kind, id, record} of live) {
     const {[id]: samples} = await user.call(syncRoutes.pullSamples, {
       body: {diveIds: [id]},
     });
-    faults.push(...model.faultsOf({...record, samples}));
+    if (!copies.includes(record)) {
+      faults.push(...model.faultsOf({...record, samples}));
+    }
     for (const key of record.photoKeys ?? []) {
       expectSame(
         'photo',

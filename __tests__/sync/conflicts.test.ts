@@ -113,6 +113,13 @@ describe.each([
     expect((await settled()).paired).toBe(true);
   });
 
+  test('a nickname does not undo a removal', async () => {
+    await start('device');
+    await edit(first, {paired: false});
+    await edit(second, {nickname: 'Backup'});
+    expect(await settled()).toMatchObject({paired: false, nickname: 'Backup'});
+  });
+
   test('corrected samples of the same number reach the other phone, under its notes', async () => {
     await start('dive', {source: 'computer', sampleCount: 9});
     const samples = samplesOf(9).with(4, [40, 12.3, 21.5, null]);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {mergeRevisions} from '../../protocol/sync';
+import {mergeVersions} from '../../protocol/sync';
 import {typedFields, valueAt, withValue} from '../faults/sync/model';
 import {blank} from '../server/support/records';
 
@@ -30,7 +30,10 @@ test.each(Object.keys(typedFields))(
         });
         const {record} = order.reduce(
           (stored, index) =>
-            mergeRevisions(kind, {...stored, updatedAt}, phones[index]),
+            mergeVersions(
+              {...stored, kind, updatedAt},
+              {...phones[index], kind},
+            ),
           {record: created, stamps: {}},
         );
         for (const [path] of fields) {

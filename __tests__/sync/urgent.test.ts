@@ -15,7 +15,7 @@ const isPending = () => selectPrivacyPending(phone.app.state(), id);
 const whenSent = () =>
   until(
     phone.app.store,
-    ({records}) => Object.keys(records.urgent).length === 0,
+    ({records}) => !Object.values(records.waiting).some(item => item.urgent),
   );
 
 const hung = [];

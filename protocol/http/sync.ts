@@ -7,6 +7,8 @@ import {
   type AnyRecord,
   type RecordKind,
   type Route,
+  type Sample,
+  type Version,
 } from '../../models';
 import {idSchema, instantSchema, stampsSchema} from '../../models/fields';
 import {sampleCountOf} from '../sync';
@@ -17,8 +19,6 @@ export const maxSamplesPerPage = 50_000;
 export const maxUploadBytes = 8 * 1024 * 1024;
 /** A record's JSON with its stamps. Our choice: thrice a dive with every field full. */
 export const maxRecordLength = 150_000;
-
-const samplesSchema = z.array(sampleSchema).max(maxSamplesPerDive);
 
 const changeNumberSchema = z.int().min(0);
 
@@ -45,7 +45,6 @@ export const versionSchema = z.discriminatedUnion('kind', [
   versionOf('profile'),
   versionOf('device'),
 ]);
-export type Version = z.infer<typeof versionSchema>;
 
 /** As many from the front as one page can carry. */
 export const firstPage = <Item extends {record: AnyRecord | null}>(
@@ -75,11 +74,14 @@ const receiptSchema = z.discriminatedUnion('outcome', [
 ]);
 export type Receipt = z.infer<typeof receiptSchema>;
 
-const uploadExtras = z.object({
-  samples: samplesSchema.optional(),
-  /** `updatedAt` of the version that was edited, or null for none. */
-  basedOn: instantSchema.nullable().optional(),
-});
+/** A version as it is uploaded. */
+export type Change = Version & {samples?: Sample[]};
+
+const changeOf = <Kind extends RecordKind>(kind: Kind) =>
+  versionOf(kind).extend({
+    samples: z.array(sampleSchema).max(maxSamplesPerDive).optional(),
+    basedOn: instantSchema.nullable().optional(),
+  });
 
 const uploadRoute = <Kind extends RecordKind>(kind: Kind, path: string) =>
   ({
@@ -87,10 +89,7 @@ const uploadRoute = <Kind extends RecordKind>(kind: Kind, path: string) =>
     path,
     access: 'user',
     body: z.object({
-      changes: z
-        .array(versionOf(kind).extend(uploadExtras.shape))
-        .min(1)
-        .max(maxChangesPerPage),
+      changes: z.array(changeOf(kind)).min(1).max(maxChangesPerPage),
       seen: changeNumberSchema.optional(),
     }),
     reply: z.object({
@@ -109,7 +108,6 @@ export const uploadRoutes = {
   profile: uploadRoute('profile', '/profiles'),
   device: uploadRoute('device', '/devices'),
 };
-export type Upload = Version & z.infer<typeof uploadExtras>;
 
 const pull = {
   method: 'GET',

@@ -12,12 +12,12 @@ const groups: Record<RecordKind, Record<string, string[]>> = {
   },
   device: {logPosition: ['logId', 'lastDiveIndex']},
   gear: {},
-  profile: {},
+  profile: {typedName: ['name', 'autoName']},
 };
 
-/** The properties of which each member is a field. */
-const collections: Record<RecordKind, string[]> = {
-  dive: ['photoKeys', 'photoTags'],
+/** The properties that are split into several fields. */
+const splitProperties: Record<RecordKind, string[]> = {
+  dive: ['startAt', 'photoKeys', 'photoTags'],
   profile: ['values'],
   device: [],
   gear: [],
@@ -39,20 +39,19 @@ export const fieldOf = (kind: RecordKind, property: string): string =>
 
 export const toFields = (kind: RecordKind, record: AnyRecord): Fields => {
   const fields: Fields = new Map();
-  const skipped = [...identity, ...collections[kind]];
-  for (const [property, value] of Object.entries(record)) {
-    if (value !== undefined && !skipped.includes(property)) {
+  const skipped = [...identity, ...splitProperties[kind]];
+  // As JSON has it, where an undefined value is no value.
+  const stored: object = JSON.parse(JSON.stringify(record));
+  for (const [property, value] of Object.entries(stored)) {
+    if (!skipped.includes(property)) {
       const name = fieldOf(kind, property);
-      const group = fields.get(name) as object | undefined;
-      // As JSON has it, where an undefined value is no value.
-      fields.set(name, {
-        ...group,
-        [property]: JSON.parse(JSON.stringify(value)),
-      });
+      fields.set(name, {...(fields.get(name) as object), [property]: value});
     }
   }
   if (kind === 'dive') {
-    const {photoKeys, photoTags} = record as Dive;
+    const {startAt, photoKeys, photoTags} = record as Dive;
+    const [date, time] = startAt.split('T');
+    fields.set('startAt.date', date).set('startAt.time', time);
     for (const key of photoKeys) {
       const [photo, species, rig] = photoFields(key);
       fields.set(photo, true);
@@ -91,6 +90,10 @@ export const fromFields = <Of extends AnyRecord>(
       return species || rig ? [[key, {species, rig}]] : [];
     });
     properties.push(
+      [
+        'startAt',
+        `${fields.get('startAt.date')}T${fields.get('startAt.time')}`,
+      ],
       ['photoKeys', photoKeys],
       ['photoTags', Object.fromEntries(tags)],
     );
@@ -100,28 +103,16 @@ export const fromFields = <Of extends AnyRecord>(
   return {...Object.fromEntries(properties), id, ownerId, updatedAt} as Of;
 };
 
-const differences = (one: Fields, other: Fields): string[] =>
-  [...new Set([...one.keys(), ...other.keys()])].filter(
-    name => !equal(one.get(name), other.get(name)),
-  );
-
+/** The fields that were edited. A new wording of an automatic name is no edit. */
 export const changedFields = (
   kind: RecordKind,
   before: AnyRecord,
   after: AnyRecord,
-): string[] => differences(toFields(kind, before), toFields(kind, after));
-
-/** Gives `current` the changes that turned `opened` into `edited`, and no others. */
-export const applyEdit = <Of extends AnyRecord>(
-  kind: RecordKind,
-  current: Of,
-  opened: Of,
-  edited: Of,
-): Of => {
-  const fields = toFields(kind, current);
-  const after = toFields(kind, edited);
-  for (const name of differences(toFields(kind, opened), after)) {
-    fields.set(name, after.get(name));
+): string[] => {
+  const [was, is] = [toFields(kind, before), toFields(kind, after)];
+  const names = new Set([...was.keys(), ...is.keys()]);
+  if ((before as Profile).autoName && (after as Profile).autoName) {
+    names.delete('typedName');
   }
-  return fromFields(kind, current, fields);
+  return [...names].filter(name => !equal(was.get(name), is.get(name)));
 };

@@ -1,129 +1,149 @@
 import equal from 'fast-deep-equal';
 import {profileVersion} from '../../diving';
 import {
-  privacyLevels,
+  maxProfileNameLength,
   type AnyRecord,
-  type Dive,
   type Profile,
   type RecordKind,
-  type Revision,
   type Stamps,
+  type Version,
 } from '../../models';
-import {changedFields, fromFields, toFields, type Fields} from './fields';
+import {newId} from '../ids';
+import {changedFields, fromFields, toFields} from './fields';
+import {isWider} from './privacy';
+import {
+  baseMs,
+  hasUnseenEdit,
+  isoOf,
+  latestStamps,
+  stampEdit,
+  trackedFields,
+} from './stamps';
 
-/** A revision that is not a tombstone. */
-export type LiveRevision = Revision & {record: AnyRecord};
+/** A version that is not a tombstone. */
+export type LiveVersion = Version & {record: AnyRecord};
 
-export type Merged = {record: AnyRecord; stamps: Stamps};
+/**
+ * An edit of a tracked field beats those that it has seen, and of two rival
+ * privacies the narrower wins. Null leaves it to the stamps.
+ */
+const trackedWinner = (
+  stored: LiveVersion,
+  incoming: LiveVersion,
+  field: string,
+): LiveVersion | null => {
+  const storedHasNews = hasUnseenEdit(stored, incoming, field);
+  if (storedHasNews !== hasUnseenEdit(incoming, stored, field)) {
+    return storedHasNews ? stored : incoming;
+  }
+  if (storedHasNews && field === 'privacy') {
+    return isWider(stored.record, incoming.record) ? incoming : stored;
+  }
+  return null;
+};
 
-/** A phone knows the server's clock only as well as its link allows. */
-const clockToleranceMs = 60_000;
-
-export const isoOf = (ms: number): string => new Date(ms).toISOString();
-
-/** The revision with every time from a wrong clock brought back to `nowMs`. */
-export const withinClock = <Of extends Revision>(
-  revision: Of,
-  nowMs: number,
-): Of => {
-  const bounded = (ms: number): number =>
-    ms > nowMs + clockToleranceMs ? nowMs : Math.max(0, ms);
-  const {basedOn, stamps, record} = revision;
-  const updatedAt = isoOf(bounded(Date.parse(revision.updatedAt)));
-  const times = Object.entries(stamps ?? {});
+/**
+ * Accepted warnings and an automatic name belong to one set of gases and
+ * settings. They come from a source with just that set, never from a blend.
+ */
+const withDerivedValues = (merged: Profile, sources: Profile[]): Profile => {
+  const alike = sources.filter(
+    source => profileVersion(source) === profileVersion(merged),
+  );
+  const named = merged.autoName && alike.find(source => source.autoName);
+  const isAccepted = alike.some(({accepted}) =>
+    equal(accepted, merged.accepted),
+  );
   return {
-    ...revision,
-    updatedAt,
-    record: record && {...record, updatedAt},
-    ...(basedOn && {basedOn: isoOf(bounded(Date.parse(basedOn)))}),
-    ...(stamps && {
-      stamps: Object.fromEntries(
-        times.map(([name, ms]) => [name, bounded(ms)]),
-      ),
-    }),
+    ...merged,
+    ...(named && {name: named.name, autoName: named.autoName}),
+    accepted: isAccepted ? merged.accepted : [],
   };
 };
-
-/** Stamps the fields as edited at `atMs`, and in any case after their last edit. */
-export const stampFields = (
-  stamps: Stamps | undefined,
-  names: string[],
-  atMs: number,
-): Stamps => {
-  const next = new Map(Object.entries(stamps ?? {}));
-  names.forEach(name =>
-    next.set(name, Math.max(atMs, (next.get(name) ?? 0) + 1)),
-  );
-  return Object.fromEntries(next);
-};
-
-const audience = (record: AnyRecord): number =>
-  privacyLevels.indexOf((record as Dive).privacy);
-
-/** Whether more people may see `one`. Only dives differ in that. */
-export const isWider = (one: AnyRecord, other: AnyRecord): boolean =>
-  audience(one) > audience(other);
-
-/** The age of the fields that have no stamp. */
-export const baseMs = ({basedOn, updatedAt}: Revision): number =>
-  basedOn === null ? -1 : Date.parse(basedOn ?? updatedAt);
-
-/** A dive stored before fields had stamps may have been hidden as late as its last edit. */
-const stampsOf = (stored: LiveRevision, incoming: LiveRevision): Stamps =>
-  stored.stamps ??
-  (incoming.stamps?.privacy && isWider(incoming.record, stored.record)
-    ? {privacy: Date.parse(stored.updatedAt)}
-    : {});
-
-/** Warnings are accepted for one set of gases and settings, and never for a blend of two. */
-const acceptedIn = (merged: Profile, sources: Profile[]): string[] =>
-  sources.some(
-    source =>
-      equal(source.accepted, merged.accepted) &&
-      profileVersion(source) === profileVersion(merged),
-  )
-    ? merged.accepted
-    : [];
 
 /**
  * The one rule of sync, on phone and server. Each field takes the value that was
  * stamped last. One that neither has stamped takes that of the later base. A tie
- * keeps what the server has stored.
+ * keeps what is stored.
  */
-export const mergeRevisions = (
-  kind: RecordKind,
-  stored: LiveRevision,
-  incoming: LiveRevision,
-): Merged => {
-  const fields: Fields = toFields(kind, stored.record);
-  const stamps = new Map(Object.entries(stampsOf(stored, incoming)));
+export const mergeVersions = (
+  stored: LiveVersion,
+  incoming: LiveVersion,
+): LiveVersion & {stamps: Stamps} => {
+  const {kind} = stored;
+  const fields = toFields(kind, stored.record);
   const offered = toFields(kind, incoming.record);
-  if (baseMs(incoming) > baseMs(stored)) {
-    for (const name of [...fields.keys(), ...offered.keys()]) {
-      if (!stamps.has(name)) {
-        fields.set(name, offered.get(name));
-      }
-    }
-  }
-  for (const [name, ms] of Object.entries(incoming.stamps ?? {})) {
-    if (ms > (stamps.get(name) ?? -1)) {
-      stamps.set(name, ms);
+  const storedStamps = latestStamps(stored);
+  const incomingStamps = latestStamps(incoming);
+  for (const name of new Set([...fields.keys(), ...offered.keys()])) {
+    const storedMs = storedStamps.get(name) ?? -1;
+    const incomingMs = incomingStamps.get(name) ?? -1;
+    const isLater =
+      incomingMs > storedMs ||
+      (storedMs < 0 && baseMs(incoming) > baseMs(stored));
+    const winner =
+      trackedFields[kind].includes(name) &&
+      trackedWinner(stored, incoming, name);
+    if (winner ? winner === incoming : isLater) {
       fields.set(name, offered.get(name));
     }
   }
   const record = fromFields(kind, stored.record, fields);
-  if (kind === 'profile') {
-    const sources = [stored.record, incoming.record] as Profile[];
-    (record as Profile).accepted = acceptedIn(record as Profile, sources);
-  }
-  return {record, stamps: Object.fromEntries(stamps)};
+  const sources = [stored.record, incoming.record] as Profile[];
+  return {
+    ...stored,
+    record:
+      kind === 'profile'
+        ? withDerivedValues(record as Profile, sources)
+        : record,
+    stamps: Object.fromEntries(latestStamps(stored, incoming)),
+  };
+};
+
+/**
+ * What an editor saves. The record may have changed from `opened` to `current`
+ * while it was open, so the two merge as two phones' edits do, the editor's last.
+ */
+export const applyEdit = <Of extends AnyRecord>(
+  kind: RecordKind,
+  current: Of,
+  opened: Of,
+  edited: Of,
+): Of => {
+  const base = {kind, id: current.id, updatedAt: isoOf(0), record: opened};
+  const editOf = (record: Of, atMs: number): LiveVersion => ({
+    ...base,
+    record,
+    stamps: stampEdit(base, changedFields(kind, opened, record), atMs),
+  });
+  return mergeVersions(editOf(current, 1), editOf(edited, 2)).record as Of;
+};
+
+/** Whether each gave a profile other gases without seeing the other's. */
+export const haveRivalGases = (one: LiveVersion, other: LiveVersion): boolean =>
+  one.kind === 'profile' &&
+  !equal((one.record as Profile).gases, (other.record as Profile).gases) &&
+  hasUnseenEdit(one, other, 'gases') &&
+  hasUnseenEdit(other, one, 'gases');
+
+/** Keeps a profile whose gases lost. Its "(2)" reads the same in every language. */
+export const conflictCopyOf = (loser: Profile): Profile => {
+  const suffix = ' (2)';
+  const stem = loser.name.slice(0, maxProfileNameLength - suffix.length);
+  return {
+    ...loser,
+    id: newId(),
+    // The cut may have split an emoji.
+    name: stem.replace(/[\ud800-\udbff]$/, '') + suffix,
+    autoName: loser.autoName && 'copy',
+    lastPushedAt: null,
+    conflictCopy: true,
+  };
 };
 
 /** Whether the two hold the same values with the same stamps. */
-export const isSameContent = (
-  kind: RecordKind,
-  one: Pick<LiveRevision, 'record' | 'stamps'>,
-  other: Pick<LiveRevision, 'record' | 'stamps'>,
-): boolean =>
-  equal(one.stamps ?? {}, other.stamps ?? {}) &&
-  changedFields(kind, one.record, other.record).length === 0;
+export const isSameContent = (one: LiveVersion, other: LiveVersion): boolean =>
+  equal(
+    Object.fromEntries(latestStamps(one)),
+    Object.fromEntries(latestStamps(other)),
+  ) && changedFields(one.kind, one.record, other.record).length === 0;

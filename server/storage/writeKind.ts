@@ -1,11 +1,6 @@
 import {and, eq, inArray} from 'drizzle-orm';
-import {privacyLevels, type Dive, type Route} from '../../models';
-import {
-  mediaRoutes,
-  syncRoutes,
-  uploadRoutes,
-  type Version,
-} from '../../protocol/http';
+import {privacyLevels, type Dive, type Route, type Version} from '../../models';
+import {mediaRoutes, syncRoutes, uploadRoutes} from '../../protocol/http';
 import type {Db} from '../database';
 import {media} from '../media/schema';
 import {records} from '../sync/schema';
@@ -66,7 +61,8 @@ const kindOfBatch = async (
     return (
       !change.record ||
       !before ||
-      (change.kind === 'dive' && showsLess(change.record, before as Dive))
+      (change.kind === 'dive' &&
+        showsLess(change.record as Dive, before as Dive))
     );
   });
   // Tombstones of records that the server never had would only take room.

@@ -2,10 +2,10 @@ import {and, eq, getTableColumns, inArray, sql, type SQL} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {PgTable} from 'drizzle-orm/pg-core';
 import type {Dive} from '../../models';
+import type {Change} from '../../protocol/http';
 import {unlinkDives} from '../community/removal';
 import type {Context} from '../context';
 import {setDivePhotos, trashDivePhotos} from '../media/divePhotos';
-import type {Write} from './resolveUpload';
 import {dives, diveSamples} from './schema';
 
 /** For an upsert that replaces the whole row. */
@@ -21,7 +21,7 @@ export const incomingRow = (table: PgTable): Record<string, SQL> =>
 export const applyDives = async (
   context: Context,
   ownerId: string,
-  versions: Write[],
+  versions: Change[],
 ): Promise<void> => {
   const {db} = context;
   const saved = versions.flatMap(({record}) => (record as Dive | null) ?? []);

@@ -7,7 +7,7 @@ import type {Serve} from '../http/serve';
 import {emptyTrash} from '../media/files';
 import {wasDeleted} from './deletions';
 import {pullPage} from './pull';
-import {checkChanges} from './resolveUpload';
+import {checkChanges} from './resolveChange';
 import {dives, diveSamples} from './schema';
 import {storeChanges} from './store';
 

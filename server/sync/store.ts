@@ -1,6 +1,6 @@
 import {and, eq, inArray, isNull} from 'drizzle-orm';
-import type {Device, Dive, RecordKind, Revision} from '../../models';
-import type {Receipt, Upload} from '../../protocol/http';
+import type {Device, Dive, RecordKind, Version} from '../../models';
+import type {Change, Receipt} from '../../protocol/http';
 import {users, type UserRow} from '../accounts/schema';
 import {registerDevice} from '../benefits/registration';
 import type {Context} from '../context';
@@ -8,12 +8,7 @@ import {Refusal} from '../http/refusal';
 import {awaitedPhotos} from '../media/divePhotos';
 import {applyDives, incomingRow} from './dives';
 import {rememberHead, remembersHead} from './history';
-import {
-  resolveUpload,
-  withOwnTags,
-  type UploadResult,
-  type Write,
-} from './resolveUpload';
+import {resolveChange, withOwnTags, type Resolution} from './resolveChange';
 import {records} from './schema';
 
 export const asVersion = ({
@@ -22,7 +17,7 @@ export const asVersion = ({
   updatedAt,
   record,
   stamps,
-}: typeof records.$inferSelect): Revision => ({
+}: typeof records.$inferSelect): Version => ({
   kind,
   id,
   updatedAt: updatedAt.toISOString(),
@@ -31,10 +26,10 @@ export const asVersion = ({
 });
 
 /** Returns the number of the last change. */
-const write = async (
+const storeVersions = async (
   context: Context,
   owner: Pick<UserRow, 'id' | 'changeSeq'>,
-  versions: Write[],
+  versions: Change[],
 ): Promise<number> => {
   const ownerId = owner.id;
   await rememberHead(context.db, owner);
@@ -74,12 +69,12 @@ const write = async (
   return seq;
 };
 
-const photosOf = (result: UploadResult): string[] =>
+const photosOf = (result: Resolution): string[] =>
   'version' in result && result.version.kind === 'dive'
     ? ((result.version.record as Dive | null)?.photoKeys ?? [])
     : [];
 
-const receiptFor = (result: UploadResult, awaited: Set<string>): Receipt => {
+const receiptFor = (result: Resolution, awaited: Set<string>): Receipt => {
   if (result.outcome === 'needsSamples') {
     return result;
   }
@@ -95,7 +90,7 @@ export const storeChanges = (
   context: Context,
   ownerId: string,
   kind: RecordKind,
-  changes: Upload[],
+  changes: Change[],
   seen = 0,
 ): Promise<{receipts: Receipt[]; head?: number}> =>
   context.db.transaction(async db => {
@@ -121,15 +116,13 @@ export const storeChanges = (
     const stored = new Map(rows.map(row => [row.id, asVersion(row)]));
     const nowMs = context.now().getTime();
     const results = changes.map(change =>
-      resolveUpload(change, stored.get(change.id), ownerId, nowMs),
+      resolveChange(change, stored.get(change.id), ownerId, nowMs),
     );
-    const accepted = results.flatMap(result =>
-      'version' in result && result.changed ? [result.version] : [],
-    );
+    const accepted = results.flatMap(result => result.toStore);
     const continues = await remembersHead(db, owner, seen);
     const head =
       accepted.length > 0
-        ? await write({...context, db}, owner, accepted)
+        ? await storeVersions({...context, db}, owner, accepted)
         : owner.changeSeq;
     const awaited = await awaitedPhotos(db, results.flatMap(photosOf));
     return {

@@ -4,7 +4,6 @@ import {
   checkProfile,
   completeValues,
   isBlock,
-  pickValues,
   profileVersion,
 } from '../../diving';
 import {
@@ -15,6 +14,7 @@ import {
   type PushableProfile,
 } from '../../models';
 import {newId} from '../../protocol';
+import {applyEdit, conflictCopyOf} from '../../protocol/sync';
 import {command} from '../core/command';
 import {noticeRaised} from '../notices/slice';
 import {transact} from '../records/accountContext';
@@ -26,61 +26,43 @@ type ProfileEdit = ProfileInput & {id?: string; opened?: ProfileInput};
 
 const mostAccepted = 200;
 
-/** What the editor touched, over what is stored. Another phone's edits to the rest stand. */
-const touchedOver = (
-  stored: ProfileInput,
-  opened: ProfileInput,
-  edited: ProfileInput,
-): ProfileInput => {
-  const touched = (field: keyof ProfileInput): boolean =>
-    !isEqual(opened[field], edited[field]);
-  const {name, autoName} =
-    touched('autoName') ||
-    (touched('name') && !edited.autoName) ||
-    stored.autoName
-      ? edited
-      : stored;
-  const isTouched = (key: string): boolean =>
-    opened.values[key] !== edited.values[key];
-  return {
-    name,
-    autoName,
-    gases: (touched('gases') ? edited : stored).gases,
-    plannedDepthM: (touched('plannedDepthM') ? edited : stored).plannedDepthM,
-    values: {
-      ...pickValues(stored.values, key => !isTouched(key)),
-      ...pickValues(edited.values, isTouched),
-    },
-  };
+const editablePart = (profile: ProfileInput): ProfileInput => {
+  const {name, autoName, gases, plannedDepthM, altitudeM, values} = profile;
+  return {name, autoName, gases, plannedDepthM, altitudeM, values};
 };
 
 /** Returns the profile's id. One that was deleted elsewhere meanwhile is kept as a new one. */
 export const storeProfile = command(
   'profiles/store',
   function* ({id, opened, ...input}: ProfileEdit) {
-    const {name, autoName, gases, plannedDepthM} = input;
-    const edited = {
-      name,
-      autoName,
-      gases,
-      plannedDepthM,
-      values: completeValues(input),
-    };
+    const edited = {...editablePart(input), values: completeValues(input)};
     if (checkProfile(edited).some(isBlock)) {
       throw new Failure('recordInvalid');
     }
     return yield* transact(async transaction => {
       const stored = id ? (await transaction.get('profile', id))?.record : null;
-      const content =
-        stored && opened ? touchedOver(stored, opened, edited) : edited;
-      const sameVersion =
-        stored && profileVersion(stored) === profileVersion(content);
-      const saved = await transaction.save('profile', {
-        ...(stored ?? {id: newId(), lastPushedAt: null}),
-        ...content,
-        accepted: sameVersion ? stored.accepted : [],
+      if (!stored) {
+        const added = {
+          ...edited,
+          id: newId(),
+          accepted: [],
+          lastPushedAt: null,
+        };
+        return (await transaction.save('profile', added)).id;
+      }
+      const shown = {...stored, ...editablePart(opened ?? stored)};
+      const merged = applyEdit('profile', stored, shown, {...shown, ...edited});
+      // Gases that arrived while the editor was open are about to be replaced.
+      if (![shown, merged].some(({gases}) => isEqual(gases, stored.gases))) {
+        await transaction.save('profile', conflictCopyOf(stored));
+      }
+      const isSame = profileVersion(stored) === profileVersion(merged);
+      await transaction.save('profile', {
+        ...merged,
+        accepted: isSame ? stored.accepted : [],
+        conflictCopy: undefined,
       });
-      return saved.id;
+      return stored.id;
     });
   },
 );

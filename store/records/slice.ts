@@ -6,6 +6,7 @@ import {noDives, withDives, type DiveIndex} from './diveIndex';
 export type Waiting = Pick<Entry, 'kind' | 'id' | 'parked'> & {
   /** The server has never been seen to hold it. */
   isNew: boolean;
+  urgent: boolean;
 };
 
 export type RecordsState = {
@@ -13,8 +14,6 @@ export type RecordsState = {
   dives: DiveIndex;
   /** The upload queue, by storage key. */
   waiting: Record<string, Waiting>;
-  /** The part of the queue that `isUrgent`. */
-  urgent: Record<string, Waiting>;
   /** Keys that stay in the store but can't be read. */
   unreadable: string[];
   /** False while older dives are still being read. */
@@ -25,7 +24,6 @@ const empty: RecordsState = {
   byKind: {dive: noDives.byId, gear: {}, profile: {}, device: {}},
   dives: noDives,
   waiting: {},
-  urgent: {},
   unreadable: [],
   complete: false,
 };
@@ -43,19 +41,19 @@ export const entriesStored = createAction<Entry[]>('records/stored');
 
 export const entriesDamaged = createAction<string[]>('records/damaged');
 
-type Change<Value> = [key: string, value: Value | undefined];
+type Update<Value> = [key: string, value: Value | undefined];
 
 /** The same map if nothing changes, so that its readers have nothing to do. */
-const withChanges = <Value>(
+const withUpdates = <Value>(
   map: Record<string, Value>,
-  changes: Change<Value>[],
+  updates: Update<Value>[],
 ): Record<string, Value> => {
-  if (changes.every(([key, value]) => equal(map[key], value))) {
+  if (updates.every(([key, value]) => equal(map[key], value))) {
     return map;
   }
   // Spreading builds a new hidden class for each key, at several times the cost.
   const copy = Object.assign(Object.create(null), map);
-  for (const [key, value] of changes) {
+  for (const [key, value] of updates) {
     if (value) {
       copy[key] = value;
     } else {
@@ -75,18 +73,14 @@ const withEntries = (state: RecordsState, entries: Entry[]): RecordsState => {
       .filter(entry => entry.kind === kind)
       .map(
         ({id, record}) =>
-          [id, record ?? undefined] as Change<RecordTypes[Kind]>,
+          [id, record ?? undefined] as Update<RecordTypes[Kind]>,
       );
-  const queued = (belongs: (entry: Entry) => boolean) =>
-    entries.map((entry): Change<Waiting> => {
-      const {kind, id, parked, basedOn} = entry;
-      return [
-        entryKey(kind, id),
-        belongs(entry)
-          ? {kind, id, parked, isNew: basedOn === null}
-          : undefined,
-      ];
-    });
+  const queued = entries.map((entry): Update<Waiting> => {
+    const {kind, id, parked, basedOn, unsent} = entry;
+    const isNew = basedOn === null;
+    const item = {kind, id, parked, isNew, urgent: isUrgent(entry)};
+    return [entryKey(kind, id), unsent ? item : undefined];
+  });
   const {byKind, unreadable} = state;
   const dives = withDives(state.dives, recordsOf('dive'));
   return {
@@ -94,15 +88,11 @@ const withEntries = (state: RecordsState, entries: Entry[]): RecordsState => {
     dives,
     byKind: {
       dive: dives.byId,
-      gear: withChanges(byKind.gear, recordsOf('gear')),
-      profile: withChanges(byKind.profile, recordsOf('profile')),
-      device: withChanges(byKind.device, recordsOf('device')),
+      gear: withUpdates(byKind.gear, recordsOf('gear')),
+      profile: withUpdates(byKind.profile, recordsOf('profile')),
+      device: withUpdates(byKind.device, recordsOf('device')),
     },
-    waiting: withChanges(
-      state.waiting,
-      queued(entry => entry.unsent),
-    ),
-    urgent: withChanges(state.urgent, queued(isUrgent)),
+    waiting: withUpdates(state.waiting, queued),
     unreadable: unreadable.filter(
       key => !entries.some(({kind, id}) => key === entryKey(kind, id)),
     ),
@@ -110,11 +100,10 @@ const withEntries = (state: RecordsState, entries: Entry[]): RecordsState => {
 };
 
 const withUnreadable = (state: RecordsState, keys: string[]): RecordsState => {
-  const removals = keys.map((key): Change<Waiting> => [key, undefined]);
+  const removals = keys.map((key): Update<Waiting> => [key, undefined]);
   return {
     ...state,
-    waiting: withChanges(state.waiting, removals),
-    urgent: withChanges(state.urgent, removals),
+    waiting: withUpdates(state.waiting, removals),
     unreadable: [...new Set([...state.unreadable, ...keys])],
   };
 };

@@ -5,6 +5,7 @@ import {
   type Dive,
   type Entry,
   type LocalStore,
+  type Profile,
   type RecordKind,
   type RecordTypes,
 } from '../../models';
@@ -13,8 +14,9 @@ import {
   digestOf,
   isoOf,
   isWider,
-  stampFields,
+  stampEdit,
 } from '../../protocol/sync';
+import {noticeRaised} from '../notices/slice';
 import {baseOf, parseEntry} from './entry';
 import {entriesStored, entryKey, samplesKey} from './slice';
 
@@ -137,7 +139,10 @@ export class Transaction {
         this.removeValue(samplesKey(entry.id));
       }
     }
-    // It may hold an edit that nobody else has.
+    if (!before && (entry.record as Profile | null)?.conflictCopy) {
+      this.announce(noticeRaised('gasesConflict'));
+    }
+    // The damaged text may hold an edit that nobody else has.
     if (this.damaged.has(key) && entry.record) {
       this.setValue(`damaged/${key}`, this.fetched[key]);
     }
@@ -172,8 +177,8 @@ export class Transaction {
     const edited = before?.record
       ? changedFields(kind, before.record, record)
       : [];
-    // Pairing counts even where this phone had not heard of a removal.
-    if (kind === 'device' && !minor) {
+    // Pairing counts even where this phone had not heard of a removal. Naming doesn't.
+    if (kind === 'device' && !minor && !edited.includes('nickname')) {
       edited.push('paired');
     }
     const narrowed = before?.record && isWider(before.record, record);
@@ -183,11 +188,9 @@ export class Transaction {
       id: record.id,
       updatedAt,
       record,
-      stamps: stampFields(
-        before?.stamps,
-        edited,
-        yields ? 0 : Date.parse(updatedAt),
-      ),
+      stamps: before
+        ? stampEdit(before, edited, yields ? 0 : Date.parse(updatedAt))
+        : {},
       basedOn: baseOf(before),
       unsent: true,
       privacyPending:

@@ -1,68 +1,43 @@
 import equal from 'fast-deep-equal';
-import type {Entry, RecordKind} from '../../models';
-import {firstPage, maxChangesPerPage, type Upload} from '../../protocol/http';
+import type {Device, Entry, RecordKind} from '../../models';
+import {firstPage, maxChangesPerPage, type Change} from '../../protocol/http';
 import {withinClock} from '../../protocol/sync';
 import type {AccountContext} from '../records/accountContext';
 import {baseOf} from '../records/entry';
 import {entryKey, type RecordsState, type Waiting} from '../records/slice';
 import type {Transaction} from '../records/transaction';
 
-/** An entry and what is sent of it. A `partial` upload leaves the entry queued. */
-export type Outgoing = {entry: Entry; upload: Upload; partial?: boolean};
-
 /** Computers come last: their place in the log must not get ahead of their dives. */
-export const sendingOrder: RecordKind[] = ['profile', 'gear', 'dive', 'device'];
+const sendingOrder: RecordKind[] = ['profile', 'gear', 'dive', 'device'];
 
 /** Edits go ahead of new records, which an account at its quota can't add. */
 const turnOf = ({kind, isNew}: Waiting): number =>
   sendingOrder.indexOf(kind) +
   (isNew || kind === 'device' ? sendingOrder.length : 0);
 
-const asUpload = (entry: Entry): Upload => {
-  const {kind, id, updatedAt, record, stamps = {}} = entry;
-  return {
-    kind,
-    id,
-    updatedAt,
-    record,
-    stamps,
-    basedOn: baseOf(entry),
-  } as Upload;
-};
-
 /**
- * While a dive of this computer waits, the server is told of no place in its
- * log, or another phone would resume from there and skip the dive.
+ * While a dive of a computer waits, the server is not told how far that log has
+ * been read. Another phone would resume from there and skip the dive.
  */
-const inFull = (entry: Entry, {waiting, byKind}: RecordsState): Outgoing => {
-  const upload = asUpload(entry);
+export const asChange = (
+  entry: Entry,
+  {waiting, byKind}: RecordsState,
+): Change => {
+  const {kind, id, updatedAt, record} = entry;
+  const stamps = {...entry.stamps};
+  const change = {kind, id, updatedAt, record, stamps, basedOn: baseOf(entry)};
   if (
-    upload.kind === 'device' &&
-    upload.record &&
-    Object.values(waiting).some(
-      ({id}) => byKind.dive[id]?.deviceId === entry.id,
-    )
+    kind === 'device' &&
+    record &&
+    Object.values(waiting).some(item => byKind.dive[item.id]?.deviceId === id)
   ) {
-    upload.record = {...upload.record, lastDiveIndex: -1};
-    upload.stamps = {...upload.stamps};
-    delete upload.stamps.logPosition;
+    change.record = {...(record as Device), lastDiveIndex: -1};
+    delete stamps.logPosition;
   }
-  return {entry, upload};
+  return change;
 };
 
-/** With no base and no other stamp, nothing else in the dive can be refused. */
-const privacyOnly = (entry: Entry): Outgoing => {
-  const stamps = {
-    privacy: entry.stamps?.privacy ?? Date.parse(entry.updatedAt),
-  };
-  return {
-    entry,
-    upload: {...asUpload(entry), basedOn: null, stamps},
-    partial: true,
-  };
-};
-
-const readEntries = async (
+export const readEntries = async (
   transaction: Transaction,
   items: Waiting[],
 ): Promise<Entry[]> => {
@@ -79,20 +54,12 @@ const readEntries = async (
   return entries;
 };
 
-export const urgentBatch = async (
-  transaction: Transaction,
-  items: Waiting[],
-): Promise<Outgoing[]> =>
-  (await readEntries(transaction, items)).map(entry =>
-    entry.record ? privacyOnly(entry) : {entry, upload: asUpload(entry)},
-  );
-
 /** The next page of the queue, all of one kind, or just the record `onlyId`. Null when none waits. */
 export const nextBatch = async (
   transaction: Transaction,
   {getState, nowMs}: AccountContext,
   onlyId?: string,
-): Promise<Outgoing[] | null> => {
+): Promise<Entry[] | null> => {
   const {records} = getState();
   const ready = Object.values(records.waiting).filter(
     ({id, parked}) => !parked && id === (onlyId ?? id),
@@ -104,15 +71,15 @@ export const nextBatch = async (
   const items = ready
     .filter(item => turnOf(item) === first)
     .slice(0, maxChangesPerPage);
-  const batch: Outgoing[] = [];
+  const batch: Entry[] = [];
   for (const entry of firstPage(await readEntries(transaction, items))) {
-    // Left to the server, each retry would be stamped anew and could beat a later
-    // edit. Only a round has just set the clock.
+    // If the server corrected a future stamp, each retry would get a later one and
+    // could beat a newer edit. Outside a round, this phone's clock may be wrong too.
     const corrected = onlyId ? entry : withinClock(entry, nowMs());
     if (!equal(corrected, entry)) {
       await transaction.put(corrected);
     }
-    batch.push(inFull(corrected, records));
+    batch.push(corrected);
   }
   return items.length > 0 ? batch : null;
 };

@@ -2,39 +2,43 @@ import {
   maxPhotosPerDive,
   type Dive,
   type Entry,
-  type Revision,
+  type Version,
 } from '../../models';
 import {
   baseMs,
+  hasUnseenEdit,
+  haveRivalGases,
   isoOf,
   isSameContent,
   isWider,
-  mergeRevisions,
-  type LiveRevision,
+  mergeVersions,
+  type LiveVersion,
 } from '../../protocol/sync';
 
-type LiveEntry = Entry & LiveRevision;
+type LiveEntry = Entry & LiveVersion;
 
-const mergedEntry = (local: LiveEntry, version: LiveRevision): Entry => {
-  const {kind} = local;
-  const merged = mergeRevisions(kind, version, local);
-  if (isSameContent(kind, merged, version)) {
+const mergedEntry = (local: LiveEntry, version: LiveVersion): Entry => {
+  // The server settles this, since it also makes the copy of the loser.
+  if (haveRivalGases(version, local)) {
+    return local;
+  }
+  const merged = mergeVersions(version, local);
+  if (isSameContent(merged, version)) {
     return {...version, unsent: false};
   }
-  const isPrivacyUnsent = merged.stamps.privacy !== version.stamps?.privacy;
   const privacyPending =
     isWider(version.record, merged.record) ||
-    (isPrivacyUnsent && local.privacyPending) ||
+    (local.privacyPending && hasUnseenEdit(local, version, 'privacy')) ||
     undefined;
   // Only the diver may choose which photos go.
   if (
-    kind === 'dive' &&
+    local.kind === 'dive' &&
     (merged.record as Dive).photoKeys.length > maxPhotosPerDive
   ) {
     return {...local, privacyPending, parked: 'photosOverLimit'};
   }
   const parked = local.parked === 'photosOverLimit' ? undefined : local.parked;
-  if (isSameContent(kind, merged, local)) {
+  if (isSameContent(merged, local)) {
     return {...local, privacyPending, parked};
   }
   const updatedAt = isoOf(
@@ -57,7 +61,7 @@ const mergedEntry = (local: LiveEntry, version: LiveRevision): Entry => {
  */
 export const nextEntry = (
   local: Entry | undefined,
-  version: Revision,
+  version: Version,
 ): Entry => {
   const synced = {...version, unsent: false};
   if (!local || !version.record) {
@@ -67,7 +71,7 @@ export const nextEntry = (
     return local;
   }
   if (local.unsent) {
-    return mergedEntry(local as LiveEntry, version as LiveRevision);
+    return mergedEntry(local as LiveEntry, version as LiveVersion);
   }
   return version.updatedAt > local.updatedAt ? synced : local;
 };

@@ -8,7 +8,7 @@ import {
   type AccountContext,
 } from '../records/accountContext';
 import type {Transaction} from '../records/transaction';
-import {reasonToPark} from './refusals';
+import {reasonToPark} from './failures';
 import {photoQueueChanged, type PhotoQueue} from './slice';
 
 const queueKey = 'sync/photos';

@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import type {Transaction} from '../records/transaction';
 
 /** How far this phone has followed the server's changes. */
@@ -15,11 +16,11 @@ export const readPosition = async (
   transaction: Transaction,
 ): Promise<Position> => {
   await transaction.prefetch([cursorKey, seenKey]);
-  const read = async (key: string): Promise<number | undefined> => {
-    const text = (await transaction.getText(key)) ?? '';
-    const isNumber = /^\d+$/.test(text) && Number.isSafeInteger(Number(text));
-    return isNumber ? Number(text) : undefined;
-  };
+  const read = async (key: string): Promise<number | undefined> =>
+    z
+      .int()
+      .min(0)
+      .safeParse(Number(await transaction.getText(key))).data;
   const cursor = (await read(cursorKey)) ?? 0;
   return {cursor, seen: (await read(seenKey)) ?? cursor};
 };

@@ -54,25 +54,22 @@ function* pullPages(): SagaGenerator<void> {
       yield* queueEverything(page.head);
       continue;
     }
-    yield* receive(
-      page.changes.map(version => ({version})),
-      async transaction => {
-        await advancePosition(transaction, {
-          cursor: page.cursor,
-          seen: page.head,
-        });
-        await queuePhotos(transaction, account, page.missingPhotos);
-      },
-    );
+    yield* receive(page.changes, [], async transaction => {
+      await advancePosition(transaction, {
+        cursor: page.cursor,
+        seen: page.head,
+      });
+      await queuePhotos(transaction, account, page.missingPhotos);
+    });
     more = page.more;
   }
 }
 
-/** Replaces damaged entries with the server's copies, where it has them. */
-function* pullDamaged(): SagaGenerator<void> {
-  const {unreadable} = (yield* getAccount()).getState().records;
-  const left = unreadable
-    .map(key => splitKey(key)[1])
+/** Fetches damaged entries again. The first round adds those set aside, which this release may read. */
+function* pullUnreadable(): SagaGenerator<void> {
+  const {records, sync} = (yield* getAccount()).getState();
+  const left = [...records.unreadable, ...(sync.syncedAt ? [] : sync.setAside)]
+    .map(key => key.split('/').pop())
     .filter(id => idSchema.safeParse(id).success);
   while (left.length > 0) {
     const ids = left.splice(0, maxChangesPerPage).join();
@@ -80,7 +77,7 @@ function* pullDamaged(): SagaGenerator<void> {
       const page = yield* callServer(syncRoutes.pullChanges, {
         query: {after, ids},
       });
-      yield* receive(page.changes.map(version => ({version})));
+      yield* receive(page.changes);
       ({cursor: after, more} = page);
     }
   }
@@ -88,5 +85,5 @@ function* pullDamaged(): SagaGenerator<void> {
 
 export function* pullChanges(): SagaGenerator<void> {
   yield* withLock('pull', pullPages());
-  yield* pullDamaged();
+  yield* pullUnreadable();
 }

@@ -1,12 +1,7 @@
 import equal from 'fast-deep-equal';
 import type {SagaGenerator} from 'typed-redux-saga';
-import type {Entry, RecordKind} from '../../models';
-import {
-  maxChangesPerPage,
-  versionSchema,
-  type AnyVersion,
-  type Version,
-} from '../../protocol/http';
+import type {Entry, RecordKind, Version} from '../../models';
+import {versionSchema, type AnyVersion} from '../../protocol/http';
 import {lacksSamples} from '../../protocol/sync';
 import {getAccount, transact} from '../records/accountContext';
 import {entryKey} from '../records/slice';
@@ -15,15 +10,12 @@ import {nextEntry} from './nextEntry';
 import {fetchSamples, type SamplesById} from './samples';
 import {setAsideChanged} from './slice';
 
-/** A version from the server. `answers` is the entry that it is the receipt for. */
-export type Received = {version: AnyVersion; answers?: Entry};
-
 export const setAsidePrefix = 'setAside/';
 
 const keyOf = ({kind, id}: AnyVersion): string =>
   entryKey(kind as RecordKind, id);
 
-/** Whether the entry is still the revision that was sent. */
+/** Whether the entry is still the version that was sent. */
 export const isUnchanged = (
   entry: Entry | undefined,
   sent: Entry | undefined,
@@ -52,10 +44,11 @@ const store = async (
   }
 };
 
-/** Keeps the version for a later release of the app. An edit that it answers is sent. */
+/** Keeps the version for a later release of the app. The edit that it answers counts as sent. */
 const setAside = async (
   transaction: Transaction,
-  {version, answers}: Received,
+  version: AnyVersion,
+  answers: Entry | undefined,
 ): Promise<void> => {
   transaction.setValue(setAsidePrefix + keyOf(version), version);
   const local = answers && (await transaction.get(answers.kind, answers.id));
@@ -65,32 +58,35 @@ const setAside = async (
   }
 };
 
-/** Stores the versions, their samples and `alongside` in one transaction. */
+/**
+ * Stores the server's versions, their samples and `alongside` in one transaction.
+ * Where they come in receipts, `sent` has the entries that they answer.
+ */
 export function* receive(
-  received: Received[],
+  versions: AnyVersion[],
+  sent: Entry[] = [],
   alongside?: (transaction: Transaction) => Promise<void>,
 ): SagaGenerator<void> {
   const {getState} = yield* getAccount();
-  const known = received.map(
-    ({version}) => versionSchema.safeParse(version).data,
-  );
+  const known = versions.map(version => versionSchema.safeParse(version).data);
   const samples = yield* fetchSamples(
     known.filter(version => version !== undefined),
   );
   yield* transact(async transaction => {
-    await transaction.prefetch(received.map(({version}) => keyOf(version)));
+    await transaction.prefetch(versions.map(keyOf));
     const before = getState().sync.setAside;
     const aside = new Set(before);
-    for (const [index, each] of received.entries()) {
+    for (const [index, each] of versions.entries()) {
       const version = known[index];
-      const key = setAsidePrefix + keyOf(each.version);
+      const key = setAsidePrefix + keyOf(each);
+      const answers = sent.find(({id}) => id === each.id);
       if (version) {
-        await store(transaction, version, each.answers, samples);
+        await store(transaction, version, answers, samples);
         if (aside.delete(key)) {
           transaction.removeValue(key);
         }
       } else {
-        await setAside(transaction, each);
+        await setAside(transaction, each, answers);
         aside.add(key);
       }
     }
@@ -99,24 +95,4 @@ export function* receive(
     }
     await alongside?.(transaction);
   });
-}
-
-/** Takes in what an earlier release of the app set aside, where this one can read it. */
-export function* retrySetAside(): SagaGenerator<void> {
-  const keys = [...(yield* getAccount()).getState().sync.setAside];
-  while (keys.length > 0) {
-    const page = keys.splice(0, maxChangesPerPage);
-    const versions = yield* transact(async transaction => {
-      await transaction.prefetch(page);
-      return Promise.all(
-        page.map(key => transaction.getValue(key).catch(() => null)),
-      );
-    });
-    yield* receive(
-      versions.flatMap(stored => {
-        const version = versionSchema.safeParse(stored).data;
-        return version ? [{version}] : [];
-      }),
-    );
-  }
 }

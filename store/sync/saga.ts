@@ -25,8 +25,8 @@ import {
 import {accountEdited} from '../session/slice';
 import {readPhotoQueue, sendNextPhoto} from './photos';
 import {pullChanges} from './pull';
-import {retrySetAside, setAsidePrefix} from './receive';
-import {isOutOfSpace} from './refusals';
+import {setAsidePrefix} from './receive';
+import {isOutOfSpace} from './failures';
 import {sendNextBatch, sendUrgent} from './send';
 import {sendAccountEdit} from './sendAccountEdit';
 import {
@@ -55,7 +55,7 @@ const isDue = ({getState, nowMs}: AccountContext): boolean => {
   const {sync, records} = getState();
   const {running, failure, endedAtMs} = sync;
   if (running) {
-    return Object.keys(records.urgent).length > 0;
+    return Object.values(records.waiting).some(item => item.urgent);
   }
   // A full server is not offered the same upload at every tick.
   const retries = failure !== null && !isOutOfSpace(failure);
@@ -75,14 +75,11 @@ function* sendQueue(): SagaGenerator<boolean> {
   return sent;
 }
 
-/** Pulls first, which also sets the clock, and last, past this phone's own changes. */
+/** Starts with a pull, which sets the clock, and ends with one, which moves the cursor past its own uploads. */
 function* round(): SagaGenerator<void> {
-  const {getState, nowMs} = yield* getAccount();
+  const {nowMs} = yield* getAccount();
   yield* put(roundStarted());
   try {
-    if (!getState().sync.syncedAt) {
-      yield* retrySetAside();
-    }
     do {
       yield* pullChanges();
       yield* sendUrgent();
@@ -105,7 +102,7 @@ function* runRoundsOn(triggers: Channel<Action>): SagaGenerator<void> {
   }
 }
 
-/** Runs beside the rounds, where an upload may hang for minutes. They report any failure. */
+/** Runs beside the rounds, since their uploads may hang for minutes. The rounds report any failure. */
 function* sendUrgentOn(triggers: Channel<Action>): SagaGenerator<void> {
   while (true) {
     try {

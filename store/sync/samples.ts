@@ -5,7 +5,7 @@ import {
   guestId,
   sampleSchema,
   type Dive,
-  type Revision,
+  type Version,
   type Sample,
 } from '../../models';
 import {firstPage, syncRoutes} from '../../protocol/http';
@@ -62,9 +62,7 @@ export function* loadSamples(diveId: string): SagaGenerator<Sample[]> {
 }
 
 /** Fetches the samples that this phone lacks for these versions. */
-export function* fetchSamples(
-  versions: Revision[],
-): SagaGenerator<SamplesById> {
+export function* fetchSamples(versions: Version[]): SagaGenerator<SamplesById> {
   const {dive: dives} = (yield* getAccount()).getState().records.byKind;
   const lacking = versions.filter(version =>
     lacksSamples({record: dives[version.id] ?? null}, version),

@@ -43,4 +43,5 @@ export const selectPrivacyPending = (
   {records, session}: RootState,
   diveId: string,
 ): boolean =>
-  session.user !== null && entryKey('dive', diveId) in records.urgent;
+  session.user !== null &&
+  Boolean(records.waiting[entryKey('dive', diveId)]?.urgent);

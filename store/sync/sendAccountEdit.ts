@@ -4,7 +4,7 @@ import {noticeRaised} from '../notices/slice';
 import {getAccount} from '../records/accountContext';
 import {callServer} from '../session/server';
 import {changeSession, selectSession} from '../session/storage';
-import {reasonToPark} from './refusals';
+import {reasonToPark} from './failures';
 
 /** Sends one field, so that a refusal costs no other. Gives false when none waits. */
 export function* sendAccountEdit(): SagaGenerator<boolean> {

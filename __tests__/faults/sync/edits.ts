@@ -7,25 +7,42 @@ import {notedFields, typedFields, valueAt, withValue} from './model';
 const sampleCount = 6;
 const oneOf = (items, pick) => items[pick % items.length];
 
+const type = async ({phone, model, kind, held, n}, path) => {
+  const value = {...typedFields[kind], ...notedFields[kind]}[path](n);
+  if (isDeepStrictEqual(valueAt(held, path), value)) {
+    return;
+  }
+  const minor = !(path in typedFields[kind]);
+  const edited = JSON.parse(JSON.stringify(withValue(held, path, value)));
+  if (edited.autoName) {
+    edited.name = `Automatic ${n}`;
+  }
+  if (kind === 'profile' && path === 'gases') {
+    Object.assign(edited, model.rivals.edited(phone, held, path, value));
+  }
+  await phone.transact(each => each.save(kind, edited, {minor}));
+  model.typed(held.id, path, value);
+};
+
+export const profileEdits = {
+  refill: step => type(step, 'gases'),
+  rename: step => type(step, 'typedName'),
+};
+
 /** `n` is the step's number, and `held` a record as this phone shows it. */
 export const edits = {
   add: async ({phone, model, kind}) => {
     const samples = samplesOf(sampleCount);
     const fields = kind === 'dive' && {sampleCount, privacy: 'public'};
-    const {id} = await phone.save(kind, {...fields});
+    const {id} = await phone.save(kind, {
+      ...fields,
+      ...(kind === 'profile' && {autoName: 'plain'}),
+    });
     model.added(kind, {...phone.held(kind, id), ...(fields && {samples})});
   },
-  edit: async ({phone, model, kind, held, pick, n}) => {
-    const fields = Object.entries({...typedFields[kind], ...notedFields[kind]});
-    const [path, valueOf] = oneOf(fields, pick);
-    if (!isDeepStrictEqual(valueAt(held, path), valueOf(n))) {
-      const minor = !(path in typedFields[kind]);
-      const edited = JSON.parse(
-        JSON.stringify(withValue(held, path, valueOf(n))),
-      );
-      await phone.transact(each => each.save(kind, edited, {minor}));
-      model.typed(held.id, path, valueOf(n));
-    }
+  edit: step => {
+    const fields = {...typedFields[step.kind], ...notedFields[step.kind]};
+    return type(step, oneOf(Object.keys(fields), step.pick));
   },
   remove: async ({phone, model, kind, held}) => {
     await phone.delete(kind, held.id);
@@ -34,12 +51,15 @@ export const edits = {
 };
 
 export const diveEdits = {
-  share: async ({phone, model, held: {id, privacy: shown}, pick}) => {
+  move: step => type(step, oneOf(['startAt.date', 'startAt.time'], step.pick)),
+  share: async ({phone, model, held, pick}) => {
+    const {id, privacy: shown} = held;
     const others = ['private', 'followers', 'public'].filter(
       each => each !== shown,
     );
     const privacy = oneOf(others, pick);
-    await phone.save('dive', {id, privacy});
+    const mark = model.rivals.edited(phone, held, 'privacy', privacy);
+    await phone.save('dive', {id, privacy, ...mark});
     model.typed(id, 'privacy', privacy);
   },
   addPhoto: async ({phone, model, held: {id, ownerId, photoKeys}, photo}) => {

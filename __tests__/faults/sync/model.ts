@@ -1,5 +1,6 @@
 // What a logbook must hold after a run of edits. It shares no code with the app.
 import {isDeepStrictEqual} from 'node:util';
+import {createRivals} from './rivals';
 
 const day = n => `20${10 + (n % 80)}-05-23`;
 const gases = n => [{o2: 21 + (n % 70), he: 0, role: 'bottom'}];
@@ -11,7 +12,8 @@ export const typedFields = {
   dive: {
     notes: text,
     siteName: text,
-    startAt: n => `${day(n)}T09:30:00`,
+    'startAt.date': day,
+    'startAt.time': n => `${10 + (n % 14)}:${10 + (n % 50)}:00`,
     maxDepthM: n => 20 + n,
     durationSec: n => 600 + n,
     minTempC: n => n / 4,
@@ -19,7 +21,6 @@ export const typedFields = {
     buddies: n => [text(n)],
     sitePosition: n => ({lat: n / 2, lng: 7}),
     gases,
-    privacy: n => ['private', 'followers', 'public'][n % 3],
     gfHigh: orAbsent(n => 10 + (n % 90)),
     fieldOfLaterRelease: orAbsent(text),
   },
@@ -34,7 +35,8 @@ export const typedFields = {
     serviceIntervalMonths: n => 1 + n,
   },
   profile: {
-    name: text,
+    typedName: orAbsent(text),
+    altitudeM: orAbsent(n => 300 + n),
     plannedDepthM: n => 31 + n,
     gases,
     'values.gfLow': orAbsent(n => n),
@@ -54,10 +56,34 @@ export const notedFields = {
   },
 };
 
+/** What the editor shows as one field, where that is not one property. */
+const parts = {
+  'startAt.date': {
+    get: ({startAt}) => startAt.slice(0, 10),
+    set: ({startAt}, date) => ({startAt: date + startAt.slice(10)}),
+  },
+  'startAt.time': {
+    get: ({startAt}) => startAt.slice(11),
+    set: ({startAt}, time) => ({startAt: startAt.slice(0, 11) + time}),
+  },
+  typedName: {
+    get: ({name, autoName}) => (autoName ? undefined : name),
+    set: (_, name) => ({
+      name: name ?? 'Air',
+      autoName: name ? undefined : 'plain',
+    }),
+  },
+};
+
 export const valueAt = (record, path) =>
-  path.split('.').reduce((value, name) => value?.[name], record);
+  path in parts
+    ? parts[path].get(record)
+    : path.split('.').reduce((value, name) => value?.[name], record);
 
 export const withValue = (record, path, value) => {
+  if (path in parts) {
+    return {...record, ...parts[path].set(record, value)};
+  }
   const [name, ...rest] = path.split('.');
   const inner = rest.length
     ? withValue(record?.[name], rest.join('.'), value)
@@ -80,8 +106,10 @@ export const createModel = ({clocksJump}) => {
       edited: false,
     });
   };
+  const rivals = createRivals();
   return {
     records,
+    rivals,
     added: (kind, created) =>
       records.set(created.id, {
         kind,
@@ -92,9 +120,9 @@ export const createModel = ({clocksJump}) => {
       }),
     typed: (id, path, value) => {
       const field = fieldOf(id, path);
-      const rivals = clocksJump && field.edited ? field.allowed : [];
-      field.allowed = [...rivals, value];
-      field.descent = [...(rivals.length ? field.descent : []), value];
+      const earlier = clocksJump && field.edited ? field.allowed : [];
+      field.allowed = [...earlier, value];
+      field.descent = [...(earlier.length ? field.descent : []), value];
       field.edited = true;
     },
     /** An import replaces only the value that it saw, and never a typed one that it didn't. */
@@ -112,11 +140,15 @@ export const createModel = ({clocksJump}) => {
     /** The faults of a record as the server holds it, with its samples. */
     faultsOf: record => {
       const {kind, photos, fields} = records.get(record.id);
+      if (fields.privacy?.edited) {
+        fields.privacy.allowed = rivals.privacies(record.id);
+      }
       const isOfRemovedPhoto = path =>
         path.startsWith('photoTags.') && !photos.has(path.split('.')[1]);
       const paths = Object.keys({
         ...typedFields[kind],
         ...notedFields[kind],
+        ...(kind === 'dive' && {privacy: true}),
         ...fields,
       });
       const faults = paths

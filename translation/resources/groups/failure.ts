@@ -67,6 +67,8 @@ export const en = {
   quotaExceeded:
     'Your account’s storage is full. Delete dives or posts to make room.',
   serverFull: 'The server has run out of storage. Try again later.',
+  gasesConflict:
+    'A profile’s gases were changed in two places. The later change was kept, and the other is in Profiles as a copy. Check both before you push.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -143,6 +145,8 @@ export const fr: AnyWording<typeof en> = {
   quotaExceeded:
     'Le stockage de votre compte est plein. Supprimez des plongées ou des publications pour libérer de l’espace.',
   serverFull: 'Le serveur n’a plus d’espace de stockage. Réessayez plus tard.',
+  gasesConflict:
+    'Les gaz d’une configuration ont été modifiés à deux endroits. La dernière modification est conservée, et l’autre figure dans Configurations sous forme de copie. Vérifiez les deux avant l’envoi.',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -217,6 +221,8 @@ export const es: AnyWording<typeof en> = {
     'El almacenamiento de tu cuenta está lleno. Elimina inmersiones o publicaciones para liberar espacio.',
   serverFull:
     'El servidor se ha quedado sin espacio. Vuelve a intentarlo más tarde.',
+  gasesConflict:
+    'Los gases de un perfil se cambiaron en dos sitios. Se ha conservado el último cambio y el otro está en Perfiles como copia. Revisa ambos antes de enviar.',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -292,6 +298,8 @@ export const it: AnyWording<typeof en> = {
   quotaExceeded:
     'Lo spazio del tuo account è esaurito. Elimina immersioni o post per liberarne.',
   serverFull: 'Il server ha esaurito lo spazio. Riprova più tardi.',
+  gasesConflict:
+    'I gas di una configurazione sono stati modificati in due posti. È stata mantenuta l’ultima modifica e l’altra è in Configurazioni come copia. Controllale entrambe prima di inviare.',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -364,6 +372,8 @@ export const pt: AnyWording<typeof en> = {
   quotaExceeded:
     'O armazenamento da sua conta está cheio. Apague mergulhos ou publicações para liberar espaço.',
   serverFull: 'O servidor ficou sem espaço. Tente de novo mais tarde.',
+  gasesConflict:
+    'Os gases de um perfil foram alterados em dois lugares. Ficou a última alteração, e a outra está em Perfis como cópia. Verifique as duas antes de enviar.',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -444,6 +454,8 @@ export const de: AnyWording<typeof en> = {
     'Der Speicher deines Kontos ist voll. Lösche Tauchgänge oder Beiträge, um Platz zu schaffen.',
   serverFull:
     'Der Server hat keinen Speicherplatz mehr. Versuche es später erneut.',
+  gasesConflict:
+    'Die Gase eines Profils wurden an zwei Stellen geändert. Die spätere Änderung gilt, die andere steht als Kopie unter „Profile“. Prüfe beide vor dem Übertragen.',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -515,4 +527,6 @@ export const ko: AnyWording<typeof en> = {
   quotaExceeded:
     '계정의 저장 공간이 가득 찼습니다. 다이빙이나 게시물을 삭제해 공간을 확보하세요.',
   serverFull: '서버의 저장 공간이 부족합니다. 나중에 다시 시도하세요.',
+  gasesConflict:
+    '한 프로파일의 기체가 두 곳에서 변경되었습니다. 나중에 변경한 내용이 적용되었고, 다른 내용은 프로파일 목록에 사본으로 보관되었습니다. 전송하기 전에 둘 다 확인하세요.',
 };

@@ -24,6 +24,7 @@ export const en = {
     '{{count}} entry was saved by a newer version of the app. Update the app to see it as it is now.',
   setAside_other:
     '{{count}} entries were saved by a newer version of the app. Update the app to see them as they are now.',
+  conflictCopy: 'This copy keeps gases that a change made elsewhere replaced.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
@@ -52,6 +53,8 @@ export const fr: AnyWording<typeof en> = {
     '{{count}} élément a été enregistré par une version plus récente de l’app. Mettez l’app à jour pour le voir dans son état actuel.',
   setAside_other:
     '{{count}} éléments ont été enregistrés par une version plus récente de l’app. Mettez l’app à jour pour les voir dans leur état actuel.',
+  conflictCopy:
+    'Cette copie conserve les gaz remplacés par une modification faite ailleurs.',
 };
 
 export const es: AnyWording<typeof en> = {
@@ -78,6 +81,8 @@ export const es: AnyWording<typeof en> = {
     '{{count}} entrada se guardó con una versión más reciente de la app. Actualiza la app para verla tal como está ahora.',
   setAside_other:
     '{{count}} entradas se guardaron con una versión más reciente de la app. Actualiza la app para verlas tal como están ahora.',
+  conflictCopy:
+    'Esta copia conserva los gases que sustituyó un cambio hecho en otro sitio.',
 };
 
 export const it: AnyWording<typeof en> = {
@@ -105,6 +110,8 @@ export const it: AnyWording<typeof en> = {
     '{{count}} voce è stata salvata da una versione più recente dell’app. Aggiorna l’app per vederla com’è ora.',
   setAside_other:
     '{{count}} voci sono state salvate da una versione più recente dell’app. Aggiorna l’app per vederle come sono ora.',
+  conflictCopy:
+    'Questa copia conserva i gas sostituiti da una modifica fatta altrove.',
 };
 
 export const pt: AnyWording<typeof en> = {
@@ -131,6 +138,8 @@ export const pt: AnyWording<typeof en> = {
     '{{count}} entrada foi guardada por uma versão mais recente do Dive Logging. Atualize-o para vê-la como está agora.',
   setAside_other:
     '{{count}} entradas foram guardadas por uma versão mais recente do Dive Logging. Atualize-o para vê-las como estão agora.',
+  conflictCopy:
+    'Esta cópia guarda os gases substituídos por uma alteração feita em outro lugar.',
 };
 
 export const de: AnyWording<typeof en> = {
@@ -157,6 +166,8 @@ export const de: AnyWording<typeof en> = {
     '{{count}} Eintrag stammt aus einer neueren Version der App. Aktualisiere die App, um seinen aktuellen Stand zu sehen.',
   setAside_other:
     '{{count}} Einträge stammen aus einer neueren Version der App. Aktualisiere die App, um ihren aktuellen Stand zu sehen.',
+  conflictCopy:
+    'Diese Kopie bewahrt die Gase, die eine Änderung an anderer Stelle ersetzt hat.',
 };
 
 export const ko: AnyWording<typeof en> = {
@@ -183,4 +194,5 @@ export const ko: AnyWording<typeof en> = {
     '항목 {{count}}개가 더 새로운 버전의 앱에서 저장되었습니다. 최신 내용을 보려면 앱을 업데이트하세요.',
   setAside_other:
     '항목 {{count}}개가 더 새로운 버전의 앱에서 저장되었습니다. 최신 내용을 보려면 앱을 업데이트하세요.',
+  conflictCopy: '다른 곳에서 변경되어 대체된 기체를 보관한 사본입니다.',
 };
