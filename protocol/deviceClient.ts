@@ -7,7 +7,12 @@ import {
   type Reading,
   type SettingValues,
 } from '../models';
-import {createFrameDecoder, encodeFrame, type Request} from './frames';
+import {
+  createFrameDecoder,
+  encodeFrame,
+  encodeLine,
+  type Request,
+} from './frames';
 import {
   divesReplySchema,
   parseReading,
@@ -24,6 +29,8 @@ export type DeviceClient = {
   writeSettings: (values: SettingValues) => Promise<WriteReply>;
   /** Hands over each dive, unchecked, as soon as it has fully arrived. */
   listDives: (since: number, onDive: (dive: unknown) => void) => Promise<void>;
+  /** For the firmware check: sends any text as a request, and returns the reply unchecked. */
+  sendLine: (line: string) => Promise<unknown>;
   /** Throws why the link has closed, if it has. */
   assertOpen: () => void;
   close: () => Promise<void>;
@@ -37,7 +44,7 @@ type Exchange = {
 // Frames carry no id. So there is one request at a time, and a byte that may
 // belong to another request closes the link.
 export const openDeviceClient = async (
-  link: DeviceLink,
+  link: Pick<DeviceLink, 'connect'>,
   address: string,
   options?: ConnectOptions,
 ): Promise<DeviceClient> => {
@@ -56,7 +63,10 @@ export const openDeviceClient = async (
   };
   const connection = await link.connect(address, listener, options);
 
-  const exchangeFrames = (request: Request, onDive?: (dive: unknown) => void) =>
+  const exchangeFrames = (
+    request: Uint8Array,
+    onDive?: (dive: unknown) => void,
+  ) =>
     new Promise<unknown>((resolve, reject) => {
       const decoder = createFrameDecoder(onDive);
       let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -94,9 +104,7 @@ export const openDeviceClient = async (
         },
       };
       exchange = current;
-      const sent = connection
-        .send(encodeFrame(request))
-        .then(restartTimeout, end);
+      const sent = connection.send(request).then(restartTimeout, end);
     });
 
   const assertOpen = (): void => {
@@ -107,7 +115,7 @@ export const openDeviceClient = async (
 
   let busy = false;
   const sendRequest = async <Reply>(
-    request: Request,
+    request: Request | string,
     parse: (frame: unknown) => Reply,
     onDive?: (dive: unknown) => void,
   ): Promise<Reply> => {
@@ -117,7 +125,11 @@ export const openDeviceClient = async (
     busy = true;
     try {
       assertOpen();
-      return parse(await exchangeFrames(request, onDive));
+      const bytes =
+        typeof request === 'string'
+          ? encodeLine(request)
+          : encodeFrame(request);
+      return parse(await exchangeFrames(bytes, onDive));
     } catch (error) {
       end(error);
       await connection.close();
@@ -141,6 +153,7 @@ export const openDeviceClient = async (
         onDive,
       );
     },
+    sendLine: line => sendRequest(line, frame => frame),
     close: () => {
       end(new Failure('cancelled'));
       return connection.close();

@@ -14,8 +14,11 @@ export const frameLimits = {
 
 const newline = 10;
 
+export const encodeLine = (line: string): Uint8Array =>
+  new TextEncoder().encode(`${line}\n`);
+
 export const encodeFrame = (frame: unknown): Uint8Array =>
-  new TextEncoder().encode(`${JSON.stringify(frame)}\n`);
+  encodeLine(JSON.stringify(frame));
 
 /** A dive past the size limit, of which only `index` and `start` are kept. */
 export class OversizedDive {

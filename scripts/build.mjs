@@ -1,4 +1,4 @@
-// Builds what the npm package ships: the browser app and the three commands.
+// Builds what the npm package ships: the browser app and the commands.
 import {buildSync} from 'esbuild';
 import {cpSync, rmSync} from 'node:fs';
 import {join, resolve} from 'node:path';
@@ -15,6 +15,7 @@ buildSync({
     demo: 'server/demo/main.ts',
     server: 'server/main.ts',
     maker: 'server/maker/main.ts',
+    'check-firmware': 'firmware/main.ts',
   },
   outdir: commands,
   bundle: true,

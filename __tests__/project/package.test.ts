@@ -1,9 +1,11 @@
 // The packed tarball, given only the dependencies that it declares.
-import {execFileSync, spawnSync} from 'node:child_process';
+import {execFileSync, spawn, spawnSync} from 'node:child_process';
+import {once} from 'node:events';
 import * as fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
 import manifest from '../../package.json';
+import {divedComputer, serve} from '../firmware/support';
 import {launch} from '../support/command';
 
 const root = join(__dirname, '../..');
@@ -60,7 +62,7 @@ afterAll(() => fs.rmSync(folder, {recursive: true}));
 
 test('it depends on exactly what its commands load', () => {
   const code = packed.files
-    .filter(({path}) => /^dist\/commands\/\w+\.js$/.test(path))
+    .filter(({path}) => /^dist\/commands\/[\w-]+\.js$/.test(path))
     .map(({path}) => fs.readFileSync(join(folder, 'package', path), 'utf8'))
     .join('');
   const loaded = [
@@ -109,8 +111,38 @@ test('server has no stand-in sign-in, and maker reaches it', async () => {
   }
 });
 
+test.each([
+  ['runs to its end', () => {}, 0],
+  ['gets Ctrl-C again and again', child => child.kill('SIGINT'), 130],
+  ['loses its output', child => child.stdout.destroy(), 130],
+])(
+  'check-firmware leaves the computer as it was when it %s',
+  async (_, disturb, exitCode) => {
+    const computer = divedComputer('handset');
+    const before = computer.state.values;
+    const server = await serve(computer);
+    const child = spawn(
+      process.execPath,
+      [command, 'check-firmware', server.address],
+      {cwd: folder},
+    );
+    child.stdout.resume();
+    // Only while it holds the check's values: at the very end Node takes a signal as usual.
+    computer.onRequest = () =>
+      computer.state.values.gfLow !== before.gfLow && disturb(child);
+    const [code] = await once(child, 'exit');
+    await server.stop();
+    expect([code, computer.state.values]).toEqual([exitCode, before]);
+  },
+);
+
 test('a mistyped command or option starts nothing, and shows the usage', () => {
-  for (const options of [['serve'], ['server', '--port=80']]) {
+  for (const options of [
+    ['serve'],
+    ['server', '--port=80'],
+    ['check-firmware'],
+    ['check-firmware', '127.0.0.1'],
+  ]) {
     expect(run(options)).toMatchObject({
       status: 2,
       stderr: expect.stringContaining('Usage'),
