@@ -2,30 +2,33 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {guestId} from '../models';
 import {noticeDismissed, useAppDispatch, useAppSelector} from '../store';
-import {themed} from '../stylesheets';
-import {Button, FailureBanner} from './generic';
+import {usePalette} from '../stylesheets';
+import {Banner, Button, FailureBanner} from './generic';
 
-/** Failures of background work, below whichever screen is open. */
-export const Notices = (): ReactElement | null => {
+/** Stands below whichever screen is open: a failure of background work, or a link that waits for a sign-in. */
+export const Notices = ({hasLink}: {hasLink: boolean}): ReactElement | null => {
   const {t} = useTranslation();
-  const styles = useStyles();
+  const {dangerBanner, panel} = usePalette();
   const dispatch = useAppDispatch();
-  const {bottom} = useSafeAreaInsets();
+  const paddingBottom = useSafeAreaInsets().bottom;
   const [notice] = useAppSelector(state => state.notices);
-  return notice ? (
-    <View style={[styles.notice, {paddingBottom: bottom}]}>
-      <FailureBanner failure={notice}>
-        <Button
-          kind="danger"
-          label={t('common.close')}
-          onPress={() => dispatch(noticeDismissed(notice))}
-        />
-      </FailureBanner>
+  const isGuest = useAppSelector(({account}) => account.ownerId === guestId);
+  const backgroundColor = notice ? dangerBanner : panel;
+  return notice || (hasLink && isGuest) ? (
+    <View style={{backgroundColor, paddingBottom}}>
+      {notice ? (
+        <FailureBanner failure={notice}>
+          <Button
+            kind="danger"
+            label={t('common.close')}
+            onPress={() => dispatch(noticeDismissed(notice))}
+          />
+        </FailureBanner>
+      ) : (
+        <Banner tone="info" text={t('welcome.linkWaits')} />
+      )}
     </View>
   ) : null;
 };
-
-const useStyles = themed(palette => ({
-  notice: {backgroundColor: palette.dangerBanner},
-}));

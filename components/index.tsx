@@ -31,13 +31,9 @@ import {simulatorScreens} from './simulator';
 import {communityScreens, logbookScreens} from './stacks';
 import {Tabs} from './Tabs';
 
-const Screens = ({
-  link,
-  onLinkDone,
-}: {
-  link: string | null;
-  onLinkDone: () => void;
-}): ReactElement => {
+type Props = {link: string | null; onLinkDone: () => void};
+
+const Screens = ({link, onLinkDone}: Props): ReactElement => {
   const navigator = useNavigationContainerRef<Routes>();
   const [route, setRoute] = useState<{name: string; params?: object}>();
   const noteRoute = (): void => setRoute(navigator.getCurrentRoute());
@@ -117,7 +113,7 @@ export const Navigator = (): ReactElement => {
       ) : (
         <LoadingScreen />
       )}
-      <Notices />
+      <Notices hasLink={link !== null} />
     </FormatProvider>
   );
 };

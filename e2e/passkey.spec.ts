@@ -2,7 +2,7 @@ import {expect, test} from '@playwright/test';
 import {spawnServer} from '../__tests__/server/support/process';
 import {button, field, openApp, openTab, signOut, text} from './support/app';
 
-test('against the production server, a second passkey opens the account after the first is lost', async ({
+test('against the production server, a second passkey opens the account after the first is lost and deleted', async ({
   page,
 }, {outputDir}) => {
   const server = spawnServer('server/main.ts', {
@@ -38,6 +38,10 @@ test('against the production server, a second passkey opens the account after th
     await addAuthenticator();
     await button(page, 'Add a passkey').click();
     await expect(text(page, 'Add a second way')).toHaveCount(0);
+    await button(page, 'Delete passkey 1').click();
+    await button(page, 'Delete').click();
+    await expect(text(page, 'Add a second way')).toBeVisible();
+    await expect(button(page, 'Delete passkey 1')).toHaveCount(0);
     await signOut(page);
 
     await button(page, 'Sign in with a passkey').click();

@@ -76,6 +76,8 @@ export type PasskeyJson = Record<string, unknown>;
 export type AppleCredential = {
   identityToken: string;
   authorizationCode: string;
+  /** Apple's id for the user, which stays on the phone. */
+  appleUser?: string;
 };
 
 /** The platform's sign-in sheets. Closing one fails as `cancelled`. */
@@ -84,6 +86,8 @@ export type Authenticator = {
   signWithPasskey: (options: PasskeyJson) => Promise<PasskeyJson>;
   /** Null where the platform has no Sign in with Apple. */
   signWithApple: ((nonce: string) => Promise<AppleCredential>) | null;
+  /** Whether the user has stopped using Sign in with Apple for this app. False if unknown. */
+  isAppleRevoked?: (appleUser: string) => Promise<boolean>;
 };
 
 /** Holds the session token. */

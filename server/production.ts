@@ -4,6 +4,7 @@ import type {Settings} from './settings';
 import {appleIssuer, createApple} from './signIn/apple';
 import {serveAssociations} from './signIn/associations';
 import {createPasskeys} from './signIn/passkeys';
+import {serveProfilePage} from './signIn/profilePage';
 import {serveSignIn} from './signIn/routes';
 
 /** Real sign-in only. No setting can move `appleAddress`; tests pass a mock's. */
@@ -22,6 +23,8 @@ export const production = (
       serveAssociations(serve, settings);
       if (settings.WEB_DIR) {
         await serveWeb(app, settings.WEB_DIR);
+      } else {
+        serveProfilePage(app);
       }
     },
   };

@@ -1,8 +1,11 @@
 import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {accountRoutes} from '../../protocol/http';
 import {reportCrash} from '../../services/crashes';
 import {keychain} from '../../services/keychain';
 import {watchSyncTriggers} from '../../services/network';
 import {authenticator} from '../../services/signIn';
+import {signInWith} from '../../store/session';
+import {diver, startApp, until} from '../support/app';
 import {phone} from '../support/phone/natives';
 
 const mockRecordError = jest.fn();
@@ -59,6 +62,73 @@ if (Platform.OS === 'ios') {
     );
     RNAppleAuthModule.performRequest.mockRejectedValue({code: '1001'});
     await expect(authenticator.signWithApple('n')).rejects.toThrow('cancelled');
+  });
+
+  describe('after Sign in with Apple', () => {
+    const [revoked, authorized, notFound] = [0, 1, 2];
+    const {getCredentialStateForUser} = RNAppleAuthModule;
+    const listeners = new Set();
+    let app;
+    const start = async setup => {
+      app = await startApp({
+        authenticator,
+        watchSyncTriggers: listener => {
+          listeners.add(listener);
+          return () => listeners.delete(listener);
+        },
+        ...setup,
+      });
+    };
+    const returnToApp = () => {
+      listeners.forEach(listener => listener('return'));
+      return new Promise(resolve => setTimeout(resolve, 20));
+    };
+
+    beforeEach(async () => {
+      getCredentialStateForUser.mockResolvedValue(authorized);
+      RNAppleAuthModule.performRequest.mockResolvedValue({
+        identityToken: 'token',
+        authorizationCode: 'code',
+        user: 'apple-user',
+      });
+      await start({user: null});
+      const {call} = app.backend;
+      const replies = new Map([
+        [accountRoutes.challenge, {challenge: 'nonce'}],
+        [
+          accountRoutes.signInWithApple,
+          {token: 'session', user: diver, serverTime: new Date().toISOString()},
+        ],
+      ]);
+      app.backend.call = jest.fn(async route => replies.get(route) ?? call());
+      await app.run(signInWith('apple'));
+    });
+    afterEach(() => app.store.stop());
+
+    test('revoking it in the settings ends the session, and no other answer does', async () => {
+      getCredentialStateForUser
+        .mockResolvedValueOnce(authorized)
+        .mockResolvedValueOnce(notFound)
+        .mockRejectedValueOnce(new Error('No network'))
+        .mockResolvedValueOnce(revoked);
+      for (const user of [diver, diver, diver, null]) {
+        await returnToApp();
+        expect(app.state().session.user).toEqual(user);
+      }
+      expect(getCredentialStateForUser).toHaveBeenLastCalledWith('apple-user');
+      expect(app.backend.call).toHaveBeenCalledWith(accountRoutes.signOut, {});
+      expect(app.disk.token).toBeNull();
+    });
+
+    test('revoking it while the app is closed ends the session at the next start', async () => {
+      app.store.stop();
+      getCredentialStateForUser.mockImplementation(
+        () => new Promise(resolve => setTimeout(resolve, 20, revoked)),
+      );
+      await start({disk: app.disk});
+      await until(app.store, ({session}) => session.refused);
+      expect(app.state().session.user).toBeNull();
+    });
   });
 } else {
   test('Sign in with Apple is not offered', () => {

@@ -46,6 +46,7 @@ const ownAccess = {
     expect: everyone(404),
     prepare: at('/.well-known/assetlinks.json'),
   },
+  'GET /profile': {expect: everyone(200), prepare: at('/profile')},
   'POST /auth/challenge': {
     expect: everyone(200),
     prepare: at('/auth/challenge', {purpose: 'passkey'}),
@@ -83,6 +84,20 @@ const ownAccess = {
         body.options,
       );
       return {url: '/account/passkeys', body: {...body, credential}};
+    },
+  },
+  'DELETE /account/passkeys/:id': {
+    expect: {guest: 401, owner: 200, other: 404},
+    prepare: async ({owner, server}) => {
+      for (let added = 0; added < 2; added++) {
+        const {url, body} = await ownAccess['POST /account/passkeys'].prepare({
+          owner,
+          server,
+        });
+        await owner.send('POST', url, body);
+      }
+      const {body} = await owner.send('GET', '/account/sign-in');
+      return {url: `/account/passkeys/${body.passkeyList[0].id}`};
     },
   },
   'POST /account/apple': {

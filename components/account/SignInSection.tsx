@@ -1,46 +1,81 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {communityLimits} from '../../models';
 import {
   addSignInMethod,
+  removePasskey,
   useAppSelector,
   useCommand,
   useSignInMethodsQuery,
 } from '../../store';
+import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
-import {Button, FailureBanner, LabelledRow, Note, Section} from '../generic';
+import {
+  AppText,
+  Button,
+  ConfirmSheet,
+  FailureBanner,
+  IconButton,
+  LabelledRow,
+  Note,
+  Section,
+} from '../generic';
 import {useFresh} from '../remote';
 import {AppleSignIn} from './AppleSignIn';
 
-/** The account's ways of signing in, and adding another. It needs a connection. */
+/** The account's ways of signing in, and adding or removing one. It needs a connection. */
 export const SignInSection = (): ReactElement | null => {
   const {t} = useTranslation();
   const format = useFormat();
   const {data: methods} = useFresh(useSignInMethodsQuery());
   const appleOffered = useAppSelector(state => state.session.appleOffered);
   const {run, busy, failure} = useCommand(addSignInMethod);
+  const removal = useCommand(removePasskey);
+  const [removing, setRemoving] = useState<{id: string; number: number}>();
+  const close = (): void => setRemoving(undefined);
   if (!methods) {
     return null;
   }
-  const {passkeys, apple} = methods;
+  const {passkeys, passkeyList, apple} = methods;
+  const hasSpare = passkeys + Number(apple) > 1;
+  const dateLine = (event: 'added' | 'used', at: string | null) =>
+    at && (
+      <AppText kind="small">
+        {t(`account.signIn.${event}`, {date: format.dateTime(at)})}
+      </AppText>
+    );
   return (
     <Section title={t('account.signIn.title')}>
-      <View>
+      {passkeyList.map(({id, createdAt, lastUsedAt}, index) => {
+        const number = index + 1;
+        return (
+          <View key={id} style={layout.row}>
+            <View accessible style={layout.fill}>
+              <AppText colour="accent">
+                {t('account.signIn.passkey', {number})}
+              </AppText>
+              {dateLine('added', createdAt)}
+              {dateLine('used', lastUsedAt)}
+            </View>
+            {hasSpare && (
+              <IconButton
+                icon="trash"
+                colour="danger"
+                label={t('account.signIn.remove', {number})}
+                onPress={() => setRemoving({id, number})}
+              />
+            )}
+          </View>
+        );
+      })}
+      {apple && (
         <LabelledRow
-          label={t('account.signIn.passkeys')}
-          value={format.number(passkeys)}
+          label={t('account.signIn.apple')}
+          value={t('account.signIn.linked')}
         />
-        {apple && (
-          <LabelledRow
-            label={t('account.signIn.apple')}
-            value={t('account.signIn.linked')}
-          />
-        )}
-      </View>
-      {passkeys + Number(apple) < 2 && (
-        <Note tone="info" text={t('account.signIn.advice')} />
       )}
+      {!hasSpare && <Note tone="info" text={t('account.signIn.advice')} />}
       <FailureBanner failure={failure} />
       {passkeys < communityLimits.passkeys && (
         <Button
@@ -52,6 +87,16 @@ export const SignInSection = (): ReactElement | null => {
       )}
       {appleOffered && !apple && (
         <AppleSignIn adding onPress={() => run('addApple')} />
+      )}
+      {removing && (
+        <ConfirmSheet
+          title={t('account.signIn.remove', removing)}
+          text={t('account.signIn.removeText')}
+          confirmLabel={t('common.delete')}
+          failure={removal.failure}
+          onConfirm={async () => (await removal.run(removing.id)).ok && close()}
+          onClose={close}
+        />
       )}
     </Section>
   );

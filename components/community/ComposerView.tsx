@@ -66,7 +66,6 @@ export const ComposerView = ({
     state => selectDivesById(state)[linked.value ?? ''],
   );
   const {run, failure} = useCommand(publishPost);
-  const [resizing, setResizing] = useState(false);
   const {id} = useDraftId();
   const [asking, setAsking] = useState(false);
 
@@ -95,7 +94,6 @@ export const ComposerView = ({
     <FormScreen
       form={form}
       action={t('community.composer.publish')}
-      busy={resizing}
       failure={failure}
       message={form.errors.kind}
       onSubmit={({values}) => publish(values, false)}>
@@ -117,7 +115,6 @@ export const ComposerView = ({
       <PhotoPicker
         keys={photos.value}
         max={communityLimits.photos}
-        onBusyChange={setResizing}
         onChange={photos.onChange}
       />
       <DiveField dive={dive} onChange={linked.onChange} />

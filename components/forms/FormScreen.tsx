@@ -1,9 +1,12 @@
-import type {ReactElement, ReactNode} from 'react';
+import {createContext, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FailureCode} from '../../models';
-import {Banner, Busy, Button, FailureBanner, Page} from '../generic';
+import {Banner, Busy, Button, FailureBanner, Page, useBusy} from '../generic';
 import type {Fields, Submitted} from './draft';
 import type {EditForm} from './useEditForm';
+
+/** Runs work that the form's button must wait for, such as resizing photos. */
+export const BeforeSubmit = createContext((work: () => unknown) => work());
 
 type Props<Of extends Fields> = {
   form: EditForm<Of>;
@@ -23,13 +26,13 @@ type Props<Of extends Fields> = {
 export const FormScreen = <Of extends Fields>({
   form,
   onSubmit,
-  busy,
   failure,
   action,
   message,
   children,
 }: Props<Of>): ReactElement => {
   const {t} = useTranslation();
+  const [preparing, whilePreparing] = useBusy();
   return (
     <Busy value={form.saving}>
       <Page
@@ -43,12 +46,12 @@ export const FormScreen = <Of extends Fields>({
             <Button
               kind="main"
               label={action ?? t('common.save')}
-              busy={busy || form.saving}
+              busy={preparing || form.saving}
               onPress={() => form.submit(onSubmit)}
             />
           </>
         }>
-        {children}
+        <BeforeSubmit value={whilePreparing}>{children}</BeforeSubmit>
         {form.question}
       </Page>
     </Busy>

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useContext,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -10,10 +11,12 @@ import {
 import {
   Platform,
   ScrollView,
+  StyleSheet,
   type LayoutChangeEvent,
   type ScrollViewProps,
   type View,
 } from 'react-native';
+import {Busy} from './busy';
 
 /** What a page or sheet shares with its text fields. */
 export const FieldContext = createContext<{
@@ -36,6 +39,7 @@ export const ScrollArea = ({ref, opened, ...props}: Props): ReactElement => {
   useImperativeHandle(ref, () => scroller.current as Scroller, []);
   const focusedField = useRef<View>(null);
   const view = useRef({top: 0, height: 0}).current;
+  const busy = useContext(Busy);
   const canFocus = opened || Platform.OS === 'web';
 
   const keepFieldInView = ({nativeEvent}: LayoutChangeEvent): void => {
@@ -67,7 +71,14 @@ export const ScrollArea = ({ref, opened, ...props}: Props): ReactElement => {
         onScroll={({nativeEvent}) => (view.top = nativeEvent.contentOffset.y)}
         onLayout={keepFieldInView}
         {...props}
+        contentContainerStyle={[
+          props.contentContainerStyle,
+          busy && styles.busy,
+        ]}
       />
     </FieldContext>
   );
 };
+
+/** For maps and the system's pickers, which know nothing of `Busy`. */
+const styles = StyleSheet.create({busy: {pointerEvents: 'none'}});

@@ -1,8 +1,9 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useContext, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {pickPhotos, useCommand} from '../../store';
 import {layout, radius, themed} from '../../stylesheets';
+import {BeforeSubmit} from '../forms';
 import {
   Banner,
   Button,
@@ -10,6 +11,7 @@ import {
   IconButton,
   AppText,
   SystemSettingsButton,
+  useStableCallback,
 } from '../generic';
 import {Photo} from './Photo';
 
@@ -22,18 +24,16 @@ type Props = {
 };
 
 /** A form's photos. Those that end up on no dive are deleted a day later. */
-export const PhotoPicker = (props: Props): ReactElement => {
-  const {keys, onChange, max} = props;
+export const PhotoPicker = ({keys, onChange, max}: Props): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {run, busy, failure} = useCommand(pickPhotos);
   const [warnings, setWarnings] = useState<string[]>([]);
   // The form may change while the photos are resized.
-  const latest = useRef(props);
-  useEffect(() => {
-    latest.current = props;
-  });
-  useEffect(() => latest.current.onBusyChange?.(busy), [busy]);
+  const append = useStableCallback((added: string[]) =>
+    onChange([...keys, ...added]),
+  );
+  const beforeSubmit = useContext(BeforeSubmit);
 
   const add = async (): Promise<void> => {
     if (keys.length >= max) {
@@ -51,7 +51,7 @@ export const PhotoPicker = (props: Props): ReactElement => {
       ...(unreadable ? [t('photos.unreadable', {count: unreadable})] : []),
     ]);
     if (added.length > 0) {
-      latest.current.onChange([...latest.current.keys, ...added]);
+      append(added);
     }
   };
 
@@ -95,7 +95,12 @@ export const PhotoPicker = (props: Props): ReactElement => {
       <FailureBanner failure={failure}>
         {failure === 'photoPermission' && <SystemSettingsButton />}
       </FailureBanner>
-      <Button icon="camera" label={t('photos.add')} busy={busy} onPress={add} />
+      <Button
+        icon="camera"
+        label={t('photos.add')}
+        busy={busy}
+        onPress={() => beforeSubmit(add)}
+      />
     </View>
   );
 };

@@ -1,4 +1,3 @@
 export * from './Photo';
 export * from './PhotoPicker';
 export * from './PhotoStrip';
-export * from './PhotoViewer';

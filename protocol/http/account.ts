@@ -30,11 +30,22 @@ const appleProof = z.object({
   identityToken: z.string().min(1).max(8000),
   authorizationCode: z.string().min(1).max(1000),
 });
+export type AppleProof = z.infer<typeof appleProof>;
 
 /** For Apple the challenge is the nonce, and there are no options. */
 const challengeReply = z.object({challenge, options: passkeyJson});
 
-const signInMethodsSchema = z.object({passkeys: z.int(), apple: z.boolean()});
+const signInMethodsSchema = z.object({
+  passkeys: z.int(),
+  passkeyList: z.array(
+    z.object({
+      id: idSchema,
+      createdAt: instantSchema.nullable(),
+      lastUsedAt: instantSchema.nullable(),
+    }),
+  ),
+  apple: z.boolean(),
+});
 export type SignInMethods = z.infer<typeof signInMethodsSchema>;
 
 export const accountRoutes = {
@@ -98,6 +109,14 @@ export const accountRoutes = {
     ...addSignIn,
     path: '/account/passkeys',
     body: passkeyProof,
+    reply: noReply,
+  },
+  /** Also ends the account's other sessions, in case the passkey was stolen. */
+  removePasskey: {
+    method: 'DELETE',
+    path: '/account/passkeys/:id',
+    access: 'user',
+    params: z.object({id: idSchema}),
     reply: noReply,
   },
   addApple: {

@@ -15,11 +15,14 @@ export const serveWeb = async (
 ): Promise<void> => {
   const page = await readFile(join(folder, 'index.html'), 'utf8');
   await app.register(fastifyStatic, {root: resolve(folder), index: false});
-  app.get('/', (_request, reply) =>
-    reply
-      .type('text/html; charset=utf-8')
-      .header('cache-control', 'no-cache')
-      .header('content-security-policy', "frame-ancestors 'self'")
-      .send(page.replace('</head>', `${head}</head>`)),
-  );
+  // At /profile the app opens the shared profile that follows the #.
+  for (const path of ['/', '/profile']) {
+    app.get(path, (_request, reply) =>
+      reply
+        .type('text/html; charset=utf-8')
+        .header('cache-control', 'no-cache')
+        .header('content-security-policy', "frame-ancestors 'self'")
+        .send(page.replace('</head>', `${head}</head>`)),
+    );
+  }
 };

@@ -1,7 +1,7 @@
 import {createRemoteJWKSet, errors, jwtVerify, SignJWT} from 'jose';
 import {createPrivateKey} from 'node:crypto';
 import {z} from 'zod';
-import type {AppleCredential} from '../../models';
+import type {AppleProof} from '../../protocol/http';
 import type {RevokeApple} from '../accounts/purge';
 import {hashToken} from '../accounts/sessions';
 import {Refusal} from '../http/refusal';
@@ -20,11 +20,7 @@ const tokensSchema = z.object({
 export type AppleIdentity = {subject: string; refreshToken: string};
 
 export type Apple = {
-  verify: (
-    credential: AppleCredential,
-    nonce: string,
-    now: Date,
-  ) => Promise<AppleIdentity>;
+  verify: (proof: AppleProof, now: Date) => Promise<AppleIdentity>;
   revoke: RevokeApple;
 };
 
@@ -95,10 +91,10 @@ export const createApple = (
     );
 
   return {
-    verify: async ({identityToken, authorizationCode}, nonce, now) => {
-      const {sub, nonce: signed} = await claimsOf(identityToken, now);
+    verify: async ({identityToken, authorizationCode, challenge}, now) => {
+      const {sub, nonce} = await claimsOf(identityToken, now);
       // The phone's library gives Apple the nonce's SHA-256.
-      if (!sub || signed !== hashToken(nonce)) {
+      if (!sub || nonce !== hashToken(challenge)) {
         throw notAccepted('The nonce is wrong');
       }
       const reply = await post('/auth/token', {

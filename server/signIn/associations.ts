@@ -5,7 +5,7 @@ import type {Settings} from '../settings';
 
 const file = {method: 'GET', access: 'signIn', reply: z.unknown()} as const;
 
-/** The files by which iOS and Android let the app use this domain's passkeys. */
+/** The files by which iOS and Android let the app use this domain's passkeys and open its profile links. */
 export const serveAssociations = (serve: Serve, settings: Settings): void => {
   const {APPLE_TEAM_ID, APPLE_BUNDLE_ID} = settings;
   const {ANDROID_PACKAGE, ANDROID_CERT_SHA256} = settings;
@@ -17,7 +17,11 @@ export const serveAssociations = (serve: Serve, settings: Settings): void => {
         const detail = 'Set APPLE_TEAM_ID and APPLE_BUNDLE_ID';
         throw new Refusal(404, 'missing', detail);
       }
-      return {webcredentials: {apps: [`${APPLE_TEAM_ID}.${APPLE_BUNDLE_ID}`]}};
+      const apps = [`${APPLE_TEAM_ID}.${APPLE_BUNDLE_ID}`];
+      return {
+        webcredentials: {apps},
+        applinks: {details: [{appIDs: apps, components: [{'/': '/profile'}]}]},
+      };
     },
   );
 

@@ -26,18 +26,27 @@ export const issueChallenge = async (
 export const notAccepted = (detail: string): Refusal =>
   new Refusal(401, 'signInFailed', detail);
 
-/** Uses it up, whether or not the sign-in then succeeds. */
+/** Uses it up, whether or not the sign-in then succeeds. `userId` is the signed-in caller's. */
 export const consumeChallenge = async (
   {db, now}: Context,
   purpose: string,
-  value: string,
+  proof: {challenge: string},
+  userId?: string,
 ): Promise<Challenge> => {
   const [challenge] = await db
     .delete(challenges)
-    .where(and(eq(challenges.value, value), eq(challenges.purpose, purpose)))
+    .where(
+      and(
+        eq(challenges.value, proof.challenge),
+        eq(challenges.purpose, purpose),
+      ),
+    )
     .returning();
   if (!challenge || challenge.expiresAt <= now()) {
     throw notAccepted('The challenge is unknown, used or expired');
+  }
+  if (userId && userId !== challenge.userId) {
+    throw notAccepted('The challenge is of another user');
   }
   return challenge;
 };

@@ -35,8 +35,8 @@ export type Passkeys = {
   options: (challenge: Challenge) => Promise<PasskeyJson>;
   /** Stores the passkey for the challenge's user. */
   register: (tx: Db, challenge: Challenge, credential: object) => Promise<void>;
-  /** Returns the user's id. */
-  verify: (challenge: Challenge, credential: object) => Promise<string>;
+  /** Returns the user's id, and locks the passkey until `tx` ends. */
+  verify: (tx: Db, challenge: Challenge, credential: object) => Promise<string>;
 };
 
 export const createPasskeys = (
@@ -104,6 +104,7 @@ export const createPasskeys = (
           id,
           userId: challenge.userId,
           counter,
+          createdAt: now(),
           publicKey: Buffer.from(publicKey).toString('base64url'),
         })
         .onConflictDoNothing()
@@ -113,11 +114,15 @@ export const createPasskeys = (
       }
     },
 
-    verify: async (challenge, credential) => {
+    verify: async (tx, challenge, credential) => {
       const response = credential as AuthenticationResponseJSON;
       const [known] =
         typeof response.id === 'string'
-          ? await db.select().from(passkeys).where(eq(passkeys.id, response.id))
+          ? await tx
+              .select()
+              .from(passkeys)
+              .where(eq(passkeys.id, response.id))
+              .for('update')
           : [];
       if (!known) {
         throw notAccepted('The passkey is not registered');
@@ -132,9 +137,9 @@ export const createPasskeys = (
       if (!verified) {
         throw notAccepted('The signature is wrong');
       }
-      await db
+      await tx
         .update(passkeys)
-        .set({counter: authenticationInfo.newCounter})
+        .set({counter: authenticationInfo.newCounter, lastUsedAt: now()})
         .where(eq(passkeys.id, known.id));
       return known.userId;
     },

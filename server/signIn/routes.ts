@@ -1,83 +1,95 @@
 import {eq} from 'drizzle-orm';
+import {communityLimits} from '../../models';
 import {accountRoutes} from '../../protocol/http';
-import {appleIdentities, users} from '../accounts/schema';
+import {passkeys, users} from '../accounts/schema';
 import {grantSession} from '../accounts/sessions';
+import {writeAs} from '../community/shared';
 import type {Context} from '../context';
+import {Refusal} from '../http/refusal';
 import type {Serve} from '../http/serve';
-import {serveAddingSignIn} from './adding';
-import {requireApple, type Apple, type AppleIdentity} from './apple';
-import {issueChallenge, consumeChallenge} from './challenges';
+import {requireApple, type Apple} from './apple';
+import {addAppleId, findOrCreateAppleUser} from './appleIds';
+import {consumeChallenge, issueChallenge, notAccepted} from './challenges';
 import type {Passkeys} from './passkeys';
 
-/** Returns the id of the identity's user, who is `newId` the first time. */
-const linkApple = (
-  {db, now}: Context,
-  identity: AppleIdentity,
-  newId: string,
-): Promise<string> =>
-  db.transaction(async transaction => {
-    await transaction.insert(users).values({id: newId, createdAt: now()});
-    const [linked] = await transaction
-      .insert(appleIdentities)
-      .values({...identity, userId: newId})
-      .onConflictDoUpdate({target: appleIdentities.subject, set: identity})
-      .returning();
-    const userId = linked?.userId ?? newId;
-    if (userId !== newId) {
-      await transaction.delete(users).where(eq(users.id, newId));
-    }
-    return userId;
-  });
+/** Adds a way to sign in. A 401 would sign the diver out, though only the new proof is at fault. */
+const adding = (add: () => Promise<void>) =>
+  add().then(
+    () => ({}),
+    error => {
+      throw error instanceof Refusal && error.code === 'signInFailed'
+        ? new Refusal(403, 'signInNotAdded', error.detail)
+        : error;
+    },
+  );
 
 export const serveSignIn = (
   serve: Serve,
   context: Context,
-  passkeys: Passkeys,
+  webAuthn: Passkeys,
   apple: Apple | null,
 ): void => {
-  serveAddingSignIn(serve, context, passkeys, apple);
+  const {db, now} = context;
 
-  serve(accountRoutes.challenge, async ({body: {purpose}}) => {
-    const forApple = purpose === 'apple' && requireApple(apple);
-    const challenge = await issueChallenge(context, purpose);
+  const challengeFor = async (purpose: string, userId?: string) => {
+    const forApple =
+      ['apple', 'addApple'].includes(purpose) && requireApple(apple);
+    const challenge = await issueChallenge(context, purpose, userId);
     return {
       challenge: challenge.value,
-      options: forApple ? {} : await passkeys.options(challenge),
+      options: forApple ? {} : await webAuthn.options(challenge),
     };
-  });
+  };
+  serve(accountRoutes.challenge, ({body}) => challengeFor(body.purpose));
+  serve(accountRoutes.accountChallenge, ({body, user}) =>
+    challengeFor(body.purpose, user.id),
+  );
 
   serve(accountRoutes.registerPasskey, async ({body}) => {
-    const challenge = await consumeChallenge(
-      context,
-      'register',
-      body.challenge,
-    );
-    const {userId} = challenge;
-    await context.db.transaction(async tx => {
-      await tx.insert(users).values({id: userId, createdAt: context.now()});
-      await passkeys.register(tx, challenge, body.credential);
+    const challenge = await consumeChallenge(context, 'register', body);
+    await db.transaction(async tx => {
+      await tx.insert(users).values({id: challenge.userId, createdAt: now()});
+      await webAuthn.register(tx, challenge, body.credential);
     });
-    return grantSession(context, userId);
+    return grantSession(context, challenge.userId);
   });
 
   serve(accountRoutes.signInWithPasskey, async ({body}) => {
-    const challenge = await consumeChallenge(
-      context,
-      'passkey',
-      body.challenge,
-    );
-    const userId = await passkeys.verify(challenge, body.credential);
-    return grantSession(context, userId);
+    const challenge = await consumeChallenge(context, 'passkey', body);
+    // One transaction, so that a passkey that is being removed opens no session.
+    return db.transaction(async tx => {
+      const userId = await webAuthn.verify(tx, challenge, body.credential);
+      return grantSession({...context, db: tx}, userId);
+    });
   });
 
   serve(accountRoutes.signInWithApple, async ({body}) => {
-    const challenge = await consumeChallenge(context, 'apple', body.challenge);
-    const identity = await requireApple(apple).verify(
-      body,
-      challenge.value,
-      context.now(),
+    const {userId} = await consumeChallenge(context, 'apple', body);
+    const identity = await requireApple(apple).verify(body, now());
+    return grantSession(
+      context,
+      await findOrCreateAppleUser(context, identity, userId),
     );
-    const userId = await linkApple(context, identity, challenge.userId);
-    return grantSession(context, userId);
   });
+
+  serve(accountRoutes.addPasskey, ({body, user: {id}}) =>
+    adding(async () => {
+      const challenge = await consumeChallenge(context, 'addPasskey', body, id);
+      await writeAs(db, id, async tx => {
+        const most = communityLimits.passkeys;
+        if ((await tx.$count(passkeys, eq(passkeys.userId, id))) >= most) {
+          throw notAccepted(`An account has at most ${most} passkeys`);
+        }
+        await webAuthn.register(tx, challenge, body.credential);
+      });
+    }),
+  );
+
+  serve(accountRoutes.addApple, ({body, user: {id}}) =>
+    adding(async () => {
+      await consumeChallenge(context, 'addApple', body, id);
+      const identity = await requireApple(apple).verify(body, now());
+      await writeAs(db, id, tx => addAppleId(tx, id, identity));
+    }),
+  );
 };

@@ -32,7 +32,7 @@ const asCredential = (signing: Promise<{id: string}>): Promise<PasskeyJson> =>
 
 /** No scope is asked for: the app needs neither name nor address. */
 const signWithApple = async (nonce: string): Promise<AppleCredential> => {
-  const {identityToken, authorizationCode} = await appleAuth
+  const {identityToken, authorizationCode, user} = await appleAuth
     .performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
       requestedScopes: [],
@@ -45,7 +45,7 @@ const signWithApple = async (nonce: string): Promise<AppleCredential> => {
   if (!identityToken || !authorizationCode) {
     throw new Failure('signInFailed');
   }
-  return {identityToken, authorizationCode};
+  return {identityToken, authorizationCode, appleUser: user};
 };
 
 export const authenticator: Authenticator = {
@@ -54,4 +54,10 @@ export const authenticator: Authenticator = {
   signWithPasskey: options =>
     asCredential(Passkey.get(options as unknown as PasskeyGetRequest)),
   signWithApple: appleAuth.isSupported ? signWithApple : null,
+  // An error or "not found" must not lock a diver out where there is no network.
+  isAppleRevoked: appleUser =>
+    appleAuth.getCredentialStateForUser(appleUser).then(
+      state => state === appleAuth.State.REVOKED,
+      () => false,
+    ),
 };

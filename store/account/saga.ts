@@ -27,10 +27,6 @@ import {
 
 type StoreAccess = {dispatch: Dispatch; getState: () => RootState};
 
-function* announceOpen(): SagaGenerator<void> {
-  yield* put(accountOpened());
-}
-
 function* runAccount(
   ownerId: string,
   lock: Mutex,
@@ -57,7 +53,7 @@ function* runAccount(
       call(syncSaga, keys),
       call(communitySaga),
       call(removeUnusedPhotos),
-      call(announceOpen),
+      put(accountOpened()),
     ]);
   } catch (error) {
     services.reportCrash(error);

@@ -3,10 +3,10 @@ import {Failure, userFieldsSchema, type UserFields} from '../../models';
 import {accountRoutes} from '../../protocol/http';
 import {command} from '../core/command';
 import {endSession} from './endSession';
-import {leaveAccount, tryStoring} from './saga';
+import {leaveAccount} from './saga';
 import {callServer} from './server';
 import {accountEdited} from './slice';
-import {changeSession, selectSession, withUser} from './storage';
+import {changeSession, selectSession, tryStoring, withUser} from './storage';
 
 /** Works offline, and for a guest's language. Sync takes it to the server. */
 export const editAccount = command(

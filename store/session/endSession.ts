@@ -2,8 +2,8 @@ import {call, fork, type SagaGenerator} from 'typed-redux-saga';
 import {accountRoutes, sessionIdOf} from '../../protocol/http';
 import {getServices} from '../core/context';
 import {onEveryTrigger} from '../core/triggers';
-import {tryStoring} from './saga';
 import {callServer} from './server';
+import {tryStoring} from './storage';
 
 /** Keys of the app's store, one for each session that the server has yet to end. */
 const prefix = 'endedSession/';

@@ -1,6 +1,7 @@
 import {buffers, eventChannel} from 'redux-saga';
 import {
   call,
+  fork,
   put,
   select,
   take,
@@ -9,25 +10,38 @@ import {
 } from 'typed-redux-saga';
 import {guestId} from '../../models';
 import {accountRoutes, syncRoutes} from '../../protocol/http';
-import {accountOpened} from '../account/slice';
-import {switchAccount} from '../account/switch';
+import {
+  accountClosed,
+  accountFailed,
+  accountOpened,
+  accountRequested,
+} from '../account/slice';
 import {getServices} from '../core/context';
+import {onEveryTrigger} from '../core/triggers';
 import {noticeRaised} from '../notices/slice';
+import {finishPushes} from '../push/finish';
 import {storeName} from '../records/accountContext';
+import {endSession} from './endSession';
 import {callServer} from './server';
 import {sessionChanged, type SessionState} from './slice';
-import {changeSession, loadSession, selectSession} from './storage';
+import {changeSession, loadSession, selectSession, tryStoring} from './storage';
 
-/** For storage whose failure is shown but must not keep a diver out. */
-export function* tryStoring(
-  work: () => SagaGenerator<void>,
+/**
+ * Ends the open account's work, empties its state and opens another.
+ * `between` runs while no account is open.
+ */
+export function* switchAccount(
+  ownerId: string,
+  between: () => SagaGenerator<void>,
 ): SagaGenerator<void> {
+  yield* finishPushes();
+  yield* put(accountClosed());
   try {
-    yield* work();
-  } catch (error) {
-    (yield* getServices()).reportCrash(error);
-    yield* put(noticeRaised('storeFailed'));
+    yield* between();
+  } finally {
+    yield* put(accountRequested(ownerId));
   }
+  yield* take([accountOpened.type, accountFailed.type]);
 }
 
 /** Runs with another account open, so that no write to these is under way. */
@@ -96,6 +110,7 @@ export function* leaveAccount(
       changeSession(({user, signedOut}) => ({
         ...change,
         user: null,
+        appleUser: undefined,
         signedOut: [...new Set(signedOut.concat(user?.id ?? []))],
       })),
     );
@@ -126,7 +141,19 @@ function* restoreSession(): SagaGenerator<void> {
   yield* tryStoring(eraseDeletedAccounts);
 }
 
-/** Opens the account that was open last, and leaves it when the server answers 401. */
+/** The diver can stop using Sign in with Apple in the phone's settings, while the app is closed too. */
+function* signOutIfRevoked(): SagaGenerator<void> {
+  const {isAppleRevoked} = (yield* getServices()).authenticator;
+  const {appleUser} = yield* select(selectSession);
+  const revoked =
+    appleUser && isAppleRevoked && (yield* call(isAppleRevoked, appleUser));
+  if (revoked && (yield* select(selectSession)).user) {
+    yield* endSession();
+    yield* leaveAccount({refused: true});
+  }
+}
+
+/** Opens the account that was open last, and leaves it when the server or Apple ends its session. */
 export function* sessionSaga(): SagaGenerator<void> {
   const {backend} = yield* getServices();
   const refusals = eventChannel<{token: string | null}>(
@@ -136,6 +163,8 @@ export function* sessionSaga(): SagaGenerator<void> {
   try {
     yield* takeLatest(accountOpened.type, () => tryStoring(confirmDeletions));
     yield* restoreSession();
+    yield* fork(signOutIfRevoked);
+    yield* fork(onEveryTrigger, signOutIfRevoked);
     while (true) {
       const {token} = yield* take(refusals);
       if (token === backend.token() && (yield* select(selectSession)).user) {

@@ -1,44 +1,45 @@
 import {call, fork, put, select, type SagaGenerator} from 'typed-redux-saga';
-import {
-  Failure,
-  failureCode,
-  type AppleCredential,
-  type User,
-  type UserFields,
-} from '../../models';
+import {Failure, failureCode, type User, type UserFields} from '../../models';
 import {accountRoutes, type Grant} from '../../protocol/http';
-import {switchAccount} from '../account/switch';
 import {communityChanged} from '../community/revision';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {endSession} from './endSession';
-import {tryStoring} from './saga';
+import {switchAccount} from './saga';
 import {callServer} from './server';
 import {sessionChanged} from './slice';
-import {changeSession, selectSession, withClock, withUser} from './storage';
+import {
+  changeSession,
+  selectSession,
+  tryStoring,
+  withClock,
+  withUser,
+} from './storage';
 
 export type SignInWay = 'passkey' | 'register' | 'apple';
 
 export type OnboardingFields = Omit<UserFields, 'units' | 'language'>;
 
-function* proveWithApple(
-  challenge: string,
-): SagaGenerator<AppleCredential & {challenge: string}> {
+function* proveWithApple(challenge: string) {
   const {signWithApple} = (yield* getServices()).authenticator;
   if (!signWithApple) {
     throw new Failure('signInUnavailable');
   }
-  return {challenge, ...(yield* call(signWithApple, challenge))};
+  const {appleUser, ...credential} = yield* call(signWithApple, challenge);
+  return {appleUser, body: {challenge, ...credential}};
 }
 
-function* authenticate(purpose: SignInWay): SagaGenerator<Grant> {
+function* authenticate(
+  purpose: SignInWay,
+): SagaGenerator<Grant & {appleUser?: string}> {
   const {createPasskey, signWithPasskey} = (yield* getServices()).authenticator;
   const {challenge, options} = yield* callServer(accountRoutes.challenge, {
     body: {purpose},
   });
   if (purpose === 'apple') {
-    const body = yield* proveWithApple(challenge);
-    return yield* callServer(accountRoutes.signInWithApple, {body});
+    const {appleUser, body} = yield* proveWithApple(challenge);
+    const grant = yield* callServer(accountRoutes.signInWithApple, {body});
+    return {...grant, appleUser};
   }
   const [sign, route] =
     purpose === 'register'
@@ -83,12 +84,16 @@ function* openSession(user: User, token: string): SagaGenerator<void> {
 export const signInWith = command(
   'session/signIn',
   function* (way: SignInWay) {
-    const {token, user, serverTime} = yield* reportingUnreachable(
+    const {token, user, serverTime, appleUser} = yield* reportingUnreachable(
       authenticate(way),
     );
     const session = yield* select(selectSession);
     yield* put(
-      sessionChanged({...withClock(session, serverTime), refused: false}),
+      sessionChanged({
+        ...withClock(session, serverTime),
+        appleUser,
+        refused: false,
+      }),
     );
     if (user) {
       yield* openSession(user, token);
@@ -140,19 +145,28 @@ export const addSignInMethod = command(
         {body: {purpose}},
       );
       if (purpose === 'addApple') {
-        const body = yield* proveWithApple(challenge);
+        const {body} = yield* proveWithApple(challenge);
         yield* callServer(accountRoutes.addApple, {body});
       } else {
-        const body = {
-          challenge,
-          credential: yield* call(createPasskey, options),
-        };
+        const credential = yield* call(createPasskey, options);
+        const body = {challenge, credential};
         yield* callServer(accountRoutes.addPasskey, {body});
       }
     } catch (error) {
       throw failureCode(error) === 'signInFailed'
         ? new Failure('signInNotAdded', error)
         : error;
+    } finally {
+      yield* put(communityChanged());
+    }
+  },
+);
+
+export const removePasskey = command(
+  'session/removePasskey',
+  function* (id: string) {
+    try {
+      yield* callServer(accountRoutes.removePasskey, {params: {id}});
     } finally {
       yield* put(communityChanged());
     }

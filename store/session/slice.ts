@@ -5,6 +5,8 @@ import type {Language, Units, User, UserFields} from '../../models';
 export type StoredSession = {
   /** With the unsent fields applied. */
   user: User | null;
+  /** Set if Sign in with Apple opened this session. */
+  appleUser?: string;
   /** Null follows the system. */
   language: Language | null;
   units: Units;
@@ -46,12 +48,9 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionChanged: (
-      state,
-      {payload}: PayloadAction<Partial<SessionState>>,
-    ) => ({
+    sessionChanged: (state, action: PayloadAction<Partial<SessionState>>) => ({
       ...state,
-      ...payload,
+      ...action.payload,
     }),
   },
 });

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import {call, put, select, type SagaGenerator} from 'typed-redux-saga';
 import type {LocalStore, User} from '../../models';
 import {getServices} from '../core/context';
+import {noticeRaised} from '../notices/slice';
 import type {RootState} from '../reducer';
 import {sessionChanged, type StoredSession, type SessionState} from './slice';
 
@@ -19,6 +20,18 @@ export function* loadSession(): SagaGenerator<Partial<StoredSession>> {
   return JSON.parse(session ?? '{}');
 }
 
+/** For storage whose failure is shown but must not keep a diver out. */
+export function* tryStoring(
+  work: () => SagaGenerator<void>,
+): SagaGenerator<void> {
+  try {
+    yield* work();
+  } catch (error) {
+    (yield* getServices()).reportCrash(error);
+    yield* put(noticeRaised('storeFailed'));
+  }
+}
+
 /** Applies the change and stores it. If storing fails, it holds until a restart. */
 export function* changeSession(
   change: (session: SessionState) => Partial<SessionState>,
@@ -27,18 +40,8 @@ export function* changeSession(
   const after = {...before, ...change(before)};
   if (!isEqual(after, before)) {
     yield* put(sessionChanged(after));
-    const {user, language, units, clockOffsetMs, unsentFields} = after;
-    const {toErase, deleting, signedOut} = after;
-    const kept = {
-      user,
-      language,
-      units,
-      clockOffsetMs,
-      unsentFields,
-      toErase,
-      deleting,
-      signedOut,
-    };
+    // eslint-disable-next-line @typescript-eslint/no-unused-vars
+    const {appleOffered, languageChosen, refused, ...kept} = after;
     yield* call((yield* appStore()).write, {
       session: JSON.stringify(kept satisfies StoredSession),
     });

@@ -132,6 +132,11 @@ Object.assign(NativeModules, disk.native, {
   RNMapsAirModule: {},
   Passkey: {create: jest.fn(), get: jest.fn()},
   RNAppleAuthModule: Platform.select({
-    ios: {...emitter, isSupported: true, performRequest: jest.fn()},
+    ios: {
+      ...emitter,
+      isSupported: true,
+      performRequest: jest.fn(),
+      getCredentialStateForUser: jest.fn(),
+    },
   }),
 });

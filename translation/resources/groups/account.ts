@@ -25,7 +25,12 @@ export const en = {
   deleteConfirm: 'Delete my account for good',
   signIn: {
     title: 'Ways to sign in',
-    passkeys: 'Passkeys',
+    passkey: 'Passkey {{number}}',
+    added: 'Added {{date}}',
+    used: 'Last used {{date}}',
+    remove: 'Delete passkey {{number}}',
+    removeText:
+      'It will no longer open your account. Your other phones are signed out too.',
     apple: 'Apple ID',
     linked: 'Linked',
     advice:
@@ -67,7 +72,12 @@ export const fr: AnyWording<typeof en> = {
   deleteConfirm: 'Supprimer définitivement',
   signIn: {
     title: 'Moyens de connexion',
-    passkeys: 'Clés d’accès',
+    passkey: 'Clé d’accès {{number}}',
+    added: 'Ajoutée le {{date}}',
+    used: 'Dernière utilisation le {{date}}',
+    remove: 'Supprimer la clé d’accès {{number}}',
+    removeText:
+      'Elle n’ouvrira plus votre compte. Vos autres téléphones seront aussi déconnectés.',
     apple: 'Identifiant Apple',
     linked: 'Associé',
     advice:
@@ -110,7 +120,12 @@ export const es: AnyWording<typeof en> = {
   deleteConfirm: 'Eliminar cuenta para siempre',
   signIn: {
     title: 'Formas de iniciar sesión',
-    passkeys: 'Llaves de acceso',
+    passkey: 'Llave de acceso {{number}}',
+    added: 'Añadida: {{date}}',
+    used: 'Último uso: {{date}}',
+    remove: 'Eliminar la llave de acceso {{number}}',
+    removeText:
+      'Ya no abrirá tu cuenta. También se cerrará la sesión en tus otros teléfonos.',
     apple: 'ID de Apple',
     linked: 'Vinculado',
     advice:
@@ -152,7 +167,12 @@ export const it: AnyWording<typeof en> = {
   deleteConfirm: 'Elimina per sempre l’account',
   signIn: {
     title: 'Metodi di accesso',
-    passkeys: 'Passkey',
+    passkey: 'Passkey {{number}}',
+    added: 'Aggiunta: {{date}}',
+    used: 'Ultimo utilizzo: {{date}}',
+    remove: 'Elimina la passkey {{number}}',
+    removeText:
+      'Non aprirà più il tuo account. Anche gli altri tuoi telefoni verranno disconnessi.',
     apple: 'ID Apple',
     linked: 'Collegato',
     advice:
@@ -194,7 +214,12 @@ export const pt: AnyWording<typeof en> = {
   deleteConfirm: 'Apagar conta para sempre',
   signIn: {
     title: 'Formas de entrar',
-    passkeys: 'Chaves de acesso',
+    passkey: 'Chave de acesso {{number}}',
+    added: 'Adicionada: {{date}}',
+    used: 'Última utilização: {{date}}',
+    remove: 'Apagar a chave de acesso {{number}}',
+    removeText:
+      'Deixa de abrir a sua conta. A sessão também é terminada nos seus outros telemóveis.',
     apple: 'ID Apple',
     linked: 'Associado',
     advice:
@@ -236,7 +261,12 @@ export const de: AnyWording<typeof en> = {
   deleteConfirm: 'Konto endgültig löschen',
   signIn: {
     title: 'Anmeldemethoden',
-    passkeys: 'Passkeys',
+    passkey: 'Passkey {{number}}',
+    added: 'Hinzugefügt: {{date}}',
+    used: 'Zuletzt verwendet: {{date}}',
+    remove: 'Passkey {{number}} löschen',
+    removeText:
+      'Er öffnet dein Konto dann nicht mehr. Deine anderen Handys werden außerdem abgemeldet.',
     apple: 'Apple-ID',
     linked: 'Verknüpft',
     advice:
@@ -279,7 +309,12 @@ export const ko: AnyWording<typeof en> = {
   deleteConfirm: '계정 영구 삭제',
   signIn: {
     title: '로그인 방법',
-    passkeys: '패스키',
+    passkey: '패스키 {{number}}',
+    added: '추가: {{date}}',
+    used: '마지막 사용: {{date}}',
+    remove: '패스키 {{number}} 삭제',
+    removeText:
+      '이 패스키로는 더 이상 로그인할 수 없습니다. 다른 휴대폰에서도 로그아웃됩니다.',
     apple: 'Apple ID',
     linked: '연결됨',
     advice:

@@ -2,6 +2,8 @@ import type {AnyWording} from '../../wording';
 
 export const en = {
   tagline: 'Set up your computer, log your dives and meet other divers.',
+  linkWaits:
+    'A diver shared gases and settings for a dive computer. Sign in to open them.',
   signIn: 'Sign in with a passkey',
   register: 'New here? Create a passkey',
   apple: 'Sign in with Apple',
@@ -14,6 +16,8 @@ export const en = {
 export const fr: AnyWording<typeof en> = {
   tagline:
     'Réglez votre ordinateur, notez vos plongées et rencontrez d’autres plongeurs.',
+  linkWaits:
+    'Un plongeur a partagé des gaz et des réglages pour un ordinateur de plongée. Connectez-vous pour les ouvrir.',
   signIn: 'Connexion par clé d’accès',
   register: 'Nouveau\u00a0? Créer une clé d’accès',
   apple: 'Se connecter avec Apple',
@@ -26,6 +30,8 @@ export const fr: AnyWording<typeof en> = {
 export const es: AnyWording<typeof en> = {
   tagline:
     'Configura tu ordenador, registra tus inmersiones y conoce a otros buceadores.',
+  linkWaits:
+    'Alguien ha compartido gases y ajustes para un ordenador de buceo. Inicia sesión para abrirlos.',
   signIn: 'Entrar con llave de acceso',
   register: '¿Primera vez? Crea una llave de acceso',
   apple: 'Iniciar sesión con Apple',
@@ -38,6 +44,8 @@ export const es: AnyWording<typeof en> = {
 export const it: AnyWording<typeof en> = {
   tagline:
     'Configura il tuo computer, registra le tue immersioni e incontra altri subacquei.',
+  linkWaits:
+    'Un subacqueo ha condiviso gas e impostazioni per un computer subacqueo. Accedi per aprirli.',
   signIn: 'Accedi con una passkey',
   register: 'Prima volta? Crea una passkey',
   apple: 'Accedi con Apple',
@@ -50,6 +58,8 @@ export const it: AnyWording<typeof en> = {
 export const pt: AnyWording<typeof en> = {
   tagline:
     'Configure o seu computador, anote os seus mergulhos e conheça outros mergulhadores.',
+  linkWaits:
+    'Alguém partilhou gases e definições para um computador de mergulho. Entre para os abrir.',
   signIn: 'Entrar com chave de acesso',
   register: 'Primeira vez? Crie uma chave de acesso',
   apple: 'Iniciar sessão com a Apple',
@@ -62,6 +72,8 @@ export const pt: AnyWording<typeof en> = {
 export const de: AnyWording<typeof en> = {
   tagline:
     'Richte deinen Computer ein, logge deine Tauchgänge und triff andere Taucher.',
+  linkWaits:
+    'Jemand hat Gase und Einstellungen für einen Tauchcomputer geteilt. Melde dich an, um sie zu öffnen.',
   signIn: 'Mit Passkey anmelden',
   register: 'Neu hier? Passkey erstellen',
   apple: 'Mit Apple anmelden',
@@ -73,6 +85,8 @@ export const de: AnyWording<typeof en> = {
 
 export const ko: AnyWording<typeof en> = {
   tagline: '컴퓨터를 설정하고, 다이빙을 기록하고, 다른 다이버를 만나 보세요.',
+  linkWaits:
+    '다이브 컴퓨터용 기체와 설정이 공유되었습니다. 열려면 로그인하세요.',
   signIn: '패스키로 로그인',
   register: '처음이신가요? 패스키 만들기',
   apple: 'Apple로 로그인',
