@@ -116,6 +116,8 @@ export const ConfirmSheet = ({
 }: ConfirmProps): ReactElement => {
   const {t} = useTranslation();
   const [busy, whileBusy] = useBusy();
+  // A failure from the last time that it was open is not shown.
+  const [tried, setTried] = useState(false);
   return (
     <Sheet
       busy={busy}
@@ -127,14 +129,14 @@ export const ConfirmSheet = ({
             kind={destructive ? 'danger' : 'main'}
             label={confirmLabel}
             busy={busy}
-            onPress={() => whileBusy(onConfirm)}
+            onPress={() => whileBusy(onConfirm).then(() => setTried(true))}
           />
           <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         </>
       }>
       <AppText>{text}</AppText>
       {children}
-      <FailureBanner failure={failure} />
+      {tried && <FailureBanner failure={failure} />}
     </Sheet>
   );
 };
