@@ -14,15 +14,9 @@ import {
   withFill,
 } from '../../diving';
 import {gasRoles, unitSystems} from '../../models';
+import {gas, limits, profile} from './support';
 
 const seeded = {seed: 12, numRuns: 300};
-const limits = {ppo2Max: 1.4, ppo2MaxDeco: 1.6};
-const profile = (plannedDepthM, ...gases) => ({
-  plannedDepthM,
-  gases,
-  values: limits,
-});
-const gas = (o2, he = 0, role = 'bottom') => ({o2, he, role});
 const reds = content =>
   checkProfile(content).filter(({level}) => level !== 'caution');
 
@@ -45,6 +39,7 @@ const anyGas = fc
 const anyProfile = (maxLength = 5) =>
   fc.record({
     gases: fc.array(anyGas, {maxLength}),
+    altitudeM: fc.constantFrom(undefined, 1900),
     plannedDepthM: fc.oneof(
       fc.integer({min: 3, max: 110}),
       fc.integer({min: 10, max: 360}).map(feet => feet * 0.3048),

@@ -14,14 +14,9 @@ import {
   validParts,
 } from '../../diving';
 import {experienceLevels, gasRoles, unitSystems} from '../../models';
+import {gas} from './support';
 
 const seeded = {seed: 7, numRuns: 400};
-const gas = (o2, he = 0, role = 'bottom', more = {}) => ({
-  o2,
-  he,
-  role,
-  ...more,
-});
 const found = (
   plannedDepthM,
   gases,

@@ -83,6 +83,9 @@ export const ProfileRow = memo(
               {details.join('\n')}
             </AppText>
           )}
+          {profile.conflictCopy && (
+            <Note tone="caution" text={t('sync.conflictCopy')} />
+          )}
           {worst && (
             <Note tone="danger" text={findingWords(t, format, worst).fact} />
           )}

@@ -4,12 +4,7 @@ import {bestNitrox, bestTrimix} from './bestMix';
 import {gasBand, isDeep} from './gasFigures';
 import {depthWarnings} from './gasWarnings';
 import {air, sameMix, standardMixes} from './mixes';
-import {
-  createChangeTester,
-  isRed,
-  withoutOwnMod,
-  type Addition,
-} from './profileChange';
+import {createChangeTester, isRed, type Addition} from './profileChange';
 import {modeFor} from './profileContent';
 
 export const nitroxes = (...percents: number[]): Mix[] =>
@@ -127,12 +122,10 @@ const additionsFor = (profile: ProfileContent, units: Units): Addition[] => {
   const {gases, values, altitudeM} = profile;
   const has = (role: GasRole): boolean => gases.some(gas => gas.role === role);
   if (has('diluent')) {
-    const reachesBottom = gases.some(
-      gas => gas.role === 'bailout' && suitsDepth(withoutOwnMod(gas), profile),
-    );
-    return reachesBottom
-      ? shallowAdditions(profile, units, false)
-      : deepAdditions(profile, 'bailout');
+    const deep = deepAdditions(profile, 'bailout');
+    return has('bailout')
+      ? [...shallowAdditions(profile, units, false), ...deep]
+      : deep;
   }
   const [start] = gases;
   return start && has('bottom')
