@@ -64,11 +64,14 @@ export const withoutUnusedGases = (values: SettingValues): SettingValues =>
     return key === switchKey || values[switchKey] !== false;
   });
 
-export const clockToleranceMs = 120_000;
-
 /** How far a `clock` is ahead of this machine's UTC. NaN if it is no time. */
 export const clockOffsetMs = ({clock}: SettingValues): number =>
   moment.utc(String(clock), clockFormat, true).valueOf() - Date.now();
+
+export const clocksAgree = (
+  one: SettingValues,
+  other: SettingValues,
+): boolean => Math.abs(clockOffsetMs(one) - clockOffsetMs(other)) <= 120_000;
 
 export const clockAt = (offsetMs: number): SettingValues => ({
   clock: moment.utc(Date.now() + offsetMs).format(clockFormat),

@@ -2,8 +2,7 @@ import {isKnownKey, pickValues} from '../diving';
 import type {SettingValues} from '../models';
 import {
   clockAt,
-  clockOffsetMs,
-  clockToleranceMs,
+  clocksAgree,
   differing,
   valuesText,
   withoutUnusedGases,
@@ -28,12 +27,7 @@ const original = ({
 const lacking = (values: SettingValues, {held}: Computer): SettingValues =>
   pickValues(
     differing(values, held),
-    key =>
-      key !== 'clock' ||
-      !(
-        Math.abs(clockOffsetMs(values) - clockOffsetMs(held)) <=
-        clockToleranceMs
-      ),
+    key => key !== 'clock' || !clocksAgree(values, held),
   );
 
 /** Between checks, so that each starts from what was found. */

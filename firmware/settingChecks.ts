@@ -19,8 +19,7 @@ import {gasRoles, mixFault, type SettingValue} from '../models';
 import {
   checksOf,
   clockAt,
-  clockOffsetMs,
-  clockToleranceMs,
+  clocksAgree,
   expect,
   NotChecked,
   valuesText,
@@ -194,6 +193,12 @@ const clockCheck: Check = {
         'no clock of the form 2027-01-06T09:30:00 is reported',
       );
     }
+    const expectClock = (offsetMs: number, when: string): void =>
+      expect(
+        clocksAgree(computer.held, clockAt(offsetMs)),
+        `${valuesText(clockAt(offsetMs))} ${when}`,
+      );
+    expectClock(computer.foundClockOffsetMs, 'after writes of other keys');
     const deadline = Date.now() + 3000;
     while ((await computer.read()).clock === before.clock) {
       expect(Date.now() < deadline, 'a later time after 3 s');
@@ -204,10 +209,7 @@ const clockCheck: Check = {
     expect((await computer.write(clockAt(offsetMs))).ok, '{"ok":true}');
     await computer.session.disconnect();
     await computer.expectHolding(before, 'after setting the clock');
-    expect(
-      Math.abs(clockOffsetMs(computer.held) - offsetMs) <= clockToleranceMs,
-      `${valuesText(clockAt(offsetMs))} over a new connection`,
-    );
+    expectClock(offsetMs, 'over a new connection');
   },
 };
 

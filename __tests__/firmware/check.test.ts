@@ -1,7 +1,9 @@
-import {slotsFor, tableValues} from '../../diving';
+import {readFileSync} from 'node:fs';
+import {isKnownKey, pickValues, slotsFor, tableValues} from '../../diving';
 import {checkFirmware} from '../../firmware/run';
 import {Session} from '../../firmware/session';
 import {parseAddress, tcpLink} from '../../firmware/tcpLink';
+import {parseReading} from '../../protocol';
 import {advertOf, createVirtualLink, virtualModelNames} from '../../virtual';
 import {divedComputer, serve} from './support';
 
@@ -155,6 +157,13 @@ describe('over the virtual link', () => {
           ),
         );
       },
+      'the keys of the page’s example': () => {
+        const page = readFileSync('docs/protocol.md', 'utf8');
+        const {values} = parseReading(
+          JSON.parse(page.match(/```json([^`]*)/)[1]),
+        );
+        computer.update({values: pickValues(values, isKnownKey)});
+      },
       'eight slots': () => hold(tableValues(slotsFor(air, {}, 8))),
       'slots that are cleared when off': () => {
         const clear = () =>
@@ -211,6 +220,7 @@ describe('over the virtual link', () => {
     [{clamp: {key: 'gfHigh', max: 99}}, true],
     [{clamp: {key: 'gas1.mod', max: 255}}, true],
     [{sideEffects: {lastStopM: 6}}, true],
+    [{sideEffects: {clock: '2000-01-01T00:00:00'}}, true],
     // The value that it holds already.
     [{sideEffects: {waterType: 'salt'}}, true],
     [{appliesHalf: true}, true],
