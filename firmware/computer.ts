@@ -68,10 +68,11 @@ export const withoutUnusedGases = (values: SettingValues): SettingValues =>
 export const clockOffsetMs = ({clock}: SettingValues): number =>
   moment.utc(String(clock), clockFormat, true).valueOf() - Date.now();
 
-export const clocksAgree = (
+/** By more than two minutes. False if either is no time. */
+export const clocksDiffer = (
   one: SettingValues,
   other: SettingValues,
-): boolean => Math.abs(clockOffsetMs(one) - clockOffsetMs(other)) <= 120_000;
+): boolean => Math.abs(clockOffsetMs(one) - clockOffsetMs(other)) > 120_000;
 
 export const clockAt = (offsetMs: number): SettingValues => ({
   clock: moment.utc(Date.now() + offsetMs).format(clockFormat),
@@ -139,6 +140,9 @@ export class Computer {
         ? held[key] !== wanted[key]
         : !(key in wanted && key in held),
     );
+    if (clocksDiffer(wanted, held)) {
+      keys.push('clock');
+    }
     expect(
       keys.length === 0,
       `${valuesText(wanted, keys)} ${when}, but read ${valuesText(held, keys)}`,

@@ -2,7 +2,7 @@ import {isKnownKey, pickValues} from '../diving';
 import type {SettingValues} from '../models';
 import {
   clockAt,
-  clocksAgree,
+  clocksDiffer,
   differing,
   valuesText,
   withoutUnusedGases,
@@ -13,21 +13,23 @@ import {pause} from './session';
 const isEmpty = (values: SettingValues): boolean =>
   Object.keys(values).length === 0;
 
-/** What was found, with a clock that was written moved on by the time since. */
+/** What was found. The clock counts only if the checks changed it, and has moved on since. */
 const original = ({
   found,
   foundClockOffsetMs,
+  held,
   writtenKeys,
-}: Computer): SettingValues => ({
-  ...pickValues(found, isKnownKey),
-  ...(writtenKeys.has('clock') && clockAt(foundClockOffsetMs)),
-});
+}: Computer): SettingValues => {
+  const clock = clockAt(foundClockOffsetMs);
+  const changed = writtenKeys.has('clock') || clocksDiffer(clock, held);
+  return {...pickValues(found, isKnownKey), ...(changed && clock)};
+};
 
 /** Those of the values that the last reading lacks. */
 const lacking = (values: SettingValues, {held}: Computer): SettingValues =>
   pickValues(
     differing(values, held),
-    key => key !== 'clock' || !clocksAgree(values, held),
+    key => key !== 'clock' || clocksDiffer(values, held),
   );
 
 /** Between checks, so that each starts from what was found. */

@@ -19,7 +19,6 @@ import {gasRoles, mixFault, type SettingValue} from '../models';
 import {
   checksOf,
   clockAt,
-  clocksAgree,
   expect,
   NotChecked,
   valuesText,
@@ -193,12 +192,6 @@ const clockCheck: Check = {
         'no clock of the form 2027-01-06T09:30:00 is reported',
       );
     }
-    const expectClock = (offsetMs: number, when: string): void =>
-      expect(
-        clocksAgree(computer.held, clockAt(offsetMs)),
-        `${valuesText(clockAt(offsetMs))} ${when}`,
-      );
-    expectClock(computer.foundClockOffsetMs, 'after writes of other keys');
     const deadline = Date.now() + 3000;
     while ((await computer.read()).clock === before.clock) {
       expect(Date.now() < deadline, 'a later time after 3 s');
@@ -208,8 +201,10 @@ const clockCheck: Check = {
     const offsetMs = computer.foundClockOffsetMs + (25 * 60 + 7) * 60_000;
     expect((await computer.write(clockAt(offsetMs))).ok, '{"ok":true}');
     await computer.session.disconnect();
-    await computer.expectHolding(before, 'after setting the clock');
-    expectClock(offsetMs, 'over a new connection');
+    await computer.expectHolding(
+      {...before, ...clockAt(offsetMs)},
+      'over a new connection',
+    );
   },
 };
 
