@@ -127,7 +127,7 @@ test('real dives draw, and show their metrics', async ({page}) => {
 test('a long logbook draws only the rows in view, also while it is covered', async ({
   page,
 }) => {
-  const drawn = page.getByText('No site');
+  const drawn = page.getByText(/, 2020 /);
   await setLog(page, listedDives(300));
   await syncDives(page, '300 new dives imported.');
   const newest = diveRows(page).filter({hasText: /^300\D/});

@@ -10,7 +10,7 @@ const addGear = async (page, fields) => {
 const ago = (...span) =>
   moment()
     .subtract(...span)
-    .format('D.M.YYYY');
+    .format('YYYY-MM-DD');
 
 test.beforeEach(async ({page}) => {
   await signIn(page);
@@ -55,7 +55,7 @@ test('an interval needs a date to count from, and gear can be deleted', async ({
   });
   await expect(text(page, 'lies before the purchase')).toBeVisible();
   await fill(page, {'Last service': ''});
-  await field(page, 'Purchase date').fill('today');
+  await field(page, 'Purchase date').fill(ago(0, 'days'));
   await expect(text(page, 'to count the interval from')).toHaveCount(0);
   await button(page, 'Save').click();
   await page.getByRole('button', {name: /^Regulator/}).click();

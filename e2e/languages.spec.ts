@@ -74,7 +74,7 @@ for (const {language, width, percent} of settings) {
     await button(page, devices.syncDives).click();
     await button(page, words.diveImport.openLogbook).click();
     await look('logbook');
-    await row(page, words.logbook.noSite).click();
+    await page.getByRole('button', {name: /10:05/}).click();
     await look('dive');
     for (const tab of ['community', 'gear', 'account']) {
       await openTab(page, common.tabs[tab]);

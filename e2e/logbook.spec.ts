@@ -39,10 +39,9 @@ test('check 2: a manual dive is listed, and Progress counts it', async ({
   page,
 }) => {
   await signIn(page);
-  await addDive(page, {});
-  await expect(figure(page, 'Maximum ascent rate')).toContainText(
-    'Not recorded',
-  );
+  await addDive(page, {Notes: 'Seahorse'});
+  await expect(text(page, 'its metrics are not recorded')).toBeVisible();
+  await expect(text(page, 'Seahorse')).toBeInViewport();
   await inspect(page, 'detail-manual');
   await page.reload();
   await expect(diveRows(page)).toHaveText([/18\sm45\smin$/]);
@@ -71,23 +70,17 @@ test('check 3: O₂ 60 with He 50 shows an error and saves nothing', async ({
   await expect(text(page, empty)).toBeVisible();
 });
 
-test('an ambiguous date asks which day is meant', async ({page}) => {
+test('a half-typed date is refused, and a time that summer time skips is kept', async ({
+  page,
+}) => {
   await signIn(page);
-  await button(page, 'Add a dive').click();
-  await fill(page, {
-    Date: '03/04/2025',
-    Time: '9h30',
-    'Maximum depth (m)': '18,5 m',
-    'Duration (min)': ' 45',
-  });
-  await button(page, 'Save').click();
-  await expect(text(page, 'could be read two ways')).toBeVisible();
-  await expect(field(page, 'Date')).toBeFocused();
-  await inspect(page, 'editor-date');
-  await button(page, 'Apr 3, 2025').click();
-  await button(page, 'Save').click();
-  await expect(text(page, '9:30 AM', true)).toBeVisible();
-  await expect(figure(page, 'Maximum depth')).toContainText(/18\.5\sm/);
+  await addDive(page, {Date: '2025-03-09', Time: '02:30'});
+  await expect(text(page, '2:30 AM', true)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Filters').click();
+  await field(page, 'To date').pressSequentially('05');
+  await button(page, 'Apply filters').click();
+  await expect(text(page, 'Choose a date')).toBeVisible();
 });
 
 test('search and filters narrow the list, newest first', async ({page}) => {
@@ -114,7 +107,7 @@ test('search and filters narrow the list, newest first', async ({page}) => {
   await field(page, 'Search').fill('nowhere');
   await button(page, 'Show all dives').click();
   await button(page, 'Filters').click();
-  await fill(page, {'From depth (m)': '20', 'To date': '31.7.2025'});
+  await fill(page, {'From depth (m)': '20', 'To date': '2025-07-31'});
   await choose(page, 'Manual');
   await inspect(page, 'filters');
   await button(page, 'Apply filters').click();
@@ -122,11 +115,14 @@ test('search and filters narrow the list, newest first', async ({page}) => {
   await expect(button(page, 'Filters (3)')).toBeVisible();
 });
 
-test('a dive takes a position and a photo, and is deleted after a question', async ({
+test('a dive takes a position and a photo, and its search goes when it is deleted', async ({
   page,
 }) => {
   await signIn(page);
   await addDive(page, {Buddies: 'Sample diver; Sample guide'});
+  await button(page, 'Back').click();
+  await field(page, 'Search').fill('diver, guide');
+  await diveRows(page).click();
   await button(page, 'Edit').click();
   await button(page, 'Pick on the map').click();
   await button(page, 'Use the centre of the map').click();
@@ -141,6 +137,7 @@ test('a dive takes a position and a photo, and is deleted after a question', asy
   await button(page, 'Delete dive').click();
   await button(page, 'Delete').click();
   await expect(text(page, empty)).toBeVisible();
+  await expect(text(page, '0 dives, ')).toBeVisible();
 });
 
 test('feet and Fahrenheit are typed and shown', async ({page}) => {

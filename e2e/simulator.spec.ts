@@ -31,6 +31,9 @@ test('check 8: a guest’s practice dive shows "Practice" and stays out of Progr
   await savePracticeAsGuest(page);
   await expect(button(page, 'Share to community')).toHaveCount(0);
   await button(page, 'Back').click();
+  await button(page, 'Save as practice dive').click();
+  await expect(button(page, 'Delete dive')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Practice dives').click();
   await expect(diveRows(page)).toHaveText([/Practice/]);
   await expect(button(page, 'Add a dive')).toHaveCount(0);
@@ -80,7 +83,7 @@ test('a changed setting sounds its alarm, and playing saves and pairs nothing', 
   await expect(text(page, 'No dives yet')).toBeVisible();
 });
 
-test('a saved profile is tried, and a waypoint out of order stops the dive', async ({
+test('a saved profile leaves typed waypoints until asked, and a waypoint out of order stops the dive', async ({
   page,
 }) => {
   await signIn(page);
@@ -89,9 +92,15 @@ test('a saved profile is tried, and a waypoint out of order stops the dive', asy
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await openSimulator(page);
+  const depth = field(page, 'Waypoint 1: Depth (m)');
+  await depth.fill('23');
   await button(page, 'Try a saved profile').click();
   await row(page.getByRole('dialog'), /^Trimix/).click();
   await expect(text(page, 'now runs “Trimix')).toBeVisible();
+  await expect(depth).toHaveValue('23');
+  await inspect(page, 'simulator-profile');
+  await button(page, 'Replace my waypoints with its dive').click();
+  await expect(depth).toHaveValue('60');
   await field(page, 'Waypoint 2: Dive time (min)').fill('1');
   await expect(text(page, 'Must be later')).toBeVisible();
   await expect(button(page, 'Save as practice dive')).toBeDisabled();

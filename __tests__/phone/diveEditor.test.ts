@@ -10,12 +10,11 @@ import {en} from '../../translation/resources/en';
 
 i18next.init({lng: 'en', resources: {en: {translation: en}}, initAsync: false});
 const wordingIn = (units, language = 'en') => ({
-  language,
   t: i18next.t,
   format: createFormat(i18next.t, language, units),
 });
-const open = ({t, format, language}, dive) => {
-  const codecs = createCodecs(t, format, language);
+const open = ({t, format}, dive) => {
+  const codecs = createCodecs(t, format);
   const {fields, initial} = diveFormOptions(t, codecs, format.units, dive);
   return {fields, codecs, opened: openDraft(fields, initial)};
 };
@@ -64,9 +63,17 @@ describe('the editor', () => {
   });
 
   test('a new date keeps the time to the second', () =>
-    expect(edit(wordingIn('metric'), saved, {date: '1.6.25'}).value).toEqual({
+    expect(
+      edit(wordingIn('metric'), saved, {date: '2025-06-01'}).value,
+    ).toEqual({
       startAt: '2025-06-01T09:30:17',
     }));
+
+  test.each(['1939-12-31', '2999-01-01', '?'])('the date %s is refused', date =>
+    expect(edit(wordingIn('metric'), saved, {date}).errors).toHaveProperty(
+      'date',
+    ),
+  );
 
   test('only date, time, depth and duration are needed', () =>
     expect(

@@ -2,14 +2,12 @@ import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {
   depthIn,
   depthToMetres,
   depthUnit,
-  earliestYear,
   localDay,
-  readDate,
   readNumber,
   type NumberRule,
 } from '../../diving';
@@ -54,12 +52,6 @@ export const converted = (
   },
 });
 
-export type DateOptions = {
-  /** Where "05/24" could be a sticker's month and year. */
-  needsYear?: boolean;
-  allowFuture?: boolean;
-};
-
 export type Codecs = {
   /** Trimmed. Long text is refused with a message, never cut. */
   text: (schema: z.ZodString, ifEmpty?: string) => Codec<string>;
@@ -70,7 +62,7 @@ export type Codecs = {
     decimals?: number,
     feetDecimals?: number,
   ) => Codec<number>;
-  date: (options?: DateOptions) => Codec<string>;
+  date: (options?: {allowFuture: boolean}) => Codec<string>;
 };
 
 // iOS has no minus sign on its number pads.
@@ -80,14 +72,9 @@ const signedKeypad =
 const keypadFor = ({min, decimals}: NumberRule) =>
   min < 0 ? signedKeypad : decimals > 0 ? 'decimal-pad' : 'number-pad';
 
-export const exampleDate = (format: Format): string =>
-  format.date('2025-05-23');
+const earliestYear = 1940;
 
-export const createCodecs = (
-  t: TFunction,
-  format: Format,
-  language: string,
-): Codecs => {
+export const createCodecs = (t: TFunction, format: Format): Codecs => {
   const number: Codecs['number'] = (rule, shownDecimals = rule.decimals) => ({
     show: value => format.number(value, shownDecimals),
     read: text => {
@@ -139,22 +126,19 @@ export const createCodecs = (
         depth => depthToMetres(units, depth),
       );
     },
-    date: ({needsYear, allowFuture} = {}) => ({
-      show: format.date,
-      read: text => {
-        const typed = readDate(text, language, localDay(), needsYear);
-        if (!typed.fault) {
-          return {value: typed.value};
+    date: options => ({
+      show: day => day,
+      read: day => {
+        if (!z.iso.date().safeParse(day).success) {
+          return {error: t('dateField.notDate')};
         }
-        const [future] = typed.readings ?? [];
-        return allowFuture && typed.fault === 'future' && future
-          ? {value: future}
-          : {
-              error: t(`dateField.${typed.fault}`, {
-                example: exampleDate(format),
-                year: earliestYear,
-              }),
-            };
+        if (day < String(earliestYear)) {
+          return {error: t('dateField.tooEarly', {year: earliestYear})};
+        }
+        // Where the dive was made it may be tomorrow already.
+        return day > localDay(1) && !options?.allowFuture
+          ? {error: t('dateField.future')}
+          : {value: day};
       },
     }),
   };
@@ -162,10 +146,7 @@ export const createCodecs = (
 
 /** The codecs for the diver's language and units. */
 export const useCodecs = (): Codecs => {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   const format = useFormat();
-  return useMemo(
-    () => createCodecs(t, format, i18n.language),
-    [t, format, i18n.language],
-  );
+  return useMemo(() => createCodecs(t, format), [t, format]);
 };

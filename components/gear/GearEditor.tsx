@@ -41,7 +41,7 @@ export const GearEditor = ({
   const save = useCommand(saveGearEdit);
   const removal = useCommand(removeGear);
   const {shape} = gearItemSchema;
-  const date = optional(codecs.date({needsYear: true}));
+  const date = optional(codecs.date());
   const form = useEditForm({
     fields: {
       type: asIs<string>(),
@@ -65,7 +65,6 @@ export const GearEditor = ({
   return (
     <FormScreen
       form={form}
-      busy={save.busy}
       failure={save.failure}
       onSubmit={async ({changes}) =>
         (await save.run({gearId, changes})).ok && close()
@@ -88,7 +87,6 @@ export const GearEditor = ({
         />
       ))}
       <DateField
-        needsYear
         form={form}
         name="purchasedAt"
         label={t('gear.fields.purchasedAt')}
@@ -100,8 +98,6 @@ export const GearEditor = ({
         hint={t('gear.intervalHint')}
       />
       <DateField
-        needsYear
-        recent
         form={form}
         name="lastServiceAt"
         label={t('gear.fields.lastServiceAt')}

@@ -13,13 +13,7 @@ import {
 } from '../../store';
 import {gutter} from '../../stylesheets';
 import {useFormat} from '../format';
-import {
-  Button,
-  ConfirmSheet,
-  EmptyState,
-  FailureBanner,
-  Page,
-} from '../generic';
+import {Button, ConfirmSheet, EmptyState, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {gearName} from './gearName';
 import {GearRow} from './GearRow';
@@ -31,7 +25,7 @@ type ServicedProps = {item: GearItem; today: string; onClose: () => void};
 const ServicedSheet = ({item, today, onClose}: ServicedProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {run, busy, failure} = useCommand(saveGearEdit);
+  const {run, failure} = useCommand(saveGearEdit);
   const changes = {lastServiceAt: today};
   const dueAt = serviceState({...item, ...changes}, today)?.dueAt ?? today;
   return (
@@ -43,13 +37,12 @@ const ServicedSheet = ({item, today, onClose}: ServicedProps): ReactElement => {
         date: format.date(dueAt),
       })}
       confirmLabel={t('gear.servicedConfirm')}
-      busy={busy}
+      failure={failure}
       onConfirm={async () =>
         (await run({gearId: item.id, changes})).ok && onClose()
       }
-      onClose={onClose}>
-      <FailureBanner failure={failure} />
-    </ConfirmSheet>
+      onClose={onClose}
+    />
   );
 };
 

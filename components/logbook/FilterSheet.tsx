@@ -1,13 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  noFilter,
-  readDate,
-  readRangeEnd,
-  type DiveFilter,
-  type MixKind,
-} from '../../diving';
+import {noFilter, type DiveFilter, type MixKind} from '../../diving';
 import {
   diveLimits,
   diveSchema,
@@ -15,7 +9,6 @@ import {
   type DiveSource,
 } from '../../models';
 import {layout} from '../../stylesheets';
-import {useFormat} from '../format';
 import {
   asIs,
   DateField,
@@ -24,8 +17,6 @@ import {
   optional,
   useCodecs,
   useEditForm,
-  useField,
-  type Parsed,
 } from '../forms';
 import {Button, Sheet} from '../generic';
 
@@ -42,28 +33,16 @@ export const FilterSheet = ({
   onApply,
   onClose,
 }: Props): ReactElement => {
-  const {t, i18n} = useTranslation();
-  const format = useFormat();
+  const {t} = useTranslation();
   const codecs = useCodecs();
   const depth = optional(codecs.depth({min: 0, max: diveLimits.depthM}));
-  const lastDay = optional(codecs.date({allowFuture: true}));
-  const endOf = (text: string): string | null =>
-    readRangeEnd(
-      text,
-      i18n.language,
-      readDate(form.draft().fromDate, i18n.language).value,
-    );
   const form = useEditForm({
     asksBeforeLeaving: false,
     initial: {...noFilter, ...filter},
     fields: {
       source: asIs<DiveSource | null>(),
       fromDate: optional(codecs.date()),
-      toDate: {
-        ...lastDay,
-        read: (text: string): Parsed<string | null> =>
-          lastDay.read(endOf(text) ?? text),
-      },
+      toDate: optional(codecs.date({allowFuture: true})),
       site: optional(codecs.text(diveSchema.shape.siteName)),
       minDepthM: depth,
       maxDepthM: depth,
@@ -80,9 +59,6 @@ export const FilterSheet = ({
         t('logbook.filters.depthsReversed'),
     }),
   });
-  // Watched too, since the end's year follows it.
-  useField(form, 'fromDate');
-  const end = endOf(useField(form, 'toDate').value);
   const any = t('logbook.filters.any');
   const half = {form, style: layout.column};
 
@@ -114,13 +90,14 @@ export const FilterSheet = ({
       />
       <View style={layout.columns}>
         <DateField
-          {...half}
+          form={form}
+          style={layout.grow}
           name="fromDate"
           label={t('logbook.filters.fromDate')}
         />
         <DateField
-          {...half}
-          {...(end && {hint: format.date(end)})}
+          form={form}
+          style={layout.grow}
           name="toDate"
           label={t('logbook.filters.toDate')}
         />

@@ -1,5 +1,5 @@
+export * from './days';
 export * from './foldText';
-export * from './typedDate';
 export * from './typedNumber';
 export * from './typedShop';
 export * from './units';

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type {GearItem} from '../../models';
-import {dayFormat} from '../input/typedDate';
+import {dayFormat} from '../input/days';
 
 export const gearTypes = [
   'regulator',

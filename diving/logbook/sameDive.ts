@@ -33,6 +33,7 @@ const atSameTime = (a: DiveSummary, b: DiveSummary): boolean =>
 
 /** Two computers differ by where they are worn, and by their salinity setting. Our choice. */
 const sensorToleranceM = (depthM: number): number => 0.5 + 0.04 * depthM;
+const averageToleranceM = (depthM: number): number => 0.25 + 0.03 * depthM;
 
 /** Logs differ in how much of the surface they hold, before the dive and after it. */
 const submergedOutline = ({outlineM = []}: DiveSummary): number[] => {
@@ -63,7 +64,7 @@ const haveSameCurve = (a: DiveSummary, b: DiveSummary): boolean =>
   b.avgDepthM != null &&
   // Both averages over one duration, so that time at the surface changes nothing.
   Math.abs(a.avgDepthM - (b.avgDepthM * b.durationSec) / a.durationSec) <=
-    sensorToleranceM(a.avgDepthM) &&
+    averageToleranceM(a.avgDepthM) &&
   followsOutline(submergedOutline(a), submergedOutline(b));
 
 /** A recording counts before a typed entry, then the longer, then the deeper. */

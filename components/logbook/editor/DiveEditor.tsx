@@ -46,9 +46,9 @@ export const DiveEditor = ({
   return (
     <FormScreen
       form={form}
-      message={form.errors.gases}
+      message={form.errors.date || form.errors.time || form.errors.gases}
       failure={save.failure}
-      busy={save.busy || resizing}
+      busy={resizing}
       onSubmit={async submitted => {
         const result = await save.run({
           diveId,

@@ -18,13 +18,21 @@ export const MeasurementFields = ({
   const half = {form, style: layout.column};
   return (
     <>
-      <DateField
-        recent
-        form={form}
-        name="date"
-        label={t('logbook.fields.date')}
-      />
-      <FormField form={form} name="time" label={t('logbook.fields.time')} />
+      <View style={layout.columns}>
+        <DateField
+          form={form}
+          name="date"
+          label={t('logbook.fields.date')}
+          style={layout.grow}
+        />
+        <DateField
+          form={form}
+          name="time"
+          mode="time"
+          label={t('logbook.fields.time')}
+          style={layout.grow}
+        />
+      </View>
       {saved && saved.sampleCount > 0 ? (
         <View>
           <LabelledRow

@@ -59,7 +59,6 @@ export const SiteFields = ({form}: DiveFormProps): ReactElement => {
       <TextField
         label={t('logbook.fields.site')}
         autoCapitalize="words"
-
         {...name}
       />
       {spotId.value && (

@@ -4,7 +4,6 @@ import {
   blankDive,
   clockFormat,
   readMix,
-  readTime,
   roundTo,
   sameMix,
   temperatureIn,
@@ -23,7 +22,6 @@ import {
 import {
   asIs,
   converted,
-  dateKeyboard,
   optional,
   type Codec,
   type Codecs,
@@ -57,21 +55,13 @@ const temperatureCodec = (codecs: Codecs, units: Units): Codec<number> =>
     typed => roundTo(temperatureToCelsius(units, typed), 4),
   );
 
-/** HH:mm:ss, typed without the seconds. */
+/** HH:mm:ss, picked without the seconds. */
 const timeCodec = (t: TFunction): Codec<string> => ({
   show: time => time.slice(0, 5),
-  read: text => {
-    const time = readTime(text);
-    return time
+  read: time =>
+    /^\d\d:\d\d$/.test(time)
       ? {value: `${time}:00`}
-      : {error: t(`dateField.${text.trim() ? 'notTime' : 'noTime'}`)};
-  },
-  input: {
-    keyboardType: dateKeyboard,
-    autoCorrect: false,
-    selectTextOnFocus: true,
-    maxLength: 20,
-  },
+      : {error: t('dateField.notTime')},
 });
 
 const buddiesCodec = (t: TFunction): Codec<string[]> => ({

@@ -2,7 +2,6 @@ import type {AnyWording} from '../../wording';
 
 export const en = {
   practice: 'Practice',
-  noSite: 'No site',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   add: 'Add a dive',
   search: 'Search',
@@ -148,7 +147,6 @@ export const en = {
 
 export const fr: AnyWording<typeof en> = {
   practice: 'Simulée',
-  noSite: 'Aucun site',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   add: 'Ajouter une plongée',
   search: 'Rechercher',
@@ -299,7 +297,6 @@ export const fr: AnyWording<typeof en> = {
 
 export const es: AnyWording<typeof en> = {
   practice: 'Práctica',
-  noSite: 'Sin lugar',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   add: 'Añadir inmersión',
   search: 'Buscar',
@@ -447,7 +444,6 @@ export const es: AnyWording<typeof en> = {
 
 export const it: AnyWording<typeof en> = {
   practice: 'Simulata',
-  noSite: 'Nessun sito',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   add: 'Aggiungi immersione',
   search: 'Cerca',
@@ -596,7 +592,6 @@ export const it: AnyWording<typeof en> = {
 
 export const pt: AnyWording<typeof en> = {
   practice: 'Treino',
-  noSite: 'Sem local',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   add: 'Adicionar mergulho',
   search: 'Pesquisar',
@@ -742,7 +737,6 @@ export const pt: AnyWording<typeof en> = {
 
 export const de: AnyWording<typeof en> = {
   practice: 'Übung',
-  noSite: 'Kein Tauchplatz',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   add: 'Tauchgang eintragen',
   search: 'Suchen',
@@ -891,7 +885,6 @@ export const de: AnyWording<typeof en> = {
 
 export const ko: AnyWording<typeof en> = {
   practice: '연습',
-  noSite: '장소 없음',
   hoursMinutes: '{{hours}}시간 {{minutes}}분',
   add: '다이빙 추가',
   search: '검색',

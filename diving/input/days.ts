@@ -1,0 +1,7 @@
+import moment from 'moment';
+
+export const dayFormat = 'YYYY-MM-DD';
+
+/** The phone's own day, or one so many days after it. */
+export const localDay = (daysAhead = 0): string =>
+  moment().add(daysAhead, 'days').format(dayFormat);
