@@ -7,7 +7,7 @@ import type {Context} from './context';
 import type {Database} from './database';
 import {closeConnectionsOnShutdown, limitConnections} from './http/connections';
 import {serveHealth} from './http/health';
-import {parseJsonBodies} from './http/json';
+import {parseJsonBodies} from './http/input';
 import {createLimiter, usualMaxBytes} from './http/limits';
 import {answerFailures} from './http/refusal';
 import {createServe, type Serve} from './http/serve';

@@ -9,7 +9,7 @@ type Limits = {
   inAll: number;
 };
 
-/** Takes a share or refuses. Returns the function that gives it back, once. */
+/** Takes a share, or throws a 429. Returns the function that gives it back, once. */
 export type Capacity = (key: string, amount?: number) => () => void;
 
 /** Bounds what is held at one time in this process, for each key and in all. */
@@ -25,20 +25,14 @@ export const createCapacity = ({what, per, each, inAll}: Limits): Capacity => {
       held.delete(key);
     }
   };
+  const over = (most: number, where: string): Refusal =>
+    new Refusal(429, 'tooFrequent', `Over ${most} ${what} ${where}`);
   return (key, amount = 1) => {
     if ((held.get(key) ?? 0) + amount > each) {
-      throw new Refusal(
-        429,
-        'tooFrequent',
-        `Over ${each} ${what} from one ${per}`,
-      );
+      throw over(each, `from one ${per}`);
     }
     if (total + amount > inAll) {
-      throw new Refusal(
-        429,
-        'tooFrequent',
-        `Over ${inAll} ${what} on this server`,
-      );
+      throw over(inAll, 'on this server');
     }
     add(key, amount);
     let owed = amount;

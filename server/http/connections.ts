@@ -3,7 +3,6 @@ import type {FastifyInstance} from 'fastify';
 import type {Socket} from 'node:net';
 import type {Settings} from '../settings';
 import {createCapacity} from './capacity';
-import type {Refusal} from './refusal';
 
 /** For the database's 100 files, photos and Node itself. */
 const reservedDescriptors = 200;
@@ -17,21 +16,7 @@ const descriptors =
 /** Each takes a file descriptor, and the process must never run out of those. */
 export const maxConnections = descriptors - reservedDescriptors;
 
-const refuse = (socket: Socket, {code, detail}: Refusal): void => {
-  const body = JSON.stringify({error: code, detail});
-  const lines = [
-    'HTTP/1.1 429 Too Many Requests',
-    'connection: close',
-    'content-type: application/json',
-    `content-length: ${body.length}`,
-    '',
-    body,
-  ];
-  socket.write(lines.join('\r\n'));
-  socket.destroy();
-};
-
-/** Counts connections of every kind, also those that never send a request. */
+/** Counts connections of every kind, also silent ones, and closes those past the limit. */
 export const limitConnections = (
   app: FastifyInstance,
   {PROXY_HOPS, SOCKETS_PER_ADDRESS}: Settings,
@@ -46,8 +31,8 @@ export const limitConnections = (
   app.server.on('connection', (socket: Socket) => {
     try {
       socket.once('close', take(normalizeIP(socket.remoteAddress ?? '')));
-    } catch (refusal) {
-      refuse(socket, refusal as Refusal);
+    } catch {
+      socket.destroy();
     }
   });
 };

@@ -7,7 +7,7 @@ import type {Access, ParsedInput, Route} from '../../models';
 import type {UserRow} from '../accounts/schema';
 import {authenticate, hashToken} from '../accounts/sessions';
 import type {Context} from '../context';
-import {checkRoom} from '../storage/checkRoom';
+import {checkRoomForRoute} from '../storage/checkRoom';
 import {parseInput} from './input';
 import {createBodyReserver, createLimiter} from './limits';
 import {Refusal} from './refusal';
@@ -102,7 +102,7 @@ export const createServe = (app: FastifyInstance, context: Context): Serve => {
             query: parseInput('query', route.query, request.query),
             body: parseInput('body', route.body, request.body),
           };
-          await checkRoom(context, {...input, route, userId: user?.id});
+          await checkRoomForRoute(context, route, user?.id, input.query);
           return route.reply.parse(
             await handle({...input, user, request, reply} as never),
           );

@@ -26,7 +26,7 @@ import {
 import {Refusal} from '../http/refusal';
 
 export type Resolution = {toStore: Change[]} & (
-  | {outcome: 'needsSamples'}
+  | {outcome: 'needsSamples'; version?: undefined}
   /** `version` is what the server holds afterwards. */
   | {outcome: 'stored' | 'superseded'; version: Version}
 );

@@ -1,11 +1,13 @@
 import {and, eq, inArray, isNull} from 'drizzle-orm';
 import type {Device, Dive, RecordKind, Version} from '../../models';
 import type {Change, Receipt} from '../../protocol/http';
+import {isWider} from '../../protocol/sync';
 import {users, type UserRow} from '../accounts/schema';
 import {registerDevice} from '../benefits/registration';
 import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {awaitedPhotos} from '../media/divePhotos';
+import {checkRoom} from '../storage/checkRoom';
 import {applyDives, incomingRow} from './dives';
 import {rememberHead, remembersHead} from './history';
 import {resolveChange, withOwnTags, type Resolution} from './resolveChange';
@@ -69,17 +71,24 @@ const storeVersions = async (
   return seq;
 };
 
-const photosOf = (result: Resolution): string[] =>
-  'version' in result && result.version.kind === 'dive'
-    ? ((result.version.record as Dive | null)?.photoKeys ?? [])
+const photosOf = (version: Version | undefined): string[] =>
+  version?.kind === 'dive'
+    ? ((version.record as Dive | null)?.photoKeys ?? [])
     : [];
+
+/** A diver can delete, hide a dive or take a photo off it even where there is no room. */
+const showsLess = (next: Version, stored: Version | undefined): boolean =>
+  !!stored?.record &&
+  (!next.record ||
+    (next.kind === 'dive' && isWider(stored.record, next.record)) ||
+    photosOf(next).length < photosOf(stored).length);
 
 const receiptFor = (result: Resolution, awaited: Set<string>): Receipt => {
   if (result.outcome === 'needsSamples') {
-    return result;
+    return {outcome: result.outcome};
   }
   const {outcome, version} = result;
-  const missingPhotos = photosOf(result).filter(key => awaited.has(key));
+  const missingPhotos = photosOf(version).filter(key => awaited.has(key));
   return outcome === 'stored'
     ? {outcome, updatedAt: version.updatedAt, missingPhotos}
     : {outcome, by: version, missingPhotos};
@@ -119,12 +128,19 @@ export const storeChanges = (
       resolveChange(change, stored.get(change.id), ownerId, nowMs),
     );
     const accepted = results.flatMap(result => result.toStore);
+    // A batch is stored whole or not at all, so its most demanding change decides.
+    if (changes.some(({id, record}) => record && !stored.has(id))) {
+      await checkRoom({...context, db}, ownerId, 'addition');
+    } else if (!accepted.every(next => showsLess(next, stored.get(next.id)))) {
+      await checkRoom({...context, db}, ownerId, 'edit');
+    }
     const continues = await remembersHead(db, owner, seen);
     const head =
       accepted.length > 0
         ? await storeVersions({...context, db}, owner, accepted)
         : owner.changeSeq;
-    const awaited = await awaitedPhotos(db, results.flatMap(photosOf));
+    const photos = results.flatMap(({version}) => photosOf(version));
+    const awaited = await awaitedPhotos(db, photos);
     return {
       receipts: results.map(result => receiptFor(result, awaited)),
       head: continues ? head : undefined,

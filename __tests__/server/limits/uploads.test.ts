@@ -1,10 +1,10 @@
-import fc from 'fast-check';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {request} from 'node:http';
 import sharp from 'sharp';
+import {z} from 'zod';
 import {maxPhotoBytes} from '../../../protocol/http';
-import {checkJsonSize} from '../../../server/http/json';
+import {parseInput} from '../../../server/http/input';
 import {changeOf, deleteRecord, putRecord, upload} from '../support/records';
 import {jpeg, startServer} from '../support/server';
 import {postPhoto, until} from './support';
@@ -149,8 +149,12 @@ describe('a batch', () => {
       /values/,
     ],
     ['60,000 fields', `[${'{"a":1},'.repeat(60_000)}1]`, /50000 fields/],
-    ['1,001 fields together', `{${'"a":{},'.repeat(1000)}"b":1}`, /one object/],
-  ])('of %s is refused unparsed', async (_, text, cause) => {
+    [
+      '1,001 fields together',
+      JSON.stringify({...Array(1001).fill(0)}),
+      /one object/,
+    ],
+  ])('of %s is too large', async (_, text, cause) => {
     expect(await put(text)).toMatchObject({
       status: 413,
       body: {detail: expect.stringMatching(cause)},
@@ -169,28 +173,18 @@ describe('a batch', () => {
     });
   });
 
-  test('is as deep as its arrays and objects, whatever its text holds', () => {
-    const depthOf = value =>
-      typeof value === 'object' && value
-        ? 1 + Math.max(0, ...Object.values(value).map(depthOf))
-        : 0;
-    const text = fc.string({unit: fc.constantFrom(...'[]{}",:\\a')});
-    const inner = fc.jsonValue({stringUnit: fc.constantFrom(...'[]{}",:\\a')});
-    fc.assert(
-      fc.property(
-        inner,
-        fc.array(text, {minLength: 12, maxLength: 17}),
-        (core, labels) => {
-          const value = labels.reduce((within, label) => [label, within], core);
-          const check = () => checkJsonSize(JSON.stringify(value));
-          if (depthOf(value) > 16) {
-            expect(check).toThrow('badRequest');
-          } else {
-            expect(check).not.toThrow();
-          }
-        },
-      ),
-      {seed: 14, numRuns: 500},
+  test('is checked no further than its first fault', () => {
+    const isSound = jest.fn(() => false);
+    const schema = z.array(z.custom(isSound));
+    expect(() => parseInput('body', schema, [1, 2, 3])).toThrow('badRequest');
+    expect(isSound).toHaveBeenCalledTimes(1);
+  });
+
+  test('may be 16 levels deep, and no more', () => {
+    const nested = depth => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
+    expect(parseInput('body', z.unknown(), nested(16))).toEqual(nested(16));
+    expect(() => parseInput('body', z.unknown(), nested(17))).toThrow(
+      'badRequest',
     );
   });
 });
