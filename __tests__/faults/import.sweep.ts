@@ -223,7 +223,8 @@ export const sweep = async ({quick}) => {
     }
   }
 
-  const long = logOf(quick ? 3 : 12);
+  // Several batches.
+  const long = logOf(quick ? 3 : 230);
   for (const moment of ['beforeWrite', 'afterWrite']) {
     for (
       let write = 0, faults;

@@ -41,21 +41,6 @@ export const FormField = <Of extends Fields>({
   <TextField {...useTextField(form, name)} {...props} />
 );
 
-type LiveFieldProps = TextFieldProps & {codec: Fields[string]; value: string};
-
-/** A text field whose message follows each keystroke. */
-export const LiveField = ({
-  codec,
-  error,
-  ...props
-}: LiveFieldProps): ReactElement => (
-  <TextField
-    {...codec.input}
-    error={codec.read(props.value as never).error ?? error}
-    {...props}
-  />
-);
-
 type FormChoiceProps<
   Of extends Fields,
   Name extends keyof Of & string,

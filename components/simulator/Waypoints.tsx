@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {waypointLimits} from '../../diving';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
-import {LiveField, useCodecs} from '../forms';
-import {AppText, Button, IconButton, Section} from '../generic';
+import {useCodecs} from '../forms';
+import {AppText, Button, IconButton, Section, TextField} from '../generic';
 import {waypointCodecs, type Route, type WaypointText} from './waypointDraft';
 
 const laterMin = 5;
@@ -40,14 +40,14 @@ export const Waypoints = memo(
           <View key={index} style={styles.waypoint}>
             <View style={[layout.fill, layout.columns]}>
               {columns.map(({name, label}) => (
-                <LiveField
+                <TextField
                   key={name}
                   label={label}
                   spoken={t('simulator.waypointField', {
                     number: index + 1,
                     field: label,
                   })}
-                  codec={fields[name]}
+                  {...fields[name].input}
                   value={waypoint[name]}
                   error={route.errors[index]?.[name]}
                   onChangeText={text =>

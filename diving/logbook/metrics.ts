@@ -88,7 +88,7 @@ export const gasMetrics = (
   };
 };
 
-export type DiveFigures = DiveMetrics & {avgDepthM: number | null};
+type DiveFigures = DiveMetrics & {avgDepthM: number | null};
 
 const figuresOf = (recording: Recording, residual?: Residual): DiveFigures => ({
   avgDepthM: averageDepthM(recording.samples),

@@ -9,8 +9,7 @@ type Timed = Pick<Dive, 'startAt' | 'durationSec'>;
 
 /** All that is needed to count a dive. */
 export type DiveSummary = Timed &
-  Pick<Dive, 'source' | 'deviceId' | 'maxDepthM'> &
-  Partial<Pick<Dive, 'avgDepthM' | 'outlineM'>>;
+  Pick<Dive, 'source' | 'deviceId' | 'maxDepthM' | 'avgDepthM' | 'outlineM'>;
 
 const spans = new WeakMap<Timed, Span>();
 
@@ -36,7 +35,7 @@ const sensorToleranceM = (depthM: number): number => 0.5 + 0.04 * depthM;
 const averageToleranceM = (depthM: number): number => 0.25 + 0.03 * depthM;
 
 /** Logs differ in how much of the surface they hold, before the dive and after it. */
-const submergedOutline = ({outlineM = []}: DiveSummary): number[] => {
+const submergedOutline = ({outlineM}: DiveSummary): number[] => {
   const submerged = outlineM.map(depthM => depthM >= 1);
   return outlineM.slice(
     submerged.indexOf(true),

@@ -74,7 +74,7 @@ export class Tissues {
   private holdsHelium = false;
   private stepSec = 1;
   private weights = weightsOf(1);
-  /** The compartment last found over its limit, and so the first to ask. */
+  /** The compartment that was last over its limit, which is checked first. */
   private leading = -1;
   /** The deepest ceiling at GF low so far, from which the factor rises to `gf`. */
   private firstStopBar: number;
@@ -205,7 +205,7 @@ export class Tissues {
     return he > 0 ? (ofN2[i]! * n2 + ofHe[i]! * he) / (n2 + he) : ofN2[i]!;
   }
 
-  /** Asked at every step, so it blends in place. */
+  /** This runs at every step, so `blend` is written out for speed. */
   private surfacingGfOf(i: number): number {
     const n2 = this.n2[i]!;
     const he = this.he[i]!;

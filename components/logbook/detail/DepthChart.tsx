@@ -26,13 +26,7 @@ import Svg, {
 } from 'react-native-svg';
 import {depthUnit} from '../../../diving';
 import type {Mix, Sample} from '../../../models';
-import {
-  chartFont,
-  gutter,
-  layout,
-  themed,
-  usePalette,
-} from '../../../stylesheets';
+import {chartFont, gutter, layout, usePalette} from '../../../stylesheets';
 import {minutesText, useFormat} from '../../format';
 import {AppText} from '../../generic';
 import {margin, plotDive, type Plot} from './chartPlot';
@@ -153,41 +147,28 @@ const Legend = memo(
   ({plot, gases}: {plot: Plot; gases: Mix[]}): ReactElement => {
     const {t} = useTranslation();
     const format = useFormat();
-    const styles = useStyles();
     return (
       <>
         {plot.waterC && (
-          <View style={layout.row}>
-            <View style={styles.temperatureKey} />
-            <AppText kind="small" style={layout.fill}>
-              {t('logbook.chart.temperature', {
-                low: format.temperature(plot.waterC.low),
-                high: format.temperature(plot.waterC.high),
-              })}
-            </AppText>
-          </View>
+          <AppText kind="small" colour="danger">
+            {t('logbook.chart.temperature', {
+              low: format.temperature(plot.waterC.low),
+              high: format.temperature(plot.waterC.high),
+            })}
+          </AppText>
         )}
-        {plot.switches.map(({gas, tSec, depthM}, i) => {
-          const mix = gases[gas];
-          return (
-            <View key={i} style={layout.row}>
-              <View style={styles.switchKey}>
-                <AppText allowFontScaling={false} style={styles.switchNumber}>
-                  {gas + 1}
-                </AppText>
-              </View>
-              <AppText kind="small" style={layout.fill}>
-                {t('logbook.chart.switch', {
-                  gas: mix
-                    ? format.mix(mix)
-                    : t('gas.number', {number: gas + 1}),
-                  time: minutesText(format, tSec),
-                  depth: format.depth(depthM),
-                })}
-              </AppText>
-            </View>
-          );
-        })}
+        {plot.switches.map(({gas, tSec, depthM}, i) => (
+          <AppText key={i} kind="small" colour="accent">
+            {`(${gas + 1}) `}
+            {t('logbook.chart.switch', {
+              gas: gases[gas]
+                ? format.mix(gases[gas])
+                : t('gas.number', {number: gas + 1}),
+              time: minutesText(format, tSec),
+              depth: format.depth(depthM),
+            })}
+          </AppText>
+        ))}
       </>
     );
   },
@@ -244,15 +225,3 @@ export const DepthChart = ({
     </View>
   );
 };
-
-const useStyles = themed(palette => ({
-  temperatureKey: {width: 18, height: 2, backgroundColor: palette.danger},
-  switchKey: {
-    ...layout.centred,
-    width: 18,
-    height: 18,
-    borderRadius: 9,
-    backgroundColor: palette.accent,
-  },
-  switchNumber: {fontSize: 11, fontWeight: '700', color: palette.page},
-}));

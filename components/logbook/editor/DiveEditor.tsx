@@ -36,7 +36,6 @@ export const DiveEditor = ({
   const [saved] = useState(
     useAppSelector(state => selectOwnDive(state, diveId)),
   );
-  const [resizing, setResizing] = useState(false);
   const save = useCommand(saveDiveEdit);
   const form = useEditForm(
     diveFormOptions(t, useCodecs(), useFormat().units, saved),
@@ -48,7 +47,6 @@ export const DiveEditor = ({
       form={form}
       message={form.errors.date || form.errors.time || form.errors.gases}
       failure={save.failure}
-      busy={resizing}
       onSubmit={async submitted => {
         const result = await save.run({
           diveId,
@@ -84,7 +82,6 @@ export const DiveEditor = ({
           <PhotoFields
             form={form}
             tagged={user.accountType === 'photographer'}
-            onBusyChange={setResizing}
           />
           <PlaceField kind="shop" value={shop.value} onChange={shop.onChange} />
           <FormChoice

@@ -11,14 +11,9 @@ import type {DiveFormProps} from './diveFields';
 type Props = DiveFormProps & {
   /** Photographers tag each photo. */
   tagged: boolean;
-  onBusyChange: (busy: boolean) => void;
 };
 
-export const PhotoFields = ({
-  form,
-  tagged,
-  onBusyChange,
-}: Props): ReactElement => {
+export const PhotoFields = ({form, tagged}: Props): ReactElement => {
   const {t} = useTranslation();
   const keys = useField(form, 'photoKeys');
   const tags = useField(form, 'photoTags');
@@ -28,7 +23,6 @@ export const PhotoFields = ({
         keys={keys.value}
         max={maxPhotosPerDive}
         onChange={keys.onChange}
-        onBusyChange={onBusyChange}
       />
       {(tagged ? keys.value : []).map((key, index) => {
         const own = tags.value[key] ?? {species: '', rig: ''};

@@ -99,7 +99,6 @@ export class LogImport {
     }
     this.received += 1;
     this.receivedThrough = entry.cursor;
-    await this.storeProgress(transaction);
   }
 
   /** Whether the log still holds the same entry at the last verified index. */
@@ -139,7 +138,6 @@ export class LogImport {
     this.checked += 1;
     this.verifiedThrough = entry.cursor;
     this.receivedThrough = Math.max(this.receivedThrough, entry.cursor);
-    await this.storeProgress(transaction);
   }
 
   /**
@@ -221,7 +219,7 @@ export class LogImport {
   }
 
   /** Stores both cursors, and tells the screen. */
-  private async storeProgress(
+  async storeProgress(
     transaction: Transaction,
     finished?: Pick<Device, 'lastSyncAt'>,
   ): Promise<void> {

@@ -34,8 +34,13 @@ function* importLog(
   function* readNewDives(): SagaGenerator<number> {
     yield* put(importChanged({deviceId, step: 'transfer'}));
     const since = log.receivedThrough;
-    return yield* readLog({client, status, since, endedThrough: since}, entry =>
-      transact(each => log.receive(each, entry)),
+    return yield* readLog({client, status, since, endedThrough: since}, batch =>
+      transact(async each => {
+        for (const entry of batch) {
+          await log.receive(each, entry);
+        }
+        await log.storeProgress(each);
+      }),
     );
   }
 
@@ -46,16 +51,19 @@ function* importLog(
     const since = Math.max(-1, endedThrough - 1);
     let sameLog = endedThrough < 0 ? true : undefined;
     let agreed = true;
-    const last = yield* readLog({client, status, since, endedThrough}, entry =>
+    const last = yield* readLog({client, status, since, endedThrough}, batch =>
       transact(async each => {
-        if (sameLog === undefined) {
-          sameLog = await log.isLastVerified(each, entry);
-        } else if (sameLog && agreed && log.wasReadBefore(entry)) {
-          await log.verify(each, entry);
-        } else {
-          agreed = false;
-          log.noteReading(each, entry);
+        for (const entry of batch) {
+          if (sameLog === undefined) {
+            sameLog = await log.isLastVerified(each, entry);
+          } else if (sameLog && agreed && log.wasReadBefore(entry)) {
+            await log.verify(each, entry);
+          } else {
+            agreed = false;
+            log.noteReading(each, entry);
+          }
         }
+        await log.storeProgress(each);
       }),
     );
     return {sameLog, agreed, last};

@@ -1,5 +1,5 @@
 import {channel} from 'redux-saga';
-import {call, take, type SagaGenerator} from 'typed-redux-saga';
+import {call, flush, take, type SagaGenerator} from 'typed-redux-saga';
 import {readIndex} from '../../../diving';
 import {Failure, type Reading} from '../../../models';
 import {OversizedDive} from '../../../protocol';
@@ -79,28 +79,34 @@ const listEntries = async (
   } while (cursor > from && cursor < (status.newestDiveIndex ?? Infinity));
 };
 
-/** Hands over each entry that arrives, also if the link then breaks. Returns the last index. */
+/** Entries that arrive during a write share the next one. */
+const entriesPerBatch = 50;
+
+/** Hands over the entries as they arrive, also if the link then breaks. Returns the last index. */
 export function* readLog(
   request: LogRequest,
-  onEntry: (entry: LogEntry) => SagaGenerator<void>,
+  onBatch: (batch: LogEntry[]) => SagaGenerator<void>,
 ): SagaGenerator<number> {
-  const arrivals = channel<{entry?: LogEntry}>();
-  const listing = listEntries(request, entry => arrivals.put({entry}));
-  const end = (): void => arrivals.put({});
+  const arrivals = channel<LogEntry | 'end'>();
+  const listing = listEntries(request, arrivals.put);
+  const end = (): void => arrivals.put('end');
   listing.then(end, end);
 
+  const queue: LogEntry[] = [];
   let lastIndex = request.since;
-  let {entry} = yield* take(arrivals);
-  while (entry) {
-    // During a dive the last entry may be that dive, so each waits for the next.
+  for (let ended = false; !ended;) {
+    const arrived = [yield* take(arrivals), ...(yield* flush(arrivals))];
+    ended = arrived.includes('end');
+    queue.push(...arrived.filter(each => each !== 'end'));
+    // During a dive the last entry may be that dive, so it waits for the next.
     const mayBeRunning =
-      request.status.diveInProgress && entry.cursor > request.endedThrough;
-    const next = mayBeRunning ? yield* take(arrivals) : null;
-    if (!next || next.entry) {
-      lastIndex = entry.cursor;
-      yield* onEntry(entry);
+      request.status.diveInProgress &&
+      (queue.at(-1)?.cursor ?? -1) > request.endedThrough;
+    const ready = queue.splice(0, queue.length - Number(mayBeRunning));
+    lastIndex = ready.at(-1)?.cursor ?? lastIndex;
+    while (ready.length > 0) {
+      yield* onBatch(ready.splice(0, entriesPerBatch));
     }
-    ({entry} = next ?? (yield* take(arrivals)));
   }
   yield* call(() => listing);
   return lastIndex;
