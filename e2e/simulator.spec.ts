@@ -42,22 +42,6 @@ test('check 8: a guest’s practice dive shows "Practice" and stays out of Progr
   await expect(text(page, 'Not yet unlocked')).toHaveCount(6);
 });
 
-test('the guest’s practice dive is offered once after signing in', async ({
-  page,
-}) => {
-  await savePracticeAsGuest(page);
-  await signIn(page);
-  await expect(text(page, 'You saved 1 practice dive')).toBeVisible();
-  await inspect(page, 'guest-offer');
-  await button(page, 'Add to my logbook').click();
-  await expect(text(page, 'You saved')).toHaveCount(0);
-  await page.reload();
-  await diveRows(page).click();
-  await expect(page.getByRole('img', {name: /^Depth chart/})).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(text(page, 'You saved')).toHaveCount(0);
-});
-
 test('a changed setting sounds its alarm, and playing saves and pairs nothing', async ({
   page,
 }) => {

@@ -7,8 +7,6 @@ import {
   tableValues,
 } from '../../diving';
 import {
-  answerGuestOffer,
-  countGuestDives,
   loadPracticeProfile,
   savePracticeDive,
   selectPairedDevices,
@@ -17,7 +15,7 @@ import {
 } from '../../store';
 import {virtualModels} from '../../virtual';
 import {startApp} from '../support/app';
-import {divesOf, storedSamples} from '../support/importing';
+import {divesOf} from '../support/importing';
 
 const handset = virtualModels.handset.factoryValues;
 const route = (...pairs) =>
@@ -215,22 +213,3 @@ test('the Simulator’s computers keep their own limits, and are never paired', 
   expect(selectPairedDevices(app.state())).toEqual([]);
   expect(app.state().records.waiting).toEqual({});
 });
-
-test.each([true, false])(
-  'a guest’s practice dive is offered once (accepted: %s)',
-  async accepted => {
-    const guest = await startApp({user: null});
-    const dive = simulateDive(route([2, 18], [20, 18]), handset);
-    await guest.run(savePracticeDive(dive));
-    expect(await guest.run(countGuestDives())).toBe(0);
-    guest.store.stop();
-
-    const app = await startApp({disk: guest.disk});
-    expect(await app.run(countGuestDives())).toBe(1);
-    await app.run(answerGuestOffer(accepted));
-    expect(await app.run(countGuestDives())).toBe(0);
-    expect(
-      divesOf(app).map(each => [each.source, storedSamples(app, each)]),
-    ).toEqual(accepted ? [['simulated', dive.samples]] : []);
-  },
-);

@@ -26,7 +26,6 @@ import {totalTimeText, useFormat} from '../format';
 import {Button, EmptyState, LiveText, Loading} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 import {DiveRow} from './DiveRow';
-import {GuestOffer} from './GuestOffer';
 
 /** `found` is given while a search or a filter narrows the list. */
 const TotalsBar = ({found}: {found: number | null}): ReactElement => {
@@ -150,7 +149,6 @@ export const DiveList = memo(
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.rows}
-          ListHeaderComponent={signedIn ? GuestOffer : null}
           ListEmptyComponent={numbers ? nothing : Loading}
           renderItem={renderItem}
         />

@@ -1,6 +1,5 @@
 export * from './diveReport';
 export * from './dives';
-export * from './guestDives';
 export * from './import/importDives';
 export {listRefusedDives} from './import/refusedDives';
 export * from './selectors';

@@ -62,14 +62,6 @@ export const en = {
     apply: 'Apply filters',
     clear: 'Clear filters',
   },
-  guestOffer: {
-    text_one:
-      'You saved {{count}} practice dive before signing in. Add it to your logbook?',
-    text_other:
-      'You saved {{count}} practice dives before signing in. Add them to your logbook?',
-    accept: 'Add to my logbook',
-    decline: 'No thanks',
-  },
   editor: {
     newTitle: 'New dive',
     editTitle: 'Edit dive',
@@ -210,14 +202,6 @@ export const fr: AnyWording<typeof en> = {
     apply: 'Appliquer',
     clear: 'Effacer les filtres',
   },
-  guestOffer: {
-    text_one:
-      'Vous avez enregistré {{count}} plongée simulée avant de vous connecter. L’ajouter à votre carnet\u00a0?',
-    text_other:
-      'Vous avez enregistré {{count}} plongées simulées avant de vous connecter. Les ajouter à votre carnet\u00a0?',
-    accept: 'Ajouter à mon carnet',
-    decline: 'Non merci',
-  },
   editor: {
     newTitle: 'Nouvelle plongée',
     editTitle: 'Modifier la plongée',
@@ -356,14 +340,6 @@ export const es: AnyWording<typeof en> = {
     depthsReversed: 'La segunda profundidad es menor que la primera.',
     apply: 'Aplicar filtros',
     clear: 'Borrar filtros',
-  },
-  guestOffer: {
-    text_one:
-      'Guardaste {{count}} inmersión de práctica antes de iniciar sesión. ¿La añades a tu diario?',
-    text_other:
-      'Guardaste {{count}} inmersiones de práctica antes de iniciar sesión. ¿Las añades a tu diario?',
-    accept: 'Añadir a mi diario',
-    decline: 'No, gracias',
   },
   editor: {
     newTitle: 'Nueva inmersión',
@@ -505,14 +481,6 @@ export const it: AnyWording<typeof en> = {
     apply: 'Applica filtri',
     clear: 'Azzera filtri',
   },
-  guestOffer: {
-    text_one:
-      'Hai salvato {{count}} immersione simulata prima di accedere. Vuoi aggiungerla al tuo logbook?',
-    text_other:
-      'Hai salvato {{count}} immersioni simulate prima di accedere. Vuoi aggiungerle al tuo logbook?',
-    accept: 'Aggiungi al logbook',
-    decline: 'No, grazie',
-  },
   editor: {
     newTitle: 'Nuova immersione',
     editTitle: 'Modifica immersione',
@@ -652,14 +620,6 @@ export const pt: AnyWording<typeof en> = {
     apply: 'Aplicar filtros',
     clear: 'Limpar filtros',
   },
-  guestOffer: {
-    text_one:
-      'Guardou {{count}} mergulho de treino antes de entrar. Quer adicioná-lo ao seu diário?',
-    text_other:
-      'Guardou {{count}} mergulhos de treino antes de entrar. Quer adicioná-los ao seu diário?',
-    accept: 'Adicionar ao diário',
-    decline: 'Não adicionar',
-  },
   editor: {
     newTitle: 'Novo mergulho',
     editTitle: 'Editar mergulho',
@@ -797,14 +757,6 @@ export const de: AnyWording<typeof en> = {
     depthsReversed: 'Die zweite Tiefe ist flacher als die erste.',
     apply: 'Filter anwenden',
     clear: 'Filter löschen',
-  },
-  guestOffer: {
-    text_one:
-      'Du hast vor der Anmeldung {{count}} Übungstauchgang gespeichert. Ins Logbuch übernehmen?',
-    text_other:
-      'Du hast vor der Anmeldung {{count}} Übungstauchgänge gespeichert. Ins Logbuch übernehmen?',
-    accept: 'Ins Logbuch',
-    decline: 'Nein danke',
   },
   editor: {
     newTitle: 'Neuer Tauchgang',
@@ -944,14 +896,6 @@ export const ko: AnyWording<typeof en> = {
     depthsReversed: '두 번째 수심이 첫 번째 수심보다 얕습니다.',
     apply: '필터 적용',
     clear: '필터 지우기',
-  },
-  guestOffer: {
-    text_one:
-      '로그인 전에 저장한 연습 다이빙이 {{count}}개 있습니다. 로그북에 추가할까요?',
-    text_other:
-      '로그인 전에 저장한 연습 다이빙이 {{count}}개 있습니다. 로그북에 추가할까요?',
-    accept: '내 로그북에 추가',
-    decline: '추가 안 함',
   },
   editor: {
     newTitle: '새 다이빙',
