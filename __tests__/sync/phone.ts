@@ -55,8 +55,8 @@ export const startPhone = async (address, {user, token}, extras = {}) => {
       phone.transact(transaction => {
         const record = blank[kind]({...phone.held(kind, fields.id), ...fields});
         if (samples || fields.sampleCount) {
-          transaction.setValue(
-            samplesKey(record.id),
+          record.samplesDigest = transaction.setSamples(
+            record.id,
             samples ?? samplesOf(fields.sampleCount),
           );
         }

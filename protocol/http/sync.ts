@@ -23,7 +23,7 @@ export const maxRecordLength = 150_000;
 const changeNumberSchema = z.int().min(0);
 
 /** A version that may be of a later release, so its kind and record are not checked. */
-export const anyVersionSchema = z.object({
+const anyVersionSchema = z.object({
   kind: z.string(),
   id: idSchema,
   updatedAt: instantSchema,

@@ -10,7 +10,7 @@ type Limits = {
 };
 
 /** Takes a share, or throws a 429. Returns the function that gives it back, once. */
-export type Capacity = (key: string, amount?: number) => () => void;
+type Capacity = (key: string, amount?: number) => () => void;
 
 /** Bounds what is held at one time in this process, for each key and in all. */
 export const createCapacity = ({what, per, each, inAll}: Limits): Capacity => {

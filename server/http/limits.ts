@@ -4,10 +4,7 @@ import {Refusal, tooLarge} from './refusal';
 
 export const usualMaxBytes = 128 * 1024;
 
-export type Limiter = (
-  request: FastifyRequest,
-  reply: FastifyReply,
-) => Promise<void>;
+type Limiter = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 /** Counts by address, unless `keyOf` is given. */
 export const createLimiter = (
@@ -30,10 +27,7 @@ export const createLimiter = (
 };
 
 /** Reserves memory for a body that is yet to be read. Returns the function that frees it. */
-export type ReserveBody = (
-  request: FastifyRequest,
-  callerKey: string,
-) => () => void;
+type ReserveBody = (request: FastifyRequest, callerKey: string) => () => void;
 
 export const createBodyReserver = (): ReserveBody => {
   const take = createCapacity({

@@ -5,7 +5,7 @@ import {freeBytes, megabyte} from './disk';
 export type DiskSpace = {
   /** Below the reserve: nothing more is stored. */
   isLow: boolean;
-  /** What essential writes may still use. */
+  /** What deletions and sign-ins may still use. */
   spareBytes: number;
 };
 

@@ -1,21 +1,36 @@
-import {and, eq, getTableColumns, inArray, sql, type SQL} from 'drizzle-orm';
+import {and, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
-import type {PgTable} from 'drizzle-orm/pg-core';
+import type {
+  PgColumn,
+  PgInsertValue,
+  PgTable,
+  PgUpdateSetSource,
+} from 'drizzle-orm/pg-core';
 import type {Dive} from '../../models';
 import type {Change} from '../../protocol/http';
 import {unlinkDives} from '../community/removal';
 import type {Context} from '../context';
+import type {Db} from '../database';
 import {setDivePhotos, trashDivePhotos} from '../media/divePhotos';
 import {dives, diveSamples} from './schema';
 
-/** For an upsert that replaces the whole row. */
-export const incomingRow = (table: PgTable): Record<string, SQL> =>
-  Object.fromEntries(
+/** Inserts the rows, each replacing whole any row with the same `key`. */
+export const upsert = async <Table extends PgTable>(
+  db: Db,
+  table: Table,
+  key: PgColumn[],
+  rows: PgInsertValue<Table>[],
+): Promise<void> => {
+  const set = Object.fromEntries(
     Object.keys(getTableColumns(table)).map(name => [
       name,
       sql`excluded.${sql.identifier(toSnakeCase(name))}`,
     ]),
-  );
+  ) as PgUpdateSetSource<Table>;
+  if (rows.length > 0) {
+    await db.insert(table).values(rows).onConflictDoUpdate({target: key, set});
+  }
+};
 
 /** Brings the dives' table, their samples and their photos in line with new versions. */
 export const applyDives = async (
@@ -26,28 +41,16 @@ export const applyDives = async (
   const {db} = context;
   const saved = versions.flatMap(({record}) => (record as Dive | null) ?? []);
   if (saved.length > 0) {
-    await db
-      .insert(dives)
-      .values(saved.map(record => ({...record, record})))
-      .onConflictDoUpdate({
-        target: [dives.ownerId, dives.id],
-        set: incomingRow(dives),
-      });
+    const rows = saved.map(record => ({...record, record}));
+    await upsert(db, dives, [dives.ownerId, dives.id], rows);
     await setDivePhotos(context, ownerId, saved);
   }
 
   const sampled = versions.flatMap(({id, record, samples}) =>
     record && samples ? [{ownerId, diveId: id, samples}] : [],
   );
-  if (sampled.length > 0) {
-    await db
-      .insert(diveSamples)
-      .values(sampled)
-      .onConflictDoUpdate({
-        target: [diveSamples.ownerId, diveSamples.diveId],
-        set: incomingRow(diveSamples),
-      });
-  }
+  const sampleKey = [diveSamples.ownerId, diveSamples.diveId];
+  await upsert(db, diveSamples, sampleKey, sampled);
 
   const diveIds = versions.filter(({record}) => !record).map(({id}) => id);
   if (diveIds.length > 0) {

@@ -3,7 +3,7 @@ import type {UserRow} from '../accounts/schema';
 import type {Db} from '../database';
 import {pastHeads} from './schema';
 
-/** A phone that is further behind compares all its records, which costs only time. */
+/** A head is the number of an account's latest change. A phone that is further behind compares all its records, which costs only time. */
 const headsKept = 1000;
 
 type Owner = Pick<UserRow, 'id' | 'changeSeq'>;

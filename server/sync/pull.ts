@@ -47,7 +47,7 @@ export const pullPage = async (
       and(
         eq(records.ownerId, user.id),
         gt(records.seq, after),
-        // So that `head` vouches for all that the phone holds.
+        // Nothing newer than `head`, or the phone would not notice that a restore lost it.
         lte(records.seq, head),
         kind && eq(records.kind, kind),
         ids && inArray(records.id, ids),

@@ -8,7 +8,7 @@ import type {Context} from '../context';
 import {Refusal} from '../http/refusal';
 import {awaitedPhotos} from '../media/divePhotos';
 import {checkRoom} from '../storage/checkRoom';
-import {applyDives, incomingRow} from './dives';
+import {applyDives, upsert} from './dives';
 import {rememberHead, remembersHead} from './history';
 import {resolveChange, withOwnTags, type Resolution} from './resolveChange';
 import {records} from './schema';
@@ -37,23 +37,14 @@ const storeVersions = async (
   await rememberHead(context.db, owner);
   // Numbers jump to the clock, so that none is used twice after a restore.
   let seq = Math.max(owner.changeSeq, context.now().getTime() * 1000);
-  await context.db
-    .insert(records)
-    .values(
-      versions.map(({kind, id, updatedAt, record, stamps}) => ({
-        ownerId,
-        kind,
-        id,
-        record,
-        stamps,
-        seq: ++seq,
-        updatedAt: new Date(updatedAt),
-      })),
-    )
-    .onConflictDoUpdate({
-      target: [records.ownerId, records.kind, records.id],
-      set: incomingRow(records),
-    });
+  const rows = versions.map(version => ({
+    ...version,
+    ownerId,
+    seq: ++seq,
+    updatedAt: new Date(version.updatedAt),
+  }));
+  const key = [records.ownerId, records.kind, records.id];
+  await upsert(context.db, records, key, rows);
   await context.db
     .update(users)
     .set({changeSeq: seq})

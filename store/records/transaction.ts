@@ -204,10 +204,11 @@ export class Transaction {
     await this.put({kind, id, updatedAt, record: null, unsent: true});
   }
 
-  /** For samples from the server. Those that this phone makes go in by `setValue`. */
-  setDownloadedSamples(diveId: string, samples: unknown): void {
+  /** Returns their digest, to be saved as the dive's `samplesDigest`. */
+  setSamples(diveId: string, samples: unknown): string {
     this.setValue(samplesKey(diveId), samples);
     this.downloaded.add(diveId);
+    return digestOf(this.writes[samplesKey(diveId)] as string);
   }
 
   /** Gives each dive the digest of the samples that were written for it. */

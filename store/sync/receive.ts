@@ -37,7 +37,7 @@ const store = async (
   );
   // Samples that have changed again since are caught when they are read.
   if (lacksSamples(local, next) && samples[version.id]) {
-    transaction.setDownloadedSamples(version.id, samples[version.id]);
+    transaction.setSamples(version.id, samples[version.id]);
   }
   if (!equal(next, local)) {
     await transaction.put(next);

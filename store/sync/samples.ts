@@ -52,7 +52,7 @@ export function* loadSamples(diveId: string): SagaGenerator<Sample[]> {
       const body = {diveIds: [diveId]};
       const fetched = yield* callServer(syncRoutes.pullSamples, {body});
       return yield* transact(transaction => {
-        transaction.setDownloadedSamples(diveId, fetched[diveId] ?? null);
+        transaction.setSamples(diveId, fetched[diveId] ?? null);
         return read(transaction);
       });
     } catch {

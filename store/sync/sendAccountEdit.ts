@@ -6,7 +6,7 @@ import {callServer} from '../session/server';
 import {changeSession, selectSession} from '../session/storage';
 import {reasonToPark} from './failures';
 
-/** Sends one field, so that a refusal costs no other. Gives false when none waits. */
+/** Sends one field, so that a rejected one takes no other with it. Gives false when none waits. */
 export function* sendAccountEdit(): SagaGenerator<boolean> {
   const {ownerId} = yield* getAccount();
   const unsent = (yield* select(selectSession)).unsentFields[ownerId] ?? {};
