@@ -2,9 +2,9 @@ import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Line, Path, Text} from 'react-native-svg';
 import {chartFont, usePalette} from '../../stylesheets';
-import {loadCoastlines} from './coastlines';
+import {landPath} from './coastlines';
 import {useDegrees} from './useDegrees';
-import {toPoint, toPosition, type Viewport} from './viewport';
+import {toPoint, type Viewport} from './viewport';
 
 /** Closer than this, so coarse a coast would mislead. */
 const maxCoastScale = 40;
@@ -13,28 +13,22 @@ const gridSteps = [0.001, 0.01, 0.1, 1]
   .flatMap(unit => [unit, 2 * unit, 5 * unit])
   .concat(10, 30, 90, 180);
 
-const multiples = (step: number, from: number, to: number): number[] => {
-  const first = Math.ceil(from / step);
-  const length = Math.floor(to / step) - first + 1;
+/** The multiples of `step` within a span around `middle`. */
+const multiples = (step: number, middle: number, span: number): number[] => {
+  const first = Math.ceil((middle - span / 2) / step);
+  const length = Math.ceil(span / step);
   return Array.from({length}, (_, index) => (first + index) * step);
 };
-
-const landPath = (view: Viewport): string =>
-  loadCoastlines()
-    .map(coast => {
-      const points = coast.map(position => toPoint(view, position));
-      return `M${points.map(({x, y}) => `${x} ${y}`).join('L')}z`;
-    })
-    .join('');
 
 /** The land under a labelled graticule. */
 export const BaseMap = ({view}: {view: Viewport}): ReactElement => {
   const palette = usePalette();
   const degrees = useDegrees();
-  const {width, height, scale} = view;
+  const {width, height, scale, centre} = view;
   const step = gridSteps.find(size => size * scale >= minGridGap) ?? 180;
-  const {lat: north, lng: west} = toPosition(view, {x: 0, y: 0});
-  const {lat: south, lng: east} = toPosition(view, {x: width, y: height});
+  const latitudes = multiples(step, centre.lat, height / scale).filter(
+    lat => Math.abs(lat) <= 90,
+  );
   const line = {stroke: palette.hairline, strokeWidth: 1};
   const label = {fill: palette.muted, fontSize: 11, fontFamily: chartFont};
   return (
@@ -52,7 +46,7 @@ export const BaseMap = ({view}: {view: Viewport}): ReactElement => {
           strokeLinejoin="round"
         />
       )}
-      {multiples(step, Math.max(south, -90), Math.min(north, 90)).map(lat => {
+      {latitudes.map(lat => {
         const {y} = toPoint(view, {lat, lng: 0});
         return (
           <Fragment key={lat}>
@@ -63,13 +57,13 @@ export const BaseMap = ({view}: {view: Viewport}): ReactElement => {
           </Fragment>
         );
       })}
-      {multiples(step, Math.max(west, -180), Math.min(east, 180)).map(lng => {
+      {multiples(step, centre.lng, Math.min(360, width / scale)).map(lng => {
         const {x} = toPoint(view, {lat: 0, lng});
         return (
           <Fragment key={lng}>
             <Line x1={x} x2={x} y1={0} y2={height} {...line} />
             <Text x={x + 4} y={height - 5} {...label}>
-              {degrees.lng(lng)}
+              {degrees.lng(((lng + 540) % 360) - 180)}
             </Text>
           </Fragment>
         );

@@ -49,11 +49,8 @@ export const DrawnMap = (props: MapProps): ReactElement => {
       role="group"
       aria-label={t('map.label')}
       style={useStyles().sea}
-      onLayout={({
-        nativeEvent: {
-          layout: {width, height},
-        },
-      }) => {
+      onLayout={event => {
+        const {width, height} = event.nativeEvent.layout;
         // A screen that is hidden in a browser measures nothing.
         if (width > 0 && height > 0) {
           setSize({width, height});

@@ -1,3 +1,5 @@
+import {lruMemoize} from '@reduxjs/toolkit';
+import {geoEquirectangular} from 'd3-geo';
 import type {Coordinates} from '../../models';
 
 export type Size = {width: number; height: number};
@@ -46,10 +48,7 @@ export const minScale = ({width}: Size): number => width / 400;
 export const clampViewport = (view: Viewport): Viewport => ({
   ...view,
   scale: clamp(view.scale, minScale(view), maxScale),
-  centre: {
-    lat: clamp(view.centre.lat, -90, 90),
-    lng: clamp(view.centre.lng, -180, 180),
-  },
+  centre: {...view.centre, lat: clamp(view.centre.lat, -90, 90)},
 });
 
 export const fitViewport = (
@@ -62,15 +61,25 @@ export const fitViewport = (
   return clampViewport({width, height, centre, scale});
 };
 
-export const toPoint = (view: Viewport, {lat, lng}: Coordinates): Point => ({
-  x: view.width / 2 + (lng - view.centre.lng) * view.scale,
-  y: view.height / 2 - (lat - view.centre.lat) * view.scale,
-});
+/** The globe turns under the view, so the map can be dragged across the date line. */
+export const projectionOf = lruMemoize(
+  ({width, height, centre, scale}: Viewport) =>
+    geoEquirectangular()
+      .rotate([-centre.lng, 0])
+      .center([0, centre.lat])
+      .scale((scale * 180) / Math.PI)
+      .translate([width / 2, height / 2]),
+);
 
-export const toPosition = (view: Viewport, {x, y}: Point): Coordinates => ({
-  lat: view.centre.lat - (y - view.height / 2) / view.scale,
-  lng: view.centre.lng + (x - view.width / 2) / view.scale,
-});
+export const toPoint = (view: Viewport, {lat, lng}: Coordinates): Point => {
+  const [x, y] = projectionOf(view)([lng, lat])!;
+  return {x, y};
+};
+
+export const toPosition = (view: Viewport, {x, y}: Point): Coordinates => {
+  const [lng, lat] = projectionOf(view).invert!([x, y])!;
+  return {lat, lng};
+};
 
 export const dragged = (view: Viewport, by: Point): Viewport =>
   clampViewport({
