@@ -15,7 +15,14 @@ import {seedTips} from '../../server/community';
 import {commands} from '../../server/maker/commands';
 import {putRecord} from '../server/support/records';
 import {makerToken, startServer} from '../server/support/server';
-import {feedIds, hide, openTicket, publish, ticketBody} from './support';
+import {
+  feedIds,
+  hide,
+  openTicket,
+  publish,
+  report,
+  ticketBody,
+} from './support';
 
 let server, owner, other;
 beforeAll(async () => {
@@ -177,7 +184,14 @@ test('a ticket has priority whatever the phone says, and gets the maker’s answ
   ]);
   expect(await maker('tickets')).toEqual([]);
   await maker('close', ticket.id, 'Replaced.');
-  expect(await list(owner)).toMatchObject([{status: 'closed'}]);
+  await maker('close', ticket.id, 'Replaced.');
+  expect(await list(owner)).toMatchObject([
+    {
+      status: 'closed',
+      thread: [{from: 'maker', text: 'Soak it in fresh water.'}],
+      answer: 'Replaced.',
+    },
+  ]);
   await expect(maker('answer', randomUUID(), 'Hello')).rejects.toThrow(
     'ticketGone',
   );
@@ -225,6 +239,15 @@ test('a ticket that is edited and sent again replaces itself, until it is answer
   expect((await resend('The right one')).message).toBe('The right one');
   await maker('close', id, 'Replaced.');
   expect((await resend('Both')).message).toBe('The right one');
+});
+
+test('three divers can’t hide a recall', async () => {
+  const {published: id} = await maker('news', 'Stop diving the H-20 series.');
+  for (const user of [owner, other, await server.addUser()]) {
+    await expect(report(user, id)).rejects.toThrow('forbidden');
+  }
+  expect(await feedIds(server.guest, 'news')).toContain(id);
+  await maker('remove', id);
 });
 
 test('a dismissed tip never returns, and feedback is each diver’s own', async () => {

@@ -212,6 +212,7 @@ describe('correcting a spot', () => {
 describe('adding a spot twice', () => {
   test.each([
     ['as it is typed on a boat', {name: ' trou-BLEU.'}, true],
+    ['with a question mark', {name: 'Trou Bleu?'}, true],
     ['1.9 km north', {lat: 60.017}, true],
     ['2.1 km north', {lat: 60.019}, false],
     ['1.7 km east, across the date line', {lng: -179.98}, true],

@@ -9,8 +9,7 @@ export const metresPerDegree = 60 * 1852;
 
 type NamedPlace = Coordinates & {name: string};
 
-const plainName = (name: string): string =>
-  foldText(name).replace(/[\s'".,()-]/g, '');
+const plainName = (name: string): string => foldText(name).replaceAll(' ', '');
 
 /** Treats the earth as flat, which holds over a few kilometres. */
 const distanceM = (a: Coordinates, b: Coordinates): number => {
