@@ -214,9 +214,10 @@ test('the Composer refuses what is too much, keeps the text offline and queues n
     10,
     'Sample reef',
   ]);
-  await button(page, 'Back').click();
+  await field(page, 'Your comment').fill('Half a thought');
   await button(card(page, words), 'Delete post').click();
   await button(page, 'Delete').click();
+  await button(page, 'Write a post').click({trial: true});
   await expect(card(page, words)).toHaveCount(0);
   expect(await own()).toEqual([]);
 });
@@ -270,6 +271,16 @@ test('the feed pages as it scrolls, and says when it is offline', async ({
   await expect(text(page, /You.re offline/)).toBeVisible();
   await context.setOffline(false);
   await card(page, 'Day 45 of').hover();
+  await context.setOffline(true);
+  for (const day of [45, 44]) {
+    await button(card(page, `Day ${day} of`), 'Like, 0 likes').click();
+  }
+  await button(page, 'Refresh').click();
+  await expect(text(page, /You.re offline/)).toHaveCount(1);
+  await inspect(page, 'feed-offline');
+  await context.setOffline(false);
+  await expect(text(page, /You.re offline/)).toHaveCount(0);
+  await card(page, 'Day 45 of').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     await expect(card(page, 'Day 1 of')).toBeInViewport({timeout: 300});
@@ -312,5 +323,14 @@ test('a returning feed drops a dive that was made private, and keeps the readerâ
   await openTab(page, 'Gear');
   await openTab(page, 'Community');
   await expect(text(page, 'Secret cove')).toHaveCount(0);
+  await expect(card(page, 'Day 8 aboard')).toBeInViewport();
+
+  // More new posts than a page holds.
+  for (let count = 0; count < 25; count++) {
+    await post(author, {text: 'Home again'});
+  }
+  await syncDive(author, {...dive, privacy: 'public'});
+  await button(page, 'Refresh').click();
+  await expect(text(page, 'Secret cove')).toBeVisible();
   await expect(card(page, 'Day 8 aboard')).toBeInViewport();
 });

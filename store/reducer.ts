@@ -1,7 +1,7 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 import {accountClosed, accountSlice} from './account/slice';
 import {communityApi} from './community/api';
-import {revisionSlice} from './community/revision';
+import {connectionSlice} from './community/connection';
 import {devicesSlice} from './devices/slice';
 import {logbookSlice} from './logbook/slice';
 import {noticesSlice} from './notices/slice';
@@ -20,7 +20,7 @@ const combined = combineReducers({
   push: pushSlice.reducer,
   logbook: logbookSlice.reducer,
   community: communityApi.reducer,
-  communityRevision: revisionSlice.reducer,
+  connectionFailure: connectionSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof combined>;

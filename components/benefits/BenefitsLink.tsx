@@ -1,18 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBenefitsQuery, useTicketsInfiniteQuery} from '../../store';
+import {useTicketsInfiniteQuery} from '../../store';
 import {LinkRow} from '../generic';
 import {useAppNavigation} from '../navigation';
-import {useFresh} from '../remote';
+import {useBenefits} from '../remote';
 
 /** For an owner. A former owner keeps the way to their support requests. */
 export const BenefitsLink = (): ReactElement | null => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const owned = useFresh(useBenefitsQuery()).data?.registrations.length;
-  const tickets = useFresh(
-    useTicketsInfiniteQuery(undefined, {skip: owned !== 0}),
-  );
+  const owned = useBenefits().currentData?.registrations.length;
+  const tickets = useTicketsInfiniteQuery(undefined, {skip: owned !== 0});
   return owned || tickets.data?.pages[0]?.items.length ? (
     <LinkRow
       icon={owned ? 'gift' : 'comment'}

@@ -4,19 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {localDay} from '../../diving';
 import {currentOffers} from '../../diving/community';
 import type {Benefits} from '../../models';
-import {useBenefitsQuery, useTicketsInfiniteQuery} from '../../store';
+import {useTicketsInfiniteQuery} from '../../store';
 import {deviceName, useFormat} from '../format';
-import {
-  AppText,
-  Button,
-  LabelledRow,
-  Note,
-  Page,
-  Panel,
-  Section,
-} from '../generic';
+import {AppText, Button, LabelledRow, Note, Panel, Section} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {PagedList, QueryStatus, useFresh} from '../remote';
+import {OnlinePage, PagedList, QueryStatus, useBenefits} from '../remote';
 import {TicketRow} from './TicketRow';
 import {warrantyText} from './warrantyText';
 
@@ -63,21 +55,20 @@ export const BenefitsView = ({
   navigation,
 }: ScreenProps<'Benefits'>): ReactElement => {
   const {t} = useTranslation();
-  const query = useFresh(useBenefitsQuery());
+  const query = useBenefits();
   const tickets = useTicketsInfiniteQuery();
-  const {data} = query;
+  const data = query.currentData;
   if (!data) {
     return (
-      <Page>
+      <OnlinePage>
         <QueryStatus query={query} />
-      </Page>
+      </OnlinePage>
     );
   }
   const {registrations} = data;
   const isOwner = registrations.length > 0;
   return (
-    <Page
-      list
+    <PagedList
       footer={
         isOwner && (
           <Button
@@ -86,23 +77,21 @@ export const BenefitsView = ({
             onPress={() => navigation.push('TicketEditor', {registrations})}
           />
         )
-      }>
-      <PagedList
-        query={tickets}
-        header={
-          <View style={styles.header}>
-            {isOwner ? (
-              <WarrantiesAndOffers {...data} />
-            ) : (
-              <Note tone="info" text={t('benefits.none')} />
-            )}
-            <AppText kind="section">{t('benefits.tickets')}</AppText>
-          </View>
-        }
-        render={ticket => <TicketRow ticket={ticket} />}
-        empty={<AppText colour="muted">{t('benefits.noTickets')}</AppText>}
-      />
-    </Page>
+      }
+      query={tickets}
+      header={
+        <View style={styles.header}>
+          {isOwner ? (
+            <WarrantiesAndOffers {...data} />
+          ) : (
+            <Note tone="info" text={t('benefits.none')} />
+          )}
+          <AppText kind="section">{t('benefits.tickets')}</AppText>
+        </View>
+      }
+      render={ticket => <TicketRow ticket={ticket} />}
+      empty={<AppText colour="muted">{t('benefits.noTickets')}</AppText>}
+    />
   );
 };
 

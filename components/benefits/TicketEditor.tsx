@@ -1,7 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {communityLimits, ticketDraftSchema} from '../../models';
-import {sendTicket, useCommand, useDraftId} from '../../store';
+import {sendTicket, useCommand, useDraftId, useSendFailure} from '../../store';
 import {deviceName} from '../format';
 import {
   asIs,
@@ -38,16 +38,14 @@ export const TicketEditor = ({
   });
   const device = useField(form, 'deviceId');
   const photos = useField(form, 'photoKeys');
-  const {run, busy, failure} = useCommand(sendTicket);
-  const [resizing, setResizing] = useState(false);
+  const {run, failure} = useCommand(sendTicket);
   const {id} = useDraftId();
 
   return (
     <FormScreen
       form={form}
       action={t('benefits.send')}
-      busy={busy || resizing}
-      failure={failure}
+      failure={useSendFailure(failure)}
       onSubmit={async ({values}) =>
         (await run({...values, id})).ok && form.leave(navigation.goBack)
       }>
@@ -70,7 +68,6 @@ export const TicketEditor = ({
       <PhotoPicker
         keys={photos.value}
         max={communityLimits.photos}
-        onBusyChange={setResizing}
         onChange={photos.onChange}
       />
     </FormScreen>

@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ticketReplySchema} from '../../models';
-import {failureOf, useDraftId, useReplyToTicketMutation} from '../../store';
+import {
+  useSendFailure,
+  useDraftId,
+  useReplyToTicketMutation,
+} from '../../store';
 import {FormField, FormScreen, useCodecs, useEditForm} from '../forms';
 import type {ScreenProps} from '../navigation';
 
@@ -14,14 +18,13 @@ export const TicketReplyEditor = ({
     fields: {message: useCodecs().text(ticketReplySchema.shape.message)},
     initial: {message: undefined},
   });
-  const [reply, {isLoading, error}] = useReplyToTicketMutation();
+  const [reply, {error}] = useReplyToTicketMutation();
   const {id} = useDraftId();
   return (
     <FormScreen
       form={form}
       action={t('benefits.sendReply')}
-      busy={isLoading}
-      failure={failureOf(error)}
+      failure={useSendFailure(error)}
       onSubmit={async ({values}) =>
         !(await reply({...params, ...values, id})).error &&
         form.leave(navigation.goBack)

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {selectIsWaiting, useAppSelector, useBenefitsQuery} from '../../store';
+import {selectIsWaiting, useAppSelector} from '../../store';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
 import {AppText, LabelledRow} from '../generic';
-import {useFresh} from '../remote';
+import {useBenefits} from '../remote';
 import {warrantyText} from './warrantyText';
 
 export const WarrantyStatus = ({
@@ -15,11 +15,11 @@ export const WarrantyStatus = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {data, error, isFetching} = useFresh(useBenefitsQuery());
+  const {currentData, error, isFetching} = useBenefits();
   const waiting = useAppSelector(state =>
     selectIsWaiting(state, 'device', deviceId),
   );
-  const registration = data?.registrations.find(
+  const registration = currentData?.registrations.find(
     own => own.deviceId === deviceId,
   );
   const claimed = !registration && !waiting && !isFetching && !error;

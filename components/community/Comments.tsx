@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {commentDraftSchema, type Post, type PostComment} from '../../models';
 import {
-  failureOf,
   selectUser,
   useAppSelector,
   useCommentMutation,
@@ -12,13 +11,8 @@ import {
 } from '../../store';
 import {layout} from '../../stylesheets';
 import {FormField, useCodecs, useEditForm} from '../forms';
-import {
-  AppText,
-  FailureBanner,
-  IconButton,
-  useStableCallback,
-} from '../generic';
-import {ConfirmRequest} from '../remote';
+import {AppText, IconButton, useStableCallback} from '../generic';
+import {ActionFailure, ConfirmRequest} from '../remote';
 import {AuthorLink} from './Links';
 import {useReport} from './useReport';
 
@@ -59,7 +53,7 @@ export const CommentRow = ({comment, post}: RowProps): ReactElement => {
           title={t('community.comment.deleteTitle')}
           text={t('community.comment.deleteText')}
           confirmLabel={t('common.delete')}
-          send={() => remove({postId: post.id, id})}
+          send={() => remove(id)}
           onClose={() => setDeleting(false)}
         />
       )}
@@ -100,7 +94,7 @@ export const CommentForm = ({postId, shown}: FormProps): ReactElement => {
     });
   return (
     <>
-      <FailureBanner failure={failureOf(error)} />
+      <ActionFailure error={error} />
       <View style={styles.form}>
         <FormField
           form={form}

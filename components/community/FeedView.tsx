@@ -1,40 +1,25 @@
-import {useCallback, useLayoutEffect, useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {feedTabs, type FeedTab} from '../../models';
 import {
-  communityChanged,
-  selectUser,
+  refreshCommunity,
   useAppDispatch,
-  useAppSelector,
   usePostsInfiniteQuery,
 } from '../../store';
 import {gutter, layout} from '../../stylesheets';
-import {
-  AppText,
-  Button,
-  Choice,
-  EmptyState,
-  IconButton,
-  Page,
-} from '../generic';
+import {AppText, Button, Choice, EmptyState, IconButton} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {PagedList} from '../remote';
+import {PagedList, useSignedIn} from '../remote';
 import {renderPost} from './PostLists';
 import {TrendsRow} from './TrendsRow';
 
 export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
   const {t} = useTranslation();
-  const signedIn = useAppSelector(state => selectUser(state) !== null);
+  const signedIn = useSignedIn();
   const [tab, setTab] = useState<FeedTab>('global');
   const query = usePostsInfiniteQuery({tab});
-  const {refetch} = query;
   const dispatch = useAppDispatch();
-  const refresh = useCallback(() => {
-    const firstPage = refetch({refetchCachedPages: false});
-    dispatch(communityChanged());
-    return firstPage;
-  }, [dispatch, refetch]);
 
   useLayoutEffect(
     () =>
@@ -44,16 +29,15 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
             icon="sync"
             colour="onBrand"
             label={t('community.refresh')}
-            onPress={refresh}
+            onPress={() => dispatch(refreshCommunity)}
           />
         ),
       }),
-    [navigation, refresh, t],
+    [dispatch, navigation, t],
   );
 
   return (
-    <Page
-      list
+    <PagedList
       footer={
         signedIn ? (
           <Button
@@ -67,49 +51,46 @@ export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
             {t('community.guest')}
           </AppText>
         )
-      }>
-      <View style={styles.tabs}>
-        <Choice
-          bare
-          label={t('community.tabs.label')}
-          options={feedTabs
-            .filter(value => signedIn || value !== 'following')
-            .map(value => ({value, label: t(`community.tabs.${value}`)}))}
-          value={tab}
-          onChange={setTab}
-        />
-      </View>
-      <PagedList
-        key={tab}
-        query={query}
-        onRefresh={refresh}
-        render={renderPost}
-        empty={
-          <EmptyState icon="community" text={t(`community.empty.${tab}`)} />
-        }
-        header={
-          signedIn && (
-            <>
-              <View style={layout.wrap}>
-                <Button
-                  icon="pin"
-                  label={t('spots.map')}
-                  style={layout.share}
-                  onPress={() => navigation.push('SpotsMap')}
-                />
-                <Button
-                  icon="tip"
-                  label={t('tips.title')}
-                  style={layout.share}
-                  onPress={() => navigation.push('Tips')}
-                />
-              </View>
-              {tab === 'spots' && <TrendsRow />}
-            </>
-          )
-        }
-      />
-    </Page>
+      }
+      above={
+        <View style={styles.tabs}>
+          <Choice
+            bare
+            label={t('community.tabs.label')}
+            options={feedTabs
+              .filter(value => signedIn || value !== 'following')
+              .map(value => ({value, label: t(`community.tabs.${value}`)}))}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+      }
+      listKey={tab}
+      query={query}
+      render={renderPost}
+      empty={<EmptyState icon="community" text={t(`community.empty.${tab}`)} />}
+      header={
+        signedIn && (
+          <>
+            <View style={layout.wrap}>
+              <Button
+                icon="pin"
+                label={t('spots.map')}
+                style={layout.share}
+                onPress={() => navigation.push('SpotsMap')}
+              />
+              <Button
+                icon="tip"
+                label={t('tips.title')}
+                style={layout.share}
+                onPress={() => navigation.push('Tips')}
+              />
+            </View>
+            {tab === 'spots' && <TrendsRow />}
+          </>
+        )
+      }
+    />
   );
 };
 

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import type {AccountType, Author} from '../../models';
-import {selectUser, useAppSelector} from '../../store';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
 import {AppText, Icon, Touchable} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
+import {useSignedIn} from '../remote';
 
 export const accountIcons: Record<AccountType, IconName> = {
   diver: 'person',
@@ -24,7 +24,7 @@ type NameProps = {
 
 /** Guests read posts and nothing else, so for them a name leads nowhere. */
 const Name = ({icon, name, detail, onPress}: NameProps): ReactElement => {
-  const signedIn = useAppSelector(state => selectUser(state) !== null);
+  const signedIn = useSignedIn();
   const linked = signedIn && onPress;
   const Frame = linked ? Touchable : View;
   return (

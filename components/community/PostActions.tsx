@@ -4,15 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import type {Post} from '../../models';
 import {
-  failureOf,
   selectUser,
   useAppSelector,
   useLikeMutation,
   useRemovePostMutation,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {AppText, FailureBanner, Icon, IconButton, Touchable} from '../generic';
-import {ConfirmRequest} from '../remote';
+import {AppText, Icon, IconButton, Touchable} from '../generic';
+import {ActionFailure, ConfirmRequest} from '../remote';
 import {useReport} from './useReport';
 
 type CountProps = {
@@ -68,6 +67,7 @@ export const PostActions = ({post, onOpen, onDeleted}: Props): ReactElement => {
         />
         <View style={layout.fill} />
         {user &&
+          post.kind !== 'news' &&
           (user.id === post.author?.id ? (
             <IconButton
               icon="trash"
@@ -82,7 +82,7 @@ export const PostActions = ({post, onOpen, onDeleted}: Props): ReactElement => {
             />
           ))}
       </View>
-      <FailureBanner failure={failureOf(liking.error)} />
+      <ActionFailure error={liking.error} />
       {report.view}
       {deleting && (
         <ConfirmRequest

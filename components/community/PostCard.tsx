@@ -28,9 +28,9 @@ export const Achievement = ({code}: {code: string}): ReactElement | null => {
 const linesInFeed = 8;
 
 /** `open` shows all of it, on the post's own screen. */
-type Props = {post: Post; open?: boolean};
+type Props = {post: Post; open?: boolean; onDeleted?: () => void};
 
-export const PostCard = memo(({post, open}: Props): ReactElement => {
+export const PostCard = memo(({post, open, onDeleted}: Props): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -38,7 +38,6 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
     open || post.hidden
       ? undefined
       : () => navigation.push('Post', {postId: post.id});
-  const leave = () => navigation.isFocused() && navigation.goBack();
   // Such a post was published with a dive and nothing else.
   const bare =
     !post.text &&
@@ -74,7 +73,7 @@ export const PostCard = memo(({post, open}: Props): ReactElement => {
         key={`actions-${post.id}`}
         post={post}
         onOpen={onOpen}
-        onDeleted={open ? leave : undefined}
+        onDeleted={onDeleted}
       />
     </View>
   );

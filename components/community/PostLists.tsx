@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Post, PostFilter} from '../../models';
 import {usePostsInfiniteQuery} from '../../store';
-import {EmptyState, Page} from '../generic';
+import {EmptyState} from '../generic';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {PagedList, Preview, previewSize} from '../remote';
 import {PostCard} from './PostCard';
@@ -33,12 +33,10 @@ export const PostListView = ({
 }: ScreenProps<'PostList'>): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Page list>
-      <PagedList
-        query={usePostsInfiniteQuery(route.params.filter)}
-        render={renderPost}
-        empty={<EmptyState icon="community" text={t('people.noPosts')} />}
-      />
-    </Page>
+    <PagedList
+      query={usePostsInfiniteQuery(route.params.filter)}
+      render={renderPost}
+      empty={<EmptyState icon="community" text={t('people.noPosts')} />}
+    />
   );
 };

@@ -10,7 +10,7 @@ import type {
 import {useSharedDivesInfiniteQuery} from '../../store';
 import {layout} from '../../stylesheets';
 import {useFormat} from '../format';
-import {AppText, EmptyState, Page} from '../generic';
+import {AppText, EmptyState} from '../generic';
 import {DiveRow} from '../logbook/DiveRow';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {PhotoStrip} from '../photos';
@@ -106,13 +106,11 @@ export const SharedDivesView = ({
 }: ScreenProps<'SharedDives'>): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Page list>
-      <PagedList
-        query={useSharedDivesInfiniteQuery(params.filter)}
-        render={rows[params.filter.of]}
-        empty={<EmptyState icon="logbook" text={t('people.noDives')} />}
-      />
-    </Page>
+    <PagedList
+      query={useSharedDivesInfiniteQuery(params.filter)}
+      render={rows[params.filter.of]}
+      empty={<EmptyState icon="logbook" text={t('people.noDives')} />}
+    />
   );
 };
 

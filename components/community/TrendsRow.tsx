@@ -5,14 +5,14 @@ import {useTrendsQuery} from '../../store';
 import {layout, radius, themed} from '../../stylesheets';
 import {AppText, Pill, Touchable} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
-import {useFresh} from '../remote';
+import {useRefetchOnReturn} from '../remote';
 
 /** The spots with the most public dives in the last 30 days. */
 export const TrendsRow = (): ReactElement | null => {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const {data: trends} = useFresh(useTrendsQuery());
+  const {data: trends} = useRefetchOnReturn(useTrendsQuery());
   return trends?.length ? (
     <View style={layout.tight}>
       <AppText kind="label">{t('community.trends')}</AppText>

@@ -5,8 +5,8 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '../../models';
-import {failureOf, useReportMutation} from '../../store';
-import {Banner, Choice, ConfirmSheet, FailureBanner} from '../generic';
+import {useReportMutation, useSendFailure} from '../../store';
+import {Banner, Choice, ConfirmSheet} from '../generic';
 
 type SheetProps = {
   target: ReportTarget;
@@ -17,7 +17,7 @@ type SheetProps = {
 const ReportSheet = ({target, onSent, onClose}: SheetProps): ReactElement => {
   const {t} = useTranslation();
   const [reason, setReason] = useState<ReportReason>('other');
-  const [report, {isLoading, error}] = useReportMutation();
+  const [report, {error}] = useReportMutation();
   return (
     <ConfirmSheet
       title={t(`community.report.${target.kind}`)}
@@ -25,7 +25,7 @@ const ReportSheet = ({target, onSent, onClose}: SheetProps): ReactElement => {
         `community.report.${target.kind === 'post' ? 'hides' : 'reviewed'}`,
       )}
       confirmLabel={t('community.report.send')}
-      busy={isLoading}
+      failure={useSendFailure(error)}
       onConfirm={async () => {
         const {data} = await report({...target, reason});
         if (data) {
@@ -42,7 +42,6 @@ const ReportSheet = ({target, onSent, onClose}: SheetProps): ReactElement => {
         value={reason}
         onChange={setReason}
       />
-      <FailureBanner failure={failureOf(error)} />
     </ConfirmSheet>
   );
 };

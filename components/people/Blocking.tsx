@@ -2,24 +2,13 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Author} from '../../models';
-import {
-  failureOf,
-  useBlockedPeopleInfiniteQuery,
-  useBlockMutation,
-} from '../../store';
+import {useBlockedPeopleInfiniteQuery, useBlockMutation} from '../../store';
 import {layout} from '../../stylesheets';
 import {accountIcons} from '../community/Links';
 import {useReport} from '../community/useReport';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  FailureBanner,
-  Icon,
-  Page,
-} from '../generic';
+import {AppText, Button, EmptyState, Icon} from '../generic';
 import {useAppNavigation} from '../navigation';
-import {ConfirmRequest, PagedList} from '../remote';
+import {ActionFailure, ConfirmRequest, PagedList} from '../remote';
 
 type Props = {person: Author};
 
@@ -80,7 +69,7 @@ const BlockedRow = ({person}: Props): ReactElement => {
           onPress={() => block({userId: person.id, blocked: false})}
         />
       </View>
-      <FailureBanner failure={failureOf(error)} />
+      <ActionFailure error={error} />
     </View>
   );
 };
@@ -88,15 +77,13 @@ const BlockedRow = ({person}: Props): ReactElement => {
 export const BlockedPeopleView = (): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Page list>
-      <PagedList
-        query={useBlockedPeopleInfiniteQuery()}
-        render={(person: Author) => (
-          <BlockedRow key={person.id} person={person} />
-        )}
-        empty={<EmptyState icon="person" text={t('people.block.none')} />}
-      />
-    </Page>
+    <PagedList
+      query={useBlockedPeopleInfiniteQuery()}
+      render={(person: Author) => (
+        <BlockedRow key={person.id} person={person} />
+      )}
+      empty={<EmptyState icon="person" text={t('people.block.none')} />}
+    />
   );
 };
 

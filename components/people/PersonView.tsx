@@ -1,15 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  failureOf,
   selectUser,
   useAppSelector,
   useFollowMutation,
   usePersonQuery,
 } from '../../store';
-import {Button, FailureBanner, Page} from '../generic';
+import {Button} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
-import {isGone, Remote} from '../remote';
+import {ActionFailure, RemotePage} from '../remote';
 import {PersonActions} from './Blocking';
 import {
   PersonFigures,
@@ -24,14 +23,14 @@ export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
   const own = useAppSelector(selectUser)?.id === userId;
   const query = usePersonQuery(userId);
   const [follow, {isLoading, error}] = useFollowMutation();
-  const followed = isGone(query) ? undefined : query.currentData?.followed;
+  const followed = query.currentData?.followed;
   return (
-    <Page
+    <RemotePage
+      query={query}
       footer={
-        !own &&
-        followed !== undefined && (
+        !own && (
           <>
-            <FailureBanner failure={failureOf(error)} />
+            <ActionFailure error={error} />
             <Button
               kind={followed ? 'plain' : 'main'}
               label={t(followed ? 'people.unfollow' : 'people.follow')}
@@ -41,22 +40,20 @@ export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
           </>
         )
       }>
-      <Remote query={query}>
-        {person => (
-          <>
-            <PersonHead person={person} />
-            {person.shop && <ShopDetails id={person.id} shop={person.shop} />}
-            <PersonFigures
-              divesLabel={t('people.sharedDives')}
-              totals={person.figures}
-              person={person}
-              follows={person}
-            />
-            {!own && <PersonActions person={person} />}
-            <SharedByPerson person={person} />
-          </>
-        )}
-      </Remote>
-    </Page>
+      {person => (
+        <>
+          <PersonHead person={person} />
+          {person.shop && <ShopDetails id={person.id} shop={person.shop} />}
+          <PersonFigures
+            divesLabel={t('people.sharedDives')}
+            totals={person.figures}
+            person={person}
+            follows={person}
+          />
+          {!own && <PersonActions person={person} />}
+          <SharedByPerson person={person} />
+        </>
+      )}
+    </RemotePage>
   );
 };

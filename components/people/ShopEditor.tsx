@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {readServices, readWebsite} from '../../diving';
 import {communityLimits, shopSchema} from '../../models';
 import {
-  failureOf,
+  useSendFailure,
   useDescribeShopMutation,
   useEditShopMutation,
 } from '../../store';
@@ -70,13 +70,12 @@ export const ShopEditor = ({
   });
   const [describeShop, describing] = useDescribeShopMutation();
   const [editShop, editing] = useEditShopMutation();
-  const {isLoading, error} = shop ? editing : describing;
+  const {error} = shop ? editing : describing;
 
   return (
     <FormScreen
       form={form}
-      busy={isLoading}
-      failure={failureOf(error)}
+      failure={useSendFailure(error)}
       onSubmit={async ({values, changes}) => {
         const saved = await (shop
           ? editShop(flattenPosition(changes))

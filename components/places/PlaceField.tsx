@@ -2,7 +2,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {PlaceKind} from '../../models';
-import {usePlacesQuery} from '../../store';
 import {layout} from '../../stylesheets';
 import {
   AppText,
@@ -12,9 +11,8 @@ import {
   LinkRow,
   PickerSheet,
 } from '../generic';
-import {QueryStatus, useFresh} from '../remote';
-
-const icons = {spot: 'pin', shop: 'shop'} as const;
+import {pinIcons} from '../map/types';
+import {ConnectionBanner, QueryStatus, usePlaces} from '../remote';
 
 type Props = {
   kind: PlaceKind;
@@ -25,12 +23,12 @@ type Props = {
 /** Chooses a spot or a shop. What was chosen is kept while its name can't be fetched. */
 export const PlaceField = ({kind, value, onChange}: Props): ReactElement => {
   const {t} = useTranslation();
-  const query = useFresh(usePlacesQuery(kind));
+  const query = usePlaces(kind);
   const [picking, setPicking] = useState(false);
-  const name = query.data?.find(place => place.id === value)?.name;
+  const name = query.currentData?.find(place => place.id === value)?.name;
   return value ? (
     <View style={layout.row}>
-      <Icon name={icons[kind]} />
+      <Icon name={pinIcons[kind]} />
       <AppText kind="strong" style={layout.fill}>
         {name ?? t(`spots.field.${kind}.chosen`)}
       </AppText>
@@ -43,7 +41,7 @@ export const PlaceField = ({kind, value, onChange}: Props): ReactElement => {
   ) : (
     <>
       <Button
-        icon={icons[kind]}
+        icon={pinIcons[kind]}
         label={t(`spots.field.${kind}.choose`)}
         onPress={() => setPicking(true)}
       />
@@ -51,11 +49,11 @@ export const PlaceField = ({kind, value, onChange}: Props): ReactElement => {
         <PickerSheet
           title={t(`spots.field.${kind}.choose`)}
           empty={t(`spots.field.${kind}.none`)}
-          items={query.data}
+          items={query.currentData}
           nameOf={place => place.name}
           render={place => (
             <LinkRow
-              icon={icons[kind]}
+              icon={pinIcons[kind]}
               title={place.name}
               onPress={() => {
                 setPicking(false);
@@ -64,6 +62,7 @@ export const PlaceField = ({kind, value, onChange}: Props): ReactElement => {
             />
           )}
           onClose={() => setPicking(false)}>
+          <ConnectionBanner />
           <QueryStatus query={query} />
         </PickerSheet>
       )}

@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {
   Fragment,
+  useEffect,
   useMemo,
   useState,
   type ReactElement,
@@ -9,15 +10,15 @@ import {
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Paged} from '../../models';
+import {useConnectionFailure} from '../../store';
 import {gutter, layout} from '../../stylesheets';
 import {AppText, Button, Loading, Section} from '../generic';
-import {QueryStatus} from './Remote';
-import {useFresh, type Query} from './useFresh';
+import {OnlinePage, QueryStatus} from './Remote';
+import {useRefetchOnReturn, type Query} from './queries';
 
 type PagedQuery<Item> = Query<{pages: Paged<Item>[]}> & {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
 };
 
@@ -26,57 +27,71 @@ type ListProps<Item> = {
   render: (item: Item) => ReactElement;
   empty: ReactElement;
   header?: ReactNode;
-  /** What pulling the list down does, if more than fetching it again. */
-  onRefresh?: () => unknown;
+  /** These two stay in view while the list scrolls. */
+  above?: ReactNode;
+  footer?: ReactNode;
+  /** A change of it starts the list from its top. */
+  listKey?: string;
 };
 
-/** A long list that fetches its next page as the reader nears the end. */
+/** A page of one long list, which fetches more as the reader nears the end. */
 export const PagedList = <Item extends {id: string}>({
   query,
   render,
   empty,
   header,
-  onRefresh = query.refetch,
+  above,
+  footer,
+  listKey,
 }: ListProps<Item>): ReactElement => {
-  const pages = useFresh(query).currentData?.pages;
+  const pages = useRefetchOnReturn(query).currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
   const [pulled, setPulled] = useState(false);
   const [scrolled, setScrolled] = useState(false);
-  const nextPageFailed = query.isFetchNextPageError;
+  const [endReachedAt, setEndReachedAt] = useState(-1);
+  const {hasNextPage, isFetching, error, fetchNextPage} = query;
+  // The end may be reached offline, or during a refresh. The next page then follows that.
+  const wantsMore =
+    endReachedAt === items?.length && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (wantsMore) {
+      fetchNextPage();
+    }
+  }, [fetchNextPage, wantsMore]);
   return (
-    <FlashList
-      data={items ?? []}
-      keyExtractor={item => item.id}
-      renderItem={({item}) => render(item)}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      // New items push the list down only for a reader who is at its top.
-      maintainVisibleContentPosition={{disabled: !scrolled}}
-      onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y > 0)}
-      contentContainerStyle={styles.content}
-      refreshing={pulled}
-      onRefresh={async () => {
-        setPulled(true);
-        await onRefresh();
-        setPulled(false);
-      }}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={
-        <View style={layout.stack}>
-          {header}
-          {!nextPageFailed && <QueryStatus query={query} />}
-        </View>
-      }
-      ListEmptyComponent={items && !query.error ? empty : null}
-      ListFooterComponent={
-        nextPageFailed ? (
-          <QueryStatus query={{...query, refetch: query.fetchNextPage}} />
-        ) : query.isFetchingNextPage ? (
-          <Loading />
-        ) : null
-      }
-    />
+    <OnlinePage list footer={footer}>
+      {above}
+      <FlashList
+        key={listKey}
+        data={items ?? []}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => render(item)}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        // New items push the list down only for a reader who is at its top.
+        maintainVisibleContentPosition={{disabled: !scrolled}}
+        onScroll={({nativeEvent}) =>
+          setScrolled(nativeEvent.contentOffset.y > 0)
+        }
+        contentContainerStyle={styles.content}
+        refreshing={pulled}
+        onRefresh={async () => {
+          setPulled(true);
+          await query.refetch();
+          setPulled(false);
+        }}
+        onEndReached={() => setEndReachedAt(items?.length ?? -1)}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            {header}
+            <QueryStatus query={query} />
+          </View>
+        }
+        ListEmptyComponent={items && !query.error ? empty : null}
+        ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}
+      />
+    </OnlinePage>
   );
 };
 
@@ -100,9 +115,9 @@ export const Preview = <Item extends {id: string}>({
   onSeeAll,
 }: PreviewProps<Item>): ReactElement | null => {
   const {t} = useTranslation();
-  const items = useFresh(query).currentData?.pages[0]?.items;
-  // Offline, the page around it already says so.
-  if ((query.error === 'offline' && !items) || (!empty && !items?.length)) {
+  const items = useRefetchOnReturn(query).currentData?.pages[0]?.items;
+  const disconnected = useConnectionFailure() !== null;
+  if ((disconnected && !items) || (!empty && !items?.length)) {
     return null;
   }
   return (

@@ -1,4 +1,5 @@
 export * from './ConfirmRequest';
 export * from './Paging';
 export * from './Remote';
-export * from './useFresh';
+export * from './queries';
+export {useRefetchOnReturn as useFresh} from './queries';

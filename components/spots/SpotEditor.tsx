@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {communityLimits, spotSchema} from '../../models';
 import {
-  failureOf,
+  useSendFailure,
   useAddSpotMutation,
   useDraftId,
   useEditSpotMutation,
@@ -52,15 +52,14 @@ export const SpotEditor = ({
   });
   const [addSpot, adding] = useAddSpotMutation();
   const [editSpot, editing] = useEditSpotMutation();
-  const {isLoading, error} = spot ? editing : adding;
+  const {error} = spot ? editing : adding;
   const {id: draftId} = useDraftId();
   const id = spot?.id ?? draftId;
 
   return (
     <FormScreen
       form={form}
-      busy={isLoading}
-      failure={failureOf(error)}
+      failure={useSendFailure(error)}
       onSubmit={async ({values, changes}) => {
         const saved = await (spot
           ? editSpot({...flattenPosition(changes), id})

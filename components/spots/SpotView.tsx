@@ -4,10 +4,10 @@ import {useSpotQuery} from '../../store';
 import {PostsPreview} from '../community/PostLists';
 import {DivesPreview} from '../community/SharedDives';
 import {useFormat} from '../format';
-import {AppText, Button, LabelledRow, Page} from '../generic';
+import {AppText, Button, LabelledRow} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {PositionRow} from '../places/PositionRow';
-import {Remote} from '../remote';
+import {RemotePage} from '../remote';
 
 export const SpotView = ({
   navigation,
@@ -16,61 +16,57 @@ export const SpotView = ({
   const {t} = useTranslation();
   const format = useFormat();
   const {spotId} = route.params;
-  const query = useSpotQuery(spotId);
   return (
-    <Page
+    <RemotePage
+      query={useSpotQuery(spotId)}
       footer={
-        query.isSuccess && (
-          <Button
-            kind="main"
-            icon="edit"
-            label={t('spots.write')}
-            onPress={() => navigation.push('Composer', {spotId})}
-          />
-        )
+        <Button
+          kind="main"
+          icon="edit"
+          label={t('spots.write')}
+          onPress={() => navigation.push('Composer', {spotId})}
+        />
       }>
-      <Remote query={query}>
-        {spot => (
-          <>
-            <AppText kind="heading">{spot.name}</AppText>
-            {spot.description ? <AppText>{spot.description}</AppText> : null}
-            <LabelledRow
-              label={t('spots.depthRange')}
-              value={t('spots.range', {
-                from: format.depth(spot.depthMinM),
-                to: format.depth(spot.depthMaxM),
-              })}
+      {spot => (
+        <>
+          <AppText kind="heading">{spot.name}</AppText>
+          {spot.description ? <AppText>{spot.description}</AppText> : null}
+          <LabelledRow
+            label={t('spots.depthRange')}
+            value={t('spots.range', {
+              from: format.depth(spot.depthMinM),
+              to: format.depth(spot.depthMaxM),
+            })}
+          />
+          <PositionRow kind="spot" place={spot} />
+          {spot.own && (
+            <Button
+              icon="edit"
+              label={t('spots.edit')}
+              onPress={() => navigation.push('SpotEditor', {spot})}
             />
-            <PositionRow kind="spot" place={spot} />
-            {spot.own && (
-              <Button
-                icon="edit"
-                label={t('spots.edit')}
-                onPress={() => navigation.push('SpotEditor', {spot})}
-              />
-            )}
-            <PostsPreview
-              title={t('spots.updates')}
-              empty={t('spots.noUpdates')}
-              filter={{spotId, kind: 'spot'}}
-            />
-            <DivesPreview
-              title={t('spots.dives')}
-              empty={t('spots.noDives')}
-              filter={{of: 'spot', id: spotId}}
-            />
-            <PostsPreview
-              title={t('spots.tips')}
-              empty={t('spots.noTips')}
-              filter={{spotId, kind: 'tip'}}
-            />
-            <PostsPreview
-              title={t('spots.stories')}
-              filter={{spotId, kind: 'story'}}
-            />
-          </>
-        )}
-      </Remote>
-    </Page>
+          )}
+          <PostsPreview
+            title={t('spots.updates')}
+            empty={t('spots.noUpdates')}
+            filter={{spotId, kind: 'spot'}}
+          />
+          <DivesPreview
+            title={t('spots.dives')}
+            empty={t('spots.noDives')}
+            filter={{of: 'spot', id: spotId}}
+          />
+          <PostsPreview
+            title={t('spots.tips')}
+            empty={t('spots.noTips')}
+            filter={{spotId, kind: 'tip'}}
+          />
+          <PostsPreview
+            title={t('spots.stories')}
+            filter={{spotId, kind: 'story'}}
+          />
+        </>
+      )}
+    </RemotePage>
   );
 };

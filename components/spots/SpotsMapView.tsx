@@ -1,34 +1,34 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePlacesQuery} from '../../store';
-import {Button, Loading, Note, Page} from '../generic';
+import {Button, Loading, Note} from '../generic';
 import {PinMap} from '../map';
 import type {ScreenProps} from '../navigation/routes';
 import {asPins} from '../places/useSpotPins';
-import {QueryStatus, useFresh} from '../remote';
+import {OnlinePage, QueryStatus, usePlaces} from '../remote';
 
 export const SpotsMapView = ({
   navigation,
 }: ScreenProps<'SpotsMap'>): ReactElement => {
   const {t} = useTranslation();
-  const spots = useFresh(usePlacesQuery('spot'));
-  const shops = useFresh(usePlacesQuery('shop'));
+  const spots = usePlaces('spot');
+  const shops = usePlaces('shop');
   const pins = useMemo(
-    () => [...asPins('spot', spots.data), ...asPins('shop', shops.data)],
-    [spots.data, shops.data],
+    () => [
+      ...asPins('spot', spots.currentData),
+      ...asPins('shop', shops.currentData),
+    ],
+    [spots.currentData, shops.currentData],
   );
-  const loaded = !spots.isLoading && !shops.isLoading;
-  const status = {
-    ...(shops.isSuccess ? spots : shops),
-    refetch: () => [spots.refetch(), shops.refetch()],
-  };
+  const loaded = [spots, shops].every(
+    query => query.currentData || query.error,
+  );
   return (
-    <Page
+    <OnlinePage
       list={loaded}
       footer={
         <>
-          {loaded && <QueryStatus query={status} />}
-          {spots.data?.length === 0 && (
+          {loaded && <QueryStatus query={spots.error ? spots : shops} />}
+          {spots.currentData?.length === 0 && (
             <Note tone="info" text={t('spots.none')} />
           )}
           <Button
@@ -51,6 +51,6 @@ export const SpotsMapView = ({
       ) : (
         <Loading />
       )}
-    </Page>
+    </OnlinePage>
   );
 };

@@ -1,4 +1,4 @@
-import type {Dispatch} from '@reduxjs/toolkit';
+import type {Dispatch, UnknownAction} from '@reduxjs/toolkit';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import {
   failureCode,
@@ -9,17 +9,16 @@ import {
   type RouteReply,
   type Services,
 } from '../../models';
-import {communityChanged} from './revision';
+import {isConnectionFailure, requestEnded} from './connection';
 import {sendDraft} from './sendDraft';
 
-/**
- * What others wrote. It lives only while a screen shows it, and is never stored.
- * A shown query is fetched again after each `communityChanged`.
- */
+/** What others wrote. It lives only while a screen shows it, and is never stored. */
 export const communityApi = createApi({
   reducerPath: 'community',
   baseQuery: fakeBaseQuery<FailureCode>(),
-  tagTypes: ['post'],
+  tagTypes: ['community', 'post', 'places', 'benefits'],
+  // By default, one slow request would hold back every refetch.
+  invalidationBehavior: 'immediately',
   keepUnusedDataFor: 0,
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
@@ -38,39 +37,60 @@ type Requester = <Of extends Route>(
 
 const requestBy =
   (send: typeof sendDraft): Requester =>
-  async ({extra, signal}, route, input) => {
+  async ({extra, signal, dispatch}, route, input) => {
     const {backend, reportCrash} = extra as Services;
     try {
-      return {data: await send(backend, route, input, signal)};
-    } catch (error) {
-      if (failureCode(error) === 'unexpected') {
-        reportCrash(error);
+      const data = await send(backend, route, input, signal);
+      dispatch(requestEnded(null));
+      return {data};
+    } catch (thrown) {
+      const error = failureCode(thrown);
+      if (error === 'unexpected') {
+        reportCrash(thrown);
       }
-      return {error: failureCode(error)};
+      if (!signal.aborted) {
+        dispatch(requestEnded(error));
+      }
+      return {error};
     }
   };
 
 export const request = requestBy((backend, ...call) => backend.call(...call));
 export const submitDraft = requestBy(sendDraft);
 
-/** For a mutation that other queries may show. A failed one may have gone through too. */
-export const refreshesQueries = {
-  onQueryStarted: async (
-    _input: unknown,
-    api: {dispatch: Dispatch; queryFulfilled: Promise<unknown>},
-  ): Promise<void> => {
-    await api.queryFulfilled.catch(() => {});
-    api.dispatch(communityChanged());
-  },
+/** For a query that any change may affect. It is fetched again after `communityChanged`. */
+export const showsCommunity = {providesTags: ['community']} as const;
+
+export const communityChanged = (): UnknownAction =>
+  communityApi.util.invalidateTags(['community']);
+
+/** For a mutation that other queries may show. A refusal can mean that they are out of date too. */
+export const changesCommunity = {
+  invalidatesTags: (_: unknown, error: unknown): 'community'[] =>
+    isConnectionFailure(error) ? [] : ['community'],
+};
+
+/**
+ * Fetches again all that screens show. Places and benefits follow `onOnline`,
+ * because a tag would also discard the copies that are kept for use offline.
+ */
+export const refreshCommunity = (dispatch: Dispatch): void => {
+  dispatch(communityChanged());
+  dispatch(communityApi.internalActions.onOnline());
 };
 
 /** The first page has no cursor. */
 export type Cursor = {cursor?: string};
 
-export const byCursor = {
-  initialPageParam: {} as Cursor,
-  getNextPageParam: ({next}: Paged<unknown>): Cursor | null =>
-    next ? {cursor: next} : null,
+export const nextCursor = ({next}: Paged<unknown>): Cursor | null =>
+  next ? {cursor: next} : null;
+
+export const pagedList = {
+  ...showsCommunity,
+  infiniteQueryOptions: {
+    initialPageParam: {} as Cursor,
+    getNextPageParam: nextCursor,
+  },
 };
 
 /** The code of a query's or a mutation's error. */

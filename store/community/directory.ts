@@ -19,11 +19,13 @@ import {
   type SignInMethods,
 } from '../../protocol/http';
 import {
-  byCursor,
   communityApi,
-  refreshesQueries,
+  changesCommunity,
   request,
   submitDraft,
+  nextCursor,
+  pagedList,
+  showsCommunity,
   type Cursor,
 } from './api';
 
@@ -32,13 +34,14 @@ export const directory = communityApi.injectEndpoints({
   endpoints: build => ({
     person: build.query<Person, string>({
       queryFn: (id, api) => request(api, peopleRoutes.person, {params: {id}}),
+      ...showsCommunity,
     }),
     sharedDives: build.infiniteQuery<
       Paged<SharedDiveWithDiver>,
       SharedDiveFilter,
       Cursor
     >({
-      infiniteQueryOptions: byCursor,
+      ...pagedList,
       queryFn: ({queryArg, pageParam}, api) =>
         request(api, peopleRoutes.sharedDives, {
           query: {...queryArg, ...pageParam},
@@ -47,28 +50,29 @@ export const directory = communityApi.injectEndpoints({
     follow: build.mutation<unknown, {userId: string; followed: boolean}>({
       queryFn: ({userId: id, ...body}, api) =>
         request(api, peopleRoutes.follow, {params: {id}, body}),
-      ...refreshesQueries,
+      ...changesCommunity,
     }),
     block: build.mutation<unknown, {userId: string; blocked: boolean}>({
       queryFn: ({userId: id, ...body}, api) =>
         request(api, peopleRoutes.block, {params: {id}, body}),
-      ...refreshesQueries,
+      ...changesCommunity,
     }),
     blockedPeople: build.infiniteQuery<Paged<Author>, void, Cursor>({
-      infiniteQueryOptions: byCursor,
+      ...pagedList,
       queryFn: ({pageParam: query}, api) =>
         request(api, peopleRoutes.blockedPeople, {query}),
     }),
     signInMethods: build.query<SignInMethods, void>({
       queryFn: (_, api) => request(api, accountRoutes.signInMethods, {}),
+      ...showsCommunity,
     }),
     describeShop: build.mutation<unknown, Shop>({
       queryFn: (body, api) => request(api, peopleRoutes.describeShop, {body}),
-      ...refreshesQueries,
+      invalidatesTags: ['community', 'places'],
     }),
     editShop: build.mutation<unknown, Partial<Shop>>({
       queryFn: (body, api) => request(api, peopleRoutes.editShop, {body}),
-      ...refreshesQueries,
+      invalidatesTags: ['community', 'places'],
     }),
     places: build.query<Place[], PlaceKind>({
       queryFn: async (kind, api) => {
@@ -80,28 +84,31 @@ export const directory = communityApi.injectEndpoints({
             return result;
           }
           places.push(...result.data.items);
-          query = byCursor.getNextPageParam(result.data);
+          query = nextCursor(result.data);
         }
         const {compare} = new Intl.Collator();
         return {data: places.sort((a, b) => compare(a.name, b.name))};
       },
+      providesTags: ['places'],
       // The Dive Editor still offers them when the boat has left the network.
       keepUnusedDataFor: 24 * 60 * 60,
     }),
     spot: build.query<SpotPage, string>({
       queryFn: (id, api) => request(api, spotRoutes.spot, {params: {id}}),
+      ...showsCommunity,
     }),
     addSpot: build.mutation<unknown, Spot>({
       queryFn: (body, api) => submitDraft(api, spotRoutes.addSpot, {body}),
-      ...refreshesQueries,
+      invalidatesTags: ['community', 'places'],
     }),
     editSpot: build.mutation<unknown, SpotChanges & {id: string}>({
       queryFn: ({id, ...body}, api) =>
         request(api, spotRoutes.editSpot, {params: {id}, body}),
-      ...refreshesQueries,
+      invalidatesTags: ['community', 'places'],
     }),
     trends: build.query<Trend[], void>({
       queryFn: (_, api) => request(api, spotRoutes.trends, {}),
+      ...showsCommunity,
     }),
   }),
 });

@@ -6,11 +6,15 @@ import {makerContent} from './makerContent';
 import {postMutations} from './postMutations';
 import {postQueries} from './postQueries';
 
-export {failureOf} from './api';
-export {useDraftId, useLivePost} from './hooks';
-export {communityChanged} from './revision';
+export {failureOf, refreshCommunity} from './api';
+export {isConnectionFailure} from './connection';
+export {
+  useConnectionFailure,
+  useDraftId,
+  useLivePost,
+  useSendFailure,
+} from './hooks';
 export {publishPost, sendTicket} from './saga';
-export {isConnectionFailure} from './sendDraft';
 
 export const {usePostsInfiniteQuery, usePostQuery, useCommentsInfiniteQuery} =
   postQueries;

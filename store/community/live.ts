@@ -1,14 +1,7 @@
 import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {liveBeatMs, type LiveEvent, type Services} from '../../models';
 import type {RootState} from '../reducer';
-import {
-  addComment,
-  dropComment,
-  forgetPost,
-  patchPost,
-  refetchPost,
-  type CacheChange,
-} from './postCache';
+import {addComment, patchPost, refetchPost} from './postCache';
 import {postQueries} from './postQueries';
 
 const firstPauseMs = 1000;
@@ -18,23 +11,6 @@ const longestPauseMs = 30_000;
 const pauseAfter = (failures: number): number =>
   Math.min(longestPauseMs, firstPauseMs * 2 ** failures) *
   (0.5 + Math.random() / 2);
-
-const changeFor = (postId: string, event: LiveEvent): CacheChange | null => {
-  switch (event.type) {
-    case 'ready':
-      return refetchPost(postId);
-    case 'likes':
-      return patchPost(postId, {likeCount: event.likeCount});
-    case 'comment':
-      return addComment(postId, event);
-    case 'commentGone':
-      return dropComment(postId, event);
-    case 'gone':
-      return forgetPost(postId);
-    case 'beat':
-      return null;
-  }
-};
 
 /** Keeps an open post up to date, until the function that it returns is called. */
 export const watchPost =
@@ -64,9 +40,12 @@ export const watchPost =
       expectBeat();
       // A socket that opens and drops at once is still failing.
       failures = event.type === 'ready' ? failures : 0;
-      const change = changeFor(postId, event);
-      if (change) {
-        dispatch(change);
+      if (event.type === 'likes') {
+        dispatch(patchPost(postId, {likeCount: event.likeCount}));
+      } else if (event.type === 'comment') {
+        dispatch(addComment(postId, event));
+      } else if (event.type !== 'beat') {
+        dispatch(refetchPost(postId));
       }
     };
     const connect = () => {

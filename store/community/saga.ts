@@ -5,7 +5,6 @@ import {
   debounce,
   put,
   take,
-  takeEvery,
   takeLatest,
   type SagaGenerator,
 } from 'typed-redux-saga';
@@ -24,12 +23,9 @@ import {entriesStored} from '../records/slice';
 import {accountEdited} from '../session/slice';
 import {pullNow, sendDiveNow} from '../sync/now';
 import {roundEnded, syncRequested} from '../sync/slice';
-import {dropFromLists, patchInLists, type CacheChange} from './postCache';
-import {postQueries} from './postQueries';
-import {communityChanged} from './revision';
+import {communityApi, communityChanged, refreshCommunity} from './api';
+import {requestEnded} from './connection';
 import {sendDraft} from './sendDraft';
-
-const {post} = postQueries.endpoints;
 
 function* sendPhotos(keys: string[]): SagaGenerator<void> {
   const {backend} = yield* getServices();
@@ -70,7 +66,7 @@ export const publishPost = command(
     if (makePublic) {
       yield* pullNow();
     }
-    yield* refresh();
+    yield* put(communityChanged());
   },
 );
 
@@ -80,13 +76,9 @@ export const sendTicket = command(
     const {backend} = yield* getServices();
     yield* sendPhotos(body.photoKeys);
     yield* call(() => sendDraft(backend, benefitRoutes.openTicket, {body}));
-    yield* refresh();
+    yield* put(communityChanged());
   },
 );
-
-/** The store takes thunks, though the type of `put` knows only actions. */
-const changeCache = (change: CacheChange) =>
-  put(change as unknown as UnknownAction);
 
 const settleMs = 300;
 
@@ -97,34 +89,25 @@ const isSyncedDiveOrDevice = (action: {type: string}) =>
     ({kind, unsent}) => (kind === 'dive' || kind === 'device') && !unsent,
   );
 
-function* refresh(): SagaGenerator<void> {
-  yield* put(communityChanged());
-}
-
 /** When the network or the app comes back, for guests too. */
 export const refreshOnReturnSaga = (): SagaGenerator<void> =>
   onEveryTrigger(function* (trigger) {
     if (trigger === 'return') {
-      yield* refresh();
+      yield* put(requestEnded(null));
+      // The store takes thunks, though the type of `put` knows only actions.
+      yield* put(refreshCommunity as unknown as UnknownAction);
     }
   });
 
 export function* communitySaga(): SagaGenerator<void> {
   yield* all([
-    debounce(settleMs, isSyncedDiveOrDevice, refresh),
+    debounce(settleMs, isSyncedDiveOrDevice, function* () {
+      yield* put(communityApi.util.invalidateTags(['community', 'benefits']));
+    }),
     // A new name or account type shows once the sync has sent it.
     takeLatest(accountEdited, function* () {
       yield* take(roundEnded.type);
-      yield* refresh();
-    }),
-    // The lists behind an open post learn what it learns.
-    takeEvery(post.matchFulfilled, function* ({payload}) {
-      yield* changeCache(patchInLists(payload.id, payload));
-    }),
-    takeEvery(post.matchRejected, function* ({payload, meta}) {
-      if (payload === 'postGone') {
-        yield* changeCache(dropFromLists(meta.arg.originalArgs));
-      }
+      yield* put(communityChanged());
     }),
   ]);
 }

@@ -7,9 +7,7 @@ import {
   type RouteReply,
 } from '../../models';
 import {accountRoutes} from '../../protocol/http';
-
-export const isConnectionFailure = (code: unknown): boolean =>
-  code === 'offline' || code === 'serverUnreachable';
+import {isConnectionFailure} from './connection';
 
 /**
  * Sends a post, comment, spot, ticket or reply, whose id makes sending it again
