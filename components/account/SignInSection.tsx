@@ -21,14 +21,14 @@ import {
   Note,
   Section,
 } from '../generic';
-import {useFresh} from '../remote';
+import {useRefetchOnReturn} from '../remote';
 import {AppleSignIn} from './AppleSignIn';
 
 /** The account's ways of signing in, and adding or removing one. It needs a connection. */
 export const SignInSection = (): ReactElement | null => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {data: methods} = useFresh(useSignInMethodsQuery());
+  const {data: methods} = useRefetchOnReturn(useSignInMethodsQuery());
   const appleOffered = useAppSelector(state => state.session.appleOffered);
   const {run, busy, failure} = useCommand(addSignInMethod);
   const removal = useCommand(removePasskey);

@@ -1,7 +1,7 @@
 import {call, fork, put, select, type SagaGenerator} from 'typed-redux-saga';
 import {Failure, failureCode, type User, type UserFields} from '../../models';
 import {accountRoutes, type Grant} from '../../protocol/http';
-import {communityChanged} from '../community/revision';
+import {communityChanged} from '../community/api';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {endSession} from './endSession';

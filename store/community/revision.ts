@@ -1,1 +1,0 @@
-export {communityChanged} from './api';
