@@ -11,8 +11,11 @@ import {
 
 // <server>/profile#<version>.<JSON as base64url>.<CRC-32 of the version and the JSON>
 
-/** Any server's address will do, since it is never asked. The server's page opens the app by the second form. */
-const linkStart = /\/profile#|divelogging:\/\/profile\//i;
+/**
+ * Any server's address will do, since it is never asked, and chat apps may add
+ * a query. The server's page opens the app by the second form.
+ */
+const linkStart = /\/profile(?:\?[^#/]*)?#|divelogging:\/\/profile\//i;
 const version = 1;
 
 /** Three times a profile with every setting and the longest name. */

@@ -33,6 +33,18 @@ const oxygen = gas(100, 0, 'deco');
 
 test.each([
   [
+    '18/45 at a mountain lake: start on EAN50, or 21/35',
+    'hypoxic',
+    {...profile(50, gas(18, 45), ean50()), altitudeM: 1900},
+    [startOn(1), toMix(21, 35)],
+  ],
+  [
+    'the same at 60 m, where every mix needs a travel gas',
+    'hypoxic',
+    {...profile(60, gas(18, 45), ean50()), altitudeM: 1900},
+    [startOn(1)],
+  ],
+  [
     '18/45 at 75 m: the standard 15/55, starting on the EAN50',
     'modShallow',
     profile(75, gas(18, 45), ean50(), oxygen),

@@ -51,6 +51,11 @@ test('a link that the first release shared still opens', () =>
     },
   }));
 
+test('it opens with the query that a chat app adds', () =>
+  expect(readProfileLink(link.replace('#', '?fbclid=x#'))).toEqual({
+    profile: shared,
+  }));
+
 test('a chat with a cut link and a whole one opens the whole one', () => {
   const cut = link.slice(0, 70);
   for (const chat of [`${cut}\nSorry, again: ${link}`, `${link}\n> ${cut}…`]) {

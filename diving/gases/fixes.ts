@@ -162,7 +162,9 @@ const candidatesForGas = (
     case 'startGas':
       return [
         otherStarts(profile, units),
-        otherMixes(profile, gas, index, units),
+        otherMixes(profile, gas, index, units).filter(
+          change => !('travel' in change),
+        ),
       ];
     case 'noHelium':
       return [
