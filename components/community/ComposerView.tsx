@@ -13,6 +13,7 @@ import {
   useAppSelector,
   useCommand,
   useDraftId,
+  useSendFailure,
 } from '../../store';
 import {
   asIs,
@@ -65,7 +66,8 @@ export const ComposerView = ({
   const dive = useAppSelector(
     state => selectDivesById(state)[linked.value ?? ''],
   );
-  const {run, failure} = useCommand(publishPost);
+  const publishing = useCommand(publishPost);
+  const failure = useSendFailure(publishing.failure);
   const {id} = useDraftId();
   const [asking, setAsking] = useState(false);
 
@@ -77,7 +79,7 @@ export const ComposerView = ({
     setAsking(ask);
     if (!ask) {
       const draft = {...typed, id, achievement, diveId: dive?.id ?? null};
-      if ((await run({draft, makePublic})).ok) {
+      if ((await publishing.run({draft, makePublic})).ok) {
         form.leave(() => navigation.replace('Post', {postId: id}));
       }
     }

@@ -12,8 +12,6 @@ type Props<Of extends Fields> = {
   form: EditForm<Of>;
   /** The form is busy until the promise that this returns has settled. */
   onSubmit: (submitted: Submitted<Of>) => unknown;
-  /** Holds back the button, as while photos are resized. */
-  busy?: boolean;
   failure: FailureCode | null;
   /** The button's label, if not Save. */
   action?: string;

@@ -98,7 +98,6 @@ type ConfirmProps = {
   cancelLabel?: string;
   /** False when nothing is lost by confirming. */
   destructive?: boolean;
-  busy?: boolean;
   failure?: FailureCode | null;
   children?: ReactNode;
 };

@@ -19,8 +19,6 @@ type Props = {
   keys: string[];
   onChange: (keys: string[]) => void;
   max: number;
-  /** True while chosen photos are resized, when saving would leave them out. */
-  onBusyChange?: (busy: boolean) => void;
 };
 
 /** A form's photos. Those that end up on no dive are deleted a day later. */

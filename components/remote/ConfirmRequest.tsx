@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import type {FailureCode} from '../../models';
-import {failureOf} from '../../store';
+import {useSendFailure} from '../../store';
 import {ConfirmSheet} from '../generic';
 
 type Props = {
@@ -18,10 +17,11 @@ export const ConfirmRequest = ({
   onDone,
   ...sheet
 }: Props): ReactElement => {
-  const [failure, setFailure] = useState<FailureCode | null>(null);
+  const [lastError, setLastError] = useState<unknown>();
+  const failure = useSendFailure(lastError);
   const confirm = async (): Promise<void> => {
     const {error} = await send();
-    setFailure(failureOf(error));
+    setLastError(error);
     if (!error) {
       sheet.onClose();
       onDone?.();

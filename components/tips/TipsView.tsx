@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import {isShippedTip, rankTips, recentPattern} from '../../diving/community';
 import type {Tip} from '../../models';
 import {
-  failureOf,
   selectDivesNewestFirst,
   selectUser,
   useAppSelector,
@@ -12,16 +11,8 @@ import {
   useTipsQuery,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  FailureBanner,
-  Page,
-  Panel,
-  Pill,
-} from '../generic';
-import {Remote} from '../remote';
+import {AppText, Button, EmptyState, Panel, Pill} from '../generic';
+import {ActionFailure, RemotePage} from '../remote';
 
 type CardProps = {tip: Tip; dismissed: boolean};
 
@@ -67,36 +58,35 @@ const TipCard = ({tip, dismissed}: CardProps): ReactElement => {
           onPress={() => rate({id, dismissed: true})}
         />
       </View>
-      <FailureBanner failure={failureOf(error)} />
+      <ActionFailure error={error} />
     </Panel>
   );
 };
 
-export const TipsView = (): ReactElement => {
+const TipList = ({tips}: {tips: Tip[]}): ReactElement => {
   const {t} = useTranslation();
   const level = useAppSelector(selectUser)?.experienceLevel ?? 'beginner';
   const dives = useAppSelector(selectDivesNewestFirst);
   const pattern = useMemo(() => recentPattern(dives), [dives]);
   // The server leaves out dismissed tips, whose places stay until the screen is left.
   const shown = useRef(new Map<string, Tip>()).current;
+  // A newer server may ship tips whose text this app lacks.
+  const readable = tips.filter(tip => tip.text || isShippedTip(tip.id));
+  readable.forEach(tip => shown.set(tip.id, tip));
+  const ranked = rankTips([...shown.values()], level, pattern);
   return (
-    <Page>
+    <>
       <AppText colour="muted">{t('tips.intro')}</AppText>
-      <Remote query={useTipsQuery()}>
-        {tips => {
-          // A newer server may ship tips whose text this app lacks.
-          const readable = tips.filter(tip => tip.text || isShippedTip(tip.id));
-          readable.forEach(tip => shown.set(tip.id, tip));
-          const ranked = rankTips([...shown.values()], level, pattern);
-          return ranked.length > 0 ? (
-            ranked.map(tip => (
-              <TipCard key={tip.id} tip={tip} dismissed={!tips.includes(tip)} />
-            ))
-          ) : (
-            <EmptyState icon="tip" text={t('tips.none')} />
-          );
-        }}
-      </Remote>
-    </Page>
+      {ranked.map(tip => (
+        <TipCard key={tip.id} tip={tip} dismissed={!tips.includes(tip)} />
+      ))}
+      {ranked.length === 0 && <EmptyState icon="tip" text={t('tips.none')} />}
+    </>
   );
 };
+
+export const TipsView = (): ReactElement => (
+  <RemotePage query={useTipsQuery()}>
+    {tips => <TipList tips={tips} />}
+  </RemotePage>
+);
