@@ -35,7 +35,7 @@ export const typedFields = {
     serviceIntervalMonths: n => 1 + n,
   },
   profile: {
-    typedName: orAbsent(text),
+    typedName: n => (n % 2 === 0 ? undefined : text(n)),
     altitudeM: orAbsent(n => 300 + n),
     plannedDepthM: n => 31 + n,
     gases,

@@ -24,7 +24,7 @@ export const en = {
     '{{count}} entry was saved by a newer version of the app. Update the app to see it as it is now.',
   setAside_other:
     '{{count}} entries were saved by a newer version of the app. Update the app to see them as they are now.',
-  conflictCopy: 'This copy keeps gases that a change made elsewhere replaced.',
+  conflictCopy: 'Kept as a copy: a change made elsewhere replaced these gases.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
