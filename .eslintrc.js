@@ -41,6 +41,7 @@ const componentOrder = [
   'gases',
   'settings',
   'push',
+  'fill',
   'profiles',
   'logbook',
   'progress',

@@ -2,7 +2,13 @@ import {z} from 'zod';
 import {deviceModels} from './device';
 import {instantSchema} from './fields';
 import {gasFieldsSchema} from './gas';
-import {limitationsSchema, originSchema, pushResultSchema} from './outcome';
+import {
+  limitationsSchema,
+  originSchema,
+  pushKinds,
+  pushResultSchema,
+  pushStartSchema,
+} from './outcome';
 import {computerValuesSchema, settingValueSchema} from './settings';
 
 /** One reply to `readSettings`. */
@@ -31,30 +37,43 @@ export const editsSchema = z.object({
 });
 export type Edits = z.infer<typeof editsSchema>;
 
+/** When something was done, and how far the computer's log had got by then. */
+const logPositionSchema = z.object({
+  at: instantSchema.nullable(),
+  newestDiveIndex: z.number().nullable(),
+});
+export type LogPosition = z.infer<typeof logPositionSchema>;
+
 /** What the diver chose that a computer has no key for. */
 const setupSchema = z.object({
-  /** The last one with gases, or else the last one. `values` are what it wrote. */
+  /** The last one with gases, or else the last one, as it was pushed. */
   profile: z
     .object({
       id: z.string(),
       name: z.string(),
       version: z.string(),
       values: computerValuesSchema,
-      partial: z.boolean(),
+      gases: z.array(gasFieldsSchema).default([]),
     })
     .nullable(),
-  /** The depth at which its gases are checked. */
+  /** Its gases are checked at this depth and altitude. */
   plannedDepthM: z.number().nullable(),
-  /** With their analysis and their MOD as typed. */
+  altitudeM: z.number().optional(),
+  /** With their analysis and the diver's own MOD. A gas that she left behind stays here. */
   gases: bySlot(gasFieldsSchema),
+  analysed: bySlot(logPositionSchema).default({}),
+  /** Set while the gases are those of a fill. */
+  filled: logPositionSchema.nullable().default(null),
+  /** The red warnings that she accepted. */
+  accepted: z.array(z.string()).default([]),
 });
 export type Setup = z.infer<typeof setupSchema>;
 
 /** The value that one key should have, and where that came from. */
 const choiceSchema = z.object({
   value: settingValueSchema,
-  /** `computer` is a value that no write should have changed. */
-  source: z.enum(['profile', 'settings', 'undo', 'computer']),
+  /** `computer` is a value that was read: the diver kept it, or no write should have changed it. */
+  source: z.enum([...pushKinds, 'computer']),
   /** Set until the key is read to have the value. `before` is its gas or setting before the write. */
   doubt: z.object({before: computerValuesSchema}).nullable(),
 });
@@ -62,7 +81,7 @@ const choiceSchema = z.object({
 /** Each map holds the whole of every gas and setting that the write touched. */
 const undoSchema = z.object({
   before: computerValuesSchema,
-  meant: computerValuesSchema,
+  expected: computerValuesSchema,
   after: computerValuesSchema,
   setup: setupSchema,
   /** The write was itself an undo. */
@@ -102,11 +121,16 @@ export type ComputerContents = z.infer<typeof contentsSchema>;
 export const computerStateSchema = z.object({
   /** Only a hint for reconnecting. */
   address: z.string().nullable(),
-  /** Whether the diver last chose it for a push. */
+  /** Whether it is ticked, as one of those that the diver wears together. */
   selected: z.boolean(),
   /** Its stored record could not be read, so any doubt in it was lost. */
   damaged: z.boolean(),
-  lastPush: pushResultSchema.nullable(),
+  /** A push that has not yet begun to write. After a restart it counts as interrupted. */
+  started: pushStartSchema.nullable(),
+  /** The last push's result, after any earlier ones that still matter. */
+  results: z.array(pushResultSchema),
+  /** When the last push that set its gases was started. */
+  gasesPushedAt: instantSchema.nullable(),
   /** Null until it has been read. */
   contents: contentsSchema.nullable(),
 });

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {FailureCode} from './failure';
+import {instantSchema} from './fields';
 import type {Finding} from './finding';
 import {computerValuesSchema, settingValueSchema} from './settings';
 
@@ -7,23 +8,40 @@ const changeSchema = z.object({
   key: z.string(),
   from: settingValueSchema.optional(),
   to: settingValueSchema.optional(),
+  /** Of a MOD: the two figures to show, since 21 m may have been typed as 70 ft. */
+  shownFrom: z.number().optional(),
+  shownTo: z.number().optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
+
+const modChangeSchema = z.object({
+  gas: z.int(),
+  mix: z.object({o2: z.number(), he: z.number()}),
+  fromM: z.number(),
+  toM: z.number(),
+});
+export type ModChange = z.infer<typeof modChangeSchema>;
 
 /** What a computer can't take of a push. */
 export const limitationsSchema = z.object({
   gasesLeftOut: z.boolean(),
   keysLeftOut: z.array(z.string()),
-  loweredMods: z.array(
-    z.object({
-      gas: z.int(),
-      mix: z.object({o2: z.number(), he: z.number()}),
-      fromM: z.number(),
-      toM: z.number(),
-    }),
-  ),
+  loweredMods: z.array(modChangeSchema),
+  /** MODs that stay at `fromM`, though a raised limit would allow `toM`. */
+  keptMods: z.array(modChangeSchema).default([]),
 });
 export type PushLimitations = z.infer<typeof limitationsSchema>;
+
+/** `restore` puts back chosen values that have changed since. */
+export const pushKinds = [
+  'profile',
+  'fill',
+  'settings',
+  'undo',
+  'restore',
+  'units',
+  'clock',
+] as const;
 
 /** What was pushed. */
 export const originSchema = z.discriminatedUnion('kind', [
@@ -33,7 +51,7 @@ export const originSchema = z.discriminatedUnion('kind', [
     name: z.string(),
     version: z.string(),
   }),
-  z.object({kind: z.enum(['settings', 'undo'])}),
+  z.object({kind: z.enum(pushKinds).exclude(['profile'])}),
 ]);
 export type PushOrigin = z.infer<typeof originSchema>;
 
@@ -88,8 +106,16 @@ const outcomeSchema = z.discriminatedUnion('kind', [
 ]);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-export const pushResultSchema = z.object({
+export const pushStartSchema = z.object({
   origin: originSchema,
+  /** The same on every computer of one push, and for its retries. */
+  startedAt: instantSchema,
+  /** What it set out to write, less the keys that later writes have replaced. */
+  wanted: computerValuesSchema,
+});
+export type PushStart = z.infer<typeof pushStartSchema>;
+
+export const pushResultSchema = pushStartSchema.extend({
   outcome: outcomeSchema,
   /** Until then it is shown on every screen. */
   seen: z.boolean(),

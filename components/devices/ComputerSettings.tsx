@@ -5,10 +5,7 @@ import type {ComputerContents, FailureCode, Result} from '../../models';
 import {
   discardEdits,
   editSettings,
-  selectComputerState,
   selectComputerStatus,
-  selectDevice,
-  selectIsPushing,
   selectIsPushingTo,
   useAppDispatch,
   useAppSelector,
@@ -27,10 +24,11 @@ import {
 } from '../generic';
 import type {ScreenProps} from '../navigation';
 import {CardHeading} from '../push/CardHeading';
-import {DoubtReport} from '../push/DoubtReport';
+import {ComputerNotices} from '../push/ComputerNotices';
 import {useStartPush} from '../push/useStartPush';
 import {useSetupEditor} from '../settings';
 import {FreshReading} from './FreshReading';
+import {useComputer} from './useComputer';
 
 const statusTones = {
   synced: 'success',
@@ -44,12 +42,11 @@ type Props = {deviceId: string; contents: ComputerContents; heading: ReactNode};
 const SettingsEditor = ({deviceId, contents, heading}: Props): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const start = useStartPush();
-  const {settings, doubt} = useAppSelector(state =>
+  const {start, pushing} = useStartPush();
+  const {settings, verdict} = useAppSelector(state =>
     selectComputerStatus(state, deviceId),
   );
   const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
-  const pushing = useAppSelector(selectIsPushing);
   const [failure, setFailure] = useState<FailureCode | null>(null);
   const [discarding, setDiscarding] = useState(false);
   const [stopped, setStopped] = useState(false);
@@ -89,7 +86,9 @@ const SettingsEditor = ({deviceId, contents, heading}: Props): ReactElement => {
           )}
           {editor.warning}
           <View style={layout.wrap}>
-            {(status !== 'synced' || !doubt) && (
+            {(status !== 'synced' ||
+              verdict === 'verified' ||
+              verdict === 'read') && (
               <View aria-live="polite" style={layout.shrink}>
                 <Pill
                   tone={statusTones[status]}
@@ -134,18 +133,23 @@ const SettingsEditor = ({deviceId, contents, heading}: Props): ReactElement => {
 
 export const ComputerSettings = ({
   route,
-}: ScreenProps<'ComputerSettings'>): ReactElement => {
+}: ScreenProps<'ComputerSettings'>): ReactElement | null => {
   const {t} = useTranslation();
   const {deviceId} = route.params;
-  const device = useAppSelector(state => selectDevice(state, deviceId));
-  const {contents} = useAppSelector(state =>
-    selectComputerState(state, deviceId),
-  );
+  const computer = useComputer(deviceId);
+  if (!computer) {
+    return null;
+  }
+  const {contents} = computer.state;
   const heading = (
     <View style={layout.tight}>
-      <AppText kind="heading">{device ? deviceName(t, device) : ''}</AppText>
-      <CardHeading deviceId={deviceId} />
-      <DoubtReport deviceId={deviceId} />
+      <AppText kind="heading">{deviceName(t, computer.device)}</AppText>
+      <CardHeading
+        devices={[computer.device]}
+        verdict={computer.status.verdict}
+        readAt={contents?.readAt}
+      />
+      <ComputerNotices computer={computer} />
       <FreshReading deviceId={deviceId} />
     </View>
   );

@@ -1,13 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   removeComputer,
-  selectComputerState,
-  selectComputerStatus,
-  selectDevice,
+  selectComputers,
   selectIsPushingTo,
+  selectTickedComputers,
+  tickComputer,
+  useAppDispatch,
   useAppSelector,
   useCommand,
 } from '../../store';
@@ -16,6 +16,7 @@ import {WarrantyStatus} from '../benefits/WarrantyStatus';
 import {deviceName, useFormat} from '../format';
 import {
   AppText,
+  CheckRow,
   DeleteButton,
   IconButton,
   LabelledRow,
@@ -24,45 +25,12 @@ import {
 } from '../generic';
 import {RefusedDives} from '../logbook/RefusedDives';
 import type {ScreenProps} from '../navigation';
-import {NewFillButton} from '../profiles/NewFillButton';
+import {ComputerNotices} from '../push/ComputerNotices';
 import {DiveCard} from '../push/DiveCard';
-import {DoubtReport} from '../push/DoubtReport';
-import {originText, OutcomeReport} from '../push/OutcomeReport';
 import {UndoButton} from '../push/UndoButton';
-import {useOutcomeSeen} from '../push/useOutcomeSeen';
 import {FreshReading} from './FreshReading';
 import {NicknameSheet} from './NicknameSheet';
-
-/** How the last push ended, if that is news as the screen opens or becomes so while it is open. */
-const LastPush = ({deviceId}: {deviceId: string}): ReactElement | null => {
-  const {t} = useTranslation();
-  const focused = useIsFocused();
-  const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
-  const last = useAppSelector(
-    state => selectComputerState(state, deviceId).lastPush,
-  );
-  const shown = focused && !sending ? last : null;
-  const [isNews, setIsNews] = useState(false);
-  if (shown ? !shown.seen && !isNews : isNews) {
-    setIsNews(!isNews);
-  }
-  useOutcomeSeen(deviceId, shown);
-  const failed =
-    shown?.outcome.kind === 'notSent' || shown?.outcome.kind === 'refused';
-  return shown && isNews ? (
-    <>
-      {failed && (
-        <AppText kind="strong">
-          {t('common.labelled', {
-            label: t('devices.lastPush'),
-            text: originText(t, shown.origin),
-          })}
-        </AppText>
-      )}
-      <OutcomeReport outcome={shown.outcome} />
-    </>
-  ) : null;
-};
+import {useComputer} from './useComputer';
 
 export const DeviceDetail = ({
   route: {params},
@@ -71,19 +39,21 @@ export const DeviceDetail = ({
   const {t} = useTranslation();
   const format = useFormat();
   const {deviceId} = params;
-  const device = useAppSelector(state => selectDevice(state, deviceId));
-  const {contents} = useAppSelector(state =>
-    selectComputerState(state, deviceId),
-  );
-  const {settings} = useAppSelector(state =>
-    selectComputerStatus(state, deviceId),
-  );
+  const computer = useComputer(deviceId);
+  const several = useAppSelector(selectComputers).length > 1;
+  const worn = useAppSelector(selectTickedComputers);
+  const dispatch = useAppDispatch();
   const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
   const removal = useCommand(removeComputer);
   const [renaming, setRenaming] = useState(false);
-  if (!device) {
+  if (!computer) {
     return null;
   }
+  const {
+    device,
+    state: {contents},
+    status: {settings},
+  } = computer;
   const name = deviceName(t, device);
   const battery = contents?.reading.battery ?? null;
 
@@ -104,17 +74,20 @@ export const DeviceDetail = ({
           onPress={() => setRenaming(true)}
         />
       </View>
-      <DoubtReport deviceId={deviceId} />
-      <LastPush deviceId={deviceId} />
+      <ComputerNotices computer={computer} />
       <View style={layout.tight}>
-        <DiveCard device={device} />
+        <DiveCard computers={[computer]} />
         <FreshReading deviceId={deviceId} />
       </View>
-      <View style={layout.stack}>
-        <NewFillButton deviceId={deviceId} name={name} />
-        <UndoButton deviceId={deviceId} />
-      </View>
+      <UndoButton computers={[computer]} />
       <View>
+        {several && (
+          <CheckRow
+            label={t('devices.worn')}
+            checked={worn.includes(computer)}
+            onChange={ticked => dispatch(tickComputer({deviceId, ticked}))}
+          />
+        )}
         <LinkRow
           icon="sync"
           title={t('devices.syncDives')}

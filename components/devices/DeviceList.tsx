@@ -1,152 +1,152 @@
+import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import type {Device} from '../../models';
+import {View} from 'react-native';
+import {takesGases, type Computer} from '../../diving';
 import {
-  selectComputerState,
-  selectPairedDevices,
+  selectComputers,
+  selectTickedComputers,
   useAppSelector,
 } from '../../store';
-import {layout, themed} from '../../stylesheets';
+import {layout} from '../../stylesheets';
 import {deviceIcons, deviceName, useFormat} from '../format';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  Icon,
-  LinkRow,
-  Note,
-  Page,
-  Touchable,
-} from '../generic';
+import {AppText, Button, EmptyState, LinkRow, Note, Page} from '../generic';
 import type {ScreenProps} from '../navigation';
-import {NewFillButton} from '../profiles/NewFillButton';
 import {CardHeading} from '../push/CardHeading';
-import {gasLines} from '../push/cardLines';
-import {HoldingNote} from '../push/DiveCard';
+import {changeLines} from '../push/changeLines';
+import {DiveCard} from '../push/DiveCard';
 import {RadioBanner} from '../push/RadioBanner';
 
+type RowProps = {computer: Computer; worn: boolean; onPress: () => void};
+
 const DeviceRow = ({
-  device,
+  computer: {device, state, status},
+  worn,
   onPress,
-}: {
-  device: Device;
-  onPress: () => void;
-}): ReactElement => {
+}: RowProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
-  const {contents} = useAppSelector(state =>
-    selectComputerState(state, device.id),
-  );
-  const name = deviceName(t, device);
-  const battery = contents?.reading.battery ?? null;
+  const battery = state.contents?.reading.battery ?? null;
   const {firmware, lastSyncAt} = device;
-  const [first, ...others] =
-    contents && !contents.unconfirmed ? gasLines(t, format, contents) : [];
+  const facts = [
+    !worn && t('devices.notWorn'),
+    battery !== null &&
+      `${t('devices.battery')}\u00a0${format.amount(battery, 'percent')}`,
+    `${t('devices.firmware')}\u00a0${firmware}`,
+    lastSyncAt
+      ? t('devices.synced', {ago: moment(lastSyncAt).fromNow()})
+      : t('devices.neverSynced'),
+  ];
   return (
-    <View style={styles.row}>
-      <Touchable onPress={onPress} style={styles.summary}>
-        <Icon name={deviceIcons[device.model]} size={36} />
-        <View style={styles.lines}>
-          <AppText kind="strong">{name}</AppText>
-          {first && (
-            <AppText kind="section" role={undefined} colour="accent">
-              {others.length > 0
-                ? [first, ...others].map(({text}) => text).join(', ')
-                : `${first.text} · ${first.limit}`}
-            </AppText>
-          )}
-          {contents?.reading.values.diveMode === 'gauge' && (
-            <Note tone="danger" text={t('card.gauge.title')} />
-          )}
-          <CardHeading deviceId={device.id} />
-          {first?.analysis?.old && (
-            <Note tone="caution" text={first.analysis.text} />
-          )}
-          <HoldingNote deviceId={device.id} />
-          <AppText kind="small">
-            {t('devices.vitals', {
-              battery:
-                battery === null ? '–' : format.amount(battery, 'percent'),
-              firmware,
-            })}
-          </AppText>
-          <AppText kind="small">
-            {t('common.labelled', {
-              label: t('devices.lastSync'),
-              text: lastSyncAt
-                ? format.dateTime(lastSyncAt)
-                : t('common.never'),
-            })}
-          </AppText>
-        </View>
-        <Icon name="next" size={20} />
-      </Touchable>
-      <NewFillButton deviceId={device.id} name={name} style={styles.fill} />
-    </View>
+    <LinkRow
+      icon={deviceIcons[device.model]}
+      title={deviceName(t, device)}
+      onPress={onPress}>
+      <CardHeading
+        devices={[device]}
+        verdict={status.verdict}
+        readAt={state.contents?.readAt}
+      />
+      {status.differences.length > 0 && (
+        <AppText kind="small" colour="text">
+          {changeLines(t, format, status.differences)
+            .map(({label}) => label)
+            .join(', ')}
+        </AppText>
+      )}
+      {status.settings !== 'synced' && (
+        <Note tone="caution" text={t('devices.editsPending')} />
+      )}
+      <AppText kind="small">{facts.filter(Boolean).join('\u00a0· ')}</AppText>
+    </LinkRow>
   );
 };
 
+/** The next dive, once, and then the computers. */
 export const DeviceList = ({
   navigation,
 }: ScreenProps<'Devices'>): ReactElement => {
   const {t} = useTranslation();
-  const devices = useAppSelector(selectPairedDevices);
-  const paired = devices.length > 0;
+  const computers = useAppSelector(selectComputers);
+  const worn = useAppSelector(selectTickedComputers);
   const addDevice = (): void => navigation.navigate('AddDevice');
-  return (
-    <Page
-      footer={
-        <View style={layout.wrap}>
-          <Button
-            icon="profiles"
-            label={t('profiles.title')}
-            onPress={() => navigation.navigate('Profiles')}
-            style={layout.share}
-          />
-          <Button
-            kind={paired ? 'plain' : 'main'}
-            icon="plus"
-            label={t('devices.add')}
-            onPress={addDevice}
-            style={layout.share}
-          />
-        </View>
-      }>
-      {paired ? (
-        <RadioBanner />
-      ) : (
+  const profiles = (
+    <Button
+      icon="profiles"
+      label={t('profiles.title')}
+      onPress={() => navigation.navigate('Profiles')}
+      style={layout.share}
+    />
+  );
+  const simulator = (
+    <LinkRow
+      icon="play"
+      title={t('devices.simulator')}
+      onPress={() => navigation.navigate('Simulator')}>
+      <AppText kind="small">{t('devices.simulatorHint')}</AppText>
+    </LinkRow>
+  );
+  if (computers.length === 0) {
+    return (
+      <Page
+        footer={
+          <View style={layout.wrap}>
+            {profiles}
+            <Button
+              kind="main"
+              icon="plus"
+              label={t('devices.add')}
+              onPress={addDevice}
+              style={layout.share}
+            />
+          </View>
+        }>
         <EmptyState icon="computer" text={t('devices.empty')} />
-      )}
+        {simulator}
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      <RadioBanner />
+      <View style={layout.stack}>
+        <AppText kind="heading">{t('devices.nextDive')}</AppText>
+        <DiveCard computers={worn} />
+        <View style={layout.wrap}>
+          {computers.some(takesGases) && (
+            <Button
+              kind="main"
+              icon="cylinder"
+              label={t('fill.title')}
+              onPress={() => navigation.navigate('NewFill')}
+              style={layout.share}
+            />
+          )}
+          {profiles}
+        </View>
+      </View>
       <View>
-        {devices.map(device => (
+        <AppText kind="section">{t('devices.computers')}</AppText>
+        {computers.map(computer => (
           <DeviceRow
-            key={device.id}
-            device={device}
+            key={computer.device.id}
+            computer={computer}
+            worn={worn.includes(computer)}
             onPress={() =>
-              navigation.navigate('DeviceDetail', {deviceId: device.id})
+              navigation.navigate('DeviceDetail', {
+                deviceId: computer.device.id,
+              })
             }
           />
         ))}
-        <LinkRow
-          icon="play"
-          title={t('devices.simulator')}
-          onPress={() => navigation.navigate('Simulator')}>
-          <AppText kind="small">{t('devices.simulatorHint')}</AppText>
-        </LinkRow>
+        {simulator}
+        <Button
+          kind="quiet"
+          icon="plus"
+          label={t('devices.add')}
+          onPress={addDevice}
+        />
       </View>
     </Page>
   );
 };
-
-const useStyles = themed(palette => ({
-  row: {
-    marginBottom: 12,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.hairline,
-  },
-  summary: {...layout.row, gap: 12, paddingBottom: 10},
-  lines: {flex: 1, gap: 2},
-  fill: {marginBottom: 12},
-}));

@@ -27,6 +27,7 @@ export const NicknameSheet = ({
   return (
     <Sheet
       title={t('devices.nickname')}
+      busy={busy}
       onClose={onClose}
       footer={
         <Button

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {NewFill} from '../fill/NewFill';
 import {inOpeningUnits} from '../format';
 import {BlueStack, Stack} from '../navigation';
 import {profileListScreen} from '../profiles';
@@ -10,9 +11,9 @@ import {DeviceDetail} from './DeviceDetail';
 import {DeviceList} from './DeviceList';
 
 const Settings = inOpeningUnits(ComputerSettings);
+const Fill = inOpeningUnits(NewFill);
 
-/** The root stack holds these too, so that an outcome can lead to its computer from any screen. */
-export const computerScreens = (t: TFunction): ReactElement => (
+const computerPages = (t: TFunction): ReactElement => (
   <Stack.Group>
     <Stack.Screen
       name="DeviceDetail"
@@ -25,6 +26,18 @@ export const computerScreens = (t: TFunction): ReactElement => (
       options={{title: t('settings.title')}}
     />
     {profileListScreen(t)}
+  </Stack.Group>
+);
+
+/** The root stack holds a computer's pages too, so that an outcome can lead to them from any screen. */
+export const computerScreens = (t: TFunction): ReactElement => (
+  <Stack.Group>
+    {computerPages(t)}
+    <Stack.Screen
+      name="NewFill"
+      component={Fill}
+      options={{title: t('fill.title')}}
+    />
   </Stack.Group>
 );
 
@@ -42,7 +55,7 @@ export const DevicesStack = (): ReactElement => {
         component={AddDevice}
         options={{title: t('devices.add')}}
       />
-      {computerScreens(t)}
+      {computerPages(t)}
     </BlueStack>
   );
 };

@@ -13,3 +13,6 @@ export const deviceIcons: Record<DeviceModel, IconName> = {
   rebreather: 'rebreather',
   other: 'computer',
 };
+
+export const deviceNames = (t: TFunction, devices: Device[]): string =>
+  devices.map(device => deviceName(t, device)).join(', ');

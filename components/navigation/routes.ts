@@ -16,7 +16,7 @@ import type {
   Shop,
   Spot,
 } from '../../models';
-import type {ProfileInput} from '../../store';
+import type {ProfileInput, PushOrder} from '../../store';
 
 type AccountRoutes = {
   Welcome: undefined;
@@ -60,7 +60,8 @@ type DeviceRoutes = {
   );
   ShareProfile: {profile: ProfileInput};
   ChooseComputers: {profile: PushableProfile; deviceId?: string};
-  Push: undefined;
+  NewFill: undefined;
+  Push: {order: PushOrder};
 };
 type LogbookRoutes = {
   Logbook: undefined;

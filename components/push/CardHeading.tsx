@@ -1,49 +1,50 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  selectComputerState,
-  selectComputerStatus,
-  selectIsPushingTo,
-  useAppSelector,
-} from '../../store';
+import type {DiveCardFacts} from '../../diving';
+import {selectIsPushingTo, useAppSelector} from '../../store';
+import {deviceNames} from '../format';
 import {AppText, Note} from '../generic';
 import {useAge} from './useAge';
 
 const tones = {
   inDoubt: 'danger',
+  differ: 'danger',
+  missed: 'danger',
+  warned: 'danger',
   changed: 'caution',
-  verified: 'success',
   read: 'info',
+  verified: 'success',
 } as const;
 
-type Props = {deviceId: string; name?: string};
+type Props = Pick<DiveCardFacts, 'devices' | 'verdict' | 'readAt'> & {
+  named?: boolean;
+};
 
-/** The dive card's first line: what is claimed, of which computer, and how old the claim is. */
-export const CardHeading = ({deviceId, name}: Props): ReactElement => {
+/** What is claimed, of which computers, and how old the claim is. */
+export const CardHeading = ({
+  devices,
+  verdict,
+  readAt,
+  named,
+}: Props): ReactElement => {
   const {t} = useTranslation();
-  const {verdict} = useAppSelector(state =>
-    selectComputerStatus(state, deviceId),
+  const age = useAge(readAt);
+  const sending = useAppSelector(state =>
+    devices.some(({id}) => selectIsPushingTo(state, id)),
   );
-  const age = useAge(
-    useAppSelector(
-      state => selectComputerState(state, deviceId).contents?.readAt,
-    ),
-  );
-  const sending = useAppSelector(state => selectIsPushingTo(state, deviceId));
   const claim = sending
     ? t('settings.status.sending')
-    : verdict !== 'read' && t(`card.verdict.${verdict}`);
+    : t(`card.verdict.${verdict}`);
   const tone = sending ? 'info' : tones[verdict];
-  if (!name) {
-    return <Note tone={tone} text={[claim, age].filter(Boolean).join(' · ')} />;
-  }
-  return (
+  return named ? (
     <View accessible>
-      <Note strong tone={tone} text={claim || name} />
-      <AppText kind="small" colour="text">
-        {claim ? `${name} · ${age}` : age}
-      </AppText>
+      <Note strong tone={tone} text={claim} />
+      <AppText
+        kind="small"
+        colour="text">{`${deviceNames(t, devices)} · ${age}`}</AppText>
     </View>
+  ) : (
+    <Note tone={tone} text={`${claim} · ${age}`} />
   );
 };

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {subjectsOf} from '../../diving';
-import type {Change, Setup} from '../../models';
+import {countChanged} from '../../diving';
+import type {Change} from '../../models';
 import {layout, themed} from '../../stylesheets';
 import {useFormat} from '../format';
 import {AppText, Disclosure} from '../generic';
@@ -10,18 +10,16 @@ import {changeLines} from './changeLines';
 
 type Props = {
   changes: Change[];
-  /** Has the MODs as they were typed. */
-  setup?: Setup;
   /** Lists what the computer holds against what it should, instead of new and old. */
   mismatch?: boolean;
 };
 
-export const ChangeList = ({changes, setup, mismatch}: Props): ReactElement => {
+export const ChangeList = ({changes, mismatch}: Props): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View role="list">
-      {changeLines(t, useFormat(), changes, setup).map(({label, from, to}) => (
+      {changeLines(t, useFormat(), changes).map(({label, from, to}) => (
         <View key={label} role="listitem" accessible style={styles.line}>
           <AppText colour="accent" style={layout.shrink}>
             {label}
@@ -43,19 +41,22 @@ export const ChangeList = ({changes, setup, mismatch}: Props): ReactElement => {
 /** The list, folded under its count. */
 export const FoldedChanges = ({
   title,
+  name,
   ...list
-}: Props & {title: 'changed' | 'willChange'}): ReactElement => {
+}: Props & {title: 'changed' | 'willChange'; name?: string}): ReactElement => {
   const {t} = useTranslation();
   const [open, setOpen] = useState(false);
-  const number = subjectsOf(list.changes.map(({key}) => key)).size;
+  const number = countChanged(list.changes);
+  const named = (text: string): string =>
+    name ? t('common.labelled', {label: name, text}) : text;
   return number === 0 ? (
     <AppText kind="small">
-      {t(title === 'changed' ? 'push.unchanged' : 'push.willNotChange')}
+      {named(t(title === 'changed' ? 'push.unchanged' : 'push.willNotChange'))}
     </AppText>
   ) : (
     <View>
       <Disclosure
-        label={t(`push.${title}`, {number})}
+        label={named(t(`push.${title}`, {number}))}
         open={open}
         onPress={() => setOpen(!open)}
       />

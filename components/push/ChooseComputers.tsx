@@ -2,15 +2,17 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
-  blankComputerState,
   findingKey,
   isSingleNitrox,
+  previewPush,
+  takesNothing,
+  warningsToAccept,
   type WritePlan,
 } from '../../diving';
 import {
-  chooseComputers,
-  selectIsPushing,
-  selectPairedDevices,
+  selectComputers,
+  selectTickedComputers,
+  tickComputer,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
@@ -22,12 +24,7 @@ import type {ScreenProps} from '../navigation';
 import {FoldedChanges} from './ChangeList';
 import {LimitationNotes} from './LimitationNotes';
 import {NearbyComputers} from './NearbyComputers';
-import {
-  previewPush,
-  takesNothing,
-  usePushProfile,
-  warningsToAccept,
-} from './usePushProfile';
+import {usePushProfile} from './usePushProfile';
 import {useStartPush} from './useStartPush';
 
 const Preview = ({
@@ -51,11 +48,7 @@ const Preview = ({
   return plan ? (
     <>
       <LimitationNotes limitations={plan.write.limitations} />
-      <FoldedChanges
-        title="willChange"
-        changes={plan.changes}
-        setup={plan.write.setup}
-      />
+      <FoldedChanges title="willChange" changes={plan.changes} />
     </>
   ) : (
     <AppText kind="small">{t('push.notReadYet')}</AppText>
@@ -68,14 +61,12 @@ export const ChooseComputers = ({
 }: ScreenProps<'ChooseComputers'>): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const start = useStartPush();
+  const {start, pushing} = useStartPush();
   const pushProfile = usePushProfile();
   const {profile} = params;
-  const devices = useAppSelector(selectPairedDevices);
-  const states = useAppSelector(state => state.devices.states);
-  const pushing = useAppSelector(selectIsPushing);
-  const [pairing] = useState(devices.length === 0);
-  const [changed, setChanged] = useState<Record<string, boolean>>({});
+  const computers = useAppSelector(selectComputers);
+  const worn = useAppSelector(selectTickedComputers);
+  const [pairing] = useState(computers.length === 0);
   const [ticked, setTicked] = useState<string[]>([]);
   const heading = <AppText kind="heading">{profile.name}</AppText>;
 
@@ -91,15 +82,15 @@ export const ChooseComputers = ({
     );
   }
 
-  const rows = devices.map(device => {
-    const state = states[device.id] ?? blankComputerState;
-    const plan = previewPush(profile, state);
-    const usable = !takesNothing(plan);
-    const wanted =
-      changed[device.id] ??
-      (params.deviceId ? params.deviceId === device.id : state.selected);
-    return {device, plan, usable, chosen: usable && wanted};
-  });
+  // From a computer's own page, the profile goes to that one alone.
+  const rows = computers
+    .filter(({device}) => device.id === (params.deviceId ?? device.id))
+    .map(computer => {
+      const plan = previewPush(profile, computer.state);
+      const usable = !takesNothing(plan);
+      const wanted = Boolean(params.deviceId) || worn.includes(computer);
+      return {device: computer.device, plan, usable, chosen: usable && wanted};
+    });
   const chosen = rows.filter(row => row.chosen);
   const warnings = warningsToAccept(
     profile,
@@ -110,17 +101,6 @@ export const ChooseComputers = ({
   const accepted = keys.every(key => ticked.includes(key));
 
   const push = (): void => {
-    if (!params.deviceId) {
-      dispatch(
-        chooseComputers(
-          Object.fromEntries(
-            rows
-              .filter(row => row.usable)
-              .map(row => [row.device.id, row.chosen]),
-          ),
-        ),
-      );
-    }
     start(
       {
         kind: 'profile',
@@ -163,12 +143,18 @@ export const ChooseComputers = ({
       )}
       {rows.map(({device, usable, ...row}) => (
         <View key={device.id} style={layout.tight}>
-          <CheckRow
-            label={deviceName(t, device)}
-            checked={row.chosen}
-            disabled={!usable}
-            onChange={checked => setChanged({...changed, [device.id]: checked})}
-          />
+          {rows.length > 1 ? (
+            <CheckRow
+              label={deviceName(t, device)}
+              checked={row.chosen}
+              disabled={!usable}
+              onChange={checked =>
+                dispatch(tickComputer({deviceId: device.id, ticked: checked}))
+              }
+            />
+          ) : (
+            <AppText kind="section">{deviceName(t, device)}</AppText>
+          )}
           <Preview {...row} />
         </View>
       ))}

@@ -2,16 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {pushSteps, type Device} from '../../models';
-import {
-  pushCancelled,
-  pushConfirmed,
-  useAppDispatch,
-  type PushRun,
-} from '../../store';
+import type {PushRun} from '../../store';
 import {gutter, layout, themed} from '../../stylesheets';
 import {deviceName} from '../format';
 import {Findings} from '../gases';
-import {AppText, Button, Panel, Steps} from '../generic';
+import {AppText, Panel, Steps} from '../generic';
 import {ChangeList} from './ChangeList';
 import {LimitationNotes} from './LimitationNotes';
 
@@ -23,7 +18,6 @@ export const ComputerRun = ({
   run: {step, question},
 }: Props): ReactElement => {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const styles = useStyles();
   const name = deviceName(t, device);
   return (
@@ -32,35 +26,16 @@ export const ComputerRun = ({
         {name}
       </AppText>
       {question ? (
-        <>
-          <Panel style={styles.question}>
-            <AppText kind="strong">
-              {t(question.changes ? 'push.preview' : 'push.newWarnings')}
-            </AppText>
-            <Findings findings={question.findings} />
-            {question.changes && (
-              <ChangeList
-                changes={question.changes}
-                setup={question.write.setup}
-              />
-            )}
-            <LimitationNotes limitations={question.write.limitations} />
-          </Panel>
-          <Button
-            kind="onBrand"
-            label={t(
-              question.findings.length > 0
-                ? 'push.acceptAndPush'
-                : 'push.confirm',
-            )}
-            onPress={() => dispatch(pushConfirmed(device.id))}
-          />
-          <Button
-            kind="onBrandPlain"
-            label={t('push.dontPush')}
-            onPress={() => dispatch(pushCancelled(device.id))}
-          />
-        </>
+        <Panel style={styles.question}>
+          <AppText kind="strong">
+            {t(`push.questions.${question.kind}`)}
+          </AppText>
+          <Findings findings={question.findings} />
+          {question.changes.length > 0 && (
+            <ChangeList changes={question.changes} />
+          )}
+          <LimitationNotes limitations={question.limitations} />
+        </Panel>
       ) : (
         <Steps
           names={pushSteps.map(each => t(`push.steps.${each}`))}

@@ -2,199 +2,155 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  computerWarnings,
-  isRed,
-  noEdits,
+  diveCardFacts,
   profileVersion,
-  settingsCatalogue,
+  type CardGas,
+  type Computer,
 } from '../../diving';
-import type {ComputerContents, Device} from '../../models';
-import {
-  selectComputerState,
-  selectComputerStatus,
-  selectIsPushing,
-  selectProfileOn,
-  useAppSelector,
-} from '../../store';
+import type {Setup} from '../../models';
+import {selectProfile, useAppSelector} from '../../store';
 import {layout, themed} from '../../stylesheets';
-import {deviceName, profileName, useFormat} from '../format';
-import {Findings} from '../gases';
-import {AppText, Banner, Button, Note, Panel} from '../generic';
+import {deviceNames, profileName, useFormat} from '../format';
+import {findingWords} from '../gases';
+import {AppText, Banner, Note, Panel} from '../generic';
+import {CardActions} from './CardActions';
 import {CardHeading} from './CardHeading';
-import {gasLines, settingLines, type CardLine} from './cardLines';
-import {useStartPush} from './useStartPush';
+import {
+  analysisText,
+  differenceLines,
+  modText,
+  roleText,
+  settingsLine,
+} from './cardLines';
+import {useClockTicks} from './useAge';
 
-/** Which profile a computer holds, and how far. */
-export const HoldingNote = ({
-  deviceId,
+const GasLine = ({
+  held,
+  alone,
 }: {
-  deviceId: string;
+  held: CardGas;
+  alone: boolean;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const {gas, analysis, tooDeep} = held;
+  const size = alone ? styles.large : styles.medium;
+  return (
+    <View accessible testID="card-gas" style={styles.gas}>
+      <View style={styles.gasLine}>
+        <AppText style={[layout.shrink, size]}>
+          {format.mix(gas)}
+          {(!alone || gas.role !== 'bottom') && (
+            <AppText
+              kind="small"
+              style={styles.role}>{` ${roleText(t, gas)}`}</AppText>
+          )}
+        </AppText>
+        <AppText
+          colour={tooDeep ? 'danger' : 'accent'}
+          style={[layout.shrink, size]}>
+          {modText(t, format, held)}
+        </AppText>
+      </View>
+      {analysis &&
+        (analysis.old ? (
+          <Note tone="caution" text={analysisText(t, format, analysis)} />
+        ) : (
+          <AppText kind="small">{analysisText(t, format, analysis)}</AppText>
+        ))}
+    </View>
+  );
+};
+
+/** The profile that was pushed, and the depth at which the gases are checked. It makes no claim about the gases. */
+const PlanLine = ({
+  setup: {profile, plannedDepthM, altitudeM},
+}: {
+  setup: Setup;
 }): ReactElement | null => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {holding, doubt} = useAppSelector(state =>
-    selectComputerStatus(state, deviceId),
-  );
-  const pushed = useAppSelector(
-    state => selectComputerState(state, deviceId).contents?.setup.profile,
-  );
-  const saved = useAppSelector(state => selectProfileOn(state, deviceId));
-  if (!pushed || doubt || holding === 'none') {
+  const saved = useAppSelector(state => selectProfile(state, profile?.id));
+  const edited = saved && profileVersion(saved) !== profile?.version;
+  // An edited profile's name may already speak of other gases.
+  const name = saved && !edited ? profileName(t, format, saved) : profile?.name;
+  const depth = plannedDepthM !== null && format.depth(plannedDepthM);
+  const parts = [
+    name,
+    depth && !name?.includes(depth) && t('card.toDepth', {depth}),
+    altitudeM && t('card.atAltitude', {altitude: format.depth(altitudeM)}),
+  ].filter(Boolean);
+  if (parts.length === 0) {
     return null;
   }
-  // An edited profile's name may already speak of gases that are not on the computer.
-  const name =
-    saved && profileVersion(saved) === pushed.version
-      ? profileName(t, format, saved)
-      : pushed.name;
-  const text = t(`devices.holding.${holding}`, {name});
-  return holding === 'edited' ? (
-    <Note tone="caution" text={text} />
+  const text = t('card.plan', {plan: parts.join(', ')});
+  return edited ? (
+    <Note tone="caution" text={`${text}. ${t('card.planEdited')}`} />
   ) : (
     <AppText kind="small">{text}</AppText>
   );
 };
 
-const Differs = (): ReactElement => {
-  const {t} = useTranslation();
-  return (
-    <AppText
-      kind="strong"
-      colour="caution"
-      role="img"
-      aria-label={t('card.differs')}>
-      ≠
-    </AppText>
-  );
-};
-
-type Props = {
-  device: Device;
-  /** The computers whose cards stand beside it. */
-  beside?: ComputerContents[];
-};
-
-/** What a computer was read to hold. */
-export const DiveCard = ({device, beside = []}: Props): ReactElement => {
+/** What these computers were read to hold. */
+export const DiveCard = ({
+  computers,
+}: {
+  computers: Computer[];
+}): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const start = useStartPush();
-  const {contents} = useAppSelector(state =>
-    selectComputerState(state, device.id),
-  );
-  const pushing = useAppSelector(selectIsPushing);
-  const name = deviceName(t, device);
-  // During a write the last reading may no longer be what the computer holds.
-  const known = contents?.unconfirmed ? null : contents;
-  const values = known?.reading.values ?? {};
-
-  const linesOf = (each: ComputerContents) => ({
-    gases: gasLines(t, format, each),
-    settings: settingLines(t, format, each),
-  });
-  const own = known && linesOf(known);
-  const others = beside.map(linesOf);
-  // A display that has no gases or no such setting does not differ in it.
-  const differs = (line: CardLine, kind: 'gases' | 'settings'): boolean =>
-    others.some(({[kind]: lines}) => {
-      const same = lines.find(({id}) => id === line.id);
-      return same
-        ? same.text !== line.text || same.limit !== line.limit
-        : kind === 'gases' && lines.length > 0;
-    });
-  const reds = known
-    ? computerWarnings(values, known.setup).filter(
-        finding => isRed(finding) && finding.code !== 'gaugeMode',
-      )
-    : [];
-
+  // An analysis grows old overnight.
+  useClockTicks();
+  const facts = diveCardFacts(computers);
+  const {shown, gases, warnings} = facts;
   return (
     <Panel
       role="group"
-      aria-label={t('card.title', {name})}
+      aria-label={t('card.title', {name: deviceNames(t, facts.devices)})}
       style={styles.card}>
-      <CardHeading deviceId={device.id} name={name} />
-      {values.diveMode === 'gauge' && (
-        <Banner
-          tone="danger"
-          title={t('card.gauge.title')}
-          text={t('card.gauge.text')}
-        />
-      )}
-      {own?.gases.map(line => (
-        <View key={line.id} accessible style={styles.gas}>
-          <View style={styles.gasLine}>
-            <AppText
-              kind={others.length > 0 ? 'strong' : 'section'}
-              role={undefined}
-              style={layout.shrink}>
-              {line.text}
-            </AppText>
-            <View style={layout.row}>
-              <AppText kind="strong" colour="accent" style={layout.shrink}>
-                {line.limit}
-              </AppText>
-              {differs(line, 'gases') && <Differs />}
-            </View>
-          </View>
-          {line.analysis &&
-            (line.analysis.old ? (
-              <Note tone="caution" text={line.analysis.text} />
-            ) : (
-              <AppText kind="small">{line.analysis.text}</AppText>
-            ))}
-        </View>
+      <CardHeading named {...facts} />
+      {gases.map(held => (
+        <GasLine key={held.slot} held={held} alone={gases.length === 1} />
       ))}
-      {others.length === 0 ? (
-        own && (
-          <AppText>
-            {own.settings
-              .filter(
-                ({id}) =>
-                  id !== 'water' ||
-                  values.waterType !== settingsCatalogue.waterType.initial,
-              )
-              .map(({text}) => text)
-              .join('\u00a0· ')}
-          </AppText>
-        )
-      ) : (
-        <View>
-          {own?.settings.map(line => (
-            <View key={line.id} accessible style={styles.setting}>
-              <AppText style={layout.shrink}>{line.text}</AppText>
-              {differs(line, 'settings') && <Differs />}
-            </View>
-          ))}
-        </View>
-      )}
-      <HoldingNote deviceId={device.id} />
-      <Findings findings={reds} withHelium={own?.gases.length !== 1} />
-      {values.units !== undefined && values.units !== format.units && (
-        <Button
-          label={t(`card.setUnits.${format.units}`)}
-          disabled={pushing}
-          onPress={() =>
-            start({
-              kind: 'settings',
-              edits: {...noEdits, values: {units: format.units}},
-              deviceIds: [device.id],
-            })
-          }
-        />
-      )}
+      {shown && <AppText>{settingsLine(t, format, shown.contents)}</AppText>}
+      {differenceLines(t, format, facts).map((line, place) => (
+        <Note key={place} {...line} />
+      ))}
+      {shown && <PlanLine setup={shown.contents.setup} />}
+      {warnings.map(({finding, devices}, place) => {
+        const gauge = finding.code === 'gaugeMode';
+        const text = gauge
+          ? t('card.gauge.text')
+          : findingWords(t, format, finding).fact;
+        return (
+          <Banner
+            key={place}
+            tone="danger"
+            title={gauge ? t('card.gauge.title') : undefined}
+            text={
+              devices.length > 0
+                ? t('common.labelled', {label: deviceNames(t, devices), text})
+                : text
+            }
+          />
+        );
+      })}
+      <CardActions computers={computers} />
     </Panel>
   );
 };
 
 const useStyles = themed(palette => ({
-  card: {gap: 8, flexGrow: 1},
+  card: {gap: 8},
   gas: {
-    paddingBottom: 6,
+    paddingBottom: 8,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: palette.outline,
   },
   gasLine: {...layout.wrap, rowGap: 0, justifyContent: 'space-between'},
-  setting: {...layout.row, justifyContent: 'space-between'},
+  large: {fontSize: 25, fontWeight: '700'},
+  medium: {fontSize: 18, fontWeight: '700'},
+  role: {fontWeight: '400'},
 }));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {PushLimitations} from '../../models';
+import type {ModChange, PushLimitations} from '../../models';
 import {settingName, useFormat} from '../format';
 import {Banner, Note} from '../generic';
 
@@ -12,15 +12,15 @@ export const LimitationNotes = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {gasesLeftOut, keysLeftOut, loweredMods} = limitations;
+  const {gasesLeftOut, keysLeftOut, loweredMods, keptMods} = limitations;
+  const figures = ({mix, fromM, toM}: ModChange) => ({
+    gas: format.mix(mix),
+    from: format.maxDepth(fromM),
+    to: format.maxDepth(toM),
+  });
   const [first, ...others] = [
-    ...loweredMods.map(({mix, fromM, toM}) =>
-      t('push.modLowered', {
-        gas: format.mix(mix),
-        from: format.maxDepth(fromM),
-        to: format.maxDepth(toM),
-      }),
-    ),
+    ...loweredMods.map(mod => t('push.modLowered', figures(mod))),
+    ...keptMods.map(mod => t('push.modKept', figures(mod))),
     ...(keysLeftOut.length > 0
       ? [
           t('push.keysLeftOut', {

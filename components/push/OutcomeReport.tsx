@@ -1,12 +1,13 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isPartial} from '../../diving';
+import {countChanged, isPartial} from '../../diving';
 import {
   pushSteps,
   type NotSentReason,
   type Outcome,
   type PushOrigin,
+  type PushResult,
   type PushStep,
 } from '../../models';
 import {Findings} from '../gases';
@@ -61,12 +62,16 @@ const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
 
 /** How a push ended, where the dive card and the doubt don't say so. */
 export const OutcomeReport = ({
-  outcome,
+  result: {outcome, origin},
 }: {
-  outcome: Outcome;
+  result: PushResult;
 }): ReactElement | null => {
   const {t} = useTranslation();
   const title = outcomeTitle(t, outcome);
+  const named = t('common.labelled', {
+    label: title,
+    text: originText(t, origin),
+  });
   switch (outcome.kind) {
     case 'notSent':
       return (
@@ -76,7 +81,7 @@ export const OutcomeReport = ({
           )}
           <Banner
             tone={outcome.reason === 'nothingFits' ? 'caution' : 'danger'}
-            title={title}
+            title={named}
             text={reasonText(t, outcome.reason)}>
             <StoppedAt step={outcome.step} />
             {outcome.reason === 'permissionDenied' && <SystemSettingsButton />}
@@ -88,10 +93,12 @@ export const OutcomeReport = ({
       return (
         <Banner
           tone="danger"
-          title={title}
+          title={named}
           text={
             outcome.refusal === 'range'
-              ? t('push.outcomes.refused.range')
+              ? t(
+                  `push.outcomes.refused.${countChanged(outcome.changes) === 1 ? 'value' : 'range'}`,
+                )
               : t('push.outcomes.refused.other', {refusal: outcome.refusal})
           }>
           <Panel>

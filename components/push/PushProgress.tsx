@@ -1,33 +1,36 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {blankComputerState, originOf} from '../../diving';
+import {originOf} from '../../diving';
 import {
   markOutcomeSeen,
   pushCancelled,
-  selectComputerStatus,
-  selectPairedDevices,
+  selectComputers,
   selectPushRuns,
   useAppDispatch,
   useAppSelector,
-  useAppStore,
 } from '../../store';
 import {AppText, Button, Note, Page} from '../generic';
 import type {ScreenProps} from '../navigation';
+import {Answers} from './Answers';
 import {ComputerRun} from './ComputerRun';
 import {originText} from './OutcomeReport';
 import {PushResults} from './PushResults';
+import {Tally} from './Tally';
 
 /** A push under way, and then its results. */
 export const PushProgress = ({
   navigation,
+  route: {
+    params: {order},
+  },
 }: ScreenProps<'Push'>): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const runs = useAppSelector(selectPushRuns);
-  const states = useAppSelector(state => state.devices.states);
-  const devices = useAppSelector(selectPairedDevices);
+  const computers = useAppSelector(selectComputers).filter(({device}) =>
+    order.deviceIds.includes(device.id),
+  );
 
   // Nothing is written later, unseen. A write that has begun runs on to its outcome.
   useEffect(
@@ -36,34 +39,18 @@ export const PushProgress = ({
     [dispatch, navigation],
   );
 
-  const all = devices.flatMap(device => {
+  const underWay = computers.flatMap(({device}) => {
     const run = runs[device.id];
     return run ? {device, run} : [];
   });
-  const underWay = all.filter(({run}) => !run.done);
-  const finished = all
-    .filter(({run}) => run.done)
-    .map(({device, run: {order}}) => ({
-      device,
-      order,
-      state: states[device.id] ?? blankComputerState,
-      status: selectComputerStatus(store.getState(), device.id),
-    }));
-  const blue = finished.length === 0;
-  const titles = [
-    ...new Set(
-      all.map(({run}) =>
-        run.order.redo
-          ? t('push.headings.redo')
-          : originText(t, originOf(run.order)),
-      ),
+  const all = computers.map(computer => ({
+    ...computer,
+    result: computer.state.results.find(
+      ({startedAt}) => startedAt === order.startedAt,
     ),
-  ];
-  const gasesWent = finished.some(
-    ({state}) =>
-      state.lastPush?.outcome.kind === 'verified' &&
-      state.contents?.setup.plannedDepthM,
-  );
+  }));
+  const finished = all.filter(({device}) => !runs[device.id]);
+  const blue = finished.length === 0;
 
   // What is asked or has gone wrong stands at the top.
   const scroll = useRef<ScrollView>(null);
@@ -72,12 +59,21 @@ export const PushProgress = ({
   }, [underWay.length]);
 
   const done = (): void => {
-    finished.forEach(
-      ({device, state: {lastPush}}) =>
-        lastPush &&
-        dispatch(markOutcomeSeen({deviceId: device.id, shown: lastPush})),
+    for (const {device, result} of finished) {
+      if (result) {
+        dispatch(markOutcomeSeen({deviceId: device.id, shown: result}));
+      }
+    }
+    // An undo's screen lies over that of the push which it takes back.
+    navigation.pop(
+      navigation.getState().routes.filter(({name}) => name === 'Push').length,
     );
-    navigation.goBack();
+  };
+  const decline = (deviceIds: string[]): void => {
+    deviceIds.forEach(id => dispatch(pushCancelled(id)));
+    if (deviceIds.length === all.length && !all.some(({result}) => result)) {
+      navigation.goBack();
+    }
   };
 
   return (
@@ -86,7 +82,10 @@ export const PushProgress = ({
       brand={blue}
       footer={
         underWay.length === 0 ? (
-          <Button kind="main" label={t('common.done')} onPress={done} />
+          <>
+            <Tally runs={finished} />
+            <Button kind="main" label={t('common.done')} onPress={done} />
+          </>
         ) : (
           underWay.some(({run}) => !run.question) && (
             <Button
@@ -101,13 +100,18 @@ export const PushProgress = ({
         )
       }>
       <AppText kind="heading" colour={blue ? 'onBrand' : 'accent'}>
-        {titles.join(' · ')}
+        {order.kind === 'undo' && order.redo
+          ? t('push.headings.redo')
+          : originText(t, originOf(order))}
       </AppText>
       {underWay.map(each => (
         <ComputerRun key={each.device.id} {...each} />
       ))}
-      <PushResults runs={finished} complete={underWay.length === 0} />
-      {gasesWent && <Note tone="info" text={t('push.analyse')} />}
+      <Answers runs={runs} onBlue={blue} onDecline={decline} />
+      {!blue && <PushResults runs={finished} order={order} />}
+      {!blue && order.kind === 'profile' && order.profile.gases.length > 0 && (
+        <Note tone="info" text={t('push.analyse')} />
+      )}
     </Page>
   );
 };

@@ -1,90 +1,68 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {isPartial, type ComputerStatus} from '../../diving';
-import type {ComputerState, Device} from '../../models';
+import {View} from 'react-native';
+import {
+  canRetry,
+  isPartial,
+  verdicts,
+  wasApplied,
+  type Computer,
+} from '../../diving';
+import type {PushResult} from '../../models';
 import {
   readComputer,
   selectIsPushing,
   selectLinkFailure,
+  startPush,
+  useAppDispatch,
   useAppSelector,
   useCommand,
   type PushOrder,
 } from '../../store';
 import {layout} from '../../stylesheets';
 import {deviceName} from '../format';
-import {AppText, Banner, Button, FailureBanner} from '../generic';
+import {AppText, Button, FailureBanner} from '../generic';
 import {FoldedChanges} from './ChangeList';
+import {ComputerNotices} from './ComputerNotices';
 import {DiveCard} from './DiveCard';
-import {DoubtReport} from './DoubtReport';
 import {OutcomeReport} from './OutcomeReport';
 import {UndoButton} from './UndoButton';
-import {useOutcomeSeen} from './useOutcomeSeen';
-import {useStartPush} from './useStartPush';
 
-export type FinishedRun = {
-  device: Device;
-  order: PushOrder;
-  state: ComputerState;
-  status: ComputerStatus;
-};
+/** It has no result where the diver declined, or has since kept or undone it. */
+export type FinishedRun = Computer & {result: PushResult | undefined};
 
-/** Worst first. */
-const tones = ['danger', 'caution', 'success'] as const;
-
-const toneOf = ({
-  state: {lastPush},
-  status,
-}: FinishedRun): (typeof tones)[number] => {
-  const outcome = lastPush?.outcome;
-  if (status.doubt) {
-    return 'danger';
-  }
-  if (outcome?.kind === 'verified') {
-    return isPartial(outcome.limitations) || status.verdict === 'changed'
-      ? 'caution'
-      : 'success';
-  }
-  return !outcome ||
-    (outcome.kind === 'notSent' && outcome.reason === 'nothingFits')
-    ? 'caution'
-    : 'danger';
-};
-
-const rankOf = (run: FinishedRun): number =>
-  run.status.doubt ? -1 : tones.indexOf(toneOf(run));
+type TroubleProps = {run: FinishedRun; order: PushOrder};
 
 /** What went wrong on one computer, and what can be done about it. */
-const Trouble = ({
-  run,
-  named,
-}: {
-  run: FinishedRun;
-  named: boolean;
-}): ReactElement | null => {
+const Trouble = ({run, order}: TroubleProps): ReactElement | null => {
   const {t} = useTranslation();
-  const start = useStartPush();
+  const dispatch = useAppDispatch();
   const reading = useCommand(readComputer);
   const pushing = useAppSelector(selectIsPushing);
-  const {device, order, state, status} = run;
+  const {device, status, result} = run;
   const failure = useAppSelector(all => selectLinkFailure(all, device.id));
   const name = deviceName(t, device);
-  const outcome = state.lastPush?.outcome;
-  useOutcomeSeen(device.id, useIsFocused() ? state.lastPush : null);
-
+  const outcome = result?.outcome;
+  const plain =
+    !outcome ||
+    (outcome.kind === 'verified' &&
+      !isPartial(outcome.limitations) &&
+      outcome.limitations.keptMods.length === 0);
   if (
+    plain &&
     !status.doubt &&
-    (!outcome ||
-      (outcome.kind === 'verified' && !isPartial(outcome.limitations)))
+    status.differences.length + status.missed.length === 0
   ) {
     return null;
   }
-  const inDoubtNow =
-    outcome?.kind === 'mismatch' || outcome?.kind === 'unconfirmed';
-  const actions = (
-    <>
-      {outcome?.kind === 'unconfirmed' && (
+  return (
+    <View role="group" aria-label={name} style={layout.stack}>
+      {order.deviceIds.length > 1 && <AppText kind="section">{name}</AppText>}
+      <ComputerNotices computer={run} />
+      {result && !status.missed.includes(result) && (
+        <OutcomeReport result={result} />
+      )}
+      {status.doubt === 'unconfirmed' && (
         <>
           <FailureBanner failure={reading.busy ? null : failure} />
           <Button
@@ -96,96 +74,62 @@ const Trouble = ({
           />
         </>
       )}
-      {status.canRetry && (
+      {outcome && canRetry(outcome) && (
         <Button
-          kind={outcome?.kind === 'unconfirmed' ? 'danger' : 'main'}
+          kind={outcome.kind === 'unconfirmed' ? 'danger' : 'main'}
           label={t('common.retry')}
           disabled={pushing}
-          onPress={() => start({...order, deviceIds: [device.id]})}
+          onPress={() =>
+            dispatch(startPush({...order, deviceIds: [device.id]}))
+          }
         />
       )}
-    </>
-  );
-  return (
-    <View role="group" aria-label={name} style={layout.stack}>
-      {named && <AppText kind="section">{name}</AppText>}
-      <DoubtReport deviceId={device.id}>{inDoubtNow && actions}</DoubtReport>
-      {outcome && <OutcomeReport outcome={outcome} />}
-      {!inDoubtNow && actions}
     </View>
   );
 };
 
-const Tally = ({runs}: {runs: FinishedRun[]}): ReactElement => {
-  const {t} = useTranslation();
-  const verified = runs.filter(
-    ({state, status}) =>
-      state.lastPush?.outcome.kind === 'verified' && !status.doubt,
-  ).length;
-  const names = runs
-    .filter(run => toneOf(run) !== 'success')
-    .map(({device}) => deviceName(t, device));
-  const count = t('push.tally', {verified, total: runs.length});
-  return (
-    <Banner
-      tone={runs[0] ? toneOf(runs[0]) : 'success'}
-      text={
-        names.length > 0
-          ? `${count} ${t('push.attention', {names: names.join(', ')})}`
-          : count
-      }
-    />
-  );
-};
+const rankOf = ({status}: Computer): number => verdicts.indexOf(status.verdict);
 
-/** Each computer's result, the worst first, and their dive cards side by side. */
+/** Each computer's trouble, the worst first, and then their dive card. */
 export const PushResults = ({
   runs,
-  complete,
+  order,
 }: {
   runs: FinishedRun[];
-  complete: boolean;
+  order: PushOrder;
 }): ReactElement => {
-  const sorted = [...runs].sort((a, b) => rankOf(a) - rankOf(b));
-  const several = runs.length > 1 || !complete;
-  const column = {flexBasis: 150 * useWindowDimensions().fontScale};
+  const {t} = useTranslation();
   return (
     <>
-      {several && complete && <Tally runs={sorted} />}
-      {sorted.map(run => (
-        <Trouble key={run.device.id} run={run} named={several} />
-      ))}
-      <View style={styles.cards}>
-        {sorted.map(({device, state: {lastPush, contents}}) => (
-          <View key={device.id} style={[styles.card, column]}>
-            <DiveCard
-              device={device}
-              beside={runs.flatMap(({state, device: {id}}) =>
-                id === device.id || state.contents?.unconfirmed
-                  ? []
-                  : (state.contents ?? []),
-              )}
-            />
-            {lastPush?.outcome.kind === 'verified' && (
-              <FoldedChanges
-                title="changed"
-                changes={lastPush.outcome.changes}
-                setup={contents?.setup}
-              />
-            )}
-            {(lastPush?.outcome.kind === 'mismatch' ||
-              (lastPush?.outcome.kind === 'verified' &&
-                lastPush.outcome.changes.length > 0)) && (
-              <UndoButton deviceId={device.id} />
-            )}
-          </View>
+      {[...runs]
+        .sort((a, b) => rankOf(a) - rankOf(b))
+        .map(run => (
+          <Trouble key={run.device.id} run={run} order={order} />
         ))}
+      <DiveCard computers={runs} />
+      <View>
+        {runs.map(
+          ({device, result}) =>
+            result?.outcome.kind === 'verified' && (
+              <FoldedChanges
+                key={device.id}
+                title="changed"
+                name={runs.length > 1 ? deviceName(t, device) : undefined}
+                changes={result.outcome.changes}
+              />
+            ),
+        )}
       </View>
+      <UndoButton
+        computers={runs.filter(
+          ({state, result}) =>
+            result &&
+            result === state.results[state.results.length - 1] &&
+            wasApplied(result.outcome) &&
+            (result.outcome.kind !== 'verified' ||
+              result.outcome.changes.length > 0),
+        )}
+      />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  cards: {...layout.columns, rowGap: 16},
-  card: {flexGrow: 1, flexShrink: 1, gap: 4},
-});

@@ -1,18 +1,18 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
-  selectComputerState,
+  markOutcomeSeen,
   selectComputerStatus,
-  selectPushRuns,
   selectUnseenResults,
+  useAppDispatch,
   useAppSelector,
 } from '../../store';
 import {usePalette} from '../../stylesheets';
 import {deviceName} from '../format';
 import {Banner, Touchable} from '../generic';
+import type {Routes} from '../navigation';
 import {originText, outcomeTitle} from './OutcomeReport';
 import {useOutcomeSeen} from './useOutcomeSeen';
 
@@ -20,7 +20,7 @@ import {useOutcomeSeen} from './useOutcomeSeen';
 const verifiedShownMs = 6000;
 
 type Props = {
-  /** The open screen, which may show the outcome itself. */
+  /** The open screen, which may be the one that shows the outcome. */
   route: {name: string; params?: object} | undefined;
 };
 
@@ -30,39 +30,35 @@ export const UnseenOutcome = ({route}: Props): ReactElement | null => {
   const {bottom} = useSafeAreaInsets();
   const navigation = useNavigation();
   const palette = usePalette();
-  const runs = useAppSelector(selectPushRuns);
-  const isOnScreen = (id: string): boolean =>
-    route?.name === 'Push'
-      ? id in runs
-      : route?.name === 'DeviceDetail' && isEqual(route.params, {deviceId: id});
+  const dispatch = useAppDispatch();
+  const order =
+    route?.name === 'Push' ? (route.params as Routes['Push']).order : null;
   const results = useAppSelector(selectUnseenResults).filter(
-    ({device}) => !isOnScreen(device.id),
+    ({startedAt}) => startedAt !== order?.startedAt,
   );
   const result =
     results.find(({outcome}) => outcome.kind !== 'verified') ?? results[0];
   const deviceId = result?.device.id ?? '';
-  const shown = useAppSelector(
-    state => selectComputerState(state, deviceId).lastPush,
+  const {verdict} = useAppSelector(state =>
+    selectComputerStatus(state, deviceId),
   );
-  const good = useAppSelector(
-    state =>
-      result?.outcome.kind === 'verified' &&
-      !selectComputerStatus(state, deviceId).doubt,
-  );
-  useOutcomeSeen(deviceId, good ? shown : null, verifiedShownMs);
+  const verified = result?.outcome.kind === 'verified';
+  const good = verified && verdict === 'verified';
+  useOutcomeSeen(deviceId, good ? result : undefined, verifiedShownMs);
 
   if (!result) {
     return null;
   }
   const title =
-    good || result.outcome.kind !== 'verified'
-      ? outcomeTitle(t, result.outcome)
-      : t('card.verdict.inDoubt');
+    verified && !good
+      ? t(`card.verdict.${verdict}`)
+      : outcomeTitle(t, result.outcome);
   return (
     <Touchable
-      onPress={() =>
-        navigation.dispatch(StackActions.push('DeviceDetail', {deviceId}))
-      }
+      onPress={() => {
+        dispatch(markOutcomeSeen({deviceId, shown: result}));
+        navigation.dispatch(StackActions.push('DeviceDetail', {deviceId}));
+      }}
       style={{
         paddingBottom: bottom,
         backgroundColor: good ? palette.successBanner : palette.dangerBanner,

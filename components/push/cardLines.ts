@@ -1,88 +1,51 @@
 import type {TFunction} from 'i18next';
+import moment from 'moment';
 import {
-  isDeep,
-  localDay,
-  modAsTyped,
-  readSlots,
   settingsCatalogue,
-  slotGases,
+  type Analysis,
+  type DiveCardFacts,
+  type HeldGas,
 } from '../../diving';
-import type {ComputerContents, Gas} from '../../models';
-import {limitTexts, settingText, type Format} from '../format';
+import type {ComputerContents, Gas, SettingValues} from '../../models';
+import {deviceName, limitTexts, settingText, type Format} from '../format';
+import type {Tone} from '../generic';
 
-export type CardLine = {
-  /** The same on every computer's card, for comparing them. */
-  id: string;
-  text: string;
-  /** Of a gas: its MOD, and its analysis. */
-  limit?: string;
-  analysis?: {text: string; old: boolean};
-};
+export const roleText = (t: TFunction, {role}: Gas): string =>
+  t(`gas.roles.${role}`, {defaultValue: role});
 
-const analysisOf = (
+/** A deco gas's MOD reads as its switch depth. */
+export const modText = (
   t: TFunction,
   format: Format,
-  {analysedO2, analysedOn}: Gas,
-): CardLine['analysis'] => {
-  if (analysedO2 === undefined) {
-    return undefined;
-  }
-  const o2 = `${format.number(analysedO2, 1, 1)}%`;
-  const old = analysedOn !== localDay();
-  return {
-    old,
-    text: old
-      ? t('card.analysedOn', {
-          o2,
-          date: analysedOn ? format.date(analysedOn) : '–',
-        })
-      : t('card.analysedToday', {o2}),
-  };
-};
-
-/** The gases that are switched on, each with the MOD that the computer holds. */
-export const gasLines = (
-  t: TFunction,
-  format: Format,
-  {reading: {values}, setup}: ComputerContents,
-): CardLine[] => {
-  const gases = slotGases(values, setup.gases);
-  const inUse = gases.filter(gas => gas !== null);
-  return readSlots(values).flatMap((slot, index) => {
-    const gas = gases[index];
-    if (!gas) {
-      return [];
-    }
-    const depth = format.maxDepth(modAsTyped(slot, gas));
-    const role =
-      gas.role === 'bottom' || gas.role === 'deco'
-        ? ''
-        : ` · ${t(`gas.roles.${gas.role}`, {defaultValue: gas.role})}`;
-    return {
-      id: `gas${index}`,
-      text: format.mix(gas) + role,
-      limit: t(isDeep(gas, inUse) ? 'gas.modIs' : 'gas.switchAt', {depth}),
-      analysis: analysisOf(t, format, gas),
-    };
+  {band, shownModM}: HeldGas,
+): string =>
+  t(band.deep ? 'gas.modIs' : 'gas.switchAt', {
+    depth: format.maxDepth(shownModM),
   });
-};
 
-/** The settings that a diver checks before a dive. */
-export const settingLines = (
+export const analysisText = (
   t: TFunction,
   format: Format,
-  {reading: {values}, setup}: ComputerContents,
-): CardLine[] => {
+  {at, old, ...analysis}: Analysis,
+): string => {
+  const o2 = `${format.number(analysis.o2, 1, 1)}%`;
+  if (old) {
+    return t(`card.analysed.${old}`, {o2, date: at ? format.date(at) : '–'});
+  }
+  return at?.includes('T')
+    ? t('card.analysed.at', {o2, time: moment(at).format('LT')})
+    : t('card.analysed.today', {o2});
+};
+
+/** The settings that a diver checks before a dive, of those that the computer has. */
+const settingTexts = (
+  t: TFunction,
+  format: Format,
+  values: SettingValues,
+): Record<string, string | false | undefined> => {
   const {setpoint, ...limits} = limitTexts(t, format, values);
   const {diveMode, units, waterType} = values;
-  const water =
-    waterType !== undefined &&
-    t('card.water', {water: settingText(t, format, 'waterType', waterType)});
-  const strayWater =
-    waterType !== settingsCatalogue.waterType.initial &&
-    setup.profile &&
-    setup.profile.values.waterType !== waterType;
-  return Object.entries({
+  return {
     ...limits,
     setpoint: diveMode === 'ccr' && setpoint,
     mode:
@@ -90,6 +53,77 @@ export const settingLines = (
     units:
       (units === 'metric' || units === 'imperial') && t(`card.units.${units}`),
     water:
-      water && strayWater ? t('card.notFromProfile', {text: water}) : water,
-  }).flatMap(([id, text]) => (text ? {id, text} : []));
+      waterType !== undefined &&
+      t('card.water', {water: settingText(t, format, 'waterType', waterType)}),
+  };
+};
+
+/** Salt water goes without saying. */
+export const settingsLine = (
+  t: TFunction,
+  format: Format,
+  {reading: {values}, setup: {profile}}: ComputerContents,
+): string => {
+  const {water, ...others} = settingTexts(t, format, values);
+  const texts = Object.values(others);
+  if (water && values.waterType !== settingsCatalogue.waterType.initial) {
+    const planned = !profile || profile.values.waterType === values.waterType;
+    texts.push(planned ? water : t('card.notFromProfile', {text: water}));
+  }
+  return texts.filter(Boolean).join('\u00a0· ');
+};
+
+/** A sentence for each way in which another computer differs from the one that the card shows. */
+export const differenceLines = (
+  t: TFunction,
+  format: Format,
+  {shown, others, deeperMods}: DiveCardFacts,
+): {tone: Tone; text: string}[] => {
+  if (!shown) {
+    return [];
+  }
+  const lines: {tone: Tone; text: string}[] = [];
+  const other = deviceName(t, shown.device);
+  const shownTexts = settingTexts(t, format, shown.contents.reading.values);
+  for (const {device, gases, mode, values} of others) {
+    const name = deviceName(t, device);
+    for (const {own, shown: theirs} of gases) {
+      const [gas, otherGas] = [own, theirs].map(
+        held =>
+          held &&
+          format.mix(held.gas) +
+            (own && theirs && own.gas.role !== theirs.gas.role
+              ? ` (${roleText(t, held.gas)})`
+              : ''),
+      );
+      lines.push({
+        tone: 'danger',
+        text:
+          gas && otherGas
+            ? t('card.otherGas', {name, gas, other, otherGas})
+            : t('card.gasOff', {
+                gas: gas ?? otherGas ?? '',
+                on: gas ? name : other,
+                off: gas ? other : name,
+              }),
+      });
+    }
+    const differing = Object.entries(settingTexts(t, format, values)).flatMap(
+      ([id, text]) => (text && text !== shownTexts[id] ? text : []),
+    );
+    if (differing.length > 0) {
+      lines.push({
+        tone: mode ? 'danger' : 'info',
+        text: t('card.has', {name, what: differing.join(', ')}),
+      });
+    }
+  }
+  for (const {device, held} of deeperMods) {
+    const what = `${format.mix(held.gas)} ${modText(t, format, held)}`;
+    lines.push({
+      tone: held.tooDeep ? 'danger' : 'info',
+      text: t('card.has', {name: deviceName(t, device), what}),
+    });
+  }
+  return lines;
 };

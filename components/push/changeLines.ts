@@ -1,14 +1,15 @@
 import type {TFunction} from 'i18next';
+import moment from 'moment';
 import {
+  clockKey,
   isGasKey,
-  modAsTyped,
   sameMix,
   slotFields,
   slotKey,
   slotNumberOf,
   type Slot,
 } from '../../diving';
-import type {Change, Setup} from '../../models';
+import type {Change, SettingValue} from '../../models';
 import {settingName, settingText, slotText, type Format} from '../format';
 
 export type ChangeLine = {
@@ -17,22 +18,33 @@ export type ChangeLine = {
   to: string;
   /** What it becomes, in brief. Null for a gas that is switched off. */
   short: string | null;
+  /** Of a gas: the mix that it was. */
+  fromMix?: string;
 };
 
 const slotOf = (changes: Change[], slot: number, side: 'from' | 'to'): Slot =>
   Object.fromEntries(
-    slotFields.map(field => [
-      field,
-      changes.find(change => change.key === slotKey(slot, field))?.[side],
-    ]),
+    slotFields.map(field => {
+      const change = changes.find(({key}) => key === slotKey(slot, field));
+      return [
+        field,
+        change?.[side === 'to' ? 'shownTo' : 'shownFrom'] ?? change?.[side],
+      ];
+    }),
   ) as Slot;
+
+export const clockText = (t: TFunction, aheadMin: number): string =>
+  aheadMin === 0
+    ? t('card.clock.right')
+    : t(aheadMin > 0 ? 'card.clock.fast' : 'card.clock.slow', {
+        time: moment.duration(aheadMin, 'minutes').humanize(),
+      });
 
 /** A gas is one line, however many of its fields changed. Gases come first. */
 export const changeLines = (
   t: TFunction,
   format: Format,
   changes: Change[],
-  setup?: Setup,
 ): ChangeLine[] => {
   const slots = [
     ...new Set(changes.flatMap(change => slotNumberOf(change.key) ?? [])),
@@ -40,12 +52,7 @@ export const changeLines = (
   const gasLines = slots.map((index): ChangeLine => {
     const label = t('gas.number', {number: index + 1});
     const text = (slot: Slot): string =>
-      slot.enabled
-        ? slotText(t, format, {
-            ...slot,
-            mod: modAsTyped(slot, setup?.gases[index]),
-          })
-        : t('common.off');
+      slot.enabled ? slotText(t, format, slot) : t('common.off');
     const [from, to] = [
       slotOf(changes, index, 'from'),
       slotOf(changes, index, 'to'),
@@ -55,21 +62,24 @@ export const changeLines = (
       label,
       from: text(from),
       to: text(to),
+      fromMix: format.mix(from),
       short: !to.enabled ? null : newMix ? format.mix(to) : text(to),
     };
   });
   const settingLines = changes
     .filter(({key}) => !isGasKey(key))
     .map(({key, from, to}): ChangeLine => {
-      const [label, value] = [
-        settingName(t, key),
-        settingText(t, format, key, to),
-      ];
+      const label =
+        key === clockKey ? t('push.headings.clock') : settingName(t, key);
+      const text = (value: SettingValue | undefined): string =>
+        key === clockKey
+          ? clockText(t, Number(value))
+          : settingText(t, format, key, value);
       return {
         label,
-        from: settingText(t, format, key, from),
-        to: value,
-        short: `${label} ${value}`,
+        from: text(from),
+        to: text(to),
+        short: `${label} ${text(to)}`,
       };
     });
   return [...gasLines, ...settingLines];

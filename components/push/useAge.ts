@@ -5,9 +5,8 @@ import {AppState} from 'react-native';
 
 const tickMs = 30_000;
 
-/** "just now", then "3 minutes ago", moving on while it is shown. */
-export const useAge = (instant: string | undefined): string => {
-  const {t, i18n} = useTranslation();
+/** Draws the screen again as time passes. */
+export const useClockTicks = (): void => {
   const [, tick] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     const timer = setInterval(tick, tickMs);
@@ -17,6 +16,12 @@ export const useAge = (instant: string | undefined): string => {
       waking.remove();
     };
   }, []);
+};
+
+/** "just now", then "3 minutes ago", moving on while it is shown. */
+export const useAge = (instant: string | undefined): string => {
+  const {t, i18n} = useTranslation();
+  useClockTicks();
   if (!instant) {
     return t('card.notRead');
   }

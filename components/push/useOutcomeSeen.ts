@@ -6,10 +6,10 @@ import {markOutcomeSeen, useAppDispatch} from '../../store';
 /** Long enough that an outcome which came as the diver left still follows them. */
 const glanceMs = 1500;
 
-/** Counts a result as seen once it has stood on the open screen for a moment. */
+/** Counts a result as seen after a moment. Only for a part of the screen that can't be scrolled away. */
 export const useOutcomeSeen = (
   deviceId: string,
-  shown: PushResult | null,
+  shown: PushResult | undefined,
   afterMs = glanceMs,
 ): void => {
   const dispatch = useAppDispatch();

@@ -1,30 +1,34 @@
-import {useRoute} from '@react-navigation/native';
 import {
   selectIsPushing,
   startPush,
-  useAppStore,
-  type PushOrder,
+  useAppDispatch,
+  useAppSelector,
+  type PushRequest,
 } from '../../store';
 import {useAppNavigation} from '../navigation';
 
 /** `replace` leaves the open screen behind. */
-export type Transition = 'navigate' | 'replace';
+export type Transition = 'push' | 'replace';
 
-/** Starts a push and shows it. A second tap while it runs does nothing. */
-export const useStartPush = (): ((
-  order: PushOrder,
-  how?: Transition,
-) => void) => {
-  const store = useAppStore();
+type PushStarter = {
+  /** There is one push at a time. */
+  pushing: boolean;
+  /** Starts a push and shows it. */
+  start: (request: PushRequest, how?: Transition) => void;
+};
+
+export const useStartPush = (): PushStarter => {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const onResults = useRoute().name === 'Push';
-  return (order, how = 'navigate') => {
-    if (!selectIsPushing(store.getState())) {
-      store.dispatch(startPush({...order, keepResults: onResults}));
-      // Unless it began, the screen would show an earlier push's result.
-      if (selectIsPushing(store.getState()) && !onResults) {
-        navigation[how]('Push');
+  const pushing = useAppSelector(selectIsPushing);
+  return {
+    pushing,
+    start: (request, how = 'push') => {
+      if (!pushing) {
+        const order = {...request, startedAt: new Date().toISOString()};
+        dispatch(startPush(order));
+        navigation[how]('Push', {order});
       }
-    }
+    },
   };
 };

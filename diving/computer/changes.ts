@@ -1,5 +1,5 @@
-import type {Change, SettingValues} from '../../models';
-import {isGasKey, slotKey, slotNumberOf} from './gasTable';
+import type {Change, SettingValues, Setup} from '../../models';
+import {heldGases, isGasKey, slotKey, slotNumberOf} from './gasTable';
 import {
   criticalGroups,
   isSettingKey,
@@ -7,18 +7,18 @@ import {
   settingsCatalogue,
 } from './settingsCatalogue';
 
-/** What a key is about: a gas slot, or the one setting. */
-export type Subject = string | number;
+/** A gas's slot number, or a setting's key. The five keys of a gas are always treated together. */
+export type SlotOrKey = string | number;
 
-export const subjectOf = (key: string): Subject => slotNumberOf(key) ?? key;
+export const slotOrKey = (key: string): SlotOrKey => slotNumberOf(key) ?? key;
 
-export const subjectsOf = (keys: string[]): Set<Subject> =>
-  new Set(keys.map(subjectOf));
+export const slotsAndKeys = (keys: string[]): Set<SlotOrKey> =>
+  new Set(keys.map(slotOrKey));
 
-export const pickSubjects = (
+export const pickSlotsAndKeys = (
   values: SettingValues,
-  subjects: Set<Subject>,
-): SettingValues => pickValues(values, key => subjects.has(subjectOf(key)));
+  subjects: Set<SlotOrKey>,
+): SettingValues => pickValues(values, key => subjects.has(slotOrKey(key)));
 
 /** Any other key may change by itself, as a clock does. */
 export const isKnownKey = (key: string): boolean =>
@@ -46,12 +46,43 @@ export const differingKeys = (
     );
   });
 
-/** Where `to` differs, over the given keys. A gas that differs is listed with all its fields. */
+/** The gases and settings that these keys set anew. A MOD by itself sets no gas. */
+export const replacedBy = (keys: string[]): Set<SlotOrKey> =>
+  slotsAndKeys(keys.filter(key => !isGasKey(key) || !key.endsWith('.mod')));
+
+const shownMods = (
+  values: SettingValues,
+  chosen: Setup['gases'],
+): Record<string, number> =>
+  Object.fromEntries(
+    heldGases(values, chosen).map(({slot, shownModM}) => [
+      slotKey(slot, 'mod'),
+      shownModM,
+    ]),
+  );
+
+/** Where `to` differs. A gas that differs is listed with all its fields. The chosen gases give the MODs to show. */
 export const listChanges = (
   from: SettingValues,
   to: SettingValues,
-  keys = Object.keys(from),
-): Change[] =>
-  Object.keys(
-    pickSubjects(from, subjectsOf(differingKeys(from, to, keys))),
-  ).map(key => ({key, from: from[key], to: to[key]}));
+  chosenBefore: Setup['gases'],
+  chosenAfter = chosenBefore,
+): Change[] => {
+  const [modsBefore, modsAfter] = [
+    shownMods(from, chosenBefore),
+    shownMods(to, chosenAfter),
+  ];
+  return Object.keys(
+    pickSlotsAndKeys(from, slotsAndKeys(differingKeys(from, to))),
+  ).map(key => ({
+    key,
+    from: from[key],
+    to: to[key],
+    ...(key in modsBefore && {shownFrom: modsBefore[key]}),
+    ...(key in modsAfter && {shownTo: modsAfter[key]}),
+  }));
+};
+
+/** A gas counts once. */
+export const countChanged = (changes: Change[]): number =>
+  slotsAndKeys(changes.map(({key}) => key)).size;

@@ -1,12 +1,13 @@
 import type {DeviceModel, Finding, SettingValues, Setup} from '../../models';
 import {gasBlocks, settingBlocks} from '../gases/checkProfile';
+import {mixOf} from '../gases/gasWarnings';
 import {knownWarnings, validParts} from '../gases/partialProfile';
 import {modeFor} from '../gases/profileContent';
-import {subjectsOf} from './changes';
+import {slotsAndKeys} from './changes';
 import {
   gasOfSlot,
+  heldGases,
   readSlots,
-  slotGases,
   slotKey,
   slotNumberOf,
 } from './gasTable';
@@ -20,7 +21,7 @@ export const writeBlocks = (
 ): Finding[] => {
   const merged = {...current, ...written};
   const slots = readSlots(merged);
-  const writtenSlots = subjectsOf(Object.keys(written));
+  const writtenSlots = slotsAndKeys(Object.keys(written));
 
   const findings = [
     // A value that firmware allows beyond the catalogue may stay as it is.
@@ -57,24 +58,38 @@ export const writeBlocks = (
 /** The warnings for diving a computer that holds these values. `gas` is a slot. */
 export const computerWarnings = (
   values: SettingValues,
-  {plannedDepthM, gases: chosen}: Setup,
+  {plannedDepthM, altitudeM, gases: chosen}: Setup,
 ): Finding[] => {
-  const slots = slotGases(values, chosen);
-  const slotOfGas = slots.flatMap((gas, slot) => (gas ? slot : []));
-  const gases = slots.filter(gas => gas !== null);
-  const findings = knownWarnings(
-    validParts({values, gases, plannedDepthM}),
-  ).map(finding => ({
+  const held = heldGases(values, chosen);
+  const slots = held.map(({slot}) => slot);
+  const gases = held.map(({gas}) => gas);
+  const findings: Finding[] = knownWarnings({
+    ...validParts({values, gases, plannedDepthM}),
+    altitudeM,
+  }).map(finding => ({
     ...finding,
-    ...(finding.gas !== undefined && {gas: slotOfGas[finding.gas]}),
-    ...(finding.code === 'duplicateGas' && {
-      first: slotOfGas[finding.first] ?? 0,
-    }),
+    ...(finding.gas !== undefined && {gas: slots[finding.gas]}),
+    ...(finding.code === 'duplicateGas' && {first: slots[finding.first] ?? 0}),
   }));
+  const level = 'confirm';
+  for (const {slot, gas, band, modM} of held.filter(each => each.tooDeep)) {
+    const limitM = band.fullModM;
+    findings.push({
+      code: 'modTooDeep',
+      level,
+      gas: slot,
+      mix: mixOf(gas),
+      modM,
+      limitM,
+    });
+  }
   const mode = values.diveMode;
-  return gases.length > 0 &&
+  if (
+    gases.length > 0 &&
     (mode === 'oc' || mode === 'ccr') &&
     mode !== modeFor(gases)
-    ? [...findings, {code: 'modeConflict', level: 'confirm', mode}]
-    : findings;
+  ) {
+    findings.push({code: 'modeConflict', level, mode});
+  }
+  return findings;
 };

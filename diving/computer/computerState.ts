@@ -4,10 +4,9 @@ import type {
   ComputerContents,
   ComputerState,
   Edits,
-  NotSentReason,
   Outcome,
-  PushOrigin,
   PushResult,
+  PushStart,
   Reading,
   SettingValues,
   Setup,
@@ -16,24 +15,41 @@ import type {
 import {
   differingKeys,
   isKnownKey,
-  pickSubjects,
-  subjectOf,
-  subjectsOf,
+  pickSlotsAndKeys,
+  slotOrKey,
+  slotsAndKeys,
 } from './changes';
+import {keysNotAsChosen} from './choices';
 import {filterEdits, noEdits, stillPending} from './edits';
+import {hasGasKeys} from './gasTable';
+import {
+  isMissed,
+  resultAfterReading,
+  resultsBefore,
+  wasApplied,
+} from './pushResults';
 import {pickValues} from './settingsCatalogue';
-import {settleWrite, type ReadBack} from './settleWrite';
+import {judgeWrite, withWriteApplied} from './settleWrite';
 import {undoAccepting, undoAfterLanding} from './undo';
 
 export const blankComputerState: ComputerState = {
   address: null,
-  selected: false,
+  selected: true,
   damaged: false,
-  lastPush: null,
+  started: null,
+  results: [],
+  gasesPushedAt: null,
   contents: null,
 };
 
-export const noSetup: Setup = {profile: null, plannedDepthM: null, gases: {}};
+export const noSetup: Setup = {
+  profile: null,
+  plannedDepthM: null,
+  gases: {},
+  analysed: {},
+  filled: null,
+  accepted: [],
+};
 
 /** A computer for which nothing has been chosen. */
 export const contentsOf = (
@@ -49,8 +65,8 @@ export const contentsOf = (
   undo: null,
 });
 
-export const doubtedKeys = ({chosen}: ComputerContents): string[] =>
-  Object.keys(chosen).filter(key => chosen[key]?.doubt);
+export const valuesOf = ({contents}: ComputerState): SettingValues =>
+  contents?.reading.values ?? {};
 
 const withContents = (
   state: ComputerState,
@@ -60,71 +76,67 @@ const withContents = (
     ? {...state, contents: {...state.contents, ...change(state.contents)}}
     : state;
 
-/** Causes that a reading shows to have passed, unless it reports a dive. */
-const passingReasons: NotSentReason[] = [
-  'diving',
-  'notFound',
-  'wrongComputer',
-  'silent',
-  'linkLost',
-  'garbled',
-  'bluetoothOff',
-  'locationOff',
-  'permissionDenied',
-];
+const isUnconfirmed = ({outcome}: PushResult): boolean =>
+  outcome.kind === 'unconfirmed';
 
-/** A message ends when its cause does. */
-const resultAfter = (
-  result: PushResult | null,
-  contents: ComputerContents,
-): PushResult | null => {
-  const {values, diveInProgress} = contents.reading;
-  const outcome = result?.outcome;
-  if (
-    result &&
-    outcome?.kind === 'notSent' &&
-    passingReasons.includes(outcome.reason) &&
-    !diveInProgress
-  ) {
-    return {...result, outcome: {...outcome, reason: 'readyNow'}};
+/** Gives the unconfirmed write its outcome, in its place among the results. */
+const withWriteSettled = (
+  state: ComputerState,
+  values: SettingValues,
+  readBack: Outcome | undefined,
+): ComputerState => {
+  const {contents, results} = state;
+  const place = results.findIndex(isUnconfirmed);
+  const [write, begun] = [contents?.unconfirmed, results[place]];
+  if (!contents || !write || !begun) {
+    return state;
   }
-  if (
-    result &&
-    outcome?.kind === 'mismatch' &&
-    doubtedKeys(contents).length === 0
-  ) {
-    const {sent, changes, limitations} = outcome;
-    return differingKeys(sent, values).length === 0
-      ? {...result, outcome: {kind: 'verified', changes, limitations}}
-      : null;
-  }
-  return result;
+  const outcome = readBack ?? judgeWrite(contents, write, values, null);
+  const result = {...begun, outcome, seen: false};
+  const applied = wasApplied(outcome);
+  const setsGases = write.origin.kind === 'fill' || hasGasKeys(write.values);
+  return {
+    ...state,
+    contents: {
+      ...(applied
+        ? withWriteApplied(contents, write, values, Boolean(readBack))
+        : contents),
+      unconfirmed: null,
+    },
+    results: [
+      ...resultsBefore(results.slice(0, place), result, values),
+      result,
+      ...results.slice(place + 1),
+    ],
+    gasesPushedAt:
+      applied && setsGases ? result.startedAt : state.gasesPushedAt,
+  };
 };
 
-/** Takes in a reading. It settles an unconfirmed write, and ends each doubt and edit that it satisfies. */
-export const withReading = (
+const withResultsUpdated = (
   state: ComputerState,
+  contents: ComputerContents,
+): ComputerState => ({
+  ...state,
+  contents,
+  results: state.results.flatMap(
+    result => resultAfterReading(result, contents) ?? [],
+  ),
+});
+
+/**
+ * Takes in a reading, and ends each doubt and edit that it satisfies. It also settles an
+ * unconfirmed write: `readBack` is the outcome, where the push itself took the reading.
+ */
+export const withReading = (
+  before: ComputerState,
   reading: Reading,
   readAt: string,
-  readBack?: ReadBack,
+  readBack?: Outcome,
 ): ComputerState => {
   const {values} = reading;
-  let {lastPush} = state;
-  let contents = state.contents ?? contentsOf(reading, readAt);
-  if (contents.unconfirmed) {
-    const settled = settleWrite(
-      contents,
-      contents.unconfirmed,
-      values,
-      readBack,
-    );
-    lastPush = {
-      origin: contents.unconfirmed.origin,
-      outcome: settled.outcome,
-      seen: false,
-    };
-    contents = settled.contents;
-  }
+  const state = withWriteSettled(before, values, readBack);
+  const contents = state.contents ?? contentsOf(reading, readAt);
   const landed = pickValues(values, (key, value) => {
     const choice = contents.chosen[key];
     return Boolean(choice?.doubt) && choice?.value === value;
@@ -133,103 +145,149 @@ export const withReading = (
     key,
     key in landed ? {...choice, doubt: null} : choice,
   ]);
-  contents = {
+  return withResultsUpdated(state, {
     ...contents,
     reading,
     readAt,
     chosen: Object.fromEntries(chosen),
     undo: contents.undo && undoAfterLanding(contents.undo, landed),
     edits: stillPending(contents.edits, values),
-  };
+  });
+};
+
+/** A retry that can't reach the computer leaves its push unconfirmed. */
+export const withOutcome = (
+  state: ComputerState,
+  start: PushStart,
+  outcome: Outcome,
+): ComputerState => {
+  const result = {...start, outcome, seen: false};
+  const others = state.results.filter(
+    ({startedAt, origin}) =>
+      startedAt !== start.startedAt || origin.kind !== start.origin.kind,
+  );
+  const staysUnconfirmed =
+    state.results.some(isUnconfirmed) && !others.some(isUnconfirmed);
   return {
     ...state,
-    contents,
-    lastPush:
-      lastPush === state.lastPush ? resultAfter(lastPush, contents) : lastPush,
+    started: null,
+    results: staysUnconfirmed
+      ? state.results
+      : [...resultsBefore(others, result, valuesOf(state)), result],
   };
 };
 
-export const withOutcome = (
+/** For a state that has just been loaded. */
+export const withStartInterrupted = (state: ComputerState): ComputerState =>
+  state.started
+    ? withOutcome(state, state.started, {
+        kind: 'notSent',
+        step: 'connect',
+        reason: 'interrupted',
+      })
+    : state;
+
+/** Does nothing if the result has changed since it was shown. */
+export const withOutcomeSeen = (
   state: ComputerState,
-  origin: PushOrigin,
-  outcome: Outcome,
+  shown: PushResult,
 ): ComputerState => ({
   ...state,
-  lastPush: {origin, outcome, seen: false},
-});
-
-export const withOutcomeSeen = (state: ComputerState): ComputerState => ({
-  ...state,
-  lastPush: state.lastPush && {...state.lastPush, seen: true},
+  results: state.results.map(result =>
+    result.startedAt === shown.startedAt &&
+    result.outcome.kind === shown.outcome.kind
+      ? {...result, seen: true}
+      : result,
+  ),
 });
 
 /** From here on the computer may hold the old values or the new. */
 export const withWriteBegun = (
   state: ComputerState,
+  startedAt: string,
   write: Write,
 ): ComputerState =>
   withOutcome(
     withContents(state, () => ({unconfirmed: write})),
-    write.origin,
+    {origin: write.origin, startedAt, wanted: write.values},
     {kind: 'unconfirmed'},
   );
 
 /** For a write that was stored, but of which no byte was sent. */
-export const withWriteWithdrawn = (state: ComputerState): ComputerState =>
-  withContents(state, () => ({unconfirmed: null}));
+export const withWriteWithdrawn = (state: ComputerState): ComputerState => ({
+  ...withContents(state, () => ({unconfirmed: null})),
+  results: state.results.filter(result => !isUnconfirmed(result)),
+});
 
+/** Changing the edits ends a failure to send them, once the diver has seen that. */
 export const withEdits = (
   state: ComputerState,
   change: (edits: Edits) => Edits,
-): ComputerState => {
-  const {lastPush} = state;
-  const wasRefusal =
-    lastPush?.origin.kind === 'settings' &&
-    lastPush.outcome.kind === 'refused' &&
-    lastPush.seen;
-  return withContents(
-    {...state, lastPush: wasRefusal ? null : lastPush},
-    ({edits, reading, unconfirmed}) => ({
-      // While a write is unconfirmed, the reading can't say that an edit is no change.
-      edits: unconfirmed
-        ? change(edits)
-        : stillPending(change(edits), reading.values),
-    }),
-  );
-};
+): ComputerState => ({
+  ...withContents(state, ({edits, reading, unconfirmed}) => ({
+    // While a write is unconfirmed, the reading can't say that an edit is no change.
+    edits: unconfirmed
+      ? change(edits)
+      : stillPending(change(edits), reading.values),
+  })),
+  results: state.results.filter(
+    result =>
+      !(
+        result.origin.kind === 'settings' &&
+        result.seen &&
+        isMissed(result, valuesOf(state))
+      ),
+  ),
+});
 
-/** The diver has seen the values in `shown` and keeps them. One that has changed since stays in doubt. */
+export const withWarningsAccepted = (
+  state: ComputerState,
+  keys: string[],
+): ComputerState =>
+  withContents(state, ({setup}) => ({
+    setup: {...setup, accepted: [...setup.accepted, ...keys]},
+  }));
+
+/**
+ * The diver has seen the values in `shown` and keeps them, in place of what she chose
+ * or tried to push. A value that has changed since she saw it is not kept.
+ */
 export const withValuesAccepted = (
   state: ComputerState,
   shown: SettingValues,
 ): ComputerState => {
-  const {contents, lastPush} = state;
+  const {contents} = state;
   if (!contents || contents.unconfirmed) {
     return state;
   }
   const {values} = contents.reading;
-  const unseen = subjectsOf(differingKeys(values, shown).filter(isKnownKey));
-  const accepted = subjectsOf(
-    doubtedKeys(contents).filter(key => !unseen.has(subjectOf(key))),
+  const unseen = slotsAndKeys(differingKeys(values, shown).filter(isKnownKey));
+  const accepted = slotsAndKeys(
+    keysNotAsChosen(contents).filter(key => !unseen.has(slotOrKey(key))),
   );
-  const next = {
-    ...contents,
-    chosen: Object.fromEntries(
-      Object.entries(contents.chosen).filter(
-        ([key, {doubt}]) => !doubt || !accepted.has(subjectOf(key)),
-      ),
+  const kept = pickSlotsAndKeys(values, accepted);
+  const chosen = Object.fromEntries(
+    Object.entries(contents.chosen).filter(
+      ([key]) => !accepted.has(slotOrKey(key)),
     ),
-    edits: filterEdits(contents.edits, subject => !accepted.has(subject)),
-    undo:
-      contents.undo &&
-      undoAccepting(contents.undo, pickSubjects(values, accepted)),
-  };
-  const ended =
-    lastPush?.outcome.kind === 'mismatch' && doubtedKeys(next).length === 0;
-  return {
-    ...state,
-    contents: next,
-    damaged: state.damaged && unseen.size > 0,
-    lastPush: ended ? null : lastPush,
-  };
+  );
+  for (const [key, value] of Object.entries(kept)) {
+    chosen[key] = {value, source: 'computer', doubt: null};
+  }
+  const sawAll = unseen.size === 0;
+  return withResultsUpdated(
+    {
+      ...state,
+      damaged: state.damaged && !sawAll,
+      results: state.results.filter(
+        result => !(sawAll && isMissed(result, values)),
+      ),
+    },
+    {
+      ...contents,
+      chosen,
+      edits: filterEdits(contents.edits, each => !accepted.has(each)),
+      undo: contents.undo && undoAccepting(contents.undo, kept),
+    },
+  );
 };

@@ -2,175 +2,144 @@ import type {
   Change,
   ComputerContents,
   ComputerState,
-  NotSentReason,
-  Outcome,
-  ProfileContent,
+  Edits,
+  Finding,
+  PushResult,
   SettingsStatus,
-  Setup,
 } from '../../models';
-import {profileVersion} from '../gases/profileContent';
-import {
-  differingKeys,
-  isCriticalKey,
-  listChanges,
-  pickSubjects,
-  subjectOf,
-  subjectsOf,
-} from './changes';
-import {doubtedKeys} from './computerState';
-import {editedSubjects} from './edits';
+import {unaccepted} from '../gases/checkProfile';
+import {listChanges} from './changes';
+import {computerWarnings} from './checkComputer';
+import {differencesFromChosen} from './choices';
+import {valuesOf} from './computerState';
+import {editedSlotsAndKeys, noEdits} from './edits';
+import {heldGases} from './gasTable';
+import {isMissed} from './pushResults';
 import {undoValues} from './undo';
 
-/** A gas or a setting that is not what the diver chose. Each change runs from the chosen to the read. */
-export type Difference = {changes: Change[]; didNotTake: boolean};
+/** Why the diver must check the computer before diving. After `didNotTake`, it holds what it held before. */
+export type Doubt = 'unconfirmed' | 'damaged' | 'mismatch' | 'didNotTake';
 
-/** Why the diver must check the computer before diving. */
-export type Doubt =
-  | {kind: 'unconfirmed'}
-  | {kind: 'damaged' | 'mismatch'; differences: Difference[]};
-
-/** How far a computer holds its profile. `adjusted` was done from this app, `changed` was not. */
-export type Holding =
-  'none' | 'changed' | 'adjusted' | 'edited' | 'partly' | 'exactly';
+/** Worst first. `read` claims only the reading, since nothing was chosen. Only `verified` is green. */
+export const verdicts = [
+  'inDoubt',
+  'missed',
+  'warned',
+  'changed',
+  'read',
+  'verified',
+] as const;
+export type Verdict = (typeof verdicts)[number];
 
 export type ComputerStatus = {
+  verdict: Verdict;
   doubt: Doubt | null;
-  /** `read` claims only the reading: nothing was chosen, or the last push did not happen. */
-  verdict: 'inDoubt' | 'changed' | 'verified' | 'read';
-  holding: Holding;
-  /** What the spec calls the settings set's status, while nothing is being sent. */
+  /** From what the diver chose to what was read. */
+  differences: Change[];
+  /** Pushes that were refused or not sent, and whose values the computer still lacks. */
+  missed: PushResult[];
+  /** The red warnings for diving it, and those of them that the diver has not accepted. */
+  warnings: Finding[];
+  toConfirm: Finding[];
+  /** While nothing is being sent. */
   settings: Exclude<SettingsStatus, 'sending'>;
   /** What would come back, going by the last reading. */
-  undo: {changes: Change[]; redo: boolean; setup: Setup} | null;
-  /** Whether the last push, as it is, could end better a second time. */
-  canRetry: boolean;
+  undo: {changes: Change[]; redo: boolean} | null;
 };
 
-const differencesOf = (contents: ComputerContents): Difference[] => {
-  const {chosen, reading} = contents;
-  const keys = doubtedKeys(contents);
-  return [...subjectsOf(keys)].map(subject => {
-    const own = keys.filter(key => subjectOf(key) === subject);
-    const meant = pickSubjects(reading.values, new Set([subject]));
-    own.forEach(key => Object.assign(meant, {[key]: chosen[key]?.value}));
-    return {
-      changes: Object.keys(meant).map(key => ({
-        key,
-        from: meant[key],
-        to: reading.values[key],
-      })),
-      didNotTake: own.every(
-        key => chosen[key]?.doubt?.before[key] === reading.values[key],
-      ),
-    };
-  });
+/** Null where the computer has not been read, or an unconfirmed write may have changed it since. */
+export const knownContents = ({
+  contents,
+}: ComputerState): ComputerContents | null =>
+  contents?.unconfirmed ? null : contents;
+
+const doubtOf = (state: ComputerState): Doubt | null => {
+  if (state.contents?.unconfirmed) {
+    return 'unconfirmed';
+  }
+  if (state.damaged) {
+    return 'damaged';
+  }
+  const asBefore = Object.entries(state.contents?.chosen ?? {}).flatMap(
+    ([key, {doubt}]) =>
+      doubt ? doubt.before[key] === valuesOf(state)[key] : [],
+  );
+  if (asBefore.length === 0) {
+    return null;
+  }
+  return asBefore.includes(false) ? 'mismatch' : 'didNotTake';
 };
 
-const doubtOf = ({contents, damaged}: ComputerState): Doubt | null => {
-  if (contents?.unconfirmed) {
-    return {kind: 'unconfirmed'};
+const undoOf = ({
+  undo,
+  setup,
+  reading: {values},
+}: ComputerContents): ComputerStatus['undo'] => {
+  if (!undo) {
+    return null;
   }
-  const differences = contents ? differencesOf(contents) : [];
-  return damaged || differences.length > 0
-    ? {kind: damaged ? 'damaged' : 'mismatch', differences}
-    : null;
+  const restored = {...values, ...undoValues(undo, values)};
+  const changes = listChanges(values, restored, setup.gases, undo.setup.gases);
+  return changes.length > 0 ? {changes, redo: undo.redo} : null;
 };
 
-const holdingOf = (
-  {setup, reading, chosen}: ComputerContents,
-  saved: ProfileContent | undefined,
-): Holding => {
-  if (!setup.profile) {
-    return 'none';
+const settingsStatus = ({
+  contents,
+  results,
+}: ComputerState): ComputerStatus['settings'] => {
+  if (!contents || editedSlotsAndKeys(contents.edits).length === 0) {
+    return 'synced';
   }
-  const differing = differingKeys(setup.profile.values, reading.values);
-  if (differing.length > 0) {
-    return differing.every(key => chosen[key]?.value === reading.values[key])
-      ? 'adjusted'
-      : 'changed';
-  }
-  if (saved && profileVersion(saved) !== setup.profile.version) {
-    return 'edited';
-  }
-  return setup.profile.partial ? 'partly' : 'exactly';
+  const failed = results.some(
+    ({origin, outcome}) =>
+      origin.kind === 'settings' &&
+      ['refused', 'mismatch'].includes(outcome.kind),
+  );
+  return failed ? 'failed' : 'pending';
 };
 
-const verdictOf = (
-  {chosen, reading}: ComputerContents,
-  holding: Holding,
-  outcome: Outcome | undefined,
-): ComputerStatus['verdict'] => {
-  const choices = Object.entries(chosen);
-  if (
-    holding === 'changed' ||
-    choices.some(
-      ([key, {value}]) => isCriticalKey(key) && value !== reading.values[key],
-    )
-  ) {
-    return 'changed';
-  }
-  return choices.length > 0 && outcome?.kind === 'verified'
-    ? 'verified'
-    : 'read';
-};
-
-const finalReasons: NotSentReason[] = [
-  'blocked',
-  'nothingFits',
-  'nothingToSend',
-  'bluetoothUnsupported',
-];
-
-const canRetry = ({lastPush, contents}: ComputerState): boolean => {
-  const outcome = lastPush?.outcome;
-  switch (outcome?.kind) {
-    case 'notSent':
-      return !finalReasons.includes(outcome.reason);
-    case 'refused':
-      return outcome.refusal !== 'range';
-    case 'mismatch':
-      // Sending the same keys again does nothing for one that was never sent.
-      return (
-        lastPush?.origin.kind === 'undo' ||
-        Object.keys(outcome.sent).some(key => contents?.chosen[key]?.doubt)
-      );
-    default:
-      return outcome?.kind === 'unconfirmed';
-  }
-};
-
-/** All that the screens say of a computer. `saved` is its profile as it now is, unless that was deleted. */
-export const computerStatus = (
-  state: ComputerState,
-  saved?: ProfileContent,
-): ComputerStatus => {
-  const {contents, lastPush} = state;
+/** All that the screens say of one computer. */
+export const computerStatus = (state: ComputerState): ComputerStatus => {
+  const known = knownContents(state);
+  const values = valuesOf(state);
   const doubt = doubtOf(state);
-  const holding = contents ? holdingOf(contents, saved) : 'none';
-  const pending =
-    contents !== null && editedSubjects(contents.edits).length > 0;
-  const failed =
-    lastPush?.origin.kind === 'settings' &&
-    ['refused', 'mismatch'].includes(lastPush.outcome.kind);
-  const now = contents?.reading.values ?? {};
-  const undo = contents?.unconfirmed ? null : contents?.undo;
-  const changes = undo
-    ? listChanges(now, {...now, ...undoValues(undo, now)})
+  const differences = known ? differencesFromChosen(known) : [];
+  const missed = state.results.filter(result => isMissed(result, values));
+  const warnings = known
+    ? unaccepted(computerWarnings(values, known.setup), [])
     : [];
-  return {
-    doubt,
-    holding,
-    verdict: doubt
-      ? 'inDoubt'
-      : contents
-        ? verdictOf(contents, holding, lastPush?.outcome)
-        : 'read',
-    settings: !pending ? 'synced' : failed ? 'failed' : 'pending',
-    undo:
-      undo && changes.length > 0
-        ? {changes, redo: undo.redo, setup: undo.setup}
-        : null,
-    canRetry:
-      canRetry(state) && (pending || lastPush?.origin.kind !== 'settings'),
+  const toConfirm = known ? unaccepted(warnings, known.setup.accepted) : [];
+  const applies: Partial<Record<Verdict, boolean>> = {
+    inDoubt: doubt !== null,
+    missed: missed.length > 0,
+    warned: toConfirm.length > 0,
+    changed: differences.length > 0,
+    read: Object.keys(known?.chosen ?? {}).length === 0,
   };
+  return {
+    verdict: verdicts.find(verdict => applies[verdict]) ?? 'verified',
+    doubt,
+    differences,
+    missed,
+    warnings,
+    toConfirm,
+    settings: settingsStatus(state),
+    undo: known && undoOf(known),
+  };
+};
+
+/** The edit that gives each gas whose MOD is too deep its right one. Null where there is none. */
+export const modCorrections = (state: ComputerState): Edits | null => {
+  const known = knownContents(state);
+  const wrong = known
+    ? heldGases(known.reading.values, known.setup.gases).filter(
+        ({tooDeep}) => tooDeep,
+      )
+    : [];
+  return wrong.length > 0
+    ? {
+        ...noEdits,
+        gases: Object.fromEntries(wrong.map(({slot, gas}) => [slot, gas])),
+      }
+    : null;
 };

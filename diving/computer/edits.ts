@@ -1,22 +1,22 @@
 import isEqual from 'fast-deep-equal';
 import type {Edits, Gas, SettingValues, Setup} from '../../models';
-import {subjectsOf, type Subject} from './changes';
+import {slotsAndKeys, type SlotOrKey} from './changes';
 import {gasValues, slotGases} from './gasTable';
 import {atCataloguePrecision, pickValues} from './settingsCatalogue';
 
 export const noEdits: Edits = {values: {}, gases: {}};
 
-export const editedSubjects = ({values, gases}: Edits): Subject[] => [
+export const editedSlotsAndKeys = ({values, gases}: Edits): SlotOrKey[] => [
   ...Object.keys(gases).map(Number),
   ...Object.keys(values),
 ];
 
-const editOf = (edits: Edits, subject: Subject) =>
-  typeof subject === 'number' ? edits.gases[subject] : edits.values[subject];
+const editOf = (edits: Edits, each: SlotOrKey) =>
+  typeof each === 'number' ? edits.gases[each] : edits.values[each];
 
 export const filterEdits = (
   {values, gases}: Edits,
-  keep: (subject: Subject) => boolean,
+  keep: (each: SlotOrKey) => boolean,
 ): Edits => ({
   values: pickValues(values, keep),
   gases: Object.fromEntries(
@@ -28,7 +28,7 @@ export const filterEdits = (
 export const withoutEdits = (edits: Edits, ended: Edits): Edits =>
   filterEdits(
     edits,
-    subject => !isEqual(editOf(edits, subject), editOf(ended, subject)),
+    each => !isEqual(editOf(edits, each), editOf(ended, each)),
   );
 
 /** What a computer's slots will hold once the edits are sent. Null is off. */
@@ -60,21 +60,21 @@ export const editedValues = (
 /** The edits that the computer doesn't hold already. */
 export const stillPending = (edits: Edits, current: SettingValues): Edits => {
   const wanted = editedValues(edits, current);
-  const differing = subjectsOf(
+  const differing = slotsAndKeys(
     Object.keys(wanted).filter(
       key => key in current && wanted[key] !== current[key],
     ),
   );
-  return filterEdits(edits, subject => differing.has(subject));
+  return filterEdits(edits, each => differing.has(each));
 };
 
 /** An edit replaces the one before it. `cleared` are left as the computer has them. */
 export const overlayEdits = (
   before: Edits,
   {values, gases}: Partial<Edits>,
-  cleared: Subject[] = [],
+  cleared: SlotOrKey[] = [],
 ): Edits =>
   filterEdits(
     {values: {...before.values, ...values}, gases: {...before.gases, ...gases}},
-    subject => !cleared.includes(subject),
+    each => !cleared.includes(each),
   );

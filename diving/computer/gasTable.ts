@@ -6,7 +6,7 @@ import {
   type SettingValues,
   type Setup,
 } from '../../models';
-import {gasBand} from '../gases/gasFigures';
+import {gasBand, type GasBand} from '../gases/gasFigures';
 import {air, sameMix} from '../gases/mixes';
 
 export const slotFields = ['enabled', 'o2', 'he', 'role', 'mod'] as const;
@@ -43,7 +43,10 @@ export const slotNumberOf = (key: string): number | undefined =>
 
 export const isGasKey = (key: string): boolean => slotOfKey.has(key);
 
-const slotCount = (values: SettingValues): number => {
+export const hasGasKeys = (values: SettingValues): boolean =>
+  Object.keys(values).some(isGasKey);
+
+export const slotCount = (values: SettingValues): number => {
   const missing = keysBySlot.findIndex(
     keys => !keys.every(key => key in values),
   );
@@ -102,28 +105,9 @@ export const gasValues = (
       )
     : {[slotKey(slot, 'enabled')]: false};
 
-/** Each slot's MOD at the computer's own limits. Null where it is off or holds no possible mix. */
-export const fullMods = (values: SettingValues): (number | null)[] => {
-  const slots = readSlots(values);
-  const gases = enabledGases(slots);
-  return slots.map(slot =>
-    slot.enabled && !mixFault(slot)
-      ? gasBand(slot, gases, values).fullModM
-      : null,
-  );
-};
-
-/** A slot's MOD as the diver typed it, while it still holds that gas: 21 m reads as 70 ft, not 68. */
-export const modAsTyped = (slot: Slot, chosen: Gas | undefined): number =>
-  chosen?.modLimitM !== undefined &&
-  sameMix(chosen, slot) &&
-  Math.floor(chosen.modLimitM) === slot.mod
-    ? chosen.modLimitM
-    : slot.mod;
-
 /**
  * Each slot's gas, or null where it is off. One that still holds the gas chosen
- * for it has that gas's analysis and its MOD as typed.
+ * for it has that gas's analysis and its own MOD, also while a rich fill shortens that.
  */
 export const slotGases = (
   values: SettingValues,
@@ -132,19 +116,49 @@ export const slotGases = (
   const slots = readSlots(values);
   const gases = enabledGases(slots);
   return slots.map((slot, index) => {
-    const {o2, he, role, mod} = slot;
-    const own = chosen[index];
-    const {modLimitM, ...gas}: Gas =
-      own && sameMix(own, slot) ? {...own, role} : {o2, he, role};
     if (!slot.enabled) {
       return null;
     }
-    if (modLimitM !== undefined && Math.floor(modLimitM) === mod) {
-      return {...gas, modLimitM};
+    const {o2, he, role, mod} = slot;
+    const own = chosen[index];
+    const gas: Gas =
+      own && sameMix(own, slot) ? {...own, role} : {o2, he, role};
+    const {modM, fullModM} = gasBand(gas, gases, values);
+    if (mod === modM) {
+      return gas;
     }
-    return mod < gasBand(gas, gases, values).fullModM
-      ? {...gas, modLimitM: mod}
-      : gas;
+    const {modLimitM: _replaced, ...plain} = gas;
+    return mod < fullModM ? {...plain, modLimitM: mod} : plain;
+  });
+};
+
+/** A gas that is switched on in a computer. */
+export type HeldGas = {
+  slot: number;
+  gas: Gas;
+  band: GasBand;
+  /** The MOD that the computer holds, and the figure to show for it. */
+  modM: number;
+  shownModM: number;
+  /** Whether that MOD is past the computer's own ppO2 limit. */
+  tooDeep: boolean;
+};
+
+export const heldGases = (
+  values: SettingValues,
+  chosen: Setup['gases'],
+): HeldGas[] => {
+  const slots = slotGases(values, chosen);
+  const gases = slots.filter(gas => gas !== null);
+  return slots.flatMap((gas, slot) => {
+    if (!gas) {
+      return [];
+    }
+    const band = gasBand(gas, gases, values);
+    const modM = Number(values[slotKey(slot, 'mod')]);
+    const shownModM = modM === band.modM ? band.exactModM : modM;
+    const tooDeep = !mixFault(gas) && modM > band.fullModM;
+    return {slot, gas, band, modM, shownModM, tooDeep};
   });
 };
 

@@ -1,49 +1,27 @@
 import {
-  maxGases,
   type Change,
   type ComputerContents,
-  type Edits,
   type Finding,
-  type ProfileContent,
-  type PushableProfile,
+  type ModChange,
   type PushLimitations,
-  type PushOrigin,
   type SettingValues,
   type Setup,
   type Write,
 } from '../../models';
 import {
   checkProfile,
-  countBlocks,
   findingKey,
   isBlock,
   unaccepted,
 } from '../gases/checkProfile';
 import {mixOf} from '../gases/gasWarnings';
-import {completeValues, profileVersion} from '../gases/profileContent';
-import {isKnownKey, listChanges, subjectsOf} from './changes';
+import {completeValues} from '../gases/profileContent';
+import {isKnownKey, listChanges, replacedBy} from './changes';
 import {computerWarnings, writeBlocks} from './checkComputer';
-import {editedValues, filterEdits} from './edits';
-import {
-  fullMods,
-  gasValues,
-  isGasKey,
-  modAsTyped,
-  readSlots,
-  slotKey,
-} from './gasTable';
-import {
-  atCataloguePrecision,
-  isSettingKey,
-  pickValues,
-} from './settingsCatalogue';
-import {undoValues} from './undo';
-
-export type WriteRequest =
-  | {kind: 'profile'; profile: PushableProfile}
-  /** With no `edits`, the pending ones. */
-  | {kind: 'settings'; edits?: Edits}
-  | {kind: 'undo'};
+import {filterEdits} from './edits';
+import {heldGases, slotCount, slotKey} from './gasTable';
+import {pickValues} from './settingsCatalogue';
+import {originOf, wantedBy, type WriteRequest} from './writeRequest';
 
 export type WritePlan = {
   write: Write;
@@ -51,16 +29,10 @@ export type WritePlan = {
   blocks: Finding[];
   /** For the computer as it will be. */
   warnings: Finding[];
-  /** Red warnings that the diver has not yet accepted or lived with. */
+  /** The red warnings that the diver must accept first. */
   toConfirm: Finding[];
-};
-
-export const originOf = (request: WriteRequest): PushOrigin => {
-  if (request.kind !== 'profile') {
-    return {kind: request.kind};
-  }
-  const {id, name} = request.profile;
-  return {kind: 'profile', id, name, version: profileVersion(request.profile)};
+  /** It would replace today's fill of the same gases, and the diver has not said whether to keep that. */
+  replacesFill: boolean;
 };
 
 export const isPartial = ({
@@ -70,103 +42,53 @@ export const isPartial = ({
 }: PushLimitations): boolean =>
   gasesLeftOut || keysLeftOut.length + loweredMods.length > 0;
 
-const hasGasKeys = (values: SettingValues): boolean =>
-  Object.keys(values).some(isGasKey);
-
-/** Every unused slot is switched off: a gas left from the last dive shortens the predicted decompression. */
-const profileValues = (
-  profile: ProfileContent,
-  current: SettingValues,
-): SettingValues => {
-  const {gases} = profile;
-  const settings = atCataloguePrecision(completeValues(profile));
-  const slots = gases.length > 0 ? readSlots(current) : [];
-  return Object.assign(
-    settings,
-    ...slots.map((_, slot) =>
-      gasValues(slot, gases[slot] ?? null, gases, settings),
-    ),
-  );
-};
-
-const wantedValues = (
-  request: WriteRequest,
-  {reading, edits, undo}: ComputerContents,
-): SettingValues => {
-  switch (request.kind) {
-    case 'profile':
-      return profileValues(request.profile, reading.values);
-    case 'settings':
-      return editedValues(request.edits ?? edits, reading.values);
-    case 'undo':
-      return undo ? undoValues(undo, reading.values) : {};
-  }
-};
-
-/** MODs that this write would leave deeper than the computer's own limits allow. */
-const modsToLower = (
-  current: SettingValues,
+/** The MODs that a write would leave past the computer's limit, and those that it leaves short of a raised one. */
+const modsAfter = (
+  {reading, setup: before}: ComputerContents,
   written: SettingValues,
-  chosen: Setup['gases'],
-): PushLimitations['loweredMods'] => {
-  const merged = {...current, ...written};
-  const [before = [], after = []] = [current, merged].map(fullMods);
-  return readSlots(merged).flatMap((slot, gas) => {
-    const toM = after[gas] ?? Infinity;
-    const affected =
-      slotKey(gas, 'mod') in written || toM < (before[gas] ?? Infinity);
-    return affected && toM < slot.mod
-      ? {gas, mix: mixOf(slot), fromM: modAsTyped(slot, chosen[gas]), toM}
-      : [];
-  });
+  setup: Setup,
+): Pick<PushLimitations, 'loweredMods' | 'keptMods'> => {
+  const earlier = heldGases(reading.values, before.gases);
+  const loweredMods: ModChange[] = [];
+  const keptMods: ModChange[] = [];
+  for (const held of heldGases({...reading.values, ...written}, setup.gases)) {
+    const {slot, modM, band} = held;
+    const limitBeforeM =
+      earlier.find(each => each.slot === slot)?.band.fullModM ?? Infinity;
+    const sent = slotKey(slot, 'mod') in written;
+    const typedM = setup.gases[slot]?.modLimitM ?? modM;
+    const fromM = Math.floor(typedM) === modM ? typedM : modM;
+    const change = {gas: slot, mix: mixOf(held.gas), fromM, toM: band.fullModM};
+    if (held.tooDeep && (sent || band.fullModM < limitBeforeM)) {
+      loweredMods.push(change);
+    } else if (!sent && modM === limitBeforeM && band.fullModM > modM) {
+      keptMods.push({...change, fromM: held.shownModM});
+    }
+  }
+  return {loweredMods, keptMods};
 };
 
-/** Gases own the depth: a profile that writes none leaves the depth and the gas profile as they are. */
-const setupAfter = (
+const slotsNeeded = (request: WriteRequest): number => {
+  if (request.kind === 'fill') {
+    return request.fill.gases.map(gas => gas?.carried).lastIndexOf(true) + 1;
+  }
+  return request.kind === 'profile' ? request.profile.gases.length : 0;
+};
+
+const blocksOfRequest = (
   request: WriteRequest,
-  {setup, edits, undo}: ComputerContents,
+  {reading}: ComputerContents,
   values: SettingValues,
-  limitations: PushLimitations,
-): Setup => {
-  if (request.kind === 'undo') {
-    return undo && (hasGasKeys(values) || !hasGasKeys(undo.before))
-      ? undo.setup
-      : setup;
+): Finding[] => {
+  const limit = slotCount(reading.values);
+  if (limit > 0 && slotsNeeded(request) > limit) {
+    return [{code: 'tooManyGases', level: 'block', limit}];
   }
-  if (request.kind === 'settings') {
-    const gases = Object.entries({
-      ...setup.gases,
-      ...(request.edits ?? edits).gases,
-    });
-    return {
-      ...setup,
-      gases: Object.fromEntries(
-        gases.flatMap(([slot, gas]) => (gas ? [[slot, gas]] : [])),
-      ),
-    };
-  }
-  const {id, name, gases, plannedDepthM} = request.profile;
-  const version = profileVersion(request.profile);
-  if (gases.length > 0 && !limitations.gasesLeftOut) {
-    return {
-      plannedDepthM,
-      gases: Object.fromEntries(gases.entries()),
-      profile: {id, name, version, values, partial: isPartial(limitations)},
-    };
-  }
-  const partial = isPartial({...limitations, loweredMods: []});
-  return setup.plannedDepthM === null
-    ? {
-        ...setup,
-        profile: {
-          id,
-          name,
-          version,
-          partial,
-          values: pickValues(values, isSettingKey),
-        },
-      }
-    : setup;
+  // What these two bring back may have come from the computer, whose ranges can be wider than ours.
+  const bringsBack = request.kind === 'undo' || request.kind === 'restore';
+  return writeBlocks(reading.model, reading.values, values).filter(
+    ({code}) => !bringsBack || code !== 'settingRange',
+  );
 };
 
 /** Lays a request over what a computer holds, and checks the result. */
@@ -174,10 +96,14 @@ export const planWrite = (
   request: WriteRequest,
   contents: ComputerContents,
 ): WritePlan => {
-  const {model, values: current} = contents.reading;
+  const current = contents.reading.values;
   const profile = request.kind === 'profile' ? request.profile : null;
-  const slotCount = readSlots(current).length;
-  const wanted = wantedValues(request, contents);
+  const setsAllGases = slotsNeeded(request) > 0;
+  const {
+    values: wanted,
+    setup,
+    replacesFill = false,
+  } = wantedBy(request, contents);
   // A key outside the catalogue is written only where the diver edited it.
   const values = pickValues(
     wanted,
@@ -187,47 +113,31 @@ export const planWrite = (
   const own = profile
     ? checkProfile({...profile, values: completeValues(profile)})
     : [];
-  const ownBlocks = [
-    ...own.filter(isBlock),
-    ...(profile && slotCount > 0
-      ? countBlocks(profile.gases, Math.min(slotCount, maxGases))
-      : []),
-  ];
-  const blocks = (
-    ownBlocks.length > 0 ? ownBlocks : writeBlocks(model, current, values)
-  ).filter(
-    // What an undo restores came from the computer, whose ranges may be wider than ours.
-    ({code}) => request.kind !== 'undo' || code !== 'settingRange',
-  );
-
-  const limitations: PushLimitations = {
-    gasesLeftOut: slotCount === 0 && Boolean(profile?.gases.length),
-    keysLeftOut: Object.keys(wanted).filter(key => !(key in values)),
-    loweredMods:
-      blocks.length > 0
-        ? []
-        : modsToLower(
-            current,
-            values,
-            profile?.gases.length
-              ? Object.fromEntries(profile.gases.entries())
-              : contents.setup.gases,
-          ),
-  };
-  for (const {gas, toM} of limitations.loweredMods) {
+  const blocks = own.some(isBlock)
+    ? own
+    : blocksOfRequest(request, contents, values);
+  const mods = modsAfter(contents, blocks.length > 0 ? {} : values, setup);
+  for (const {gas, toM} of mods.loweredMods) {
     values[slotKey(gas, 'mod')] = toM;
   }
 
-  const setup = setupAfter(request, contents, values, limitations);
   const merged = {...current, ...values};
   const warnings = computerWarnings(merged, setup);
-  const accepted = profile?.accepted ?? [];
-  const livedWith = profile?.gases.length
+  if (request.kind === 'fill') {
+    // A fill changes no mode, so open-circuit gases must not replace a rebreather's diluent.
+    const conflicts = warnings.filter(({code}) => code === 'modeConflict');
+    blocks.push(
+      ...conflicts.map((each): Finding => ({...each, level: 'block'})),
+    );
+  }
+  // A brightness is not held up by a warning that was there before it.
+  const unasked = setsAllGases
     ? []
-    : computerWarnings(current, contents.setup).map(findingKey);
-  const written = subjectsOf(
-    Object.keys(values).filter(key => !key.endsWith('.mod')),
-  );
+    : unaccepted(computerWarnings(current, contents.setup), setup.accepted).map(
+        findingKey,
+      );
+  const accepted = unaccepted(warnings, unasked);
+  const written = replacedBy(Object.keys(values));
   const sendsPending = request.kind === 'settings' && !request.edits;
 
   return {
@@ -235,19 +145,27 @@ export const planWrite = (
       origin: originOf(request),
       before: current,
       values,
-      setup,
+      setup: {...setup, accepted: accepted.map(findingKey)},
       replaces: filterEdits(
         contents.edits,
-        subject => !sendsPending && written.has(subject),
+        each => !sendsPending && written.has(each),
       ),
-      limitations,
+      limitations: {
+        gasesLeftOut: setsAllGases && slotCount(current) === 0,
+        keysLeftOut: Object.keys(wanted).filter(key => !(key in values)),
+        ...mods,
+      },
     },
-    changes: listChanges(current, merged),
+    changes: listChanges(current, merged, contents.setup.gases, setup.gases),
     blocks,
     warnings,
     toConfirm:
       blocks.length > 0
         ? []
-        : unaccepted([...own, ...unaccepted(warnings, livedWith)], accepted),
+        : unaccepted(
+            [...own, ...unaccepted(accepted, setup.accepted)],
+            profile?.accepted ?? [],
+          ),
+    replacesFill,
   };
 };

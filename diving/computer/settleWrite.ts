@@ -8,9 +8,9 @@ import {
   differingKeys,
   isKnownKey,
   listChanges,
-  pickSubjects,
-  subjectOf,
-  subjectsOf,
+  pickSlotsAndKeys,
+  slotOrKey,
+  slotsAndKeys,
 } from './changes';
 import {withoutEdits} from './edits';
 import {isGasKey} from './gasTable';
@@ -19,10 +19,7 @@ import {chosenBefore, undoAfter} from './undo';
 /** What the computer said to the write. */
 export type WriteReply = {ok: true} | {ok: false; err: string};
 
-/** A reading straight after its write, with the reply if one came. */
-export type ReadBack = {reply: WriteReply | null};
-
-export const meantBy = ({before, values}: Write): SettingValues => ({
+export const expectedAfter = ({before, values}: Write): SettingValues => ({
   ...before,
   ...values,
 });
@@ -37,7 +34,7 @@ export const wrongKeys = (
   write: Write,
   now: SettingValues,
 ): string[] =>
-  differingKeys(meantBy(write), now, comparedKeys(write)).filter(
+  differingKeys(expectedAfter(write), now, comparedKeys(write)).filter(
     // An earlier write may have landed meanwhile.
     key =>
       key in write.values ||
@@ -45,14 +42,20 @@ export const wrongKeys = (
       chosen[key].value !== now[key],
   );
 
-const classifyWrite = (
+/** Judges a write by what the computer holds `now`, never by its reply alone. */
+export const judgeWrite = (
+  contents: ComputerContents,
   write: Write,
   now: SettingValues,
-  wrong: string[],
   reply: WriteReply | null,
 ): Outcome => {
-  const {before, values, limitations} = write;
-  const changes = listChanges(before, meantBy(write));
+  const {before, values, limitations, setup} = write;
+  const changes = listChanges(
+    before,
+    expectedAfter(write),
+    contents.setup.gases,
+    setup.gases,
+  );
   const unchanged =
     differingKeys(before, now, comparedKeys(write)).length === 0;
   if (unchanged && reply?.ok === false) {
@@ -60,7 +63,7 @@ const classifyWrite = (
       ? {kind: 'notSent', step: 'write', reason: 'diving'}
       : {kind: 'refused', refusal: reply.err, changes};
   }
-  if (wrong.length === 0) {
+  if (wrongKeys(contents, write, now).length === 0) {
     return {kind: 'verified', changes, limitations};
   }
   return unchanged && !reply
@@ -74,7 +77,7 @@ const leftBy = (
   now: SettingValues,
   atOnce: boolean,
 ): SettingValues => {
-  const left = meantBy(write);
+  const left = expectedAfter(write);
   for (const key of comparedKeys(write)) {
     const value = now[key];
     if (value !== undefined && (atOnce || value === write.before[key])) {
@@ -93,10 +96,10 @@ const choicesAfter = (
   const before = chosenBefore(contents, write, left);
   const doubtOf = (key: string) =>
     wrong.includes(key)
-      ? {before: pickSubjects(before, subjectsOf([key]))}
+      ? {before: pickSlotsAndKeys(before, slotsAndKeys([key]))}
       : null;
   // A gas that was switched off leaves no choice of its mix behind.
-  const switchedOff = subjectsOf(
+  const switchedOff = slotsAndKeys(
     Object.keys(write.values).filter(
       key =>
         isGasKey(key) && write.values[key] === false && !wrong.includes(key),
@@ -104,41 +107,39 @@ const choicesAfter = (
   );
   const chosen = Object.fromEntries(
     Object.entries(contents.chosen).filter(
-      ([key]) => !switchedOff.has(subjectOf(key)),
+      ([key]) => !switchedOff.has(slotOrKey(key)),
     ),
   );
-  for (const [key, value] of Object.entries(meantBy(write))) {
+  for (const [key, value] of Object.entries(expectedAfter(write))) {
     if (key in write.values) {
       chosen[key] = {value, source: write.origin.kind, doubt: doubtOf(key)};
-    } else if (wrong.includes(key) && !chosen[key]?.doubt) {
+    } else if (
+      // A fill showed every gas, so the diver also chose those that it had no need to send.
+      (write.origin.kind === 'fill' &&
+        isGasKey(key) &&
+        chosen[key]?.value !== value) ||
+      (wrong.includes(key) && !chosen[key]?.doubt)
+    ) {
       chosen[key] = {value, source: 'computer', doubt: doubtOf(key)};
     }
   }
   return chosen;
 };
 
-/** Judges the unconfirmed write by what the computer holds, never by its reply alone. */
-export const settleWrite = (
+/** Takes in a write that changed the computer, wholly or in part. `atOnce` is a reading straight after it. */
+export const withWriteApplied = (
   contents: ComputerContents,
   write: Write,
   now: SettingValues,
-  readBack?: ReadBack,
-): {contents: ComputerContents; outcome: Outcome} => {
+  atOnce: boolean,
+): ComputerContents => {
   const wrong = wrongKeys(contents, write, now);
-  const outcome = classifyWrite(write, now, wrong, readBack?.reply ?? null);
-  if (outcome.kind !== 'verified' && outcome.kind !== 'mismatch') {
-    return {outcome, contents: {...contents, unconfirmed: null}};
-  }
-  const left = leftBy(write, now, readBack !== undefined);
+  const left = leftBy(write, now, atOnce);
   return {
-    outcome,
-    contents: {
-      ...contents,
-      unconfirmed: null,
-      chosen: choicesAfter(contents, write, wrong, left),
-      setup: write.setup,
-      edits: withoutEdits(contents.edits, write.replaces),
-      undo: undoAfter(contents, write, left, outcome.kind === 'mismatch'),
-    },
+    ...contents,
+    chosen: choicesAfter(contents, write, wrong, left),
+    setup: write.setup,
+    edits: withoutEdits(contents.edits, write.replaces),
+    undo: undoAfter(contents, write, left, wrong.length > 0),
   };
 };

@@ -1,3 +1,15 @@
+// Undo takes back one write. For each gas and setting that the write touched, its
+// record has the values before, those expected after, and those that were read after.
+//
+// An example. The computer holds EAN32, and the diver pushes 18/45:
+//
+//                                 before   expected   after
+//   the computer ignores the O2   32/0     18/45      32/45
+//   she pushes again; it works    32/0     18/45      18/45
+//
+// The retry joins the first write, so Undo brings back 32/0, and not the 32/45 that
+// nobody chose. Had she set EAN36 by hand since, Undo would leave that gas alone.
+
 import type {
   ComputerContents,
   SettingValues,
@@ -6,23 +18,27 @@ import type {
 } from '../../models';
 import {
   differingKeys,
-  pickSubjects,
-  subjectOf,
-  subjectsOf,
-  type Subject,
+  pickSlotsAndKeys,
+  replacedBy,
+  slotOrKey,
+  slotsAndKeys,
+  type SlotOrKey,
 } from './changes';
 import {isGasKey} from './gasTable';
 import {pickValues} from './settingsCatalogue';
 
-/** The gases and settings that are still as the write left them, or meant them. */
-const untouchedSince = (undo: UndoRecord, now: SettingValues): Set<Subject> => {
+/** The gases and settings that are still as the write left them, or should have. */
+const untouchedSince = (
+  undo: UndoRecord,
+  now: SettingValues,
+): Set<SlotOrKey> => {
   const keys = Object.keys(undo.before);
-  const changed = subjectsOf(
+  const changed = slotsAndKeys(
     keys.filter(
-      key => now[key] !== undo.after[key] && now[key] !== undo.meant[key],
+      key => now[key] !== undo.after[key] && now[key] !== undo.expected[key],
     ),
   );
-  return subjectsOf(keys.filter(key => !changed.has(subjectOf(key))));
+  return slotsAndKeys(keys.filter(key => !changed.has(slotOrKey(key))));
 };
 
 /** What an undo sends. A key that the computer ignored goes too, which ends the doubt about it. */
@@ -31,24 +47,24 @@ export const undoValues = (
   now: SettingValues,
 ): SettingValues =>
   pickValues(
-    pickSubjects(undo.before, untouchedSince(undo, now)),
-    (key, value) => value !== now[key] || value !== undo.meant[key],
+    pickSlotsAndKeys(undo.before, untouchedSince(undo, now)),
+    (key, value) => value !== now[key] || value !== undo.expected[key],
   );
 
-/** Values that the diver keeps count as what the write meant, so that a redo brings them back. */
+/** Values that the diver keeps count as expected, so that a redo brings them back. */
 export const undoAccepting = (
   undo: UndoRecord,
   accepted: SettingValues,
 ): UndoRecord | null => {
-  const kept = pickSubjects(accepted, untouchedSince(undo, accepted));
+  const kept = pickSlotsAndKeys(accepted, untouchedSince(undo, accepted));
   return onlyChanged({
     ...undo,
-    meant: {...undo.meant, ...kept},
+    expected: {...undo.expected, ...kept},
     after: {...undo.after, ...kept},
   });
 };
 
-/** Values that read as meant only later count as what the write left. */
+/** Values that read as expected only later count as what the write left. */
 export const undoAfterLanding = (
   undo: UndoRecord,
   landed: SettingValues,
@@ -56,29 +72,27 @@ export const undoAfterLanding = (
   ...undo,
   after: {
     ...undo.after,
-    ...pickValues(landed, (key, value) => value === undo.meant[key]),
+    ...pickValues(landed, (key, value) => value === undo.expected[key]),
   },
 });
 
-/** The gases and settings that a write sets anew, meant or not. Lowering a MOD sets no gas. */
-const replacedBy = (write: Write, after = write.before): Set<Subject> =>
-  subjectsOf(
-    [
-      ...Object.keys(write.values),
-      ...differingKeys(write.before, after),
-    ].filter(key => !isGasKey(key) || !key.endsWith('.mod')),
-  );
+/** The gases and settings that a write set anew, whether it sent them or not. */
+const setBy = (write: Write, after = write.before): Set<SlotOrKey> =>
+  replacedBy([
+    ...Object.keys(write.values),
+    ...differingKeys(write.before, after),
+  ]);
 
-/** What the computer held before a write, but for values in doubt, which nobody chose. */
+/** What the computer held before a write. A value in doubt gives way to the one from before the doubt. */
 export const chosenBefore = (
   {chosen}: ComputerContents,
   write: Write,
   after: SettingValues,
 ): SettingValues => {
-  const replaced = replacedBy(write, after);
+  const replaced = setBy(write, after);
   const before = {...write.before};
   for (const [key, {doubt}] of Object.entries(chosen)) {
-    if (doubt && replaced.has(subjectOf(key))) {
+    if (doubt && replaced.has(slotOrKey(key))) {
       Object.assign(before, doubt.before);
     } else if (
       doubt &&
@@ -93,31 +107,31 @@ export const chosenBefore = (
   return before;
 };
 
-/** What the computer should hold after a write. A gas in doubt that it changed unasked should be the chosen one. */
+/** What the computer should hold after a write. A value in doubt gives way to the one that the diver chose. */
 const chosenAfter = (
   {chosen}: ComputerContents,
   write: Write,
   after: SettingValues,
 ): SettingValues => {
-  const replaced = replacedBy(write, after);
+  const replaced = setBy(write, after);
   const doubted = Object.entries(chosen).flatMap(([key, {value, doubt}]) =>
-    doubt && replaced.has(subjectOf(key)) ? [[key, value]] : [],
+    doubt && replaced.has(slotOrKey(key)) ? [[key, value]] : [],
   );
   return {...write.before, ...Object.fromEntries(doubted), ...write.values};
 };
 
 const onlyChanged = (undo: UndoRecord): UndoRecord | null => {
-  const changed = subjectsOf(
-    [undo.meant, undo.after].flatMap(values =>
+  const changed = slotsAndKeys(
+    [undo.expected, undo.after].flatMap(values =>
       differingKeys(undo.before, values),
     ),
   );
-  const [before = {}, meant = {}, after = {}] = [
+  const [before = {}, expected = {}, after = {}] = [
     undo.before,
-    undo.meant,
+    undo.expected,
     undo.after,
-  ].map(values => pickSubjects(values, changed));
-  return changed.size > 0 ? {...undo, before, meant, after} : null;
+  ].map(values => pickSlotsAndKeys(values, changed));
+  return changed.size > 0 ? {...undo, before, expected, after} : null;
 };
 
 /** The undo that follows a write which left `after` on the computer. */
@@ -128,20 +142,22 @@ export const undoAfter = (
   mismatch: boolean,
 ): UndoRecord | null => {
   const {undo: earlier, chosen, setup} = contents;
-  const touched = subjectsOf([
+  const touched = slotsAndKeys([
     ...Object.keys(write.values),
     ...differingKeys(write.before, after),
   ]);
   const own = {
-    before: pickSubjects(chosenBefore(contents, write, after), touched),
-    meant: pickSubjects(chosenAfter(contents, write, after), touched),
-    after: pickSubjects(after, touched),
+    before: pickSlotsAndKeys(chosenBefore(contents, write, after), touched),
+    expected: pickSlotsAndKeys(chosenAfter(contents, write, after), touched),
+    after: pickSlotsAndKeys(after, touched),
     setup,
     redo: false,
     mismatch,
   };
   const kept = (values: SettingValues): SettingValues =>
-    earlier ? pickSubjects(values, untouchedSince(earlier, write.before)) : {};
+    earlier
+      ? pickSlotsAndKeys(values, untouchedSince(earlier, write.before))
+      : {};
 
   if (earlier && write.origin.kind === 'undo') {
     // One that failed can be tried again; one that worked is taken back by a redo.
@@ -150,31 +166,31 @@ export const undoAfter = (
         ? {
             ...earlier,
             before: {...own.before, ...kept(earlier.before)},
-            meant: {...own.meant, ...kept(earlier.meant)},
+            expected: {...own.expected, ...kept(earlier.expected)},
             after: {...kept(earlier.after), ...own.after},
             mismatch: false,
           }
         : {
             ...own,
-            before: pickSubjects(
-              {...own.before, ...kept(earlier.meant)},
+            before: pickSlotsAndKeys(
+              {...own.before, ...kept(earlier.expected)},
               touched,
             ),
             redo: !earlier.redo,
           },
     );
   }
-  const replaced = replacedBy(write);
+  const replaced = setBy(write);
   const isRetry =
     earlier?.mismatch &&
     Object.keys(earlier.before).some(
-      key => chosen[key]?.doubt && replaced.has(subjectOf(key)),
+      key => chosen[key]?.doubt && replaced.has(slotOrKey(key)),
     );
   if (earlier && isRetry) {
     return onlyChanged({
       ...own,
       before: {...own.before, ...kept(earlier.before)},
-      meant: {...own.meant, ...kept(earlier.meant), ...write.values},
+      expected: {...own.expected, ...kept(earlier.expected), ...write.values},
       after: {...kept(earlier.after), ...own.after},
       setup: earlier.setup,
     });

@@ -6,7 +6,14 @@ import {
   select,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import {doubtedKeys, meantBy, wrongKeys, type ReadBack} from '../../diving';
+import {
+  doubtedKeys,
+  expectedAfter,
+  withClockOffset,
+  withClockTime,
+  wrongKeys,
+  type WriteReply,
+} from '../../diving';
 import {
   advertises,
   Failure,
@@ -32,18 +39,25 @@ const searchLimitMs = 10_000;
 /** How long a write that got no reply may still take to land. */
 const lateWriteMs = 5000;
 
-/** An open link to a paired computer, known to be the right one. */
-export type OpenComputer = {
-  client: DeviceClient;
-  reading: Reading;
-  /** Reads again, and records it. */
-  read: (readBack?: ReadBack) => SagaGenerator<Reading>;
-};
+/** An open link to a paired computer. */
+export type OpenLink = {device: Device; address: string; client: DeviceClient};
 
-export type ConnectionOptions = {
-  onConnected?: () => SagaGenerator<void>;
-  /** Given when the first reading follows straight on a write. */
-  readBack?: ReadBack;
+/** The same, once a reading has shown it to be the right computer. */
+export type OpenComputer = OpenLink & {reading: Reading};
+
+/** Opens a client whose values hold the clock's offset in place of its time. */
+export const openClient = async (
+  ...given: Parameters<typeof openDeviceClient>
+): Promise<DeviceClient> => {
+  const client = await openDeviceClient(...given);
+  return {
+    ...client,
+    writeSettings: values => client.writeSettings(withClockTime(values)),
+    readSettings: async () => {
+      const reading = await client.readSettings();
+      return {...reading, values: withClockOffset(reading.values)};
+    },
+  };
 };
 
 const searchFor = async (
@@ -73,79 +87,89 @@ const connectTo = async (
   device: Device,
   hint: string | null,
   stop: AbortController,
-) => {
+  searches: boolean,
+): Promise<OpenLink> => {
   const open = async (address: string) => ({
+    device,
     address,
-    client: await openDeviceClient(link, address),
+    client: await openClient(link, address),
   });
   const search = async () => open(await searchFor(link, device, stop));
   return hint
     ? open(hint).catch(error =>
-        failureCode(error) === 'notFound' && !stop.signal.aborted
+        searches && failureCode(error) === 'notFound' && !stop.signal.aborted
           ? search()
           : Promise.reject(error),
       )
     : search();
 };
 
-/** The reading that would surprise nobody, and the keys that a write or a claim may rest on. */
-const expectation = (
-  contents: ComputerContents | null,
-  readBack?: ReadBack,
-): [Reading | null, string[]] => {
-  if (!contents) {
-    return [null, []];
-  }
-  const {reading, unconfirmed, edits, undo} = contents;
-  const applied = unconfirmed && readBack?.reply?.ok !== false;
-  return [
-    {
-      ...reading,
-      diveInProgress: false,
-      values: applied ? meantBy(unconfirmed) : reading.values,
-    },
-    [
-      ...doubtedKeys(contents),
-      ...Object.keys({
-        ...edits.values,
-        ...undo?.before,
-        ...unconfirmed?.values,
-      }),
-    ],
-  ];
-};
+/** The keys outside the catalogue count only where a write or a claim rests on them. */
+const keysInUse = (contents: ComputerContents): string[] => [
+  ...doubtedKeys(contents),
+  ...Object.keys({
+    ...contents.edits.values,
+    ...contents.undo?.before,
+    ...contents.unconfirmed?.values,
+  }),
+];
 
-/** Reads a computer until the reading can be trusted, and records it. */
-function* readAndRecord(
-  device: Device,
-  {address, client}: {address: string; client: DeviceClient},
-  readBack?: ReadBack,
+const expectedReading = (
+  {reading, unconfirmed}: ComputerContents,
+  reply: WriteReply | null,
+): Reading => ({
+  ...reading,
+  diveInProgress: false,
+  values:
+    unconfirmed && reply?.ok !== false
+      ? expectedAfter(unconfirmed)
+      : reading.values,
+});
+
+/** Reads a computer until the reading can be trusted. `reply` and `readBack` are those of a write that was just sent. */
+export function* takeReading(
+  {device, client}: OpenLink,
+  reply: WriteReply | null = null,
+  readBack: Reading | null = null,
 ): SagaGenerator<Reading> {
   const {contents} = yield* select(selectComputerState, device.id);
   const read = () =>
-    readUntilAgreed(client, ...expectation(contents, readBack));
-  let reading = yield* call(read);
+    contents
+      ? readUntilAgreed(
+          client,
+          readBack ?? expectedReading(contents, reply),
+          keysInUse(contents),
+        )
+      : readUntilAgreed(client, null);
+  const reading = yield* call(read);
   if (reading.serial !== device.serial || reading.model !== device.model) {
     yield* recordChange(device.id, state => ({...state, address: null}));
     throw new Failure('wrongComputer');
   }
   if (
     contents?.unconfirmed &&
-    !readBack?.reply &&
+    !reply &&
     wrongKeys(contents, contents.unconfirmed, reading.values).length > 0
   ) {
     yield* delay(lateWriteMs);
-    reading = yield* call(read);
+    return yield* call(read);
   }
-  yield* recordReading(device.id, address, reading, readBack);
   return reading;
 }
 
-/** Connects, reads, does the work and closes, however that ends. The caller holds the computer's lock. */
-export function* withConnection<Value>(
+export function* readAndRecord(open: OpenLink): SagaGenerator<Reading> {
+  const deviceId = open.device.id;
+  const reading = yield* takeReading(open);
+  yield* recordReading(deviceId, open.address, reading);
+  yield* put(phaseChanged({deviceId, phase: 'transferring'}));
+  return reading;
+}
+
+/** Connects, does the work and closes, however that ends. The caller holds the computer's lock. */
+export function* withLink<Value>(
   deviceId: string,
-  work: (open: OpenComputer) => SagaGenerator<Value>,
-  {onConnected, readBack}: ConnectionOptions = {},
+  work: (open: OpenLink) => SagaGenerator<Value>,
+  {searches = true} = {},
 ): SagaGenerator<Value> {
   const {link} = yield* getServices();
   const device = yield* select(selectDevice, deviceId);
@@ -154,7 +178,7 @@ export function* withConnection<Value>(
   }
   const {address} = yield* select(selectComputerState, deviceId);
   const stop = new AbortController();
-  const connecting = connectTo(link, device, address, stop);
+  const connecting = connectTo(link, device, address, stop, searches);
   // Also closes a connection that comes through only after a cancel.
   const close = () =>
     connecting.then(
@@ -165,16 +189,7 @@ export function* withConnection<Value>(
     yield* put(phaseChanged({deviceId, phase: 'scanning'}));
     const open = yield* call(() => connecting);
     yield* put(phaseChanged({deviceId, phase: 'connected'}));
-    if (onConnected) {
-      yield* onConnected();
-    }
-    const reading = yield* readAndRecord(device, open, readBack);
-    yield* put(phaseChanged({deviceId, phase: 'transferring'}));
-    const value = yield* work({
-      client: open.client,
-      reading,
-      read: written => readAndRecord(device, open, written),
-    });
+    const value = yield* work(open);
     yield* put(phaseChanged({deviceId, phase: 'done'}));
     return value;
   } catch (error) {
@@ -191,8 +206,14 @@ export function* withConnection<Value>(
   }
 }
 
-/** One connection under the computer's lock, so that work on a computer never interleaves. */
+/** Connects, reads and does the work under the computer's lock, so that work on a computer never interleaves. */
 export const withComputer = <Value>(
   deviceId: string,
   work: (open: OpenComputer) => SagaGenerator<Value>,
-): SagaGenerator<Value> => withLock(deviceId, withConnection(deviceId, work));
+): SagaGenerator<Value> =>
+  withLock(
+    deviceId,
+    withLink(deviceId, function* (open) {
+      return yield* work({...open, reading: yield* readAndRecord(open)});
+    }),
+  );

@@ -1,7 +1,6 @@
-import isEqual from 'fast-deep-equal';
 import {
+  all,
   call,
-  fork,
   put,
   race,
   select,
@@ -14,7 +13,8 @@ import {
   withEdits,
   withOutcomeSeen,
   withValuesAccepted,
-  type Subject,
+  withWarningsAccepted,
+  type SlotOrKey,
 } from '../../diving';
 import {
   failureCode,
@@ -24,13 +24,22 @@ import {
   type SettingValues,
 } from '../../models';
 import {deviceIdFor, readUntilAgreed} from '../../protocol';
-import {openDeviceClient} from '../../protocol/deviceClient';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
 import {getAccount, transact} from '../records/accountContext';
-import {withComputer} from './connection';
-import {selectComputerState} from './selectors';
-import {advertSeen, radioChanged, scanStarted, scanStopped} from './slice';
+import {openClient, withComputer} from './connection';
+import {
+  selectComputers,
+  selectComputerState,
+  selectTickedComputers,
+} from './selectors';
+import {
+  advertSeen,
+  phaseChanged,
+  radioChanged,
+  scanStarted,
+  scanStopped,
+} from './slice';
 import {changeComputerState, recordChange, recordReading} from './storage';
 
 /** Follows the radio until the account closes. Not begun at launch: iOS asks permission then. */
@@ -65,6 +74,27 @@ export const scanForComputers = command('devices/scan', function* () {
   }
 });
 
+/** Stores every computer's tick, since "none is ticked" stands for all of them. */
+function* setTicked(deviceId: string, ticked: boolean): SagaGenerator<void> {
+  const others = (yield* select(selectTickedComputers))
+    .map(({device}) => device.id)
+    .filter(id => id !== deviceId);
+  const ids = ticked ? [...others, deviceId] : others;
+  const computers = yield* select(selectComputers);
+  yield* all(
+    computers.map(({device: {id}}) =>
+      call(recordChange, id, state => ({...state, selected: ids.includes(id)})),
+    ),
+  );
+}
+
+/** Profiles and fills go to the ticked computers. */
+export const tickComputer = command(
+  'devices/tick',
+  ({deviceId, ticked}: {deviceId: string; ticked: boolean}) =>
+    setTicked(deviceId, ticked),
+);
+
 /** Returns the computer's id. */
 export const pairComputer = command(
   'devices/pair',
@@ -72,7 +102,7 @@ export const pairComputer = command(
     const {link} = yield* getServices();
     const {ownerId} = yield* getAccount();
     const reading = yield* call(async () => {
-      const client = await openDeviceClient(link, address);
+      const client = await openClient(link, address, {pairing: true});
       return readUntilAgreed(client, null).finally(client.close);
     });
     const {model, serial, firmware} = reading;
@@ -95,6 +125,8 @@ export const pairComputer = command(
     } else {
       yield* recordReading(id, address, reading);
     }
+    yield* put(phaseChanged({deviceId: id, phase: 'done'}));
+    yield* setTicked(id, true);
     return id;
   },
 );
@@ -127,7 +159,7 @@ export const readComputer = command('devices/read', (id: string) =>
 type SettingsEdit = {
   deviceId: string;
   edits: Partial<Edits>;
-  cleared?: Subject[];
+  cleared?: SlotOrKey[];
 };
 
 export const editSettings = command(
@@ -144,28 +176,21 @@ export const discardEdits = command(
     changeComputerState(deviceId, state => withEdits(state, () => noEdits)),
 );
 
-/** Ends the doubt about values that a screen has shown. */
+/** Keeps values that a screen has shown, in place of those that were chosen. */
 export const acceptValues = command(
   'devices/acceptValues',
   ({deviceId, shown}: {deviceId: string; shown: SettingValues}) =>
     changeComputerState(deviceId, state => withValuesAccepted(state, shown)),
 );
 
-/** Does nothing if the outcome has changed since it was shown. */
+export const acceptComputerWarnings = command(
+  'devices/acceptWarnings',
+  ({deviceId, keys}: {deviceId: string; keys: string[]}) =>
+    recordChange(deviceId, state => withWarningsAccepted(state, keys)),
+);
+
 export const markOutcomeSeen = command(
   'devices/outcomeSeen',
   ({deviceId, shown}: {deviceId: string; shown: PushResult}) =>
-    recordChange(deviceId, state =>
-      isEqual(state.lastPush, shown) ? withOutcomeSeen(state) : state,
-    ),
-);
-
-/** Remembers the diver's choice of computers for the next push. */
-export const chooseComputers = command(
-  'devices/choose',
-  function* (choices: Record<string, boolean>) {
-    for (const [id, selected] of Object.entries(choices)) {
-      yield* fork(() => recordChange(id, state => ({...state, selected})));
-    }
-  },
+    recordChange(deviceId, state => withOutcomeSeen(state, shown)),
 );

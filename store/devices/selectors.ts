@@ -1,13 +1,17 @@
-import {createSelector} from '@reduxjs/toolkit';
-import {blankComputerState, computerStatus} from '../../diving';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {
+  blankComputerState,
+  computerStatus,
+  tickedOf,
+  type Computer,
+  type ComputerStatus,
+} from '../../diving';
 import type {
   ComputerState,
   Device,
   FailureCode,
-  Profile,
   RadioState,
 } from '../../models';
-import {selectProfile} from '../profiles/selectors';
 import type {RootState} from '../reducer';
 import type {DevicesState, LinkPhase} from './slice';
 
@@ -31,21 +35,31 @@ export const selectComputerState = (
   id: string,
 ): ComputerState => state.devices.states[id] ?? blankComputerState;
 
-/** The saved profile that was last pushed to a computer, unless it has been deleted. */
-export const selectProfileOn = (
+const statusOf = weakMapMemoize(computerStatus);
+
+export const selectComputerStatus = (
   state: RootState,
   id: string,
-): Profile | undefined =>
-  selectProfile(
-    state,
-    selectComputerState(state, id).contents?.setup.profile?.id,
-  );
+): ComputerStatus => statusOf(selectComputerState(state, id));
 
-export const selectComputerStatus = createSelector(
-  selectComputerState,
-  selectProfileOn,
-  computerStatus,
+export const selectComputers = createSelector(
+  selectPairedDevices,
+  (state: RootState) => state.devices.states,
+  (devices, states): Computer[] =>
+    devices.map(device => {
+      const state = states[device.id] ?? blankComputerState;
+      return {device, state, status: statusOf(state)};
+    }),
 );
+
+/** Undefined once it has been removed. */
+export const selectComputer = (
+  state: RootState,
+  id: string,
+): Computer | undefined =>
+  selectComputers(state).find(({device}) => device.id === id);
+
+export const selectTickedComputers = createSelector(selectComputers, tickedOf);
 
 export const selectLinkFailure = (
   state: RootState,

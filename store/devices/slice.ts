@@ -50,7 +50,7 @@ export const devicesSlice = createSlice({
       phases[deviceId] = phase;
       if (failure) {
         failures[deviceId] = failure;
-      } else if (phase === 'transferring') {
+      } else if (phase === 'transferring' || phase === 'done') {
         delete failures[deviceId];
       }
     },

@@ -1,9 +1,14 @@
 import {call, put, select, type SagaGenerator} from 'typed-redux-saga';
-import {blankComputerState, withReading, type ReadBack} from '../../diving';
+import {
+  blankComputerState,
+  withReading,
+  withStartInterrupted,
+} from '../../diving';
 import {
   computerStateSchema,
   failureCode,
   type ComputerState,
+  type Outcome,
   type Reading,
 } from '../../models';
 import {noticeRaised} from '../notices/slice';
@@ -25,7 +30,9 @@ export function* loadComputerStates(keys: string[]): SagaGenerator<void> {
   for (const [key, text] of Object.entries(rows)) {
     const deviceId = key.slice(prefix.length);
     try {
-      const state = computerStateSchema.parse(JSON.parse(text ?? ''));
+      const state = withStartInterrupted(
+        computerStateSchema.parse(JSON.parse(text ?? '')),
+      );
       yield* put(computerStateChanged({deviceId, state}));
     } catch {
       yield* recordChange(
@@ -72,7 +79,7 @@ export function* recordReading(
   deviceId: string,
   address: string,
   reading: Reading,
-  readBack?: ReadBack,
+  readBack?: Outcome,
 ): SagaGenerator<void> {
   const stamp = yield* stampNow();
   const before = yield* select(selectComputerState, deviceId);
@@ -80,9 +87,12 @@ export function* recordReading(
     ...withReading(before, reading, new Date().toISOString(), readBack),
     address,
   };
-  const {origin, outcome} = after.lastPush ?? {};
-  const verified =
-    outcome?.kind === 'verified' && after.lastPush !== before.lastPush;
+  const {origin} =
+    after.results.find(
+      result =>
+        result.outcome.kind === 'verified' &&
+        !before.results.some(({outcome}) => outcome === result.outcome),
+    ) ?? {};
   yield* recordChange(
     deviceId,
     () => after,
@@ -99,7 +109,6 @@ export function* recordReading(
         );
       }
       const profile =
-        verified &&
         origin?.kind === 'profile' &&
         (await transaction.get('profile', origin.id).catch(() => null))?.record;
       if (profile) {

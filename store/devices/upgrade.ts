@@ -1,4 +1,5 @@
-// Format 1 kept whole snapshots of each computer. Format 2 keeps choices and doubts by key.
+// Format 1 kept whole snapshots of each computer. Format 2 kept choices and doubts by key,
+// and one result. Format 3 keeps a list of results.
 
 import {
   atCataloguePrecision,
@@ -6,13 +7,14 @@ import {
   differingKeys,
   isGasKey,
   isKnownKey,
-  meantBy,
+  expectedAfter,
   noEdits,
-  pickSubjects,
+  noSetup,
+  pickSlotsAndKeys,
   pickValues,
   readSlots,
   slotGases,
-  subjectsOf,
+  slotsAndKeys,
 } from '../../diving';
 import type {
   Change,
@@ -23,6 +25,7 @@ import type {
   Outcome,
   PushLimitations,
   PushOrigin,
+  PushResult,
   Reading,
   SettingValues,
   Setup,
@@ -38,7 +41,6 @@ type OldSetup = {
     name: string;
     version: string;
     values: SettingValues;
-    partial: boolean;
   } | null;
   plannedDepthM: number | null;
 };
@@ -68,14 +70,19 @@ type OldState = Omit<OldSetup, 'values'> & {
 const known = (values: SettingValues): SettingValues =>
   atCataloguePrecision(pickValues(values, isKnownKey));
 
+const valuesAfter = (changes: Change[]): SettingValues =>
+  Object.fromEntries(
+    changes.flatMap(({key, to}) => (to === undefined ? [] : [[key, to]])),
+  );
+
 const setupOf = ({held, plannedDepthM}: Omit<OldSetup, 'values'>): Setup => ({
+  ...noSetup,
   plannedDepthM,
-  gases: {},
   profile: held && {
     id: held.profileId,
     name: held.name,
     version: held.version,
-    partial: held.partial,
+    gases: [],
     values: known(held.values),
   },
 });
@@ -101,7 +108,7 @@ const writeOf = ({kind, before, sent, shortfall}: OldWrite): Write => ({
 const editsOf = (pending: SettingValues, now: SettingValues): Edits => {
   const merged = {...now, ...pending};
   const gases = slotGases(merged, {});
-  const edited = subjectsOf(Object.keys(pending));
+  const edited = slotsAndKeys(Object.keys(pending));
   return {
     values: pickValues(pending, key => !isGasKey(key)),
     gases: Object.fromEntries(
@@ -134,24 +141,24 @@ const choicesOf = (
   }
   if (old.mismatched) {
     const write = writeOf(old.mismatched);
-    const meant = meantBy(write);
+    const expected = expectedAfter(write);
     const sent = differingKeys(write.values, now);
     // Keys that changed without being sent were listed only in the outcome, which a later one replaced.
     const listed =
       old.lastOutcome?.differences?.map(({key}) => key) ??
-      (sent.length > 0 ? [] : Object.keys(meant));
+      (sent.length > 0 ? [] : Object.keys(expected));
     const wrong = [
       ...sent,
-      ...differingKeys(meant, now, listed.filter(isKnownKey)),
+      ...differingKeys(expected, now, listed.filter(isKnownKey)),
     ];
     for (const [key, value] of Object.entries(
-      pickValues(meant, each => wrong.includes(each)),
+      pickValues(expected, each => wrong.includes(each)),
     )) {
       const source = key in write.values ? write.origin.kind : 'computer';
       chosen[key] = {
         value,
         source,
-        doubt: {before: pickSubjects(write.before, subjectsOf([key]))},
+        doubt: {before: pickSlotsAndKeys(write.before, slotsAndKeys([key]))},
       };
     }
   }
@@ -170,31 +177,25 @@ const undoOf = (
     lastOutcome?.kind === 'verified' && lastOutcome.changes?.length
       ? lastOutcome.changes
       : null;
-  const written =
-    listed &&
-    atCataloguePrecision(
-      Object.fromEntries(
-        listed.flatMap(({key, to}) => (to === undefined ? [] : [[key, to]])),
-      ),
-    );
+  const written = listed && atCataloguePrecision(valuesAfter(listed));
   const retried = !listed && mismatched;
   const before = atCataloguePrecision((retried ? retried.before : undo).values);
   const after = written ?? known(now);
-  const meant = retried ? {...after, ...known(retried.sent.values)} : after;
-  const changed = subjectsOf(
-    [meant, after].flatMap(values => differingKeys(values, before)),
+  const expected = retried ? {...after, ...known(retried.sent.values)} : after;
+  const changed = slotsAndKeys(
+    [expected, after].flatMap(values => differingKeys(values, before)),
   );
   return {
-    before: pickSubjects(before, changed),
-    meant: pickSubjects(meant, changed),
-    after: pickSubjects(after, changed),
+    before: pickSlotsAndKeys(before, changed),
+    expected: pickSlotsAndKeys(expected, changed),
+    after: pickSlotsAndKeys(after, changed),
     setup: setupOf(retried ? retried.before : undo),
     redo: false,
     mismatch: Boolean(retried),
   };
 };
 
-const upgradeState = (old: OldState): ComputerState => {
+const fromFormat1 = (old: OldState): ComputerState => {
   if (old.reading === null) {
     return {...blankComputerState, address: old.address};
   }
@@ -207,11 +208,17 @@ const upgradeState = (old: OldState): ComputerState => {
   return {
     ...blankComputerState,
     address: old.address,
-    lastPush: unconfirmed && {
-      origin: unconfirmed.origin,
-      outcome: {kind: 'unconfirmed'},
-      seen: false,
-    },
+    results: unconfirmed
+      ? [
+          {
+            origin: unconfirmed.origin,
+            startedAt: old.readAt,
+            wanted: unconfirmed.values,
+            outcome: {kind: 'unconfirmed'},
+            seen: false,
+          },
+        ]
+      : [],
     contents: {
       reading: {...old.reading, values},
       readAt: old.readAt,
@@ -224,6 +231,38 @@ const upgradeState = (old: OldState): ComputerState => {
   };
 };
 
+type Format2State = Omit<ComputerState, 'contents'> & {
+  lastPush: Omit<PushResult, 'startedAt' | 'wanted'> | null;
+  contents: (ComputerContents & {undo: {meant: SettingValues} | null}) | null;
+};
+
+const fromFormat2 = ({
+  lastPush,
+  contents,
+  ...old
+}: Format2State): ComputerState => {
+  const refused =
+    lastPush?.outcome.kind === 'refused' ? lastPush.outcome.changes : [];
+  const startedAt = contents?.readAt ?? new Date().toISOString();
+  return {
+    ...blankComputerState,
+    ...old,
+    results: lastPush
+      ? [
+          {
+            ...lastPush,
+            startedAt,
+            wanted: contents?.unconfirmed?.values ?? valuesAfter(refused),
+          },
+        ]
+      : [],
+    contents: contents && {
+      ...contents,
+      undo: contents.undo && {...contents.undo, expected: contents.undo.meant},
+    },
+  };
+};
+
 /** The rows to rewrite. One that is upgraded already is left, and so is a damaged one, which loading puts in doubt. */
 export const upgradeComputerStates = async (
   store: LocalStore,
@@ -232,7 +271,9 @@ export const upgradeComputerStates = async (
   return Object.fromEntries(
     Object.entries(rows).flatMap(([key, text]) => {
       try {
-        return [[key, JSON.stringify(upgradeState(JSON.parse(text ?? '')))]];
+        const old = JSON.parse(text ?? '');
+        const upgrade = 'lastPush' in old ? fromFormat2 : fromFormat1;
+        return 'results' in old ? [] : [[key, JSON.stringify(upgrade(old))]];
       } catch {
         return [];
       }

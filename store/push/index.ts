@@ -4,6 +4,6 @@ export {
   pushCancelled,
   pushConfirmed,
   type PushOrder,
-  type PushQuestion,
+  type PushRequest,
   type PushRun,
 } from './slice';

@@ -1,50 +1,34 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {WriteRequest} from '../../diving';
-import type {Change, Finding, PushStep, Write} from '../../models';
+import type {PushQuestion, WriteRequest} from '../../diving';
+import type {Change, PushStep} from '../../models';
 
-export type PushOrder = WriteRequest & {
+export type PushRequest = WriteRequest & {
   deviceIds: string[];
   /** Keys of the red warnings that the diver has just accepted. */
   accepted?: string[];
-  /** Of an undo: whether the diver saw it as Redo. A second try must not take back the first. */
-  redo?: boolean;
-  /** Keeps the other computers' results on the screen. */
-  keepResults?: boolean;
+  /** By device id: the changes that she has just been shown. */
+  previewed?: Record<string, Change[]>;
 };
 
-/** What the diver has to agree to before the write. */
-export type PushQuestion = {
-  findings: Finding[];
-  changes: Change[] | null;
-  write: Write;
-};
+/** `startedAt` ties each computer's result to this push. */
+export type PushOrder = PushRequest & {startedAt: string};
 
-/** Its outcome is stored with its computer, as `lastPush`. */
-export type PushRun = {
-  order: PushOrder;
-  step: PushStep;
-  question: PushQuestion | null;
-  done: boolean;
-};
+export type PushRun = {step: PushStep; question: PushQuestion | null};
 
-/** The push that is running, or that ran last, by device id. There is one at a time. */
+/** The computers on which the push is still running, by device id. There is one push at a time. */
 export type PushState = Record<string, PushRun>;
 
 export const pushSlice = createSlice({
   name: 'push',
   initialState: {} as PushState,
   reducers: {
-    pushBegan: (runs, {payload: order}: PayloadAction<PushOrder>) => {
-      const run: PushRun = {
-        order,
-        step: 'connect',
-        question: null,
-        done: false,
-      };
-      return {
-        ...(order.keepResults && runs),
-        ...Object.fromEntries(order.deviceIds.map(id => [id, run])),
-      };
+    pushBegan: (runs, {payload: deviceIds}: PayloadAction<string[]>) => {
+      for (const id of deviceIds) {
+        runs[id] = {step: 'connect', question: null};
+      }
+    },
+    runEnded: (runs, {payload: deviceId}: PayloadAction<string>) => {
+      delete runs[deviceId];
     },
     runChanged: (
       runs,
@@ -56,9 +40,12 @@ export const pushSlice = createSlice({
   },
 });
 
-export const {pushBegan, runChanged} = pushSlice.actions;
+export const {pushBegan, runChanged, runEnded} = pushSlice.actions;
 
-export const pushConfirmed = createAction<string>('push/confirmed');
+export const pushConfirmed = createAction<{
+  deviceId: string;
+  keepFill?: boolean;
+}>('push/confirmed');
 
-/** Stops one computer's run, or all, unless its write has begun. */
+/** Stops one computer's run, or all, unless its write has begun. It also declines a question. */
 export const pushCancelled = createAction<string | undefined>('push/cancelled');

@@ -3,7 +3,6 @@ import type {AnyWording} from '../../wording';
 export const en = {
   action: 'Push',
   actionFor: 'Push {{name}}',
-  preview: 'The computer was just read. This will change:',
   nonePaired: 'The profile is saved. Pair a computer, and the push goes on.',
   choose: 'Choose a computer',
   toComputers_one: 'Push to {{count}} computer',
@@ -27,6 +26,10 @@ export const en = {
     settings: 'Your settings',
     undo: 'Undo',
     redo: 'Redo',
+    fill: 'New fill',
+    restore: 'What you chose',
+    units: 'Units',
+    clock: 'Clock',
   },
   steps: {
     connect: 'Connect',
@@ -34,8 +37,6 @@ export const en = {
     write: 'Push',
     verify: 'Verify',
   },
-  newWarnings:
-    'With what this computer holds, there are more warnings. Nothing has been pushed yet.',
   outcomes: {
     verified: {
       title: 'Verified',
@@ -48,15 +49,15 @@ export const en = {
     refused: {
       title: 'Refused',
       range:
-        'The computer refused a value as out of its range, and holds what it held before. Look for it below, change it and send again.',
+        'The computer refused one of these values as out of its range, and does not say which. It holds what it held before.',
       other:
         'The computer refused the push (“{{refusal}}”), and holds what it held before. Restart it and try again.',
+      value:
+        'The computer refused this value as out of its range, and holds what it held before. Change it and send again.',
     },
     mismatch: {
       title: 'Mismatch: check the computer before diving',
       text: 'It holds something that you did not choose. Push again, undo, or correct it on the computer.',
-      didNotTake:
-        'This change did not take. Push again, or set it on the computer.',
     },
     unconfirmed: {
       title: 'Unconfirmed: check the computer before diving',
@@ -65,6 +66,13 @@ export const en = {
     damaged: {
       title: 'Record lost: check the computer before diving',
       text: 'This phone’s record of the computer was damaged, and any warning in it is lost. Check its gases and settings before you keep them.',
+    },
+    didNotTake: {
+      text: 'This change did not take. Push again, or set it on the computer.',
+    },
+    changed: {
+      title: 'No longer as you chose',
+      text: 'Put your choice back, or keep what the computer holds.',
     },
   },
   reasons: {
@@ -93,14 +101,26 @@ export const en = {
   confirm: 'Push these changes',
   dontPush: 'Don’t push',
   keepValues: 'Keep what the computer holds',
-  attention: 'Look at {{names}}.',
   unseen: '{{what}} · {{name}}. Tap to see it.',
+  questions: {
+    preview: 'The computer was just read. This will change:',
+    warnings:
+      'With what this computer holds, there are more warnings. Nothing has been pushed yet.',
+    keepFill:
+      'It holds today’s fill. The profile’s own gases would change this:',
+  },
+  keepFill: 'Keep the fill',
+  replaceFill: 'Use the profile’s gases',
+  modKept:
+    '{{gas}} keeps its MOD of {{from}}, though the new limit allows {{to}}. Clear that MOD in Settings to get it.',
+  again: 'Push again',
+  putBack: 'Put back',
+  sentIsThere: 'Verified: the computer holds what was sent.',
 } as const;
 
 export const fr: AnyWording<typeof en> = {
   action: 'Envoyer',
   actionFor: 'Envoyer {{name}}',
-  preview: 'L’ordinateur vient d’être lu. Voici ce qui va changer\u00a0:',
   nonePaired:
     'Le profil est enregistré. Associez un ordinateur et l’envoi continuera.',
   choose: 'Choisir un ordinateur',
@@ -126,6 +146,10 @@ export const fr: AnyWording<typeof en> = {
     settings: 'Vos réglages',
     undo: 'Annulation',
     redo: 'Rétablissement',
+    fill: 'Nouveau gonflage',
+    restore: 'Vos choix',
+    units: 'Unités',
+    clock: 'Horloge',
   },
   steps: {
     connect: 'Connexion',
@@ -133,8 +157,6 @@ export const fr: AnyWording<typeof en> = {
     write: 'Envoi',
     verify: 'Vérification',
   },
-  newWarnings:
-    'Avec ce que contient cet ordinateur, il y a d’autres alertes. Rien n’a encore été envoyé.',
   outcomes: {
     verified: {
       title: 'Vérifié',
@@ -147,15 +169,15 @@ export const fr: AnyWording<typeof en> = {
     refused: {
       title: 'Refusé',
       range:
-        'L’ordinateur a refusé une valeur hors de sa plage et garde son contenu précédent. Cherchez cette valeur ci-dessous, modifiez-la et renvoyez.',
+        'L’ordinateur a refusé l’une de ces valeurs, hors de sa plage, sans dire laquelle. Il garde ses anciennes valeurs.',
       other:
         'L’ordinateur a refusé l’envoi («\u00a0{{refusal}}\u00a0») et garde ses valeurs. Redémarrez-le et réessayez.',
+      value:
+        'L’ordinateur a refusé cette valeur, hors de sa plage, et garde ses anciennes valeurs. Modifiez-la et renvoyez.',
     },
     mismatch: {
       title: 'Non conforme\u00a0: vérifiez l’ordinateur avant de plonger',
       text: 'Il contient une valeur que vous n’avez pas choisie. Renvoyez, annulez ou corrigez-la sur l’ordinateur.',
-      didNotTake:
-        'Ce changement n’a pas été pris. Renvoyez-le ou réglez-le sur l’ordinateur.',
     },
     unconfirmed: {
       title: 'Non confirmé\u00a0: vérifiez l’ordinateur avant de plonger',
@@ -164,6 +186,13 @@ export const fr: AnyWording<typeof en> = {
     damaged: {
       title: 'Données perdues\u00a0: vérifiez l’ordinateur avant de plonger',
       text: 'Les données de ce téléphone sur l’ordinateur sont abîmées, et leurs alertes perdues. Vérifiez ses gaz et ses réglages avant de les garder.',
+    },
+    didNotTake: {
+      text: 'Ce changement n’a pas été pris. Renvoyez-le ou réglez-le sur l’ordinateur.',
+    },
+    changed: {
+      title: 'Ne correspond plus à vos choix',
+      text: 'Rétablissez votre choix ou gardez les valeurs de l’ordinateur.',
     },
   },
   reasons: {
@@ -193,14 +222,26 @@ export const fr: AnyWording<typeof en> = {
   confirm: 'Envoyer ces changements',
   dontPush: 'Ne pas envoyer',
   keepValues: 'Garder les valeurs de l’ordinateur',
-  attention: 'À vérifier\u00a0: {{names}}.',
   unseen: '{{what}} · {{name}}. Touchez pour voir.',
+  questions: {
+    preview: 'L’ordinateur vient d’être lu. Voici ce qui va changer\u00a0:',
+    warnings:
+      'Avec ce que contient cet ordinateur, il y a d’autres alertes. Rien n’a encore été envoyé.',
+    keepFill:
+      'Il contient le gonflage du jour. Les gaz du profil changeraient ceci\u00a0:',
+  },
+  keepFill: 'Garder le gonflage',
+  replaceFill: 'Utiliser les gaz du profil',
+  modKept:
+    '{{gas}} garde sa MOD de {{from}}, bien que la nouvelle limite permette {{to}}. Effacez cette MOD dans les réglages pour en profiter.',
+  again: 'Renvoyer',
+  putBack: 'Rétablir',
+  sentIsThere: 'Vérifié\u00a0: l’ordinateur contient ce qui a été envoyé.',
 };
 
 export const es: AnyWording<typeof en> = {
   action: 'Enviar',
   actionFor: 'Enviar {{name}}',
-  preview: 'El ordenador se acaba de leer. Esto cambiará:',
   nonePaired:
     'El perfil está guardado. Empareja un ordenador y el envío continuará.',
   choose: 'Elige un ordenador',
@@ -226,6 +267,10 @@ export const es: AnyWording<typeof en> = {
     settings: 'Tus ajustes',
     undo: 'Deshacer',
     redo: 'Rehacer',
+    fill: 'Nueva carga',
+    restore: 'Lo que elegiste',
+    units: 'Unidades',
+    clock: 'Reloj',
   },
   steps: {
     connect: 'Conectar',
@@ -233,8 +278,6 @@ export const es: AnyWording<typeof en> = {
     write: 'Enviar',
     verify: 'Verificar',
   },
-  newWarnings:
-    'Con lo que tiene este ordenador hay más avisos. Aún no se ha enviado nada.',
   outcomes: {
     verified: {
       title: 'Verificado',
@@ -247,15 +290,15 @@ export const es: AnyWording<typeof en> = {
     refused: {
       title: 'Rechazado',
       range:
-        'El ordenador ha rechazado un valor por estar fuera de su rango y conserva lo que tenía. Busca ese valor abajo, cámbialo y vuelve a enviar.',
+        'El ordenador rechazó uno de estos valores por estar fuera de su rango, sin decir cuál. Conserva lo que tenía.',
       other:
         'El ordenador rechazó el envío («{{refusal}}») y conserva lo que tenía. Reinícialo y vuelve a intentarlo.',
+      value:
+        'El ordenador rechazó este valor por estar fuera de su rango y conserva lo que tenía. Cámbialo y envía de nuevo.',
     },
     mismatch: {
       title: 'No coincide: revisa el ordenador antes de bucear',
       text: 'Tiene algo que no elegiste. Envía de nuevo, deshaz o corrígelo en el ordenador.',
-      didNotTake:
-        'Este cambio no se aplicó. Envía de nuevo o ajústalo en el ordenador.',
     },
     unconfirmed: {
       title: 'Sin confirmar: revisa el ordenador antes de bucear',
@@ -264,6 +307,13 @@ export const es: AnyWording<typeof en> = {
     damaged: {
       title: 'Registro perdido: revisa el ordenador antes de bucear',
       text: 'El registro del ordenador en este teléfono se dañó y sus avisos se perdieron. Revisa sus gases y ajustes antes de conservarlos.',
+    },
+    didNotTake: {
+      text: 'Este cambio no se aplicó. Envía de nuevo o ajústalo en el ordenador.',
+    },
+    changed: {
+      title: 'Ya no está como lo elegiste',
+      text: 'Restablece tu elección o conserva lo que tiene el ordenador.',
     },
   },
   reasons: {
@@ -292,14 +342,25 @@ export const es: AnyWording<typeof en> = {
   confirm: 'Enviar estos cambios',
   dontPush: 'No enviar',
   keepValues: 'Conservar lo que tiene el ordenador',
-  attention: 'Revisa: {{names}}.',
   unseen: '{{what}} · {{name}}. Toca para verlo.',
+  questions: {
+    preview: 'El ordenador se acaba de leer. Esto cambiará:',
+    warnings:
+      'Con lo que tiene este ordenador hay más avisos. Aún no se ha enviado nada.',
+    keepFill: 'Tiene la carga de hoy. Los gases del perfil cambiarían esto:',
+  },
+  keepFill: 'Conservar la carga',
+  replaceFill: 'Usar los gases del perfil',
+  modKept:
+    '{{gas}} conserva su MOD de {{from}}, aunque el nuevo límite permite {{to}}. Borra esa MOD en los ajustes para obtenerla.',
+  again: 'Enviar de nuevo',
+  putBack: 'Restablecer',
+  sentIsThere: 'Verificado: el ordenador tiene lo que se envió.',
 };
 
 export const it: AnyWording<typeof en> = {
   action: 'Invia',
   actionFor: 'Invia {{name}}',
-  preview: 'Il computer è appena stato letto. Cambierà questo:',
   nonePaired: 'Il profilo è salvato. Associa un computer e l’invio proseguirà.',
   choose: 'Scegli un computer',
   toComputers_one: 'Invia a {{count}} computer',
@@ -324,6 +385,10 @@ export const it: AnyWording<typeof en> = {
     settings: 'Le tue impostazioni',
     undo: 'Annulla',
     redo: 'Ripristina',
+    fill: 'Nuova ricarica',
+    restore: 'Le tue scelte',
+    units: 'Unità',
+    clock: 'Orologio',
   },
   steps: {
     connect: 'Connessione',
@@ -331,8 +396,6 @@ export const it: AnyWording<typeof en> = {
     write: 'Invio',
     verify: 'Verifica',
   },
-  newWarnings:
-    'Con ciò che contiene questo computer ci sono altri avvisi. Non è stato ancora inviato nulla.',
   outcomes: {
     verified: {
       title: 'Verificato',
@@ -345,15 +408,15 @@ export const it: AnyWording<typeof en> = {
     refused: {
       title: 'Rifiutato',
       range:
-        'Il computer ha rifiutato un valore fuori dal suo intervallo e contiene ciò che conteneva prima. Cerca il valore qui sotto, modificalo e invia di nuovo.',
+        'Il computer ha rifiutato uno di questi valori perché fuori dal suo intervallo, senza dire quale. Mantiene i valori di prima.',
       other:
         'Il computer ha rifiutato l’invio (“{{refusal}}”) e mantiene i valori di prima. Riavvialo e riprova.',
+      value:
+        'Il computer ha rifiutato questo valore perché fuori dal suo intervallo e mantiene i valori di prima. Cambialo e invia di nuovo.',
     },
     mismatch: {
       title: 'Non corrisponde: controlla il computer prima di immergerti',
       text: 'Contiene un valore che non hai scelto. Invia di nuovo, annulla o correggilo sul computer.',
-      didNotTake:
-        'Questa modifica non è stata applicata. Invia di nuovo o impostala sul computer.',
     },
     unconfirmed: {
       title: 'Non confermato: controlla il computer prima di immergerti',
@@ -362,6 +425,13 @@ export const it: AnyWording<typeof en> = {
     damaged: {
       title: 'Dati persi: controlla il computer prima di immergerti',
       text: 'I dati del computer su questo telefono sono danneggiati e i loro avvisi sono persi. Controlla gas e impostazioni prima di mantenerli.',
+    },
+    didNotTake: {
+      text: 'Questa modifica non è stata applicata. Invia di nuovo o impostala sul computer.',
+    },
+    changed: {
+      title: 'Non è più come avevi scelto',
+      text: 'Ripristina la tua scelta o mantieni i valori del computer.',
     },
   },
   reasons: {
@@ -390,14 +460,26 @@ export const it: AnyWording<typeof en> = {
   confirm: 'Invia queste modifiche',
   dontPush: 'Non inviare',
   keepValues: 'Mantieni i valori del computer',
-  attention: 'Da controllare: {{names}}.',
   unseen: '{{what}} · {{name}}. Tocca per vedere.',
+  questions: {
+    preview: 'Il computer è appena stato letto. Cambierà questo:',
+    warnings:
+      'Con ciò che contiene questo computer ci sono altri avvisi. Non è stato ancora inviato nulla.',
+    keepFill:
+      'Contiene la ricarica di oggi. I gas del profilo cambierebbero questo:',
+  },
+  keepFill: 'Mantieni la ricarica',
+  replaceFill: 'Usa i gas del profilo',
+  modKept:
+    '{{gas}} mantiene la MOD di {{from}}, anche se il nuovo limite consente {{to}}. Cancella quella MOD nelle impostazioni per ottenerla.',
+  again: 'Invia di nuovo',
+  putBack: 'Ripristina',
+  sentIsThere: 'Verificato: il computer contiene ciò che è stato inviato.',
 };
 
 export const pt: AnyWording<typeof en> = {
   action: 'Enviar',
   actionFor: 'Enviar {{name}}',
-  preview: 'O computador acabou de ser lido. Isto vai mudar:',
   nonePaired:
     'O perfil está guardado. Pareie um computador e o envio continua.',
   choose: 'Escolha um computador',
@@ -423,6 +505,10 @@ export const pt: AnyWording<typeof en> = {
     settings: 'Os seus ajustes',
     undo: 'Desfazer',
     redo: 'Refazer',
+    fill: 'Nova recarga',
+    restore: 'O que você escolheu',
+    units: 'Unidades',
+    clock: 'Relógio',
   },
   steps: {
     connect: 'Conectar',
@@ -430,8 +516,6 @@ export const pt: AnyWording<typeof en> = {
     write: 'Enviar',
     verify: 'Verificar',
   },
-  newWarnings:
-    'Com o que este computador contém há mais avisos. Nada foi enviado ainda.',
   outcomes: {
     verified: {
       title: 'Verificado',
@@ -444,15 +528,15 @@ export const pt: AnyWording<typeof en> = {
     refused: {
       title: 'Recusado',
       range:
-        'O computador recusou um valor por estar fora do seu intervalo e mantém o que tinha. Procure esse valor abaixo, altere-o e envie de novo.',
+        'O computador recusou um destes valores por estar fora da sua faixa, sem dizer qual. Ele mantém o que tinha.',
       other:
         'O computador recusou o envio (“{{refusal}}”) e mantém o que tinha. Reinicie-o e tente de novo.',
+      value:
+        'O computador recusou este valor por estar fora da sua faixa e mantém o que tinha. Altere-o e envie de novo.',
     },
     mismatch: {
       title: 'Divergência: confira o computador antes de mergulhar',
       text: 'Ele contém algo que você não escolheu. Envie de novo, desfaça ou corrija no computador.',
-      didNotTake:
-        'Esta alteração não foi aplicada. Envie de novo ou ajuste no computador.',
     },
     unconfirmed: {
       title: 'Não confirmado: confira o computador antes de mergulhar',
@@ -461,6 +545,13 @@ export const pt: AnyWording<typeof en> = {
     damaged: {
       title: 'Registro perdido: confira o computador antes de mergulhar',
       text: 'O registro do computador neste telefone foi danificado e os avisos se perderam. Confira os gases e ajustes antes de mantê-los.',
+    },
+    didNotTake: {
+      text: 'Esta alteração não foi aplicada. Envie de novo ou ajuste no computador.',
+    },
+    changed: {
+      title: 'Não está mais como você escolheu',
+      text: 'Restaure a sua escolha ou mantenha o que está no computador.',
     },
   },
   reasons: {
@@ -490,14 +581,26 @@ export const pt: AnyWording<typeof en> = {
   confirm: 'Enviar estas alterações',
   dontPush: 'Não enviar',
   keepValues: 'Manter o que está no computador',
-  attention: 'Confira: {{names}}.',
   unseen: '{{what}} · {{name}}. Toque para ver.',
+  questions: {
+    preview: 'O computador acabou de ser lido. Isto vai mudar:',
+    warnings:
+      'Com o que este computador contém há mais avisos. Nada foi enviado ainda.',
+    keepFill:
+      'Ele está com a recarga de hoje. Os gases do perfil mudariam isto:',
+  },
+  keepFill: 'Manter a recarga',
+  replaceFill: 'Usar os gases do perfil',
+  modKept:
+    '{{gas}} mantém a MOD de {{from}}, embora o novo limite permita {{to}}. Apague essa MOD nas configurações para obtê-la.',
+  again: 'Enviar de novo',
+  putBack: 'Restaurar',
+  sentIsThere: 'Verificado: o computador tem o que foi enviado.',
 };
 
 export const de: AnyWording<typeof en> = {
   action: 'Übertragen',
   actionFor: '{{name}} übertragen',
-  preview: 'Der Computer wurde eben gelesen. Das ändert sich:',
   nonePaired:
     'Das Profil ist gespeichert. Kopple einen Computer, dann geht die Übertragung weiter.',
   choose: 'Computer wählen',
@@ -522,6 +625,10 @@ export const de: AnyWording<typeof en> = {
     settings: 'Deine Einstellungen',
     undo: 'Rückgängig',
     redo: 'Wiederherstellen',
+    fill: 'Neue Füllung',
+    restore: 'Deine Werte',
+    units: 'Einheiten',
+    clock: 'Uhr',
   },
   steps: {
     connect: 'Verbinden',
@@ -529,8 +636,6 @@ export const de: AnyWording<typeof en> = {
     write: 'Übertragen',
     verify: 'Gegenprüfen',
   },
-  newWarnings:
-    'Mit den Werten dieses Computers gibt es weitere Warnungen. Noch wurde nichts übertragen.',
   outcomes: {
     verified: {
       title: 'Bestätigt',
@@ -543,15 +648,15 @@ export const de: AnyWording<typeof en> = {
     refused: {
       title: 'Abgelehnt',
       range:
-        'Der Computer hat einen Wert außerhalb seines Bereichs abgelehnt und enthält dasselbe wie zuvor. Suche den Wert unten, ändere ihn und sende erneut.',
+        'Der Computer hat einen dieser Werte als außerhalb seines Bereichs abgelehnt und sagt nicht, welchen. Er bleibt unverändert.',
       other:
         'Der Computer hat die Übertragung abgelehnt („{{refusal}}“) und behält seine Werte. Starte ihn neu und versuche es noch einmal.',
+      value:
+        'Der Computer hat diesen Wert als außerhalb seines Bereichs abgelehnt und bleibt unverändert. Ändere ihn und übertrage erneut.',
     },
     mismatch: {
       title: 'Abweichung: Prüfe den Computer vor dem Tauchen',
       text: 'Er enthält etwas, das du nicht gewählt hast. Übertrage erneut, mache es rückgängig oder korrigiere es am Computer.',
-      didNotTake:
-        'Diese Änderung wurde nicht übernommen. Übertrage erneut oder stelle sie am Computer ein.',
     },
     unconfirmed: {
       title: 'Unbestätigt: Prüfe den Computer vor dem Tauchen',
@@ -560,6 +665,13 @@ export const de: AnyWording<typeof en> = {
     damaged: {
       title: 'Daten verloren: Prüfe den Computer vor dem Tauchen',
       text: 'Die Daten dieses Handys zum Computer sind beschädigt, ihre Warnungen verloren. Prüfe Gase und Einstellungen, bevor du sie behältst.',
+    },
+    didNotTake: {
+      text: 'Diese Änderung wurde nicht übernommen. Übertrage erneut oder stelle sie am Computer ein.',
+    },
+    changed: {
+      title: 'Nicht mehr wie gewählt',
+      text: 'Stelle deine Wahl wieder her oder behalte die Werte des Computers.',
     },
   },
   reasons: {
@@ -589,14 +701,26 @@ export const de: AnyWording<typeof en> = {
   confirm: 'Änderungen übertragen',
   dontPush: 'Nicht übertragen',
   keepValues: 'Werte des Computers behalten',
-  attention: 'Bitte ansehen: {{names}}.',
   unseen: '{{what}} · {{name}}. Tippe zum Ansehen.',
+  questions: {
+    preview: 'Der Computer wurde eben gelesen. Das ändert sich:',
+    warnings:
+      'Mit den Werten dieses Computers gibt es weitere Warnungen. Noch wurde nichts übertragen.',
+    keepFill:
+      'Er enthält die heutige Füllung. Die Gase des Profils würden dies ändern:',
+  },
+  keepFill: 'Füllung behalten',
+  replaceFill: 'Gase des Profils verwenden',
+  modKept:
+    '{{gas}} behält die MOD von {{from}}, obwohl die neue Grenze {{to}} erlaubt. Lösche dafür diese MOD in den Einstellungen.',
+  again: 'Erneut übertragen',
+  putBack: 'Meine Wahl übertragen',
+  sentIsThere: 'Bestätigt: Der Computer enthält, was übertragen wurde.',
 };
 
 export const ko: AnyWording<typeof en> = {
   action: '전송',
   actionFor: '{{name}} 전송',
-  preview: '방금 컴퓨터를 읽었습니다. 다음이 바뀝니다:',
   nonePaired: '프로파일을 저장했습니다. 컴퓨터를 페어링하면 전송이 이어집니다.',
   choose: '컴퓨터 선택',
   toComputers_one: '컴퓨터 {{count}}대로 전송',
@@ -620,6 +744,10 @@ export const ko: AnyWording<typeof en> = {
     settings: '내 설정',
     undo: '되돌리기',
     redo: '다시 적용',
+    fill: '새 충전',
+    restore: '선택한 값',
+    units: '단위',
+    clock: '시계',
   },
   steps: {
     connect: '연결',
@@ -627,8 +755,6 @@ export const ko: AnyWording<typeof en> = {
     write: '전송',
     verify: '검증',
   },
-  newWarnings:
-    '이 컴퓨터의 현재 설정 때문에 경고가 더 있습니다. 아직 아무것도 전송하지 않았습니다.',
   outcomes: {
     verified: {
       title: '검증됨',
@@ -641,15 +767,15 @@ export const ko: AnyWording<typeof en> = {
     refused: {
       title: '거부됨',
       range:
-        '컴퓨터가 허용 범위를 벗어난 값을 거부했으며 이전 내용을 그대로 유지하고 있습니다. 아래에서 해당 값을 찾아 바꾼 뒤 다시 전송하세요.',
+        '컴퓨터가 이 값들 중 하나를 범위 밖이라며 거부했지만 어느 값인지는 알리지 않습니다. 이전 값을 유지합니다.',
       other:
         '컴퓨터가 전송을 거부했으며(“{{refusal}}”) 이전 값을 유지합니다. 재시작한 뒤 다시 시도하세요.',
+      value:
+        '컴퓨터가 이 값을 범위 밖이라며 거부했고 이전 값을 유지합니다. 값을 바꿔 다시 전송하세요.',
     },
     mismatch: {
       title: '불일치: 다이빙 전에 컴퓨터를 확인하세요',
       text: '선택하지 않은 값이 들어 있습니다. 다시 전송하거나 되돌리거나 컴퓨터에서 고치세요.',
-      didNotTake:
-        '이 변경이 적용되지 않았습니다. 다시 전송하거나 컴퓨터에서 설정하세요.',
     },
     unconfirmed: {
       title: '미확인: 다이빙 전에 컴퓨터를 확인하세요',
@@ -658,6 +784,13 @@ export const ko: AnyWording<typeof en> = {
     damaged: {
       title: '기록 손상: 다이빙 전에 컴퓨터를 확인하세요',
       text: '이 휴대폰의 컴퓨터 기록이 손상되어 경고가 사라졌습니다. 유지하기 전에 기체와 설정을 확인하세요.',
+    },
+    didNotTake: {
+      text: '이 변경이 적용되지 않았습니다. 다시 전송하거나 컴퓨터에서 설정하세요.',
+    },
+    changed: {
+      title: '선택한 값과 달라짐',
+      text: '선택한 값으로 복원하거나 컴퓨터의 현재 값을 유지하세요.',
     },
   },
   reasons: {
@@ -685,6 +818,19 @@ export const ko: AnyWording<typeof en> = {
   confirm: '변경 사항 전송',
   dontPush: '전송 안 함',
   keepValues: '컴퓨터의 현재 값 유지',
-  attention: '확인 필요: {{names}}.',
   unseen: '{{what}} · {{name}}. 탭해서 확인하세요.',
+  questions: {
+    preview: '방금 컴퓨터를 읽었습니다. 다음이 바뀝니다:',
+    warnings:
+      '이 컴퓨터의 현재 설정 때문에 경고가 더 있습니다. 아직 아무것도 전송하지 않았습니다.',
+    keepFill:
+      '오늘 충전한 기체가 설정되어 있습니다. 프로필의 기체를 쓰면 다음이 바뀝니다:',
+  },
+  keepFill: '충전 값 유지',
+  replaceFill: '프로필의 기체 사용',
+  modKept:
+    '새 한계로는 {{to}}까지 가능하지만 {{gas}}의 MOD는 {{from}} 그대로입니다. 바꾸려면 설정에서 이 MOD를 지우세요.',
+  again: '다시 전송',
+  putBack: '복원',
+  sentIsThere: '검증됨: 전송한 값이 컴퓨터에 있습니다.',
 };

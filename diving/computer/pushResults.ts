@@ -1,0 +1,122 @@
+// A result belongs to its push: a later write of other keys leaves it as it was.
+
+import type {
+  ComputerContents,
+  NotSentReason,
+  Outcome,
+  PushResult,
+  SettingValues,
+} from '../../models';
+import {differingKeys, replacedBy, slotOrKey} from './changes';
+import {doubtedKeys} from './choices';
+import {isGasKey} from './gasTable';
+import {pickValues} from './settingsCatalogue';
+
+/** Whether the computer took the write, wholly or in part. */
+export const wasApplied = ({kind}: Outcome): boolean =>
+  kind === 'verified' || kind === 'mismatch';
+
+/** Whether all that a push set out to write is among the values. */
+export const isHeld = ({wanted}: PushResult, values: SettingValues): boolean =>
+  differingKeys(wanted, values).length === 0;
+
+/** A push that was refused or not sent, and whose values the computer still lacks. */
+export const isMissed = (result: PushResult, values: SettingValues): boolean =>
+  ['notSent', 'refused'].includes(result.outcome.kind) &&
+  !isHeld(result, values);
+
+/** The earlier results that still matter after this one. */
+export const resultsBefore = (
+  earlier: PushResult[],
+  later: PushResult,
+  values: SettingValues,
+): PushResult[] => {
+  const {kind} = later.origin;
+  const replaced = replacedBy(Object.keys(later.wanted));
+  // A fill settles every gas, also one that it had no need to send.
+  const isReplaced = (key: string): boolean =>
+    replaced.has(slotOrKey(key)) || (kind === 'fill' && isGasKey(key));
+  return earlier.flatMap(result => {
+    if (result.outcome.kind === 'unconfirmed') {
+      return result;
+    }
+    const keys = Object.keys(result.wanted);
+    if (
+      result.origin.kind === kind &&
+      (keys.length === 0 || keys.some(isReplaced))
+    ) {
+      return [];
+    }
+    const left = wasApplied(later.outcome)
+      ? {...result, wanted: pickValues(result.wanted, key => !isReplaced(key))}
+      : result;
+    const unseenFault =
+      !left.seen &&
+      left.outcome.kind !== 'verified' &&
+      Object.keys(left.wanted).length > 0;
+    // The units and the clock are set from the screen that shows the earlier result.
+    return kind === 'units' ||
+      kind === 'clock' ||
+      unseenFault ||
+      isMissed(left, values)
+      ? left
+      : [];
+  });
+};
+
+/** Causes that a reading shows to have passed, unless it reports a dive. */
+const passingReasons: NotSentReason[] = [
+  'diving',
+  'notFound',
+  'wrongComputer',
+  'silent',
+  'linkLost',
+  'garbled',
+  'bluetoothOff',
+  'locationOff',
+  'permissionDenied',
+  'pairingFailed',
+  'bondLost',
+];
+
+/** A message ends when its cause does. Null is a mismatch whose values were kept or replaced. */
+export const resultAfterReading = (
+  result: PushResult,
+  contents: ComputerContents,
+): PushResult | null => {
+  const {values, diveInProgress} = contents.reading;
+  const {outcome} = result;
+  if (
+    outcome.kind === 'notSent' &&
+    passingReasons.includes(outcome.reason) &&
+    !diveInProgress
+  ) {
+    return {...result, outcome: {...outcome, reason: 'readyNow'}};
+  }
+  if (outcome.kind === 'mismatch' && doubtedKeys(contents).length === 0) {
+    const {sent, changes, limitations} = outcome;
+    return differingKeys(sent, values).length === 0
+      ? {...result, outcome: {kind: 'verified', changes, limitations}}
+      : null;
+  }
+  return result;
+};
+
+const finalReasons: NotSentReason[] = [
+  'blocked',
+  'nothingFits',
+  'nothingToSend',
+  'bluetoothUnsupported',
+];
+
+/** Whether the same push could end better a second time. After a mismatch, the wrong values are restored instead. */
+export const canRetry = (outcome: Outcome): boolean => {
+  switch (outcome.kind) {
+    case 'notSent':
+      return !finalReasons.includes(outcome.reason);
+    case 'refused':
+      return outcome.refusal !== 'range';
+    default:
+      return outcome.kind === 'unconfirmed';
+  }
+};
