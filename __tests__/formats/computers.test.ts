@@ -18,10 +18,10 @@ const upgraded = async name => {
 };
 
 test('a mismatch stays in doubt, and undo gives the EAN32 from before its retries', async () => {
-  const {doubted, undo, gases, holding} = await upgraded('oxygenIgnoredTwice');
+  const {doubted, undo, gases, verdict} = await upgraded('oxygenIgnoredTwice');
   expect(doubted()).toEqual(['gas1.o2']);
   await undo();
-  expect([gases(), holding()]).toEqual([['32/0 bottom 33'], 'exactly']);
+  expect([gases(), verdict()]).toEqual([['32/0 bottom 33'], 'verified']);
 });
 
 test('a key that changed without being sent stays in doubt', async () => {
@@ -31,11 +31,11 @@ test('a key that changed without being sent stays in doubt', async () => {
 });
 
 test('an unconfirmed write is in sight, and the next reading settles it', async () => {
-  const {unseen, read, holding, state} = await upgraded('unconfirmed');
-  expect([unseen(), holding()]).toEqual([['unconfirmed'], 'inDoubt']);
+  const {unseen, read, verdict, state} = await upgraded('unconfirmed');
+  expect([unseen(), verdict()]).toEqual([['unconfirmed'], 'inDoubt']);
   await read();
-  expect([holding(), state().contents.setup.plannedDepthM]).toEqual([
-    'exactly',
+  expect([verdict(), state().contents.setup.plannedDepthM]).toEqual([
+    'verified',
     60,
   ]);
 });

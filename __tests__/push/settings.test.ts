@@ -37,14 +37,14 @@ test('a range refusal marks the settings failed and keeps the edits', async () =
 });
 
 test('a richer mix is checked at the depth last pushed, and its MOD comes down with it', async () => {
-  const {push, edit, send, diver, held, holding} = await withComputer();
+  const {push, edit, send, diver, held, verdict} = await withComputer();
   await push(nitrox);
   await edit({}, {0: gas(40)});
   await send();
-  expect([diver.asked, held()['gas1.mod'], holding()]).toEqual([
+  expect([diver.asked, held()['gas1.mod'], verdict()]).toEqual([
     ['modShallow'],
     25,
-    'adjusted',
+    'verified',
   ]);
 });
 
@@ -76,16 +76,16 @@ test.each([
 });
 
 test('undo brings back the earlier profile, even after the same push twice', async () => {
-  const {push, undo, held, state, holding} = await withComputer();
+  const {push, undo, held, state, verdict} = await withComputer();
   await push(trimix);
   const before = held();
   await push(nitrox);
   await push(nitrox);
   expect((await undo()).kind).toBe('verified');
-  expect([held(), state().contents.setup.profile.name, holding()]).toEqual([
+  expect([held(), state().contents.setup.profile.name, verdict()]).toEqual([
     before,
     'Trimix',
-    'exactly',
+    'verified',
   ]);
 });
 
@@ -105,21 +105,21 @@ test('a gas that is typed back to what the computer holds is no longer pending',
 });
 
 test('a wrong gas stays in doubt through other writes, until one puts the gases right', async () => {
-  const {push, edit, send, computer, holding, status} = await withComputer();
+  const {push, edit, send, computer, verdict, status} = await withComputer();
   computer.faults = {ignoreKey: 'gas1.he'};
   await push(trimix);
   computer.faults = {};
   await edit({brightness: 'high'});
   await send();
   await push({...nitrox, gases: [], values: {gfLow: 40}});
-  expect(holding()).toBe('inDoubt');
-  expect(status().doubt.differences[0].changes).toContainEqual({
+  expect(verdict()).toBe('inDoubt');
+  expect(status().differences).toContainEqual({
     key: 'gas1.he',
     from: 45,
     to: 0,
   });
   await push(nitrox);
-  expect(holding()).toBe('exactly');
+  expect(verdict()).toBe('verified');
 });
 
 test('a dropped write that changed nothing offers no undo of the good push before it', async () => {
@@ -153,12 +153,12 @@ test.each(['settings', 'profile'])(
 );
 
 test('editing gas 2 leaves a wrong gas 1 in doubt, and editing gas 1 ends it', async () => {
-  const {push, edit, send, computer, holding} = await withComputer();
+  const {push, edit, send, computer, verdict} = await withComputer();
   computer.faults = {ignoreKey: 'gas1.he'};
   await push(trimix);
   computer.faults = {};
   await edit({}, {1: {...gas(50, 0, 'deco'), modLimitM: 21}});
-  expect([(await send()).kind, holding()]).toEqual(['verified', 'inDoubt']);
+  expect([(await send()).kind, verdict()]).toEqual(['verified', 'inDoubt']);
   await edit({}, {0: gas(18, 44)});
-  expect([(await send()).kind, holding()]).toEqual(['verified', 'adjusted']);
+  expect([(await send()).kind, verdict()]).toEqual(['verified', 'verified']);
 });

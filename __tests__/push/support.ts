@@ -55,7 +55,7 @@ export const withComputer = async (model = 'handset', values = {}) => {
     rig.app = await startApp({link, disk});
     answerQuestions(rig.app.store, ({findings, changes}) => {
       diver.asked.push(...findings.map(finding => finding.code));
-      diver.previews.push(...(changes ? [changes] : []));
+      diver.previews.push(...(changes.length > 0 ? [changes] : []));
       return diver.accepts;
     });
   };
@@ -63,8 +63,10 @@ export const withComputer = async (model = 'handset', values = {}) => {
   const state = () => selectComputerState(rig.app.state(), rig.deviceId);
   const status = () => selectComputerStatus(rig.app.state(), rig.deviceId);
   const send = async (order = {kind: 'settings'}) => {
-    await rig.app.run(startPush({...order, deviceIds: [rig.deviceId]}));
-    return state().lastPush.outcome;
+    const [outcome] = await rig.app.run(
+      startPush({...order, deviceIds: [rig.deviceId]}),
+    );
+    return outcome;
   };
   const store = async profile => {
     const id = await rig.app.run(storeProfile(profile));
@@ -95,7 +97,7 @@ export const withComputer = async (model = 'handset', values = {}) => {
     },
     held: () => computer.state.values,
     gases: () => gasesIn(computer.state.values),
-    holding: () => (status().doubt ? 'inDoubt' : status().holding),
+    verdict: () => status().verdict,
     doubted: () => doubtedKeys(state().contents),
     pending: () => state().contents.edits,
     unseen: () =>

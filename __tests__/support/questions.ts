@@ -9,8 +9,11 @@ export const answerQuestions = (store, agrees, thinkingMs = 0) => {
     )) {
       if (question && !answered.has(question)) {
         answered.add(question);
-        const answer = agrees(question) ? pushConfirmed : pushCancelled;
-        setTimeout(() => store.dispatch(answer(deviceId)), thinkingMs);
+        const answer = agrees(question, deviceId);
+        const action = answer
+          ? pushConfirmed({deviceId, keepFill: answer.keepFill})
+          : pushCancelled(deviceId);
+        setTimeout(() => store.dispatch(action), thinkingMs);
       }
     }
   });

@@ -127,8 +127,7 @@ export const slotGases = (
     if (mod === modM) {
       return gas;
     }
-    const {modLimitM: _replaced, ...plain} = gas;
-    return mod < fullModM ? {...plain, modLimitM: mod} : plain;
+    return {...gas, modLimitM: mod < fullModM ? mod : undefined};
   });
 };
 

@@ -24,7 +24,6 @@ import {
   slotsAndKeys,
   type SlotOrKey,
 } from './changes';
-import {isGasKey} from './gasTable';
 import {pickValues} from './settingsCatalogue';
 
 /** The gases and settings that are still as the write left them, or should have. */

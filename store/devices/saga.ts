@@ -83,7 +83,9 @@ function* setTicked(deviceId: string, ticked: boolean): SagaGenerator<void> {
   const computers = yield* select(selectComputers);
   yield* all(
     computers.map(({device: {id}}) =>
-      call(recordChange, id, state => ({...state, selected: ids.includes(id)})),
+      call(() =>
+        recordChange(id, state => ({...state, selected: ids.includes(id)})),
+      ),
     ),
   );
 }

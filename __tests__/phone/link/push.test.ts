@@ -38,7 +38,7 @@ describe.each(links)('a trimix push over $name', ({open}) => {
       const profile = selectProfile(app.state(), profileId);
       await run(startPush({kind, profile, redo: false, deviceIds}));
       return deviceIds.map(
-        id => selectComputerState(app.state(), id).lastPush.outcome,
+        id => selectComputerState(app.state(), id).results.at(-1).outcome,
       );
     };
   };

@@ -95,7 +95,7 @@ export const fr: AnyWording<typeof en> = {
   plan: 'Plan\u00a0: {{plan}}',
   toDepth: 'jusqu’à {{depth}}',
   atAltitude: 'à {{altitude}} d’altitude',
-  planEdited: 'Le profil a été modifié depuis son envoi.',
+  planEdited: 'La configuration a été modifiée depuis son envoi.',
   correctMod: 'Corriger la MOD sur {{name}}',
   clock: {
     wrong: 'Horloge de {{name}}\u00a0: {{offset}}.',
@@ -201,7 +201,7 @@ export const it: AnyWording<typeof en> = {
   plan: 'Piano: {{plan}}',
   toDepth: 'fino a {{depth}}',
   atAltitude: 'a {{altitude}} di quota',
-  planEdited: 'Il profilo è stato modificato dopo l’invio.',
+  planEdited: 'La configurazione è stata modificata dopo l’invio.',
   correctMod: 'Correggi la MOD su {{name}}',
   clock: {
     wrong: 'Orologio di {{name}}: {{offset}}.',
@@ -360,7 +360,7 @@ export const ko: AnyWording<typeof en> = {
   plan: '계획: {{plan}}',
   toDepth: '{{depth}}까지',
   atAltitude: '고도 {{altitude}}',
-  planEdited: '전송한 뒤 프로필이 수정되었습니다.',
+  planEdited: '전송한 뒤 프로파일이 수정되었습니다.',
   correctMod: '{{name}}의 MOD 수정',
   clock: {
     wrong: '{{name}}의 시계: {{offset}}.',

@@ -228,10 +228,10 @@ export const fr: AnyWording<typeof en> = {
     warnings:
       'Avec ce que contient cet ordinateur, il y a d’autres alertes. Rien n’a encore été envoyé.',
     keepFill:
-      'Il contient le gonflage du jour. Les gaz du profil changeraient ceci\u00a0:',
+      'Il contient le gonflage du jour. Les gaz de la configuration changeraient ceci\u00a0:',
   },
   keepFill: 'Garder le gonflage',
-  replaceFill: 'Utiliser les gaz du profil',
+  replaceFill: 'Utiliser les gaz de la configuration',
   modKept:
     '{{gas}} garde sa MOD de {{from}}, bien que la nouvelle limite permette {{to}}. Effacez cette MOD dans les réglages pour en profiter.',
   again: 'Renvoyer',
@@ -466,10 +466,10 @@ export const it: AnyWording<typeof en> = {
     warnings:
       'Con ciò che contiene questo computer ci sono altri avvisi. Non è stato ancora inviato nulla.',
     keepFill:
-      'Contiene la ricarica di oggi. I gas del profilo cambierebbero questo:',
+      'Contiene la ricarica di oggi. I gas della configurazione cambierebbero questo:',
   },
   keepFill: 'Mantieni la ricarica',
-  replaceFill: 'Usa i gas del profilo',
+  replaceFill: 'Usa i gas della configurazione',
   modKept:
     '{{gas}} mantiene la MOD di {{from}}, anche se il nuovo limite consente {{to}}. Cancella quella MOD nelle impostazioni per ottenerla.',
   again: 'Invia di nuovo',
@@ -824,10 +824,10 @@ export const ko: AnyWording<typeof en> = {
     warnings:
       '이 컴퓨터의 현재 설정 때문에 경고가 더 있습니다. 아직 아무것도 전송하지 않았습니다.',
     keepFill:
-      '오늘 충전한 기체가 설정되어 있습니다. 프로필의 기체를 쓰면 다음이 바뀝니다:',
+      '오늘 충전한 기체가 설정되어 있습니다. 프로파일의 기체를 쓰면 다음이 바뀝니다:',
   },
   keepFill: '충전 값 유지',
-  replaceFill: '프로필의 기체 사용',
+  replaceFill: '프로파일의 기체 사용',
   modKept:
     '새 한계로는 {{to}}까지 가능하지만 {{gas}}의 MOD는 {{from}} 그대로입니다. 바꾸려면 설정에서 이 MOD를 지우세요.',
   again: '다시 전송',
