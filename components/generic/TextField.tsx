@@ -106,7 +106,7 @@ export const TextField = memo(
             aria-label={unit ? `${name} (${unit})` : name}
             aria-invalid={Boolean(error)}
             placeholderTextColor={muted}
-            readOnly={busy}
+            readOnly={busy || props.editable === false}
             selectTextOnFocus={selectTextOnFocus && !selectsByCommand}
             // iOS puts this key above a number pad, which has no return key.
             inputAccessoryViewButtonLabel={t('common.done')}
