@@ -28,8 +28,8 @@ export const storeDive = async (
   dive: Unstamped<'dive'>,
   samples: Sample[],
 ): Promise<void> => {
-  await transaction.save('dive', dive, {minor: true});
-  transaction.setValue(samplesKey(dive.id), samples);
+  const samplesDigest = transaction.setSamples(dive.id, samples);
+  await transaction.save('dive', {...dive, samplesDigest}, {minor: true});
 };
 
 /** A large logbook is still being read after the first screen shows. */

@@ -10,12 +10,12 @@ type Upgrade = (store: LocalStore) => Promise<Rows>;
 
 const keysPerWrite = 250;
 
-const toFormat2: Upgrade = async store => ({
-  ...(await upgradeComputerStates(store)),
-  ...(await stampUnsentDives(store)),
-});
+const toFormat2: Upgrade = stampUnsentDives;
 
-const toFormat3: Upgrade = upgradeImports;
+const toFormat3: Upgrade = async store => ({
+  ...(await upgradeComputerStates(store)),
+  ...(await upgradeImports(store)),
+});
 
 /** The first turns format 1 into 2, and so on. Append only. */
 const upgrades: Upgrade[] = [toFormat2, toFormat3];

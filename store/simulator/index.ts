@@ -21,8 +21,8 @@ import {newId} from '../../protocol';
 import {openDeviceClient} from '../../protocol/deviceClient';
 import {command} from '../core/command';
 import {getServices} from '../core/context';
+import {storeDive} from '../logbook/rows';
 import {transact} from '../records/accountContext';
-import {samplesKey} from '../records/slice';
 
 /** One of the Simulator's computers. Only the open Simulator holds it. */
 export type PracticeComputer = {
@@ -114,14 +114,9 @@ export const loadPracticeProfile = command(
 export const savePracticeDive = command('simulator/save', (dive: Recording) =>
   transact(async transaction => {
     const {measured, samples} = measureDive(dive);
-    const {id} = await transaction.save('dive', {
-      ...blankDive,
-      ...measured,
-      id: newId(),
-      source: 'simulated',
-      startAt: moment().format(clockFormat),
-    });
-    transaction.setValue(samplesKey(id), samples);
+    const [id, startAt] = [newId(), moment().format(clockFormat)];
+    const logged = {...blankDive, ...measured, id, startAt};
+    await storeDive(transaction, {...logged, source: 'simulated'}, samples);
     return id;
   }),
 );

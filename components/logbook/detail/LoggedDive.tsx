@@ -43,7 +43,7 @@ const Heading = ({dive}: PartProps): ReactElement => {
   const format = useFormat();
   return (
     <View style={layout.columns}>
-      <View style={styles.title}>
+      <View style={[layout.wideColumn, layout.shrink, layout.tight]}>
         <AppText kind="heading">
           {dive.siteName ||
             `${format.depth(dive.maxDepthM)} · ${minutesText(format, dive.durationSec)}`}
@@ -214,7 +214,6 @@ export const LoggedDive = ({
 };
 
 const styles = StyleSheet.create({
-  title: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 4},
   date: {gap: 0, alignItems: 'center', paddingVertical: 8},
   gas: {flexGrow: 1, flexBasis: 140},
 });
