@@ -1,4 +1,3 @@
-import {lruMemoize} from '@reduxjs/toolkit';
 import type {TFunction} from 'i18next';
 import moment from 'moment';
 import {
@@ -18,6 +17,8 @@ import type {Mix, Units} from '../../models';
 /** Figures as text, in one language and one system of units. */
 export type Format = {
   units: Units;
+  /** For what is drawn at each keystroke, where `useTranslation` and its lookups are too slow. */
+  t: TFunction;
   /** Up to `decimals` places, and at least `leastDecimals`. */
   number: (value: number, decimals?: number, leastDecimals?: number) => string;
   unit: (unit: TypedUnit) => string;
@@ -40,11 +41,27 @@ export type Format = {
   typingFault: (fault: TypingFault, rule: NumberRule) => string;
 };
 
+const mostCachedTexts = 1000;
+
+const withCache = (t: TFunction): TFunction => {
+  const texts = new Map<string, unknown>();
+  return ((...args: Parameters<TFunction>) => {
+    const key = JSON.stringify(args);
+    const text = texts.get(key) ?? t(...args);
+    if (texts.size >= mostCachedTexts) {
+      texts.clear();
+    }
+    texts.set(key, text);
+    return text;
+  }) as TFunction;
+};
+
 export const createFormat = (
-  t: TFunction,
+  translate: TFunction,
   language: string,
   units: Units,
 ): Format => {
+  const t = withCache(translate);
   // Building a NumberFormat costs far more than using one.
   const numberFormats = new Map<string, Intl.NumberFormat>();
   const number: Format['number'] = (value, decimals = 0, leastDecimals = 0) => {
@@ -60,15 +77,10 @@ export const createFormat = (
     // Hermes on iOS would round a tie to even. Adding 0 turns −0 into 0.
     return numberFormat.format(roundTo(value, decimals) + 0);
   };
-  // The builder asks for these dozens of times at each keystroke.
-  const unit = lruMemoize(
-    (name: TypedUnit) => (name === 'none' ? '' : t(`common.unit.${name}`)),
-    {maxSize: 16},
-  );
-  const mixName = lruMemoize(
-    (o2: number, he: number) => t(`gas.name.${mixKind({o2, he})}`, {o2, he}),
-    {maxSize: 32},
-  );
+  const unit: Format['unit'] = name =>
+    name === 'none' ? '' : t(`common.unit.${name}`);
+  const mix: Format['mix'] = ({o2, he}) =>
+    t(`gas.name.${mixKind({o2, he})}`, {o2, he});
   const amount: Format['amount'] = (value, name, decimals) =>
     `${number(value, decimals)}\u00a0${unit(name)}`.trim();
   const length = depthUnit(units);
@@ -79,6 +91,7 @@ export const createFormat = (
 
   return {
     units,
+    t,
     number,
     unit,
     amount,
@@ -97,8 +110,8 @@ export const createFormat = (
         ? amount(tempC, 'celsius', 1)
         : amount(temperatureIn(units, tempC), 'fahrenheit'),
     bar: pressure => `${number(pressure, 2, 1)}\u00a0${unit('bar')}`,
-    mix: ({o2, he}) => mixName(o2, he),
-    shortMix: ({o2, he}) => (he > 0 ? `${o2}/${he}` : mixName(o2, he)),
+    mix,
+    shortMix: ({o2, he}) => (he > 0 ? `${o2}/${he}` : mix({o2, he})),
     date: dated('ll'),
     dateTime: dated('lll'),
     typingFault: (fault, rule) =>

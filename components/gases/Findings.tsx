@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isRed, redsWorstFirst} from '../../diving';
 import type {Finding} from '../../models';
 import {useFormat} from '../format';
@@ -11,8 +10,8 @@ type Props = {findings: Finding[]; withHelium?: boolean};
 
 /** Red ones first, the worst at the top. */
 export const Findings = memo(({findings, withHelium}: Props): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   return (
     <>
       {[

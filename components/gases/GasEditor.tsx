@@ -1,5 +1,4 @@
-import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   isKnownGas,
@@ -49,7 +48,7 @@ type ActionProps = Pick<Props, 'first' | 'last' | 'onRemove' | 'onMove'> & {
 
 const GasActions = memo(
   ({gasKey, number, first, last, onRemove, onMove, onMore}: ActionProps) => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     return (
       <View style={layout.wrap}>
         {onMore && (
@@ -98,8 +97,8 @@ export const GasEditor = ({
   onChange,
   ...actions
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const codecs = useGasCodecs();
   const {draft, gas, number, report, findings} = item;
   const [asked, setAsked] = useState(!simple);
@@ -112,10 +111,6 @@ export const GasEditor = ({
     band &&
     typeof mod.value === 'number' &&
     format.maxDepth(mod.value) !== format.maxDepth(band.exactModM);
-  const labels = useMemo(
-    () => ({o2: t('gas.o2'), he: t('gas.he'), mod: t('gas.mod')}),
-    [t],
-  );
   const field = {draft, number, onChange};
   const overfull = isOverfull(draft);
 
@@ -152,12 +147,12 @@ export const GasEditor = ({
           placeholder={band && codecs.mod.show(band.fullModM)}
         />
       </View>
-      <FieldMessage label={labels.o2} error={draft.o2.error} />
+      <FieldMessage label={t('gas.o2')} error={draft.o2.error} />
       <FieldMessage
-        label={labels.he}
+        label={t('gas.he')}
         error={overfull ? t('findings.mixInvalid.sum') : draft.he.error}
       />
-      <FieldMessage label={labels.mod} error={mod.error} />
+      <FieldMessage label={t('gas.mod')} error={mod.error} />
       {modUnused && (
         <Note
           tone="caution"

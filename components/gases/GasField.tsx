@@ -1,6 +1,6 @@
-import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {type ReactElement} from 'react';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {ParsedField} from '../forms';
 import type {TextFieldProps} from '../generic';
 import {
@@ -29,16 +29,14 @@ export const GasField = ({
   onChange,
   ...props
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const codecs = useGasCodecs();
-  const words = useMemo(() => {
-    const label = t(`gas.${name}`);
-    return {label, spoken: t('gas.field', {number, field: label})};
-  }, [name, number, t]);
+  const label = t(`gas.${name}`);
   const field = {
     id: gasFieldId(draft.key, name),
     style: layout.narrowColumn,
-    ...words,
+    label,
+    spoken: t('gas.field', {number, field: label}),
     ...props,
   };
   return name === 'mod' ? (

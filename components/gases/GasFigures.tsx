@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {GasReport} from '../../diving';
 import type {Finding} from '../../models';
@@ -42,21 +41,12 @@ type Props = {
 /** Each figure explains its term on a tap. */
 export const GasFigures = memo(
   ({report, loop, warned, full}: Props): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const [explained, setExplained] = useState<Term | null>(null);
     const onPress = useCallback(
       (term: Term) => setExplained(open => (open === term ? null : term)),
       [],
-    );
-    const names = useMemo(
-      () => ({
-        mod: t('gas.mod'),
-        minDepth: t('gas.figures.minDepth'),
-        end: t(loop ? 'gas.figures.loopEnd' : 'gas.figures.end'),
-        density: t(loop ? 'gas.figures.loopDensity' : 'gas.figures.density'),
-      }),
-      [loop, t],
     );
     const {band, load} = report ?? {};
     // Beside a red MOD warning, 1.404 must not read as 1.4.
@@ -67,7 +57,7 @@ export const GasFigures = memo(
       load.ppo2 <= band.ppo2Limit;
 
     const figures: [Term, string, string | null | undefined, boolean][] = [
-      ['mod', names.mod, band && format.maxDepth(band.exactModM), true],
+      ['mod', t('gas.mod'), band && format.maxDepth(band.exactModM), true],
       [
         'ppo2',
         load
@@ -79,19 +69,19 @@ export const GasFigures = memo(
       ],
       [
         'minDepth',
-        names.minDepth,
+        t('gas.figures.minDepth'),
         band && format.minDepth(band.minDepthM),
         Boolean(band?.minDepthM),
       ],
       [
         'end',
-        names.end,
+        t(loop ? 'gas.figures.loopEnd' : 'gas.figures.end'),
         load && format.end(load.exactEndM, load.depthM),
         full || warned.includes('narcosis'),
       ],
       [
         'density',
-        names.density,
+        t(loop ? 'gas.figures.loopDensity' : 'gas.figures.density'),
         load &&
           t('gas.gramsPerLitre', {density: format.number(load.density, 1, 1)}),
         full || warned.includes('density'),

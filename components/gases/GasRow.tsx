@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {memo, useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isKnownGas, isRed, mixOf} from '../../diving';
 import type {Finding, GasRole, Mix} from '../../models';
@@ -31,8 +30,8 @@ const GasHeading = memo(
     limit,
     open,
   }: HeadingProps): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const details = [
       role && t(`gas.roles.${role}`),
       role && starts && t('gas.start'),
@@ -70,7 +69,7 @@ type MarkCode = keyof Translation['gas']['marks'];
 /** A word for each warning, until the gas is opened. */
 const GasMarks = memo(
   ({codes, red}: {codes: MarkCode[]; red: boolean}): ReactElement => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     return (
       <Note
         tone={red ? 'danger' : 'caution'}
@@ -125,7 +124,7 @@ export const GasRow = memo(
     onOpen,
     editor,
   }: Props): ReactElement => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const {row} = useStyles();
     const {draft, gas, number, report, deepestM, findings, note} = item;
     const known = isKnownGas(gas) ? gas : null;
@@ -133,9 +132,8 @@ export const GasRow = memo(
     const open = editor !== false;
     const marks = known ? findings.map(markOf) : ['invalid' as const];
     const tooDeep = findings.find(finding => finding.code === 'modTooDeep');
-    const name = useMemo(() => t('gas.number', {number}), [number, t]);
     return (
-      <View role="group" aria-label={name} style={row}>
+      <View role="group" aria-label={t('gas.number', {number})} style={row}>
         <Touchable
           aria-expanded={open}
           onPress={() => onOpen(open ? null : draft.key)}

@@ -7,7 +7,6 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {mixesFor, sameMix, type BestMixes} from '../../diving';
 import type {GasRole, Mix} from '../../models';
@@ -62,8 +61,8 @@ const leadPoints = 70;
 /** The mixes that suit a role, one tap each, with the chosen one in view. The best ones don't scroll away. */
 export const MixChips = memo(
   ({role, chosen, best, withHelium, onMix}: Props): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const styles = useStyles();
     const strip = useRef<ScrollView>(null);
     const onShown = useCallback(

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {heRule, o2Rule, readMix} from '../../diving';
 import {mixFault, type GasRole} from '../../models';
@@ -26,8 +25,8 @@ export const MixFields = ({
   onChange,
   ...texts
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const codecs = useGasCodecs();
   const typed = readMix(texts.o2, texts.he);
   const overfull = typed.mix !== null && mixFault(typed.mix) === 'sum';

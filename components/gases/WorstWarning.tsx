@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout, radius, themed} from '../../stylesheets';
+import {useFormat} from '../format';
 import {
   Button,
   Note,
@@ -28,7 +28,7 @@ export const WorstWarning = ({
   onPress,
   fixes = [],
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const sentence =
     more > 0 ? `${text} ${t('findings.more', {count: more})}` : text;

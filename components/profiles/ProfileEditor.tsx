@@ -1,5 +1,4 @@
 import {memo, useCallback, useRef, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Keyboard,
   useWindowDimensions,
@@ -39,7 +38,7 @@ type FooterProps = {
 };
 
 const SaveButtons = memo(({busy, canPush, onSave, onPush}: FooterProps) => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   // A long label takes two lines before the buttons take two rows.
   const wide = {flexGrow: 3, flexBasis: 140 * useWindowDimensions().fontScale};
   return (
@@ -75,8 +74,8 @@ export const ProfileEditor = ({
   route: {params},
   navigation,
 }: ScreenProps<'ProfileEditor'>): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {opening, saved, named, save, saveCopy, busy, failure} =
     useSavedProfile(params);
   const draft = useProfileDraft(opening);

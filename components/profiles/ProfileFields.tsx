@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isRed, modeFor, needsDecoLimit, proposeGas} from '../../diving';
 import {
@@ -60,21 +59,12 @@ export const ProfileFields = ({
   open,
   onOpen,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {depth: depthCodec} = useGasCodecs();
   const {known, settings, actions} = draft;
   const [removed, setRemoved] = useState<{gas: GasDraft; index: number} | null>(
     null,
-  );
-  const words = useMemo(
-    () => ({
-      depth: t('profiles.plannedDepth'),
-      limits: t('profiles.limits'),
-      full: t('profiles.full', {limit: maxGases}),
-      addGas: t('profiles.addGas'),
-    }),
-    [t],
   );
 
   const hasGases = known.gases.length > 0;
@@ -139,7 +129,7 @@ export const ProfileFields = ({
         {hasGases && (
           <ParsedField
             id={depthFieldId}
-            label={words.depth}
+            label={t('profiles.plannedDepth')}
             codec={depthCodec}
             value={draft.depth}
             onChange={actions.setDepth}
@@ -147,7 +137,7 @@ export const ProfileFields = ({
           />
         )}
         <Disclosure
-          caption={words.limits}
+          caption={t('profiles.limits')}
           label={limits || t('profiles.noLimits')}
           tone={toneOf(ofLimits, known.unknownKeys.some(isLimit))}
           open={open === 'limits'}
@@ -199,13 +189,13 @@ export const ProfileFields = ({
       <View style={styles.bottom}>
         {full ? (
           <AppText kind="small" style={layout.shrink}>
-            {words.full}
+            {t('profiles.full', {limit: maxGases})}
           </AppText>
         ) : (
           <Button
             kind="quiet"
             icon="plus"
-            label={words.addGas}
+            label={t('profiles.addGas')}
             onPress={addGas}
             style={styles.add}
           />

@@ -1,11 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import {memo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {settingKeys} from '../../diving';
 import type {Finding} from '../../models';
 import {useAppStore} from '../../store';
-import {settingName} from '../format';
+import {settingName, useFormat} from '../format';
 import {FieldMessage, ParsedField, useCodecs} from '../forms';
 import {useGasCodecs} from '../gases';
 import {AppText, Button, CheckRow, Panel, Sheet} from '../generic';
@@ -51,7 +50,7 @@ export const LimitsPanel = memo(
     needsDeco,
     hasDiluent,
   }: LimitsProps): ReactElement => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const codecs = useGasCodecs();
     // A field that was emptied stays while the panel is open.
     const [opened] = useState(settings);
@@ -108,7 +107,7 @@ export const OtherSettingsPanel = memo(
     deviceId,
   }: Props & {deviceId?: string}): ReactElement => {
     const store = useAppStore();
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const codecs = useCodecs();
     const [choosing, setChoosing] = useState(false);
     const close = (): void => setChoosing(false);

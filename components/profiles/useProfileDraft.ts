@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   changedGas,
   completeValues,
@@ -13,6 +12,7 @@ import {
   type ProfileChange,
 } from '../../diving';
 import type {Gas, ProfileContent, SharedProfile} from '../../models';
+import {useFormat} from '../format';
 import {
   fieldText,
   useCodecs,
@@ -73,7 +73,7 @@ export const depthFieldId = 'plannedDepthM';
 
 /** The profile in the editor, read anew at each keystroke. */
 export const useProfileDraft = (opening: SharedProfile): ProfileDraft => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const codecs = useCodecs();
   const gasCodecs = useGasCodecs();
   const [initial] = useState(() => ({

@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   captureProfile,
   profileVersion,
@@ -112,8 +111,8 @@ type SavedProfile = {
 
 /** Where the editor's profile comes from, and how it is stored. */
 export const useSavedProfile = (source: Source): SavedProfile => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const store = useAppStore();
   const [{opening, saved}] = useState(() => ({
     opening: openingOf(t, format, store.getState(), source),

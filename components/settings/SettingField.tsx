@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import {memo, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isSettingKey, settingsCatalogue, type Setting} from '../../diving';
 import type {SettingValue} from '../../models';
 import {settingName, settingText, useFormat} from '../format';
@@ -32,10 +31,10 @@ export const SettingField = memo(
     onChange,
     onEmptied,
   }: SettingFieldProps): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const codecs = useCodecs();
-    const label = useMemo(() => settingName(t, name), [name, t]);
+    const label = settingName(t, name);
     const [example] = useState(current ?? draft.value);
     const codec = useMemo(
       () => settingCodec(codecs, name, example),

@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import {Fragment, memo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   gfPresets,
@@ -55,7 +54,7 @@ const groupOf = (key: string): Group =>
 
 const Heading = memo(
   ({group, withSetpoint}: {group: Group; withSetpoint: boolean}) => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const [open, setOpen] = useState(false);
     const title = (
       <AppText kind="strong" style={layout.shrink}>
@@ -95,7 +94,7 @@ const GfPresets = memo(
     gfHigh,
     onChange,
   }: Record<'gfLow' | 'gfHigh', unknown> & Pick<Props, 'onChange'>) => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const codecs = useCodecs();
     return (
       <Choice
@@ -132,8 +131,8 @@ const SettingsGroup = memo(
     onRemove,
     optionalKeys,
   }: Props & {group: Group}) => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const onField = useStableCallback((key: string, draft: SettingDraft) =>
       onChange({[key]: draft}),
     );

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   isKnownGas,
@@ -46,8 +45,8 @@ export const useSetupEditor = (
   contents: ComputerContents,
   onChange: (change: EditsChange) => void,
 ): SetupEditor => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const [openKey, setOpenKey] = useState<number | null>(null);
   const [focus, setFocus] = useState<{id: string} | null>(null);
   const {reading, edits, setup} = contents;
