@@ -42,7 +42,7 @@ for (const {language, width, percent} of settings) {
     await row(page, words.fill.title).click();
     await page.keyboard.type('39,5');
     await look('fill');
-    await button(page, common.close).click();
+    await button(page, common.back).click();
     await row(page, /H-2041.*%/).click();
     await look('device');
     await button(page, devices.settings).click();
