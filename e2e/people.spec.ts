@@ -133,7 +133,7 @@ test('a shop describes itself, and posts an update on a spot that it adds in fee
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await choose(page, 'Spots');
-  await expect(row(page, `${spotName} 1 dive`)).toBeVisible();
+  await expect(row(page, `${spotName} · 1 dive`)).toBeVisible();
   await inspect(page, 'spots-tab');
   await row(page, `${spotName} 1 dive`).click();
   await expect(row(page, 'Test visitor')).toBeVisible();

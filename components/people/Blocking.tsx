@@ -42,7 +42,7 @@ export const PersonActions = ({person}: Props): ReactElement => {
           title={t('people.block.title', {name: person.displayName})}
           text={t('people.block.text')}
           confirmLabel={t('people.block.action')}
-          send={() => block({userId: person.id, blocked: true})}
+          send={() => block({id: person.id, blocked: true})}
           onDone={() => navigation.isFocused() && navigation.goBack()}
           onClose={() => setAsking(false)}
         />
@@ -66,7 +66,7 @@ const BlockedRow = ({person}: Props): ReactElement => {
           label={label}
           spoken={`${label}: ${person.displayName}`}
           busy={isLoading}
-          onPress={() => block({userId: person.id, blocked: false})}
+          onPress={() => block({id: person.id, blocked: false})}
         />
       </View>
       <ActionFailure error={error} />

@@ -35,7 +35,7 @@ export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
               kind={followed ? 'plain' : 'main'}
               label={t(followed ? 'people.unfollow' : 'people.follow')}
               busy={isLoading || query.isFetching}
-              onPress={() => follow({userId, followed: !followed})}
+              onPress={() => follow({id: userId, followed: !followed})}
             />
           </>
         )

@@ -1,3 +1,4 @@
+import {blankDive} from '../../diving';
 import {deviceModels, type Dive} from '../../models';
 import {derivedId} from '../../protocol';
 import {users} from '../accounts/schema';
@@ -35,37 +36,20 @@ const wreck = {
 };
 
 const sampleDive = (start: Date): Dive => ({
+  ...blankDive,
   id: idOf('dive'),
   ownerId: diverId,
   updatedAt: start.toISOString(),
-  source: 'manual',
-  deviceId: null,
-  deviceDiveIndex: null,
   startAt: `${start.toISOString().slice(0, 10)}T09:30:00`,
   durationSec: 52 * 60,
   maxDepthM: 24,
-  avgDepthM: null,
   minTempC: 25,
   siteId: reef.id,
   siteName: reef.name,
-  sitePosition: null,
   gases: [{o2: 32, he: 0, role: 'bottom'}],
-  buddies: [],
   visibilityM: 25,
-  notes: '',
   shopId,
-  photoKeys: [],
-  photoTags: {},
   privacy: 'public',
-  metrics: {
-    maxAscentMpm: null,
-    decoSec: null,
-    cnsPct: null,
-    gfEnd: null,
-    ppo2Min: null,
-    ppo2Max: null,
-  },
-  sampleCount: 0,
   outlineM: [0, 14, 24, 23, 21, 18, 16, 13, 11, 8, 5, 5, 0],
 });
 

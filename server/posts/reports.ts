@@ -1,7 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 import {communityLimits} from '../../models';
 import {peopleRoutes, postRoutes} from '../../protocol/http';
-import {publishAs} from '../community/shared';
+import {publishAs, requireRow} from '../community/shared';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {Refusal} from '../http/refusal';
@@ -13,14 +13,15 @@ import {lockPost} from './writing';
 
 const reportAccount = async (
   tx: Db,
-  report: typeof accountReports.$inferInsert,
+  reporterId: string,
+  report: Omit<typeof accountReports.$inferInsert, 'reporterId'>,
 ): Promise<{counted: boolean}> => {
-  if (report.accountId === report.reporterId) {
+  if (report.accountId === reporterId) {
     return {counted: false};
   }
   const added = await tx
     .insert(accountReports)
-    .values(report)
+    .values({...report, reporterId})
     .onConflictDoNothing()
     .returning();
   return {counted: added.length > 0};
@@ -58,23 +59,22 @@ export const serveReports = (serve: Serve, {db}: Context): void => {
   // Neither asks about blocks: blocking someone must not stop them from reporting you.
   serve(postRoutes.reportComment, ({params: {id: commentId}, body, user}) =>
     publishAs(db, user.id, async tx => {
-      const [comment] = await tx
-        .select({accountId: comments.authorId})
-        .from(comments)
-        .where(eq(comments.id, commentId))
-        .for('key share');
-      if (!comment) {
-        throw new Refusal(404, 'commentGone');
-      }
-      const reporterId = user.id;
-      return reportAccount(tx, {...body, ...comment, commentId, reporterId});
+      const {authorId: accountId} = await requireRow(
+        'commentGone',
+        tx
+          .select()
+          .from(comments)
+          .where(eq(comments.id, commentId))
+          .for('key share'),
+      );
+      return reportAccount(tx, user.id, {...body, accountId, commentId});
     }),
   );
 
   serve(peopleRoutes.reportPerson, ({params, body, user}) =>
     publishAs(db, user.id, async tx => {
       const {id: accountId} = await findPerson(tx, params.id);
-      return reportAccount(tx, {...body, accountId, reporterId: user.id});
+      return reportAccount(tx, user.id, {...body, accountId});
     }),
   );
 };

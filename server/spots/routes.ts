@@ -61,25 +61,17 @@ export const serveSpots = (serve: Serve, {db, now}: Context): void => {
   });
 
   serve(spotRoutes.shops, async ({query: {cursor}, user}) => {
+    const {userId: id, name, lat, lng} = shops;
+    const isShown = and(
+      eq(users.accountType, 'shop'),
+      isVisibleTo(user.id, id),
+    );
     const rows = await db
-      .select({
-        id: shops.userId,
-        name: shops.name,
-        lat: shops.lat,
-        lng: shops.lng,
-      })
+      .select({id, name, lat, lng})
       .from(shops)
-      .innerJoin(
-        users,
-        and(eq(users.id, shops.userId), eq(users.accountType, 'shop')),
-      )
-      .where(
-        and(
-          isVisibleTo(user.id, shops.userId),
-          cursor ? gt(shops.userId, cursor) : undefined,
-        ),
-      )
-      .orderBy(shops.userId)
+      .innerJoin(users, eq(users.id, id))
+      .where(and(isShown, cursor ? gt(id, cursor) : undefined))
+      .orderBy(id)
       .limit(pinsPerPage + 1);
     return asPage(rows, pinsPerPage, row => row.id);
   });

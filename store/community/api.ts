@@ -10,7 +10,7 @@ import {
   type Services,
 } from '../../models';
 import {isConnectionFailure, requestEnded} from './connection';
-import {sendDraft} from './sendDraft';
+import {draftRoutes, sendDraft} from './sendDraft';
 
 /** What others wrote. It lives only while a screen shows it, and is never stored. */
 export const communityApi = createApi({
@@ -29,38 +29,31 @@ export type QueryResult<Data> =
 
 type QueryApi = {extra: unknown; signal: AbortSignal; dispatch: Dispatch};
 
-type Requester = <Of extends Route>(
-  api: QueryApi,
+export const request = async <Of extends Route>(
+  {extra, signal, dispatch}: QueryApi,
   route: Of,
   input: RouteInput<Of>,
-) => Promise<QueryResult<RouteReply<Of>>>;
-
-const requestBy =
-  (send: typeof sendDraft): Requester =>
-  async ({extra, signal, dispatch}, route, input) => {
-    const {backend, reportCrash} = extra as Services;
-    try {
-      const data = await send(backend, route, input, signal);
-      dispatch(requestEnded(null));
-      return {data};
-    } catch (thrown) {
-      const error = failureCode(thrown);
-      if (error === 'unexpected') {
-        reportCrash(thrown);
-      }
-      if (!signal.aborted) {
-        dispatch(requestEnded(error));
-      }
-      return {error};
+): Promise<QueryResult<RouteReply<Of>>> => {
+  const {backend, reportCrash} = extra as Services;
+  try {
+    const data = await (draftRoutes.includes(route)
+      ? sendDraft(backend, route, input, signal)
+      : backend.call(route, input, signal));
+    dispatch(requestEnded(null));
+    return {data};
+  } catch (thrown) {
+    const error = failureCode(thrown);
+    if (error === 'unexpected') {
+      reportCrash(thrown);
     }
-  };
+    if (!signal.aborted) {
+      dispatch(requestEnded(error));
+    }
+    return {error};
+  }
+};
 
-export const request = requestBy((backend, ...call) => backend.call(...call));
-export const submitDraft = requestBy(sendDraft);
-
-/** For a query that any change may affect. It is fetched again after `communityChanged`. */
-export const showsCommunity = {providesTags: ['community']} as const;
-
+/** Every query that a change may affect has this tag. */
 export const communityChanged = (): UnknownAction =>
   communityApi.util.invalidateTags(['community']);
 
@@ -79,6 +72,24 @@ export const refreshCommunity = (dispatch: Dispatch): void => {
   dispatch(communityApi.internalActions.onOnline());
 };
 
+/** An endpoint that calls one route, with the input that `inputOf` makes of its argument. */
+const endpointOf = <Of extends Route, Arg>(
+  route: Of,
+  inputOf: (arg: Arg) => RouteInput<Of>,
+) => ({
+  queryFn: (arg: Arg, api: QueryApi) => request(api, route, inputOf(arg)),
+});
+
+export const reads: typeof endpointOf = (route, inputOf) => ({
+  ...endpointOf(route, inputOf),
+  providesTags: ['community'],
+});
+
+export const writes: typeof endpointOf = (route, inputOf) => ({
+  ...endpointOf(route, inputOf),
+  ...changesCommunity,
+});
+
 /** The first page has no cursor. */
 export type Cursor = {cursor?: string};
 
@@ -86,7 +97,7 @@ export const nextCursor = ({next}: Paged<unknown>): Cursor | null =>
   next ? {cursor: next} : null;
 
 export const pagedList = {
-  ...showsCommunity,
+  providesTags: ['community'] as const,
   infiniteQueryOptions: {
     initialPageParam: {} as Cursor,
     getNextPageParam: nextCursor,

@@ -1,7 +1,6 @@
 import type {
   Author,
   Paged,
-  Person,
   Place,
   PlaceKind,
   SharedDiveFilter,
@@ -9,33 +8,40 @@ import type {
   Shop,
   Spot,
   SpotChanges,
-  SpotPage,
-  Trend,
+  Ticket,
+  TicketReply,
 } from '../../models';
 import {
   accountRoutes,
+  benefitRoutes,
   peopleRoutes,
   spotRoutes,
-  type SignInMethods,
+  tipRoutes,
 } from '../../protocol/http';
 import {
   communityApi,
-  changesCommunity,
+  reads,
   request,
-  submitDraft,
+  writes,
   nextCursor,
   pagedList,
-  showsCommunity,
   type Cursor,
 } from './api';
 
-/** People, shops and spots. */
+type TipRating = {id: string} & ({helpful: boolean} | {dismissed: true});
+
+const noInput = (_: void) => ({});
+const byId = (id: string) => ({params: {id}});
+const idAndBody = <Body>({id, ...body}: Body & {id: string}) => ({
+  params: {id},
+  body,
+});
+const changesPlaces = {invalidatesTags: ['community', 'places']} as const;
+
+/** All but posts: people, places, tips and owner benefits. */
 export const directory = communityApi.injectEndpoints({
   endpoints: build => ({
-    person: build.query<Person, string>({
-      queryFn: (id, api) => request(api, peopleRoutes.person, {params: {id}}),
-      ...showsCommunity,
-    }),
+    person: build.query(reads(peopleRoutes.person, byId)),
     sharedDives: build.infiniteQuery<
       Paged<SharedDiveWithDiver>,
       SharedDiveFilter,
@@ -47,32 +53,25 @@ export const directory = communityApi.injectEndpoints({
           query: {...queryArg, ...pageParam},
         }),
     }),
-    follow: build.mutation<unknown, {userId: string; followed: boolean}>({
-      queryFn: ({userId: id, ...body}, api) =>
-        request(api, peopleRoutes.follow, {params: {id}, body}),
-      ...changesCommunity,
-    }),
-    block: build.mutation<unknown, {userId: string; blocked: boolean}>({
-      queryFn: ({userId: id, ...body}, api) =>
-        request(api, peopleRoutes.block, {params: {id}, body}),
-      ...changesCommunity,
-    }),
+    follow: build.mutation(
+      writes(peopleRoutes.follow, idAndBody<{followed: boolean}>),
+    ),
+    block: build.mutation(
+      writes(peopleRoutes.block, idAndBody<{blocked: boolean}>),
+    ),
     blockedPeople: build.infiniteQuery<Paged<Author>, void, Cursor>({
       ...pagedList,
       queryFn: ({pageParam: query}, api) =>
         request(api, peopleRoutes.blockedPeople, {query}),
     }),
-    signInMethods: build.query<SignInMethods, void>({
-      queryFn: (_, api) => request(api, accountRoutes.signInMethods, {}),
-      ...showsCommunity,
+    signInMethods: build.query(reads(accountRoutes.signInMethods, noInput)),
+    describeShop: build.mutation({
+      ...writes(peopleRoutes.describeShop, (body: Shop) => ({body})),
+      ...changesPlaces,
     }),
-    describeShop: build.mutation<unknown, Shop>({
-      queryFn: (body, api) => request(api, peopleRoutes.describeShop, {body}),
-      invalidatesTags: ['community', 'places'],
-    }),
-    editShop: build.mutation<unknown, Partial<Shop>>({
-      queryFn: (body, api) => request(api, peopleRoutes.editShop, {body}),
-      invalidatesTags: ['community', 'places'],
+    editShop: build.mutation({
+      ...writes(peopleRoutes.editShop, (body: Partial<Shop>) => ({body})),
+      ...changesPlaces,
     }),
     places: build.query<Place[], PlaceKind>({
       queryFn: async (kind, api) => {
@@ -93,22 +92,42 @@ export const directory = communityApi.injectEndpoints({
       // The Dive Editor still offers them when the boat has left the network.
       keepUnusedDataFor: 24 * 60 * 60,
     }),
-    spot: build.query<SpotPage, string>({
-      queryFn: (id, api) => request(api, spotRoutes.spot, {params: {id}}),
-      ...showsCommunity,
+    spot: build.query(reads(spotRoutes.spot, byId)),
+    addSpot: build.mutation({
+      ...writes(spotRoutes.addSpot, (body: Spot) => ({body})),
+      ...changesPlaces,
     }),
-    addSpot: build.mutation<unknown, Spot>({
-      queryFn: (body, api) => submitDraft(api, spotRoutes.addSpot, {body}),
-      invalidatesTags: ['community', 'places'],
+    editSpot: build.mutation({
+      ...writes(spotRoutes.editSpot, idAndBody<SpotChanges>),
+      ...changesPlaces,
     }),
-    editSpot: build.mutation<unknown, SpotChanges & {id: string}>({
-      queryFn: ({id, ...body}, api) =>
-        request(api, spotRoutes.editSpot, {params: {id}, body}),
-      invalidatesTags: ['community', 'places'],
+    trends: build.query(reads(spotRoutes.trends, noInput)),
+    tips: build.query(reads(tipRoutes.tips, noInput)),
+    rateTip: build.mutation(
+      writes(tipRoutes.rateTip, ({id, ...body}: TipRating) => ({
+        params: {id},
+        body,
+      })),
+    ),
+    benefits: build.query({
+      ...reads(benefitRoutes.benefits, noInput),
+      providesTags: ['benefits'],
+      // The warranty stays in view when the connection goes.
+      keepUnusedDataFor: 24 * 60 * 60,
     }),
-    trends: build.query<Trend[], void>({
-      queryFn: (_, api) => request(api, spotRoutes.trends, {}),
-      ...showsCommunity,
+    tickets: build.infiniteQuery<Paged<Ticket>, void, Cursor>({
+      ...pagedList,
+      queryFn: ({pageParam: query}, api) =>
+        request(api, benefitRoutes.tickets, {query}),
     }),
+    replyToTicket: build.mutation(
+      writes(
+        benefitRoutes.replyToTicket,
+        ({ticketId, ...body}: TicketReply & {ticketId: string}) => ({
+          ...byId(ticketId),
+          body,
+        }),
+      ),
+    ),
   }),
 });

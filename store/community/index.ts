@@ -2,7 +2,6 @@ import type {RecordKind} from '../../models';
 import {entryKey} from '../records/slice';
 import type {RootState} from '../reducer';
 import {directory} from './directory';
-import {makerContent} from './makerContent';
 import {postMutations} from './postMutations';
 import {postQueries} from './postQueries';
 
@@ -41,15 +40,12 @@ export const {
   useAddSpotMutation,
   useEditSpotMutation,
   useTrendsQuery,
-} = directory;
-
-export const {
   useTipsQuery,
   useRateTipMutation,
   useBenefitsQuery,
   useTicketsInfiniteQuery,
   useReplyToTicketMutation,
-} = makerContent;
+} = directory;
 
 export const selectIsWaiting = (
   state: RootState,

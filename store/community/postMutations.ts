@@ -1,12 +1,6 @@
 import type {CommentDraft, ReportReason, ReportTarget} from '../../models';
 import {peopleRoutes, postRoutes} from '../../protocol/http';
-import {
-  changesCommunity,
-  communityApi,
-  request,
-  submitDraft,
-  type QueryResult,
-} from './api';
+import {changesCommunity, communityApi, request, type QueryResult} from './api';
 import {addComment, patchPost} from './postCache';
 
 /** It may be gone already, as when the reply to an earlier try was lost. */
@@ -38,7 +32,7 @@ export const postMutations = communityApi.injectEndpoints({
     }),
     comment: build.mutation<unknown, CommentDraft & {postId: string}>({
       queryFn: async ({postId: id, ...body}, api) => {
-        const result = await submitDraft(api, postRoutes.comment, {
+        const result = await request(api, postRoutes.comment, {
           params: {id},
           body,
         });

@@ -6,8 +6,19 @@ import {
   type RouteInput,
   type RouteReply,
 } from '../../models';
-import {accountRoutes} from '../../protocol/http';
+import {
+  accountRoutes,
+  benefitRoutes,
+  postRoutes,
+  spotRoutes,
+} from '../../protocol/http';
 import {isConnectionFailure} from './connection';
+
+export const draftRoutes: Route[] = [
+  postRoutes.comment,
+  spotRoutes.addSpot,
+  benefitRoutes.replyToTicket,
+];
 
 /**
  * Sends a post, comment, spot, ticket or reply, whose id makes sending it again
