@@ -135,7 +135,7 @@ test('a shop describes itself, and posts an update on a spot that it adds in fee
   await choose(page, 'Spots');
   await expect(row(page, `${spotName} · 1 dive`)).toBeVisible();
   await inspect(page, 'spots-tab');
-  await row(page, `${spotName} 1 dive`).click();
+  await row(page, `${spotName} · 1 dive`).click();
   await expect(row(page, 'Test visitor')).toBeVisible();
   await inspect(page, 'spot');
 
@@ -143,7 +143,7 @@ test('a shop describes itself, and posts an update on a spot that it adds in fee
   await signIn(page);
   await openTab(page, 'Community');
   await choose(page, 'Spots');
-  await row(page, `${spotName} 1 dive`).click();
+  await row(page, `${spotName} · 1 dive`).click();
   await button(page, 'Post about this spot').click();
   await field(page, 'Your post').fill('Enter by the steps');
   await button(page, 'Publish').click();
