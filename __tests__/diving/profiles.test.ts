@@ -214,6 +214,7 @@ describe('Save as profile', () => {
     ).toEqual({
       gases: [gas(21)],
       plannedDepthM: 24,
+      altitudeM: 1900,
       values: {gfLow: 40, ppo2Max: 1.4, diveMode: 'oc'},
     }));
 

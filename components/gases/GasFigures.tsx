@@ -9,23 +9,21 @@ import {AppText, Note, Touchable} from '../generic';
 
 type Term = keyof Translation['terms'];
 
-type FigureProps = {
+type TermProps = {
   term: Term;
   label: string;
-  value: string;
   open: boolean;
   onPress: (term: Term) => void;
 };
 
-const Figure = memo(({term, label, value, open, onPress}: FigureProps) => (
+const TermButton = memo(({term, label, open, onPress}: TermProps) => (
   <Touchable
     aria-expanded={open}
     onPress={() => onPress(term)}
-    style={styles.figure}>
+    style={styles.button}>
     <AppText kind="label" style={styles.term}>
       {label}
     </AppText>
-    <AppText kind="strong">{value}</AppText>
   </Touchable>
 ));
 
@@ -93,12 +91,15 @@ export const GasFigures = memo(
           {figures.map(
             ([term, label, value, shown]) =>
               shown && (
-                <Figure
-                  key={term}
-                  {...{term, label, onPress}}
-                  value={value ?? '–'}
-                  open={term === explained}
-                />
+                <View key={term} style={styles.figure}>
+                  <TermButton
+                    {...{term, label, onPress}}
+                    open={term === explained}
+                  />
+                  <AppText kind="strong" style={styles.value}>
+                    {value ?? '–'}
+                  </AppText>
+                </View>
               ),
           )}
         </View>
@@ -111,6 +112,9 @@ export const GasFigures = memo(
 
 const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 14},
-  figure: {flexGrow: 1, maxWidth: '100%', justifyContent: 'center'},
+  figure: {flexGrow: 1, maxWidth: '100%'},
+  // The value lies over its button and not in it, so that a keystroke redraws only the text.
+  button: {justifyContent: 'flex-end', paddingBottom: 26},
+  value: {marginTop: -26, paddingBottom: 6, pointerEvents: 'none'},
   term: {textDecorationLine: 'underline', textDecorationStyle: 'dotted'},
 });

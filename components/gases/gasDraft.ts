@@ -113,15 +113,14 @@ export const withTypedMod = (
 ): GasDraft => ({...draft, mod, modFor: typedMix(draft) ?? draft.modFor});
 
 /** An O2 with a decimal was analysed just now. */
-export const withTypedO2 = (
-  draft: GasDraft,
-  o2: GasDraft['o2'],
-  analysed = /\d\s*[.,]\s*\d/.test(o2.text.normalize('NFKC')),
-): GasDraft => ({
-  ...draft,
-  o2,
-  base: {...draft.base, analysedOn: analysed ? localDay() : undefined},
-});
+export const withTypedO2 = (draft: GasDraft, o2: GasDraft['o2']): GasDraft => {
+  const analysed = /\d\s*[.,]\s*\d/.test(o2.text.normalize('NFKC'));
+  return {
+    ...draft,
+    o2,
+    base: {...draft.base, analysedOn: analysed ? localDay() : undefined},
+  };
+};
 
 export const isOverfull = (draft: GasDraft): boolean => {
   const mix = typedMix(draft);

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useCallback, useState} from 'react';
 import type {Gas} from '../../models';
 import {draftOfGas, useGasCodecs, type GasDraft} from './gasDraft';
@@ -7,6 +8,8 @@ export type DraftMerge = (
   typed: GasDraft | undefined,
   held: GasDraft | undefined,
 ) => GasDraft | undefined;
+
+const heldDraft = weakMapMemoize(draftOfGas);
 
 const typedFirst: DraftMerge = (typed, held) => typed ?? held;
 
@@ -39,7 +42,7 @@ export const useGasDrafts = (
     drafts: [...keys].flatMap(key => {
       const gas = gases[key];
       return (
-        merge(typed[key], gas ? draftOfGas(codecs, gas, key) : undefined) ?? []
+        merge(typed[key], gas ? heldDraft(codecs, gas, key) : undefined) ?? []
       );
     }),
     setDraft: useCallback(

@@ -11,6 +11,7 @@ import {
 } from '../../store';
 import {deviceName} from '../format';
 import {Note} from '../generic';
+import {useClockTicks} from '../push/useAge';
 
 type Props = {deviceId: string; hasGases: boolean};
 
@@ -18,6 +19,7 @@ type Props = {deviceId: string; hasGases: boolean};
 export const CaptureNote = memo(
   ({deviceId, hasGases}: Props): ReactElement | null => {
     const {t, i18n} = useTranslation();
+    useClockTicks();
     // As the editor opened: a later reading does not change the draft.
     const [state] = useState(useAppStore().getState);
     const device = selectDevice(state, deviceId);

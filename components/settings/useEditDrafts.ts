@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {
+  clockKey,
   editedGases,
   gasBand,
   isGasKey,
@@ -70,7 +71,10 @@ export const useEditDrafts = (
   });
 
   // The dive card sets the clock.
-  const settings = pickValues(values, key => !isGasKey(key) && key !== 'clock');
+  const settings = pickValues(
+    values,
+    key => !isGasKey(key) && key !== 'clock' && key !== clockKey,
+  );
   const stillTyped = Object.entries(typedSettings).filter(
     ([key, {value}]) => value === undefined || value === settings[key],
   );

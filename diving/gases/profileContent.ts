@@ -79,6 +79,7 @@ export const captureProfile = (
   return {
     gases,
     plannedDepthM: setup.plannedDepthM ?? defaultDepthM,
+    altitudeM: setup.altitudeM,
     values: completeValues({values: pickValues(values, isSettingKey), gases}),
   };
 };
