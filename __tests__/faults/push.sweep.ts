@@ -82,7 +82,7 @@ export const sweep = async ({quick}) => {
       .join(', ')}`,
   );
   // An app that never dared to say anything would otherwise pass.
-  if (Object.keys(tally).length < 5) {
+  if (Object.keys(tally).length < 6) {
     result.falseOutcomes.push('not every outcome was met');
   }
   return result;

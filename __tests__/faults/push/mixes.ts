@@ -52,21 +52,29 @@ const fault = fc.oneof(
     {diveStartsAfterRead: true},
     {vanishAfterWrite: true},
     {outOfRange: true},
+    {forgetsOnClose: true},
+    {correctsOnClose: {'gas1.o2': 21}},
   ),
 );
 const faults = fc
   .array(fault, {maxLength: 2})
   .map(list => Object.assign({}, ...list));
 
-const target = fc.record({
-  faults,
-  laterFaults: faults,
-  state: fc.oneof(
-    {weight: 10, arbitrary: fc.constant({})},
-    fc.constant({serial: 'X-9999'}),
-    fc.constant({diveInProgress: true}),
-  ),
-});
+/** What firmware does when the link closes shows only over a new connection. */
+const canBeKnown = ({faults: first, laterFaults}) =>
+  !(first.forgetsOnClose || first.correctsOnClose) || !laterFaults.outOfRange;
+
+const target = fc
+  .record({
+    faults,
+    laterFaults: faults,
+    state: fc.oneof(
+      {weight: 10, arbitrary: fc.constant({})},
+      fc.constant({serial: 'X-9999'}),
+      fc.constant({diveInProgress: true}),
+    ),
+  })
+  .filter(canBeKnown);
 
 const profile = fc.constantFrom('two', 'five', 'loop', 'timid');
 

@@ -41,6 +41,8 @@ export const judgeOutcome = (world, name, order, before, outcome) => {
         `not sent (${outcome.reason}), but it was`
       );
     }
+    case 'declined':
+      return written > 0 && 'wrote, and gave no outcome';
     case 'refused':
       return !unchanged && 'refused, but it changed';
     case 'mismatch':
@@ -57,25 +59,21 @@ export const judgeOutcome = (world, name, order, before, outcome) => {
 /** What is false in what the screens say of a computer at rest, if anything. */
 export const judgeRow = (world, state, name) => {
   const {values} = world.computers[name].state;
-  const {contents, lastPush} = selectComputerState(
-    state,
-    world.deviceIds[name],
-  );
-  const {doubt, holding} = selectComputerStatus(state, world.deviceIds[name]);
-  const profileName = contents.setup.profile?.name;
-  if (doubt?.kind !== 'unconfirmed' && !same(contents.reading.values, values)) {
+  const {contents, results} = selectComputerState(state, world.deviceIds[name]);
+  const {doubt, verdict} = selectComputerStatus(state, world.deviceIds[name]);
+  const last = results.at(-1);
+  const {clockOffsetMin: _, ...shown} = contents.reading.values;
+  if (doubt !== 'unconfirmed' && !same(shown, values)) {
     return 'shows values that it does not hold, and no doubt';
   }
   if (
-    !doubt &&
-    (holding === 'exactly' || holding === 'partly') &&
-    !holds(values, profileName)
+    verdict === 'verified' &&
+    last?.origin.kind === 'profile' &&
+    !holds(values, last.origin.name)
   ) {
-    return `says that ${profileName} is on it`;
+    return `is green without ${last.origin.name}`;
   }
   return (
-    lastPush?.outcome.kind === 'mismatch' &&
-    !doubt &&
-    'a mismatch left no warning'
+    last?.outcome.kind === 'mismatch' && !doubt && 'a mismatch left no warning'
   );
 };

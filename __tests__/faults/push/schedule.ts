@@ -11,22 +11,23 @@ import {edits, holds, profiles} from './orders';
 import {createWorld} from './world';
 
 /** Judges each outcome at the moment when the app announces it. */
-const watchOutcomes = (world, app, orderNames, seen) => {
-  const current = {};
+const watchOutcomes = (world, app, seen) => {
   const before = {};
   app.store.subscribe(() => {
     world.onMoment('state change');
     for (const [name, deviceId] of Object.entries(
       app.isAlive() ? world.deviceIds : {},
     )) {
-      const run = app.state().push[deviceId];
-      if (run && run.order !== current[name]) {
-        current[name] = run.order;
-        before[name] = snapshot(world, name);
-      }
-      if (run?.done && before[name]) {
-        const {outcome} = selectComputerState(app.state(), deviceId).lastPush;
-        const order = orderNames.get(run.order);
+      const {started, results} = selectComputerState(app.state(), deviceId);
+      if (app.state().push[deviceId]) {
+        before[name] ??= snapshot(world, name);
+        before[name].started ??= started;
+      } else if (before[name]) {
+        const {origin, startedAt} = before[name].started;
+        const order = origin.name ?? origin.kind;
+        // A push that was declined has no result.
+        const {outcome = {kind: 'declined'}} =
+          results.findLast(result => result.startedAt === startedAt) ?? {};
         const falsehood = judgeOutcome(
           world,
           name,
@@ -109,7 +110,6 @@ export const play = async (prepared, schedule) => {
   const names = Object.keys(to);
   const app = await world.launch();
   const seen = [];
-  const orderNames = new Map();
   const everHeld = new Set();
   const lastPushedBefore = Object.fromEntries(
     Object.entries(world.profileIds).map(([name, id]) => [
@@ -127,7 +127,6 @@ export const play = async (prepared, schedule) => {
           deviceIds,
         }
       : {kind: name, redo: false, deviceIds};
-    orderNames.set(given, name);
     return app.store.dispatch(startPush(given));
   };
   if (order === 'settings') {
@@ -179,7 +178,7 @@ export const play = async (prepared, schedule) => {
       }
     }
   };
-  watchOutcomes(world, app, orderNames, seen);
+  watchOutcomes(world, app, seen);
 
   running.push(push(order));
   while (running.length > 0) {

@@ -120,7 +120,8 @@ export class Model {
     const seen = await this.rig.order(order, faults, manner);
     this.lastOrder = order;
     this.follow(seen, faults, order);
-    this.outcomeUnseen = Boolean(manner.leavesEarly || faults.killedAt);
+    this.outcomeUnseen =
+      !manner.declines && Boolean(manner.leavesEarly || faults.killedAt);
     if (
       expected &&
       Object.keys(faults).length === 0 &&
@@ -128,7 +129,7 @@ export class Model {
     ) {
       check(
         8,
-        seen.requests <= 3,
+        seen.requests <= 4,
         `${seen.requests} requests with nothing unexpected`,
       );
     }

@@ -1,6 +1,11 @@
 // Does to the real app what the model asks, and reports what a diver could see.
 
-import {doubtedKeys, editedSubjects, pickValues} from '../../../diving';
+import {
+  canRetry,
+  doubtedKeys,
+  editedSubjects,
+  pickValues,
+} from '../../../diving';
 import {
   acceptValues,
   discardEdits,
@@ -52,12 +57,13 @@ export const createRig = async (prepared, quirks) => {
   const stateOf = () => selectComputerState(app.state(), deviceId);
 
   const claims = () => {
-    const {contents, lastPush} = stateOf();
+    const {contents, results} = stateOf();
     const {doubt, ...status} = selectComputerStatus(app.state(), deviceId);
     const {plannedDepthM: depthM, profile} = contents.setup;
     return {
       ...status,
-      doubt: doubt?.kind,
+      doubt,
+      canRetry: results.length > 0 && canRetry(results.at(-1).outcome),
       doubted: doubtedKeys(contents),
       values: contents.reading.values,
       ageMs: Date.now() - Date.parse(contents.readAt),
@@ -65,7 +71,7 @@ export const createRig = async (prepared, quirks) => {
         typeof each === 'number' ? `gas${each + 1}` : each,
       ),
       gasProfile: {depthM, name: depthM === null ? undefined : profile.name},
-      outcome: lastPush?.outcome,
+      outcome: results.at(-1)?.outcome,
       announced: selectUnseenResults(app.state()).length > 0,
       linkFailure: selectLinkFailure(app.state(), deviceId),
       faults: [...world.breaches, ...crashes, ...app.crashes],
@@ -75,13 +81,20 @@ export const createRig = async (prepared, quirks) => {
   const launch = async () => {
     const launched = (app = await world.launch());
     let {reading} = stateOf().contents;
+    const unconfirmed = () =>
+      stateOf().results.find(({outcome}) => outcome.kind === 'unconfirmed');
+    let begun = unconfirmed();
     launched.store.subscribe(() => {
+      begun = unconfirmed() ?? begun;
       if (launched.isAlive() && stateOf().contents.reading !== reading) {
         ({reading} = stateOf().contents);
         seen.events.push({
           type: 'reading',
           truths: seen.truths.slice(-3),
           ...claims(),
+          outcome: stateOf().results.find(
+            ({startedAt}) => startedAt === begun?.startedAt,
+          )?.outcome,
         });
       }
     });
@@ -163,7 +176,9 @@ export const createRig = async (prepared, quirks) => {
         given,
       );
       if (!how.leavesEarly && !given.killedAt) {
-        await app.run(markOutcomeSeen({deviceId, shown: stateOf().lastPush}));
+        for (const shown of stateOf().results) {
+          await app.run(markOutcomeSeen({deviceId, shown}));
+        }
       }
       return observed;
     },
