@@ -19,7 +19,6 @@ export default {
     ...[
       '__tests__',
       'diving',
-      'docs',
       'models',
       'protocol',
       'translation',

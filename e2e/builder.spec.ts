@@ -1,6 +1,13 @@
 import {expect, test} from '@playwright/test';
-import {button, field, tapTwice, text} from './support/app';
-import {heldBy, row} from './support/devices';
+import {button, field, signIn, tapTwice, text} from './support/app';
+import {
+  changeByHand,
+  heldBy,
+  openComputer,
+  pair,
+  row,
+  setFaults,
+} from './support/devices';
 import {isWhollyInView} from './support/fit';
 import {
   addGas,
@@ -232,7 +239,6 @@ test('in feet, EAN32 at 110 ft is amber, a switch at 70 ft stays 70, and the com
     'EAN32 is too rich for 115 ft',
   );
   await field(page, 'Planned depth (ft)').fill('110 ft');
-  await tapGas(page, 1);
   await expect(gasBox(page, 1)).toContainText(
     'works in whole metres and will alarm from 108 ft',
   );
@@ -280,4 +286,73 @@ test('with no computer, Save and push saves, offers pairing, and goes on', async
   expect(gasesIn(await heldBy(page))).toEqual(['32/0 bottom 33']);
   await button(page, 'Done').click();
   await expect(row(page, /^EAN32 to/)).toContainText('Last pushed');
+});
+
+test('at a mountain lake 18/45 is hypoxic at the surface, so the dive starts on EAN50', async ({
+  page,
+}) => {
+  await openStarter(page, 'Trimix', ['handset']);
+  await field(page, 'Planned depth (m)').fill('50');
+  await openLimits(page);
+  await field(page, 'Altitude (m)').fill('1900');
+  await expect(worstWarning(page)).toContainText(
+    'Trimix 18/45 is hypoxic shallower than 3 m',
+  );
+  await button(page, 'Start on EAN50').click();
+  await button(page, 'Save and push').click();
+  await expectVerified(page);
+  expect(gasesIn(await heldBy(page))).toEqual([
+    '50/0 deco 21',
+    '18/45 bottom 67',
+    '100/0 deco 6',
+  ]);
+  await button(page, 'Done').click();
+  await expect(row(page, /^Trimix 18\/45 to/)).toContainText('Altitude 1900 m');
+});
+
+test('Settings shows a MOD that was set too deep by hand, corrects it, and follows an undo', async ({
+  page,
+}) => {
+  await signIn(page);
+  await pair(page);
+  await changeByHand(page, {'gas1.o2': 30});
+  await openComputer(page);
+  await row(page, /^Settings/).click();
+  await expect(gasBox(page, 1)).toContainText(/^EAN30MOD\s56\sm/);
+  await button(page, 'Set the MOD to 36 m').click();
+  await expect(gasBox(page, 1)).toContainText(/^EAN30MOD\s36\smPending/);
+  await tapGas(page, 1);
+  await field(page, 'Gas 1 O₂ (%)').fill('');
+  await field(page, 'Gas 1 O₂ (%)').pressSequentially('31.6');
+  await field(page, 'GF low (%)').fill('40');
+  await button(page, 'Send to computer').click();
+  await button(page, 'Push these changes').click();
+  await expectVerified(page);
+  expect(gasesIn(await heldBy(page))).toEqual(['31/0 bottom 34']);
+  await row(page, /^Undo/).click();
+  await button(page, 'Push these changes').click();
+  await expect(row(page, /^Redo/)).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(gasBox(page, 1)).toContainText(/^EAN30/);
+  await expect(field(page, 'GF low (%)')).toHaveValue('30');
+});
+
+test('Save as profile tells of an old reading, and never repeats a name', async ({
+  page,
+}) => {
+  await signIn(page);
+  await pair(page);
+  await setFaults(page, {outOfRange: true});
+  await openComputer(page);
+  for (const name of [
+    'Air to 30 m',
+    'From Handset H-2041',
+    'From Handset H-2041 (2)',
+  ]) {
+    await button(page, 'Save as profile').click();
+    await expect(title(page, name)).toBeVisible();
+    await expect(text(page, /as it was read .* ago/)).toBeVisible();
+    await expect(text(page, 'could not be read again')).toBeVisible();
+    await button(page, 'Save').click();
+  }
 });

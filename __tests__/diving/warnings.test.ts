@@ -3,6 +3,7 @@ import {
   findingKey,
   gasBand,
   gasReports,
+  isBlock,
   knownWarnings,
   minDepthMeters,
   redsWorstFirst,
@@ -157,6 +158,7 @@ test('on a switch, nitrogen may rise by a fifth of the fall in helium', () => {
   const to = (o2, he) =>
     found('counterdiffusion', profile(50, gas(20, 50), gas(o2, he, 'deco')));
   expect(to(60, 0)).toEqual([]);
+  expect(to(35, 25)).toMatchObject([{n2Rise: 10, heFall: 25}]);
   expect(to(59, 0)).toMatchObject([
     {gas: 1, mix: mix(59), fromMix: mix(20, 50), n2Rise: 11, heFall: 50},
   ]);
@@ -177,6 +179,12 @@ describe('a travel gas', () => {
     expect(upTo(8)).toEqual([]);
     expect(upTo(7)).toMatchObject([{mix: mix(50), wanted: 'bottom'}]);
   });
+
+  test('has at most 50% oxygen, though EAN80 would reach', () =>
+    expect(start(gas(80, 0, 'deco'), gas(10, 70))).toHaveLength(1));
+
+  test('is not needed before a bottom gas that can be breathed at the surface', () =>
+    expect(start(gas(50, 0, 'deco'), gas(18, 45))).toHaveLength(1));
 
   test('is needed as soon as one bottom gas is hypoxic', () =>
     expect(start(gas(50, 0, 'deco'), gas(10, 70), gas(18, 45))).toEqual([]));
@@ -221,6 +229,19 @@ describe('a block', () => {
     }
   });
 
+  test('is raised for an impossible mix, and not for a dangerous one', () =>
+    expect(
+      [gas(60, 50), gas(60)].map(only =>
+        checkProfile(profile(30, only)).some(isBlock),
+      ),
+    ).toEqual([true, false]));
+
+  test('on a diluent’s mix leaves it a diluent with no figures, which still needs a bailout', () => {
+    const partial = validParts(profile(30, gas(60, 50, 'diluent'), gas(21)));
+    expect(knownWarnings(partial)).toMatchObject([{code: 'noBailout'}]);
+    expect(gasReports(partial).map(Boolean)).toEqual([false, true]);
+  });
+
   test('on one gas leaves the warnings of the others', () =>
     expect(
       knownWarnings(validParts(profile(30, gas(36), gas(60, 50, 'deco')))),
@@ -229,6 +250,10 @@ describe('a block', () => {
 
 test('with no planned depth, a gas has its band and only the warnings that need no depth', () => {
   const held = profile(null, gas(10, 70));
+  const oxygenLoop = withValues(profile(null, gas(100, 0, 'diluent')), {
+    setpointHigh: 1,
+  });
+  expect(found('diluentRich', oxygenLoop)).toEqual([]);
   expect(checkProfile(held)).toMatchObject([{code: 'hypoxic', minDepthM: 8}]);
   expect(gasReports(validParts(held))).toMatchObject([
     {band: {modM: 130}, load: null},
@@ -237,17 +262,17 @@ test('with no planned depth, a gas has its band and only the warnings that need 
 
 describe('an accepted warning', () => {
   const at = depthM => checkProfile(profile(depthM, gas(32)));
-  const accepted = unaccepted(at(34), []).map(findingKey);
+  const accepted = () => unaccepted(at(34), []).map(findingKey);
 
   test('is stored in the form that earlier releases stored', () =>
-    expect(accepted).toEqual([
+    expect(accepted()).toEqual([
       '["modShallow",34,0,"confirm",{"o2":32,"he":0},33]',
     ]));
 
   test('is not asked again, but a deeper plan is', () =>
     expect([
-      unaccepted(at(34), accepted),
-      unaccepted(at(35), accepted),
+      unaccepted(at(34), accepted()),
+      unaccepted(at(35), accepted()),
     ]).toMatchObject([[], [{depthM: 35}]]));
 });
 
@@ -279,4 +304,19 @@ test('a block comes first, then what can kill at once, then what costs margin', 
     'mixInvalid',
     ...order,
   ]);
+});
+
+test('air and 21/35 are two gases, though their oxygen is the same', () =>
+  expect(found('duplicateGas', profile(30, gas(21), gas(21, 35)))).toEqual([]));
+
+test('a gas whose MOD is set above its minimum depth covers no depth', () => {
+  const gaps = (...gases) =>
+    found('depthGap', profile(90, ...gases)).map(
+      ({fromM, toM}) => `${fromM}-${toM}`,
+    );
+  const to5m = (o2, he) => gas(o2, he, 'deco', {modLimitM: 5});
+  expect(gaps(to5m(10, 70))).toEqual(['0-5']);
+  expect(gaps(to5m(10, 70), gas(10, 70))).toEqual(['0-8']);
+  // 12/65 can be breathed at exactly 5 m.
+  expect(gaps(to5m(12, 65), gas(10, 70))).toEqual(['0-5', '5-8']);
 });

@@ -2,10 +2,12 @@ import {
   applyChange,
   bestMixes,
   checkProfile,
+  deepAdditions,
   deepestPlanM,
   gasBand,
   isRed,
   proposeGas,
+  shallowAdditions,
   suggestFixes,
 } from '../../diving';
 import {feet, gas, limits, profile, withValues} from './support';
@@ -32,6 +34,38 @@ const ean50 = (role = 'deco') => gas(50, 0, role, {modLimitM: 21});
 const oxygen = gas(100, 0, 'deco');
 
 test.each([
+  [
+    'air at 60 m: 18/45, since 21/35 would end the narcosis but stay too rich',
+    'narcosis',
+    profile(60, gas(21), ean50()),
+    [plan(38), toMix(18, 45)],
+  ],
+  [
+    'a deep bailout that turns hypoxic brings a shallow one, after the diluent',
+    'narcosis',
+    withValues(profile(75, gas(10, 70, 'diluent'), gas(18, 20, 'bailout')), {
+      ppo2Max: 1.6,
+    }),
+    [plan(48), toMix(15, 55, {gas: 1, travel: add(ean50('bailout'))})],
+  ],
+  [
+    'oxygen under a limit of 1 bar has no depth to plan',
+    'modShallow',
+    withValues(profile(10, gas(100)), {ppo2Max: 1}),
+    [toMix(36)],
+  ],
+  [
+    'under 1.1 bar it has 1 m',
+    'modShallow',
+    withValues(profile(10, gas(100)), {ppo2Max: 1.1}),
+    [plan(1), toMix(36)],
+  ],
+  [
+    'GFs out of order are mended while the ppO2 limits are out of order too',
+    'settingOrder',
+    withValues(profile(20), {gfLow: 80, gfHigh: 70, ppo2MaxDeco: 1.3}),
+    [set({gfLow: 70}), set({gfHigh: 80})],
+  ],
   [
     '18/45 at a mountain lake: start on EAN50, or 21/35',
     'hypoxic',
@@ -279,11 +313,36 @@ describe('the best mixes', () => {
     ]);
   });
 
-  test('do not exist at 300 m', () =>
-    expect(best(profile(300, gas(10, 70)))).toEqual([null, null]));
+  test('get helium as soon as the END rounds to over 30 m', () =>
+    expect(best(profile(30.5, gas(21)))[1]).toBe('34/5'));
+
+  test('do not exist where even heliox is too dense, or 5% oxygen too rich', () => {
+    expect(best(profile(250, gas(10, 70)))).toEqual([null, null]);
+    expect(best(withValues(profile(200, gas(10, 70)), {ppo2Max: 1}))).toEqual([
+      null,
+      null,
+    ]);
+  });
 });
 
+test('the gases for the way up are the usual ones that are not yet carried, the diluent’s mix included', () =>
+  expect(
+    shallowAdditions(
+      profile(40, gas(21, 0, 'diluent'), ean50('bailout')),
+      'metric',
+      false,
+    )
+      .map(({added}) => `${added.o2}/${added.he}`)
+      .join(' '),
+  ).toBe('100/0 80/0 32/0 36/0 40/0 35/25 21/35 18/45 21/0'));
+
 test.each([
+  [
+    '15/55 at 68 m, though it needs a travel gas and 18/45 is only a metre short',
+    profile(68),
+    add(gas(15, 55)),
+  ],
+  ['a computed mix past the standard ones', profile(125), add(gas(10, 85))],
   ['air, to begin with', profile(18), add(gas(21))],
   [
     'a bottom gas for a set that has none',
@@ -323,3 +382,8 @@ test.each([
 ])('Add gas proposes %s', (_, content, addition) =>
   expect(proposeGas(content, 'metric')).toEqual(addition),
 );
+
+test('where no mix suits the depth, only the standard ones are proposed', () =>
+  expect(
+    deepAdditions(profile(300), 'bottom').map(({added}) => added.o2),
+  ).toEqual([21, 21, 18, 15, 12, 10]));

@@ -7,7 +7,9 @@ const files = ['diving', 'computer']
   .map(name => join(__dirname, '..', name))
   .filter(existsSync)
   .flatMap(folder => readdirSync(folder).map(name => join(folder, name)))
-  .filter(file => file.endsWith('.test.ts'));
+  .filter(file => file.endsWith('.test.ts'))
+  // It checks the docs, and is slow to load.
+  .filter(file => basename(file) !== 'manual.test.ts');
 
 // Any failing input kills a mutant, so none is shrunk.
 fc.configureGlobal({endOnFailure: true});

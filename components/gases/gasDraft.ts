@@ -178,7 +178,7 @@ export type GasItem = {
   number: number;
   report: GasReport | null;
   /** Where its band ends: at its MOD, or where a red warning begins. */
-  deepestM?: number;
+  deepestM: number | undefined;
   findings: Finding[];
   /** A line below its band. */
   note?: string;

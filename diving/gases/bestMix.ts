@@ -30,20 +30,26 @@ export const leastPassing = (
 };
 
 export type MixNeed = {
-  role: Exclude<GasRole, 'deco'>;
+  role: GasRole;
   values: SettingValues;
   plannedDepthM: number;
   /** Keeps a bailout the leanest of its set. */
   maxO2?: number;
 };
 
-const raises = (mix: Mix, need: MixNeed, codes: Finding['code'][]): boolean => {
-  const gas = {...mix, role: need.role};
-  const band = gasBand(gas, [gas], need.values);
-  return depthWarnings(gas, band, need.values, need.plannedDepthM).some(
-    finding => codes.includes(finding.code),
-  );
+/** What is wrong with a mix at the planned depth, as the only gas of its role. */
+export const warningsAlone = (
+  mix: Mix,
+  {role, values, plannedDepthM}: MixNeed,
+): Finding[] => {
+  const gas = {...mix, role};
+  // Stryker disable next-line ArrayDeclaration: only other gases affect a band
+  const band = gasBand(gas, [gas], values);
+  return depthWarnings(gas, band, values, plannedDepthM);
 };
+
+const raises = (mix: Mix, need: MixNeed, codes: Finding['code'][]): boolean =>
+  warningsAlone(mix, need).some(({code}) => codes.includes(code));
 
 const bestO2 = (need: MixNeed, leanest: number): number | null => {
   const richest = Math.min(richestNitrox, need.maxO2 ?? Infinity);

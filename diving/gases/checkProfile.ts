@@ -104,9 +104,7 @@ const wholeSetWarnings = ({
   const findings: Finding[] = [];
   const level = 'confirm';
   const has = (role: GasRole): boolean => gases.some(gas => gas.role === role);
-  for (const gap of plannedDepthM === null
-    ? []
-    : depthGaps(gases, values, plannedDepthM, altitudeM)) {
+  for (const gap of depthGaps(gases, values, plannedDepthM ?? 0, altitudeM)) {
     findings.push({code: 'depthGap', level, ...gap});
   }
   if (gases.length > 0 && !has('bottom') && !has('diluent')) {

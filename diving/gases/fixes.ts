@@ -9,8 +9,7 @@ import {
   type Units,
 } from '../../models';
 import {depthIn, depthToMetres} from '../input/units';
-import {leastPassing} from './bestMix';
-import {isBlock} from './checkProfile';
+import {leastPassing, warningsAlone} from './bestMix';
 import {gasBand, type GasBand} from './gasFigures';
 import {depthWarnings} from './gasWarnings';
 import {air} from './mixes';
@@ -29,10 +28,9 @@ import {
   deepTrimixes,
   nitroxes,
   shallowAdditions,
-  suitsDepth,
 } from './suggestedMixes';
 
-/** Most pressing first. Blocks come before all of these. */
+/** Most pressing first. A block is not listed, which ranks it before all of these. */
 const urgency: Finding['code'][] = [
   'modTooDeep',
   'modShallow',
@@ -52,15 +50,14 @@ const urgency: Finding['code'][] = [
   'thinMargin',
 ];
 
-const rank = (finding: Finding): number =>
-  isBlock(finding) ? -1 : urgency.indexOf(finding.code);
+const rank = (finding: Finding): number => urgency.indexOf(finding.code);
 
 export const redsWorstFirst = (findings: Finding[]): Finding[] =>
   findings.filter(isRed).sort((a, b) => rank(a) - rank(b));
 
 /** One nitrox or air. Its diver is not shown helium, or told to use any. */
 export const isSingleNitrox = (gases: Partial<Gas>[]): boolean =>
-  gases.length === 1 && gases[0]?.role === 'bottom' && !gases[0].he;
+  gases.length === 1 && gases.every(({role, he}) => role === 'bottom' && !he);
 
 /** The deepest whole metre or foot at which a gas is within its MOD and has no red warning. */
 export const deepestPlanM = (
@@ -107,16 +104,21 @@ const otherMixes = (
 ): ProfileChange[] => {
   const {gases, values, altitudeM} = profile;
   const best = bestMixes(profile, index);
-  const nitrox = best.nitrox ? [...nitroxes(36, 32), best.nitrox] : [];
+  // Stryker disable next-line ArrayDeclaration: a non-mix in place of no mix is tried, blocked and dropped
+  const none: Mix[] = [];
+  const nitrox = best.nitrox ? [...nitroxes(36, 32), best.nitrox] : none;
   const trimix =
-    best.trimix && !isSingleNitrox(gases) ? [...deepTrimixes, best.trimix] : [];
+    best.trimix && !isSingleNitrox(gases)
+      ? [...deepTrimixes, best.trimix]
+      : none;
   return (gas.he > 0 ? [...trimix, ...nitrox] : [...nitrox, ...trimix]).flatMap(
     mix => {
       const other = {...mix, role: gas.role};
       const change = {kind: 'mix', gas: index, mix} as const;
-      if (!suitsDepth(other, profile)) {
+      if (warningsAlone(mix, {...profile, role: gas.role}).some(isRed)) {
         return [];
       }
+      // Stryker disable next-line ConditionalExpression,EqualityOperator: this only saves trying travel gases for a mix that needs none
       return gasBand(other, gases, values, altitudeM).minDepthM > 0
         ? [
             change,

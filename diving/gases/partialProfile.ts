@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import {
   altitudeRangeM,
-  heRange,
   mixFault,
   o2Range,
   type Finding,
@@ -43,26 +42,20 @@ export const validParts = ({
   gases: gases.map(gas => (mixFault(gas) ? {role: gas.role} : gas)),
 });
 
-/** The profile with each unknown at the bottom of its range, and at the top. */
-const extremes = ({
-  gases,
-  values,
-  unknownKeys,
-  ...dive
-}: PartialProfile): Checkable[] =>
-  (['min', 'max'] as const).map(end => ({
-    ...dive,
-    ...(unknownKeys.includes('altitudeM') && {altitudeM: altitudeRangeM[end]}),
-    gases: gases.map(gas =>
-      isKnownGas(gas)
-        ? gas
-        : {...gas, o2: o2Range[end], he: end === 'min' ? heRange.max : 0},
-    ),
-    values: unknownKeys.filter(isSettingKey).reduce((all, key) => {
-      const setting: Setting = settingsCatalogue[key];
-      return setting.type === 'number' ? {...all, [key]: setting[end]} : all;
-    }, values),
-  }));
+/** The profile with each unknown at the bottom of its range, or at the top. */
+const atExtreme = (
+  {gases, values, unknownKeys, ...dive}: PartialProfile,
+  end: 'min' | 'max',
+): Checkable => ({
+  ...dive,
+  ...(unknownKeys.includes('altitudeM') && {altitudeM: altitudeRangeM[end]}),
+  gases: gases.map(gas => ({o2: o2Range[end], he: 0, ...gas})),
+  values: unknownKeys.filter(isSettingKey).reduce((all, key) => {
+    const setting: Setting = settingsCatalogue[key];
+    // Stryker disable next-line ConditionalExpression: a choice has no ends, and undefined reads as left out
+    return setting.type === 'number' ? {...all, [key]: setting[end]} : all;
+  }, values),
+});
 
 /** What `work` gives whatever the unknowns turn out to be. */
 const regardless = <Item>(
@@ -70,11 +63,12 @@ const regardless = <Item>(
   work: (whole: Checkable) => Item[],
 ): (Item | null)[] => {
   const {gases, unknownKeys} = profile;
+  // Stryker disable next-line ConditionalExpression,BlockStatement: with no unknown both extremes are the profile, so this only saves time
   if (unknownKeys.length === 0 && gases.every(isKnownGas)) {
     return work({...profile, gases});
   }
-  const [low = [], high = []] = extremes(profile).map(work);
-  return low.map(item =>
+  const high = work(atExtreme(profile, 'max'));
+  return work(atExtreme(profile, 'min')).map(item =>
     high.some(other => isEqual(item, other)) ? item : null,
   );
 };

@@ -110,14 +110,11 @@ export const createChangeTester = (
     const places = reordered(
       [...profile.gases.keys()],
       change,
+      // Stryker disable next-line ArrowFunction: any number that no other gas has will do
       () => profile.gases.length,
     );
     const idOf = (finding: Finding): string =>
-      warningId(
-        finding.gas === undefined
-          ? finding
-          : {...finding, gas: places[finding.gas]},
-      );
+      warningId({...finding, gas: places[finding.gas ?? -1]});
     const after = redsOf(applyChange(profile, change));
     return {
       standing: after.map(idOf),

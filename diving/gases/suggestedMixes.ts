@@ -1,8 +1,7 @@
 import type {Gas, GasRole, Mix, ProfileContent, Units} from '../../models';
 import {usualDepthM} from '../input/units';
-import {bestNitrox, bestTrimix} from './bestMix';
+import {bestNitrox, bestTrimix, warningsAlone} from './bestMix';
 import {gasBand, isDeep} from './gasFigures';
-import {depthWarnings} from './gasWarnings';
 import {air, sameMix, standardMixes} from './mixes';
 import {createChangeTester, isRed, type Addition} from './profileChange';
 import {modeFor} from './profileContent';
@@ -37,25 +36,15 @@ export const withUsualSwitch = (gas: Gas, units: Units): Gas =>
     ? {...gas, modLimitM: usualDepthM(units, 21, 70)}
     : gas;
 
-/** Whether a deep gas is free of red warnings at the planned depth. */
-export const suitsDepth = (
-  gas: Gas,
-  {values, plannedDepthM}: ProfileContent,
-): boolean =>
-  !depthWarnings(gas, gasBand(gas, [gas], values), values, plannedDepthM).some(
-    isRed,
-  );
-
 export type BestMixes = {nitrox: Mix | null; trimix: Mix | null};
 
 /** The best mixes for one gas of a set. Nitrox is null where it would raise a red warning that helium avoids. */
 export const bestMixes = (
-  profile: ProfileContent,
+  {gases, values, plannedDepthM}: ProfileContent,
   index: number,
 ): BestMixes => {
-  const {gases, values, plannedDepthM} = profile;
   const gas = gases[index];
-  if (!gas || gas.role === 'deco' || !isDeep(gas, gases)) {
+  if (!gas || !isDeep(gas, gases)) {
     return {nitrox: null, trimix: null};
   }
   const others = gases.filter(
@@ -70,10 +59,7 @@ export const bestMixes = (
   };
   const [nitrox, trimix] = [bestNitrox(need), bestTrimix(need)];
   return {
-    nitrox:
-      nitrox && suitsDepth({...nitrox, role: gas.role}, profile)
-        ? nitrox
-        : null,
+    nitrox: nitrox && !warningsAlone(nitrox, need).some(isRed) ? nitrox : null,
     trimix: trimix?.he ? trimix : null,
   };
 };
@@ -85,11 +71,13 @@ export const deepAdditions = (
 ): Addition[] => {
   const best = bestTrimix({role, values, plannedDepthM});
   const first = role === 'bottom' && gases.length > 0;
-  return [air, ...deepTrimixes, ...(best ? [best] : [])].map(mix => ({
-    kind: 'add',
-    added: {...mix, role},
-    first,
-  }));
+  return [air, ...deepTrimixes, best]
+    .filter(mix => mix !== null)
+    .map(mix => ({
+      kind: 'add',
+      added: {...mix, role},
+      first,
+    }));
 };
 
 /** Gases for the way up, or with `first` for the way down, that the set lacks. */
