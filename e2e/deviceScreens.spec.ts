@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {button, field, signIn, text} from './support/app';
-import {computers, openComputer, pair, row, setFaults} from './support/devices';
+import {openComputer, pair, row, setFaults, typeFill} from './support/devices';
 import {inspect} from './support/logbook';
 import {
   diveCard,
@@ -37,20 +37,17 @@ test('the builder and its sharing pass axe, light and dark', async ({page}) => {
 test('the push and its results pass axe, light and dark', async ({page}) => {
   await openStarter(page, 'Trimix', ['handset', 'olderHandset', 'hud']);
   await button(page, 'Save and push').click();
-  for (const {name} of [computers.handset, computers.olderHandset]) {
-    await page.getByRole('checkbox', {name}).click();
-  }
   await inspect(page, 'push-choose');
   await button(page, 'Push to 2 computers').click();
   await expectVerified(page);
   await diveCard(page).last().scrollIntoViewIfNeeded();
   await inspect(page, 'push-two');
   await row(page, /^Undo/).click();
-  await expect(button(page, 'Push these changes')).toBeVisible();
+  await expect(text(page, 'This will change')).toHaveCount(2);
   await inspect(page, 'push-preview');
   await setFaults(page, {ignoreKey: 'gas1.he'}, 'olderHandset');
   await button(page, 'Push these changes').click();
-  await expect(text(page, 'Mismatch')).toBeVisible();
+  await expect(text(page, 'H-0312: Mismatch')).toBeVisible();
   await inspect(page, 'push-mismatch');
   await button(page, 'Done').click();
   await inspect(page, 'profiles');
@@ -59,8 +56,7 @@ test('the push and its results pass axe, light and dark', async ({page}) => {
 test('the device screens pass axe, light and dark', async ({page}) => {
   await signIn(page);
   await pair(page);
-  await row(page, /^New fill/).click();
-  await page.keyboard.type('31,6');
+  await typeFill(page, '31,6');
   await inspect(page, 'new-fill');
   await button(page, 'Push').click();
   await expectVerified(page);

@@ -35,7 +35,19 @@ const formats = [
     dives: 4,
     tables: 23,
     unsent: ['profile', 'dive'],
-    computer: stored => ({...stored, lastPush: {outcome: {kind: 'mismatch'}}}),
+    computer: ({
+      lastPush,
+      contents: {setup, undo, ...contents},
+      ...stored
+    }) => ({
+      ...stored,
+      results: [lastPush],
+      contents: {
+        ...contents,
+        setup: {...setup, profile: {name: setup.profile.name}},
+        undo: {before: undo.before, expected: undo.meant, after: undo.after},
+      },
+    }),
   },
 ];
 

@@ -30,8 +30,7 @@ const DeviceRow = ({
   const {firmware, lastSyncAt} = device;
   const facts = [
     !worn && t('devices.notWorn'),
-    battery !== null &&
-      `${t('devices.battery')}\u00a0${format.amount(battery, 'percent')}`,
+    battery !== null && format.amount(battery, 'percent'),
     `${t('devices.firmware')}\u00a0${firmware}`,
     lastSyncAt
       ? t('devices.synced', {ago: moment(lastSyncAt).fromNow()})

@@ -1,6 +1,6 @@
 import {memo, useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import type {Computer} from '../../diving';
 import {
   readComputer,
@@ -53,7 +53,7 @@ export const FillComputers = memo(
                 {deviceName(t, device)}
               </AppText>
             ) : (
-              <View key={device.id} style={layout.column}>
+              <View key={device.id} style={styles.tick}>
                 <CheckRow
                   label={deviceName(t, device)}
                   checked={ticked.includes(computer)}
@@ -74,3 +74,11 @@ export const FillComputers = memo(
     );
   },
 );
+
+const styles = StyleSheet.create({
+  tick: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140 * PixelRatio.getFontScale(),
+  },
+});

@@ -12,7 +12,13 @@ import {
 } from '../../diving';
 import {selectComputers, selectUser, useAppSelector} from '../../store';
 import {useFormat} from '../format';
-import {FieldMessage, fieldText, ParsedField, type FieldText} from '../forms';
+import {
+  FieldMessage,
+  fieldText,
+  ParsedField,
+  useLeaveGuard,
+  type FieldText,
+} from '../forms';
 import {
   asAnalysis,
   gasFault,
@@ -69,21 +75,26 @@ export const NewFill = (): ReactElement => {
     ]),
   );
   const plan = planFill(last, entries, depth.value ?? null, ticked);
+  const {question, leave} = useLeaveGuard(
+    drafts.some(({o2, he}) => o2.text || he.text),
+  );
   const single = isSingleNitrox(drafts.map(({base}) => base));
 
   const push = (accepted: string[]): void => {
     Keyboard.dismiss();
-    start(
-      {
-        kind: 'fill',
-        fill: plan.fill,
-        accepted,
-        deviceIds: plan.targets.map(({device}) => device.id),
-        previewed: Object.fromEntries(
-          plan.targets.map(({device, changes}) => [device.id, changes]),
-        ),
-      },
-      'replace',
+    leave(() =>
+      start(
+        {
+          kind: 'fill',
+          fill: plan.fill,
+          accepted,
+          deviceIds: plan.targets.map(({device}) => device.id),
+          previewed: Object.fromEntries(
+            plan.targets.map(({device, changes}) => [device.id, changes]),
+          ),
+        },
+        'replace',
+      ),
     );
   };
 
@@ -121,6 +132,7 @@ export const NewFill = (): ReactElement => {
         onChange={setDepth}
       />
       <FieldMessage label={t('profiles.plannedDepth')} error={depth.error} />
+      {question}
     </Page>
   );
 };

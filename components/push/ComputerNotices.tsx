@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {knownContents, type Computer} from '../../diving';
 import {
@@ -15,9 +15,12 @@ import {useStartPush} from './useStartPush';
 /** Where a computer doesn't hold what the diver chose, and the ways to put that back or keep it. */
 export const ComputerNotices = ({
   computer: {device, state, status},
+  children,
 }: {
   computer: Computer;
-}): ReactElement | null => {
+  /** Better ways out, which stand before Keep. */
+  children?: ReactNode;
+}): ReactNode => {
   const {t} = useTranslation();
   const {start, pushing} = useStartPush();
   const sending = useAppSelector(all => selectIsPushingTo(all, device.id));
@@ -27,7 +30,7 @@ export const ComputerNotices = ({
   const differs = differences.length > 0;
   const notice = doubt ?? (differs && 'changed');
   if (sending || (!notice && missed.length === 0)) {
-    return null;
+    return children;
   }
   return (
     <>
@@ -56,6 +59,7 @@ export const ComputerNotices = ({
       {missed.map(result => (
         <OutcomeReport key={result.startedAt} result={result} />
       ))}
+      {children}
       {known && (
         <Button
           kind={doubt ? 'danger' : 'plain'}

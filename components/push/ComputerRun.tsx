@@ -34,7 +34,9 @@ export const ComputerRun = ({
           {question.changes.length > 0 && (
             <ChangeList changes={question.changes} />
           )}
-          <LimitationNotes limitations={question.limitations} />
+          {question.kind !== 'keepFill' && (
+            <LimitationNotes limitations={question.limitations} />
+          )}
         </Panel>
       ) : (
         <Steps

@@ -2,16 +2,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  deepestPlanM,
   diveCardFacts,
   profileVersion,
   type CardGas,
   type Computer,
 } from '../../diving';
-import type {Setup} from '../../models';
+import type {SettingValues, Setup} from '../../models';
 import {selectProfile, useAppSelector} from '../../store';
-import {layout, themed} from '../../stylesheets';
+import {layout} from '../../stylesheets';
 import {deviceNames, profileName, useFormat} from '../format';
 import {findingWords} from '../gases';
+import {axisEndM, DepthAxis, DepthBand} from '../gases/DepthBands';
 import {AppText, Banner, Note, Panel} from '../generic';
 import {CardActions} from './CardActions';
 import {CardHeading} from './CardHeading';
@@ -24,20 +26,26 @@ import {
 } from './cardLines';
 import {useClockTicks} from './useAge';
 
+type GasLineProps = {
+  held: CardGas;
+  alone: boolean;
+  values: SettingValues;
+  plannedDepthM: number | null;
+  endM: number;
+};
+
 const GasLine = ({
   held,
   alone,
-}: {
-  held: CardGas;
-  alone: boolean;
-}): ReactElement => {
+  values,
+  ...axis
+}: GasLineProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
-  const {gas, analysis, tooDeep} = held;
+  const {gas, band, analysis, tooDeep} = held;
   const size = alone ? styles.large : styles.medium;
   return (
-    <View accessible testID="card-gas" style={styles.gas}>
+    <View accessible testID="card-gas" style={layout.tight}>
       <View style={styles.gasLine}>
         <AppText style={[layout.shrink, size]}>
           {format.mix(gas)}
@@ -53,6 +61,15 @@ const GasLine = ({
           {modText(t, format, held)}
         </AppText>
       </View>
+      <DepthBand
+        {...axis}
+        fromM={band.minDepthM}
+        toM={
+          band.deep
+            ? deepestPlanM(gas, band, values, format.units)
+            : band.exactModM
+        }
+      />
       {analysis &&
         (analysis.old ? (
           <Note tone="caution" text={analysisText(t, format, analysis)} />
@@ -74,7 +91,13 @@ const PlanLine = ({
   const saved = useAppSelector(state => selectProfile(state, profile?.id));
   const edited = saved && profileVersion(saved) !== profile?.version;
   // An edited profile's name may already speak of other gases.
-  const name = saved && !edited ? profileName(t, format, saved) : profile?.name;
+  const name =
+    saved && !edited
+      ? profileName(t, format, {
+          ...saved,
+          plannedDepthM: plannedDepthM ?? saved.plannedDepthM,
+        })
+      : profile?.name;
   const depth = plannedDepthM !== null && format.depth(plannedDepthM);
   const parts = [
     name,
@@ -100,21 +123,35 @@ export const DiveCard = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   // An analysis grows old overnight.
   useClockTicks();
   const facts = diveCardFacts(computers);
   const {shown, gases, warnings} = facts;
+  const plannedDepthM = shown?.contents.setup.plannedDepthM ?? null;
+  const endM = axisEndM(
+    format.units,
+    plannedDepthM ?? Math.max(0, ...gases.map(({modM}) => modM)),
+  );
   return (
     <Panel
       role="group"
       aria-label={t('card.title', {name: deviceNames(t, facts.devices)})}
       style={styles.card}>
       <CardHeading named {...facts} />
+      {gases.length > 0 && <DepthAxis endM={endM} />}
       {gases.map(held => (
-        <GasLine key={held.slot} held={held} alone={gases.length === 1} />
+        <GasLine
+          key={held.slot}
+          held={held}
+          alone={gases.length === 1}
+          values={shown?.contents.reading.values ?? {}}
+          plannedDepthM={plannedDepthM}
+          endM={endM}
+        />
       ))}
-      {shown && <AppText>{settingsLine(t, format, shown.contents)}</AppText>}
+      {shown && (
+        <AppText>{settingsLine(t, format, shown.contents, gases)}</AppText>
+      )}
       {differenceLines(t, format, facts).map((line, place) => (
         <Note key={place} {...line} />
       ))}
@@ -142,15 +179,10 @@ export const DiveCard = ({
   );
 };
 
-const useStyles = themed(palette => ({
+const styles = StyleSheet.create({
   card: {gap: 8},
-  gas: {
-    paddingBottom: 8,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.outline,
-  },
   gasLine: {...layout.wrap, rowGap: 0, justifyContent: 'space-between'},
   large: {fontSize: 25, fontWeight: '700'},
   medium: {fontSize: 18, fontWeight: '700'},
   role: {fontWeight: '400'},
-}));
+});

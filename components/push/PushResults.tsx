@@ -58,32 +58,33 @@ const Trouble = ({run, order}: TroubleProps): ReactElement | null => {
   return (
     <View role="group" aria-label={name} style={layout.stack}>
       {order.deviceIds.length > 1 && <AppText kind="section">{name}</AppText>}
-      <ComputerNotices computer={run} />
-      {result && !status.missed.includes(result) && (
-        <OutcomeReport result={result} />
-      )}
-      {status.doubt === 'unconfirmed' && (
-        <>
-          <FailureBanner failure={reading.busy ? null : failure} />
+      <ComputerNotices computer={run}>
+        {result && !status.missed.includes(result) && (
+          <OutcomeReport result={result} />
+        )}
+        {status.doubt === 'unconfirmed' && (
+          <>
+            <FailureBanner failure={reading.busy ? null : failure} />
+            <Button
+              kind="main"
+              icon="sync"
+              label={t('devices.readAgain')}
+              busy={reading.busy}
+              onPress={() => reading.run(device.id)}
+            />
+          </>
+        )}
+        {outcome && canRetry(outcome) && (
           <Button
-            kind="main"
-            icon="sync"
-            label={t('devices.readAgain')}
-            busy={reading.busy}
-            onPress={() => reading.run(device.id)}
+            kind={outcome.kind === 'unconfirmed' ? 'danger' : 'main'}
+            label={t('common.retry')}
+            disabled={pushing}
+            onPress={() =>
+              dispatch(startPush({...order, deviceIds: [device.id]}))
+            }
           />
-        </>
-      )}
-      {outcome && canRetry(outcome) && (
-        <Button
-          kind={outcome.kind === 'unconfirmed' ? 'danger' : 'main'}
-          label={t('common.retry')}
-          disabled={pushing}
-          onPress={() =>
-            dispatch(startPush({...order, deviceIds: [device.id]}))
-          }
-        />
-      )}
+        )}
+      </ComputerNotices>
     </View>
   );
 };

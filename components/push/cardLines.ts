@@ -1,8 +1,10 @@
 import type {TFunction} from 'i18next';
 import moment from 'moment';
 import {
+  pickValues,
   settingsCatalogue,
   type Analysis,
+  type CardDifference,
   type DiveCardFacts,
   type HeldGas,
 } from '../../diving';
@@ -42,8 +44,14 @@ const settingTexts = (
   t: TFunction,
   format: Format,
   values: SettingValues,
+  gases: HeldGas[],
 ): Record<string, string | false | undefined> => {
-  const {setpoint, ...limits} = limitTexts(t, format, values);
+  const usesDecoLimit = gases.some(({band}) => !band.deep);
+  const {setpoint, ...limits} = limitTexts(
+    t,
+    format,
+    pickValues(values, key => usesDecoLimit || key !== 'ppo2MaxDeco'),
+  );
   const {diveMode, units, waterType} = values;
   return {
     ...limits,
@@ -63,8 +71,9 @@ export const settingsLine = (
   t: TFunction,
   format: Format,
   {reading: {values}, setup: {profile}}: ComputerContents,
+  gases: HeldGas[],
 ): string => {
-  const {water, ...others} = settingTexts(t, format, values);
+  const {water, ...others} = settingTexts(t, format, values, gases);
   const texts = Object.values(others);
   if (water && values.waterType !== settingsCatalogue.waterType.initial) {
     const planned = !profile || profile.values.waterType === values.waterType;
@@ -73,57 +82,70 @@ export const settingsLine = (
   return texts.filter(Boolean).join('\u00a0· ');
 };
 
-/** A sentence for each way in which another computer differs from the one that the card shows. */
+/** "Backup holds EAN29, Wrist holds EAN33." */
+const gasDifferenceText = (
+  t: TFunction,
+  format: Format,
+  {own, shown}: CardDifference['gases'][number],
+  [name, other]: [string, string],
+): string => {
+  const withRoles = own && shown && own.gas.role !== shown.gas.role;
+  const [gas = '', otherGas = ''] = [own, shown].map(
+    held =>
+      held &&
+      format.mix(held.gas) + (withRoles ? ` (${roleText(t, held.gas)})` : ''),
+  );
+  if (gas && otherGas) {
+    return t('card.otherGas', {name, gas, other, otherGas});
+  }
+  return gas
+    ? t('card.gasOff', {gas, on: name, off: other})
+    : t('card.gasOff', {gas: otherGas, on: other, off: name});
+};
+
+/** How each other computer differs from the one that the card shows. */
 export const differenceLines = (
   t: TFunction,
   format: Format,
-  {shown, others, deeperMods}: DiveCardFacts,
+  {shown, gases, others, deeperMods}: DiveCardFacts,
 ): {tone: Tone; text: string}[] => {
   if (!shown) {
     return [];
   }
   const lines: {tone: Tone; text: string}[] = [];
-  const other = deviceName(t, shown.device);
-  const shownTexts = settingTexts(t, format, shown.contents.reading.values);
-  for (const {device, gases, mode, values} of others) {
-    const name = deviceName(t, device);
-    for (const {own, shown: theirs} of gases) {
-      const [gas, otherGas] = [own, theirs].map(
-        held =>
-          held &&
-          format.mix(held.gas) +
-            (own && theirs && own.gas.role !== theirs.gas.role
-              ? ` (${roleText(t, held.gas)})`
-              : ''),
-      );
+  const shownTexts = settingTexts(
+    t,
+    format,
+    shown.contents.reading.values,
+    gases,
+  );
+  for (const other of others) {
+    const name = deviceName(t, other.device);
+    for (const pair of other.gases) {
       lines.push({
         tone: 'danger',
-        text:
-          gas && otherGas
-            ? t('card.otherGas', {name, gas, other, otherGas})
-            : t('card.gasOff', {
-                gas: gas ?? otherGas ?? '',
-                on: gas ? name : other,
-                off: gas ? other : name,
-              }),
+        text: gasDifferenceText(t, format, pair, [
+          name,
+          deviceName(t, shown.device),
+        ]),
       });
     }
-    const differing = Object.entries(settingTexts(t, format, values)).flatMap(
-      ([id, text]) => (text && text !== shownTexts[id] ? text : []),
-    );
-    if (differing.length > 0) {
+    const what = [
+      ...deeperMods
+        .filter(({device}) => device === other.device)
+        .map(
+          ({held}) => `${format.mix(held.gas)} (${modText(t, format, held)})`,
+        ),
+      ...Object.entries(settingTexts(t, format, other.values, gases)).flatMap(
+        ([id, text]) => (text && text !== shownTexts[id] ? text : []),
+      ),
+    ].join(', ');
+    if (what) {
       lines.push({
-        tone: mode ? 'danger' : 'info',
-        text: t('card.has', {name, what: differing.join(', ')}),
+        tone: other.mode ? 'danger' : 'info',
+        text: t('card.has', {name, what}),
       });
     }
-  }
-  for (const {device, held} of deeperMods) {
-    const what = `${format.mix(held.gas)} ${modText(t, format, held)}`;
-    lines.push({
-      tone: held.tooDeep ? 'danger' : 'info',
-      text: t('card.has', {name: deviceName(t, device), what}),
-    });
   }
   return lines;
 };

@@ -11,6 +11,7 @@ import {
 } from '../../diving';
 import type {Change, SettingValue} from '../../models';
 import {settingName, settingText, slotText, type Format} from '../format';
+import {roleText} from './cardLines';
 
 export type ChangeLine = {
   label: string;
@@ -58,12 +59,16 @@ export const changeLines = (
       slotOf(changes, index, 'to'),
     ];
     const newMix = !from.enabled || !sameMix(from, to);
+    const detail =
+      from.role === to.role ? format.maxDepth(to.mod) : roleText(t, to);
     return {
       label,
       from: text(from),
       to: text(to),
       fromMix: format.mix(from),
-      short: !to.enabled ? null : newMix ? format.mix(to) : text(to),
+      short: !to.enabled
+        ? null
+        : format.mix(to) + (newMix ? '' : ` (${detail})`),
     };
   });
   const settingLines = changes

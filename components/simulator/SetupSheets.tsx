@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   contentsOf,
-  editedSubjects,
+  editedSlotsAndKeys,
   noEdits,
   noSetup,
   overlayEdits,
@@ -61,7 +61,7 @@ export const SettingsSheet = ({
       ),
     ),
   );
-  const edited = editedSubjects(edits).length > 0 || editor.unfinished;
+  const edited = editedSlotsAndKeys(edits).length > 0 || editor.unfinished;
 
   const apply = async (): Promise<void> => {
     const result =
@@ -78,6 +78,7 @@ export const SettingsSheet = ({
 
   return (
     <Sheet
+      busy={busy}
       title={t('simulator.settings')}
       onClose={edited && !leaving ? () => setLeaving(true) : onClose}
       footer={

@@ -78,5 +78,3 @@ export const overlayEdits = (
     {values: {...before.values, ...values}, gases: {...before.gases, ...gases}},
     each => !cleared.includes(each),
   );
-
-export const editedSubjects = editedSlotsAndKeys;

@@ -1,6 +1,5 @@
 // What New fill lists, warns of and writes.
 
-import moment from 'moment';
 import {
   mixFault,
   plannedDepthRangeM,
@@ -16,7 +15,8 @@ import {
 import {wholeMix, withFill} from '../gases/analysis';
 import {unaccepted} from '../gases/checkProfile';
 import {deepestPlanM, redsWorstFirst} from '../gases/fixes';
-import {air} from '../gases/mixes';
+import {air, sameMix} from '../gases/mixes';
+import {localDay} from '../input';
 import {gasesWithOwnMods, type Fill, type FillGas} from './fill';
 import {heldGases, readSlots, slotNumberOf, type HeldGas} from './gasTable';
 import {planWrite, type WritePlan} from './planWrite';
@@ -120,7 +120,12 @@ const withEntry = (
   ...choices,
   ...(analysis &&
     isPossible(analysis) && {
-      gas: withFill(listed.gas, analysis, moment().format('YYYY-MM-DD')),
+      // The Air button claims no analysis.
+      gas: withFill(
+        listed.gas,
+        analysis,
+        sameMix(analysis, air) ? undefined : localDay(),
+      ),
       analysedAt: 'now',
     }),
 });

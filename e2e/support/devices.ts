@@ -14,7 +14,7 @@ export const row = (page, start) =>
 
 /** A paired computer's row on the Devices list. */
 export const computerRow = (page, name) =>
-  row(page, new RegExp(`^${name} .*Battery`));
+  row(page, new RegExp(`^${name} .*Firmware`));
 
 /** Pairs a virtual computer, and ends on the Devices list. */
 export const pair = async (page, computer = 'handset') => {
@@ -48,3 +48,10 @@ export const changeByHand = (page, values) =>
     const {handset} = globalThis.virtualComputers.computers;
     handset.update({values: {...handset.state.values, ...changed}});
   }, values);
+
+/** From the Devices list: opens New fill, and types into the field that has the focus. */
+export const typeFill = async (page, analysis) => {
+  await button(page, 'New fill').click();
+  await expect(page.locator('input:focus')).toBeVisible();
+  await page.keyboard.type(analysis);
+};
