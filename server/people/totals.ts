@@ -7,7 +7,7 @@ import {isSharedWith} from '../privacy';
 import {dives} from '../sync/schema';
 import {monthTotals} from './schema';
 
-/** Two entries of one dive start at most this far apart. The trigger on `dives` has the same number. */
+/** Enough to find a second entry of a dive at the month's edge. The trigger on `dives` uses 3 too. */
 const marginDays = 3;
 
 const recountMonth = async (tx: Db, ownerId: string, month: string) => {

@@ -53,7 +53,7 @@ export const request = async <Of extends Route>(
   }
 };
 
-/** Every query that a change may affect has this tag. */
+/** Fetches again every shown query but places and benefits, which have their own tags. */
 export const communityChanged = (): UnknownAction =>
   communityApi.util.invalidateTags(['community']);
 

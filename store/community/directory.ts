@@ -20,11 +20,11 @@ import {
 } from '../../protocol/http';
 import {
   communityApi,
+  nextCursor,
+  pagedList,
   reads,
   request,
   writes,
-  nextCursor,
-  pagedList,
   type Cursor,
 } from './api';
 

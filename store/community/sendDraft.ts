@@ -14,6 +14,7 @@ import {
 } from '../../protocol/http';
 import {isConnectionFailure} from './connection';
 
+/** The mutations that go through `sendDraft`. */
 export const draftRoutes: Route[] = [
   postRoutes.comment,
   spotRoutes.addSpot,
