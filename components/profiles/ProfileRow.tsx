@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {checkProfile, isEmptyProfile, redsWorstFirst} from '../../diving';
 import type {Profile} from '../../models';
@@ -55,8 +54,8 @@ type Props = {
 
 export const ProfileRow = memo(
   ({profile, alike, pushing, onOpen, onPush}: Props): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const styles = useStyles();
     const {id, lastPushedAt} = profile;
     const {name, summary, limits} = rowWords(t, format, profile);

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {
+  heldGases,
   isKnownGas,
   isSingleNitrox,
   planWrite,
@@ -73,10 +74,14 @@ export const useSetupEditor = (
     (_, slot) => !gasDrafts.some(({key}) => key === slot),
   );
   const slotBefore = (slot: number): string => {
-    const read = slots[slot];
+    const held = heldGases(current, setup.gases).find(
+      each => each.slot === slot,
+    );
     return t('settings.pendingOver', {
       name: t('gas.number', {number: slot + 1}),
-      value: read?.enabled ? slotText(t, format, read) : t('common.off'),
+      value: held
+        ? slotText(t, format, {...held.gas, mod: held.shownModM})
+        : t('common.off'),
     });
   };
 
@@ -85,6 +90,7 @@ export const useSetupEditor = (
       values,
       gases: gases.filter(isKnownGas),
       plannedDepthM: plannedDepthM ?? 18,
+      altitudeM: setup.altitudeM,
     };
     onChange({
       edits: {gases: {[freeSlot]: proposeGas(content, format.units).added}},
