@@ -4,6 +4,7 @@ import {
   gasBand,
   gasReports,
   isBlock,
+  isKnownGas,
   knownWarnings,
   minDepthMeters,
   redsWorstFirst,
@@ -238,6 +239,7 @@ describe('a block', () => {
 
   test('on a diluent’s mix leaves it a diluent with no figures, which still needs a bailout', () => {
     const partial = validParts(profile(30, gas(60, 50, 'diluent'), gas(21)));
+    expect(partial.gases.map(isKnownGas)).toEqual([false, true]);
     expect(knownWarnings(partial)).toMatchObject([{code: 'noBailout'}]);
     expect(gasReports(partial).map(Boolean)).toEqual([false, true]);
   });
@@ -320,3 +322,29 @@ test('a gas whose MOD is set above its minimum depth covers no depth', () => {
   // 12/65 can be breathed at exactly 5 m.
   expect(gaps(to5m(12, 65), gas(10, 70))).toEqual(['0-5', '5-8']);
 });
+
+test('while the ppO2 limit is half typed, a MOD that is set within every limit still warns', () =>
+  expect(
+    knownWarnings({
+      ...profile(20, gas(21, 0, 'bottom', {modLimitM: 18})),
+      values: {},
+      unknownKeys: ['ppo2Max'],
+    }),
+  ).toMatchObject([{code: 'modShallow', modM: 18}]));
+
+test('while a deco gas is half typed, the bottom gas still warns, and no gap is claimed', () =>
+  expect(
+    knownWarnings({
+      ...profile(90, gas(10, 70), {role: 'deco'}),
+      unknownKeys: [],
+    }),
+  ).toMatchObject([{code: 'hypoxic'}]));
+
+test('while the deco limit is half typed, a deco gas shows no MOD, not that of the default', () =>
+  expect(
+    gasReports({
+      ...profile(30, gas(50, 0, 'deco')),
+      values: {},
+      unknownKeys: ['ppo2MaxDeco'],
+    }),
+  ).toEqual([null]));

@@ -35,6 +35,12 @@ const oxygen = gas(100, 0, 'deco');
 
 test.each([
   [
+    'one gas is mended while another gas and the GFs stay red',
+    'modShallow',
+    withValues(profile(36, gas(32), gas(40)), {gfHigh: 100}),
+    [plan(33), toMix(30)],
+  ],
+  [
     'air at 60 m: 18/45, since 21/35 would end the narcosis but stay too rich',
     'narcosis',
     profile(60, gas(21), ean50()),
@@ -383,7 +389,19 @@ test.each([
   expect(proposeGas(content, 'metric')).toEqual(addition),
 );
 
-test('where no mix suits the depth, only the standard ones are proposed', () =>
+test.each([250, 300])(
+  'at %p m, where no mix suits, only the standard ones are proposed',
+  depthM =>
+    expect(
+      deepAdditions(profile(depthM), 'bottom').map(({added}) => added.o2),
+    ).toStrictEqual([21, 21, 18, 15, 12, 10]),
+);
+
+test('3 ft is never offered, since a plan is at least 1 m deep', () =>
   expect(
-    deepAdditions(profile(300), 'bottom').map(({added}) => added.o2),
-  ).toEqual([21, 21, 18, 15, 12, 10]));
+    offered(
+      'modShallow',
+      withValues(profile(10, gas(100)), {ppo2Max: 1.1}),
+      'imperial',
+    ),
+  ).toEqual([toMix(36)]));

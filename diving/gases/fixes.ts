@@ -57,6 +57,7 @@ export const redsWorstFirst = (findings: Finding[]): Finding[] =>
 
 /** One nitrox or air. Its diver is not shown helium, or told to use any. */
 export const isSingleNitrox = (gases: Partial<Gas>[]): boolean =>
+  // Stryker disable next-line MethodExpression: for one gas, `some` is the same as `every`
   gases.length === 1 && gases.every(({role, he}) => role === 'bottom' && !he);
 
 /** The deepest whole metre or foot at which a gas is within its MOD and has no red warning. */
