@@ -22,13 +22,14 @@ export const writeBlocks = (
   const merged = {...current, ...written};
   const slots = readSlots(merged);
   const writtenSlots = slotsAndKeys(Object.keys(written));
+  const isChanged = (key: string): boolean => merged[key] !== current[key];
 
   const findings = [
-    // A value that firmware allows beyond the catalogue may stay as it is.
+    // What firmware allows beyond the catalogue may stay as it is.
     ...settingBlocks(merged).filter(
       finding =>
-        finding.code !== 'settingRange' ||
-        merged[finding.key] !== current[finding.key],
+        ('key' in finding && isChanged(finding.key)) ||
+        ('upperKey' in finding && isChanged(finding.upperKey)),
     ),
     ...gasBlocks(slots.map(gasOfSlot)).filter(
       ({gas = 0}) => slots[gas]?.enabled && writtenSlots.has(gas),

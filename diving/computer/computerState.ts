@@ -16,12 +16,12 @@ import {
   differingKeys,
   isKnownKey,
   pickSlotsAndKeys,
+  replacedBy,
   slotOrKey,
   slotsAndKeys,
 } from './changes';
 import {keysNotAsChosen} from './choices';
 import {filterEdits, noEdits, stillPending} from './edits';
-import {hasGasKeys} from './gasTable';
 import {
   isMissed,
   resultAfterReading,
@@ -94,7 +94,11 @@ const withWriteSettled = (
   const outcome = readBack ?? judgeWrite(contents, write, values, null);
   const result = {...begun, outcome, seen: false};
   const applied = wasApplied(outcome);
-  const setsGases = write.origin.kind === 'fill' || hasGasKeys(write.values);
+  const setsGases =
+    write.origin.kind === 'fill' ||
+    [...replacedBy(Object.keys(write.values))].some(
+      each => typeof each === 'number',
+    );
   return {
     ...state,
     contents: {

@@ -8,14 +8,13 @@ import type {
   SettingsStatus,
 } from '../../models';
 import {unaccepted} from '../gases/checkProfile';
-import {listChanges} from './changes';
 import {computerWarnings} from './checkComputer';
 import {differencesFromChosen} from './choices';
 import {valuesOf} from './computerState';
 import {editedSlotsAndKeys, noEdits} from './edits';
 import {heldGases} from './gasTable';
+import {planWrite} from './planWrite';
 import {isMissed} from './pushResults';
-import {undoValues} from './undo';
 
 /** Why the diver must check the computer before diving. After `didNotTake`, it holds what it held before. */
 export type Doubt = 'unconfirmed' | 'damaged' | 'mismatch' | 'didNotTake';
@@ -70,17 +69,10 @@ const doubtOf = (state: ComputerState): Doubt | null => {
   return asBefore.includes(false) ? 'mismatch' : 'didNotTake';
 };
 
-const undoOf = ({
-  undo,
-  setup,
-  reading: {values},
-}: ComputerContents): ComputerStatus['undo'] => {
-  if (!undo) {
-    return null;
-  }
-  const restored = {...values, ...undoValues(undo, values)};
-  const changes = listChanges(values, restored, setup.gases, undo.setup.gases);
-  return changes.length > 0 ? {changes, redo: undo.redo} : null;
+const undoOf = (contents: ComputerContents): ComputerStatus['undo'] => {
+  const redo = Boolean(contents.undo?.redo);
+  const {changes} = planWrite({kind: 'undo', redo}, contents);
+  return changes.length > 0 ? {changes, redo} : null;
 };
 
 const settingsStatus = ({

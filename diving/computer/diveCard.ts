@@ -90,7 +90,7 @@ export const diveCardFacts = (worn: Computer[]): DiveCardFacts => {
         : [];
     });
     const shallowest = agreeing.reduce(
-      (a, {held}) => (held.modM < a.modM ? held : a),
+      (a, {held}) => (held.shownModM < a.shownModM ? held : a),
       gas,
     );
     deeperMods.push(

@@ -16,9 +16,10 @@ import {
 } from '../gases/checkProfile';
 import {mixOf} from '../gases/gasWarnings';
 import {completeValues} from '../gases/profileContent';
-import {isKnownKey, listChanges, replacedBy} from './changes';
+import {isKnownKey, listChanges, replacedBy, slotsAndKeys} from './changes';
 import {computerWarnings, writeBlocks} from './checkComputer';
 import {filterEdits} from './edits';
+import {gasesWithOwnMods} from './fill';
 import {heldGases, slotCount, slotKey} from './gasTable';
 import {pickValues} from './settingsCatalogue';
 import {originOf, wantedBy, type WriteRequest} from './writeRequest';
@@ -101,9 +102,10 @@ export const planWrite = (
   const setsAllGases = slotsNeeded(request) > 0;
   const {
     values: wanted,
-    setup,
+    setup: wantedSetup,
     replacesFill = false,
   } = wantedBy(request, contents);
+  const setup = {...wantedSetup, gases: {...wantedSetup.gases}};
   // A key outside the catalogue is written only where the diver edited it.
   const values = pickValues(
     wanted,
@@ -118,6 +120,11 @@ export const planWrite = (
     : blocksOfRequest(request, contents, values);
   const mods = modsAfter(contents, blocks.length > 0 ? {} : values, setup);
   for (const {gas, toM} of mods.loweredMods) {
+    // A MOD that was set on the computer is remembered, so that a fill gives back no more than that.
+    const held = gasesWithOwnMods(contents)[gas];
+    if (held?.modLimitM && !slotsAndKeys(Object.keys(values)).has(gas)) {
+      setup.gases[gas] = held;
+    }
     values[slotKey(gas, 'mod')] = toM;
   }
 

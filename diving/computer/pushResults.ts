@@ -9,7 +9,7 @@ import type {
 } from '../../models';
 import {differingKeys, replacedBy, slotOrKey} from './changes';
 import {doubtedKeys} from './choices';
-import {isGasKey} from './gasTable';
+import {hasGasKeys, isGasKey} from './gasTable';
 import {pickValues} from './settingsCatalogue';
 
 /** Whether the computer took the write, wholly or in part. */
@@ -20,10 +20,16 @@ export const wasApplied = ({kind}: Outcome): boolean =>
 export const isHeld = ({wanted}: PushResult, values: SettingValues): boolean =>
   differingKeys(wanted, values).length === 0;
 
+/** `wanted` has only the gases that there were slots for. */
+const lackedSlots = ({outcome, wanted}: PushResult): boolean =>
+  outcome.kind === 'notSent' &&
+  outcome.blocks?.[0]?.code === 'tooManyGases' &&
+  hasGasKeys(wanted);
+
 /** A push that was refused or not sent, and whose values the computer still lacks. */
 export const isMissed = (result: PushResult, values: SettingValues): boolean =>
   ['notSent', 'refused'].includes(result.outcome.kind) &&
-  !isHeld(result, values);
+  (!isHeld(result, values) || lackedSlots(result));
 
 /** The earlier results that still matter after this one. */
 export const resultsBefore = (
@@ -40,7 +46,10 @@ export const resultsBefore = (
     if (result.outcome.kind === 'unconfirmed') {
       return result;
     }
-    const keys = Object.keys(result.wanted);
+    // A push of gases is superseded only by gases, and not by a GF that it also had.
+    const keys = Object.keys(result.wanted).filter(
+      key => isGasKey(key) || !hasGasKeys(result.wanted),
+    );
     if (
       result.origin.kind === kind &&
       (keys.length === 0 || keys.some(isReplaced))

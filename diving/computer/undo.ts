@@ -10,9 +10,11 @@
 // The retry joins the first write, so Undo brings back 32/0, and not the 32/45 that
 // nobody chose. Had she set EAN36 by hand since, Undo would leave that gas alone.
 
+import isEqual from 'fast-deep-equal';
 import type {
   ComputerContents,
   SettingValues,
+  Setup,
   UndoRecord,
   Write,
 } from '../../models';
@@ -133,6 +135,12 @@ const onlyChanged = (undo: UndoRecord): UndoRecord | null => {
   return changed.size > 0 ? {...undo, before, expected, after} : null;
 };
 
+const depthAndAnalyses = ({plannedDepthM, altitudeM, gases}: Setup) => [
+  plannedDepthM,
+  altitudeM,
+  Object.values(gases).flatMap(({analysedO2}) => analysedO2 ?? []),
+];
+
 /** The undo that follows a write which left `after` on the computer. */
 export const undoAfter = (
   contents: ComputerContents,
@@ -194,6 +202,10 @@ export const undoAfter = (
       setup: earlier.setup,
     });
   }
-  // The same push again changes nothing, and leaves the first to be undone.
-  return onlyChanged(own) ?? earlier;
+  // The same push again leaves the first to be undone. A new depth or analysis must not be lost by that.
+  const isRepeat = isEqual(
+    depthAndAnalyses(setup),
+    depthAndAnalyses(write.setup),
+  );
+  return onlyChanged(own) ?? (isRepeat ? earlier : null);
 };

@@ -11,7 +11,7 @@ import type {
   Units,
 } from '../../models';
 import {completeValues, profileVersion} from '../gases/profileContent';
-import {differingKeys} from './changes';
+import {differingKeys, slotsAndKeys} from './changes';
 import {valuesToRestore} from './choices';
 import {clockKey} from './clock';
 import {editedValues} from './edits';
@@ -67,11 +67,10 @@ const withGases = (
   return {...setup, gases, analysed};
 };
 
-const wantedByEdits = (edits: Edits, contents: ComputerContents): Wanted => {
-  const values = editedValues(edits, contents.reading.values);
-  const setup = withGases(contents, edits.gases);
-  return {values, setup: hasGasKeys(values) ? {...setup, filled: null} : setup};
-};
+const wantedByEdits = (edits: Edits, contents: ComputerContents): Wanted => ({
+  values: editedValues(edits, contents.reading.values),
+  setup: withGases(contents, edits.gases),
+});
 
 const wantedByFill = (fill: Fill, contents: ComputerContents): Wanted => {
   const {
@@ -170,7 +169,17 @@ export const wantedBy = (
       // The earlier depth comes back only with the earlier gases.
       const gasesStay = hasGasKeys(undo.before) && !hasGasKeys(values);
       const accepted = [...undo.setup.accepted, ...setup.accepted];
-      return {values, setup: gasesStay ? setup : {...undo.setup, accepted}};
+      // A gas that is left alone, since it was changed by hand, keeps its analysis.
+      const leftAlone = Object.entries(setup.gases).filter(([slot]) => {
+        const has = (keys: SettingValues): boolean =>
+          slotsAndKeys(Object.keys(keys)).has(Number(slot));
+        return has(undo.before) && !has(values);
+      });
+      const gases = {...undo.setup.gases, ...Object.fromEntries(leftAlone)};
+      return {
+        values,
+        setup: gasesStay ? setup : {...undo.setup, gases, accepted},
+      };
     }
     case 'restore':
       return {values: valuesToRestore(contents), setup};
