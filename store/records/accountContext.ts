@@ -53,7 +53,6 @@ const transactIn = <Value>(
         account.dispatch(noticeRaised('recordUnreadable'));
       }
     }
-    await transaction.digestSamples();
     const {writes, removals, droppedPhotos} = transaction;
     if (Object.keys(writes).length > 0) {
       await store.write(writes);

@@ -34,8 +34,6 @@ export class Transaction {
   /** The keys of entries that could not be read. */
   readonly damaged = new Set<string>();
   private readonly parsed = new Map<string, Entry | undefined>();
-  /** Dives whose samples came from the server, under its digest. */
-  private readonly downloaded = new Set<string>();
   private readonly entries = new Map<string, Entry>();
   private readonly announcements: UnknownAction[] = [];
   private readonly fetched: Record<string, string | null> = {};
@@ -207,29 +205,7 @@ export class Transaction {
   /** Returns their digest, to be saved as the dive's `samplesDigest`. */
   setSamples(diveId: string, samples: unknown): string {
     this.setValue(samplesKey(diveId), samples);
-    this.downloaded.add(diveId);
     return digestOf(this.writes[samplesKey(diveId)] as string);
-  }
-
-  /** Gives each dive the digest of the samples that were written for it. */
-  async digestSamples(): Promise<void> {
-    const prefix = samplesKey('');
-    for (const [key, text] of Object.entries(this.writes)) {
-      const id = key.slice(prefix.length);
-      const entry =
-        key.startsWith(prefix) &&
-        !this.downloaded.has(id) &&
-        (await this.get('dive', id));
-      if (entry && entry.record) {
-        const record = {...entry.record, samplesDigest: digestOf(text)};
-        if (!this.parsed.get(entryKey('dive', id))) {
-          // A new dive has no edit to stamp.
-          await this.put({...entry, record});
-        } else if (record.samplesDigest !== entry.record.samplesDigest) {
-          await this.save('dive', record, {minor: true});
-        }
-      }
-    }
   }
 
   private stampAfter(before: Entry | undefined, yields: boolean): string {
