@@ -14,6 +14,15 @@ const jsonLimits = [
 const maxFieldsPerObject = 1000;
 const maxNesting = 16;
 
+const hasOver = (most: number, sign: RegExp, text: string): boolean => {
+  const search = new RegExp(sign, 'g');
+  let count = 0;
+  while (count <= most && search.test(text)) {
+    count++;
+  }
+  return count > most;
+};
+
 /** Long enough for a small request to be answered. */
 const pauseMs = 5;
 
@@ -27,10 +36,11 @@ export const parseJsonBodies = (app: FastifyInstance): void => {
   const parseLarge = async (request: FastifyRequest, text: string) => {
     await setTimeout(pauseMs);
     for (const {what, most, sign} of jsonLimits) {
-      if (text.split(sign, most + 2).length - 1 > most) {
+      if (hasOver(most, sign, text)) {
         throw new Refusal(413, 'tooLarge', `Over ${most} ${what}`);
       }
     }
+    await setTimeout(pauseMs);
     return setTimeout(pauseMs, await parse(request, text));
   };
   app.addContentTypeParser(
@@ -55,7 +65,9 @@ const storable = (value: unknown, depth = 1): unknown => {
     throw new Refusal(400, 'badRequest', `Nested over ${maxNesting} deep`);
   }
   if (Array.isArray(value)) {
-    return value.map(item => storable(item, depth + 1));
+    // In place, since a batch holds tens of thousands of arrays.
+    value.forEach((item, index) => (value[index] = storable(item, depth + 1)));
+    return value;
   }
   const fields = Object.entries(value);
   if (fields.length > maxFieldsPerObject) {
