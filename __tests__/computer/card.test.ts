@@ -5,9 +5,11 @@ import {
   bothWith,
   display,
   ean50,
+  feet,
   fillAll,
   gas,
   handset,
+  leftBehind,
   names,
   nitrox,
   now,
@@ -48,6 +50,13 @@ describe('computers that agree', () => {
         deeperMods: [{device: {id: 'Wrist'}, held: {shownModM: 21}}],
       });
     }
+  });
+
+  test('show 21 m, and not the 70 ft that was typed, where one’s limit allows only that', () => {
+    const [wrist, backup] = bothWith(withDeco({...ean50, modLimitM: feet(70)}));
+    expect(
+      card(wrist, backup.send({ppo2MaxDeco: 1.55})).gases[1].shownModM,
+    ).toBe(21);
   });
 
   test('have the verdict of the worse one', () => {
@@ -177,6 +186,15 @@ describe('the gases that the diver chose last', () => {
     backup.push(nitrox(36));
     wrist.send({brightness: 'low'}).push(nitrox(28), {refuses: 'range'});
     expect(newest([wrist, backup])).toBe('Backup');
+  });
+
+  test('are not those of a backup that missed the fill and then had a MOD lowered', () => {
+    const [wrist, backup] = fillAll(
+      bothWith(trimix),
+      {1: leftBehind},
+      {Backup: {notSent: 'notFound'}},
+    );
+    expect(newest([backup.send({ppo2Max: 1.3}), wrist])).toBe('Wrist');
   });
 
   test('are those of a fill, even if it had nothing to send', () => {

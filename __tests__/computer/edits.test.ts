@@ -1,6 +1,7 @@
 import {editedGases, editedSlotsAndKeys, modCorrections} from '../../diving';
 import {
   analysed,
+  codes,
   display,
   ean50,
   gas,
@@ -101,6 +102,26 @@ describe('what blocks a send', () => {
     expect(wrist.previewEdits({}, {0: gas(32)}).blocks).toEqual([]);
     expect(wrist.previewEdits({}, {1: null}).blocks).toEqual([]);
   });
+
+  test('ppO2 max over the deco limit, whichever is edited; but a computer that has them so still takes a fill', () => {
+    const blocks = (held, edited) =>
+      codes(handset(held).previewEdits(edited).blocks);
+    expect(blocks({ppo2MaxDeco: 1.4}, {ppo2Max: 1.5})).toEqual([
+      'settingOrder',
+    ]);
+    expect(blocks({ppo2Max: 1.5}, {ppo2MaxDeco: 1.4})).toEqual([
+      'settingOrder',
+    ]);
+    expect(
+      handset({ppo2Max: 1.5, ppo2MaxDeco: 1.4}).fill([analysed(32)]).gases,
+    ).toEqual(['32/0 to 36']);
+  });
+
+  test('closed circuit with no diluent is not blocked, but put to the diver', () =>
+    expect(handset().previewEdits({diveMode: 'ccr'})).toMatchObject({
+      blocks: [],
+      toConfirm: [{code: 'modeConflict'}],
+    }));
 
   test('a blocked limit lowers no MOD in the preview', () =>
     expect(lines(handset().previewEdits({ppo2Max: 0.5}).changes)).toEqual([

@@ -11,6 +11,7 @@ import {
   lines,
   nitrox,
   now,
+  olderHandset,
   plan,
   slot,
   trimix,
@@ -175,12 +176,37 @@ describe('a MOD that the diver set', () => {
     ]);
   });
 
-  test('so does one that she kept, or that was there before pairing', () => {
+  test('it outlasts a lower limit too', () => {
+    const wrist = handset()
+      .push(nitrox(32))
+      .byHand({'gas1.mod': 30})
+      .send({ppo2Max: 1.2})
+      .send({ppo2Max: 1.4});
+    expect(wrist.fill([analysed(32)]).gases).toEqual(['32/0 to 30']);
+  });
+
+  test('it doesn’t pass to a profile’s gas whose MOD the computer lowers', () => {
+    const older = olderHandset()
+      .byHand(slot(2, ean50, 12))
+      .push(trimix);
+    expect(older.fill({1: analysed(50)}).gases[1]).toBe('50/0 to 18');
+  });
+
+  test('one that she kept, or that was there before pairing, outlasts a fill', () => {
     const kept = handset().push(nitrox(32)).byHand({'gas1.mod': 28}).keep();
     expect(kept.fill([analysed(31)]).gases).toEqual(['31/0 to 28']);
     expect(handset({'gas1.mod': 28}).fill([analysed(31)]).gases).toEqual([
       '31/0 to 28',
     ]);
+  });
+
+  test('filling one gas doesn’t make the MOD of another her own', () => {
+    const wrist = handset()
+      .push(trimix)
+      .send({ppo2MaxDeco: 1.5})
+      .fill([analysed(18.4, 44)])
+      .send({ppo2MaxDeco: 1.6});
+    expect(wrist.fill({2: analysed(100)}).gases[2]).toBe('100/0 to 6');
   });
 
   test('she can give it up on the sheet', () =>
@@ -210,7 +236,10 @@ describe('a MOD that the diver set', () => {
   test.each([
     ['a profile', wrist => wrist.push(nitrox(32, {ppo2Max: 1.2}))],
     ['a fill', wrist => wrist.byHand({ppo2Max: 1.2}).fill([analysed(32)])],
-    ['Settings', wrist => wrist.push(nitrox(32)).send({ppo2Max: 1.2})],
+    [
+      'Settings',
+      wrist => wrist.byHand(slot(1, gas(32), 33)).send({ppo2Max: 1.2}),
+    ],
   ])(
     'the 27 m that %s worked out at 1.2 bar is not hers, so a fill at 1.4 gets 33 m',
     (_, lower) => {

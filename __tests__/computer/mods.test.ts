@@ -6,6 +6,7 @@ import {
 } from '../../diving';
 import {
   analysed,
+  closedCircuit,
   codes,
   ean50,
   feet,
@@ -146,6 +147,15 @@ describe('a limit that changes', () => {
       fromM: 20,
       toM: 17,
     });
+  });
+
+  test('only the leanest bailout of a profile is under the bottom limit', () => {
+    const gases = [...closedCircuit.gases, gas(50, 0, 'bailout')];
+    expect(rebreather().push({...withDeco(), gases}).gases).toEqual([
+      '21/35 to 56',
+      '21/35 to 56',
+      '50/0 to 22',
+    ]);
   });
 
   test('when the deep bailout goes off, the next one comes under the bottom limit', () => {

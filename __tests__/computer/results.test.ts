@@ -6,13 +6,16 @@ import {
 } from '../../diving';
 import {
   analysed,
+  ean50,
   handset,
   nitrox,
   now,
+  oxygen,
   settingsOnly,
   trimix,
   twoSlots,
   unread,
+  withDeco,
 } from './support';
 
 const away = {notSent: 'notFound'};
@@ -89,6 +92,29 @@ describe('a push that the computer missed', () => {
     expect(wrist.send({gfLow: 40}).status.verdict).toBe('missed');
     expect(wrist.fill([analysed(32)]).status.verdict).toBe('verified');
   });
+
+  test('its gases are not replaced by a profile that shares only its GF', () => {
+    const wrist = handset()
+      .push(nitrox(36, {gfLow: 40}), away)
+      .push(settingsOnly({gfLow: 45}));
+    expect(wrist.status.verdict).toBe('missed');
+  });
+
+  test('a computer with two slots has missed three gases, even if it holds the first two, until a fill', () => {
+    const small = twoSlots()
+      .push(withDeco(ean50))
+      .push(withDeco(ean50, oxygen));
+    expect(small.status.verdict).toBe('missed');
+    expect(small.fill([analysed(21)]).status.verdict).toBe('verified');
+  });
+
+  test.each([away, {refuses: 'busy'}])(
+    'a computer that holds the profile already has missed nothing: %j',
+    fault =>
+      expect(
+        handset().push(nitrox(32)).push(nitrox(32), fault).status.verdict,
+      ).toBe('verified'),
+  );
 
   test('is not missed once the computer holds its values', () =>
     expect(refusedGf().byHand({gfLow: 35, gfHigh: 40}).status.missed).toEqual(

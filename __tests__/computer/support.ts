@@ -205,7 +205,12 @@ class TestComputer {
     const reason = notSent ?? (this.planned.blocks.length > 0 && 'blocked');
     if (reason) {
       this.sent = null;
-      this.outcome = {kind: 'notSent', step: 'check', reason};
+      this.outcome = {
+        kind: 'notSent',
+        step: 'check',
+        reason,
+        ...(!notSent && {blocks: this.planned.blocks}),
+      };
       const start = {
         origin: originOf(request),
         startedAt,

@@ -69,6 +69,22 @@ describe('undo takes back one write', () => {
       '21/0 to 56',
     ]));
 
+  test.each([
+    ['depth', wrist => wrist.push(nitrox(32, {}, 36))],
+    ['analysis', wrist => wrist.fill([analysed(32.4)])],
+  ])(
+    'a new %s that changed no key is not lost by undoing the brightness before it',
+    (_, change) =>
+      expect(
+        change(
+          handset()
+            .push(nitrox(32))
+            .fill([analysed(32.1)])
+            .send({brightness: 'low'}),
+        ).status.undo,
+      ).toBeNull(),
+  );
+
   test('a push that changed nothing has no undo', () => {
     const wrist = handset().push(nitrox(21));
     expect(wrist.status.undo).toBeNull();
@@ -95,6 +111,17 @@ describe('undo takes back one write', () => {
     expect(codes(wrist.planned.blocks)).toEqual(['settingOrder']);
   });
 
+  test('its preview has the MOD that it will send', () => {
+    const wrist = handset()
+      .push(nitrox(32))
+      .push(nitrox(36))
+      .byHand({ppo2Max: 1.2});
+    expect(comesBack(wrist)).toEqual(['gas 1: 36/0 to 28 > 32/0 to 27']);
+  });
+
+  test('a MOD that was too deep is not offered back', () =>
+    expect(handset({'gas1.o2': 30}).push(nitrox(30)).status.undo).toBeNull());
+
   test('a warning that she had accepted is not asked again', () => {
     const wrist = handset()
       .push(nitrox(32, {}, 36))
@@ -120,6 +147,18 @@ describe('what was changed by hand since is left alone', () => {
       .undo();
     expect(wrist.sent).toEqual({gfLow: 30});
     expect(wrist.setup.plannedDepthM).toBe(25);
+  });
+
+  test('that gas keeps its analysis, while the other gets its earlier one', () => {
+    const wrist = handset()
+      .push(trimix)
+      .fill([analysed(18.4, 44), analysed(49.5)])
+      .fill([analysed(19.2, 44), analysed(50.9), analysed(100)])
+      .byHand({'gas2.mod': 18})
+      .undo();
+    expect(
+      diveCardFacts([wrist]).gases.map(({analysis}) => analysis?.o2),
+    ).toEqual([18.4, 50.9, undefined]);
   });
 
   test('with nothing left, there is no undo, also once she keeps her change', () => {
@@ -198,6 +237,29 @@ describe('a mismatch and its retries are one write', () => {
     expect(wrist.undo().sent).toEqual({gfLow: 30, gfHigh: 70});
   });
 
+  test('after a retry that failed too, undo sends just what gives EAN32', () =>
+    expect(
+      halfWritten()
+        .restore({ignores: ['gas1.o2']})
+        .undo().sent,
+    ).toEqual({'gas1.o2': 32, 'gas1.he': 0, 'gas1.mod': 33}));
+
+  test('an ignored value that she kept is not sent again', () =>
+    expect(
+      handset()
+        .push(gfs(40, 80), {ignores: ['gfLow']})
+        .keep()
+        .undo().sent,
+    ).toEqual({gfHigh: 85}));
+
+  test('a wrong value comes back whether she kept it or not', () => {
+    const wrist = handset().push(gfs(40, 80), {
+      upsets: {gfLow: 35, gfHigh: 75},
+    });
+    wrist.keep({...wrist.holds, gfHigh: 80});
+    expect(wrist.undo().sent).toEqual({gfLow: 30, gfHigh: 85});
+  });
+
   test('a key that the write upset comes back too', () =>
     expect(
       handset()
@@ -237,7 +299,7 @@ describe('a mismatch and its retries are one write', () => {
 
   test('a limit that lowers the MOD of a gas in doubt is undone without touching its mix', () => {
     const wrist = handset()
-      .push(bottomMix, {ignores: ['gas1.he']})
+      .push(bottomMix, {upsets: {'gas1.he': 40}})
       .send({ppo2Max: 1.3});
     expect(wrist.undo().sent).toEqual({ppo2Max: 1.4, 'gas1.mod': 67});
   });
@@ -276,6 +338,14 @@ describe('an undo that fails', () => {
       undo: {redo: true},
     });
     expect(wrist.undo().sent).toEqual({gfLow: 40, gfHigh: 80});
+  });
+
+  test('its second try leaves out a value that she put right, but not one that is as pushed again', () => {
+    const wrist = failed({upsets: {gfLow: 35, gfHigh: 75}}).byHand({
+      gfLow: 30,
+      gfHigh: 80,
+    });
+    expect(wrist.undo().sent).toEqual({gfHigh: 85});
   });
 
   test('its second try also takes back what the first upset', () =>

@@ -133,8 +133,7 @@ describe('doubt is per key', () => {
 
   test('a value that lands during the next write is no fault of that write', () =>
     expect(
-      ignoredGf().send({brightness: 'low'}, {upsets: {gfLow: 40}}).status
-        .verdict,
+      ignoredGf().send({brightness: 'low'}, {upsets: {gfLow: 40}}).outcome.kind,
     ).toBe('verified'));
 
   test('unless that write sent another value for it', () =>
@@ -238,6 +237,18 @@ describe('a write whose link dropped', () => {
       'profile cancelled',
     ]);
     expect(wrist.status.verdict).toBe('missed');
+  });
+
+  test('hides no later push that was not sent', () => {
+    const wrist = handset()
+      .send({gfLow: 40}, {refuses: 'range'})
+      .push(nitrox(32), {linkDrops: true})
+      .fill([analysed(36)], {notSent: 'notFound'});
+    expect(wrist.results).toEqual([
+      'settings refused',
+      'profile unconfirmed',
+      'fill notFound',
+    ]);
   });
 
   test('leaves no doubt if no byte of it was sent', () => {
