@@ -264,7 +264,7 @@ test('with no planned depth, a gas has its band and only the warnings that need 
 
 describe('an accepted warning', () => {
   const at = depthM => checkProfile(profile(depthM, gas(32)));
-  const accepted = () => unaccepted(at(34), []).map(findingKey);
+  const accepted = () => unaccepted(at(34)).map(findingKey);
 
   test('is stored in the form that earlier releases stored', () =>
     expect(accepted()).toEqual([

@@ -178,7 +178,8 @@ export const isBlock = (finding: Finding): boolean => finding.level === 'block';
 /** The red warnings that are still to be accepted, each once. */
 export const unaccepted = (
   findings: Finding[],
-  accepted: string[],
+  // Stryker disable next-line ArrayDeclaration: a key that no warning has accepts nothing
+  accepted: string[] = [],
 ): Finding[] => {
   const red = new Map(
     findings
