@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   deepestFillPlanM,
   findingKey,
@@ -28,8 +27,8 @@ export const FillFooter = ({
   onChoose,
   onPush,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const [ticked, setTicked] = useState<string[]>([]);
   const keys = plan.toConfirm.map(findingKey);
   const accepted = keys.every(key => ticked.includes(key));

@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import {memo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import {air, type FillEntry, type FillRow} from '../../diving';
 import {layout} from '../../stylesheets';
@@ -23,8 +22,8 @@ type Props = {
 /** One cylinder: its analysis, its MOD, and whether it is carried. */
 export const FillGasRow = memo(
   ({row, draft, fault, single, onChange, onChoose}: Props): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const codecs = useGasCodecs();
     const [heliumAdded, setHeliumAdded] = useState(false);
     const {slot, carried, modM, farFrom, cautions} = row;

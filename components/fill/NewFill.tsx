@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {
   isSingleNitrox,
@@ -34,8 +33,7 @@ import {FillGasRow} from './FillGasRow';
 
 /** Today's cylinders, for every computer that the diver wears. */
 export const NewFill = (): ReactElement => {
-  const {t} = useTranslation();
-  const {units} = useFormat();
+  const {t, units} = useFormat();
   const codecs = useGasCodecs();
   const {start, pushing} = useStartPush();
   const paired = useAppSelector(selectComputers);
