@@ -102,5 +102,5 @@ const schedule = fc.record({
 });
 
 /** Seeded schedules that mix every kind of fault. */
-export const mixedSchedules = count =>
-  fc.sample(schedule, {seed: 1845, numRuns: count, unbiased: true});
+export const mixedSchedules = (part, count) =>
+  fc.sample(schedule, {seed: 1845 + part, numRuns: count, unbiased: true});

@@ -136,9 +136,14 @@ export const play = async (prepared, schedule) => {
   }
 
   const connections = {};
+  // Faults count their bytes within one connection.
+  let firstBytes;
   world.onConnect = name => {
     const {faults = {}, laterFaults = {}} = to[name];
     connections[name] = (connections[name] ?? 0) + 1;
+    if (connections[name] === 2) {
+      firstBytes = {...world.bytes};
+    }
     world.computers[name].faults =
       connections[name] === 1 ? faults : laterFaults;
   };
@@ -184,7 +189,7 @@ export const play = async (prepared, schedule) => {
   while (running.length > 0) {
     await Promise.race([running.shift(), app.death]);
   }
-  const met = {moments, bytes: {...world.bytes}, outcomes: seen};
+  const met = {moments, bytes: firstBytes, outcomes: seen};
   world.onMoment = () => {};
   await new Promise(resolve => setTimeout(resolve, 10_000));
   if (app.isAlive() && app.state().session.user) {

@@ -3,12 +3,7 @@ import {selectProfile} from '../../../store';
 import {pairComputer} from '../../../store/devices';
 import {storeProfile} from '../../../store/profiles';
 import {startPush} from '../../../store/push';
-import {
-  advertOf,
-  createVirtualLink,
-  VirtualComputer,
-  virtualModelNames,
-} from '../../../virtual';
+import {advertOf, createVirtualLink, VirtualComputer} from '../../../virtual';
 import {startApp} from '../../support/app';
 import {createDisk} from '../../support/memoryStore';
 import {answerQuestions} from '../../support/questions';
@@ -16,14 +11,13 @@ import {profiles} from './orders';
 
 const never = new Promise(() => {});
 
-/** A phone with four paired computers, each holding a verified profile if `pushFirst`. */
-export const prepare = async ({pushFirst = true} = {}) => {
-  const computers = virtualModelNames.map(name => new VirtualComputer(name));
+/** A phone with paired computers. With `pushFirst`, it has profiles, and each computer holds one. */
+export const prepare = async (computers, {pushFirst = true} = {}) => {
   const app = await startApp({link: createVirtualLink(computers)});
   answerQuestions(app.store, () => true);
   const profileIds = {};
   const deviceIds = {};
-  for (const [name, profile] of Object.entries(profiles)) {
+  for (const [name, profile] of Object.entries(pushFirst ? profiles : {})) {
     profileIds[name] = await app.run(storeProfile(profile));
   }
   for (const computer of computers) {
@@ -43,7 +37,7 @@ export const prepare = async ({pushFirst = true} = {}) => {
     profileIds,
     deviceIds,
     databases: app.disk.databases,
-    states: computers.map(computer => computer.state),
+    states: new Map(computers.map(({name, state}) => [name, state])),
   };
 };
 
@@ -70,9 +64,9 @@ export const createWorld = (prepared, mtu) => {
     storeFails: () => false,
   };
   const reportedDive = {};
-  virtualModelNames.forEach((name, index) => {
+  prepared.states.forEach((state, name) => {
     const computer = new VirtualComputer(name);
-    computer.state = prepared.states[index];
+    computer.state = state;
     computer.onRequest = ({op}) => {
       // The answer to a request that the wire repeated is still on its way when the app writes.
       if (op === 'readSettings') {
@@ -158,7 +152,7 @@ export const createWorld = (prepared, mtu) => {
       };
     };
     const app = await startApp({disk: {...disk, open}, link});
-    answerQuestions(app.store, question => world.onQuestion(question), 2000);
+    answerQuestions(app.store, (...asked) => world.onQuestion(...asked), 2000);
     const kill = () => {
       alive = false;
       world.open.forEach(close);

@@ -1,143 +1,77 @@
 import fc from 'fast-check';
-import {profiles} from './values';
+import * as draw from './draws';
 
-const sometimes = (arbitrary, oneIn = 2) =>
-  fc.oneof(
-    {weight: oneIn - 1, arbitrary: fc.constant({})},
-    {weight: 1, arbitrary},
-  );
-
-/** How one computer is built, for the length of a run. */
-export const firmware = fc.record({
-  slots: fc.constantFrom(5, 8),
-  ticks: fc.boolean(),
-  singlePrecision: fc.boolean(),
-  decoLimit: fc.constantFrom(true, false),
-  mtu: fc.constantFrom(247, 247, 247, 23),
+/** `does` names the method of `Diver`. `on` picks a computer: the only one acted on, or the faulty one. */
+const action = (weight, does, inputs = {}) => ({
+  weight,
+  arbitrary: fc.record({does: fc.constant(does), on: fc.nat(5), ...inputs}),
 });
 
-const firmwareFault = fc.oneof(
-  fc.record({
-    ignoreKey: fc.constantFrom(
-      'gas1.o2',
-      'gas1.he',
-      'gfHigh',
-      'gfLow',
-      'brightness',
-      'gas2.enabled',
-      'gas1.mod',
-      'gas6.enabled',
-    ),
+/** What goes wrong in a push, how the diver answers it, and whether she looks at its outcome. */
+const pushed = {
+  ...draw.faults,
+  leavesEarly: draw.flag(4),
+  declines: draw.flag(10),
+};
+
+const profileCount = 3;
+const profile = fc.nat(profileCount - 1);
+
+const actions = fc.oneof(
+  action(5, 'push', {
+    profile,
+    alone: draw.flag(3),
+    keepsFill: draw.flag(2),
+    ...pushed,
   }),
-  fc.constantFrom(
-    {clamp: {key: 'gas1.o2', max: 30}},
-    {clamp: {key: 'gfHigh', max: 65}},
-    {sideEffects: {'gas1.he': 10}},
-    {sideEffects: {diveMode: 'gauge'}},
-    {sideEffects: {'gas3.o2': 21, 'gas3.he': 0}},
-    {appliesHalf: true},
-    {appliesAfterMs: 300},
-    {appliesAfterMs: 4500},
-    {diveStartsAfterRead: true},
-  ),
+  action(2, 'pushPlanAgain', {keepsFill: draw.flag(2), ...pushed}),
+  action(5, 'fill', {
+    entries: draw.entries,
+    depthM: draw.fillDepthM,
+    readsFirst: draw.flag(4),
+    ...pushed,
+  }),
+  action(3, 'retry', pushed),
+  action(4, 'edit', {edit: draw.edit}),
+  action(4, 'send', pushed),
+  action(1, 'discard'),
+  action(5, 'undo', pushed),
+  action(4, 'putBack', pushed),
+  action(2, 'keep'),
+  action(2, 'correctMods', pushed),
+  action(1, 'acceptWarnings'),
+  action(1, 'setUnits', pushed),
+  action(1, 'setClock', pushed),
+  action(3, 'read', {link: draw.faults.link}),
+  action(1, 'restart'),
+  action(1, 'tick'),
+  action(1, 'dive', {alone: draw.flag(3)}),
+  action(1, 'sleep'),
+  action(3, 'changeByHand', {values: draw.byHand}),
+  action(1, 'factoryReset'),
+  action(1, 'pushFromOtherPhone', {profile}),
 );
 
-const chunk = fc.oneof(fc.nat(3), fc.nat(15), fc.nat(130));
+const steps = (minLength, maxLength) =>
+  fc.array(actions, {minLength, maxLength, size: 'max'});
 
-const linkFault = fc.oneof(
-  ...[
-    'alterChunkOut',
-    'alterChunkIn',
-    'repeatChunkOut',
-    'repeatChunkIn',
-    'loseChunkOut',
-    'loseChunkIn',
-  ].map(name => fc.record({[name]: chunk})),
-  {
-    weight: 4,
-    arbitrary: fc.constantFrom(
-      {silentAtRequest: 1},
-      {vanishAfterWrite: true},
-      {dropsAtWrite: true},
-      {dropsAtWrite: true, appliesAfterMs: 300},
-      {outOfRange: true},
-      {killedAt: 'writeSettings'},
-      {killedAt: 'readSettings'},
+/** A seed's runs share a few kits, since pairing costs as much as a run. */
+export const drawRuns = (seed, numRuns) => {
+  const sample = (arbitrary, count) =>
+    fc.sample(arbitrary, {seed, numRuns: count, unbiased: true});
+  const run = fc.record({
+    kit: fc.constantFrom(...sample(draw.kit, 8)),
+    mtu: draw.seldom(fc.constant(23), 6),
+    profiles: fc.tuple(...Array(profileCount).fill(draw.profile)),
+    // Most are short, which keeps the whole sweep to minutes.
+    steps: fc.oneof({weight: 7, arbitrary: steps(3, 8)}, steps(9, 30)),
+  });
+  return sample(run, numRuns).map(({profiles, ...drawn}) =>
+    // Through JSON, so that a run is just what a failure prints.
+    JSON.parse(
+      JSON.stringify(drawn, (key, value) =>
+        key === 'profile' ? {name: `p${value}`, ...profiles[value]} : value,
+      ),
     ),
-  },
-);
-
-const faults = fc
-  .tuple(sometimes(firmwareFault, 3), sometimes(linkFault, 3))
-  .map(both => Object.assign({}, ...both));
-
-/** How the diver meets a push: whether they agree to what it asks, and look at its outcome. */
-const manner = fc.oneof(
-  {weight: 6, arbitrary: fc.constant({})},
-  {weight: 3, arbitrary: fc.constant({leavesEarly: true})},
-  {weight: 1, arbitrary: fc.constant({declines: true})},
-);
-
-const gas = (o2, he, role = 'bottom') => ({o2, he, role});
-
-const edit = fc.constantFrom(
-  {values: {brightness: 'high'}},
-  {values: {brightness: 'low'}},
-  {values: {gfHigh: 90}},
-  {values: {gfLow: 45}},
-  {values: {ppo2Max: 1.2}},
-  {values: {compass: 15}},
-  {gases: {0: gas(32, 0)}},
-  {gases: {0: gas(21, 0)}},
-  {gases: {0: gas(40, 0)}},
-  {gases: {1: gas(50, 0, 'deco')}},
-  {gases: {1: null}},
-);
-
-const byHand = fc.constantFrom(
-  {'gas1.o2': 36, 'gas1.he': 0, 'gas1.mod': 28},
-  {'gas1.o2': 28},
-  {'gas2.enabled': true},
-  {gfHigh: 80},
-  {gfLow: 35},
-  {brightness: 'medium'},
-  {diveMode: 'oc'},
-  {compass: 3},
-);
-
-const profile = fc.constantFrom(...Object.keys(profiles));
-
-/** A command that calls the model's method of that name. */
-const action = (name, ...arbitraries) =>
-  fc.tuple(...arbitraries).map(inputs => ({
-    check: model => model.can(name),
-    run: (model, {clock}) => clock.settle(model.act(name, inputs)),
-    toString: () => {
-      const shown = inputs
-        .map(input => JSON.stringify(input))
-        .filter(text => text !== '{}');
-      return `${name}(${shown.join(', ').replaceAll('"', '')})`;
-    },
-  }));
-
-const push = action('push', profile, faults, manner);
-const send = action('send', faults, manner);
-const undo = action('undo', faults, manner);
-
-export const actions = [
-  push,
-  push,
-  action('retry', faults, manner),
-  action('edit', edit),
-  action('edit', edit),
-  send,
-  send,
-  action('discard'),
-  undo,
-  undo,
-  action('read', sometimes(linkFault)),
-  action('accept'),
-  action('restart'),
-  action('changeByHand', byHand),
-  action('pushFromOtherPhone', profile),
-];
+  );
+};

@@ -3,3 +3,6 @@ export const check = (rule, holds, what) => {
     throw new Error(`Rule ${rule}: ${what}`);
   }
 };
+
+export const checkSame = (rule, found, wanted, what) =>
+  found === wanted || check(rule, false, `${what} ${found}, not ${wanted}`);

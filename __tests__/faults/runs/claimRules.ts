@@ -1,67 +1,75 @@
-// What the screens may say after any action.
+// What a computer's own screens may say after any action.
 
-import {check} from './check';
+import {checkCard} from './cardRules';
+import {check, checkSame} from './check';
+import {redWarnings, warningText} from './gases';
+import {checkResults, missedPushes} from './resultRules';
+import {checkUndoOffered} from './undoRules';
+import {itemOf, listed} from './values';
 
-const listed = keys => [...keys].sort().join(' ');
+const checkPending = ({pending}, {edits, settings}) => {
+  const marked = [
+    ...Object.keys(edits.values),
+    ...Object.keys(edits.gases).map(slot => `gas${Number(slot) + 1}`),
+  ];
+  checkSame(3, listed(marked), listed(pending.keys()), 'pending are');
+  checkSame(3, settings === 'synced', pending.size === 0, 'synced is');
+};
 
-export const checkClaims = model => {
-  const claims = model.rig.claims();
-  check(0, claims.faults.length === 0, claims.faults.join());
-  check(
-    3,
-    listed(claims.pending) === listed(model.pending.keys()),
-    `pending are [${claims.pending}], not [${[...model.pending.keys()]}]`,
-  );
-  check(
-    3,
-    (claims.settings === 'synced') === (model.pending.size === 0),
-    `the settings are ${claims.settings}`,
-  );
-  const {name, depthM} = model.gasProfile;
-  check(
-    5,
-    claims.gasProfile.depthM === depthM && claims.gasProfile.name === name,
-    `the gases are checked at ${claims.gasProfile.depthM} m, not ${depthM} m`,
-  );
-  check(
-    6,
-    (claims.doubt === 'unconfirmed') === Boolean(model.unsettled),
-    `the doubt is ${claims.doubt}`,
-  );
-  check(
-    6,
-    listed(claims.doubted) === listed(model.doubts.keys()),
-    `in doubt are [${claims.doubted}], not [${[...model.doubts.keys()]}]`,
-  );
-  check(
-    6,
-    (claims.verdict === 'inDoubt') ===
-      (Boolean(model.unsettled) || model.doubts.size > 0),
-    `the card says ${claims.verdict}`,
-  );
-  if (model.outcomeUnseen && claims.outcome) {
-    check(
-      7,
-      claims.announced,
-      'an outcome that nobody has seen is not in sight',
+const checkPlan = ({plan}, {setup}) => {
+  checkSame(5, setup.plannedDepthM, plan.depthM, 'the gases are checked at');
+  checkSame(5, setup.altitudeM, plan.altitudeM, 'the altitude is');
+  if (plan.profile) {
+    checkSame(5, setup.profile?.name, plan.profile.name, 'the plan is');
+  }
+};
+
+const checkDoubt = (model, {doubt, verdict, differences}) => {
+  const unconfirmed = Boolean(model.unsettled);
+  const inDoubt = unconfirmed || model.doubts.size > 0;
+  checkSame(6, doubt === 'unconfirmed', unconfirmed, 'unconfirmed is');
+  checkSame(6, verdict === 'inDoubt', inDoubt, 'in doubt is');
+  if (!unconfirmed) {
+    checkSame(
+      inDoubt ? 6 : 16,
+      listed(differences.map(({key}) => itemOf(key))),
+      listed(model.keysNotAsChosen().map(itemOf)),
+      'named as changed are',
     );
   }
-  check(
-    7,
-    !model.outcomeUnseen || claims.outcome || model.doubts.size === 0,
-    'an outcome is gone',
-  );
-  check(
-    10,
-    !model.rig.justRead || !claims.linkFailure,
-    `still says ${claims.linkFailure}`,
-  );
-  const met = claims.undo
-    ? claims.undo.redo
-      ? 'redo offered'
-      : 'undo offered'
-    : claims.doubt;
-  if (met) {
-    model.tally[met] = (model.tally[met] ?? 0) + 1;
+};
+
+const checkGreen = (model, {verdict, warnings, toConfirm, missed}) => {
+  const red = redWarnings(model.gases(), model.lastRead, model.plan);
+  const shown = warnings.map(warningText);
+  for (const warning of red) {
+    const rule = warning.startsWith('modTooDeep') ? 18 : 16;
+    check(rule, shown.includes(warning), `no warning of ${warning}`);
   }
+  const against = [
+    ...model.keysNotAsChosen(),
+    ...red.filter(warning => !model.accepted.has(warning)),
+    ...missedPushes(model).map(({kind, ended}) => `a ${kind} push ${ended}`),
+    ...(Object.keys(model.chosen).length === 0 ? ['nothing chosen'] : []),
+  ];
+  if (verdict === 'verified') {
+    check(16, against.length === 0, `green with ${against}`);
+  } else {
+    const reasons = against.length + toConfirm.length + missed.length;
+    check(16, reasons > 0, `${verdict} for no reason`);
+  }
+};
+
+export const checkClaims = model => {
+  const page = model.real.page();
+  checkPending(model, page);
+  checkPlan(model, page);
+  checkDoubt(model, page);
+  checkResults(model, page);
+  checkUndoOffered(model, page);
+  if (!model.unsettled) {
+    checkGreen(model, page);
+  }
+  checkCard([model], page.card());
+  model.count(`says ${page.verdict}`);
 };

@@ -1,200 +1,172 @@
-// What must be so after each action, from the diver's choices and the computer's
-// true state. It imports nothing of the app: the rig acts, and reports what it saw.
+// What must be so of one computer, from the diver's choices and the computer's true state.
+// Neither this nor the rules import anything of the app: the rig acts, and reports what it saw.
 
-import {check} from './check';
-import {checkClaims} from './claimRules';
-import {onReading} from './readingRules';
-import {changedKeys, itemOf, itemText, keysOfGas, profiles} from './values';
-import {checkFrame, checkQuestion} from './writeRules';
+import {keysOfGas, limitOf, modOf, sameMix, slotsIn} from './gases';
+import {
+  changedKeys,
+  isGas,
+  itemOf,
+  itemText,
+  ticking,
+  uncatalogued,
+} from './values';
 
-export class Model {
-  /** By gas or setting: what the diver has edited and not yet sent. */
+export const today = () => new Date().toDateString();
+
+export class ComputerModel {
+  ticked = true;
+  /** By key: the value that the diver chose. */
+  chosen = {};
+  /** The keys that a write left other than it should have. */
+  doubts = new Set();
+  /** By gas or setting: what she has edited and not yet sent. */
   pending = new Map();
-  /** By key: the value that it should have, and the one that it had. */
-  doubts = new Map();
-  /** Every gas and setting that somebody chose, as `itemText` gives it. */
-  everChosen = new Set();
-  gasProfile = {name: undefined, depthM: null};
+  /** Each reading and write, with the gases and settings in it that nobody chose. */
+  history = [];
+  /** The last profile with gases, and where the gases are checked. */
+  plan = {profile: undefined, depthM: null, altitudeM: undefined};
+  /** By slot: the gas that she chose, with its analysis, when that was, and her own MOD. */
+  cylinders = [];
+  /** By slot: the MOD that the app worked out, which is no choice of hers. */
+  derivedMods = [];
+  /** When the gases were last pushed, and when they were filled if they are a fill's. */
+  gasesPushedAt = '';
+  filled = null;
+  /** Every red warning that she has accepted. */
+  accepted = new Set();
+  /** The pushes that no later one has replaced. */
+  pushes = [];
   /** A write that no reading has followed. */
   unsettled = null;
   /** The last write that changed anything, with its retries. */
   lastWrite = null;
-  lastOrder = null;
-  outcomeUnseen = false;
+  divesRead = 0;
 
-  constructor(rig, tally) {
-    Object.assign(this, {rig, tally});
-    onReading(this, {truths: [rig.truth()], ...rig.claims()});
+  constructor(real, count) {
+    Object.assign(this, {real, count, id: real.id, name: real.name});
+    this.lastRead = real.hardware.truth();
+    this.readAt = real.page().readAt;
+    this.slotCount = slotsIn(this.lastRead).length;
+    this.noteChosen(this.lastRead);
   }
 
-  can(name) {
-    const {undo, canRetry, doubt} = this.rig.claims();
-    const needs = {
-      send: this.pending.size > 0,
-      discard: this.pending.size > 0,
-      undo: Boolean(undo),
-      retry: canRetry && this.lastOrder !== null,
-      accept: doubt === 'mismatch',
-    };
-    return needs[name] ?? true;
+  now() {
+    return {day: today(), dives: this.divesRead};
   }
 
-  async act(name, inputs) {
-    await this[name](...inputs);
-    checkClaims(this);
+  isOld({day, dives}) {
+    return day !== today() || dives !== this.divesRead;
   }
 
-  push(name, ...how) {
-    return this.order({kind: 'profile', name}, ...how);
+  /** The gases that are on, each with its analysis and own MOD where those still apply. */
+  gases(values = this.lastRead, cylinders = this.cylinders) {
+    return slotsIn(values).map((held, slot, all) => {
+      if (!held) {
+        return null;
+      }
+      const cylinder = cylinders[slot];
+      const gas = {...(sameMix(cylinder, held) && cylinder), ...held};
+      if (held.mod === this.derivedMods[slot]) {
+        gas.modLimitM = cylinder?.modLimitM;
+      } else if (held.mod !== modOf(gas, all, values)) {
+        const isOwn = held.mod < limitOf(gas, all, values);
+        gas.modLimitM = isOwn ? held.mod : undefined;
+      }
+      return gas;
+    });
   }
 
-  send(...how) {
-    return this.order({kind: 'settings'}, ...how);
+  /** A key outside the catalogue may change by itself. */
+  keysNotAsChosen() {
+    const changed = changedKeys(
+      {...this.lastRead, ...this.chosen},
+      this.lastRead,
+    );
+    return [
+      ...this.doubts,
+      ...changed.filter(key => !uncatalogued.includes(key)),
+    ];
   }
 
-  undo(...how) {
-    return this.order(
-      {kind: 'undo', redo: this.rig.claims().undo.redo},
-      ...how,
+  /** The keys that edits come to, over the last reading. */
+  keysOfEdits(edits = this.pending) {
+    const settings = {};
+    const gases = slotsIn(this.lastRead);
+    const slots = [];
+    for (const [item, value] of edits) {
+      if (isGas(item)) {
+        slots.push(item.slice(3) - 1);
+        gases[slots.at(-1)] = value;
+      } else {
+        settings[item] = value;
+      }
+    }
+    const limits = {...this.lastRead, ...settings};
+    return Object.assign(
+      settings,
+      ...slots.map(slot => keysOfGas(slot, gases, limits)),
     );
   }
 
-  retry(...how) {
-    return this.order(this.lastOrder, ...how);
-  }
-
-  async edit({values = {}, gases = {}}) {
-    await this.rig.edit({values, gases});
-    Object.entries(values).forEach(([key, value]) =>
-      this.pending.set(key, value),
-    );
-    Object.entries(gases).forEach(([slot, gas]) =>
-      this.pending.set(`gas${Number(slot) + 1}`, gas),
+  /** Changing the edits ends a failure to send them, once that has been seen. */
+  setPending(edits) {
+    this.pending = edits;
+    this.pushes = this.pushes.filter(
+      ({kind, seen}) => kind !== 'settings' || !seen,
     );
     if (!this.unsettled) {
       this.dropEditsHeld();
     }
   }
 
-  async discard() {
-    await this.rig.discard();
-    this.pending.clear();
-  }
-
-  async read(faults) {
-    this.follow(await this.rig.read(faults), faults);
-  }
-
-  async accept() {
-    await this.rig.accept();
-    this.doubts.forEach((_, key) => this.pending.delete(itemOf(key)));
-    this.doubts.clear();
-    this.noteChosen(this.lastRead);
-    this.outcomeUnseen = false;
-  }
-
-  restart() {
-    return this.rig.restart();
-  }
-
-  changeByHand(values) {
-    this.rig.changeByHand(values);
-  }
-
-  async pushFromOtherPhone(name) {
-    await this.rig.pushFromOtherPhone(name);
-    const {values, gases} = profiles[name];
-    const items = [
-      ...Object.keys(values),
-      ...gases.map((_, slot) => `gas${slot + 1}`),
-    ];
-    items.forEach(item =>
-      this.everChosen.add(itemText(this.rig.truth(), item)),
-    );
-  }
-
-  async order(order, faults, manner) {
-    const expected =
+  isAsLastRead() {
+    const truth = this.real.hardware.truth();
+    return (
       !this.unsettled &&
-      changedKeys(this.lastRead, this.rig.truth()).length === 0;
-    const seen = await this.rig.order(order, faults, manner);
-    this.lastOrder = order;
-    this.follow(seen, faults, order);
-    this.outcomeUnseen =
-      !manner.declines && Boolean(manner.leavesEarly || faults.killedAt);
-    if (
-      expected &&
-      Object.keys(faults).length === 0 &&
-      !seen.events.some(({type}) => type === 'question')
-    ) {
-      check(
-        8,
-        seen.requests <= 4,
-        `${seen.requests} requests with nothing unexpected`,
-      );
-    }
-  }
-
-  /** Goes through what happened, in its order. */
-  follow({events}, faults, order) {
-    let question = null;
-    let written = null;
-    for (const event of events) {
-      if (event.type === 'question') {
-        question = event;
-        check(
-          2,
-          order.kind !== 'profile' || event.codes.length > 0,
-          'a profile took a second tap for nothing',
-        );
-      } else if (event.type === 'write') {
-        check(6, !this.unsettled, 'wrote over an unconfirmed write');
-        written = this.unsettled = {
-          ...event,
-          order,
-          faults,
-          pending: new Map(this.pending),
-        };
-        checkFrame(this, written);
-        checkQuestion(this, written, question);
-      } else {
-        onReading(this, event, written === this.unsettled);
-      }
-    }
-  }
-
-  /** The keys that the pending edits come to, over these values. */
-  pendingKeys(values) {
-    const settings = Object.fromEntries(
-      [...this.pending].filter(([item]) => !/^gas\d/.test(item)),
-    );
-    const gases = [...this.pending].filter(([item]) => /^gas\d/.test(item));
-    return Object.assign(
-      {},
-      settings,
-      ...gases.map(([item, gas]) =>
-        keysOfGas(item.slice(3) - 1, gas, {...values, ...settings}),
-      ),
+      Object.keys(truth).every(
+        key => truth[key] === this.lastRead[key] || ticking.includes(key),
+      )
     );
   }
 
   dropEditsHeld() {
-    const wanted = this.pendingKeys(this.lastRead);
-    const differing = Object.keys(wanted).filter(
-      key => wanted[key] !== this.lastRead[key],
-    );
-    this.pending.forEach(
-      (_, item) =>
-        differing.map(itemOf).includes(item) || this.pending.delete(item),
+    if (this.pending.size > 0) {
+      const left = changedKeys(this.keysOfEdits(), this.lastRead).map(itemOf);
+      this.pending = new Map(
+        [...this.pending].filter(([item]) => left.includes(item)),
+      );
+    }
+  }
+
+  noteChosen(values, doubted = [...this.doubts].map(itemOf)) {
+    this.history.push({values, doubted});
+  }
+
+  wasEverChosen(values, item) {
+    return this.history.some(
+      then =>
+        !then.doubted.includes(item) &&
+        itemText(then.values, item) === itemText(values, item),
     );
   }
 
-  noteChosen(values) {
-    const doubted = [...this.doubts.keys()].map(itemOf);
-    for (const item of Object.keys(values).map(itemOf)) {
-      if (!doubted.includes(item)) {
-        this.everChosen.add(itemText(values, item));
+  /** The diver keeps what the computer holds. */
+  keep() {
+    const items = this.keysNotAsChosen().map(itemOf);
+    for (const [key, value] of Object.entries(this.lastRead)) {
+      if (items.includes(itemOf(key))) {
+        this.chosen[key] = value;
+        this.pending.delete(itemOf(key));
       }
     }
+    this.derivedMods = this.derivedMods.map((modM, slot) =>
+      items.includes(`gas${slot + 1}`) ? undefined : modM,
+    );
+    if (this.lastWrite && this.doubts.size > 0) {
+      this.lastWrite.mismatch = false;
+    }
+    this.doubts.clear();
+    this.pushes = this.pushes.filter(({ended}) => ended === 'verified');
+    this.noteChosen(this.lastRead);
   }
 }

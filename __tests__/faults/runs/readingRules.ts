@@ -1,205 +1,153 @@
 // What the app may take from a reading, and how it must judge a write by it.
 
-import {check} from './check';
+import {check, checkSame} from './check';
+import {noteEnded} from './resultRules';
+import {setupShown} from './setup';
+import {noteForUndo} from './undoRules';
 import {
   changedKeys,
+  isGas,
+  isMod,
+  isOff,
   itemOf,
-  itemText,
-  profiles,
+  itemsSetBy,
+  pick,
   slotOf,
   ticking,
+  uncatalogued,
 } from './values';
 
-/** Keeps what an undo would have to take back, and which gas profile is on the computer. */
-const noteWrite = (
-  model,
-  {order, before, meant, now, wrong, written, atOnce, changed},
-  gasProfile,
-) => {
-  const items = new Set(
-    [...changedKeys(before, meant), ...(atOnce ? changed : [])].map(itemOf),
-  );
-  const last = model.lastWrite;
-  const inDoubt = model.doubts.size > 0;
-  const own = {
-    items,
-    before,
-    meant,
-    left: now,
-    exact: atOnce && !inDoubt,
-    gasProfile: model.gasProfile,
-    order,
-  };
-  if (order.kind === 'undo') {
-    if (
-      last.exact &&
-      changedKeys(before, meant).some(
-        key => slotOf(key) && !key.endsWith('.mod'),
-      )
-    ) {
-      check(
-        5,
-        gasProfile.depthM === last.gasProfile.depthM,
-        'undo did not bring back the depth of its gases',
-      );
+const noteChoices = (model, {frame, meant, order, pending}, wrong) => {
+  // A fill shows every gas, so the diver also chose those that it had no need to send.
+  const chosen = order.kind === 'fill' ? pick(meant, isGas) : frame;
+  const written = itemsSetBy(frame);
+  for (const key of Object.keys(model.chosen)) {
+    if (isOff(frame, key) && !wrong.includes(`${itemOf(key)}.enabled`)) {
+      delete model.chosen[key];
+      model.doubts.delete(key);
     }
-    model.lastWrite =
-      wrong.length > 0 || last.failedUndo
-        ? {
-            ...own,
-            items: new Set([...last.items, ...items]),
-            exact: false,
-            failedUndo: wrong.length > 0,
-          }
-        : {
-            ...own,
-            items: new Set([...(inDoubt ? last.items : []), ...items]),
-            exact: own.exact && last.exact,
-          };
-    model.gasProfile = gasProfile;
-    return;
   }
-  if (inDoubt) {
-    // The same push again, with nothing between, is known to be a retry.
-    const retry =
-      order.kind === 'profile' &&
-      last?.order.name === order.name &&
-      changedKeys(last.left, before).length === 0 &&
-      [...model.doubts.keys()].some(key => written.has(itemOf(key)));
-    const all = new Set([...(last?.items ?? []), ...items, ...written]);
-    model.lastWrite = retry
-      ? {...last, items: all, meant, left: now, exact: last.exact && atOnce}
-      : {...own, items: all};
-  } else if (items.size > 0) {
-    model.lastWrite = own;
-  }
-  const {gases, plannedDepthM} = profiles[order.name] ?? {gases: []};
-  if (gases.length > 0) {
-    model.gasProfile = {name: order.name, depthM: plannedDepthM};
-  }
-};
-
-const settle = (
-  model,
-  {frame, before, order, faults, pending, landedLater},
-  now,
-  {outcome, doubted, gasProfile},
-  atOnce,
-) => {
-  model.unsettled = null;
-  const compared = key => key !== 'compass' || key in frame;
-  const meant = {...before, ...frame};
-  const changed = changedKeys(before, now).filter(compared);
-  const wrong = changedKeys(meant, now).filter(
-    key =>
-      compared(key) &&
-      (key in frame || model.doubts.get(key)?.wanted !== now[key]),
-  );
-  const name = outcome.reason ?? outcome.kind;
-  model.tally[name] = (model.tally[name] ?? 0) + 1;
-  model.outcomeUnseen ||= !atOnce;
-
-  if (outcome.kind === 'notSent' || outcome.kind === 'refused') {
-    check(
-      9,
-      changed.length === 0 && !(atOnce && landedLater()),
-      'said that nothing changed, but it did',
-    );
-    check(
-      6,
-      Object.keys(faults).join() !== 'ignoreKey',
-      'did not say that an ignored change did not take',
-    );
-    return;
-  }
-  const tickingDoubt = doubted.some(key => ticking.includes(key));
-  check(
-    tickingDoubt ? 11 : 6,
-    (outcome.kind === 'verified') === (wrong.length === 0),
-    `${outcome.kind}, and wrong are: ${wrong}`,
-  );
-
-  const written = new Set(
-    Object.keys(frame)
-      .filter(key => !key.endsWith('.mod'))
-      .map(itemOf),
-  );
-  noteWrite(
-    model,
-    {
-      order,
-      before,
-      meant,
-      now,
-      wrong,
-      written,
-      atOnce,
-      changed,
-    },
-    gasProfile,
-  );
-  for (const key of Object.keys(frame)) {
-    const switchedOff =
-      frame[key] === false && slotOf(key) && !wrong.includes(key);
-    model.doubts.forEach(
-      (_, each) =>
-        (each === key || (switchedOff && itemOf(each) === itemOf(key))) &&
-        model.doubts.delete(each),
-    );
-  }
-  wrong.forEach(
-    key =>
-      model.doubts.has(key) ||
-      model.doubts.set(key, {wanted: meant[key], before: before[key]}),
-  );
+  Object.assign(model.chosen, chosen);
+  Object.keys(chosen).forEach(key => model.doubts.delete(key));
   if (order.kind !== 'undo') {
-    written.forEach(item => model.everChosen.add(itemText(meant, item)));
+    const doubted = [...model.doubts].map(itemOf);
+    model.noteChosen(
+      meant,
+      doubted.filter(item => !written.has(item)),
+    );
   }
-  for (const item of order.kind === 'settings' ? [] : written) {
-    if (
-      JSON.stringify(pending.get(item)) ===
-      JSON.stringify(model.pending.get(item))
-    ) {
+  for (const key of wrong.filter(each => !model.doubts.has(each))) {
+    model.chosen[key] = meant[key];
+    model.doubts.add(key);
+  }
+  const isDerived = !['undo', 'restore'].includes(order.kind);
+  for (const key of Object.keys(frame).filter(isMod)) {
+    model.derivedMods[slotOf(key)] = isDerived ? frame[key] : undefined;
+  }
+  // Edits that were themselves sent end when they are read back.
+  const sendsPending = order.kind === 'settings' && !order.corrections;
+  for (const item of sendsPending ? [] : written) {
+    const [then, now] = [pending.get(item), model.pending.get(item)];
+    if (JSON.stringify(then) === JSON.stringify(now)) {
       model.pending.delete(item);
     }
   }
 };
 
+const settle = (model, write, now, page, atOnce) => {
+  const {frame, before, meant, order, action} = write;
+  const compared = key => !uncatalogued.includes(key) || key in frame;
+  const changed = changedKeys(before, now).filter(compared);
+  // An earlier write may have landed meanwhile.
+  const hasLanded = key =>
+    model.doubts.has(key) && model.chosen[key] === now[key];
+  const wrong = changedKeys(meant, now).filter(
+    key => compared(key) && (key in frame || !hasLanded(key)),
+  );
+  const {outcome} =
+    page.results.find(({startedAt}) => startedAt === order.startedAt) ?? {};
+  check(7, outcome, 'a write has no outcome');
+  check(14, !atOnce || write.reconnected, 'judged over the same connection');
+  model.unsettled = null;
+  model.count(outcome.reason ?? outcome.kind);
+  noteEnded(model, order, outcome.kind, frame);
+
+  if (outcome.kind === 'notSent' || outcome.kind === 'refused') {
+    const atRest = atOnce ? model.real.hardware.truth() : now;
+    check(
+      9,
+      changed.length === 0 && !changedKeys(before, atRest).some(compared),
+      'said that nothing changed, but it did',
+    );
+    check(
+      6,
+      outcome.kind === 'refused' || action.link || !action.firmware?.ignoreKey,
+      'did not say that an ignored change did not take',
+    );
+    return;
+  }
+  const kind = wrong.length === 0 ? 'verified' : 'mismatch';
+  checkSame(6, outcome.kind, kind, `with [${wrong}] wrong, it is`);
+  model.count(`${order.kind} ${kind}`);
+
+  if (write.setup.unknown) {
+    Object.assign(write.setup, setupShown(model, page));
+  }
+  noteForUndo(model, write, {now, wrong, changed, atOnce});
+  noteChoices(model, write, wrong);
+  const {plan, cylinders, filled} = write.setup;
+  Object.assign(model, {plan, cylinders, filled});
+  if (order.kind === 'fill' || [...itemsSetBy(frame)].some(isGas)) {
+    model.gasesPushedAt = order.startedAt;
+  }
+};
+
 /** The app has taken a reading. `truths` are what the computer held at its last answers. */
-export const onReading = (model, seen, atOnce) => {
-  const {truths, values, ageMs, outcome} = seen;
+export const onReading = (model, {truths, page, at}, atOnce) => {
+  const {values} = page;
   const differing = truth =>
-    Object.keys(truth).filter(
+    Object.keys(truth).find(
       key =>
         truth[key] !== values[key] &&
-        key !== 'compass' &&
+        !uncatalogued.includes(key) &&
         !ticking.includes(key),
     );
-  const truth = truths.findLast(each => differing(each).length === 0);
-  const [key] = differing(truths.at(-1));
-  check(
-    Math.abs(values[key] - truths.at(-1)[key]) < 1e-4 ? 12 : 8,
-    truth,
-    `took ${key} to be ${values[key]}`,
-  );
-  check(
-    10,
-    atOnce === undefined || ageMs === 0,
-    'a fresh reading has an old age',
-  );
-  // Nothing rests on a key outside the catalogue until it is edited, so it may be misread.
-  model.lastRead = {...truth, compass: values.compass};
-  if (model.unsettled) {
-    settle(model, model.unsettled, truth, seen, atOnce);
+  check(14, truths.length > 0, 'did not read over the new connection');
+  const truth = truths.findLast(each => !differing(each));
+  if (!truth) {
+    const key = differing(truths.at(-1));
+    const isRounding = Math.abs(values[key] - truths.at(-1)[key]) < 1e-4;
+    const rule = isRounding ? 12 : atOnce ? 14 : 8;
+    checkSame(rule, values[key], truths.at(-1)[key], `took ${key} to be`);
   }
-  model.doubts.forEach(
-    ({wanted}, each) => truth[each] === wanted && model.doubts.delete(each),
+  checkSame(10, page.readAt, at, 'a reading is timed');
+  // Nothing rests on a key outside the catalogue until it is written, so it may be misread.
+  model.lastRead = {...truth};
+  for (const key of uncatalogued.filter(each => each in truth)) {
+    model.lastRead[key] = (
+      key in (model.unsettled?.frame ?? {}) ? truth : values
+    )[key];
+  }
+  model.readAt = at;
+  model.divesRead = model.real.hardware.diveCount();
+  if (model.unsettled) {
+    settle(model, model.unsettled, model.lastRead, page, atOnce);
+  }
+  for (const key of model.doubts) {
+    if (model.lastRead[key] === model.chosen[key]) {
+      model.doubts.delete(key);
+    }
+  }
+  model.pushes = model.pushes.filter(
+    ({ended}) => ended !== 'mismatch' || model.doubts.size > 0,
   );
   model.dropEditsHeld();
-  model.noteChosen(truth);
-  check(
-    10,
-    !['notFound', 'silent'].includes(outcome?.reason),
-    `still says ${outcome?.reason} after a reading`,
-  );
+  model.noteChosen(model.lastRead);
+  for (const {outcome} of page.results) {
+    check(
+      10,
+      !['notFound', 'silent'].includes(outcome.reason),
+      `still says ${outcome.reason} after a reading`,
+    );
+  }
 };

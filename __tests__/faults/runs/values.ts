@@ -1,35 +1,48 @@
 // The model's own reading of a computer's keys. It shares no code with the app.
 
-const gas = (o2, he, role = 'bottom') => ({o2, he, role});
-
-export const profiles = {
-  ean32: {plannedDepthM: 30, values: {ppo2Max: 1.4}, gases: [gas(32, 0)]},
-  ean36: {
-    plannedDepthM: 25,
-    values: {ppo2Max: 1.4, gfHigh: 90},
-    gases: [gas(36, 0)],
-  },
-  trimix: {
-    plannedDepthM: 60,
-    values: {ppo2Max: 1.4, ppo2MaxDeco: 1.6, gfLow: 20, gfHigh: 60},
-    gases: [gas(18, 45), gas(50, 0, 'deco'), gas(100, 0, 'deco')],
-  },
-  bright: {plannedDepthM: 18, values: {brightness: 'high'}, gases: []},
-  careful: {plannedDepthM: 18, values: {gfHigh: 55, ppo2Max: 1.3}, gases: []},
-};
-
 export const ticking = ['clockSec', 'cnsPct'];
 
-export const slotOf = key => /^gas(\d+)\./.exec(key)?.[1];
+/** Keys outside the catalogue that the diver can set. The second is how far the clock is ahead. */
+export const uncatalogued = ['compass', 'clockOffsetMin'];
+
+export const gasFields = ['enabled', 'o2', 'he', 'role', 'mod'];
+
+/** By slot, counted from 0: `slotKeys[0].o2` is "gas1.o2". */
+export const slotKeys = Array.from({length: 8}, (_, slot) =>
+  Object.fromEntries(gasFields.map(name => [name, `gas${slot + 1}.${name}`])),
+);
+
+const slotByKey = new Map(
+  slotKeys.flatMap((keys, slot) => Object.values(keys).map(key => [key, slot])),
+);
+const gasItems = slotKeys.map((_, slot) => `gas${slot + 1}`);
+
+export const slotOf = key => slotByKey.get(key);
+
+export const isGas = keyOrItem => keyOrItem.startsWith('gas');
+
+export const isMod = key => key.endsWith('.mod');
 
 /** "gas1" for each key of that slot, and otherwise the key. */
-export const itemOf = key => (slotOf(key) ? `gas${slotOf(key)}` : key);
+export const itemOf = key => gasItems[slotOf(key) ?? slotKeys.length] ?? key;
+
+/** The gases and settings that these values set anew. A MOD by itself sets no gas. */
+export const itemsSetBy = values =>
+  new Set(
+    Object.keys(values)
+      .filter(key => !isMod(key))
+      .map(itemOf),
+  );
 
 export const isCritical = key => /^(gas\d|diveMode|gf|ppo2)/.test(key);
 
-const isOff = (values, key) => values[`gas${slotOf(key)}.enabled`] === false;
+export const isOff = (values, key) =>
+  isGas(key) && values[slotKeys[slotOf(key)].enabled] === false;
 
-/** The keys that differ, but for clocks and the mix of a slot that is off in both. */
+export const pick = (values, keep) =>
+  Object.fromEntries(Object.entries(values).filter(([key]) => keep(key)));
+
+/** The keys of `from` that differ, but for clocks and the mix of a slot that is off in both. */
 export const changedKeys = (from, to) =>
   Object.keys(from).filter(
     key =>
@@ -40,34 +53,14 @@ export const changedKeys = (from, to) =>
 
 /** A gas as "gas1 18/45 bottom", or a setting with its value. */
 export const itemText = (values, item) => {
-  if (!/^gas\d/.test(item)) {
+  if (!isGas(item)) {
     return `${item} ${values[item]}`;
   }
-  const [enabled, o2, he, role] = ['enabled', 'o2', 'he', 'role'].map(
-    field => values[`${item}.${field}`],
-  );
-  return enabled ? `${item} ${o2}/${he} ${role}` : `${item} off`;
+  const {enabled, o2, he, role} = slotKeys[gasItems.indexOf(item)];
+  return values[enabled]
+    ? `${item} ${values[o2]}/${values[he]} ${values[role]}`
+    : `${item} off`;
 };
 
-/** The deepest whole metre at which a gas is within a computer's limit. */
-export const modOf = ({o2, role}, limits) => {
-  const limit = (role === 'deco' && limits.ppo2MaxDeco) || limits.ppo2Max;
-  let depthM = 0;
-  while (o2 * (depthM + 11) <= Math.round(limit * 1000)) {
-    depthM += 1;
-  }
-  return depthM;
-};
-
-/** The keys for a gas in a slot counted from 0. Null is off. */
-export const keysOfGas = (slot, mix, limits) =>
-  Object.fromEntries(
-    Object.entries(
-      mix ? {enabled: true, ...mix, mod: modOf(mix, limits)} : {enabled: false},
-    ).map(([field, value]) => [`gas${Number(slot) + 1}.${field}`, value]),
-  );
-
-export const gasAt = (values, key) => ({
-  o2: values[`${itemOf(key)}.o2`],
-  role: values[`${itemOf(key)}.role`],
-});
+/** For comparing sets, and for messages. */
+export const listed = items => `[${[...new Set(items)].sort().join(' ')}]`;

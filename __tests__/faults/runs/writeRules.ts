@@ -1,120 +1,128 @@
 // What may be written, and what the diver must be shown first.
 
-import {check} from './check';
+import {check, checkSame} from './check';
+import {limitOf, redWarnings} from './gases';
+import {checkUndo} from './undoRules';
 import {
   changedKeys,
-  gasAt,
   isCritical,
+  isGas,
+  isMod,
   itemOf,
-  itemText,
-  keysOfGas,
-  modOf,
-  profiles,
+  pick,
+  slotKeys,
   slotOf,
   ticking,
+  uncatalogued,
 } from './values';
+import {asFilled, isPlanOfFill, undoesFill, wantedBy} from './wanted';
 
-const checkUndo = (model, frame, now, lowersMod) => {
-  const after = {...now, ...frame};
-  const {items, before, left, exact} = model.lastWrite;
-  for (const key of changedKeys(now, after).filter(each => !lowersMod(each))) {
-    check(
-      4,
-      items.has(itemOf(key)),
-      `undo changed ${key}, which its write did not`,
-    );
-    const restored = itemText(after, itemOf(key));
-    check(
-      4,
-      key.endsWith('.mod') || model.everChosen.has(restored),
-      `undo restored ${restored}, which nobody chose`,
-    );
-  }
-  for (const item of exact ? items : []) {
-    const keys = Object.keys(now).filter(key => itemOf(key) === item);
-    const untouched = keys.every(key => now[key] === left[key]);
-    const wanted = untouched ? before : now;
-    const ambiguous =
-      !untouched &&
-      keys.every(key =>
-        [left[key], model.lastWrite.meant[key]].includes(now[key]),
-      );
-    check(
-      4,
-      ambiguous || itemText(after, item) === itemText(wanted, item),
-      `undo left ${itemText(after, item)}, not ${itemText(wanted, item)}`,
-    );
-  }
-};
-
-export const checkFrame = (model, {frame, before, order}) => {
-  const after = {...before, ...frame};
-  check(
-    11,
-    !ticking.some(key => key in frame),
-    'wrote a key that changes by itself',
+/** A fill need not send a gas that the computer holds, and doesn't unless its analysis is news. */
+const keysOfFill = (model, {frame, before, order}) => {
+  const wanted = wantedBy(model, order);
+  const differing = changedKeys(wanted, before).map(itemOf);
+  const held = model.gases();
+  const isNews = slot =>
+    order.rows[slot]?.typed ||
+    order.rows[slot]?.gas.analysedO2 !== held[slot]?.analysedO2;
+  check(2, Object.keys(frame).every(isGas), 'a fill wrote more than gases');
+  return pick(
+    wanted,
+    key =>
+      differing.includes(itemOf(key)) || (key in frame && isNews(slotOf(key))),
   );
-  const lowersMod = key =>
-    key.endsWith('.mod') && frame[key] === modOf(gasAt(after, key), after);
-  if (order.kind === 'undo') {
-    return checkUndo(model, frame, before, lowersMod);
-  }
-  let chosen = model.pendingKeys(before);
-  if (order.kind === 'profile') {
-    const {values, gases} = profiles[order.name];
-    const slots =
-      gases.length > 0
-        ? Object.keys(before).filter(key => key.endsWith('.enabled'))
-        : [];
-    const settings = Object.entries({
-      ...values,
-      ...(gases.length > 0 && {diveMode: 'oc'}),
-    }).filter(([key]) => key in before);
-    chosen = Object.assign(
-      Object.fromEntries(settings),
-      ...slots.map((_, slot) => keysOfGas(slot, gases[slot], after)),
-    );
-  }
-  for (const key of Object.keys({...chosen, ...frame})) {
-    const rule =
-      slotOf(key) > 5
-        ? 13
-        : key.endsWith('.mod') && key in chosen && key in frame
-          ? 3
-          : 1;
-    const lowered =
-      !(key in chosen) && lowersMod(key) && frame[key] < before[key];
+};
+
+/** No write leaves a MOD past the limit for the analysed mix, unless it was so and the write has no part in it. */
+const checkMods = (model, {frame, before, meant}, gases) => {
+  const earlier = model.gases();
+  gases.forEach((gas, slot) => {
+    const limitM = gas && limitOf(gas, gases, meant);
     check(
-      rule,
-      frame[key] === chosen[key] || lowered,
-      `wrote ${key} ${frame[key]}, and ${chosen[key]} was chosen`,
+      18,
+      !gas ||
+        gas.mod <= limitM ||
+        (!(slotKeys[slot].mod in frame) &&
+          earlier[slot] &&
+          limitOf(earlier[slot], earlier, before) <= limitM),
+      `left gas ${slot + 1} with a MOD of ${gas?.mod} m, past ${limitM} m`,
     );
+  });
+};
+
+export const checkFrame = (model, write) => {
+  const {frame, before, meant, truth, order} = write;
+  const stale = changedKeys(before, truth).filter(
+    key => !uncatalogued.includes(key),
+  );
+  check(8, stale.length === 0, `wrote on a wrong reading of ${stale}`);
+  check(11, !ticking.some(key => key in frame), 'wrote a key that ticks');
+  const gases = model.gases(meant, write.setup.cylinders);
+  if (!write.setup.unknown) {
+    checkMods(model, write, gases);
+    for (const warning of redWarnings(gases, meant, write.setup.plan)) {
+      check(
+        5,
+        model.accepted.has(warning) ||
+          redWarnings(model.gases(), before, model.plan).includes(warning),
+        `wrote with no warning of ${warning}`,
+      );
+    }
+  }
+  const isAtLimit = key =>
+    isMod(key) &&
+    gases[slotOf(key)] &&
+    frame[key] === limitOf(gases[slotOf(key)], gases, meant);
+  if (order.kind === 'undo') {
+    return checkUndo(model, write, isAtLimit);
+  }
+  const chosen =
+    order.kind === 'fill'
+      ? keysOfFill(model, write)
+      : wantedBy(model, order, write.keepsFill);
+  for (const key of Object.keys({...chosen, ...frame})) {
+    const lowered = frame[key] < (chosen[key] ?? before[key]) && isAtLimit(key);
+    if (!lowered) {
+      const rule = slotOf(key) >= 5 ? 13 : isMod(key) ? 3 : 1;
+      checkSame(rule, frame[key], chosen[key], `wrote ${key}`);
+    }
   }
 };
 
-export const checkQuestion = (model, {frame, before, order}, question) => {
-  const after = {...before, ...frame};
-  const changed = changedKeys(before, after);
-  for (const key of order.kind === 'profile'
-    ? []
-    : changed.filter(isCritical)) {
-    const shown = question?.changes?.find(change => change.key === key);
+/** Only a question with a reason is asked. */
+export const checkQuestion = (model, order, {kind, findings}) => {
+  if (kind === 'keepFill') {
+    check(2, asFilled(model, order.profile), 'asked to keep an old fill');
+  } else if (order.kind === 'profile') {
+    check(2, findings.length > 0, 'a profile took a second tap for nothing');
+  }
+};
+
+export const checkShown = (model, {before, meant, order}, questions) => {
+  if (order.kind === 'profile') {
+    return check(
+      2,
+      questions.some(({kind}) => kind === 'keepFill') ||
+        !isPlanOfFill(model, order.profile) ||
+        !undoesFill(model, order.profile),
+      'replaced today’s fill without asking',
+    );
+  }
+  const shown = [
+    ...(order.previewed?.[model.id] ?? []),
+    ...questions.flatMap(({changes}) => changes),
+  ];
+  for (const key of changedKeys(before, meant)) {
     check(
       2,
-      shown?.from === before[key] && shown?.to === after[key],
+      !(order.kind === 'undo' || isCritical(key)) ||
+        shown.some(
+          change =>
+            change.key === key &&
+            change.from === before[key] &&
+            change.to === meant[key],
+        ),
       `changed ${key} without showing it`,
-    );
-  }
-  const {depthM} = model.gasProfile;
-  if (
-    order.kind === 'settings' &&
-    changed.includes('gas1.o2') &&
-    modOf(gasAt(after, 'gas1.o2'), after) < depthM
-  ) {
-    check(
-      5,
-      question.codes.includes('modShallow'),
-      `no MOD warning at ${depthM} m`,
     );
   }
 };
