@@ -79,5 +79,18 @@ module.exports = {
     },
     phoneProject('ios'),
     phoneProject('android'),
+    {
+      ...phoneProject('android'),
+      displayName: 'screens',
+      testMatch: ['<rootDir>/__tests__/screens/*.test.tsx'],
+      setupFiles: [
+        '<rootDir>/__tests__/screens/rig/releaseReact.js',
+        '<rootDir>/__tests__/support/phone/setup.ts',
+      ],
+      sandboxInjectedGlobals: [
+        ...sandboxInjectedGlobals,
+        ...['Boolean', 'Map', 'Set', 'String', 'Symbol', 'WeakMap', 'process'],
+      ],
+    },
   ],
 };

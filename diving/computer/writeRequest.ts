@@ -11,6 +11,7 @@ import type {
   Units,
 } from '../../models';
 import {completeValues, profileVersion} from '../gases/profileContent';
+import {localDay} from '../input';
 import {differingKeys, slotsAndKeys} from './changes';
 import {valuesToRestore} from './choices';
 import {clockKey} from './clock';
@@ -84,7 +85,9 @@ const wantedByFill = (fill: Fill, contents: ComputerContents): Wanted => {
       setup.gases[slot] = listed.gas;
     }
     if (listed?.analysedAt === 'now') {
-      setup.analysed[slot] = {at: readAt, newestDiveIndex};
+      // A retry on a later day must not make the analysis new.
+      const isToday = (listed.gas.analysedOn ?? localDay()) === localDay();
+      setup.analysed[slot] = {at: isToday ? readAt : null, newestDiveIndex};
     } else if (listed && !setup.analysed[slot]?.at) {
       setup.analysed[slot] = {
         newestDiveIndex,

@@ -2,7 +2,7 @@
 import {isDeepStrictEqual as same} from 'node:util';
 import {selectComputerStatus} from '../../../store';
 import {selectComputerState} from '../../../store/devices';
-import {changedKeys} from '../runs/values';
+import {changedKeys, pick} from '../runs/values';
 import {holds} from './orders';
 
 export const snapshot = (world, name) => ({
@@ -62,7 +62,7 @@ export const judgeRow = (world, state, name) => {
   const {contents, results} = selectComputerState(state, world.deviceIds[name]);
   const {doubt, verdict} = selectComputerStatus(state, world.deviceIds[name]);
   const last = results.at(-1);
-  const {clockOffsetMin: _, ...shown} = contents.reading.values;
+  const shown = pick(contents.reading.values, key => key !== 'clockOffsetMin');
   if (doubt !== 'unconfirmed' && !same(shown, values)) {
     return 'shows values that it does not hold, and no doubt';
   }

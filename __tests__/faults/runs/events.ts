@@ -1,6 +1,6 @@
 // Holds what happened on one computer during an action against the rules, in its order.
 
-import {check, checkSame} from './check';
+import {check} from './check';
 import {warningText} from './gases';
 import {onReading} from './readingRules';
 import {noteEnded} from './resultRules';

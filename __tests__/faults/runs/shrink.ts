@@ -1,3 +1,5 @@
+import {pick} from './values';
+
 /** An action or a profile makes no sense without these. */
 const needed =
   /^(kit|steps|does|on|profile|name|plannedDepthM|gases|values|ppo2Max|o2|he|role|entries|edit|key|max)$/;
@@ -7,7 +9,7 @@ function* smaller(value) {
   const parts = value && typeof value === 'object' ? Object.keys(value) : [];
   const isList = Array.isArray(value);
   for (const key of parts.toReversed().filter(each => !needed.test(each))) {
-    const {[key]: _, ...rest} = value;
+    const rest = pick(value, each => each !== key);
     yield isList ? Object.values(rest) : rest;
   }
   for (const key of parts) {
