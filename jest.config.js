@@ -89,7 +89,7 @@ module.exports = {
       ],
       sandboxInjectedGlobals: [
         ...sandboxInjectedGlobals,
-        ...['Boolean', 'Map', 'Set', 'String', 'Symbol', 'WeakMap', 'process'],
+        ...['Boolean', 'Map', 'Set', 'String', 'WeakMap', 'process'],
       ],
     },
   ],

@@ -43,6 +43,7 @@ for (const {language, width, percent} of settings) {
     await page.keyboard.type('39,5');
     await look('fill');
     await button(page, common.back).click();
+    await button(page, common.unsaved.discard).click();
     await row(page, /H-2041.*%/).click();
     await look('device');
     await button(page, devices.settings).click();

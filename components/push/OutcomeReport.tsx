@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {countChanged, isPartial} from '../../diving';
 import {
   pushSteps,
+  type Change,
   type NotSentReason,
   type Outcome,
   type PushOrigin,
@@ -46,6 +47,14 @@ export const outcomeTitle = (t: TFunction, outcome: Outcome): string => {
 
 export const originText = (t: TFunction, origin: PushOrigin): string =>
   origin.kind === 'profile' ? origin.name : t(`push.headings.${origin.kind}`);
+
+const reversed = ({key, from, to, shownFrom, shownTo}: Change): Change => ({
+  key,
+  from: to,
+  to: from,
+  shownFrom: shownTo,
+  shownTo: shownFrom,
+});
 
 const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
   const {t} = useTranslation();
@@ -102,14 +111,7 @@ export const OutcomeReport = ({
               : t('push.outcomes.refused.other', {refusal: outcome.refusal})
           }>
           <Panel>
-            <ChangeList
-              mismatch
-              changes={outcome.changes.map(({key, from, to}) => ({
-                key,
-                from: to,
-                to: from,
-              }))}
-            />
+            <ChangeList mismatch changes={outcome.changes.map(reversed)} />
           </Panel>
         </Banner>
       );

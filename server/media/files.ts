@@ -1,6 +1,6 @@
 import {and, eq, inArray, isNull} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
-import {readFile, readdir, rename, rm, stat, writeFile} from 'node:fs/promises';
+import {open, readFile, readdir, rename, rm, stat} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import type {Context} from '../context';
 import {makeFolder, syncPath} from '../storage/disk';
@@ -42,7 +42,11 @@ export const writePhoto = async (
   const draft = `${path}.${randomUUID()}.part`;
   await makeFolder(dirname(path));
   try {
-    await writeFile(draft, jpeg, {flag: 'wx', flush: true});
+    const file = await open(draft, 'wx');
+    await file
+      .writeFile(jpeg)
+      .then(() => file.sync())
+      .finally(() => file.close());
     await rename(draft, path);
     await syncPath(dirname(path));
   } finally {

@@ -48,13 +48,18 @@ describe.each(links)('a trimix push over $name', ({open}) => {
     expect([...(await rig.leftovers()), ...app.crashes]).toEqual([]);
   });
 
-  test('takes three requests, is verified, and can be undone', async () => {
+  test('takes four requests, is verified, and can be undone', async () => {
     const push = await prepare();
     const before = handset.state.values;
     const requests = [];
     handset.onRequest = ({op}) => requests.push(op);
     expect(await push()).toMatchObject([{kind: 'verified'}]);
-    expect(requests).toEqual(['readSettings', 'writeSettings', 'readSettings']);
+    expect(requests).toEqual([
+      'readSettings',
+      'writeSettings',
+      'readSettings',
+      'readSettings',
+    ]);
     expect(holdsTrimix(handset)).toBe(true);
     answerQuestions(app.store, () => true);
     expect(await push('undo')).toMatchObject([{kind: 'verified'}]);
