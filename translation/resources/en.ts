@@ -1,75 +1,1490 @@
 import type {FailureCode} from '../../models';
-import * as common from './groups/common';
-import * as forms from './groups/forms';
-import * as gas from './groups/gas';
-import * as findings from './groups/findings';
-import * as settings from './groups/settings';
-import * as profiles from './groups/profiles';
-import * as push from './groups/push';
-import * as demo from './groups/demo';
-import * as devices from './groups/devices';
-import * as linkFailure from './groups/linkFailure';
-import * as failure from './groups/failure';
-import * as terms from './groups/terms';
-import * as advice from './groups/advice';
-import * as fixes from './groups/fixes';
-import * as share from './groups/share';
-import * as fill from './groups/fill';
-import * as card from './groups/card';
-import * as achievements from './groups/achievements';
-import * as dateField from './groups/dateField';
-import * as logbook from './groups/logbook';
-import * as diveImport from './groups/diveImport';
-import * as progress from './groups/progress';
-import * as simulator from './groups/simulator';
-import * as gear from './groups/gear';
-import * as sync from './groups/sync';
-import * as photos from './groups/photos';
-import * as welcome from './groups/welcome';
-import * as onboarding from './groups/onboarding';
-import * as account from './groups/account';
-import * as community from './groups/community';
-import * as spots from './groups/spots';
-import * as people from './groups/people';
-import * as tips from './groups/tips';
-import * as benefits from './groups/benefits';
-import * as map from './groups/map';
 
 export const en = {
-  common: common.en,
-  forms: forms.en,
-  gas: gas.en,
-  findings: findings.en,
-  settings: settings.en,
-  profiles: profiles.en,
-  push: push.en,
-  demo: demo.en,
-  devices: devices.en,
-  failure: {...linkFailure.en, ...failure.en},
-  terms: terms.en,
-  advice: advice.en,
-  fixes: fixes.en,
-  share: share.en,
-  fill: fill.en,
-  card: card.en,
-  achievements: achievements.en,
-  dateField: dateField.en,
-  logbook: logbook.en,
-  diveImport: diveImport.en,
-  progress: progress.en,
-  simulator: simulator.en,
-  gear: gear.en,
-  sync: sync.en,
-  photos: photos.en,
-  welcome: welcome.en,
-  onboarding: onboarding.en,
-  account: account.en,
-  community: community.en,
-  spots: spots.en,
-  people: people.en,
-  tips: tips.en,
-  benefits: benefits.en,
-  map: map.en,
+  common: {
+    appName: 'Dive Logging',
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    delete: 'Delete',
+    done: 'Done',
+    edit: 'Edit',
+    labelled: '{{label}}: {{text}}',
+    loading: 'Loading',
+    never: 'Never',
+    notRecorded: 'Not recorded',
+    off: 'Off',
+    on: 'On',
+    retry: 'Try again',
+    save: 'Save',
+    step: 'Step {{step}} / {{steps}}: {{name}}',
+    stoppedAt: 'Stopped at step {{step}} / {{steps}}: {{name}}',
+    tabs: {
+      logbook: 'Logbook',
+      devices: 'Devices',
+      community: 'Community',
+      gear: 'Gear',
+      account: 'Profile',
+    },
+    unit: {
+      m: 'm',
+      ft: 'ft',
+      percent: '%',
+      bar: 'bar',
+      min: 'min',
+      sec: 's',
+      celsius: '°C',
+      fahrenheit: '°F',
+      months: 'months',
+    },
+    typing: {
+      empty: 'Enter a number from {{min}} to {{max}}.',
+      notNumber: 'That is not a number. Enter one from {{min}} to {{max}}.',
+      ambiguous:
+        'That could be read two ways. Leave out the thousands separator.',
+      wrongUnit: 'This field takes another unit: {{min}} to {{max}}.',
+      notWhole: 'Enter a whole number from {{min}} to {{max}}.',
+      tooPrecise: 'Too many decimals. The most is {{decimals}}.',
+      outOfRange: 'Must be from {{min}} to {{max}}.',
+      notPercent: 'Enter a percent, such as 32, and not a fraction.',
+    },
+    saving: {
+      title: 'Still sending',
+      text: 'Leaving won’t stop it. If it fails after you leave, what you entered is lost.',
+      discard: 'Leave anyway',
+      keep: 'Wait',
+    },
+    unsaved: {
+      title: 'Discard your changes?',
+      text: 'What you entered here has not been saved.',
+      discard: 'Discard changes',
+      keep: 'Keep editing',
+    },
+    undo: 'Undo',
+  },
+  forms: {
+    required: 'Fill this in.',
+    tooLong:
+      'This is too long: {{length}} characters, and the most is {{max}}.',
+    notSaved: 'Nothing was saved. Correct the marked fields.',
+  },
+  gas: {
+    name: {
+      air: 'Air',
+      nitrox: 'EAN{{o2}}',
+      oxygen: 'Oxygen',
+      trimix: 'Trimix {{o2}}/{{he}}',
+      heliox: 'Heliox {{o2}}/{{he}}',
+    },
+    number: 'Gas {{number}}',
+    field: 'Gas {{number}} {{field}}',
+    o2: 'O₂',
+    he: 'He',
+    role: 'role',
+    roles: {
+      bottom: 'Bottom',
+      deco: 'Deco',
+      diluent: 'Diluent',
+      bailout: 'Bailout',
+    },
+    summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
+    figures: {
+      minDepth: 'Min. depth',
+      ppo2At: 'ppO₂ at {{depth}}',
+      end: 'END',
+      density: 'Density',
+      ppo2: 'ppO₂',
+      loopEnd: 'Loop END',
+      loopDensity: 'Loop density',
+    },
+    gramsPerLitre: '{{density}}\u00a0g/L',
+    limitTooDeep:
+      'At that depth this gas is over its ppO₂ limit of {{limit}}, so its MOD stays {{mod}}.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: 'at\u00a0{{depth}}',
+    start: 'start',
+    more: 'Helium and role',
+    best: 'Best: {{gas}}',
+    analysedNote:
+      'The computer gets {{o2}}. The MOD comes from the richer of the two figures.',
+    marks: {
+      modShallow: 'past its MOD',
+      atMod: 'at its MOD',
+      ppo2High: 'high ppO₂',
+      hypoxic: 'hypoxic',
+      startGas: 'wrong gas to start on',
+      diluentRich: 'rich diluent',
+      narcosis: 'narcotic',
+      density: 'dense',
+      counterdiffusion: 'nitrogen jump',
+      duplicateGas: 'repeated',
+      invalid: 'needs correcting',
+      noHelium: 'no helium',
+      modTooDeep: 'MOD too deep',
+    },
+  },
+  findings: {
+    mixInvalid: {
+      o2: 'O₂ must be a whole percent from 5 to 100.',
+      he: 'He must be a whole percent from 0 to 95.',
+      sum: 'O₂ and He add up to more than 100%. Lower one of them.',
+    },
+    tooManyGases:
+      'There are more gases than the {{limit}} that fit. Remove one.',
+    settingRange: '{{name}} has a value outside its range. Correct it first.',
+    settingOrder: '{{name}} ({{value}}) is above {{upperName}} ({{upper}}).',
+    hypoxic: {
+      confirm:
+        '{{gas}} is hypoxic shallower than {{depth}}, yet the dive starts on it.',
+      caution: '{{gas}} is hypoxic. Breathe it only at {{depth}} or deeper.',
+    },
+    depthGap:
+      'No open-circuit gas can be breathed between {{from}} and {{to}}.',
+    noBottomGas:
+      'There is no bottom gas and no diluent. Add one, or change a role.',
+    noBailout: 'There is a diluent but no bailout. Add a bailout gas.',
+    diluentRich: {
+      confirm:
+        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, so a flush can’t bring the loop below the {{limit}} setpoint.',
+      caution:
+        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, over {{limit}}, so it flushes the loop poorly.',
+    },
+    setpointOverLimit:
+      'The high setpoint ({{setpoint}}) is above the ppO₂ limit ({{limit}}). Lower the setpoint.',
+    gaugeMode:
+      'In gauge mode the computer shows no decompression. Choose another dive mode unless you mean that.',
+    narcosis: '{{gas}} has an END of {{end}} at {{depth}}, over {{limit}}.',
+    density:
+      '{{gas}} has a density of {{density}}\u00a0g/L at {{depth}}, over {{limit}}\u00a0g/L.',
+    counterdiffusion:
+      'From {{from}} to {{gas}}, nitrogen rises {{rise}} points as helium falls {{fall}}. Some divers add helium here against counterdiffusion.',
+    duplicateGas:
+      '{{gas}} repeats gas {{number}}. Remove it unless you carry both.',
+    modeUnsupported:
+      'A rebreather can’t run in this mode: {{mode}}. It needs closed circuit, with a diluent.',
+    modeConflict: {
+      oc: 'The computer will be in open circuit with a diluent switched on. Change the dive mode or the gases.',
+      ccr: 'The computer will be in closed circuit with no diluent. Change the dive mode or the gases.',
+    },
+    startGasOff: 'Gas 1 is the starting gas and must stay on.',
+    ppo2High: {
+      confirm:
+        '{{gas}} gives a ppO₂ of {{ppo2}} at {{depth}}, over the usual {{limit}}.',
+      caution:
+        'A ppO₂ limit of {{setting}} is over the usual {{limit}}, so the computer will warn later.',
+    },
+    thinMargin:
+      'GF high {{gfHigh}} leaves almost no decompression margin. The usual presets end at {{limit}}.',
+    more_one: '(+{{count}} more)',
+    more_other: '(+{{count}} more)',
+    modShallow: {
+      oxygen: '{{gas}} is too rich for {{depth}}. Its MOD is {{mod}}.',
+      ownLimit:
+        'The planned {{depth}} is past the MOD of {{mod}} that is set for {{gas}}.',
+      rounding:
+        '{{gas}} is within its limit at {{depth}}, but the computer works in whole metres and will alarm from {{mod}}.',
+      switchDepth: 'Use {{gas}} at {{mod}} or shallower.',
+      noDeepBailout:
+        'No bailout reaches {{depth}}. The deepest, {{gas}}, has a MOD of {{mod}}.',
+    },
+    startGas: 'The computer will start the dive on {{gas}}.',
+    noHelium: '{{gas}} has less oxygen than air, and no helium.',
+    modTooDeep:
+      'The computer has a MOD of {{mod}} for {{gas}}, which is too rich below {{limit}}.',
+  },
+  settings: {
+    title: 'Computer Settings',
+    groups: {
+      units: 'Units',
+      gradientFactors: 'Gradient factors',
+      ppo2Limits: 'ppO₂ limits',
+      alarms: 'Alarms',
+      display: 'Display',
+      salinity: 'Salinity',
+      other: 'Other',
+      gases: 'Gases',
+    },
+    names: {
+      units: 'Units on the computer',
+      timeFormat: 'Time format',
+      diveMode: 'Dive mode',
+      gfLow: 'GF low',
+      gfHigh: 'GF high',
+      lastStopM: 'Last stop',
+      ppo2Max: 'ppO₂ max',
+      ppo2MaxDeco: 'ppO₂ max deco',
+      ppo2Min: 'ppO₂ min',
+      setpointLow: 'Low setpoint',
+      setpointHigh: 'High setpoint',
+      depthAlarmOn: 'Depth alarm',
+      depthAlarmM: 'Alarm depth',
+      timeAlarmOn: 'Time alarm',
+      timeAlarmMin: 'Alarm time',
+      modAlarmOn: 'MOD alarm',
+      safetyStopMin: 'Safety stop',
+      brightness: 'Brightness',
+      flipScreen: 'Flip screen',
+      alwaysShowPpo2: 'Always show ppO₂',
+      sampleIntervalSec: 'Sample interval',
+      waterType: 'Water',
+      setpointUpM: 'Depth for high setpoint',
+      setpointDownM: 'Depth for low setpoint',
+    },
+    options: {
+      metric: 'Metric',
+      imperial: 'Imperial',
+      '24h': '24-hour',
+      '12h': '12-hour',
+      oc: 'Open circuit',
+      ccr: 'Closed circuit',
+      gauge: 'Gauge',
+      low: 'Low',
+      medium: 'Medium',
+      high: 'High',
+      fresh: 'Fresh',
+      en13319: 'EN 13319',
+      salt: 'Salt',
+    },
+    status: {
+      synced: 'Synced',
+      pending: 'Pending',
+      sending: 'Sending',
+      failed: 'Failed',
+    },
+    leaveOut: 'Leave out {{name}}',
+    pendingOver: 'Pending. {{name}} on the computer: {{value}}',
+    checkedAt:
+      'Gases are checked at {{depth}}, the planned depth last pushed to this computer.',
+    send: 'Send to computer',
+    discard: 'Discard pending edits',
+    discardText:
+      'The edits that have not been sent will be dropped. The computer stays as it is.',
+    depthUnknown:
+      'No profile has given this computer a planned depth, so the checks that need a depth are skipped.',
+    gfPresets: 'GF presets',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
+    switchHint:
+      'The loop changes to high on the way down, and to low on the way up. At 0 you switch by hand.',
+  },
+  profiles: {
+    title: 'Profiles',
+    empty:
+      'No profiles yet. A profile holds the gases and settings for a dive, ready to push to your computer.',
+    create: 'New profile',
+    startFrom: 'Start from',
+    starters: {
+      blank: 'Blank',
+      air: 'Recreational air',
+      nitrox: 'Nitrox',
+      trimix: 'Trimix with deco gases',
+      rebreather: 'Rebreather with bailout',
+    },
+    starterHints: {
+      blank: 'No gases and no settings',
+      air: 'One cylinder of air',
+      nitrox: 'One cylinder of EAN32',
+      trimix: 'Trimix 18/45, EAN50 and oxygen',
+      rebreather: 'A trimix diluent and two bailouts',
+    },
+    summary: '{{gases}} · planned {{depth}}',
+    lastPushed: 'Last pushed {{when}}',
+    neverPushed: 'No verified push yet',
+    name: 'Name',
+    plannedDepth: 'Planned depth',
+    noGases: 'With no gases here, the computer keeps the ones it has.',
+    addGas: 'Add gas',
+    moveUp: 'Move gas {{number}} up',
+    moveDown: 'Move gas {{number}} down',
+    removeGas: 'Remove gas {{number}}',
+    settingsHint:
+      'Only these are pushed. The computer keeps its other settings.',
+    chooseSettings: 'Choose settings',
+    saveAndPush: 'Save and push',
+    duplicate: 'Duplicate',
+    copyName: '{{name}} (copy)',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteText: 'Computers that hold this profile stay as they are.',
+    deleteConfirm: 'Delete profile',
+    autoName: {
+      open: '{{gas}} to {{depth}}',
+      loop: 'CCR {{gas}} to {{depth}}',
+      settings: 'Settings only',
+    },
+    menu: 'Name and actions',
+    nameHint: 'Left empty, it follows the gas and the depth: {{name}}',
+    share: 'Share',
+    simulate: 'Try in Simulator',
+    limits: 'Limits',
+    noLimits: 'As on the computer',
+    limitsHint: 'An empty field keeps what the computer has.',
+    otherSettings: 'Other settings ({{number}})',
+    removed: '{{gas}} was removed.',
+    altitude: 'Altitude',
+    altitudeHint:
+      'For a mountain lake, where a lean mix is hypoxic to a greater depth.',
+    full: '{{limit}} gases at most',
+    nothingToPush: 'Nothing to push yet. Add a gas or a setting.',
+    capturedName: 'From {{name}}',
+    gasesNotCaptured:
+      'Its gases are left out, because they would change its dive mode.',
+    capturedUnreached:
+      'The computer could not be read again, so it may hold something else by now.',
+    captured: 'From {{name}}, as it was read {{ago}}.',
+  },
+  push: {
+    action: 'Push',
+    actionFor: 'Push {{name}}',
+    nonePaired: 'The profile is saved. Pair a computer, and the push goes on.',
+    choose: 'Choose a computer',
+    toComputers_one: 'Push to {{count}} computer',
+    toComputers_other: 'Push to {{count}} computers',
+    accept_one: 'I understand this warning and accept it',
+    accept_other: 'I understand these {{count}} warnings and accept them',
+    notReadYet: 'This phone has not read the computer yet.',
+    willChange: 'What will change ({{number}})',
+    willNotChange: 'Going by its last reading, nothing will change.',
+    was: 'was {{value}}',
+    holds: 'Holds {{value}}',
+    meant: 'should be {{value}}',
+    gasesLeftOut: {
+      title: 'Gases left out',
+      text: 'This computer has no gas table, so it holds none of the gases.',
+    },
+    keysLeftOut: 'Left out, because this computer lacks them: {{names}}.',
+    modLowered:
+      '{{gas}} gets a MOD of {{to}} instead of {{from}}, to fit this computer’s ppO₂ limit.',
+    headings: {
+      settings: 'Your settings',
+      undo: 'Undo',
+      redo: 'Redo',
+      fill: 'New fill',
+      restore: 'What you chose',
+      units: 'Units',
+      clock: 'Clock',
+    },
+    steps: {
+      connect: 'Connect',
+      check: 'Check',
+      write: 'Push',
+      verify: 'Verify',
+    },
+    outcomes: {
+      verified: {
+        title: 'Verified',
+      },
+      partly: {
+        title: 'Verified, with differences',
+      },
+      notSent: 'Not sent',
+      notApplied: 'Nothing changed',
+      refused: {
+        title: 'Refused',
+        range:
+          'The computer refused one of these values as out of its range, and does not say which. It holds what it held before.',
+        other:
+          'The computer refused the push (“{{refusal}}”), and holds what it held before. Restart it and try again.',
+        value:
+          'The computer refused this value as out of its range, and holds what it held before. Change it and send again.',
+      },
+      mismatch: {
+        title: 'Mismatch: check the computer before diving',
+        text: 'It holds something that you did not choose. Push again, undo, or correct it on the computer.',
+      },
+      unconfirmed: {
+        title: 'Unconfirmed: check the computer before diving',
+        text: 'The push began, but the computer could not be read back. It may hold the old set-up or the new one. Bring it near and read it again.',
+      },
+      damaged: {
+        title: 'Record lost: check the computer before diving',
+        text: 'This phone’s record of the computer was damaged, and any warning in it is lost. Check its gases and settings before you keep them.',
+      },
+      didNotTake: {
+        text: 'This change did not take. Push again, or set it on the computer.',
+      },
+      changed: {
+        title: 'No longer as you chose',
+        text: 'Put your choice back, or keep what the computer holds.',
+      },
+    },
+    reasons: {
+      diving:
+        'The computer reported a dive in progress. Wait until it has ended the dive, then try again.',
+      blocked:
+        'Together with what the computer holds, this breaks a rule. It stays as it is.',
+      nothingFits:
+        'The profile holds nothing that this computer can take, so it stays as it is.',
+      nothingToSend: 'There was nothing left to send.',
+      writeLost:
+        'The push was interrupted. The computer was read again and holds what it held before.',
+      cancelled: 'It was cancelled, and the computer stays as it is.',
+      interrupted:
+        'The app was closed before the push, and the computer stays as it is.',
+      readyNow: 'The computer was not ready then. It is now, so push again.',
+    },
+    changed: 'What changed ({{number}})',
+    unchanged: 'It held all of this already.',
+    tally: 'Verified on {{verified}} of {{total}} computers.',
+    analyse:
+      'Before you dive, analyse every cylinder and compare it with the computer.',
+    undo: 'Undo: back to {{what}}',
+    redo: 'Redo: {{what}}',
+    acceptAndPush: 'Accept and push',
+    confirm: 'Push these changes',
+    dontPush: 'Don’t push',
+    keepValues: 'Keep what the computer holds',
+    unseen: '{{what}} · {{name}}. Tap to see it.',
+    questions: {
+      preview: 'The computer was just read. This will change:',
+      warnings:
+        'With what this computer holds, there are more warnings. Nothing has been pushed yet.',
+      keepFill:
+        'It holds today’s fill. The profile’s own gases would change this:',
+    },
+    keepFill: 'Keep the fill',
+    replaceFill: 'Use the profile’s gases',
+    modKept:
+      '{{gas}} keeps its MOD of {{from}}, though the new limit allows {{to}}. Clear that MOD in Settings to get it.',
+    again: 'Push again',
+    putBack: 'Put back',
+    sentIsThere: 'Verified: the computer holds what was sent.',
+  },
+  demo: {
+    title: 'Demo: virtual computers',
+    bluetooth: 'Bluetooth',
+    diving: 'Dive in progress',
+    clockOut: 'Clock an hour fast',
+    faults: {
+      outOfRange: 'Out of range',
+      vanishAfterWrite: 'Leave range after the next push',
+      ignoreKey: 'Ignore the O₂ of gas 1',
+      correctsOnClose: 'Reset gas 1 to 21% O₂ when the link closes',
+      forgetsOnClose: 'Forget a write when the link closes',
+      dropAfterDives: 'Drop the link after 2 dives',
+    },
+    reset: 'Restore factory settings',
+    more: 'All settings and faults',
+    less: 'Show less',
+  },
+  devices: {
+    names: {
+      handset: 'Handset {{serial}}',
+      hud: 'Head-up display {{serial}}',
+      rebreather: 'Rebreather {{serial}}',
+      other: 'Dive computer {{serial}}',
+    },
+    empty:
+      'No computer is paired yet. Add one to set it up and import its dives.',
+    add: 'Add device',
+    simulator: 'Simulator',
+    simulatorHint: 'Dry-dive a virtual computer',
+    scan: {
+      hint: 'Wake your dive computer, switch on its Bluetooth and keep it near the phone.',
+      running: 'Looking for computers…',
+      again: 'Look again',
+      tapToPair: 'Tap to pair',
+      pairing: 'Pairing… Accept the phone’s request if one appears.',
+      paired: 'Already paired',
+    },
+    openSettings: 'Open system settings',
+    detailTitle: 'Device',
+    searching: 'Connecting…',
+    reading: 'Reading…',
+    readAgain: 'Read again',
+    diving:
+      'This computer reports a dive in progress. Nothing is pushed to it until the dive ends.',
+    capture: 'Save as profile',
+    syncDives: 'Sync dives',
+    settings: 'Settings',
+    settingsPending: 'Settings (edits pending)',
+    battery: 'Battery',
+    firmware: 'Firmware',
+    lastSync: 'Last sync',
+    remove: 'Remove',
+    removeTitle: 'Remove {{name}}?',
+    removeText:
+      'Its dives stay in your logbook and the computer stays as it is. Edits that were not sent are dropped.',
+    removeConfirm: 'Remove device',
+    nickname: 'Nickname',
+    nicknameHint: 'Such as Backup or Left wrist.',
+    nextDive: 'Next dive',
+    computers: 'Computers',
+    worn: 'Worn: gets profiles and fills',
+    notWorn: 'Not worn',
+    synced: 'synced {{ago}}',
+    neverSynced: 'never synced',
+    editsPending: 'Edits pending',
+  },
+  failure: {
+    permissionDenied:
+      'Dive Logging needs Bluetooth permission to find and talk to your dive computers. Allow it in the system settings.',
+    bluetoothOff:
+      'Bluetooth is off. Switch it on to reach your dive computers.',
+    locationOff:
+      'This version of Android finds Bluetooth devices only while Location is on. Switch it on and try again.',
+    bluetoothUnsupported:
+      'This phone has no Bluetooth LE, so it can’t reach a dive computer.',
+    notFound:
+      'The computer was not found. Wake it, switch on its Bluetooth and keep it near the phone.',
+    busy: 'Another transfer is still running. Wait for it to finish.',
+    linkLost: 'The link to the computer broke. Move closer and try again.',
+    pairingFailed:
+      'The phone could not pair with the computer. Tap the computer under Add device, and accept the phone’s pairing request. If none appears, first forget the computer in the phone’s Bluetooth settings.',
+    bondLost:
+      'The computer no longer knows this phone. Forget the computer in the phone’s Bluetooth settings, then tap it under Add device.',
+    silent:
+      'The computer stopped answering. Wake it and try again. If the phone asked to pair, tap the computer under Add device.',
+    garbled:
+      'The computer’s reply could not be understood. Try again, and restart the computer if it keeps happening.',
+    replyTooLarge:
+      'The computer sent more than the app accepts. Restart it and try again.',
+    wrongComputer:
+      'A different computer answered. Keep the right one near the phone and try again.',
+    cancelled: 'It was cancelled.',
+    unexpected: 'Something went wrong. Try again.',
+    storeFailed:
+      'The phone could not store this. Free some space and try again.',
+    storeTooNew:
+      'Your data was saved by a newer version of Dive Logging. Update the app to open it.',
+    recordUnreadable:
+      'Some data on this phone could not be read. What the server has a copy of is restored when you are online.',
+    recordInvalid:
+      'This could not be saved, because a value is outside its limits.',
+    recordDeleted: 'This has been deleted, perhaps on another phone.',
+    offline: "You're offline",
+    serverUnreachable:
+      'The server could not be reached. Check your connection and try again.',
+    signedOut:
+      'Please sign in again. Your logbook and unsent edits are kept on this phone.',
+    missing: 'This is no longer available.',
+    photosOverLimit:
+      'With the photos from your other phone, this dive has too many. Remove some on either phone, then try again.',
+    photoUnreadable: 'That photo could not be read. Choose another one.',
+    photoPermission:
+      'The app may not open your photos. Allow it in the system settings.',
+    photoPending:
+      'This photo is still on its way from the phone that added it.',
+    accountDeleted:
+      'The account was deleted on another phone, so its logbook has been erased from this one too.',
+    signInFailed:
+      'That sign-in was not accepted. Try again, or create a passkey if you are new here.',
+    signInUnavailable:
+      'This way of signing in is not available here. Check that your phone has a screen lock, or try another way.',
+    forbidden: 'Your account is not allowed to do that.',
+    postGone: 'This post has been deleted or is hidden.',
+    postEmpty: 'Write something, or add a photo or a dive.',
+    diveNotOnServer:
+      'The dive has not reached the server yet. Check the sync status in Profile and try again.',
+    divePrivate: 'This dive is private. Make it public to share it.',
+    spotGone: 'This spot no longer exists. Choose another.',
+    spotNeeded: 'Choose the spot that this update is about.',
+    tooManySpots:
+      'You have added 500 spots, which is the most for one account.',
+    personGone: 'This account is not available.',
+    tooManyFollows: 'You follow 5,000 accounts. Unfollow one to add another.',
+    followingSelf: 'You can’t follow yourself.',
+    shopsOnly: 'Only a dive shop’s account can do this.',
+    tipGone: 'This tip no longer exists.',
+    notRegistered: 'This computer is not registered to you.',
+    ticketGone: 'This support request no longer exists.',
+    ticketClosed: 'This request takes no more replies. Send a new one.',
+    commentGone: 'This comment has been deleted.',
+    spotExists:
+      'A spot of this name is already on the map here. Use that one, or choose another name.',
+    tooManyBlocks:
+      'You have blocked 5,000 accounts. Unblock one to add another.',
+    suspended:
+      'The maker has suspended your account from the community. You can’t post or react, and others don’t see what you shared. Your logbook and computers work as before.',
+    unconfirmed:
+      'No answer came, so this may already have gone through. Send it again: it won’t appear twice.',
+    signInNotAdded: 'That way of signing in was not added. Try again.',
+    passkeyExists:
+      'This password manager already holds a passkey for your account. Save the new one in another, or on a security key.',
+    appleIdTaken:
+      'This Apple ID belongs to another account, or yours already has one.',
+    badRequest:
+      'The server refused this, because a value is outside its limits.',
+    tooLarge: 'This is larger than the server accepts.',
+    tooFrequent: 'That was too much at once. Wait a minute and try again.',
+    notAnImage: 'The server could not read that photo. Choose another.',
+    notYourPhoto: 'Only your own photos can be attached.',
+    quotaExceeded:
+      'Your account’s storage is full. Delete dives or posts to make room.',
+    serverFull: 'The server has run out of storage. Try again later.',
+    gasesConflict:
+      'A profile’s gases were changed in two places. The later change was kept, and the other is in Profiles as a copy. Check both before you push.',
+  },
+  terms: {
+    mod: 'MOD is the maximum operating depth: any deeper, the oxygen in this gas can cause a seizure, and you could drown.',
+    ppo2: 'ppO₂ is the pressure of the oxygen that you breathe, which rises with depth and can cause a seizure when it is too high.',
+    minDepth:
+      'Any shallower than its minimum depth, this gas has too little oxygen to keep you conscious.',
+    end: 'END is the equivalent narcotic depth: the depth at which air would cloud your mind as much as this gas does.',
+    density:
+      'Density is the weight of a litre of the gas at depth: the denser it is, the harder you breathe and the more CO₂ builds up.',
+    gf: 'Gradient factors (GF) set your decompression margin: a lower GF low starts the stops deeper, and a lower GF high makes them longer.',
+    setpoint:
+      'A setpoint is the ppO₂ that a rebreather keeps in its loop: the low one near the surface, the high one at depth.',
+  },
+  advice: {
+    addHelium: 'Add helium or stay shallower.',
+    stayShallower: 'Stay shallower.',
+    lessOxygen: 'Use less oxygen or plan shallower.',
+    clearMod: 'Clear that MOD or plan shallower.',
+    reorder: 'Lower the first or raise the second.',
+    startBreathable:
+      'Put a deco gas first that can be breathed at the surface.',
+    coverGap: 'Add one that covers those depths.',
+    bottomFirst: 'Put the gas that you descend on first.',
+    diluentFirst: 'Put the diluent first.',
+    checkMix: 'Check the analysis, or enter the helium.',
+    correctMod: 'Correct the MOD in the computer’s Settings.',
+  },
+  fixes: {
+    depth: 'Plan {{depth}}',
+    mix: 'Use {{gas}}',
+    clearMod: 'Clear the MOD',
+    moveFirst: 'Start on {{gas}}',
+    add: 'Add {{gas}}',
+    mod: 'Set the MOD to {{mod}}',
+  },
+  share: {
+    paste: 'Paste',
+    copy: 'Copy',
+    copied: 'Copied. Paste it into any chat.',
+    failed: 'It could not be copied. Show the QR code instead.',
+    qrCode: 'QR code of this profile',
+    hint: 'Your buddy points their phone’s camera at the code. It needs no connection, and your analyses are left out.',
+    opened: 'A shared profile, not yet saved. Analyse your own cylinders.',
+    refused: 'No profile was opened',
+    faults: {
+      noLink:
+        'No profile link was found. Copy the whole message, then paste again.',
+      cutShort: 'The link is cut short. Copy all of it, or ask for it again.',
+      altered:
+        'The link was altered on the way, so its gases can’t be trusted. Ask for it again.',
+      laterVersion:
+        'The link is from a later version of Dive Logging. Update the app to open it.',
+    },
+  },
+  fill: {
+    title: 'New fill',
+    analysed: 'Analysed O₂',
+    now: 'Until now: {{gas}}',
+    carried: 'Carried',
+    addHelium: 'Helium',
+    farFromPlan:
+      'This is far from the plan’s {{gas}}. Check the cylinder and the analysis.',
+    checkAnalysis: 'Check the analysis.',
+    tooFewSlots:
+      '{{name}} has only {{limit}} gas slots, so it does not get this fill.',
+    otherMode:
+      '{{name}} is in a dive mode that these gases don’t suit, so it does not get this fill.',
+    unable: '{{name}} does not get this fill until its settings are corrected.',
+    alsoGets: 'Also on {{name}}: {{to}} (was {{from}}).',
+    alsoOff: 'Also: {{gas}} goes off on {{name}}.',
+  },
+  card: {
+    title: 'Dive card of {{name}}',
+    verdict: {
+      verified: 'Verified',
+      changed: 'Not as you chose',
+      inDoubt: 'Check the computer before diving',
+      differ: 'The computers differ',
+      missed: 'A push did not arrive',
+      warned: 'Check the warning',
+      read: 'Nothing pushed yet',
+    },
+    notRead: 'not read yet',
+    readJustNow: 'read just now',
+    read: 'read {{ago}}',
+    water: 'Water: {{water}}',
+    notFromProfile: '{{text}} (not from this profile)',
+    units: {
+      metric: 'Metres',
+      imperial: 'Feet',
+    },
+    setUnits: {
+      metric_one: 'Set the computer to metres',
+      metric_other: 'Set the computers to metres',
+      imperial_one: 'Set the computer to feet',
+      imperial_other: 'Set the computers to feet',
+    },
+    gauge: {
+      title: 'Gauge mode',
+      text: 'It shows no decompression and no no-stop time.',
+    },
+    analysed: {
+      today: 'analysed {{o2}} today',
+      earlierDay: 'analysed {{o2}} on {{date}}, not today',
+      at: 'analysed {{o2}} at {{time}}',
+      dived: 'analysed {{o2}} before the last dive',
+    },
+    otherGas: '{{name}} holds {{gas}}, {{other}} holds {{otherGas}}.',
+    gasOff: '{{gas}} is on in {{on}}, and off in {{off}}.',
+    has: '{{name}} has {{what}}.',
+    plan: 'Plan: {{plan}}',
+    toDepth: 'to {{depth}}',
+    atAltitude: 'at an altitude of {{altitude}}',
+    planEdited: 'The profile has been edited since it was pushed.',
+    correctMod: 'Correct the MOD on {{name}}',
+    clock: {
+      wrong: 'The clock of {{name}} is {{offset}}.',
+      fast: '{{time}} fast',
+      slow: '{{time}} slow',
+      right: 'the phone’s time',
+      set: 'Set the clock',
+    },
+  },
+  achievements: {
+    firstDive: 'First dive',
+    dives10: '10 dives',
+    dives50: '50 dives',
+    dives100: '100 dives',
+    deeperThan30m: 'First dive deeper than {{depth}}',
+    bottomTime24h: '24 hours of bottom time',
+  },
+  dateField: {
+    notDate: 'Choose a date from the calendar.',
+    future: 'That date is in the future.',
+    tooEarly: 'The earliest year is {{year}}.',
+    notTime: 'Choose a time.',
+    choose: 'Choose',
+    clear: 'Clear “{{label}}”',
+  },
+  logbook: {
+    practice: 'Practice',
+    hoursMinutes: '{{hours}} h {{minutes}} min',
+    add: 'Add a dive',
+    search: 'Search',
+    empty: 'No dives yet – add one or sync your computer.',
+    emptyGuest: 'No practice dives yet – save one in the Simulator.',
+    noMatch: 'No dive matches. Change the search or the filters.',
+    showAll: 'Show all dives',
+    readingOlder: 'Reading older dives…',
+    totals_one: '{{count}} dive, {{time}}',
+    totals_other: '{{count}} dives, {{time}}',
+    found_one: '{{count}} dive found',
+    found_other: '{{count}} dives found',
+    fields: {
+      date: 'Date',
+      time: 'Time',
+      site: 'Site',
+      maxDepth: 'Maximum depth',
+      duration: 'Duration',
+      temperature: 'Water temperature',
+      visibility: 'Visibility',
+      gases: 'Gases',
+      buddies: 'Buddies',
+      notes: 'Notes',
+      photos: 'Photos',
+      position: 'Position',
+      shop: 'Dive shop',
+      privacy: 'Who can see this dive',
+      source: 'Source',
+    },
+    sources: {
+      manual: 'Manual',
+      computer: 'Computer',
+      simulated: 'Practice',
+    },
+    privacy: {
+      private: 'Private',
+      followers: 'Followers',
+      public: 'Public',
+    },
+    filters: {
+      title: 'Filters',
+      active: 'Filters ({{number}})',
+      any: 'Any',
+      fromDate: 'From date',
+      toDate: 'To date',
+      minDepth: 'From depth',
+      maxDepth: 'To depth',
+      gas: 'Gas',
+      gases: {
+        air: 'Air',
+        nitrox: 'Nitrox',
+        trimix: 'Trimix',
+        heliox: 'Heliox',
+        oxygen: 'Oxygen',
+      },
+      datesReversed: 'The last date lies before the first.',
+      depthsReversed: 'The second depth is shallower than the first.',
+      apply: 'Apply filters',
+      clear: 'Clear filters',
+    },
+    editor: {
+      newTitle: 'New dive',
+      editTitle: 'Edit dive',
+      pickOnMap: 'Pick on the map',
+      removePosition: 'Remove the position',
+      impossibleGas:
+        'Nothing was saved: a gas has an impossible mix. Correct or remove it.',
+      addGas: 'Add a gas',
+      removeGas: 'Remove gas {{number}}',
+      gasesChangeMetrics: 'The metrics are worked out again from these gases.',
+      buddiesHint: 'Separate names with commas.',
+      buddiesLimit:
+        'Enter up to {{most}} names of up to {{length}} letters each.',
+      species: 'Species',
+      rig: 'Camera rig',
+      photoField: 'Photo {{number}}: {{field}}',
+      linkedTo: 'Linked to the spot “{{spot}}”',
+      linked: 'Linked to a community spot',
+      unlink: 'Remove the link to the spot',
+    },
+    detail: {
+      title: 'Dive',
+      numbered: 'Dive {{number}}',
+      gone: 'This dive is no longer in your logbook.',
+      shopTagged: 'Tagged',
+      metrics: 'Metrics',
+      avgDepth: 'Average depth',
+      ascent: 'Maximum ascent rate',
+      perMinute: '{{distance}}/min',
+      deco: 'Deco time',
+      ppo2: 'ppO₂ min / max',
+      cns: 'CNS',
+      gfEnd: 'End GF',
+      basis: 'Bühlmann ZHL-16C, with the computer’s GF high of {{gfHigh}}.',
+      estimate:
+        'An estimate: the computer sent no gases, so all inert gas counts as nitrogen.',
+      noGases:
+        'The computer sent no usable gas and no ppO₂. Edit the dive and add its gas to see the other metrics.',
+      noSamples:
+        'A manual dive has no depth samples, so its metrics are not recorded.',
+      share: 'Share to community',
+      delete: 'Delete dive',
+      deleteTitle: 'Delete this dive?',
+      deleteText:
+        'Its samples and photos are deleted too, and syncing your computer won’t bring it back.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. The computer sent no GF high, so {{gfHigh}} is assumed.',
+      carriedOver:
+        'Deco time, CNS and end GF include the dives of the 48 hours before.',
+      earlierLeftOut:
+        'An earlier dive has no samples or gas data and is left out, so the true figures are higher.',
+      surfaceInterval: 'Surface interval',
+      noPpo2:
+        'The rebreather logged no ppO₂, so the other metrics can’t be known.',
+      dropped_one: '{{count}} faulty sample was left out.',
+      dropped_other: '{{count}} faulty samples were left out.',
+      pastLimit: {
+        maxAscentMpm: 'The ascent was faster than {{limit}}.',
+        ppo2Max: 'ppO₂ went above {{limit}}.',
+        cnsPct: 'CNS is above {{limit}}.',
+        gfEnd:
+          'End GF is above {{limit}}: past the model’s limit for surfacing.',
+      },
+      sameDive: 'The entry of {{start}} is the same dive. They count once.',
+      privacyPending:
+        'The new privacy setting has not reached the server yet. Until it does, others may still see this dive.',
+    },
+    chart: {
+      spoken: 'Depth chart: {{duration}}, down to {{depth}}',
+      temperature: 'Temperature: {{low}} to {{high}}',
+      switch: 'Switch to {{gas}} at {{time}}, {{depth}}',
+    },
+    syncComputer: 'Sync your computer',
+    overlapped: 'Logged twice',
+  },
+  diveImport: {
+    title: 'Sync dives',
+    steps: {
+      connect: 'Connect to the computer',
+      transfer: 'Transfer dives',
+      verify: 'Check what arrived',
+    },
+    received: 'Dives received: {{received}}',
+    receivedOf: 'Dives received: {{received}} of {{expected}}',
+    stop: 'Stop',
+    finished: 'Sync finished',
+    nothingNew: 'No new dives.',
+    added_one: '{{count}} new dive imported.',
+    added_other: '{{count}} new dives imported.',
+    kept_one: '{{count}} dive was kept. The next sync carries on from there.',
+    kept_other:
+      '{{count}} dives were kept. The next sync carries on from there.',
+    openLogbook: 'Open the logbook',
+    rejected_one: '{{count}} dive could not be imported',
+    rejected_other: '{{count}} dives could not be imported',
+    rejectedText:
+      'What the computer sent is kept on this phone, outside the logbook.',
+    rejectedMore: 'Not listed here: {{number}}',
+    rejectedLine: '{{dive}}: {{reason}}',
+    byIndex: 'Log entry {{index}}',
+    unnamed: 'A log entry',
+    faults: {
+      index: 'Its number is missing or repeated.',
+      start: 'Its start time can’t be read.',
+      samples: 'Its samples are missing or broken.',
+      timeBackwards: 'Its time runs backwards.',
+      depth: 'It has an impossible depth.',
+      tooLong: 'It lasts longer than 48 hours.',
+      gases: 'It has an impossible or unknown gas.',
+      tooLarge: 'It is larger than 8 MB.',
+    },
+    checked: 'Dives read again: {{checked}}',
+    running:
+      'The computer is still on a dive, so its last entry was left out. Sync again once the dive has ended.',
+    readAgain: 'Try importing again',
+  },
+  progress: {
+    title: 'Progress',
+    dives: 'Dives',
+    bottomTime: 'Bottom time',
+    deepest: 'Deepest dive',
+    practiceLeftOut: 'Practice dives are not counted.',
+    perMonth: 'Dives per month',
+    earlierYear: 'Earlier year',
+    laterYear: 'Later year',
+    month_one: '{{month}}: {{count}} dive',
+    month_other: '{{month}}: {{count}} dives',
+    achievements: 'Achievements',
+    unlocked: 'Unlocked {{date}}',
+    locked: 'Not yet unlocked',
+    share: 'Share “{{achievement}}”',
+  },
+  simulator: {
+    title: 'Simulator',
+    warning: 'For exploring the computers only. Not for planning real dives.',
+    computer: 'Virtual computer',
+    models: {
+      handset: 'Handset',
+      hud: 'Head-up display',
+      rebreather: 'Rebreather',
+      other: 'Dive computer',
+    },
+    withFirmware: '{{model}} v{{firmware}}',
+    settings: 'Change settings',
+    apply: 'Apply settings',
+    tryProfile: 'Try a saved profile',
+    noProfiles: 'You have no saved profiles yet. Build one in the Devices tab.',
+    profileApplied: 'The virtual computer now runs “{{name}}”.',
+    profilePartial: 'This model takes only a part of “{{name}}”.',
+    usePlanned: 'Replace my waypoints with its dive',
+    altitude: 'This dive is at an altitude of {{altitude}}.',
+    refused: 'This model refuses those values, and keeps the ones it had.',
+    waypoints: 'Waypoints',
+    waypointsHint:
+      'The dive starts and ends at the surface. Each waypoint is a depth and the minute at which you reach it.',
+    waypointField: 'Waypoint {{number}}: {{field}}',
+    addWaypoint: 'Add a waypoint',
+    removeWaypoint: 'Remove waypoint {{number}}',
+    notLater: 'Must be later than the waypoint before.',
+    neverDives: 'At least one waypoint must lie under water.',
+    fixWaypoints: 'Correct the waypoints to play the dive.',
+    play: 'Play',
+    pause: 'Pause',
+    restart: 'Back to the start',
+    speed: 'Speed',
+    times: '{{factor}}×',
+    save: 'Save as practice dive',
+    practiceDives: 'Practice dives',
+    display: {
+      depth: 'Depth',
+      time: 'Dive time',
+      gas: 'Gas',
+      ppo2: 'ppO₂',
+      noStop: 'No-stop time',
+      ceiling: 'Ceiling',
+      gauge: 'Gauge mode',
+      cns: 'CNS',
+      safetyStop: 'Safety stop: {{time}}',
+      noAlarms: 'No alarms',
+    },
+    alarms: {
+      depth: 'Depth alarm',
+      time: 'Time alarm',
+      mod: 'Deeper than the gas’s MOD',
+      ppo2High: 'ppO₂ too high',
+      ppo2Low: 'ppO₂ too low',
+      ascent: 'Ascending too fast',
+      ceiling: 'Above the ceiling',
+      cns: 'CNS high',
+    },
+    profileRefused:
+      'No virtual computer takes “{{name}}”. Correct the profile and try again.',
+  },
+  gear: {
+    add: 'Add gear',
+    empty: 'No gear yet – add an item to keep track of its service.',
+    newTitle: 'New gear',
+    editTitle: 'Edit gear',
+    types: {
+      regulator: 'Regulator',
+      bcd: 'BCD',
+      cylinder: 'Cylinder',
+      computer: 'Computer',
+      rebreather: 'Rebreather',
+      suit: 'Suit',
+      light: 'Light',
+      camera: 'Camera',
+      other: 'Other',
+    },
+    fields: {
+      type: 'Type',
+      brand: 'Brand',
+      model: 'Model',
+      serial: 'Serial number',
+      purchasedAt: 'Purchase date',
+      interval: 'Service interval',
+      lastServiceAt: 'Last service',
+      notes: 'Notes',
+    },
+    serial: 'Serial number: {{serial}}',
+    intervalHint: 'Leave it empty for gear that needs no service.',
+    needsDate:
+      'Enter the last service or the purchase date, to count the interval from.',
+    due: 'Service due',
+    soon: 'Service due soon',
+    dueSince: 'Due since {{date}}',
+    nextService: 'Next service: {{date}}',
+    servicedToday: 'Serviced today',
+    servicedSpoken: 'Serviced today: {{name}}',
+    servicedTitle: 'Record a service today?',
+    servicedText: 'The next service of {{name}} will be due on {{date}}.',
+    servicedConfirm: 'Record the service',
+    delete: 'Delete gear',
+    deleteTitle: 'Delete this item?',
+    deleteText: 'It is removed from your gear, with its service dates.',
+    serviceBeforePurchase:
+      'The last service lies before the purchase. For gear bought used, leave the purchase date empty.',
+  },
+  sync: {
+    title: 'Backup and sync',
+    now: 'Sync now',
+    upToDate: 'Everything is saved on the server.',
+    lastSync: 'Last synced',
+    waiting_one: '{{count}} change is waiting on this phone to be sent.',
+    waiting_other: '{{count}} changes are waiting on this phone to be sent.',
+    noneWaiting: 'No change is waiting to be sent.',
+    parked_one:
+      '{{count}} change was refused and stays on this phone only. Edit it, or try again.',
+    parked_other:
+      '{{count}} changes were refused and stay on this phone only. Edit them, or try again.',
+    item: {
+      dive: 'Dive: {{name}}',
+      photo: 'Photo of a dive: {{name}}',
+      gear: 'Gear: {{name}}',
+      profile: 'Profile: {{name}}',
+      device: 'Computer: {{name}}',
+      deleted: 'A deleted entry',
+    },
+    setAside_one:
+      '{{count}} entry was saved by a newer version of the app. Update the app to see it as it is now.',
+    setAside_other:
+      '{{count}} entries were saved by a newer version of the app. Update the app to see them as they are now.',
+    conflictCopy:
+      'Kept as a copy: a change made elsewhere replaced these gases.',
+  },
+  photos: {
+    add: 'Add photos',
+    count: 'Photos: {{total}} of {{max}}',
+    photo: 'Photo',
+    numbered: 'Photo {{number}} of {{total}}',
+    remove: 'Remove photo {{number}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    missing: 'Not loaded',
+    full: 'The limit is {{max}} photos. Remove one to add another.',
+    overLimit_one: 'The limit is {{max}} photos, so {{count}} was not added.',
+    overLimit_other:
+      'The limit is {{max}} photos, so {{count}} were not added.',
+    unreadable_one:
+      '{{count}} file could not be read as a photo and was not added.',
+    unreadable_other:
+      '{{count}} files could not be read as photos and were not added.',
+    pending: 'On its way',
+  },
+  welcome: {
+    tagline: 'Set up your computer, log your dives and meet other divers.',
+    linkWaits:
+      'A diver shared gases and settings for a dive computer. Sign in to open them.',
+    signIn: 'Sign in with a passkey',
+    register: 'New here? Create a passkey',
+    apple: 'Sign in with Apple',
+    withoutAccount: 'Without an account',
+    dryDiving: 'Try dry-diving',
+    publicPosts: 'Read public posts',
+    practiceDives: 'Your practice dives',
+  },
+  onboarding: {
+    title: 'About you',
+    intro: 'Other divers see this on your page. You can change it later.',
+    name: 'Display name',
+    nameMissing: 'Enter the name that other divers will see.',
+    level: 'Experience level',
+    certCount: 'Number of certifications',
+    type: 'Account type',
+    finish: 'Start my logbook',
+  },
+  account: {
+    title: 'Account',
+    settings: 'Settings',
+    edit: 'Edit your details',
+    language: 'Language',
+    languageButton: 'Language: {{name}}',
+    systemLanguage: 'Same as the phone',
+    units: 'Units',
+    metric: 'Metric (m, °C)',
+    imperial: 'Imperial (ft, °F)',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutText:
+      'You will need a connection to sign in again. Until then you can’t open your logbook or set up a computer.',
+    signOutUnsent_one:
+      '{{count}} change has not reached the server. It stays on this phone only, and is sent when you next sign in here.',
+    signOutUnsent_other:
+      '{{count}} changes have not reached the server. They stay on this phone only, and are sent when you next sign in here.',
+    delete: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteText:
+      'Your dives, photos, gear, profiles and posts are erased from this phone and hidden from others at once. They are removed from the server within 30 days. This can’t be undone.',
+    deleteConfirm: 'Delete my account for good',
+    signIn: {
+      title: 'Ways to sign in',
+      passkey: 'Passkey {{number}}',
+      added: 'Added {{date}}',
+      used: 'Last used {{date}}',
+      remove: 'Delete passkey {{number}}',
+      removeText:
+        'It will no longer open your account. Your other phones are signed out too.',
+      apple: 'Apple ID',
+      linked: 'Linked',
+      advice:
+        'Add a second way to sign in. If you lose your only one, you can’t get back to your logbook.',
+      addPasskey: 'Add a passkey',
+      addApple: 'Add your Apple ID',
+    },
+    links: {
+      terms: 'Terms of use',
+      privacy: 'Privacy policy',
+      contact: 'Contact',
+      agree: 'By starting your logbook you accept the terms of use.',
+      unopened: 'No app on this phone opens {{url}}',
+    },
+  },
+  community: {
+    diveUnseen: 'This post’s dive isn’t shared with you, or has been deleted.',
+    tabs: {
+      label: 'Feed',
+      following: 'Following',
+      global: 'Global',
+      spots: 'Spots',
+      news: 'News',
+    },
+    empty: {
+      following:
+        'Nothing here yet. Open a diver’s page from the Global feed and follow them.',
+      global: 'No posts yet. Stories, photos and tips from divers appear here.',
+      spots: 'No posts about spots yet. Choose a spot when you write one.',
+      news: 'No news from the maker yet. Look again later.',
+    },
+    guest: 'Sign in to post, like and comment.',
+    seeAll: 'See all',
+    refresh: 'Refresh',
+    trends: 'Most dived in the last 30 days',
+    diveCount_one: '{{count}} dive',
+    diveCount_other: '{{count}} dives',
+    kind: {
+      story: 'Story',
+      tip: 'Tip',
+      spot: 'Spot update',
+      news: 'News',
+    },
+    post: {
+      title: 'Post',
+      maker: 'The maker',
+      like_one: 'Like, {{count}} like',
+      like_other: 'Like, {{count}} likes',
+      unlike_one: 'Take back your like, {{count}} like',
+      unlike_other: 'Take back your like, {{count}} likes',
+      likes_one: '{{count}} like',
+      likes_other: '{{count}} likes',
+      comments_one: '{{count}} comment',
+      comments_other: '{{count}} comments',
+      delete: 'Delete post',
+      deleteTitle: 'Delete this post?',
+      deleteText:
+        'Its photos, likes and comments go with it. A linked dive stays in your logbook.',
+      hidden:
+        'Several people reported this post. Only you can see it until the maker has reviewed it.',
+    },
+    comment: {
+      title: 'Comments',
+      label: 'Your comment',
+      send: 'Send comment',
+      none: 'No comments yet.',
+      delete: 'Delete comment',
+      deleteTitle: 'Delete this comment?',
+      deleteText: 'It is removed for everyone. This can’t be undone.',
+    },
+    report: {
+      action: 'Report',
+      reason: 'What is wrong with it?',
+      reasons: {
+        spam: 'Spam',
+        abuse: 'Abuse',
+        unsafe: 'Unsafe advice',
+        other: 'Something else',
+      },
+      send: 'Send report',
+      sent: 'Thank you. Your report was sent.',
+      post: 'Report this post',
+      hides:
+        'A post that three people report is hidden until it has been reviewed.',
+      comment: 'Report this comment',
+      person: 'Report this account',
+      reviewed:
+        'The maker reviews your report. The person is not told who sent it.',
+      repeated: 'You have reported this before, so it doesn’t count again.',
+    },
+    composer: {
+      open: 'Write a post',
+      title: 'New post',
+      kind: 'Kind of post',
+      text: 'Your post',
+      public: 'Anyone can read your post, also without signing in.',
+      linkDive: 'Link a dive',
+      unlinkDive: 'Remove the dive',
+      noDives: 'Your logbook has no dives yet.',
+      followersOnly:
+        'This dive is for followers. Everyone else sees the post without it.',
+      publish: 'Publish',
+      privateTitle: 'Make this dive public?',
+      privateText:
+        'This dive is private. Once it is public, anyone can see its date, site, depth, duration, temperature and photos. Notes and buddies stay private.',
+      privateConfirm: 'Make public and publish',
+    },
+    more: 'Show more',
+  },
+  spots: {
+    map: 'Spots Map',
+    spot: 'Spot',
+    none: 'No spots yet. Add the first one.',
+    add: 'Add a spot',
+    name: 'Name',
+    narrow: 'Filter by name',
+    noMatch: 'None has that name. Try fewer letters.',
+    position: 'Position',
+    coordinates: '{{latitude}}, {{longitude}}',
+    positionNeeded: 'Tap the map to mark the position.',
+    shallowest: 'Shallowest depth',
+    deepest: 'Deepest depth',
+    depthOrder: 'The deepest depth can’t be less than the shallowest.',
+    description: 'Description',
+    public: 'Every diver can see the spots that you add.',
+    depthRange: 'Depth range',
+    range: '{{from}} to {{to}}',
+    dives: 'Recent public dives',
+    noDives: 'No public dives here yet.',
+    tips: 'Tips',
+    noTips: 'No tips for this spot yet.',
+    updates: 'Updates from shops',
+    noUpdates: 'No shop has posted an update yet.',
+    write: 'Post about this spot',
+    field: {
+      spot: {
+        choose: 'Choose a spot',
+        remove: 'Remove the spot',
+        chosen: 'A chosen spot',
+        none: 'No spots yet. Add the first one on the Spots Map.',
+      },
+      shop: {
+        choose: 'Tag a shop',
+        remove: 'Remove the shop',
+        chosen: 'A tagged shop',
+        none: 'No shop has a page yet.',
+      },
+    },
+    edit: 'Edit spot',
+    stories: 'Stories',
+  },
+  people: {
+    title: 'Profile',
+    type: {
+      diver: 'Diver',
+      photographer: 'Photographer',
+      shop: 'Dive shop',
+    },
+    level: {
+      beginner: 'Beginner',
+      intermediate: 'Intermediate',
+      advanced: 'Advanced',
+      technical: 'Technical',
+    },
+    certifications: 'Certifications',
+    dives: 'Dives',
+    sharedDives: 'Shared dives',
+    bottomTime: 'Bottom time',
+    deepest: 'Deepest dive',
+    followers: 'Followers',
+    following: 'Following',
+    follow: 'Follow',
+    unfollow: 'Unfollow',
+    anyoneFollows:
+      'Anyone can follow you, and so see the dives that you share with followers. Only private dives are for you alone.',
+    noDives: 'No shared dives yet.',
+    posts: 'Posts',
+    noPosts: 'No posts yet.',
+    gallery: 'Gallery',
+    noPhotos: 'Photos of shared dives appear here.',
+    species: 'Species: {{species}}',
+    rig: 'Camera rig: {{rig}}',
+    shop: {
+      title: 'Shop details',
+      edit: 'Edit shop details',
+      missing: 'Add your shop’s details to put it on the Spots Map.',
+      name: 'Shop name',
+      services: 'Services',
+      servicesHint: 'One to a line, such as nitrox fills or boat trips.',
+      servicesFault:
+        'List up to {{most}} services, each of up to {{max}} characters.',
+      website: 'Website',
+      websiteFault: 'Enter a web address that starts with http or https.',
+      dives: 'Dives with this shop',
+      noDives: 'No shared dive is tagged with this shop yet.',
+    },
+    hiddenPosts: 'Hidden posts',
+    block: {
+      action: 'Block',
+      title: 'Block {{name}}?',
+      text: 'You stop following each other, and no longer see each other’s pages, posts, comments or dives. Posts can still be read without signing in. You can unblock in Profile.',
+      undo: 'Unblock',
+      list: 'Blocked accounts',
+      none: 'You have blocked nobody. To block someone, open their page.',
+    },
+  },
+  tips: {
+    title: 'Tips',
+    intro:
+      'Chosen for your level and your last ten dives. They don’t replace training.',
+    none: 'You have dismissed every tip for your level. New ones will appear here.',
+    helpful: 'Helpful',
+    markedHelpful: 'Marked helpful',
+    dismiss: 'Dismiss',
+    dismissed: 'You won’t see this tip again.',
+    tag: {
+      deep: 'Deep',
+      cold: 'Cold water',
+      photo: 'Photography',
+    },
+    text: {
+      keepBreathing:
+        'Breathe slowly and all the time, and never hold your breath. Gas expands as you rise, and most in the shallows.',
+      equaliseEarly:
+        'Equalise gently before your ears hurt, starting at the surface. If they won’t clear, rise a little and try again. Never force it, and don’t dive with a cold.',
+      buddyCheck:
+        'Check each other before every dive: buoyancy, weights, releases and gas. Take a few breaths while you watch the gauge. If the needle dips, the valve is not fully open.',
+      weightCheck:
+        'With a nearly empty cylinder and no gas in your jacket, you should just be able to hold your safety stop. Note that weight, with the suit and the water you used.',
+      slowAscent:
+        'Ascend no faster than your computer allows, make a safety stop of three to five minutes, and go slowest from there to the surface.',
+      withinTraining:
+        'Stay within the depth that you were trained for, even when a guide goes deeper. Your gas and your no-stop time both shrink quickly with depth.',
+      shivering:
+        'If you shiver or your fingers go numb, end the dive. Cold hands are slow with a mask, an inflator or a weight release.',
+      buoyancyFirst:
+        'Take a camera down only once you can hover without using your hands. No picture is worth touching the reef or losing your buddy.',
+      analyseNitrox:
+        'Analyse every nitrox cylinder yourself, mark it with the mix and its maximum depth, and set that mix on your computer before you get in.',
+      flying:
+        'Wait at least 12 hours before flying after one no-stop dive, and at least 18 after several. A full day is better, and decompression dives need longer still.',
+      markerBuoy:
+        'Practise sending up a marker buoy in calm, shallow water. Keep the line away from your gear, and let go of the reel if it jams.',
+      ownComputer:
+        'Use your own computer on every dive of a trip, and never share one. In a pair, follow whichever computer is more cautious.',
+      gasAtDepth:
+        'At 30 m (100 ft) each breath takes four times the gas that it does at the surface. Agree on a turn pressure first, and read your gauge more often as you go down.',
+      freeFlow:
+        'In cold water, use a regulator that is rated for it. Avoid breathing from it in freezing air, and don’t inflate while you inhale: both invite a free flow.',
+      getClose:
+        'Water swallows colour and contrast, so get close rather than zoom. Let animals come to you, and never move or corner one for a picture.',
+      symptoms:
+        'Numbness, weakness, joint pain, dizziness or a rash after a dive may be decompression illness, whatever your computer showed. Breathe oxygen, call the emergency services and stay out of the water.',
+      reserveForTwo:
+        'Work out the gas that two stressed divers need to reach the surface from the deepest point, stops included. Start up before your gauge falls to it.',
+      narcosis:
+        'Narcosis dulls the very judgement that would notice it. Decide your limits on the surface, and ascend when you or your buddy turn slow, anxious or oddly cheerful.',
+      hardWork:
+        'Hard finning at depth builds up carbon dioxide, which worsens narcosis and raises the risk of oxygen toxicity. If you get short of breath, stop, signal, breathe fully and go shallower.',
+      drysuitDrills:
+        'Rehearse a stuck drysuit inflator and a feet-first ascent in shallow water, wearing the gloves that you really dive in.',
+      warmStops:
+        'Being warm at depth and cold on the stops is the worst order for decompression. Dress for the end of the dive, and add margin when you are chilled.',
+      strobes:
+        'To cut backscatter, move your strobes out and behind the port, so that only the edges of their beams meet on the subject. Spare an animal repeated flashes.',
+      cameraAlarms:
+        'A viewfinder makes minutes vanish. Set depth and time alarms, and look at your gas, your computer and your buddy after every subject.',
+      gasSwitch:
+        'At every gas switch, read the cylinder’s maximum depth, check your own depth, trace the hose to the regulator and have a teammate confirm. Then switch the gas on the computer.',
+      lostGas:
+        'Carry written schedules for a lost decompression gas and for a dive that runs deeper or longer, and check that the team’s gas covers each of them.',
+      prebreathe:
+        'Build a rebreather from its checklist, prebreathe it while you watch the ppO₂, and know your ppO₂ at all times. When in doubt, bail out.',
+      gasDensity:
+        'Choose helium for gas density as well as narcosis. Aim for 5.2 g/L or less at the deepest point, and treat 6.2 g/L as the limit.',
+      hypoxicMix:
+        'A hypoxic mix can make you black out near the surface without warning. Mark its minimum depth, and start and end the dive on a gas that is breathable at the surface.',
+      coldScrubber:
+        'Cold, depth and hard work all shorten a scrubber’s life. Plan by the maker’s rating for those conditions, and never stretch a fill for one more dive.',
+      stowCamera:
+        'Clip the camera off before gas switches and ascents, where it can’t cover a valve or a bailout regulator. Agree beforehand that it is the first thing to be dropped.',
+    },
+  },
+  benefits: {
+    title: 'Owner Benefits',
+    none: 'Pair a dive computer while you are online to register it.',
+    warranty: 'Warranty',
+    covered: 'Until {{date}}',
+    extended: 'Extended, until {{date}}',
+    ended: 'Ended on {{date}}',
+    waiting: 'Registers when you are online',
+    unknown: 'Shown when you are online',
+    notYours: 'Not registered to you',
+    notYoursHint:
+      'This computer is or was registered to an account. If it is yours, ask the maker to release its serial number, then pair it again.',
+    offers: 'Offers',
+    noOffers: 'There are no offers for your computers right now.',
+    validUntil: 'Valid until {{date}}',
+    support: 'Priority support',
+    subject: 'Subject',
+    message: 'Message',
+    device: 'Device',
+    send: 'Send request',
+    tickets: 'Your requests',
+    noTickets: 'You have not asked for support yet.',
+    priority: 'Priority',
+    status: {
+      open: 'Open',
+      answered: 'Answered',
+      closed: 'Closed',
+    },
+    answer: 'The maker’s answer',
+    reply: 'Reply',
+    yourReply: 'Your reply',
+    sendReply: 'Send reply',
+  },
+  map: {
+    label: 'Map',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    group: '{{total}} places. Zoom in on them',
+    listOnly: 'This version of the app has no map, so the places are listed.',
+    choose: 'Tap the map to set the position.',
+    chosen: 'Position: {{latitude}}, {{longitude}}',
+    useCentre: 'Use the centre of the map',
+    north: '{{degrees}}° N',
+    south: '{{degrees}}° S',
+    east: '{{degrees}}° E',
+    west: '{{degrees}}° W',
+  },
 } as const satisfies {
   failure: Record<FailureCode, string>;
   [group: string]: object;

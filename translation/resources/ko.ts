@@ -1,73 +1,1487 @@
 import type {Translation} from '../shape';
-import * as common from './groups/common';
-import * as forms from './groups/forms';
-import * as gas from './groups/gas';
-import * as findings from './groups/findings';
-import * as settings from './groups/settings';
-import * as profiles from './groups/profiles';
-import * as push from './groups/push';
-import * as demo from './groups/demo';
-import * as devices from './groups/devices';
-import * as linkFailure from './groups/linkFailure';
-import * as failure from './groups/failure';
-import * as terms from './groups/terms';
-import * as advice from './groups/advice';
-import * as fixes from './groups/fixes';
-import * as share from './groups/share';
-import * as fill from './groups/fill';
-import * as card from './groups/card';
-import * as achievements from './groups/achievements';
-import * as dateField from './groups/dateField';
-import * as logbook from './groups/logbook';
-import * as diveImport from './groups/diveImport';
-import * as progress from './groups/progress';
-import * as simulator from './groups/simulator';
-import * as gear from './groups/gear';
-import * as sync from './groups/sync';
-import * as photos from './groups/photos';
-import * as welcome from './groups/welcome';
-import * as onboarding from './groups/onboarding';
-import * as account from './groups/account';
-import * as community from './groups/community';
-import * as spots from './groups/spots';
-import * as people from './groups/people';
-import * as tips from './groups/tips';
-import * as benefits from './groups/benefits';
-import * as map from './groups/map';
 
 export const ko: Translation = {
-  common: common.ko,
-  forms: forms.ko,
-  gas: gas.ko,
-  findings: findings.ko,
-  settings: settings.ko,
-  profiles: profiles.ko,
-  push: push.ko,
-  demo: demo.ko,
-  devices: devices.ko,
-  failure: {...linkFailure.ko, ...failure.ko},
-  terms: terms.ko,
-  advice: advice.ko,
-  fixes: fixes.ko,
-  share: share.ko,
-  fill: fill.ko,
-  card: card.ko,
-  achievements: achievements.ko,
-  dateField: dateField.ko,
-  logbook: logbook.ko,
-  diveImport: diveImport.ko,
-  progress: progress.ko,
-  simulator: simulator.ko,
-  gear: gear.ko,
-  sync: sync.ko,
-  photos: photos.ko,
-  welcome: welcome.ko,
-  onboarding: onboarding.ko,
-  account: account.ko,
-  community: community.ko,
-  spots: spots.ko,
-  people: people.ko,
-  tips: tips.ko,
-  benefits: benefits.ko,
-  map: map.ko,
+  common: {
+    appName: 'Dive Logging',
+    back: '뒤로',
+    cancel: '취소',
+    close: '닫기',
+    delete: '삭제',
+    done: '완료',
+    edit: '편집',
+    labelled: '{{label}}: {{text}}',
+    loading: '불러오는 중',
+    never: '없음',
+    notRecorded: '기록 없음',
+    off: '꺼짐',
+    on: '켜짐',
+    retry: '다시 시도',
+    save: '저장',
+    step: '{{step}} / {{steps}}단계: {{name}}',
+    stoppedAt: '{{step}} / {{steps}}단계에서 중단됨: {{name}}',
+    tabs: {
+      logbook: '로그북',
+      devices: '기기',
+      community: '커뮤니티',
+      gear: '장비',
+      account: '내 정보',
+    },
+    unit: {
+      m: 'm',
+      ft: 'ft',
+      percent: '%',
+      bar: 'bar',
+      min: '분',
+      sec: '초',
+      celsius: '°C',
+      fahrenheit: '°F',
+      months: '개월',
+    },
+    typing: {
+      empty: '{{min}}~{{max}} 범위의 숫자를 입력하세요.',
+      notNumber: '숫자가 아닙니다. {{min}}~{{max}} 범위의 숫자를 입력하세요.',
+      ambiguous:
+        '두 가지로 읽힐 수 있습니다. 천 단위 구분 기호를 빼고 입력하세요.',
+      wrongUnit: '이 항목은 다른 단위를 사용합니다: {{min}}~{{max}}.',
+      notWhole: '{{min}}~{{max}} 범위의 정수를 입력하세요.',
+      tooPrecise: '소수 자릿수가 너무 많습니다. 최대 {{decimals}}자리입니다.',
+      outOfRange: '{{min}}~{{max}} 범위여야 합니다.',
+      notPercent: '소수 비율이 아니라 32처럼 퍼센트로 입력하세요.',
+    },
+    saving: {
+      title: '아직 전송 중입니다',
+      text: '나가도 전송은 중단되지 않습니다. 나간 뒤 전송에 실패하면 입력한 내용이 사라집니다.',
+      discard: '그래도 나가기',
+      keep: '기다리기',
+    },
+    unsaved: {
+      title: '변경 사항을 버릴까요?',
+      text: '여기에 입력한 내용이 저장되지 않았습니다.',
+      discard: '변경 사항 버리기',
+      keep: '계속 편집',
+    },
+    undo: '되돌리기',
+  },
+  forms: {
+    required: '이 항목을 입력하세요.',
+    tooLong: '너무 깁니다. 현재 {{length}}자이며 최대 {{max}}자입니다.',
+    notSaved: '저장되지 않았습니다. 표시된 항목을 수정하세요.',
+  },
+  gas: {
+    name: {
+      air: '공기',
+      nitrox: 'EAN{{o2}}',
+      oxygen: '산소',
+      trimix: '트라이믹스 {{o2}}/{{he}}',
+      heliox: '헬리옥스 {{o2}}/{{he}}',
+    },
+    number: '기체 {{number}}',
+    field: '기체 {{number}} {{field}}',
+    o2: 'O₂',
+    he: 'He',
+    role: '용도',
+    roles: {
+      bottom: '바텀',
+      deco: '감압',
+      diluent: '딜루언트',
+      bailout: '베일아웃',
+    },
+    summary: '{{mix}} · {{role}} · MOD\u00a0{{mod}}',
+    figures: {
+      minDepth: '최소 수심',
+      ppo2At: '{{depth}}에서 ppO₂',
+      end: 'END',
+      density: '밀도',
+      ppo2: 'ppO₂',
+      loopEnd: '루프 END',
+      loopDensity: '루프 밀도',
+    },
+    gramsPerLitre: '{{density}}\u00a0g/L',
+    limitTooDeep:
+      '그 수심에서는 이 기체가 ppO₂ 한계({{limit}})를 넘으므로 MOD는 {{mod}}로 유지됩니다.',
+    mod: 'MOD',
+    modIs: 'MOD\u00a0{{depth}}',
+    switchAt: '{{depth}}에서',
+    start: '시작',
+    more: '헬륨 및 용도',
+    best: '최적: {{gas}}',
+    analysedNote:
+      '컴퓨터에는 {{o2}}로 전송됩니다. MOD는 둘 중 더 높은 값으로 계산합니다.',
+    marks: {
+      modShallow: 'MOD 초과',
+      atMod: 'MOD 경계',
+      ppo2High: '높은 ppO₂',
+      hypoxic: '저산소',
+      startGas: '잘못된 시작 기체',
+      diluentRich: '산소가 많은 딜루언트',
+      narcosis: '마취성',
+      density: '고밀도',
+      counterdiffusion: '질소 급증',
+      duplicateGas: '중복',
+      invalid: '수정 필요',
+      noHelium: '헬륨 없음',
+      modTooDeep: 'MOD가 너무 깊음',
+    },
+  },
+  findings: {
+    mixInvalid: {
+      o2: 'O₂는 5~100% 범위의 정수여야 합니다.',
+      he: 'He는 0~95% 범위의 정수여야 합니다.',
+      sum: 'O₂와 He의 합이 100%를 넘습니다. 둘 중 하나를 낮추세요.',
+    },
+    tooManyGases:
+      '기체가 최대 개수인 {{limit}}개보다 많습니다. 하나를 제거하세요.',
+    settingRange: '{{name}} 값이 허용 범위를 벗어났습니다. 먼저 수정하세요.',
+    settingOrder:
+      '{{name}}({{value}}) 값이 {{upperName}}({{upper}})보다 높습니다.',
+    hypoxic: {
+      confirm:
+        '{{gas}}: {{depth}}보다 얕은 곳에서는 저산소인데 시작 기체로 되어 있습니다.',
+      caution:
+        '{{gas}} 기체는 저산소 기체입니다. {{depth}} 또는 그보다 깊은 수심에서만 호흡하세요.',
+    },
+    depthGap:
+      '{{from}}부터 {{to}} 사이에서 호흡할 수 있는 개방식 기체가 없습니다.',
+    noBottomGas:
+      '바텀 기체도 딜루언트도 없습니다. 하나를 추가하거나 기체의 용도를 바꾸세요.',
+    noBailout:
+      '딜루언트는 있지만 베일아웃이 없습니다. 베일아웃 기체를 추가하세요.',
+    diluentRich: {
+      confirm:
+        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}여서 플러시해도 루프를 세트포인트 {{limit}} 아래로 낮출 수 없습니다.',
+      caution:
+        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}로 {{limit}}를 넘어 루프 플러시 효과가 낮습니다.',
+    },
+    setpointOverLimit:
+      '높은 세트포인트({{setpoint}})가 ppO₂ 한계({{limit}})보다 높습니다. 세트포인트를 낮추세요.',
+    gaugeMode:
+      '게이지 모드에서는 컴퓨터가 감압 정보를 표시하지 않습니다. 의도한 것이 아니라면 다른 다이빙 모드를 선택하세요.',
+    narcosis: '{{gas}}: {{depth}}에서 END가 {{end}}로 {{limit}}를 넘습니다.',
+    density:
+      '{{gas}}: {{depth}}에서 밀도가 {{density}}\u00a0g/L로 {{limit}}\u00a0g/L를 넘습니다.',
+    counterdiffusion:
+      '{{from}}에서 {{gas}} 기체로 전환하면 질소가 {{rise}}%p 늘고 헬륨이 {{fall}}%p 줄어듭니다. 역확산에 대비해 여기에 헬륨을 더하는 다이버도 있습니다.',
+    duplicateGas:
+      '{{gas}} 기체가 {{number}}번 기체와 중복됩니다. 둘 다 휴대하는 것이 아니라면 제거하세요.',
+    modeUnsupported:
+      '재호흡기는 이 모드로 작동할 수 없습니다: {{mode}}. 폐쇄회로 모드와 딜루언트가 필요합니다.',
+    modeConflict: {
+      oc: '딜루언트가 켜진 채로 컴퓨터가 개방회로 모드가 됩니다. 다이빙 모드나 기체를 바꾸세요.',
+      ccr: '딜루언트 없이 컴퓨터가 폐쇄회로 모드가 됩니다. 다이빙 모드나 기체를 바꾸세요.',
+    },
+    startGasOff: '기체 1은 시작 기체이므로 켜 두어야 합니다.',
+    ppo2High: {
+      confirm:
+        '{{gas}}: {{depth}}에서 ppO₂가 {{ppo2}}로 통상 한계 {{limit}}를 넘습니다.',
+      caution:
+        'ppO₂ 한계 {{setting}}는 통상 값 {{limit}}보다 높아 컴퓨터가 더 늦게 경고합니다.',
+    },
+    thinMargin:
+      'GF High {{gfHigh}}에서는 감압 여유가 거의 없습니다. 통상 프리셋은 {{limit}}까지입니다.',
+    more_one: '(외 {{count}}개)',
+    more_other: '(외 {{count}}개)',
+    modShallow: {
+      oxygen:
+        '{{gas}}: {{depth}}에는 산소가 너무 많습니다. MOD는 {{mod}}입니다.',
+      ownLimit:
+        '계획 수심 {{depth}}가 {{gas}}에 설정한 MOD {{mod}}보다 깊습니다.',
+      rounding:
+        '{{gas}}: {{depth}}에서 한계 이내이지만, 컴퓨터는 미터 단위로 계산하므로 {{mod}}부터 경고합니다.',
+      switchDepth: '{{gas}}: {{mod}} 이내에서 사용하세요.',
+      noDeepBailout:
+        '{{depth}}까지 쓸 수 있는 베일아웃이 없습니다. 가장 깊이 쓸 수 있는 {{gas}}의 MOD는 {{mod}}입니다.',
+    },
+    startGas: '컴퓨터가 {{gas}} 기체로 다이빙을 시작합니다.',
+    noHelium: '{{gas}}: 산소가 공기보다 적은데 헬륨이 없습니다.',
+    modTooDeep:
+      '컴퓨터에 설정된 {{gas}}의 MOD는 {{mod}}이지만, {{limit}}보다 깊으면 산소가 너무 많습니다.',
+  },
+  settings: {
+    title: '컴퓨터 설정',
+    groups: {
+      units: '단위',
+      gradientFactors: '그래디언트 팩터',
+      ppo2Limits: 'ppO₂ 한계',
+      alarms: '알람',
+      display: '화면',
+      salinity: '염도',
+      other: '기타',
+      gases: '기체',
+    },
+    names: {
+      units: '컴퓨터 표시 단위',
+      timeFormat: '시간 형식',
+      diveMode: '다이빙 모드',
+      gfLow: 'GF Low',
+      gfHigh: 'GF High',
+      lastStopM: '마지막 정지 수심',
+      ppo2Max: '최대 ppO₂',
+      ppo2MaxDeco: '최대 감압 ppO₂',
+      ppo2Min: '최소 ppO₂',
+      setpointLow: '낮은 세트포인트',
+      setpointHigh: '높은 세트포인트',
+      depthAlarmOn: '수심 알람',
+      depthAlarmM: '알람 수심',
+      timeAlarmOn: '시간 알람',
+      timeAlarmMin: '알람 시간',
+      modAlarmOn: 'MOD 알람',
+      safetyStopMin: '안전 정지',
+      brightness: '밝기',
+      flipScreen: '화면 뒤집기',
+      alwaysShowPpo2: 'ppO₂ 항상 표시',
+      sampleIntervalSec: '기록 간격',
+      waterType: '물 종류',
+      setpointUpM: '높은 세트포인트 전환 수심',
+      setpointDownM: '낮은 세트포인트 전환 수심',
+    },
+    options: {
+      metric: '미터법',
+      imperial: '야드파운드법',
+      '24h': '24시간제',
+      '12h': '12시간제',
+      oc: '개방회로',
+      ccr: '폐쇄회로',
+      gauge: '게이지',
+      low: '낮음',
+      medium: '중간',
+      high: '높음',
+      fresh: '담수',
+      en13319: 'EN 13319',
+      salt: '해수',
+    },
+    status: {
+      synced: '동기화됨',
+      pending: '전송 대기',
+      sending: '전송 중',
+      failed: '실패',
+    },
+    leaveOut: '{{name}} 제외',
+    pendingOver: '대기 중. 컴퓨터의 {{name}}: {{value}}',
+    checkedAt:
+      '이 컴퓨터에 마지막으로 전송한 계획 수심 {{depth}} 기준으로 기체를 점검합니다.',
+    send: '컴퓨터로 전송',
+    discard: '대기 중인 변경 버리기',
+    discardText:
+      '전송하지 않은 변경 사항을 버립니다. 컴퓨터는 그대로 유지됩니다.',
+    depthUnknown:
+      '이 컴퓨터에 계획 수심을 지정한 프로파일이 없어 수심이 필요한 점검은 건너뜁니다.',
+    gfPresets: 'GF 프리셋',
+    short: {
+      gf: 'GF',
+      ppo2: 'ppO₂',
+      setpoint: 'SP',
+    },
+    switchHint:
+      '루프는 하강할 때 높은 값으로, 상승할 때 낮은 값으로 바뀝니다. 0이면 직접 전환합니다.',
+  },
+  profiles: {
+    title: '프로파일',
+    empty:
+      '아직 프로파일이 없습니다. 프로파일에 다이빙용 기체와 설정을 담아 두면 컴퓨터로 바로 전송할 수 있습니다.',
+    create: '새 프로파일',
+    startFrom: '템플릿',
+    starters: {
+      blank: '빈 프로파일',
+      air: '레크리에이션 공기',
+      nitrox: '나이트록스',
+      trimix: '트라이믹스와 감압 기체',
+      rebreather: '재호흡기와 베일아웃',
+    },
+    starterHints: {
+      blank: '기체와 설정 없음',
+      air: '공기 탱크 1개',
+      nitrox: 'EAN32 탱크 1개',
+      trimix: '트라이믹스 18/45, EAN50, 산소',
+      rebreather: '트라이믹스 딜루언트 1개와 베일아웃 2개',
+    },
+    summary: '{{gases}} · 계획 수심 {{depth}}',
+    lastPushed: '마지막 전송: {{when}}',
+    neverPushed: '아직 검증된 전송 없음',
+    name: '이름',
+    plannedDepth: '계획 수심',
+    noGases: '여기에 기체가 없으면 컴퓨터의 기존 기체가 유지됩니다.',
+    addGas: '기체 추가',
+    moveUp: '기체 {{number}} 위로 이동',
+    moveDown: '기체 {{number}} 아래로 이동',
+    removeGas: '기체 {{number}} 제거',
+    settingsHint: '이 설정만 전송됩니다. 컴퓨터의 나머지 설정은 유지됩니다.',
+    chooseSettings: '설정 선택',
+    saveAndPush: '저장 후 전송',
+    duplicate: '복제',
+    copyName: '{{name}} (사본)',
+    deleteTitle: '“{{name}}” 프로파일을 삭제할까요?',
+    deleteText: '이 프로파일이 들어 있는 컴퓨터는 그대로 유지됩니다.',
+    deleteConfirm: '프로파일 삭제',
+    autoName: {
+      open: '{{gas}} {{depth}}',
+      loop: 'CCR {{gas}} {{depth}}',
+      settings: '설정만',
+    },
+    menu: '이름 및 작업',
+    nameHint: '비워 두면 기체와 수심을 따릅니다: {{name}}',
+    share: '공유',
+    simulate: '시뮬레이터에서 실행',
+    limits: '한계값',
+    noLimits: '컴퓨터 설정 유지',
+    limitsHint: '비워 둔 항목은 컴퓨터의 값을 유지합니다.',
+    otherSettings: '기타 설정 ({{number}})',
+    removed: '{{gas}} 삭제됨',
+    altitude: '고도',
+    altitudeHint:
+      '고산 호수에서는 산소가 적은 기체가 더 깊은 곳까지 저산소 상태입니다.',
+    full: '기체는 최대 {{limit}}개',
+    nothingToPush: '아직 전송할 내용이 없습니다. 기체나 설정을 추가하세요.',
+    capturedName: '{{name}}에서 가져옴',
+    gasesNotCaptured: '기체는 다이빙 모드를 바꾸게 되므로 제외했습니다.',
+    capturedUnreached:
+      '컴퓨터를 다시 읽지 못했으므로 지금은 내용이 다를 수 있습니다.',
+    captured: '{{name}}에서 {{ago}}에 읽은 내용입니다.',
+  },
+  push: {
+    action: '전송',
+    actionFor: '{{name}} 전송',
+    nonePaired:
+      '프로파일을 저장했습니다. 컴퓨터를 페어링하면 전송이 이어집니다.',
+    choose: '컴퓨터 선택',
+    toComputers_one: '컴퓨터 {{count}}대로 전송',
+    toComputers_other: '컴퓨터 {{count}}대로 전송',
+    accept_one: '이 경고를 이해했으며 이를 감수합니다',
+    accept_other: '경고 {{count}}개를 이해했으며 이를 감수합니다',
+    notReadYet: '이 휴대폰에서 아직 컴퓨터를 읽지 않았습니다.',
+    willChange: '바뀔 항목 ({{number}})',
+    willNotChange: '마지막으로 읽은 내용 기준으로는 변경되는 것이 없습니다.',
+    was: '이전: {{value}}',
+    holds: '실제 값: {{value}}',
+    meant: '의도한 값: {{value}}',
+    gasesLeftOut: {
+      title: '기체 제외됨',
+      text: '이 컴퓨터에는 기체 목록이 없어 어떤 기체도 저장되지 않습니다.',
+    },
+    keysLeftOut: '이 컴퓨터에 없는 항목이라 제외됨: {{names}}.',
+    modLowered:
+      '이 컴퓨터의 ppO₂ 한계에 맞춰 {{gas}}의 MOD는 {{from}} 대신 {{to}} 값으로 설정됩니다.',
+    headings: {
+      settings: '내 설정',
+      undo: '되돌리기',
+      redo: '다시 적용',
+      fill: '새 충전',
+      restore: '선택한 값',
+      units: '단위',
+      clock: '시계',
+    },
+    steps: {
+      connect: '연결',
+      check: '점검',
+      write: '전송',
+      verify: '검증',
+    },
+    outcomes: {
+      verified: {
+        title: '검증됨',
+      },
+      partly: {
+        title: '검증됨, 차이 있음',
+      },
+      notSent: '전송되지 않음',
+      notApplied: '변경되지 않음',
+      refused: {
+        title: '거부됨',
+        range:
+          '컴퓨터가 이 값들 중 하나를 범위 밖이라며 거부했지만 어느 값인지는 알리지 않습니다. 이전 값을 유지합니다.',
+        other:
+          '컴퓨터가 전송을 거부했으며(“{{refusal}}”) 이전 값을 유지합니다. 재시작한 뒤 다시 시도하세요.',
+        value:
+          '컴퓨터가 이 값을 범위 밖이라며 거부했고 이전 값을 유지합니다. 값을 바꿔 다시 전송하세요.',
+      },
+      mismatch: {
+        title: '불일치: 다이빙 전에 컴퓨터를 확인하세요',
+        text: '선택하지 않은 값이 들어 있습니다. 다시 전송하거나 되돌리거나 컴퓨터에서 고치세요.',
+      },
+      unconfirmed: {
+        title: '미확인: 다이빙 전에 컴퓨터를 확인하세요',
+        text: '전송은 시작됐지만 컴퓨터를 다시 읽지 못했습니다. 이전 설정일 수도, 새 설정일 수도 있습니다. 가까이 두고 다시 읽으세요.',
+      },
+      damaged: {
+        title: '기록 손상: 다이빙 전에 컴퓨터를 확인하세요',
+        text: '이 휴대폰의 컴퓨터 기록이 손상되어 경고가 사라졌습니다. 유지하기 전에 기체와 설정을 확인하세요.',
+      },
+      didNotTake: {
+        text: '이 변경이 적용되지 않았습니다. 다시 전송하거나 컴퓨터에서 설정하세요.',
+      },
+      changed: {
+        title: '선택한 값과 달라짐',
+        text: '선택한 값으로 복원하거나 컴퓨터의 현재 값을 유지하세요.',
+      },
+    },
+    reasons: {
+      diving:
+        '컴퓨터가 다이빙 중이라고 알렸습니다. 다이빙이 종료된 뒤 다시 시도하세요.',
+      blocked:
+        '컴퓨터의 현재 설정과 합치면 규칙에 어긋납니다. 컴퓨터는 그대로 유지됩니다.',
+      nothingFits:
+        '프로파일에 이 컴퓨터가 받을 수 있는 항목이 없어 컴퓨터는 그대로 유지됩니다.',
+      nothingToSend: '전송할 내용이 남아 있지 않았습니다.',
+      writeLost:
+        '전송이 중단되었습니다. 컴퓨터를 다시 읽었으며 이전 값 그대로입니다.',
+      cancelled: '취소되었으며 컴퓨터는 그대로 유지됩니다.',
+      interrupted: '전송 전에 앱이 종료되어 컴퓨터는 그대로 유지됩니다.',
+      readyNow:
+        '그때는 컴퓨터가 준비되지 않았습니다. 지금은 준비되었으니 다시 전송하세요.',
+    },
+    changed: '바뀐 항목 ({{number}})',
+    unchanged: '이미 모두 저장되어 있었습니다.',
+    tally: '컴퓨터 {{total}}대 중 {{verified}}대에서 검증되었습니다.',
+    analyse:
+      '다이빙 전에 모든 탱크의 기체를 분석하고 컴퓨터 설정과 비교하세요.',
+    undo: '되돌리기: {{what}}',
+    redo: '다시 적용: {{what}}',
+    acceptAndPush: '수락 후 전송',
+    confirm: '변경 사항 전송',
+    dontPush: '전송 안 함',
+    keepValues: '컴퓨터의 현재 값 유지',
+    unseen: '{{what}} · {{name}}. 탭해서 확인하세요.',
+    questions: {
+      preview: '방금 컴퓨터를 읽었습니다. 다음이 바뀝니다:',
+      warnings:
+        '이 컴퓨터의 현재 설정 때문에 경고가 더 있습니다. 아직 아무것도 전송하지 않았습니다.',
+      keepFill:
+        '오늘 충전한 기체가 설정되어 있습니다. 프로파일의 기체를 쓰면 다음이 바뀝니다:',
+    },
+    keepFill: '충전 값 유지',
+    replaceFill: '프로파일의 기체 사용',
+    modKept:
+      '새 한계로는 {{to}}까지 가능하지만 {{gas}}의 MOD는 {{from}} 그대로입니다. 바꾸려면 설정에서 이 MOD를 지우세요.',
+    again: '다시 전송',
+    putBack: '복원',
+    sentIsThere: '검증됨: 전송한 값이 컴퓨터에 있습니다.',
+  },
+  demo: {
+    title: '데모: 가상 컴퓨터',
+    bluetooth: '블루투스',
+    diving: '다이빙 중',
+    clockOut: '시계가 1시간 빠름',
+    faults: {
+      outOfRange: '통신 범위 밖',
+      vanishAfterWrite: '다음 전송 후 범위 이탈',
+      ignoreKey: '기체 1의 O₂ 무시',
+      correctsOnClose: '연결 종료 시 기체 1의 O₂를 21%로 되돌리기',
+      forgetsOnClose: '연결 종료 시 기록한 값 잃기',
+      dropAfterDives: '다이빙 2개 전송 후 연결 끊기',
+    },
+    reset: '공장 설정으로 복원',
+    more: '모든 설정과 오류',
+    less: '간단히 보기',
+  },
+  devices: {
+    names: {
+      handset: '핸드셋 {{serial}}',
+      hud: '헤드업 디스플레이 {{serial}}',
+      rebreather: '재호흡기 {{serial}}',
+      other: '다이브 컴퓨터 {{serial}}',
+    },
+    empty:
+      '아직 페어링된 컴퓨터가 없습니다. 컴퓨터를 추가해 설정하고 다이빙 기록을 가져오세요.',
+    add: '기기 추가',
+    simulator: '시뮬레이터',
+    simulatorHint: '가상 컴퓨터로 모의 다이빙',
+    scan: {
+      hint: '다이브 컴퓨터를 깨우고 컴퓨터의 블루투스를 켠 뒤 휴대폰 가까이에 두세요.',
+      running: '컴퓨터 찾는 중…',
+      again: '다시 찾기',
+      tapToPair: '탭하여 페어링',
+      pairing: '페어링 중… 휴대폰에 요청이 나타나면 수락하세요.',
+      paired: '이미 페어링됨',
+    },
+    openSettings: '시스템 설정 열기',
+    detailTitle: '기기',
+    searching: '연결 중…',
+    reading: '읽는 중…',
+    readAgain: '다시 읽기',
+    diving:
+      '이 컴퓨터는 다이빙 중입니다. 다이빙이 끝날 때까지 아무것도 전송하지 않습니다.',
+    capture: '프로파일로 저장',
+    syncDives: '다이빙 동기화',
+    settings: '설정',
+    settingsPending: '설정(변경 전송 대기)',
+    battery: '배터리',
+    firmware: '펌웨어',
+    lastSync: '마지막 동기화',
+    remove: '제거',
+    removeTitle: '{{name}} 기기를 제거할까요?',
+    removeText:
+      '다이빙 기록은 로그북에 남고 컴퓨터도 그대로 유지됩니다. 전송하지 않은 변경 사항은 사라집니다.',
+    removeConfirm: '기기 제거',
+    nickname: '별명',
+    nicknameHint: '예: 백업, 왼쪽 손목',
+    nextDive: '다음 다이빙',
+    computers: '컴퓨터',
+    worn: '착용 중: 프로파일과 충전 값을 받음',
+    notWorn: '착용 안 함',
+    synced: '{{ago}} 동기화',
+    neverSynced: '동기화한 적 없음',
+    editsPending: '전송 대기 중인 변경 있음',
+  },
+  failure: {
+    permissionDenied:
+      'Dive Logging에서 다이브 컴퓨터를 찾고 통신하려면 블루투스 권한이 필요합니다. 시스템 설정에서 허용하세요.',
+    bluetoothOff:
+      '블루투스가 꺼져 있습니다. 다이브 컴퓨터에 연결하려면 블루투스를 켜세요.',
+    locationOff:
+      '이 Android 버전에서는 위치가 켜져 있어야 블루투스 기기를 찾을 수 있습니다. 위치를 켜고 다시 시도하세요.',
+    bluetoothUnsupported:
+      '이 휴대폰은 블루투스 LE를 지원하지 않아 다이브 컴퓨터에 연결할 수 없습니다.',
+    notFound:
+      '컴퓨터를 찾지 못했습니다. 컴퓨터를 깨우고 컴퓨터의 블루투스를 켠 뒤 휴대폰 가까이에 두세요.',
+    busy: '다른 전송이 아직 진행 중입니다. 끝날 때까지 기다리세요.',
+    linkLost: '컴퓨터와의 연결이 끊겼습니다. 더 가까이에서 다시 시도하세요.',
+    pairingFailed:
+      '휴대폰을 컴퓨터와 페어링하지 못했습니다. ‘기기 추가’에서 컴퓨터를 탭하고 휴대폰의 페어링 요청을 수락하세요. 요청이 나타나지 않으면 먼저 휴대폰의 블루투스 설정에서 컴퓨터를 지우세요.',
+    bondLost:
+      '컴퓨터가 이 휴대폰을 더 이상 인식하지 못합니다. 휴대폰의 블루투스 설정에서 컴퓨터를 지운 뒤 ‘기기 추가’에서 탭하세요.',
+    silent:
+      '컴퓨터가 응답을 멈췄습니다. 컴퓨터를 깨우고 다시 시도하세요. 휴대폰이 페어링을 요청했다면 ‘기기 추가’에서 컴퓨터를 탭하세요.',
+    garbled:
+      '컴퓨터의 응답을 해석하지 못했습니다. 다시 시도하고, 문제가 계속되면 컴퓨터를 재시작하세요.',
+    replyTooLarge:
+      '컴퓨터가 앱이 받을 수 있는 양보다 많은 데이터를 보냈습니다. 컴퓨터를 재시작하고 다시 시도하세요.',
+    wrongComputer:
+      '다른 컴퓨터가 응답했습니다. 올바른 컴퓨터를 휴대폰 가까이에 두고 다시 시도하세요.',
+    cancelled: '취소되었습니다.',
+    unexpected: '문제가 발생했습니다. 다시 시도하세요.',
+    storeFailed:
+      '휴대폰에 저장하지 못했습니다. 저장 공간을 확보하고 다시 시도하세요.',
+    storeTooNew:
+      '더 새로운 버전의 Dive Logging에서 저장한 데이터입니다. 열려면 앱을 업데이트하세요.',
+    recordUnreadable:
+      '이 휴대폰의 일부 데이터를 읽지 못했습니다. 서버에 사본이 있는 데이터는 온라인 상태일 때 복원됩니다.',
+    recordInvalid: '허용 범위를 벗어난 값이 있어 저장하지 못했습니다.',
+    recordDeleted: '삭제된 항목입니다. 다른 휴대폰에서 삭제했을 수 있습니다.',
+    offline: '오프라인 상태입니다',
+    serverUnreachable:
+      '서버에 연결하지 못했습니다. 연결 상태를 확인하고 다시 시도하세요.',
+    signedOut:
+      '다시 로그인해 주세요. 로그북과 전송하지 않은 변경 사항은 이 휴대폰에 보관됩니다.',
+    missing: '더 이상 이용할 수 없습니다.',
+    photosOverLimit:
+      '다른 휴대폰의 사진과 합치면 이 다이빙의 사진이 너무 많습니다. 어느 한쪽에서 일부를 삭제한 후 다시 시도하세요.',
+    photoUnreadable: '사진을 읽지 못했습니다. 다른 사진을 선택하세요.',
+    photoPermission:
+      '앱에 사진 접근 권한이 없습니다. 시스템 설정에서 허용하세요.',
+    photoPending: '이 사진은 추가한 휴대폰에서 아직 전송 중입니다.',
+    accountDeleted:
+      '다른 휴대폰에서 계정이 삭제되어 이 휴대폰에서도 로그북을 지웠습니다.',
+    signInFailed:
+      '로그인이 승인되지 않았습니다. 다시 시도하거나, 처음이라면 패스키를 만드세요.',
+    signInUnavailable:
+      '여기서는 이 로그인 방법을 사용할 수 없습니다. 휴대폰에 화면 잠금이 설정되어 있는지 확인하거나 다른 방법을 사용하세요.',
+    forbidden: '이 계정에는 해당 권한이 없습니다.',
+    postGone: '삭제되었거나 숨겨진 게시물입니다.',
+    postEmpty: '내용을 쓰거나 사진 또는 다이빙을 추가하세요.',
+    diveNotOnServer:
+      '다이빙이 아직 서버에 전달되지 않았습니다. ‘내 정보’에서 동기화 상태를 확인하고 다시 시도하세요.',
+    divePrivate: '비공개 다이빙입니다. 공유하려면 전체 공개로 바꾸세요.',
+    spotGone: '더 이상 존재하지 않는 포인트입니다. 다른 포인트를 선택하세요.',
+    spotNeeded: '이 소식에 해당하는 포인트를 선택하세요.',
+    tooManySpots: '계정당 최대 개수인 포인트 500개를 추가했습니다.',
+    personGone: '볼 수 없는 계정입니다.',
+    tooManyFollows:
+      '계정 5,000개를 팔로우하고 있습니다. 더 추가하려면 한 계정의 팔로우를 취소하세요.',
+    followingSelf: '자신은 팔로우할 수 없습니다.',
+    shopsOnly: '다이빙 숍 계정만 할 수 있습니다.',
+    tipGone: '더 이상 존재하지 않는 팁입니다.',
+    notRegistered: '내 계정에 등록되지 않은 컴퓨터입니다.',
+    ticketGone: '더 이상 존재하지 않는 문의입니다.',
+    ticketClosed: '이 문의에는 더 이상 답장할 수 없습니다. 새 문의를 보내세요.',
+    commentGone: '삭제된 댓글입니다.',
+    spotExists:
+      '이 근처에 같은 이름의 포인트가 이미 있습니다. 그 포인트를 사용하거나 다른 이름을 선택하세요.',
+    tooManyBlocks:
+      '계정 5,000개를 차단했습니다. 더 추가하려면 한 계정의 차단을 해제하세요.',
+    suspended:
+      '제조사가 이 계정의 커뮤니티 이용을 정지했습니다. 게시하거나 반응할 수 없고, 공유한 내용은 다른 사람에게 보이지 않습니다. 로그북과 컴퓨터는 그대로 사용할 수 있습니다.',
+    unconfirmed:
+      '응답이 없어 이미 전송되었을 수도 있습니다. 다시 보내도 중복으로 등록되지 않습니다.',
+    signInNotAdded: '로그인 방법이 추가되지 않았습니다. 다시 시도하세요.',
+    passkeyExists:
+      '이 암호 관리자에는 이미 계정의 패스키가 있습니다. 새 패스키는 다른 암호 관리자나 보안 키에 저장하세요.',
+    appleIdTaken:
+      '이 Apple ID는 다른 계정에 연결되어 있거나, 내 계정에 이미 Apple ID가 있습니다.',
+    badRequest: '허용 범위를 벗어난 값이 있어 서버가 거부했습니다.',
+    tooLarge: '서버가 허용하는 크기를 초과합니다.',
+    tooFrequent: '한 번에 너무 많이 요청했습니다. 1분 후 다시 시도하세요.',
+    notAnImage: '서버가 사진을 읽지 못했습니다. 다른 사진을 선택하세요.',
+    notYourPhoto: '본인의 사진만 첨부할 수 있습니다.',
+    quotaExceeded:
+      '계정의 저장 공간이 가득 찼습니다. 다이빙이나 게시물을 삭제해 공간을 확보하세요.',
+    serverFull: '서버의 저장 공간이 부족합니다. 나중에 다시 시도하세요.',
+    gasesConflict:
+      '한 프로파일의 기체가 두 곳에서 변경되었습니다. 나중에 변경한 내용이 적용되었고, 다른 내용은 프로파일 목록에 사본으로 보관되었습니다. 전송하기 전에 둘 다 확인하세요.',
+  },
+  terms: {
+    mod: 'MOD는 최대 운용 수심으로, 이보다 깊으면 이 기체의 산소가 경련을 일으켜 익사할 수 있습니다.',
+    ppo2: 'ppO₂는 호흡하는 산소의 압력으로, 깊을수록 높아지며 너무 높으면 경련을 일으킬 수 있습니다.',
+    minDepth:
+      '최소 수심보다 얕은 곳에서는 이 기체의 산소가 부족해 의식을 잃을 수 있습니다.',
+    end: 'END는 등가 마취 수심으로, 공기가 이 기체와 같은 정도의 마취를 일으키는 수심입니다.',
+    density:
+      '밀도는 수심에서 기체 1리터의 무게로, 높을수록 호흡이 힘들고 CO₂가 더 쌓입니다.',
+    gf: '그래디언트 팩터(GF)는 감압 여유를 정하며, GF Low가 낮으면 정지가 더 깊이 시작되고 GF High가 낮으면 더 길어집니다.',
+    setpoint:
+      '세트포인트는 재호흡기가 루프에 유지하는 ppO₂로, 수면 근처에서는 낮은 값을, 깊은 곳에서는 높은 값을 씁니다.',
+  },
+  advice: {
+    addHelium: '헬륨을 추가하거나 더 얕게 다이빙하세요.',
+    stayShallower: '더 얕게 다이빙하세요.',
+    lessOxygen: '산소를 줄이거나 더 얕게 계획하세요.',
+    clearMod: '그 MOD를 지우거나 더 얕게 계획하세요.',
+    reorder: '앞의 값을 낮추거나 뒤의 값을 높이세요.',
+    startBreathable: '수면에서 호흡할 수 있는 감압 기체를 맨 앞에 두세요.',
+    coverGap: '그 수심에 맞는 기체를 추가하세요.',
+    bottomFirst: '하강할 때 쓰는 기체를 맨 앞에 두세요.',
+    diluentFirst: '딜루언트를 맨 앞에 두세요.',
+    checkMix: '분석값을 확인하거나 헬륨을 입력하세요.',
+    correctMod: '컴퓨터 설정에서 MOD를 고치세요.',
+  },
+  fixes: {
+    depth: '{{depth}}로 계획',
+    mix: '{{gas}} 사용',
+    clearMod: 'MOD 지우기',
+    moveFirst: '시작 기체: {{gas}}',
+    add: '{{gas}} 추가',
+    mod: 'MOD를 {{mod}}로 설정',
+  },
+  share: {
+    paste: '붙여넣기',
+    copy: '복사',
+    copied: '복사했습니다. 채팅에 붙여 넣으세요.',
+    failed: '복사하지 못했습니다. 대신 QR 코드를 보여 주세요.',
+    qrCode: '이 프로파일의 QR 코드',
+    hint: '버디가 휴대폰 카메라로 코드를 비추면 됩니다. 연결이 필요 없으며 분석값은 포함되지 않습니다.',
+    opened:
+      '공유받은 프로파일이며 아직 저장되지 않았습니다. 본인의 탱크를 분석하세요.',
+    refused: '프로파일을 열지 못했습니다',
+    faults: {
+      noLink:
+        '프로파일 링크를 찾지 못했습니다. 메시지 전체를 복사한 뒤 다시 붙여 넣으세요.',
+      cutShort: '링크가 잘렸습니다. 전체를 복사하거나 다시 받으세요.',
+      altered:
+        '링크가 도중에 바뀌어 기체 정보를 믿을 수 없습니다. 다시 받으세요.',
+      laterVersion:
+        '더 새로운 Dive Logging 버전의 링크입니다. 앱을 업데이트하세요.',
+    },
+  },
+  fill: {
+    title: '새 충전',
+    analysed: '분석한 O₂',
+    now: '현재: {{gas}}',
+    carried: '휴대',
+    addHelium: '헬륨',
+    farFromPlan:
+      '계획한 기체({{gas}})와 차이가 큽니다. 탱크와 분석 값을 확인하세요.',
+    checkAnalysis: '분석 값을 확인하세요.',
+    tooFewSlots:
+      '{{name}}: 기체 슬롯이 {{limit}}개뿐이어서 이 충전 값을 받지 못합니다.',
+    otherMode:
+      '{{name}}: 다이빙 모드가 이 기체와 맞지 않아 이 충전 값을 받지 못합니다.',
+    unable: '{{name}}: 설정을 고치기 전에는 이 충전 값을 받지 못합니다.',
+    alsoGets: '{{name}}에서 함께 바뀜: {{to}} (이전: {{from}}).',
+    alsoOff: '{{name}}에서 함께 꺼짐: {{gas}}.',
+  },
+  card: {
+    title: '{{name}} 다이브 카드',
+    verdict: {
+      verified: '검증됨',
+      changed: '선택한 값과 다름',
+      inDoubt: '다이빙 전에 컴퓨터를 확인하세요',
+      differ: '컴퓨터끼리 다름',
+      missed: '전송되지 않은 값 있음',
+      warned: '경고 확인 필요',
+      read: '아직 전송한 값 없음',
+    },
+    notRead: '아직 읽지 않음',
+    readJustNow: '방금 읽음',
+    read: '{{ago}} 읽음',
+    water: '물: {{water}}',
+    notFromProfile: '{{text}} (이 프로파일의 값이 아님)',
+    units: {
+      metric: '미터',
+      imperial: '피트',
+    },
+    setUnits: {
+      metric_one: '컴퓨터를 미터로 설정',
+      metric_other: '컴퓨터를 미터로 설정',
+      imperial_one: '컴퓨터를 피트로 설정',
+      imperial_other: '컴퓨터를 피트로 설정',
+    },
+    gauge: {
+      title: '게이지 모드',
+      text: '감압 정보와 무감압 시간이 표시되지 않습니다.',
+    },
+    analysed: {
+      today: '오늘 분석 {{o2}}',
+      earlierDay: '{{date}} 분석 {{o2}} (오늘 아님)',
+      at: '{{time}} 분석 {{o2}}',
+      dived: '지난 다이빙 전에 분석 {{o2}}',
+    },
+    otherGas: '{{name}}: {{gas}}, {{other}}: {{otherGas}}.',
+    gasOff: '{{gas}}: {{on}}에서는 켜짐, {{off}}에서는 꺼짐.',
+    has: '{{name}}: {{what}}.',
+    plan: '계획: {{plan}}',
+    toDepth: '{{depth}}까지',
+    atAltitude: '고도 {{altitude}}',
+    planEdited: '전송한 뒤 프로파일이 수정되었습니다.',
+    correctMod: '{{name}}의 MOD 수정',
+    clock: {
+      wrong: '{{name}}의 시계: {{offset}}.',
+      fast: '{{time}} 빠름',
+      slow: '{{time}} 느림',
+      right: '휴대폰 시간',
+      set: '시계 맞추기',
+    },
+  },
+  achievements: {
+    firstDive: '첫 다이빙',
+    dives10: '다이빙 10회',
+    dives50: '다이빙 50회',
+    dives100: '다이빙 100회',
+    deeperThan30m: '{{depth}}보다 깊은 첫 다이빙',
+    bottomTime24h: '누적 다이빙 24시간',
+  },
+  dateField: {
+    notDate: '달력에서 날짜를 선택하세요.',
+    future: '미래의 날짜입니다.',
+    tooEarly: '{{year}}년부터 입력할 수 있습니다.',
+    notTime: '시간을 선택하세요.',
+    choose: '선택',
+    clear: '{{label}} 지우기',
+  },
+  logbook: {
+    practice: '연습',
+    hoursMinutes: '{{hours}}시간 {{minutes}}분',
+    add: '다이빙 추가',
+    search: '검색',
+    empty:
+      '아직 다이빙 기록이 없습니다. 직접 추가하거나 컴퓨터를 동기화하세요.',
+    emptyGuest: '아직 연습 다이빙이 없습니다. 시뮬레이터에서 저장해 보세요.',
+    noMatch: '일치하는 다이빙이 없습니다. 검색어나 필터를 바꿔 보세요.',
+    showAll: '모든 다이빙 보기',
+    readingOlder: '이전 다이빙 불러오는 중…',
+    totals_one: '다이빙 {{count}}회, {{time}}',
+    totals_other: '다이빙 {{count}}회, {{time}}',
+    found_one: '다이빙 {{count}}개 찾음',
+    found_other: '다이빙 {{count}}개 찾음',
+    fields: {
+      date: '날짜',
+      time: '시각',
+      site: '장소',
+      maxDepth: '최대 수심',
+      duration: '다이빙 시간',
+      temperature: '수온',
+      visibility: '시야',
+      gases: '기체',
+      buddies: '버디',
+      notes: '메모',
+      photos: '사진',
+      position: '위치',
+      shop: '다이빙 숍',
+      privacy: '이 다이빙의 공개 범위',
+      source: '출처',
+    },
+    sources: {
+      manual: '직접 입력',
+      computer: '컴퓨터',
+      simulated: '연습',
+    },
+    privacy: {
+      private: '비공개',
+      followers: '팔로워',
+      public: '전체 공개',
+    },
+    filters: {
+      title: '필터',
+      active: '필터({{number}})',
+      any: '전체',
+      fromDate: '시작 날짜',
+      toDate: '종료 날짜',
+      minDepth: '최소 수심',
+      maxDepth: '최대 수심',
+      gas: '기체',
+      gases: {
+        air: '공기',
+        nitrox: '나이트록스',
+        trimix: '트라이믹스',
+        heliox: '헬리옥스',
+        oxygen: '산소',
+      },
+      datesReversed: '종료 날짜가 시작 날짜보다 앞섭니다.',
+      depthsReversed: '두 번째 수심이 첫 번째 수심보다 얕습니다.',
+      apply: '필터 적용',
+      clear: '필터 지우기',
+    },
+    editor: {
+      newTitle: '새 다이빙',
+      editTitle: '다이빙 편집',
+      pickOnMap: '지도에서 선택',
+      removePosition: '위치 제거',
+      impossibleGas:
+        '저장되지 않았습니다. 혼합비가 불가능한 기체가 있습니다. 수정하거나 제거하세요.',
+      addGas: '기체 추가',
+      removeGas: '기체 {{number}} 제거',
+      gasesChangeMetrics: '이 기체를 기준으로 지표를 다시 계산합니다.',
+      buddiesHint: '이름은 쉼표로 구분하세요.',
+      buddiesLimit: '이름은 최대 {{most}}개, 각각 {{length}}자까지 입력하세요.',
+      species: '생물종',
+      rig: '촬영 장비',
+      photoField: '사진 {{number}}: {{field}}',
+      linkedTo: '“{{spot}}” 포인트에 연결됨',
+      linked: '커뮤니티 포인트에 연결됨',
+      unlink: '포인트 연결 해제',
+    },
+    detail: {
+      title: '다이빙',
+      numbered: '다이빙 {{number}}',
+      gone: '이 다이빙은 더 이상 로그북에 없습니다.',
+      shopTagged: '태그됨',
+      metrics: '지표',
+      avgDepth: '평균 수심',
+      ascent: '최대 상승 속도',
+      perMinute: '{{distance}}/분',
+      deco: '감압 시간',
+      ppo2: 'ppO₂ 최소 / 최대',
+      cns: 'CNS',
+      gfEnd: '종료 시 GF',
+      basis: 'Bühlmann ZHL-16C, 컴퓨터의 GF High {{gfHigh}} 기준입니다.',
+      estimate:
+        '추정치입니다. 컴퓨터가 기체 정보를 보내지 않아 불활성 기체를 모두 질소로 계산합니다.',
+      noGases:
+        '컴퓨터가 유효한 기체와 ppO₂를 보내지 않았습니다. 다이빙을 편집해 기체를 추가하면 나머지 지표를 볼 수 있습니다.',
+      noSamples:
+        '직접 입력한 다이빙에는 수심 샘플이 없어 그래프와 지표도 없습니다.',
+      share: '커뮤니티에 공유',
+      delete: '다이빙 삭제',
+      deleteTitle: '이 다이빙을 삭제할까요?',
+      deleteText:
+        '샘플과 사진도 함께 삭제되며, 컴퓨터를 동기화해도 복구되지 않습니다.',
+      basisAssumed:
+        'Bühlmann ZHL-16C. 컴퓨터가 GF High를 보내지 않아 {{gfHigh}}(으)로 가정합니다.',
+      carriedOver:
+        '감압 시간, CNS, 종료 시 GF에는 이전 48시간의 다이빙이 반영됩니다.',
+      earlierLeftOut:
+        '이전 다이빙에 샘플이나 기체 정보가 없어 반영되지 않았으므로 실제 값은 더 높습니다.',
+      surfaceInterval: '수면 휴식 시간',
+      noPpo2: '재호흡기가 ppO₂를 기록하지 않아 나머지 지표를 알 수 없습니다.',
+      dropped_one: '잘못된 샘플 {{count}}개를 제외했습니다.',
+      dropped_other: '잘못된 샘플 {{count}}개를 제외했습니다.',
+      pastLimit: {
+        maxAscentMpm: '상승 속도가 한계({{limit}})를 넘었습니다.',
+        ppo2Max: 'ppO₂가 한계({{limit}})를 넘었습니다.',
+        cnsPct: 'CNS가 한계({{limit}})를 넘었습니다.',
+        gfEnd: '종료 시 GF가 모델의 출수 한계({{limit}})를 넘었습니다.',
+      },
+      sameDive: '{{start}} 기록과 같은 다이빙입니다. 한 번만 집계됩니다.',
+      privacyPending:
+        '새 공개 범위가 아직 서버에 반영되지 않았습니다. 그때까지는 다른 사람이 이 다이빙을 볼 수 있습니다.',
+    },
+    chart: {
+      spoken: '수심 그래프: {{duration}}, 최대 {{depth}}',
+      temperature: '수온: {{low}}~{{high}}',
+      switch: '{{time}}, {{depth}}에서 {{gas}} 기체로 전환',
+    },
+    syncComputer: '컴퓨터 동기화',
+    overlapped: '중복 기록',
+  },
+  diveImport: {
+    title: '다이빙 동기화',
+    steps: {
+      connect: '컴퓨터에 연결',
+      transfer: '다이빙 가져오기',
+      verify: '받은 내용 확인',
+    },
+    received: '받은 다이빙: {{received}}개',
+    receivedOf: '받은 다이빙: {{expected}}개 중 {{received}}개',
+    stop: '중지',
+    finished: '동기화 완료',
+    nothingNew: '새 다이빙이 없습니다.',
+    added_one: '새 다이빙 {{count}}개를 가져왔습니다.',
+    added_other: '새 다이빙 {{count}}개를 가져왔습니다.',
+    kept_one:
+      '다이빙 {{count}}개를 저장했습니다. 다음 동기화 때 이어서 가져옵니다.',
+    kept_other:
+      '다이빙 {{count}}개를 저장했습니다. 다음 동기화 때 이어서 가져옵니다.',
+    openLogbook: '로그북 열기',
+    rejected_one: '다이빙 {{count}}개를 가져오지 못했습니다',
+    rejected_other: '다이빙 {{count}}개를 가져오지 못했습니다',
+    rejectedText:
+      '컴퓨터가 보낸 내용은 로그북과 별도로 이 휴대폰에 보관됩니다.',
+    rejectedMore: '여기에 표시되지 않은 항목: {{number}}개',
+    rejectedLine: '{{dive}}: {{reason}}',
+    byIndex: '로그 항목 {{index}}',
+    unnamed: '로그 항목',
+    faults: {
+      index: '번호가 없거나 중복됩니다.',
+      start: '시작 시각을 읽을 수 없습니다.',
+      samples: '샘플이 없거나 손상되었습니다.',
+      timeBackwards: '시간이 거꾸로 흐릅니다.',
+      depth: '불가능한 수심이 있습니다.',
+      tooLong: '48시간보다 깁니다.',
+      gases: '불가능하거나 알 수 없는 기체가 있습니다.',
+      tooLarge: '8MB보다 큽니다.',
+    },
+    checked: '다시 읽은 다이빙: {{checked}}개',
+    running:
+      '컴퓨터가 아직 다이빙 중이어서 마지막 기록은 가져오지 않았습니다. 다이빙이 끝난 뒤 다시 동기화하세요.',
+    readAgain: '다시 가져오기',
+  },
+  progress: {
+    title: '성장 기록',
+    dives: '다이빙 횟수',
+    bottomTime: '누적 다이빙 시간',
+    deepest: '가장 깊은 다이빙',
+    practiceLeftOut: '연습 다이빙은 집계되지 않습니다.',
+    perMonth: '월별 다이빙',
+    earlierYear: '이전 해',
+    laterYear: '다음 해',
+    month_one: '{{month}}: 다이빙 {{count}}회',
+    month_other: '{{month}}: 다이빙 {{count}}회',
+    achievements: '업적',
+    unlocked: '{{date}} 달성',
+    locked: '아직 달성하지 않음',
+    share: '“{{achievement}}” 공유',
+  },
+  simulator: {
+    title: '시뮬레이터',
+    warning:
+      '컴퓨터 기능을 살펴보는 용도로만 사용하세요. 실제 다이빙 계획에 사용하면 안 됩니다.',
+    computer: '가상 컴퓨터',
+    models: {
+      handset: '핸드셋',
+      hud: '헤드업 디스플레이',
+      rebreather: '재호흡기',
+      other: '다이브 컴퓨터',
+    },
+    withFirmware: '{{model}} v{{firmware}}',
+    settings: '설정 변경',
+    apply: '설정 적용',
+    tryProfile: '저장된 프로파일 사용해 보기',
+    noProfiles: '아직 저장된 프로파일이 없습니다. 기기 탭에서 만들어 보세요.',
+    profileApplied: '가상 컴퓨터에 “{{name}}” 프로파일이 적용되었습니다.',
+    profilePartial: '이 모델에는 “{{name}}” 프로파일의 일부만 적용됩니다.',
+    usePlanned: '내 웨이포인트를 프로파일의 다이빙으로 바꾸기',
+    altitude: '고도 {{altitude}}에서 하는 다이빙입니다.',
+    refused: '이 모델은 해당 값을 거부하고 기존 값을 유지합니다.',
+    waypoints: '웨이포인트',
+    waypointsHint:
+      '다이빙은 수면에서 시작하고 끝납니다. 각 웨이포인트는 수심과 그 수심에 도달하는 시점(분)입니다.',
+    waypointField: '웨이포인트 {{number}}: {{field}}',
+    addWaypoint: '웨이포인트 추가',
+    removeWaypoint: '웨이포인트 {{number}} 제거',
+    notLater: '이전 웨이포인트보다 나중이어야 합니다.',
+    neverDives: '웨이포인트가 하나 이상 수중에 있어야 합니다.',
+    fixWaypoints: '다이빙을 재생하려면 웨이포인트를 수정하세요.',
+    play: '재생',
+    pause: '일시 정지',
+    restart: '처음으로',
+    speed: '속도',
+    times: '{{factor}}×',
+    save: '연습 다이빙으로 저장',
+    practiceDives: '연습 다이빙',
+    display: {
+      depth: '수심',
+      time: '다이빙 시간',
+      gas: '기체',
+      ppo2: 'ppO₂',
+      noStop: '무감압 한계',
+      ceiling: '감압 실링',
+      gauge: '게이지 모드',
+      cns: 'CNS',
+      safetyStop: '안전 정지: {{time}}',
+      noAlarms: '알람 없음',
+    },
+    alarms: {
+      depth: '수심 알람',
+      time: '시간 알람',
+      mod: '기체의 MOD보다 깊음',
+      ppo2High: 'ppO₂ 너무 높음',
+      ppo2Low: 'ppO₂ 너무 낮음',
+      ascent: '상승 속도 너무 빠름',
+      ceiling: '감압 실링보다 얕음',
+      cns: 'CNS 높음',
+    },
+    profileRefused:
+      '“{{name}}” 프로필을 받아들이는 가상 컴퓨터가 없습니다. 프로필을 수정한 뒤 다시 시도하세요.',
+  },
+  gear: {
+    add: '장비 추가',
+    empty: '아직 장비가 없습니다. 장비를 추가해 정비 일정을 관리하세요.',
+    newTitle: '새 장비',
+    editTitle: '장비 편집',
+    types: {
+      regulator: '호흡기',
+      bcd: 'BCD',
+      cylinder: '탱크',
+      computer: '컴퓨터',
+      rebreather: '재호흡기',
+      suit: '슈트',
+      light: '라이트',
+      camera: '카메라',
+      other: '기타',
+    },
+    fields: {
+      type: '종류',
+      brand: '브랜드',
+      model: '모델',
+      serial: '일련번호',
+      purchasedAt: '구매일',
+      interval: '정비 주기',
+      lastServiceAt: '마지막 정비일',
+      notes: '메모',
+    },
+    serial: '일련번호: {{serial}}',
+    intervalHint: '정비가 필요 없는 장비는 비워 두세요.',
+    needsDate: '주기 계산의 기준이 될 마지막 정비일이나 구매일을 입력하세요.',
+    due: '정비 필요',
+    soon: '곧 정비 필요',
+    dueSince: '{{date}}부터 정비 필요',
+    nextService: '다음 정비: {{date}}',
+    servicedToday: '오늘 정비함',
+    servicedSpoken: '오늘 정비함: {{name}}',
+    servicedTitle: '오늘 날짜로 정비를 기록할까요?',
+    servicedText: '{{name}}의 다음 정비 예정일은 {{date}}입니다.',
+    servicedConfirm: '정비 기록',
+    delete: '장비 삭제',
+    deleteTitle: '이 장비를 삭제할까요?',
+    deleteText: '정비 날짜와 함께 장비 목록에서 삭제됩니다.',
+    serviceBeforePurchase:
+      '최근 정비일이 구매일보다 앞섭니다. 중고 장비라면 구매일을 비워 두세요.',
+  },
+  sync: {
+    title: '백업 및 동기화',
+    now: '지금 동기화',
+    upToDate: '모두 서버에 저장되어 있습니다.',
+    lastSync: '마지막 동기화',
+    waiting_one: '변경 사항 {{count}}개가 이 휴대폰에서 전송 대기 중입니다.',
+    waiting_other: '변경 사항 {{count}}개가 이 휴대폰에서 전송 대기 중입니다.',
+    noneWaiting: '전송 대기 중인 변경 사항이 없습니다.',
+    parked_one:
+      '변경 사항 {{count}}개가 거부되어 이 휴대폰에만 남아 있습니다. 편집하거나 다시 시도하세요.',
+    parked_other:
+      '변경 사항 {{count}}개가 거부되어 이 휴대폰에만 남아 있습니다. 편집하거나 다시 시도하세요.',
+    item: {
+      dive: '다이빙: {{name}}',
+      photo: '다이빙 사진: {{name}}',
+      gear: '장비: {{name}}',
+      profile: '프로파일: {{name}}',
+      device: '컴퓨터: {{name}}',
+      deleted: '삭제된 항목',
+    },
+    setAside_one:
+      '항목 {{count}}개가 더 새로운 버전의 앱에서 저장되었습니다. 최신 내용을 보려면 앱을 업데이트하세요.',
+    setAside_other:
+      '항목 {{count}}개가 더 새로운 버전의 앱에서 저장되었습니다. 최신 내용을 보려면 앱을 업데이트하세요.',
+    conflictCopy: '다른 곳에서 변경되어 대체된 기체를 보관한 사본입니다.',
+  },
+  photos: {
+    add: '사진 추가',
+    count: '사진: {{total}} / {{max}}장',
+    photo: '사진',
+    numbered: '사진 {{total}}장 중 {{number}}번째',
+    remove: '사진 {{number}} 제거',
+    previous: '이전 사진',
+    next: '다음 사진',
+    missing: '불러오지 못함',
+    full: '사진은 최대 {{max}}장입니다. 더 추가하려면 한 장을 제거하세요.',
+    overLimit_one:
+      '사진은 최대 {{max}}장이므로 {{count}}장은 추가되지 않았습니다.',
+    overLimit_other:
+      '사진은 최대 {{max}}장이므로 {{count}}장은 추가되지 않았습니다.',
+    unreadable_one:
+      '파일 {{count}}개는 사진으로 읽을 수 없어 추가되지 않았습니다.',
+    unreadable_other:
+      '파일 {{count}}개는 사진으로 읽을 수 없어 추가되지 않았습니다.',
+    pending: '전송 중',
+  },
+  welcome: {
+    tagline: '컴퓨터를 설정하고, 다이빙을 기록하고, 다른 다이버를 만나 보세요.',
+    linkWaits:
+      '다이브 컴퓨터용 기체와 설정이 공유되었습니다. 열려면 로그인하세요.',
+    signIn: '패스키로 로그인',
+    register: '처음이신가요? 패스키 만들기',
+    apple: 'Apple로 로그인',
+    withoutAccount: '계정 없이 이용',
+    dryDiving: '모의 다이빙 체험',
+    publicPosts: '공개 게시물 보기',
+    practiceDives: '내 연습 다이빙',
+  },
+  onboarding: {
+    title: '내 소개',
+    intro: '내 페이지에서 다른 다이버에게 표시됩니다. 나중에 바꿀 수 있습니다.',
+    name: '표시 이름',
+    nameMissing: '다른 다이버에게 표시될 이름을 입력하세요.',
+    level: '경험 수준',
+    certCount: '자격증 수',
+    type: '계정 유형',
+    finish: '로그북 시작',
+  },
+  account: {
+    title: '계정',
+    settings: '설정',
+    edit: '내 정보 편집',
+    language: '언어',
+    languageButton: '언어: {{name}}',
+    systemLanguage: '휴대폰과 동일',
+    units: '단위',
+    metric: '미터법(m, °C)',
+    imperial: '야드파운드법(ft, °F)',
+    signOut: '로그아웃',
+    signOutTitle: '로그아웃할까요?',
+    signOutText:
+      '다시 로그인하려면 인터넷 연결이 필요합니다. 그때까지는 로그북을 열거나 컴퓨터를 설정할 수 없습니다.',
+    signOutUnsent_one:
+      '변경 사항 {{count}}개가 서버에 전달되지 않았습니다. 이 휴대폰에만 남아 있으며, 다음에 이 휴대폰에서 로그인하면 전송됩니다.',
+    signOutUnsent_other:
+      '변경 사항 {{count}}개가 서버에 전달되지 않았습니다. 이 휴대폰에만 남아 있으며, 다음에 이 휴대폰에서 로그인하면 전송됩니다.',
+    delete: '계정 삭제',
+    deleteTitle: '계정을 삭제할까요?',
+    deleteText:
+      '다이빙, 사진, 장비, 프로파일, 게시물이 즉시 이 휴대폰에서 지워지고 다른 사람에게 보이지 않게 됩니다. 서버에서는 30일 이내에 삭제됩니다. 되돌릴 수 없습니다.',
+    deleteConfirm: '계정 영구 삭제',
+    signIn: {
+      title: '로그인 방법',
+      passkey: '패스키 {{number}}',
+      added: '추가: {{date}}',
+      used: '마지막 사용: {{date}}',
+      remove: '패스키 {{number}} 삭제',
+      removeText:
+        '이 패스키로는 더 이상 로그인할 수 없습니다. 다른 휴대폰에서도 로그아웃됩니다.',
+      apple: 'Apple ID',
+      linked: '연결됨',
+      advice:
+        '두 번째 로그인 방법을 추가하세요. 하나뿐인 방법을 잃어버리면 로그북을 되찾을 수 없습니다.',
+      addPasskey: '패스키 추가',
+      addApple: 'Apple ID 추가',
+    },
+    links: {
+      terms: '이용약관',
+      privacy: '개인정보 처리방침',
+      contact: '문의하기',
+      agree: '로그북을 시작하면 이용약관에 동의하는 것으로 간주됩니다.',
+      unopened: '이 휴대폰에는 다음 주소를 열 수 있는 앱이 없습니다: {{url}}',
+    },
+  },
+  community: {
+    diveUnseen: '이 게시물의 다이빙은 공유되지 않았거나 삭제되었습니다.',
+    tabs: {
+      label: '피드',
+      following: '팔로잉',
+      global: '전체',
+      spots: '포인트',
+      news: '소식',
+    },
+    empty: {
+      following:
+        '아직 아무것도 없습니다. 전체 피드에서 다이버의 페이지를 열어 팔로우하세요.',
+      global:
+        '아직 게시물이 없습니다. 다이버들의 이야기, 사진, 팁이 여기에 표시됩니다.',
+      spots:
+        '아직 포인트 게시물이 없습니다. 게시물을 쓸 때 포인트를 선택하세요.',
+      news: '아직 제조사 소식이 없습니다. 나중에 다시 확인하세요.',
+    },
+    guest: '게시물, 좋아요, 댓글을 남기려면 로그인하세요.',
+    seeAll: '모두 보기',
+    refresh: '새로 고침',
+    trends: '최근 30일간 다이빙이 가장 많은 곳',
+    diveCount_one: '다이빙 {{count}}회',
+    diveCount_other: '다이빙 {{count}}회',
+    kind: {
+      story: '이야기',
+      tip: '팁',
+      spot: '포인트 소식',
+      news: '소식',
+    },
+    post: {
+      title: '게시물',
+      maker: '제조사',
+      like_one: '좋아요 누르기, 좋아요 {{count}}개',
+      like_other: '좋아요 누르기, 좋아요 {{count}}개',
+      unlike_one: '좋아요 취소, 좋아요 {{count}}개',
+      unlike_other: '좋아요 취소, 좋아요 {{count}}개',
+      likes_one: '좋아요 {{count}}개',
+      likes_other: '좋아요 {{count}}개',
+      comments_one: '댓글 {{count}}개',
+      comments_other: '댓글 {{count}}개',
+      delete: '게시물 삭제',
+      deleteTitle: '이 게시물을 삭제할까요?',
+      deleteText:
+        '사진, 좋아요, 댓글도 함께 삭제됩니다. 연결된 다이빙은 로그북에 남습니다.',
+      hidden:
+        '여러 명이 이 게시물을 신고했습니다. 제조사의 검토가 끝날 때까지 나만 볼 수 있습니다.',
+    },
+    comment: {
+      title: '댓글',
+      label: '내 댓글',
+      send: '댓글 등록',
+      none: '아직 댓글이 없습니다.',
+      delete: '댓글 삭제',
+      deleteTitle: '이 댓글을 삭제할까요?',
+      deleteText: '모든 사람에게서 삭제되며 되돌릴 수 없습니다.',
+    },
+    report: {
+      action: '신고',
+      reason: '어떤 문제가 있나요?',
+      reasons: {
+        spam: '스팸',
+        abuse: '욕설·괴롭힘',
+        unsafe: '위험한 조언',
+        other: '기타',
+      },
+      send: '신고 보내기',
+      sent: '감사합니다. 신고가 접수되었습니다.',
+      post: '게시물 신고',
+      hides: '세 명이 신고한 게시물은 검토가 끝날 때까지 숨겨집니다.',
+      comment: '댓글 신고',
+      person: '계정 신고',
+      reviewed:
+        '제조사가 신고를 검토합니다. 상대방에게 신고자는 알려지지 않습니다.',
+      repeated: '이미 신고한 항목이므로 다시 집계되지 않습니다.',
+    },
+    composer: {
+      open: '게시물 쓰기',
+      title: '새 게시물',
+      kind: '게시물 종류',
+      text: '내용',
+      public: '게시물은 로그인하지 않아도 누구나 읽을 수 있습니다.',
+      linkDive: '다이빙 연결',
+      unlinkDive: '다이빙 연결 해제',
+      noDives: '로그북에 아직 다이빙이 없습니다.',
+      followersOnly:
+        '이 다이빙은 팔로워에게만 공개됩니다. 다른 사람에게는 다이빙 없이 게시물만 표시됩니다.',
+      publish: '게시',
+      privateTitle: '이 다이빙을 전체 공개할까요?',
+      privateText:
+        '이 다이빙은 비공개입니다. 전체 공개하면 누구나 날짜, 장소, 수심, 다이빙 시간, 수온, 사진을 볼 수 있습니다. 메모와 버디는 비공개로 유지됩니다.',
+      privateConfirm: '전체 공개 후 게시',
+    },
+    more: '더 보기',
+  },
+  spots: {
+    map: '포인트 지도',
+    spot: '포인트',
+    none: '아직 포인트가 없습니다. 첫 포인트를 추가하세요.',
+    add: '포인트 추가',
+    name: '이름',
+    narrow: '이름으로 찾기',
+    noMatch: '일치하는 이름이 없습니다. 글자 수를 줄여 보세요.',
+    position: '위치',
+    coordinates: '{{latitude}}, {{longitude}}',
+    positionNeeded: '지도를 탭하여 위치를 표시하세요.',
+    shallowest: '최소 수심',
+    deepest: '최대 수심',
+    depthOrder: '최대 수심은 최소 수심보다 얕을 수 없습니다.',
+    description: '설명',
+    public: '추가한 포인트는 모든 다이버가 볼 수 있습니다.',
+    depthRange: '수심 범위',
+    range: '{{from}}~{{to}}',
+    dives: '최근 공개 다이빙',
+    noDives: '아직 이곳의 공개 다이빙이 없습니다.',
+    tips: '팁',
+    noTips: '아직 이 포인트의 팁이 없습니다.',
+    updates: '다이빙 숍 소식',
+    noUpdates: '아직 소식을 올린 숍이 없습니다.',
+    write: '이 포인트에 글쓰기',
+    field: {
+      spot: {
+        choose: '포인트 선택',
+        remove: '포인트 제거',
+        chosen: '선택한 포인트',
+        none: '아직 포인트가 없습니다. 포인트 지도에서 첫 포인트를 추가하세요.',
+      },
+      shop: {
+        choose: '숍 태그',
+        remove: '숍 제거',
+        chosen: '태그한 숍',
+        none: '아직 페이지가 있는 숍이 없습니다.',
+      },
+    },
+    edit: '포인트 편집',
+    stories: '이야기',
+  },
+  people: {
+    title: '프로필',
+    type: {
+      diver: '다이버',
+      photographer: '사진가',
+      shop: '다이빙 숍',
+    },
+    level: {
+      beginner: '초급',
+      intermediate: '중급',
+      advanced: '고급',
+      technical: '테크니컬',
+    },
+    certifications: '자격증',
+    dives: '다이빙',
+    sharedDives: '공유한 다이빙',
+    bottomTime: '누적 다이빙 시간',
+    deepest: '가장 깊은 다이빙',
+    followers: '팔로워',
+    following: '팔로잉',
+    follow: '팔로우',
+    unfollow: '팔로우 취소',
+    anyoneFollows:
+      '누구나 나를 팔로우할 수 있고, 팔로우하면 팔로워에게 공유한 다이빙을 볼 수 있습니다. 나만 볼 수 있는 것은 비공개 다이빙뿐입니다.',
+    noDives: '아직 공유한 다이빙이 없습니다.',
+    posts: '게시물',
+    noPosts: '아직 게시물이 없습니다.',
+    gallery: '갤러리',
+    noPhotos: '공유한 다이빙의 사진이 여기에 표시됩니다.',
+    species: '생물종: {{species}}',
+    rig: '촬영 장비: {{rig}}',
+    shop: {
+      title: '숍 정보',
+      edit: '숍 정보 편집',
+      missing: '숍 정보를 추가하면 포인트 지도에 표시됩니다.',
+      name: '숍 이름',
+      services: '서비스',
+      servicesHint:
+        '한 줄에 하나씩 입력하세요(예: 나이트록스 충전, 보트 투어).',
+      servicesFault: '서비스는 최대 {{most}}개, 각각 {{max}}자까지 입력하세요.',
+      website: '웹사이트',
+      websiteFault: 'http 또는 https로 시작하는 웹 주소를 입력하세요.',
+      dives: '이 숍과 함께한 다이빙',
+      noDives: '아직 이 숍을 태그한 공유 다이빙이 없습니다.',
+    },
+    hiddenPosts: '숨겨진 게시물',
+    block: {
+      action: '차단',
+      title: '{{name}} 님을 차단할까요?',
+      text: '서로의 팔로우가 해제되고 서로의 페이지, 게시물, 댓글, 다이빙을 볼 수 없게 됩니다. 게시물은 로그인하지 않고도 읽을 수 있습니다. 프로필에서 차단을 해제할 수 있습니다.',
+      undo: '차단 해제',
+      list: '차단한 계정',
+      none: '차단한 계정이 없습니다. 차단하려면 상대방의 페이지를 여세요.',
+    },
+  },
+  tips: {
+    title: '팁',
+    intro:
+      '경험 수준과 최근 다이빙 10회에 맞춰 골랐습니다. 교육을 대신하지는 않습니다.',
+    none: '내 수준에 맞는 팁을 모두 숨겼습니다. 새 팁이 생기면 여기에 표시됩니다.',
+    helpful: '도움 됨',
+    markedHelpful: '도움 됨 표시함',
+    dismiss: '숨기기',
+    dismissed: '이 팁은 다시 표시되지 않습니다.',
+    tag: {
+      deep: '딥 다이빙',
+      cold: '찬물',
+      photo: '사진 촬영',
+    },
+    text: {
+      keepBreathing:
+        '천천히 계속 호흡하고 절대 숨을 참지 마세요. 기체는 상승할수록 팽창하며, 얕은 곳에서 가장 크게 팽창합니다.',
+      equaliseEarly:
+        '수면에서부터, 귀가 아프기 전에 부드럽게 이퀄라이징하세요. 잘 안 되면 조금 상승한 뒤 다시 시도하세요. 절대 억지로 하지 말고, 감기에 걸렸을 때는 다이빙하지 마세요.',
+      buddyCheck:
+        '다이빙 전에는 매번 서로 부력 장비, 웨이트, 버클, 기체를 점검하세요. 잔압계를 보면서 몇 번 호흡해 보세요. 바늘이 떨어지면 밸브가 완전히 열리지 않은 것입니다.',
+      weightCheck:
+        '탱크가 거의 비고 BCD에 기체가 없는 상태에서 안전 정지를 딱 유지할 수 있을 정도여야 합니다. 그때의 웨이트를 슈트, 물 종류와 함께 기록해 두세요.',
+      slowAscent:
+        '컴퓨터가 허용하는 속도보다 빠르게 상승하지 말고, 3~5분간 안전 정지를 한 뒤 수면까지는 가장 천천히 올라가세요.',
+      withinTraining:
+        '가이드가 더 깊이 내려가더라도 교육받은 수심 한계를 지키세요. 깊어질수록 기체와 무감압 한계 시간이 모두 빠르게 줄어듭니다.',
+      shivering:
+        '몸이 떨리거나 손가락 감각이 없어지면 다이빙을 끝내세요. 손이 차가우면 마스크, 인플레이터, 웨이트 해제 장치를 다루는 속도가 느려집니다.',
+      buoyancyFirst:
+        '손을 쓰지 않고 호버링할 수 있게 된 뒤에만 카메라를 가지고 들어가세요. 산호초를 건드리거나 버디를 놓치면서까지 찍을 사진은 없습니다.',
+      analyseNitrox:
+        '모든 나이트록스 탱크를 직접 분석하고, 혼합비와 최대 수심을 탱크에 표시한 뒤, 입수 전에 그 혼합비를 컴퓨터에 설정하세요.',
+      flying:
+        '비행 전에는 무감압 다이빙 1회 후 최소 12시간, 여러 회 후에는 최소 18시간을 기다리세요. 만 하루를 기다리는 편이 더 좋고, 감압 다이빙 후에는 그보다 더 오래 기다려야 합니다.',
+      markerBuoy:
+        '잔잔하고 얕은 물에서 SMB 띄우기를 연습하세요. 줄은 장비에서 멀리 두고, 릴이 걸리면 손에서 놓으세요.',
+      ownComputer:
+        '투어 중 모든 다이빙에서 본인의 컴퓨터를 사용하고 절대 함께 쓰지 마세요. 버디와 다이빙할 때는 더 보수적인 컴퓨터를 따르세요.',
+      gasAtDepth:
+        '수심 30 m(100 ft)에서는 호흡할 때마다 수면의 네 배에 해당하는 기체를 씁니다. 돌아올 잔압을 미리 정하고, 깊이 내려갈수록 잔압계를 더 자주 확인하세요.',
+      freeFlow:
+        '찬물에서는 찬물용으로 인증된 호흡기를 사용하세요. 영하의 대기 중에서는 호흡기로 호흡하지 말고, 숨을 들이쉬는 동안 인플레이터로 급기하지 마세요. 둘 다 프리플로우를 일으키기 쉽습니다.',
+      getClose:
+        '물은 색과 대비를 흡수하므로 줌 대신 가까이 다가가세요. 생물이 스스로 다가오게 하고, 사진을 위해 옮기거나 구석으로 몰지 마세요.',
+      symptoms:
+        '다이빙 후 감각 저하, 근력 약화, 관절통, 어지럼증, 발진이 나타나면 컴퓨터 표시와 관계없이 감압병일 수 있습니다. 산소를 호흡하고, 응급 구조를 요청하고, 물에 들어가지 마세요.',
+      reserveForTwo:
+        '스트레스 상태의 다이버 두 명이 가장 깊은 지점에서 정지를 포함해 수면까지 올라오는 데 필요한 기체량을 계산하세요. 잔압이 그 값까지 떨어지기 전에 상승을 시작하세요.',
+      narcosis:
+        '질소 마취는 마취를 알아차릴 판단력부터 흐리게 합니다. 한계는 수면에서 미리 정하고, 본인이나 버디가 둔해지거나 불안해하거나 이상하게 들뜨면 상승하세요.',
+      hardWork:
+        '깊은 곳에서 핀킥을 세게 하면 이산화탄소가 쌓여 마취가 심해지고 산소 중독 위험이 커집니다. 숨이 차면 멈추고, 신호를 보내고, 깊게 호흡한 뒤 더 얕은 수심으로 이동하세요.',
+      drysuitDrills:
+        '드라이슈트 인플레이터가 고착된 상황과 발부터 떠오르는 상황의 대처법을 얕은 물에서 연습하세요. 실제 다이빙에 쓰는 장갑을 끼고 연습하세요.',
+      warmStops:
+        '깊은 곳에서 따뜻하고 정지 중에 추운 것이 감압에는 최악의 순서입니다. 다이빙 후반에 맞춰 보온하고, 몸이 차가워졌다면 안전 여유를 더 두세요.',
+      strobes:
+        '백스캐터를 줄이려면 스트로브를 바깥쪽으로 벌려 포트 뒤에 두고, 빛의 가장자리만 피사체에서 만나게 하세요. 생물에게 플래시를 반복해서 터뜨리지 마세요.',
+      cameraAlarms:
+        '뷰파인더를 보다 보면 몇 분이 금세 지나갑니다. 수심과 시간 알람을 설정하고, 피사체 하나를 찍을 때마다 기체, 컴퓨터, 버디를 확인하세요.',
+      gasSwitch:
+        '기체를 전환할 때마다 탱크에 표시된 최대 수심을 읽고, 현재 수심을 확인하고, 호스를 호흡기까지 따라가 확인한 뒤 팀원의 확인을 받으세요. 그다음 컴퓨터의 기체를 전환하세요.',
+      lostGas:
+        '감압 기체를 잃은 경우와 더 깊거나 길어진 다이빙에 대비한 감압 계획을 적어서 휴대하고, 팀의 기체가 각 경우에 충분한지 확인하세요.',
+      prebreathe:
+        '재호흡기는 체크리스트에 따라 조립하고, ppO₂를 보면서 사전 호흡을 하고, 항상 자신의 ppO₂를 파악하세요. 의심스러우면 베일아웃하세요.',
+      gasDensity:
+        '헬륨 비율은 마취뿐 아니라 기체 밀도도 고려해 정하세요. 가장 깊은 지점에서 5.2 g/L 이하를 목표로 하고, 6.2 g/L를 한계로 삼으세요.',
+      hypoxicMix:
+        '저산소 혼합 기체는 수면 근처에서 전조 없이 의식을 잃게 할 수 있습니다. 최소 수심을 표시하고, 수면에서 호흡할 수 있는 기체로 다이빙을 시작하고 끝내세요.',
+      coldScrubber:
+        '추위, 깊은 수심, 격한 활동은 모두 스크러버 사용 시간을 줄입니다. 해당 조건에 대한 제조사 기준으로 계획하고, 한 번 더 다이빙하려고 흡수제 교체를 절대 미루지 마세요.',
+      stowCamera:
+        '기체 전환과 상승 전에는 밸브나 베일아웃 호흡기를 가리지 않는 곳에 카메라를 클립으로 고정하세요. 카메라를 가장 먼저 버리기로 미리 합의해 두세요.',
+    },
+  },
+  benefits: {
+    title: '소유자 혜택',
+    none: '온라인 상태에서 다이브 컴퓨터를 페어링하면 등록됩니다.',
+    warranty: '보증',
+    covered: '{{date}}까지',
+    extended: '연장됨, {{date}}까지',
+    ended: '{{date}}에 만료됨',
+    waiting: '온라인 상태가 되면 등록됩니다',
+    unknown: '온라인 상태가 되면 표시됩니다',
+    notYours: '내 계정에 등록되지 않음',
+    notYoursHint:
+      '이 컴퓨터는 계정에 등록되어 있거나 등록된 적이 있습니다. 본인 소유라면 제조사에 일련번호 등록 해제를 요청한 뒤 다시 페어링하세요.',
+    offers: '프로모션',
+    noOffers: '현재 내 컴퓨터에 해당하는 프로모션이 없습니다.',
+    validUntil: '{{date}}까지 유효',
+    support: '우선 지원',
+    subject: '제목',
+    message: '내용',
+    device: '기기',
+    send: '문의 보내기',
+    tickets: '내 문의',
+    noTickets: '아직 문의한 내역이 없습니다.',
+    priority: '우선',
+    status: {
+      open: '접수됨',
+      answered: '답변 완료',
+      closed: '종료됨',
+    },
+    answer: '제조사 답변',
+    reply: '답장',
+    yourReply: '내 답장',
+    sendReply: '답장 보내기',
+  },
+  map: {
+    label: '지도',
+    zoomIn: '확대',
+    zoomOut: '축소',
+    group: '장소 {{total}}곳. 확대해서 보기',
+    listOnly: '이 버전의 앱에는 지도가 없어 장소를 목록으로 표시합니다.',
+    choose: '지도를 탭하여 위치를 설정하세요.',
+    chosen: '위치: {{latitude}}, {{longitude}}',
+    useCentre: '지도 중심 사용',
+    north: '북위 {{degrees}}°',
+    south: '남위 {{degrees}}°',
+    east: '동경 {{degrees}}°',
+    west: '서경 {{degrees}}°',
+  },
 };
