@@ -16,6 +16,7 @@ import {
   plan,
   rebreather,
   settingsOnly,
+  sheet,
   trimix,
   waitMinutes,
 } from './support';
@@ -36,6 +37,13 @@ describe('the age of an analysis', () => {
     expect(analysisOn(wrist)).toEqual({o2: 31.6, at, old: null});
     waitMinutes(60);
     expect(analysisOn(wrist)).toEqual({o2: 31.6, at, old: 'earlierDay'});
+  });
+
+  test('a fill that is retried the next day is already old', () => {
+    const wrist = handset().push(nitrox(32));
+    const {fill} = sheet([wrist], [analysed(31.6)]);
+    waitMinutes(24 * 60);
+    expect(analysisOn(wrist.run({kind: 'fill', fill})).old).toBe('earlierDay');
   });
 
   test('the gas keeps its day, for a profile that is saved from the computer', () =>

@@ -4,7 +4,13 @@ import {execFileSync} from 'node:child_process';
 import {cpSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {startPostgres} from '../../benchmarks/server/postgres';
-import {editSettings, selectComputerState, startPush} from '../../store';
+import {lastFill, planFill} from '../../diving';
+import {
+  editSettings,
+  selectComputers,
+  selectComputerState,
+  startPush,
+} from '../../store';
 import {createVirtualLink, VirtualComputer} from '../../virtual';
 import {samplesOf} from '../server/support/records';
 import {startServer} from '../server/support/server';
@@ -22,8 +28,13 @@ const editRecords = async phone => {
   const {byKind} = phone.app.state().records;
   const [gear] = Object.values(byKind.gear);
   const [profile] = Object.values(byKind.profile);
-  await phone.save('gear', {id: gear.id, lastServiceAt: '2026-12-01'});
-  const {id} = await phone.save('dive', {sampleCount: 6, privacy: 'public'});
+  await phone.save('gear', {id: gear.id, lastServiceAt: `2026-12-0${format}`});
+  const {id} = await phone.save('dive', {
+    sampleCount: 6,
+    privacy: 'public',
+    surfaceBar: 0.8,
+    waterType: 'fresh',
+  });
   await phone.save(
     'dive',
     {id, sampleCount: 7, samples: samplesOf(7)},
@@ -35,36 +46,27 @@ const editRecords = async phone => {
   await phone.save('dive', {id, notes: 'Unsent', privacy: 'private'});
   await phone.save('profile', {
     id: profile.id,
-    values: {...profile.values, gfLow: 35},
+    altitudeM: 100 * format,
+    values: {...profile.values, gfLow: 33 + format},
   });
   await phone.idle();
 };
 
-/** Leaves a gas in doubt, with an undo and a pending edit. */
+/** Leaves a fill with one gas in doubt and one left behind, an undo and a pending edit. */
 const pushFill = async ({app}, computer) => {
   const [deviceId] = Object.keys(app.state().records.byKind.device);
   const [profile] = Object.values(app.state().records.byKind.profile);
   computer.update({
     values: selectComputerState(app.state(), deviceId).contents.reading.values,
   });
-  computer.faults = {ignoreKey: 'gas1.o2'};
   answerQuestions(app.store, () => true);
-  const gases = [
-    {
-      o2: 17,
-      he: 45,
-      role: 'bottom',
-      analysedO2: 17.6,
-      analysedOn: '2026-12-01',
-    },
-  ];
-  await app.run(
-    startPush({
-      kind: 'profile',
-      profile: {...profile, gases},
-      deviceIds: [deviceId],
-    }),
-  );
+  const deviceIds = [deviceId];
+  await app.run(startPush({kind: 'profile', profile, deviceIds}));
+  const computers = selectComputers(app.state());
+  const entries = {0: {analysis: {o2: 17.6, he: 45}}, 1: {carried: false}};
+  const {fill} = planFill(lastFill(computers), entries, 60, computers);
+  computer.faults = {ignoreKey: 'gas1.o2'};
+  await app.run(startPush({kind: 'fill', fill, deviceIds}));
   await app.run(editSettings({deviceId, edits: {values: {gfHigh: 80}}}));
 };
 

@@ -49,6 +49,13 @@ const formats = [
       },
     }),
   },
+  {
+    format: '3',
+    dives: 5,
+    tables: 24,
+    unsent: ['profile', 'dive'],
+    computer: stored => stored,
+  },
 ];
 
 describe.each(formats)('format $format', holds => {

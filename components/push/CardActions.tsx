@@ -33,7 +33,6 @@ export const CardActions = ({
   });
   const toConfirm = unaccepted(
     computers.flatMap(({status}) => status.toConfirm),
-    [],
   ).filter(({code}) => code !== 'modTooDeep');
   const otherUnits = computers.filter(
     ({state}) => (valuesOf(state).units ?? units) !== units,
