@@ -91,3 +91,19 @@ test('a trimix day: a lost gas stays off when the plan is pushed again over the 
     ['18/43 bottom 66', '49/0 deco 18'],
   ]);
 });
+
+test('a rebreather day: one fill of diluent and bailout reaches three computers', async ({
+  page,
+}) => {
+  const worn = ['rebreather', ...handsets];
+  await openStarter(page, 'Rebreather', worn);
+  await button(page, 'Save and push').click();
+  await pushAndReturn(page);
+  await button(page, 'Back').click();
+  await typeFill(page, '20,4');
+  await field(page, 'Gas 2 O₂ (%)').fill('21.8');
+  await pushAndReturn(page);
+  for (const gases of await gasesOn(page, worn)) {
+    expect(gases.slice(0, 2)).toEqual(['20/35 diluent 58', '21/35 bailout 54']);
+  }
+});

@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {z} from 'zod';
 import {
@@ -146,7 +145,6 @@ export const createCodecs = (t: TFunction, format: Format): Codecs => {
 
 /** The codecs for the diver's language and units. */
 export const useCodecs = (): Codecs => {
-  const {t} = useTranslation();
   const format = useFormat();
-  return useMemo(() => createCodecs(t, format), [t, format]);
+  return useMemo(() => createCodecs(format.t, format), [format]);
 };

@@ -12,7 +12,7 @@ export type Tone = 'info' | 'success' | 'caution' | 'danger';
 type NoteProps = {tone: Tone; text: string; strong?: boolean};
 
 /** One line with an icon, so that it never rests on colour alone. */
-export const Note = ({tone, text, strong}: NoteProps): ReactElement => {
+export const Note = memo(({tone, text, strong}: NoteProps): ReactElement => {
   const styles = useStyles();
   const colour = tone === 'info' ? 'accent' : tone;
   return (
@@ -26,7 +26,7 @@ export const Note = ({tone, text, strong}: NoteProps): ReactElement => {
       </AppText>
     </View>
   );
-};
+});
 
 type BannerProps = {
   tone: Tone;

@@ -249,9 +249,9 @@ export const planFill = (
     writes,
     unable,
     warnings: redsWorstFirst(
-      unaccepted(known(plans.flatMap(plan => plan.warnings)), []),
+      unaccepted(known(plans.flatMap(plan => plan.warnings))),
     ),
-    toConfirm: unaccepted(known(plans.flatMap(plan => plan.toConfirm)), []),
+    toConfirm: unaccepted(known(plans.flatMap(plan => plan.toConfirm))),
     canPush:
       isNews &&
       plannedDepthM !== null &&
