@@ -100,9 +100,11 @@ test('a rebreather day: one fill of diluent and bailout reaches three computers'
   await button(page, 'Save and push').click();
   await pushAndReturn(page);
   await button(page, 'Back').click();
+  await page.setViewportSize({width: 320, height: 568});
   await typeFill(page, '20,4');
   await field(page, 'Gas 2 O₂ (%)').fill('21.8');
   await pushAndReturn(page);
+  await expect(diveCard(page).getByText('Verified')).toBeInViewport();
   for (const gases of await gasesOn(page, worn)) {
     expect(gases.slice(0, 2)).toEqual(['20/35 diluent 58', '21/35 bailout 54']);
   }

@@ -199,3 +199,12 @@ test('an outcome stands in the footer with Done, where it can’t be scrolled ou
   expect(areaOf('Backup: Refused')).toBe(areaOf('Done'));
   expect(areaOf('Backup: Refused')).not.toBe(areaOf('Cautious'));
 });
+
+test('the card names a deeper switch depth on the computer that was pushed to last', async () => {
+  await pair(['Wrist', 'Backup']);
+  await tap('Profiles', 'Push Wreck', 'Push to 2 computers', 'Done');
+  await play(['back']);
+  await tap('Wrist', 'Profiles', 'Push Wreck', 'Done');
+  await play(['back'], ['back']);
+  expect(shown()).toMatch(/at 18 m[^]*Wrist has EAN50 \(at 21 m\)/);
+});

@@ -1,7 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import moment from 'moment';
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ScrollView} from 'react-native';
 import {takesGases, type Computer} from '../../diving';
 import {
   selectComputers,
@@ -68,6 +69,12 @@ export const DeviceList = ({
   const {t} = useTranslation();
   const computers = useAppSelector(selectComputers);
   const worn = useAppSelector(selectTickedComputers);
+  // Back from a push, the diver should see the card first.
+  const scroll = useRef<ScrollView>(null);
+  const focused = useIsFocused();
+  useEffect(() => {
+    scroll.current?.scrollTo({y: 0, animated: false});
+  }, [focused]);
   const addDevice = (): void => navigation.navigate('AddDevice');
   const profiles = (
     <Button
@@ -106,7 +113,7 @@ export const DeviceList = ({
     );
   }
   return (
-    <Page>
+    <Page scrollRef={scroll}>
       <RadioBanner />
       <View style={layout.stack}>
         <AppText kind="heading">{t('devices.nextDive')}</AppText>

@@ -103,7 +103,7 @@ const gasDifferenceText = (
     : t('card.gasOff', {gas: otherGas, on: other, off: name});
 };
 
-/** How each other computer differs from the one that the card shows. */
+/** How each computer differs from the card. */
 export const differenceLines = (
   t: TFunction,
   format: Format,
@@ -119,7 +119,9 @@ export const differenceLines = (
     shown.contents.reading.values,
     gases,
   );
-  for (const other of others) {
+  // The card has the shallowest MODs, so the computer that it shows can differ from it too.
+  const itself = {device: shown.device, values: {}, gases: [], mode: false};
+  for (const other of [itself, ...others]) {
     const name = deviceName(t, other.device);
     for (const pair of other.gases) {
       lines.push({

@@ -47,10 +47,7 @@ const inSlot = (gases: HeldGas[], slot: number): HeldGas | undefined =>
   gases.find(gas => gas.slot === slot);
 
 const warningsOfAll = (computers: Computer[]): DiveCardFacts['warnings'] =>
-  unaccepted(
-    computers.flatMap(({status}) => status.warnings),
-    [],
-  ).map(finding => {
+  unaccepted(computers.flatMap(({status}) => status.warnings)).map(finding => {
     const has = ({status}: Computer): boolean =>
       status.warnings.map(findingKey).includes(findingKey(finding));
     const devices = computers.filter(takesGases).every(has)
