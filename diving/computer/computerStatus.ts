@@ -98,7 +98,7 @@ export const computerStatus = (state: ComputerState): ComputerStatus => {
   const differences = known ? differencesFromChosen(known) : [];
   const missed = state.results.filter(result => isMissed(result, values));
   const warnings = known
-    ? unaccepted(computerWarnings(values, known.setup), [])
+    ? unaccepted(computerWarnings(values, known.setup))
     : [];
   const toConfirm = known ? unaccepted(warnings, known.setup.accepted) : [];
   const applies: Partial<Record<Verdict, boolean>> = {

@@ -33,6 +33,8 @@ export const prepare = async (computers, {pushFirst = true} = {}) => {
     }
   }
   app.store.stop();
+  // A push is known by the time of its start, and the fake clock has stood still.
+  await new Promise(resolve => setTimeout(resolve, 1000));
   return {
     profileIds,
     deviceIds,

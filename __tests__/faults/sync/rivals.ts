@@ -39,8 +39,17 @@ export const createRivals = () => {
       const standing = all.filter(
         edit => !all.some(other => other.shown[edit.mark]),
       );
+      const unseen = all.filter(edit =>
+        standing.some(other => !other.shown[edit.mark]),
+      );
+      // A choice that lost to a narrower rival goes on with that rival's value.
+      const beat = (edit, other) =>
+        mayBeRivals(edit, other) &&
+        audiences.indexOf(edit.value) < audiences.indexOf(other.value);
       return all
-        .filter(edit => standing.some(other => !other.shown[edit.mark]))
+        .filter(edit =>
+          unseen.some(other => other === edit || beat(edit, other)),
+        )
         .map(({value}) => value)
         .filter(value => audiences.indexOf(value) <= widest);
     },
