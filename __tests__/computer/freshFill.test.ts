@@ -46,6 +46,31 @@ describe('the age of an analysis', () => {
     expect(analysisOn(wrist.run({kind: 'fill', fill})).old).toBe('earlierDay');
   });
 
+  test('typing only the helium neither claims nor renews an analysis of the oxygen', () => {
+    const helium = o2 => [{...analysed(o2, 30), heliumOnly: true}];
+    expect(analysisOn(handset().fill(helium(21)))).toBeNull();
+    const wrist = filled().dive().fill(helium(31.6));
+    expect(wrist.gases).toEqual(['31/30 to 34']);
+    expect(analysisOn(wrist)).toMatchObject({o2: 31.6, old: 'dived'});
+  });
+
+  test('a gas that an undo leaves alone doesn’t get the time of the earlier fill', () => {
+    const wrist = filled()
+      .push(
+        plan('Old', 25, [
+          gas(28, 0, 'bottom', {analysedO2: 28.4, analysedOn: '2026-05-01'}),
+          ean50,
+        ]),
+      )
+      .byHand({'gas1.mod': 30})
+      .undo();
+    expect(analysisOn(wrist)).toEqual({
+      o2: 28.4,
+      at: '2026-05-01',
+      old: 'earlierDay',
+    });
+  });
+
   test('the gas keeps its day, for a profile that is saved from the computer', () =>
     expect(filled().setup.gases[0].analysedOn).toBe('2026-06-01'));
 

@@ -173,6 +173,12 @@ describe('a message ends when its cause does', () => {
     expect(wrist.status.verdict).toBe('missed');
   });
 
+  test('a computer that was away and is now diving is not called ready', () => {
+    const wrist = handset().push(nitrox(32), {notSent: 'notFound'}).read();
+    wrist.diving = true;
+    expect(wrist.read().results).toEqual(['profile diving']);
+  });
+
   test('a dive in progress lasts while the readings report it', () => {
     const wrist = handset().push(nitrox(32), {notSent: 'diving'});
     wrist.diving = true;

@@ -59,7 +59,7 @@ const report = (name, results) => {
   if (counts.length > 0) {
     console.log(`${name} met: ${counts.join(', ')}`);
   }
-  falseOutcomes.slice(0, 10).forEach(line => console.log(`  ${line}`));
+  falseOutcomes.slice(0, 20).forEach(line => console.log(`  ${line}`));
   console.log(`${name}: ${schedules} run, ${falseOutcomes.length} false`);
   return {schedules, falseOutcomes: falseOutcomes.length};
 };

@@ -208,3 +208,34 @@ test('the card names a deeper switch depth on the computer that was pushed to la
   await play(['back'], ['back']);
   expect(shown()).toMatch(/at 18 m[^]*Wrist has EAN50 \(at 21 m\)/);
 });
+
+test('a MOD that is too deep on the backup alone is red', async () => {
+  await pair(['Wrist', 'Backup']);
+  await play(
+    ['setByHand', 'Backup', {'gas1.mod': 70}],
+    ['tap', 'Backup'],
+    ['back'],
+  );
+  expect(session.view().texts).toContainEqual(
+    expect.objectContaining({
+      text: 'Backup has Air (MOD 70 m).',
+      colour: 'red',
+    }),
+  );
+});
+
+test('a refusal lists what the computer holds now, also after a later push', async () => {
+  await pair(['Backup']);
+  await tap('Profiles', 'Push Cautious', 'Done');
+  await play(['setByHand', 'Backup', {ppo2Max: 1.5}]);
+  await tap('Push Lake');
+  expect(listed()).toEqual(['Gas 1', 'ppO₂ max']);
+  expect(shown()).toMatch('Holds 1.5 bar\nshould be 1.3 bar');
+});
+
+test('Back from an undo leaves the push that it took back', async () => {
+  await pair(['Wrist', 'Backup']);
+  await tap('Profiles', 'Push Reef', 'Undo:', 'Push these changes');
+  await play(['back']);
+  expect(session.view().name).toBe('Profiles');
+});

@@ -13,6 +13,7 @@ const command = [
   '--selectProjects=screens',
   '--runInBand',
   '--verbose=false',
+  '--silent',
 ];
 
 let nextSeed = 1;

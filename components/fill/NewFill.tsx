@@ -69,6 +69,7 @@ export const NewFill = (): ReactElement => {
       {
         ...choices[draft.key],
         analysis: draft.o2.text || draft.he.text ? typedMix(draft) : undefined,
+        heliumOnly: !draft.o2.text,
       },
     ]),
   );

@@ -57,7 +57,7 @@ export const ComputerNotices = ({
         </Banner>
       )}
       {missed.map(result => (
-        <OutcomeReport key={result.startedAt} result={result} />
+        <OutcomeReport key={result.startedAt} result={result} state={state} />
       ))}
       {children}
       {known && (

@@ -1,10 +1,15 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {countChanged, isPartial} from '../../diving';
+import {
+  countChanged,
+  isPartial,
+  knownContents,
+  stillRefused,
+} from '../../diving';
 import {
   pushSteps,
-  type Change,
+  type ComputerState,
   type NotSentReason,
   type Outcome,
   type PushOrigin,
@@ -48,14 +53,6 @@ export const outcomeTitle = (t: TFunction, outcome: Outcome): string => {
 export const originText = (t: TFunction, origin: PushOrigin): string =>
   origin.kind === 'profile' ? origin.name : t(`push.headings.${origin.kind}`);
 
-const reversed = ({key, from, to, shownFrom, shownTo}: Change): Change => ({
-  key,
-  from: to,
-  to: from,
-  shownFrom: shownTo,
-  shownTo: shownFrom,
-});
-
 const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
   const {t} = useTranslation();
   return (
@@ -71,11 +68,16 @@ const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
 
 /** How a push ended, where the dive card and the doubt don't say so. */
 export const OutcomeReport = ({
-  result: {outcome, origin},
+  result,
+  state,
 }: {
   result: PushResult;
+  state: ComputerState;
 }): ReactElement | null => {
   const {t} = useTranslation();
+  const {outcome, origin} = result;
+  const known = knownContents(state);
+  const lacking = known ? stillRefused(result, known) : [];
   const title = outcomeTitle(t, outcome);
   const named = t('common.labelled', {
     label: title,
@@ -110,9 +112,11 @@ export const OutcomeReport = ({
                 )
               : t('push.outcomes.refused.other', {refusal: outcome.refusal})
           }>
-          <Panel>
-            <ChangeList mismatch changes={outcome.changes.map(reversed)} />
-          </Panel>
+          {lacking.length > 0 && (
+            <Panel>
+              <ChangeList mismatch changes={lacking} />
+            </Panel>
+          )}
         </Banner>
       );
     case 'unconfirmed':

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
@@ -51,6 +52,19 @@ export const PushProgress = ({
   }));
   const finished = all.filter(({device}) => !runs[device.id]);
   const blue = finished.length === 0;
+
+  // Back from an undo, there is nothing left to show of the push that it replaced.
+  const replaced = finished.some(
+    ({result, state}) =>
+      !result &&
+      state.results.some(({startedAt}) => startedAt > order.startedAt),
+  );
+  const closes = useIsFocused() && replaced && underWay.length === 0;
+  useEffect(() => {
+    if (closes) {
+      navigation.goBack();
+    }
+  }, [closes, navigation]);
 
   // What is asked or has gone wrong stands at the top.
   const scroll = useRef<ScrollView>(null);

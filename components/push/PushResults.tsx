@@ -60,7 +60,7 @@ const Trouble = ({run, order}: TroubleProps): ReactElement | null => {
       {order.deviceIds.length > 1 && <AppText kind="section">{name}</AppText>}
       <ComputerNotices computer={run}>
         {result && !status.missed.includes(result) && (
-          <OutcomeReport result={result} />
+          <OutcomeReport result={result} state={run.state} />
         )}
         {status.doubt === 'unconfirmed' && (
           <>

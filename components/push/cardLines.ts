@@ -132,19 +132,22 @@ export const differenceLines = (
         ]),
       });
     }
+    const deeper = deeperMods
+      .filter(({device}) => device === other.device)
+      .map(({held}) => held);
+    const inUse = [...gases, ...other.gases.flatMap(({own}) => own ?? [])];
     const what = [
-      ...deeperMods
-        .filter(({device}) => device === other.device)
-        .map(
-          ({held}) => `${format.mix(held.gas)} (${modText(t, format, held)})`,
-        ),
-      ...Object.entries(settingTexts(t, format, other.values, gases)).flatMap(
+      ...deeper.map(
+        held => `${format.mix(held.gas)} (${modText(t, format, held)})`,
+      ),
+      ...Object.entries(settingTexts(t, format, other.values, inUse)).flatMap(
         ([id, text]) => (text && text !== shownTexts[id] ? text : []),
       ),
     ].join(', ');
     if (what) {
       lines.push({
-        tone: other.mode ? 'danger' : 'info',
+        tone:
+          other.mode || deeper.some(({tooDeep}) => tooDeep) ? 'danger' : 'info',
         text: t('card.has', {name, what}),
       });
     }

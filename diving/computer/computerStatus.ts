@@ -12,6 +12,7 @@ import {computerWarnings} from './checkComputer';
 import {differencesFromChosen} from './choices';
 import {valuesOf} from './computerState';
 import {editedSlotsAndKeys, noEdits} from './edits';
+import {gasesWithOwnMods} from './fill';
 import {heldGases} from './gasTable';
 import {planWrite} from './planWrite';
 import {isMissed} from './pushResults';
@@ -123,15 +124,19 @@ export const computerStatus = (state: ComputerState): ComputerStatus => {
 /** The edit that gives each gas whose MOD is too deep its right one. Null where there is none. */
 export const modCorrections = (state: ComputerState): Edits | null => {
   const known = knownContents(state);
-  const wrong = known
-    ? heldGases(known.reading.values, known.setup.gases).filter(
-        ({tooDeep}) => tooDeep,
-      )
-    : [];
+  if (!known) {
+    return null;
+  }
+  const gases = gasesWithOwnMods(known);
+  const wrong = heldGases(known.reading.values, known.setup.gases).filter(
+    ({tooDeep}) => tooDeep,
+  );
   return wrong.length > 0
     ? {
         ...noEdits,
-        gases: Object.fromEntries(wrong.map(({slot, gas}) => [slot, gas])),
+        gases: Object.fromEntries(
+          wrong.map(({slot}) => [slot, gases[slot] ?? null]),
+        ),
       }
     : null;
 };

@@ -87,7 +87,10 @@ export const diveCardFacts = (worn: Computer[]): DiveCardFacts => {
         : [];
     });
     const shallowest = agreeing.reduce(
-      (a, {held}) => (held.shownModM < a.shownModM ? held : a),
+      (a, {held}) =>
+        held.shownModM < a.shownModM || (held.modM === a.modM && held.tooDeep)
+          ? held
+          : a,
       gas,
     );
     deeperMods.push(

@@ -67,6 +67,8 @@ export const lastFill = (computers: Computer[]): LastFill => {
 /** What the diver has entered for one gas. What she leaves out stays as it is, and an analysis is null while it is half typed. */
 export type FillEntry = {
   analysis?: Mix | null;
+  /** She typed no O2, so that is not analysed anew. */
+  heliumOnly?: boolean;
   carried?: boolean;
   modCleared?: boolean;
 };
@@ -114,21 +116,26 @@ const isPossible = (analysis: Mix | null): analysis is Mix =>
 
 const withEntry = (
   listed: FillGas,
-  {analysis, ...choices}: FillEntry = {},
-): FillGas => ({
-  ...listed,
-  ...choices,
-  ...(analysis &&
-    isPossible(analysis) && {
-      // The Air button claims no analysis.
-      gas: withFill(
-        listed.gas,
-        analysis,
-        sameMix(analysis, air) ? undefined : localDay(),
-      ),
-      analysedAt: 'now',
-    }),
-});
+  {analysis = null, heliumOnly, ...choices}: FillEntry = {},
+): FillGas => {
+  const chosen = {...listed, ...choices};
+  if (!isPossible(analysis)) {
+    return chosen;
+  }
+  if (heliumOnly) {
+    return {
+      ...chosen,
+      gas: withFill(listed.gas, analysis, listed.gas.analysedOn),
+    };
+  }
+  // The Air button claims no analysis.
+  const day = sameMix(analysis, air) ? undefined : localDay();
+  return {
+    ...chosen,
+    gas: withFill(listed.gas, analysis, day),
+    analysedAt: 'now',
+  };
+};
 
 /** Whether the diver's own entry accounts for all that happens to this slot of a computer. */
 const isEntered = (
@@ -215,7 +222,7 @@ export const planFill = (
     findings.filter(({gas}) => !unfinished.some(slot => slot === gas));
   const rows = gases.flatMap((listed, slot): FillRow[] => {
     const [analysis, planned] = [
-      listed?.analysedAt === 'now' && entries[slot]?.analysis,
+      !unfinished.includes(slot) && entries[slot]?.analysis,
       last.planned[slot],
     ];
     const mods = held

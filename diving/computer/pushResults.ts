@@ -1,13 +1,14 @@
 // A result belongs to its push: a later write of other keys leaves it as it was.
 
 import type {
+  Change,
   ComputerContents,
   NotSentReason,
   Outcome,
   PushResult,
   SettingValues,
 } from '../../models';
-import {differingKeys, replacedBy, slotOrKey} from './changes';
+import {differingKeys, listChanges, replacedBy, slotOrKey} from './changes';
 import {doubtedKeys} from './choices';
 import {hasGasKeys, isGasKey} from './gasTable';
 import {pickValues} from './settingsCatalogue';
@@ -30,6 +31,23 @@ const lackedSlots = ({outcome, wanted}: PushResult): boolean =>
 export const isMissed = (result: PushResult, values: SettingValues): boolean =>
   ['notSent', 'refused'].includes(result.outcome.kind) &&
   (!isHeld(result, values) || lackedSlots(result));
+
+/** What the computer still lacks of a write that it refused, from each value that was sent to the one that it holds now. */
+export const stillRefused = (
+  {outcome, wanted}: PushResult,
+  {reading: {values}, setup}: ComputerContents,
+): Change[] => {
+  const sent = new Map(
+    outcome.kind === 'refused'
+      ? outcome.changes.map(change => [change.key, change])
+      : null,
+  );
+  return listChanges(
+    {...values, ...pickValues(wanted, key => sent.has(key))},
+    values,
+    setup.gases,
+  ).map(change => ({...change, shownFrom: sent.get(change.key)?.shownTo}));
+};
 
 /** The earlier results that still matter after this one. */
 export const resultsBefore = (
@@ -59,10 +77,12 @@ export const resultsBefore = (
     const left = wasApplied(later.outcome)
       ? {...result, wanted: pickValues(result.wanted, key => !isReplaced(key))}
       : result;
+    const isEmpty = Object.keys(left.wanted).length === 0;
+    if (isEmpty && keys.length > 0) {
+      return [];
+    }
     const unseenFault =
-      !left.seen &&
-      left.outcome.kind !== 'verified' &&
-      Object.keys(left.wanted).length > 0;
+      !left.seen && left.outcome.kind !== 'verified' && !isEmpty;
     // The units and the clock are set from the screen that shows the earlier result.
     return kind === 'units' ||
       kind === 'clock' ||
@@ -73,9 +93,10 @@ export const resultsBefore = (
   });
 };
 
-/** Causes that a reading shows to have passed, unless it reports a dive. */
+/** A reading shows that these have passed. Only a dive can then hold a push up. */
 const passingReasons: NotSentReason[] = [
   'diving',
+  'readyNow',
   'notFound',
   'wrongComputer',
   'silent',
@@ -95,12 +116,9 @@ export const resultAfterReading = (
 ): PushResult | null => {
   const {values, diveInProgress} = contents.reading;
   const {outcome} = result;
-  if (
-    outcome.kind === 'notSent' &&
-    passingReasons.includes(outcome.reason) &&
-    !diveInProgress
-  ) {
-    return {...result, outcome: {...outcome, reason: 'readyNow'}};
+  if (outcome.kind === 'notSent' && passingReasons.includes(outcome.reason)) {
+    const reason = diveInProgress ? 'diving' : 'readyNow';
+    return {...result, outcome: {...outcome, reason}};
   }
   if (outcome.kind === 'mismatch' && doubtedKeys(contents).length === 0) {
     const {sent, changes, limitations} = outcome;

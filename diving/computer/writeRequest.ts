@@ -173,15 +173,24 @@ export const wantedBy = (
       const gasesStay = hasGasKeys(undo.before) && !hasGasKeys(values);
       const accepted = [...undo.setup.accepted, ...setup.accepted];
       // A gas that is left alone, since it was changed by hand, keeps its analysis.
-      const leftAlone = Object.entries(setup.gases).filter(([slot]) => {
-        const has = (keys: SettingValues): boolean =>
-          slotsAndKeys(Object.keys(keys)).has(Number(slot));
-        return has(undo.before) && !has(values);
-      });
-      const gases = {...undo.setup.gases, ...Object.fromEntries(leftAlone)};
+      const [gases, analysed] = [
+        {...undo.setup.gases},
+        {...undo.setup.analysed},
+      ];
+      const restored = slotsAndKeys(Object.keys(values));
+      for (const slot of slotsAndKeys(Object.keys(undo.before))) {
+        const gas = setup.gases[slot];
+        if (gas && !restored.has(slot)) {
+          gases[slot] = gas;
+          analysed[slot] = setup.analysed[slot] ?? {
+            at: null,
+            newestDiveIndex: null,
+          };
+        }
+      }
       return {
         values,
-        setup: gasesStay ? setup : {...undo.setup, gases, accepted},
+        setup: gasesStay ? setup : {...undo.setup, gases, analysed, accepted},
       };
     }
     case 'restore':

@@ -388,11 +388,11 @@ export const de: Translation = {
       refused: {
         title: 'Abgelehnt',
         range:
-          'Der Computer hat einen dieser Werte als außerhalb seines Bereichs abgelehnt und sagt nicht, welchen. Er bleibt unverändert.',
+          'Der Computer hat einen dieser Werte als außerhalb seines Bereichs abgelehnt und sagt nicht, welchen. Er hat keinen übernommen.',
         other:
-          'Der Computer hat die Übertragung abgelehnt („{{refusal}}“) und behält seine Werte. Starte ihn neu und versuche es noch einmal.',
+          'Der Computer hat die Übertragung abgelehnt („{{refusal}}“) und nichts übernommen. Starte ihn neu und versuche es noch einmal.',
         value:
-          'Der Computer hat diesen Wert als außerhalb seines Bereichs abgelehnt und bleibt unverändert. Ändere ihn und übertrage erneut.',
+          'Der Computer hat diesen Wert als außerhalb seines Bereichs abgelehnt und nichts übernommen. Ändere ihn und übertrage erneut.',
       },
       mismatch: {
         title: 'Abweichung: Prüfe den Computer vor dem Tauchen',

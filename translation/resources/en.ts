@@ -385,11 +385,11 @@ export const en = {
       refused: {
         title: 'Refused',
         range:
-          'The computer refused one of these values as out of its range, and does not say which. It holds what it held before.',
+          'The computer refused one of these values as out of its range, and does not say which. It took none of them.',
         other:
-          'The computer refused the push (“{{refusal}}”), and holds what it held before. Restart it and try again.',
+          'The computer refused the push (“{{refusal}}”), and took none of it. Restart it and try again.',
         value:
-          'The computer refused this value as out of its range, and holds what it held before. Change it and send again.',
+          'The computer refused this value as out of its range, and took none of the push. Change it and send again.',
       },
       mismatch: {
         title: 'Mismatch: check the computer before diving',

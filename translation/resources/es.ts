@@ -386,11 +386,11 @@ export const es: Translation = {
       refused: {
         title: 'Rechazado',
         range:
-          'El ordenador rechazó uno de estos valores por estar fuera de su rango, sin decir cuál. Conserva lo que tenía.',
+          'El ordenador rechazó uno de estos valores por estar fuera de su rango, sin decir cuál. No aceptó ninguno.',
         other:
-          'El ordenador rechazó el envío («{{refusal}}») y conserva lo que tenía. Reinícialo y vuelve a intentarlo.',
+          'El ordenador rechazó el envío («{{refusal}}») y no aceptó nada. Reinícialo y vuelve a intentarlo.',
         value:
-          'El ordenador rechazó este valor por estar fuera de su rango y conserva lo que tenía. Cámbialo y envía de nuevo.',
+          'El ordenador rechazó este valor por estar fuera de su rango y no aceptó nada del envío. Cámbialo y envía de nuevo.',
       },
       mismatch: {
         title: 'No coincide: revisa el ordenador antes de bucear',

@@ -394,11 +394,11 @@ export const fr: Translation = {
       refused: {
         title: 'Refusé',
         range:
-          'L’ordinateur a refusé l’une de ces valeurs, hors de sa plage, sans dire laquelle. Il garde ses anciennes valeurs.',
+          'L’ordinateur a refusé l’une de ces valeurs, hors de sa plage, sans dire laquelle. Il n’en a pris aucune.',
         other:
-          'L’ordinateur a refusé l’envoi («\u00a0{{refusal}}\u00a0») et garde ses valeurs. Redémarrez-le et réessayez.',
+          'L’ordinateur a refusé l’envoi («\u00a0{{refusal}}\u00a0») et n’en a rien pris. Redémarrez-le et réessayez.',
         value:
-          'L’ordinateur a refusé cette valeur, hors de sa plage, et garde ses anciennes valeurs. Modifiez-la et renvoyez.',
+          'L’ordinateur a refusé cette valeur, hors de sa plage, et n’a rien pris de cet envoi. Modifiez-la et renvoyez.',
       },
       mismatch: {
         title: 'Non conforme\u00a0: vérifiez l’ordinateur avant de plonger',

@@ -390,11 +390,11 @@ export const it: Translation = {
       refused: {
         title: 'Rifiutato',
         range:
-          'Il computer ha rifiutato uno di questi valori perché fuori dal suo intervallo, senza dire quale. Mantiene i valori di prima.',
+          'Il computer ha rifiutato uno di questi valori perché fuori dal suo intervallo, senza dire quale. Non ne ha accettato nessuno.',
         other:
-          'Il computer ha rifiutato l’invio (“{{refusal}}”) e mantiene i valori di prima. Riavvialo e riprova.',
+          'Il computer ha rifiutato l’invio (“{{refusal}}”) e non ha accettato nulla. Riavvialo e riprova.',
         value:
-          'Il computer ha rifiutato questo valore perché fuori dal suo intervallo e mantiene i valori di prima. Cambialo e invia di nuovo.',
+          'Il computer ha rifiutato questo valore perché fuori dal suo intervallo e non ha accettato nulla dell’invio. Cambialo e invia di nuovo.',
       },
       mismatch: {
         title: 'Non corrisponde: controlla il computer prima di immergerti',

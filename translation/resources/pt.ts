@@ -389,11 +389,11 @@ export const pt: Translation = {
       refused: {
         title: 'Recusado',
         range:
-          'O computador recusou um destes valores por estar fora da sua faixa, sem dizer qual. Ele mantém o que tinha.',
+          'O computador recusou um destes valores por estar fora da sua faixa, sem dizer qual. Ele não aceitou nenhum.',
         other:
-          'O computador recusou o envio (“{{refusal}}”) e mantém o que tinha. Reinicie-o e tente de novo.',
+          'O computador recusou o envio (“{{refusal}}”) e não aceitou nada. Reinicie-o e tente de novo.',
         value:
-          'O computador recusou este valor por estar fora da sua faixa e mantém o que tinha. Altere-o e envie de novo.',
+          'O computador recusou este valor por estar fora da sua faixa e não aceitou nada do envio. Altere-o e envie de novo.',
       },
       mismatch: {
         title: 'Divergência: confira o computador antes de mergulhar',

@@ -25,6 +25,7 @@ const noteChoices = (model, {frame, meant, order, pending}, wrong) => {
     if (isOff(frame, key) && !wrong.includes(`${itemOf(key)}.enabled`)) {
       delete model.chosen[key];
       model.doubts.delete(key);
+      model.derivedMods[slotOf(key)] = undefined;
     }
   }
   Object.assign(model.chosen, chosen);

@@ -15,7 +15,8 @@ export const noteEnded = (model, {kind, startedAt}, ended, wanted) => {
     // A push of gases is replaced only by gases.
     const all = Object.keys(push.wanted);
     const keys = all.some(isGas) ? all.filter(isGas) : all;
-    const overlaps = keys.length === 0 || keys.some(isReplaced);
+    const overlaps =
+      kind === 'undo' || keys.length === 0 || keys.some(isReplaced);
     // The units and the clock are set from the screen that shows the earlier result.
     const staysOpen = kind === 'units' || kind === 'clock';
     if (
@@ -26,7 +27,13 @@ export const noteEnded = (model, {kind, startedAt}, ended, wanted) => {
       return [];
     }
     const left = pick(push.wanted, key => !(applied && isReplaced(key)));
-    return Object.keys(left).length > 0
+    // A miss that was seen is over once the computer holds what is left of it.
+    const isOver =
+      push.seen &&
+      isMiss(push.ended) &&
+      !staysOpen &&
+      changedKeys(left, model.lastRead).length === 0;
+    return Object.keys(left).length > 0 && !isOver
       ? {...push, wanted: left, open: push.open && staysOpen}
       : [];
   });

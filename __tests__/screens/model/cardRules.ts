@@ -214,9 +214,11 @@ export const checkCard = (diver, card) => {
       gasWords(computer) === gasWords(shown) || / holds | is on in /.test(own),
       `the card hides that ${name} holds other gases`,
     );
-    for (const text of limitsInUse(read)) {
+    for (const [index, text] of limitsInUse(read).entries()) {
       must(
-        settings.includes(text) || own.includes(text),
+        settings.includes(text) ||
+          settings.includes(limitTexts(read)[index]) ||
+          own.includes(text),
         `the card hides that ${name} has ${text}`,
       );
     }

@@ -107,6 +107,13 @@ export class KnownComputer {
         this.chosen[key] = expected[key];
       }
     }
+    // A gas that is off leaves no choice of its mix behind.
+    for (const key of Object.keys(this.chosen)) {
+      const on = `${itemOf(key)}.enabled`;
+      if (key !== on && this.chosen[on] === false && !this.read[on]) {
+        delete this.chosen[key];
+      }
+    }
     wrong.forEach(key => this.doubted.add(key));
     const sent = Object.keys(values).filter(key => !key.endsWith('.mod'));
     for (const item of itemsOf(sent)) {

@@ -190,10 +190,10 @@ export class Diver {
       if (computer.virtual.faults.outOfRange) {
         computer.miss(push, push.wanted);
       } else if (
-        push.kind === 'fill' &&
+        /fill|profile/.test(push.kind) &&
         lacking(computer.read, push.wanted).length === 0
       ) {
-        // It holds the fill already, so nothing had to be written.
+        // It holds all that already, so nothing had to be written.
         const write = {values: {}, before: computer.read, push};
         push.writes.set(computer, write);
         computer.judge(write);

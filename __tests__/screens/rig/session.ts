@@ -34,9 +34,18 @@ export const startSession = async setup => {
     diver.taps(control, view);
     phone.press(control);
   };
-  const tapUntilWrite = async name => {
+  /** `howMany` is `some` or `every`, of the computers in range. */
+  const tapUntilWrite = async (name, howMany) => {
     tap(name);
-    await phone.pass(100, () => diver.active?.writes.size > 0);
+    const {targets = [], writes} = diver.active ?? {};
+    await phone.pass(
+      100,
+      () =>
+        writes?.size > 0 &&
+        [...targets]
+          .filter(({virtual}) => !virtual.faults.outOfRange)
+          [howMany](each => writes.has(each)),
+    );
   };
   const back = () => {
     if (view.name === 'Devices' || view.sheet) {
@@ -66,13 +75,14 @@ export const startSession = async setup => {
       phone.type(field, text);
     },
     tapAndLeave: async name => {
-      await tapUntilWrite(name);
+      await tapUntilWrite(name, 'some');
       view = phone.look();
       diver.about(view);
       back();
     },
     tapAndRestart: async name => {
-      await tapUntilWrite(name);
+      // The model can't tell whether a reading that is on its way was stored.
+      await tapUntilWrite(name, 'every');
       await restart();
     },
     factoryReset: name => setByHand(name, computers[name].model.factoryValues),
@@ -86,6 +96,15 @@ export const startSession = async setup => {
     diver.beginsAction();
     await actions[kind](...details);
     await phone.pass(100);
+    // An unconfirmed write may land late, so the app waits and reads again.
+    if (
+      diver.computers.some(
+        ({unconfirmed}) =>
+          unconfirmed?.readBack && unconfirmed.push !== diver.active,
+      )
+    ) {
+      await phone.pass(6000);
+    }
     view = phone.look();
     // Long enough for an outcome to count as seen, and for a search to give up.
     for (
