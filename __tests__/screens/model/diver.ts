@@ -168,6 +168,7 @@ export class Diver {
   /** The phone tries to connect. */
   reaches(name) {
     const [computer, push] = [this.named(name), this.active];
+    Object.assign(computer.unconfirmed ?? {}, {reconnected: true});
     push?.targets.add(computer);
     push?.declined.delete(computer);
     this.reached?.add(computer);

@@ -54,7 +54,11 @@ export const startSession = async setup => {
     phone.back(view);
   };
   const restart = async () => {
-    diver.active?.writes.forEach(write => (write.acknowledged = false));
+    diver.active?.writes.forEach(write => {
+      write.acknowledged = false;
+      // A read-back is stored only once the phone has connected again.
+      write.readBack &&= write.reconnected;
+    });
     await phone.kill();
     await phone.launch();
   };
