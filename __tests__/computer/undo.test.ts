@@ -360,3 +360,11 @@ describe('an undo that fails', () => {
         .undo().sent,
     ).toEqual({gfLow: 40}));
 });
+
+test('the doubt about a gas that should be off ends when it is off, whatever its mix', () => {
+  const wrist = handset()
+    .sendGases({1: gas(50, 0, 'deco')})
+    .undo({ignores: ['gas2.enabled', 'gas2.o2']});
+  expect(wrist.status.verdict).toBe('inDoubt');
+  expect(wrist.byHand({'gas2.enabled': false}).status.verdict).toBe('verified');
+});

@@ -11,7 +11,7 @@ import {
 import {slotKey, slotNumberOf} from './gasTable';
 import {pickValues} from './settingsCatalogue';
 
-const chosenValues = ({chosen}: ComputerContents): SettingValues =>
+export const chosenValues = ({chosen}: ComputerContents): SettingValues =>
   Object.fromEntries(
     Object.entries(chosen).map(([key, {value}]) => [key, value]),
   );

@@ -20,7 +20,7 @@ import {
   slotOrKey,
   slotsAndKeys,
 } from './changes';
-import {keysNotAsChosen} from './choices';
+import {chosenValues, keysNotAsChosen} from './choices';
 import {filterEdits, noEdits, stillPending} from './edits';
 import {
   isMissed,
@@ -141,10 +141,11 @@ export const withReading = (
   const {values} = reading;
   const state = withWriteSettled(before, values, readBack);
   const contents = state.contents ?? contentsOf(reading, readAt);
-  const landed = pickValues(values, (key, value) => {
-    const choice = contents.chosen[key];
-    return Boolean(choice?.doubt) && choice?.value === value;
-  });
+  const wrong = differingKeys(chosenValues(contents), values);
+  const landed = pickValues(
+    values,
+    key => Boolean(contents.chosen[key]?.doubt) && !wrong.includes(key),
+  );
   const chosen = Object.entries(contents.chosen).map(([key, choice]) => [
     key,
     key in landed ? {...choice, doubt: null} : choice,

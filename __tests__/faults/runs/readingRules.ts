@@ -135,7 +135,7 @@ export const onReading = (model, {truths, page, at}, atOnce) => {
     settle(model, model.unsettled, model.lastRead, page, atOnce);
   }
   for (const key of model.doubts) {
-    if (model.lastRead[key] === model.chosen[key]) {
+    if (!changedKeys(model.chosen, model.lastRead).includes(key)) {
       model.doubts.delete(key);
     }
   }
