@@ -234,3 +234,21 @@ describe('the ticked computers', () => {
       names(tickedOf([unticked(handset()), unread({}, 'Backup')])),
     ).toEqual(['Wrist', 'Backup']));
 });
+
+test('of two equal MODs the card shows the one that is too deep, but never a deeper one', () => {
+  const shown = values =>
+    diveCardFacts([handset(), backupHandset(values)]).gases[0];
+  expect(shown({ppo2Max: 1.3})).toMatchObject({modM: 56, tooDeep: true});
+  expect(shown({'gas1.mod': 70})).toMatchObject({modM: 56, tooDeep: false});
+  expect(
+    diveCardFacts([handset({ppo2Max: 1.3}), backupHandset()]).gases[0].tooDeep,
+  ).toBe(true);
+});
+
+test('gauge mode on both computers names neither', () =>
+  expect(
+    diveCardFacts([
+      handset({diveMode: 'gauge'}),
+      backupHandset({diveMode: 'gauge'}),
+    ]).warnings[0].devices,
+  ).toEqual([]));

@@ -320,3 +320,9 @@ describe('Push', () => {
       rows: [{modM: null, cautions: []}],
     }));
 });
+
+test('no shallower plan is offered where the planned depth is already the deepest one', () => {
+  const filled = sheet([handset().push(nitrox(32))], [analysed(32)], 33);
+  expect(deepestFillPlanM(filled, {depthM: 33}, 'metric')).toBeNull();
+  expect(deepestFillPlanM(filled, {depthM: 34}, 'metric')).toBe(33);
+});

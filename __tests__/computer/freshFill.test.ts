@@ -249,3 +249,25 @@ describe('a profile over today’s fill', () => {
     expect(analysisOn(wrist).o2).toBe(32.4);
   });
 });
+
+test('undoing a second fill brings back the first analysis with its time', () => {
+  const wrist = filled();
+  const at = now();
+  expect(analysisOn(wrist.fill([analysed(28.2)]).undo())).toEqual({
+    o2: 31.6,
+    at,
+    old: null,
+  });
+});
+
+test('a filled gas that an undo leaves alone keeps the time of its analysis', () => {
+  const wrist = handset()
+    .push(trimix)
+    .fill([analysed(17.4, 44), analysed(52.1)]);
+  const at = now();
+  expect(analysisOn(wrist.byHand({'gas1.mod': 62}).undo())).toEqual({
+    o2: 17.4,
+    at,
+    old: null,
+  });
+});

@@ -1,13 +1,17 @@
 import {
   canRetry,
   isHeld,
+  stillRefused,
   withOutcomeSeen,
   withStartInterrupted,
 } from '../../diving';
 import {
   analysed,
   ean50,
+  feet,
+  gas,
   handset,
+  lines,
   nitrox,
   now,
   oxygen,
@@ -223,3 +227,34 @@ test.each([
 ])('after %j, trying again could help: %s', (outcome, helps) =>
   expect(canRetry(outcome)).toBe(helps),
 );
+
+describe('what a refusal lists', () => {
+  const listed = ({state, contents}) =>
+    lines(stillRefused(state.results[0], contents));
+
+  test('each refused value stands against what the computer holds now', () => {
+    const wrist = handset().push(
+      withDeco(gas(50, 0, 'deco', {modLimitM: feet(70)})),
+      {refuses: 'range'},
+    );
+    expect(listed(wrist)).toEqual([`gas 2: 50/0 to ${feet(70)} > off`]);
+    wrist.byHand({'gas2.enabled': true, ppo2MaxDeco: 1.5});
+    expect(listed(wrist)).toEqual([`gas 2: 50/0 to ${feet(70)} > 21/0 to 56`]);
+  });
+
+  test('a push that was never sent has no refused value', () =>
+    expect(listed(handset().push(nitrox(32), {notSent: 'notFound'}))).toEqual(
+      [],
+    ));
+});
+
+test('setting the units ends a result that was only of other units, and leaves a fill that sent nothing', () => {
+  const toFeet = {kind: 'units', units: 'imperial'};
+  expect(
+    handset({units: 'imperial'}).send({units: 'metric'}).run(toFeet).results,
+  ).toEqual(['units verified']);
+  expect(handset().fill({}).run(toFeet).results).toEqual([
+    'fill verified',
+    'units verified',
+  ]);
+});

@@ -1,11 +1,10 @@
 // The tests of the pure rules as one file, so that a mutant loads the code only once.
-const {existsSync, readdirSync, readFileSync} = require('node:fs');
+const {readdirSync, readFileSync} = require('node:fs');
 const {basename, join} = require('node:path');
 const fc = require('fast-check');
 
 const files = ['diving', 'computer']
   .map(name => join(__dirname, '..', name))
-  .filter(existsSync)
   .flatMap(folder => readdirSync(folder).map(name => join(folder, name)))
   .filter(file => file.endsWith('.test.ts'))
   // It checks the docs, and is slow to load.

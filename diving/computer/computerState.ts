@@ -271,11 +271,7 @@ export const withValuesAccepted = (
     keysNotAsChosen(contents).filter(key => !unseen.has(slotOrKey(key))),
   );
   const kept = pickSlotsAndKeys(values, accepted);
-  const chosen = Object.fromEntries(
-    Object.entries(contents.chosen).filter(
-      ([key]) => !accepted.has(slotOrKey(key)),
-    ),
-  );
+  const chosen = {...contents.chosen};
   for (const [key, value] of Object.entries(kept)) {
     chosen[key] = {value, source: 'computer', doubt: null};
   }
