@@ -3,12 +3,8 @@ import moment from 'moment';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
-import {takesGases, type Computer} from '../../diving';
-import {
-  selectComputers,
-  selectTickedComputers,
-  useAppSelector,
-} from '../../store';
+import {takesGases, tickedOf, type Computer} from '../../diving';
+import {selectComputers, selectIsPushing, useAppSelector} from '../../store';
 import {layout} from '../../stylesheets';
 import {deviceIcons, deviceName, useFormat} from '../format';
 import {AppText, Button, EmptyState, LinkRow, Note, Page} from '../generic';
@@ -67,11 +63,16 @@ export const DeviceList = ({
   navigation,
 }: ScreenProps<'Devices'>): ReactElement => {
   const {t} = useTranslation();
-  const computers = useAppSelector(selectComputers);
-  const worn = useAppSelector(selectTickedComputers);
+  const focused = useIsFocused();
+  // Under a push's screen, drawing each of its steps here would only slow it down.
+  const covered = useAppSelector(selectIsPushing) && !focused;
+  const computers = useAppSelector(
+    selectComputers,
+    (a, b) => covered || a === b,
+  );
+  const worn = tickedOf(computers);
   // Back from a push, the diver should see the card first.
   const scroll = useRef<ScrollView>(null);
-  const focused = useIsFocused();
   useEffect(() => {
     scroll.current?.scrollTo({y: 0, animated: false});
   }, [focused]);

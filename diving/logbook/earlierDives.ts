@@ -1,3 +1,4 @@
+import moment from 'moment';
 import type {Dive, Recording} from '../../models';
 import {exposureOf, isExposureKnown, type Residual} from './exposure';
 import {surfacingIndex} from './samples';
@@ -26,8 +27,18 @@ export const divesBefore = (
   const startMs = spanOf(dive).fromMs;
   const isEarlier = (entry: Dive): boolean =>
     carriesOver(spanOf(entry).toMs, startMs);
+  // Comparing the text is quick. A week covers the longest dive and a wrong clock.
+  const near = (days: number): string =>
+    moment.utc(startMs).add(days, 'days').toISOString();
+  const [from, until] = [near(-7), near(7)];
   return (dive.source === 'simulated' ? [] : groups)
-    .filter(entries => entries.some(isEarlier) && !entries.includes(dive))
+    .filter(
+      entries =>
+        entries[0]!.startAt > from &&
+        entries[0]!.startAt < until &&
+        entries.some(isEarlier) &&
+        !entries.includes(dive),
+    )
     .map(entries => {
       const own = entries.filter(
         ({deviceId}) => deviceId && deviceId === dive.deviceId,

@@ -73,7 +73,9 @@ const countedFirst = (a: DiveSummary, b: DiveSummary): number =>
   b.maxDepthM - a.maxDepthM;
 
 /** Two computers' clocks can be a day apart. */
-const mostClockErrorMs = 24 * 3600_000;
+const mayBeOneDive = (earlier: Timed, later: Timed): boolean =>
+  spanOf(later).fromMs - spanOf(earlier).fromMs <= 24 * 3600_000;
+
 /** Bounds the work when a stuck clock gives a whole log one start. */
 const mostEntriesADay = 50;
 
@@ -88,14 +90,16 @@ export const groupEntries = <Item extends DiveSummary>(
   ) {
     entries.sort((a, b) => spanOf(a).fromMs - spanOf(b).fromMs);
   }
-  const times = entries.map(spanOf);
   const sameCurve: [Item, Item][] = [];
   const sameTime: [Item, Item][] = [];
-  for (let i = 0; i < entries.length; i += 1) {
+  // `other` is the next entry from another computer. Most logbooks have long runs from one.
+  for (let i = 0, other = 0; other < entries.length; i += 1) {
     const a = entries[i]!;
-    const latestMs = times[i]!.fromMs + mostClockErrorMs;
+    while (other < entries.length && entries[other]!.deviceId === a.deviceId) {
+      other += 1;
+    }
     const end = Math.min(entries.length, i + mostEntriesADay);
-    for (let j = i + 1; j < end && times[j]!.fromMs <= latestMs; j += 1) {
+    for (let j = other; j < end && mayBeOneDive(a, entries[j]!); j += 1) {
       const b = entries[j]!;
       if (a.deviceId === b.deviceId) {
         continue;
