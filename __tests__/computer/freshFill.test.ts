@@ -271,3 +271,12 @@ test('a filled gas that an undo leaves alone keeps the time of its analysis', ()
     old: null,
   });
 });
+
+test('a gas that is switched on again by hand keeps its shallow MOD through a fill', () => {
+  const wrist = handset()
+    .push(plan('Deco', 30, [gas(21), gas(50, 0, 'deco')], {ppo2Max: 1.2}))
+    .sendGases({1: null})
+    .byHand({'gas2.enabled': true})
+    .fill({1: analysed(50)});
+  expect(wrist.gases[1]).toBe('50/0 to 14');
+});
