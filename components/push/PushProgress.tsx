@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
@@ -12,7 +11,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {AppText, Button, Note, Page} from '../generic';
-import type {ScreenProps} from '../navigation';
+import {useCloseWhen, type ScreenProps} from '../navigation';
 import {Answers} from './Answers';
 import {ComputerRun} from './ComputerRun';
 import {originText} from './OutcomeReport';
@@ -59,12 +58,7 @@ export const PushProgress = ({
       !result &&
       state.results.some(({startedAt}) => startedAt > order.startedAt),
   );
-  const closes = useIsFocused() && replaced && underWay.length === 0;
-  useEffect(() => {
-    if (closes) {
-      navigation.goBack();
-    }
-  }, [closes, navigation]);
+  useCloseWhen(replaced && underWay.length === 0);
 
   // What is asked or has gone wrong stands at the top.
   const scroll = useRef<ScrollView>(null);

@@ -3,11 +3,10 @@
 
 import moment from 'moment';
 import type {SettingValues} from '../../models';
+import {clockFormat} from '../input/days';
 
 /** Whole minutes by which the computer is ahead. */
 export const clockKey = 'clockOffsetMin';
-
-const clockFormat = 'YYYY-MM-DDTHH:mm:ss';
 
 /** A clock that is no further out than this counts as right. */
 const clockToleranceMin = 2;

@@ -9,6 +9,7 @@ import {
   type Recording,
   type Sample,
 } from '../../models';
+import {clockFormat} from '../input/days';
 import {cleanSamples, type SampleFault} from './cleanSamples';
 import {switchesOf, switchEvent, switchOf} from './samples';
 
@@ -22,7 +23,6 @@ export type ListedDive =
 /** A dive's fields as a computer sent them. */
 export type UncheckedDive = {[Field in keyof Recording | 'start']?: unknown};
 
-export const clockFormat = 'YYYY-MM-DDTHH:mm:ss';
 export const waterRangeC = {min: -5, max: 50} as const;
 
 /** With more bad samples than this, the rest can't be trusted. Our choice. */
