@@ -30,8 +30,8 @@ const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
 
 /** The folders of components/, lowest first. Each may import only those before it. */
 const componentOrder = [
-  'generic',
   'format',
+  'generic',
   'forms',
   'navigation',
   'remote',
@@ -127,6 +127,16 @@ module.exports = {
         'no-restricted-imports': [
           'error',
           {patterns: ['react', 'react-*', '@react-*']},
+        ],
+      },
+    },
+    {
+      files: ['components/**'],
+      excludedFiles: ['FormatProvider.tsx'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {name: 'react-i18next', message: 'Take `t` from useFormat.'},
         ],
       },
     },

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {guestId} from '../models';
 import {noticeDismissed, useAppDispatch, useAppSelector} from '../store';
 import {usePalette} from '../stylesheets';
+import {useFormat} from './format';
 import {Banner, Button, FailureBanner} from './generic';
 
 /** Stands below whichever screen is open: a failure of background work, or a link that waits for a sign-in. */
 export const Notices = ({hasLink}: {hasLink: boolean}): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {dangerBanner, panel} = usePalette();
   const dispatch = useAppDispatch();
   const paddingBottom = useSafeAreaInsets().bottom;

@@ -4,13 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {PlatformPressable} from '@react-navigation/elements';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {GestureResponderEvent} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {syncRequested, useAppDispatch} from '../store';
 import {themed, touchTarget, usePalette} from '../stylesheets';
 import {AccountStack} from './account';
 import {DevicesStack} from './devices';
+import {useFormat} from './format';
 import {GearStack} from './gear';
 import {Icon, isSecondTap} from './generic';
 import type {TabRoutes} from './navigation';
@@ -47,7 +47,7 @@ const TabButton = ({onPress, ...props}: BottomTabBarButtonProps) => (
 );
 
 export const Tabs = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const styles = useStyles();

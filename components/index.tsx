@@ -4,7 +4,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StatusBar, useColorScheme} from 'react-native';
 import {
   accountRequested,
@@ -16,7 +15,7 @@ import {
 import {usePalette} from '../stylesheets';
 import {applyLanguage} from '../translation';
 import {computerScreens} from './devices';
-import {FormatProvider} from './format';
+import {FormatProvider, useFormat} from './format';
 import {Button, FailureBanner, Page} from './generic';
 import {importScreens} from './logbook';
 import type {Routes} from './navigation';
@@ -37,7 +36,7 @@ const Screens = ({link, onLinkDone}: Props): ReactElement => {
   const navigator = useNavigationContainerRef<Routes>();
   const [route, setRoute] = useState<{name: string; params?: object}>();
   const noteRoute = (): void => setRoute(navigator.getCurrentRoute());
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const signedIn = useAppSelector(state => selectUser(state) !== null);
   const palette = usePalette();
   const theme = {
@@ -83,7 +82,7 @@ const Screens = ({link, onLinkDone}: Props): ReactElement => {
 };
 
 const LoadingScreen = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const {ownerId, failure} = useAppSelector(state => state.account);
   return (

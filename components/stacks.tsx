@@ -2,9 +2,9 @@
 
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {benefitScreens} from './benefits';
 import {postScreens} from './community';
+import {useFormat} from './format';
 import {diveScreens} from './logbook';
 import {BlueStack} from './navigation';
 import {peopleScreens} from './people';
@@ -30,9 +30,9 @@ export const communityScreens = (t: TFunction): ReactElement => (
 );
 
 export const LogbookStack = (): ReactElement => (
-  <BlueStack>{logbookScreens(useTranslation().t)}</BlueStack>
+  <BlueStack>{logbookScreens(useFormat().t)}</BlueStack>
 );
 
 export const CommunityStack = (): ReactElement => (
-  <BlueStack>{communityScreens(useTranslation().t)}</BlueStack>
+  <BlueStack>{communityScreens(useFormat().t)}</BlueStack>
 );

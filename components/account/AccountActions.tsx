@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   deleteAccount,
   selectQueue,
@@ -7,11 +6,12 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
+import {useFormat} from '../format';
 import {Banner, Button, ConfirmSheet, Section} from '../generic';
 
 /** Signing out and deleting the account, each after a question. */
 export const AccountActions = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const signOut = useCommand(signOutOfAccount);
   const deletion = useCommand(deleteAccount);

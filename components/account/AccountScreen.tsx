@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {selectLanguage, useAppSelector} from '../../store';
+import {useFormat} from '../format';
 import {AppText, LinkRow, Page, Section} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {OwnPage} from '../people/OwnPage';
@@ -15,7 +15,7 @@ import {UnitsChoice} from './UnitsChoice';
 export const AccountScreen = ({
   navigation,
 }: ScreenProps<'Account'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const language = useAppSelector(selectLanguage);
 
   const [choosingLanguage, setChoosingLanguage] = useState(false);

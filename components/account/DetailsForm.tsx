@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {NumberRule} from '../../diving';
 import {
   accountTypes,
@@ -11,6 +10,7 @@ import {
   type FailureCode,
 } from '../../models';
 import type {OnboardingFields} from '../../store';
+import {useFormat} from '../format';
 import {
   asIs,
   FormChoice,
@@ -46,7 +46,7 @@ export const DetailsForm = ({
   children,
   ...screen
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const codecs = useCodecs();
   const count = codecs.number(certRule);
   const form = useEditForm({

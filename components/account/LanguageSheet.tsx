@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {languages, type Language} from '../../models';
 import {
   editAccount,
@@ -7,6 +6,7 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
+import {useFormat} from '../format';
 import {Choice, FailureBanner, Sheet} from '../generic';
 
 /** Each in itself, so that it can be found from any other. */
@@ -25,7 +25,7 @@ export const LanguageSheet = ({
 }: {
   onClose: () => void;
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {run, failure} = useCommand(editAccount);
   const choose = async (language: Language | null): Promise<void> => {
     if ((await run({language})).ok) {

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
 import {publisherLinks} from '../../assets/publisherLinks';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Banner, LinkRow, Note} from '../generic';
 
 const links = (['terms', 'privacy', 'contact'] as const)
@@ -15,7 +15,7 @@ export const PublisherLinks = ({
 }: {
   agreeing?: boolean;
 }): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   // A phone with no mail app can't open a mailto: address.
   const [unopened, setUnopened] = useState<string | null>(null);
   const open = (url: string): void => {

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {communityLimits} from '../../models';
 import {
@@ -26,8 +25,8 @@ import {AppleSignIn} from './AppleSignIn';
 
 /** The account's ways of signing in, and adding or removing one. It needs a connection. */
 export const SignInSection = (): ReactElement | null => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {data: methods} = useRefetchOnReturn(useSignInMethodsQuery());
   const appleOffered = useAppSelector(state => state.session.appleOffered);
   const {run, busy, failure} = useCommand(addSignInMethod);

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   selectQueue,
@@ -14,8 +13,8 @@ import {AppText, Banner, Button, LabelledRow, Note, Section} from '../generic';
 const mostListed = 20;
 
 const ParkedItem = ({item}: {item: QueuedItem}): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {kind, id, parked = 'unexpected'} = item;
   const records = useAppSelector(state => state.records.byKind);
   const {[id]: dive} = records.dive;
@@ -38,8 +37,8 @@ const ParkedItem = ({item}: {item: QueuedItem}): ReactElement => {
 };
 
 export const SyncStatus = (): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {running, failure, syncedAt, setAside} = useAppSelector(
     state => state.sync,
   );

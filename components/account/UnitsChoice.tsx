@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {unitSystems} from '../../models';
 import {
   editAccount,
@@ -7,10 +6,11 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
+import {useFormat} from '../format';
 import {Choice, FailureBanner} from '../generic';
 
 export const UnitsChoice = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {run, failure} = useCommand(editAccount);
   return (
     <>

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useTicketsInfiniteQuery} from '../../store';
+import {useFormat} from '../format';
 import {LinkRow} from '../generic';
 import {useAppNavigation} from '../navigation';
 import {useBenefits} from '../remote';
 
 /** For an owner. A former owner keeps the way to their support requests. */
 export const BenefitsLink = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useAppNavigation();
   const owned = useBenefits().currentData?.registrations.length;
   const tickets = useTicketsInfiniteQuery(undefined, {skip: owned !== 0});

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {localDay} from '../../diving';
 import {currentOffers} from '../../diving/community';
@@ -16,8 +15,8 @@ const WarrantiesAndOffers = ({
   registrations,
   offers,
 }: Benefits): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const owned = registrations.map(({model}) => model);
   const current = currentOffers(offers, owned, localDay());
   return (
@@ -54,7 +53,7 @@ const WarrantiesAndOffers = ({
 export const BenefitsView = ({
   navigation,
 }: ScreenProps<'Benefits'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const query = useBenefits();
   const tickets = useTicketsInfiniteQuery();
   const data = query.currentData;

@@ -1,8 +1,7 @@
 import {type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {communityLimits, ticketDraftSchema} from '../../models';
 import {sendTicket, useCommand, useDraftId, useSendFailure} from '../../store';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {
   asIs,
   FormField,
@@ -19,7 +18,7 @@ export const TicketEditor = ({
   navigation,
   route,
 }: ScreenProps<'TicketEditor'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const codecs = useCodecs();
   const {registrations} = route.params;
   const form = useEditForm({

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ticketReplySchema} from '../../models';
 import {
   useSendFailure,
   useDraftId,
   useReplyToTicketMutation,
 } from '../../store';
+import {useFormat} from '../format';
 import {FormField, FormScreen, useCodecs, useEditForm} from '../forms';
 import type {ScreenProps} from '../navigation';
 
@@ -13,7 +13,7 @@ export const TicketReplyEditor = ({
   navigation,
   route: {params},
 }: ScreenProps<'TicketReply'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const form = useEditForm({
     fields: {message: useCodecs().text(ticketReplySchema.shape.message)},
     initial: {message: undefined},

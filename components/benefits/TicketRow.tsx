@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Ticket, TicketMessage} from '../../models';
 import {layout} from '../../stylesheets';
@@ -15,7 +14,7 @@ const statusTones = {
 } as const;
 
 const Message = ({from, text}: Omit<TicketMessage, 'id'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <View>
       <AppText kind="label">
@@ -27,8 +26,8 @@ const Message = ({from, text}: Omit<TicketMessage, 'id'>): ReactElement => {
 };
 
 export const TicketRow = ({ticket}: {ticket: Ticket}): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const navigation = useAppNavigation();
   return (
     <Panel role="article" style={styles.ticket}>

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {selectIsWaiting, useAppSelector} from '../../store';
 import {layout} from '../../stylesheets';
@@ -13,8 +12,8 @@ export const WarrantyStatus = ({
 }: {
   deviceId: string;
 }): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {currentData, error, isFetching} = useBenefits();
   const waiting = useAppSelector(state =>
     selectIsWaiting(state, 'device', deviceId),

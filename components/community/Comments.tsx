@@ -1,5 +1,4 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {commentDraftSchema, type Post, type PostComment} from '../../models';
 import {
@@ -10,6 +9,7 @@ import {
   useRemoveCommentMutation,
 } from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {FormField, useCodecs, useEditForm} from '../forms';
 import {AppText, IconButton, useStableCallback} from '../generic';
 import {ActionFailure, ConfirmRequest} from '../remote';
@@ -19,7 +19,7 @@ import {useReport} from './useReport';
 type RowProps = {comment: PostComment; post: Post};
 
 export const CommentRow = ({comment, post}: RowProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {id, author, createdAt, text} = comment;
   const userId = useAppSelector(selectUser)?.id;
   const [remove] = useRemoveCommentMutation();
@@ -64,7 +64,7 @@ export const CommentRow = ({comment, post}: RowProps): ReactElement => {
 type FormProps = {postId: string; shown: PostComment[]};
 
 export const CommentForm = ({postId, shown}: FormProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const form = useEditForm({
     fields: {text: useCodecs().text(commentDraftSchema.shape.text)},
     initial: {text: undefined},

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   communityLimits,
   postDraftSchema,
@@ -15,6 +14,7 @@ import {
   useDraftId,
   useSendFailure,
 } from '../../store';
+import {useFormat} from '../format';
 import {
   asIs,
   FormChoice,
@@ -36,7 +36,7 @@ export const ComposerView = ({
   navigation,
   route: {params},
 }: ScreenProps<'Composer'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const user = useAppSelector(selectUser);
   const isShop = user?.accountType === 'shop';
   const achievement = params?.achievement ?? null;

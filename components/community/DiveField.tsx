@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Dive} from '../../models';
 import {selectDivesNewestFirst, useAppSelector} from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Button, IconButton, Note, PickerSheet} from '../generic';
 import {DiveRow} from '../logbook/DiveRow';
 
@@ -11,7 +11,7 @@ type Props = {dive: Dive | undefined; onChange: (id: string | null) => void};
 
 /** Links one of the diver's own dives to a post. */
 export const DiveField = ({dive, onChange}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dives = useAppSelector(selectDivesNewestFirst);
   const [picking, setPicking] = useState(false);
   const pick = (id: string) => {

@@ -1,5 +1,4 @@
 import {useLayoutEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {feedTabs, type FeedTab} from '../../models';
 import {
@@ -8,6 +7,7 @@ import {
   usePostsInfiniteQuery,
 } from '../../store';
 import {gutter, layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {AppText, Button, Choice, EmptyState, IconButton} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {PagedList, useSignedIn} from '../remote';
@@ -15,7 +15,7 @@ import {renderPost} from './PostLists';
 import {TrendsRow} from './TrendsRow';
 
 export const FeedView = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const signedIn = useSignedIn();
   const [tab, setTab] = useState<FeedTab>('global');
   const query = usePostsInfiniteQuery({tab});

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import type {AccountType, Author} from '../../models';
@@ -43,8 +42,8 @@ const Name = ({icon, name, detail, onPress}: NameProps): ReactElement => {
 type AuthorProps = {author: Author | null; at?: string};
 
 export const AuthorLink = ({author, at}: AuthorProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const navigation = useAppNavigation();
   const detail = at && format.dateTime(at);
   return author ? (

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import type {Post} from '../../models';
@@ -10,6 +9,7 @@ import {
   useRemovePostMutation,
 } from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {AppText, Icon, IconButton, Touchable} from '../generic';
 import {ActionFailure, ConfirmRequest} from '../remote';
 import {useReport} from './useReport';
@@ -40,7 +40,7 @@ const Count = ({icon, count, label, filled, onPress}: CountProps) => {
 type Props = {post: Post; onOpen?: () => void; onDeleted?: () => void};
 
 export const PostActions = ({post, onOpen, onDeleted}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {id: postId, liked, likeCount, commentCount, hidden} = post;
   const user = useAppSelector(selectUser);
   const [like, liking] = useLikeMutation();

@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isAchievementCode} from '../../diving/community';
 import type {Post} from '../../models';
@@ -13,8 +12,8 @@ import {PostActions} from './PostActions';
 import {SharedDiveRow} from './SharedDives';
 
 export const Achievement = ({code}: {code: string}): ReactElement | null => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   return isAchievementCode(code) ? (
     <Panel style={layout.row}>
       <Icon name="award" size={36} />
@@ -31,7 +30,7 @@ const linesInFeed = 8;
 type Props = {post: Post; open?: boolean; onDeleted?: () => void};
 
 export const PostCard = memo(({post, open, onDeleted}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const onOpen =

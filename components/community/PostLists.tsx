@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Post, PostFilter} from '../../models';
 import {usePostsInfiniteQuery} from '../../store';
+import {useFormat} from '../format';
 import {EmptyState} from '../generic';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {PagedList, Preview, previewSize} from '../remote';
@@ -31,7 +31,7 @@ export const PostsPreview = ({
 export const PostListView = ({
   route,
 }: ScreenProps<'PostList'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <PagedList
       query={usePostsInfiniteQuery(route.params.filter)}

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useCommentsInfiniteQuery, useLivePost, usePostQuery} from '../../store';
+import {useFormat} from '../format';
 import {AppText} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {
@@ -18,7 +18,7 @@ export const PostView = ({
   navigation,
   route,
 }: ScreenProps<'Post'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {postId} = route.params;
   const signedIn = useSignedIn();
   const query = usePostQuery(postId);

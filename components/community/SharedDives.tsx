@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {
   SharedDive,
@@ -29,7 +28,7 @@ const tagLines = (t: TFunction, dive: SharedDive, keys: string[]): string[] => {
 };
 
 const DivePhotos = ({dive}: {dive: SharedDive}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <PhotoStrip
       key={dive.id}
@@ -47,8 +46,8 @@ export const SharedDiveRow = ({dive}: {dive: SharedDive}): ReactElement => (
 );
 
 const GalleryRow = ({dive}: {dive: SharedDive}): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   return (
     <View style={styles.album}>
       {dive.siteName ? <AppText kind="strong">{dive.siteName}</AppText> : null}
@@ -104,7 +103,7 @@ export const DivesPreview = ({
 export const SharedDivesView = ({
   route: {params},
 }: ScreenProps<'SharedDives'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <PagedList
       query={useSharedDivesInfiniteQuery(params.filter)}

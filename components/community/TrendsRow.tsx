@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useTrendsQuery} from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {AppText, Button} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 import {useRefetchOnReturn} from '../remote';
 
 /** The spots with the most public dives in the last 30 days. */
 export const TrendsRow = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useAppNavigation();
   const {data: trends} = useRefetchOnReturn(useTrendsQuery());
   return trends?.length ? (

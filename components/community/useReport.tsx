@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   reportReasons,
   type ReportReason,
   type ReportTarget,
 } from '../../models';
 import {useReportMutation, useSendFailure} from '../../store';
+import {useFormat} from '../format';
 import {Banner, Choice, ConfirmSheet} from '../generic';
 
 type SheetProps = {
@@ -15,7 +15,7 @@ type SheetProps = {
 };
 
 const ReportSheet = ({target, onSent, onClose}: SheetProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [reason, setReason] = useState<ReportReason>('other');
   const [report, {error}] = useReportMutation();
   return (
@@ -53,7 +53,7 @@ type Report = {
 };
 
 export const useReport = (target: ReportTarget): Report => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [step, setStep] = useState<'asking' | 'sent' | 'repeated' | null>(null);
   return {
     open: () => setStep('asking'),

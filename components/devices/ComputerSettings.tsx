@@ -1,5 +1,4 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import type {ComputerContents, FailureCode, Result} from '../../models';
 import {
@@ -11,7 +10,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {useLeaveGuard} from '../forms';
 import {
   AppText,
@@ -40,7 +39,7 @@ const statusTones = {
 type Props = {deviceId: string; contents: ComputerContents; heading: ReactNode};
 
 const SettingsEditor = ({deviceId, contents, heading}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const {start, pushing} = useStartPush();
   const {settings, verdict} = useAppSelector(state =>
@@ -134,7 +133,7 @@ const SettingsEditor = ({deviceId, contents, heading}: Props): ReactElement => {
 export const ComputerSettings = ({
   route,
 }: ScreenProps<'ComputerSettings'>): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {deviceId} = route.params;
   const computer = useComputer(deviceId);
   if (!computer) {

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   removeComputer,
@@ -36,8 +35,8 @@ export const DeviceDetail = ({
   route: {params},
   navigation,
 }: ScreenProps<'DeviceDetail'>): ReactElement | null => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {deviceId} = params;
   const computer = useComputer(deviceId);
   const several = useAppSelector(selectComputers).length > 1;

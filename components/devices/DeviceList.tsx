@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import moment from 'moment';
 import {useEffect, useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {takesGases, tickedOf, type Computer} from '../../diving';
 import {selectComputers, selectIsPushing, useAppSelector} from '../../store';
@@ -21,8 +20,8 @@ const DeviceRow = ({
   worn,
   onPress,
 }: RowProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const battery = state.contents?.reading.battery ?? null;
   const {firmware, lastSyncAt} = device;
   const facts = [
@@ -62,7 +61,7 @@ const DeviceRow = ({
 export const DeviceList = ({
   navigation,
 }: ScreenProps<'Devices'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const focused = useIsFocused();
   // Under a push's screen, drawing each of its steps here would only slow it down.
   const covered = useAppSelector(selectIsPushing) && !focused;

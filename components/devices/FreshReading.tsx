@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   readComputer,
@@ -12,6 +11,7 @@ import {
   useCommand,
 } from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Banner, Button} from '../generic';
 import {RadioBanner} from '../push/RadioBanner';
 
@@ -19,7 +19,7 @@ const retryMs = 10_000;
 
 /** Reads the computer as its screen opens, and again for as long as it is away or diving. */
 export const FreshReading = ({deviceId}: {deviceId: string}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {run, busy} = useCommand(readComputer);
   const failure = useAppSelector(state => selectLinkFailure(state, deviceId));
   const diving =

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {deviceSchema, type Device} from '../../models';
 import {renameComputer, useCommand} from '../../store';
+import {useFormat} from '../format';
 import {FormField, useCodecs, useEditForm} from '../forms';
 import {Button, FailureBanner, Sheet} from '../generic';
 
@@ -12,7 +12,7 @@ export const NicknameSheet = ({
   device: Device;
   onClose: () => void;
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {run, busy, failure} = useCommand(renameComputer);
   const form = useEditForm({
     asksBeforeLeaving: false,

@@ -1,8 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {NewFill} from '../fill/NewFill';
-import {inOpeningUnits} from '../format';
+import {inOpeningUnits, useFormat} from '../format';
 import {BlueStack, Stack} from '../navigation';
 import {profileListScreen} from '../profiles';
 import {AddDevice} from './AddDevice';
@@ -42,7 +41,7 @@ export const computerScreens = (t: TFunction): ReactElement => (
 );
 
 export const DevicesStack = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <BlueStack>
       <Stack.Screen

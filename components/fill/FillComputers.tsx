@@ -1,5 +1,4 @@
 import {memo, useEffect, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import type {Computer} from '../../diving';
 import {
@@ -10,7 +9,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {AppText, CheckRow, Note} from '../generic';
 
 /** Reads a computer while the diver types, and says if it is away or diving. */
@@ -19,7 +18,7 @@ const Availability = ({
 }: {
   computer: Computer;
 }): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const failure = useAppSelector(all => selectLinkFailure(all, device.id));
   useEffect(() => {
@@ -41,7 +40,7 @@ type Props = {computers: Computer[]; ticked: Computer[]};
 /** The computers that a fill goes to. */
 export const FillComputers = memo(
   ({computers, ticked}: Props): ReactElement => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const dispatch = useAppDispatch();
     return (
       <View style={layout.tight}>

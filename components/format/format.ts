@@ -14,10 +14,11 @@ import {
 } from '../../diving';
 import type {Mix, Units} from '../../models';
 
-/** Figures as text, in one language and one system of units. */
+/** Words and figures, in one language and one system of units. */
 export type Format = {
+  language: string;
   units: Units;
-  /** For what is drawn at each keystroke, where `useTranslation` and its lookups are too slow. */
+  /** Remembers its texts, since i18next's lookups are too slow for each keystroke. */
   t: TFunction;
   /** Up to `decimals` places, and at least `leastDecimals`. */
   number: (value: number, decimals?: number, leastDecimals?: number) => string;
@@ -90,6 +91,7 @@ export const createFormat = (
       .format(pattern);
 
   return {
+    language,
     units,
     t,
     number,

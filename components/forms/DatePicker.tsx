@@ -3,10 +3,10 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import {useContext, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {dayFormat} from '../../diving';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Busy, Button, IconButton} from '../generic';
 
 export type DatePickerProps = {
@@ -26,7 +26,7 @@ export const DatePicker = ({
   optional,
   onChange,
 }: DatePickerProps): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useFormat();
   const busy = useContext(Busy);
   const pattern = mode === 'date' ? dayFormat : 'HH:mm';
   const shown = moment.utc(value || moment().format(pattern), pattern);
@@ -38,7 +38,7 @@ export const DatePicker = ({
     onValueChange: (_: unknown, date: Date) => pick(date),
   };
   const text = value
-    ? shown.locale(i18n.language).format(mode === 'date' ? 'll' : 'LT')
+    ? shown.locale(language).format(mode === 'date' ? 'll' : 'LT')
     : t('dateField.choose');
   // Android's picker is a dialog. That of iOS stands in the form, and can't be empty.
   const inline = Platform.OS === 'ios';
@@ -48,7 +48,7 @@ export const DatePicker = ({
         <DateTimePicker
           {...picker}
           display="compact"
-          locale={i18n.language}
+          locale={language}
           accessibilityLabel={label}
           disabled={busy}
         />

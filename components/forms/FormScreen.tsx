@@ -1,6 +1,6 @@
 import {createContext, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {FailureCode} from '../../models';
+import {useFormat} from '../format';
 import {Banner, Busy, Button, FailureBanner, Page, useBusy} from '../generic';
 import type {Fields, Submitted} from './draft';
 import type {EditForm} from './useEditForm';
@@ -29,7 +29,7 @@ export const FormScreen = <Of extends Fields>({
   message,
   children,
 }: Props<Of>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [preparing, whilePreparing] = useBusy();
   return (
     <Busy value={form.saving}>

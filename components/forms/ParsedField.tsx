@@ -1,5 +1,5 @@
 import {createContext, memo, useContext, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useFormat} from '../format';
 import {
   Note,
   TextField,
@@ -54,7 +54,7 @@ export const ParsedField = <Value,>({
 /** Stands below a row of fields, which are too narrow to hold it. */
 export const FieldMessage = memo(
   ({label, error}: {label: string; error?: string}) => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     return error ? (
       <Note tone="danger" text={t('common.labelled', {label, text: error})} />
     ) : null;

@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useEffect, useRef, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useFormat} from '../format';
 import {ConfirmSheet} from '../generic';
 
 export type LeaveGuard = {
@@ -19,7 +19,7 @@ export type LeaveGuard = {
  * `saving`, it says that leaving won't stop the save.
  */
 export const useLeaveGuard = (unsaved: boolean, saving = false): LeaveGuard => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useNavigation();
   const released = useRef(false);
   const [blocked, setBlocked] = useState<NavigationAction | null>(null);

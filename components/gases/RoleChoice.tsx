@@ -1,13 +1,13 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {gasRoles, type GasRole} from '../../models';
+import {useFormat} from '../format';
 import {Choice} from '../generic';
 
 type Props = {number: number; role: GasRole; onChange: (role: GasRole) => void};
 
 export const RoleChoice = memo(
   ({number, role, onChange}: Props): ReactElement => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     return (
       <Choice
         bare

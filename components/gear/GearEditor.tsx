@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {blankGear, gearTypes, type NumberRule} from '../../diving';
 import {gearItemSchema, gearLimits} from '../../models';
 import {
@@ -9,6 +8,7 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
+import {useFormat} from '../format';
 import {
   asIs,
   DateField,
@@ -34,7 +34,7 @@ export const GearEditor = ({
   route,
   navigation,
 }: ScreenProps<'GearEditor'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const codecs = useCodecs();
   const gearId = route.params?.gearId;
   const saved = useAppSelector(state => selectGearById(state)[gearId ?? '']);

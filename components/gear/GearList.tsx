@@ -1,6 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {serviceState} from '../../diving';
 import type {GearItem} from '../../models';
@@ -23,8 +22,8 @@ type ServicedProps = {item: GearItem; today: string; onClose: () => void};
 
 /** Asks first: a slip of the thumb would hide a service that is due. */
 const ServicedSheet = ({item, today, onClose}: ServicedProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {run, failure} = useCommand(saveGearEdit);
   const changes = {lastServiceAt: today};
   const dueAt = serviceState({...item, ...changes}, today)?.dueAt ?? today;
@@ -53,7 +52,7 @@ const neverDue = '9999';
 export const GearList = ({
   navigation,
 }: ScreenProps<'GearList'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const items = useAppSelector(selectGearList);
   const today = useToday();
   const refresh = useSyncRefresh();

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import type {GearType, ServiceState} from '../../diving';
@@ -36,8 +35,8 @@ export const GearRow = ({
   onPress,
   onServiced,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const styles = useStyles();
   const type = knownType(item);
   const name = gearName(t, item);

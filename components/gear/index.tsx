@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useFormat} from '../format';
 import {BlueStack, Stack} from '../navigation/Stack';
 import {GearEditor} from './GearEditor';
 import {GearList} from './GearList';
 
 export const GearStack = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <BlueStack>
       <Stack.Screen

@@ -1,8 +1,8 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {FailureCode} from '../../models';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
+import {useFormat} from '../format/useFormat';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {useAnnouncement} from './LiveText';
@@ -65,7 +65,7 @@ export const FailureBanner = ({
   failure,
   children,
 }: FailureProps): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return failure ? (
     <Banner tone="danger" text={t(`failure.${failure}`)}>
       {children}

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {FailureCode, Result} from '../../models';
+import {useFormat} from '../format/useFormat';
 import {Button} from './Button';
 import {ConfirmSheet} from './Sheet';
 
@@ -29,7 +29,7 @@ export const DeleteButton = ({
   removal,
   onDeleted,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [asking, setAsking] = useState(false);
   const confirm = async (): Promise<void> => {
     if ((await removal.run(id)).ok) {

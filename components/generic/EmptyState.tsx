@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {IconName} from '../../assets/icons';
 import {usePalette} from '../../stylesheets';
+import {useFormat} from '../format/useFormat';
 import {Icon} from './Icon';
 import {AppText} from './AppText';
 
@@ -19,7 +19,7 @@ export const EmptyState = ({icon, text, children}: Props): ReactElement => (
 );
 
 export const Loading = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <View style={styles.empty}>
       <ActivityIndicator

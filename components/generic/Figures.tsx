@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {themed} from '../../stylesheets';
+import {useFormat} from '../format/useFormat';
 import {AppText} from './AppText';
 
 /** A null value shows as not recorded. */
@@ -13,7 +13,7 @@ export const useLargeText = (): boolean =>
 
 /** Labelled values in two columns, or in one for large text. */
 export const Figures = ({figures}: {figures: Figure[]}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const single = useLargeText();
   return (

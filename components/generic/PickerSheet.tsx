@@ -1,7 +1,7 @@
 import {Fragment, useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {foldText} from '../../diving';
+import {useFormat} from '../format/useFormat';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
@@ -30,7 +30,7 @@ export const PickerSheet = <Item extends {id: string}>({
   onClose,
   children,
 }: Props<Item>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [typed, setTyped] = useState('');
   const [shown, setShown] = useState(step);
   const wanted = foldText(typed).trim();

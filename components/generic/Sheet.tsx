@@ -1,10 +1,10 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Pressable, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {FailureCode} from '../../models';
 import {gutter, layout, radius, themed} from '../../stylesheets';
+import {useFormat} from '../format/useFormat';
 import {AppText} from './AppText';
 import {FailureBanner} from './Banner';
 import {Busy, useBusy} from './busy';
@@ -32,7 +32,7 @@ const SheetModal = ({
   footer,
   busy,
 }: SheetProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [opened, setOpened] = useState(false);
@@ -113,7 +113,7 @@ export const ConfirmSheet = ({
   failure,
   children,
 }: ConfirmProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [busy, whileBusy] = useBusy();
   // A failure from the last time that it was open is not shown.
   const [tried, setTried] = useState(false);

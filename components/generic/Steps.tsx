@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {layout, usePalette} from '../../stylesheets';
+import {useFormat} from '../format/useFormat';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {LiveText} from './LiveText';
@@ -14,7 +14,7 @@ type Props = {
 
 /** Long work as named steps, for a blue ground. */
 export const Steps = ({names, current}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {onBrand} = usePalette();
   return (
     <View style={styles.steps}>

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking, Platform} from 'react-native';
+import {useFormat} from '../format/useFormat';
 import {Button} from './Button';
 
 /** For a refused permission. A browser has no such settings. */
 export const SystemSettingsButton = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return Platform.OS === 'web' ? null : (
     <Button
       kind="danger"

@@ -8,7 +8,6 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   PixelRatio,
   Platform,
@@ -25,6 +24,7 @@ import {
   touchTarget,
   usePalette,
 } from '../../stylesheets';
+import {useFormat} from '../format/useFormat';
 import {AppText} from './AppText';
 import {Banner} from './Banner';
 import {Busy} from './busy';
@@ -67,7 +67,7 @@ export const TextField = memo(
     onBlur,
     ...props
   }: TextFieldProps): ReactElement => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const styles = useStyles();
     const {muted} = usePalette();
     const [focused, setFocused] = useState(false);

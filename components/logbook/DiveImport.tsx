@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import {useEffect, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   importDismissed,
   importDives,
@@ -11,6 +10,7 @@ import {
   useAppSelector,
   type DiveImport as ImportState,
 } from '../../store';
+import {useFormat} from '../format';
 import {RefusedBanner} from './RefusedDives';
 import {
   AppText,
@@ -33,7 +33,7 @@ const countText = (t: TFunction, state: ImportState): string => {
 };
 
 const Report = ({state}: {state: ImportState}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {step, outcome, added} = state;
   const names = importSteps.map(name => t(`diveImport.steps.${name}`));
   const current = importSteps.indexOf(step);
@@ -87,7 +87,7 @@ export const DiveImport = ({
   route,
   navigation,
 }: ScreenProps<'DiveImport'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const {deviceId, readRefused} = route.params;
   const start = readRefused ? importRefusedDives : importDives;

@@ -7,7 +7,6 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {countFilters, findDives, type DiveFilter} from '../../diving';
 import type {Dive} from '../../models';
@@ -29,8 +28,8 @@ import {DiveRow} from './DiveRow';
 
 /** `found` is given while a search or a filter narrows the list. */
 const TotalsBar = ({found}: {found: number | null}): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const styles = useStyles();
   const navigation = useAppNavigation();
   const totals = useAppSelector(state =>
@@ -61,7 +60,7 @@ const TotalsBar = ({found}: {found: number | null}): ReactElement => {
 
 /** Syncs the one paired computer, or leads to where one is paired or chosen. */
 const SyncButton = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useAppNavigation();
   const [only, other] = useAppSelector(selectPairedDevices);
   const open = (): void =>
@@ -89,10 +88,9 @@ type Props = {filter: DiveFilter; query: string; onShowAll: () => void};
 /** The dives that match, and their totals. It is drawn apart from the search box, so typing never waits for it. */
 export const DiveList = memo(
   ({filter, query, onShowAll}: Props): ReactElement => {
-    const {t} = useTranslation();
+    const {t, units} = useFormat();
     const styles = useStyles();
     const navigation = useAppNavigation();
-    const {units} = useFormat();
     const refresh = useSyncRefresh();
     const signedIn = useAppSelector(state => selectUser(state) !== null);
     const dives = useAppSelector(selectDivesNewestFirst);

@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Dive} from '../../models';
 import {layout, themed} from '../../stylesheets';
@@ -27,8 +26,8 @@ type Props = {
 /** A dive in a list. It knows no store, so other divers' dives fit too. */
 export const DiveRow = memo(
   ({dive, number, overlapped, onPress}: Props): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const styles = useStyles();
     const content = (
       <>

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {noFilter, type DiveFilter, type MixKind} from '../../diving';
 import {
@@ -9,6 +8,7 @@ import {
   type DiveSource,
 } from '../../models';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {
   asIs,
   DateField,
@@ -33,7 +33,7 @@ export const FilterSheet = ({
   onApply,
   onClose,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const codecs = useCodecs();
   const depth = optional(codecs.depth({min: 0, max: diveLimits.depthM}));
   const form = useEditForm({

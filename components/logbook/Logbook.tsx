@@ -5,7 +5,6 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   countFilters,
@@ -16,13 +15,14 @@ import {
 import {diveLimits} from '../../models';
 import {selectDivesNewestFirst, selectUser, useAppSelector} from '../../store';
 import {gutter, layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Button, IconButton, Page, TextField} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {DiveList} from './DiveList';
 import {FilterSheet} from './FilterSheet';
 
 export const Logbook = ({navigation}: ScreenProps<'Logbook'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const signedIn = useAppSelector(state => selectUser(state) !== null);
   const dives = useAppSelector(selectDivesNewestFirst);
   const [typed, setTyped] = useState('');

@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {listRefusedDives, useLoad, type RefusedDive} from '../../store';
 import {useFormat} from '../format';
 import {AppText, Banner, Button} from '../generic';
@@ -14,8 +13,8 @@ export const RefusedBanner = ({
   dives,
   onReadAgain,
 }: BannerProps): ReactElement | null => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   return dives.length > 0 ? (
     <Banner
       tone="caution"

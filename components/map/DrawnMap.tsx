@@ -1,5 +1,4 @@
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Platform,
   StyleSheet,
@@ -13,6 +12,7 @@ import {
   touchTarget,
   usePalette,
 } from '../../stylesheets';
+import {useFormat} from '../format';
 import {Icon, Touchable, AppText} from '../generic';
 import {BaseMap} from './BaseMap';
 import {pinIcons, type MapProps} from './types';
@@ -42,7 +42,7 @@ const pagePoint = ({nativeEvent}: GestureResponderEvent): Point => ({
 
 /** A map that loads no tiles. It is dragged to pan, and zoomed with buttons. */
 export const DrawnMap = (props: MapProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
@@ -69,7 +69,7 @@ const SizedMap = ({
   onCentreChange,
   size,
 }: MapProps & {size: Size}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const palette = usePalette();
   // Until the diver moves it, the view follows the pins as they load.

@@ -1,8 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Banner, LinkRow} from '../generic';
 import {lacksMapKey, SystemMap} from './SystemMap';
 import {pinIcons, type Pin} from './types';
@@ -11,7 +11,7 @@ type Props = {pins: Pin[]; onPinPress: (pin: Pin) => void};
 
 /** Fills its parent. */
 export const PinMap = ({pins, onPinPress}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <View style={styles.frame}>
       {lacksMapKey ? (

@@ -1,8 +1,8 @@
 import {useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Coordinates} from '../../models';
 import {radius, themed} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Button, LiveText} from '../generic';
 import {DrawnMap} from './DrawnMap';
 import {lacksMapKey, SystemMap} from './SystemMap';
@@ -26,7 +26,7 @@ export const PositionPicker = ({
   pins = noPins,
   onPinPress,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const degrees = useDegrees();
   const centre = useRef<Coordinates | null>(null);

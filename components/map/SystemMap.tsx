@@ -1,10 +1,10 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet} from 'react-native';
 import MapView, {Marker, type LatLng, type Region} from 'react-native-maps';
 import {androidApiKey} from '../../assets/googleMaps.json';
 import type {Coordinates} from '../../models';
 import {usePalette} from '../../stylesheets';
+import {useFormat} from '../format';
 import type {MapProps} from './types';
 import {boundsOf} from './viewport';
 
@@ -38,7 +38,7 @@ export const SystemMap = ({
   onChoose,
   onCentreChange,
 }: MapProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const palette = usePalette();
   const map = useRef<MapView>(null);
   const framed = chosen ? [chosen] : pins;

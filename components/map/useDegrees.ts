@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '../../models';
+import {useFormat} from '../format';
 
 type Degrees = Record<'lat' | 'lng', (degrees: number) => string> & {
   position: (position: Coordinates) => string;
@@ -8,9 +8,9 @@ type Degrees = Record<'lat' | 'lng', (degrees: number) => string> & {
 
 /** Writes a latitude or longitude as "28.572° N". */
 export const useDegrees = (): Degrees => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useFormat();
   return useMemo(() => {
-    const numbers = new Intl.NumberFormat(i18n.language, {
+    const numbers = new Intl.NumberFormat(language, {
       maximumFractionDigits: 4,
     });
     const size = (value: number) => ({
@@ -26,5 +26,5 @@ export const useDegrees = (): Degrees => {
       position: at =>
         t('spots.coordinates', {latitude: lat(at.lat), longitude: lng(at.lng)}),
     };
-  }, [i18n.language, t]);
+  }, [language, t]);
 };

@@ -3,9 +3,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {usePalette} from '../../stylesheets';
+import {useFormat} from '../format';
 import {IconButton} from '../generic';
 import type {Routes} from './routes';
 
@@ -13,7 +13,7 @@ export const Stack = createNativeStackNavigator<Routes>();
 
 /** A stack under the blue header. */
 export const BlueStack = ({children}: {children: ReactNode}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const palette = usePalette();
   const header: NativeStackNavigationOptions = {
     headerStyle: {backgroundColor: palette.brand},

@@ -1,5 +1,4 @@
 import {useEffect, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   abandonOnboarding,
   finishOnboarding,
@@ -10,6 +9,7 @@ import {
 import {DetailsForm} from '../account/DetailsForm';
 import {PublisherLinks} from '../account/PublisherLinks';
 import {UnitsChoice} from '../account/UnitsChoice';
+import {useFormat} from '../format';
 
 const blank: OnboardingFields = {
   displayName: '',
@@ -19,7 +19,7 @@ const blank: OnboardingFields = {
 };
 
 export const Onboarding = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const {run, failure} = useCommand(finishOnboarding);
   useEffect(

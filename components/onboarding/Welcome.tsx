@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {Language} from '../../models';
 import {
@@ -12,17 +11,18 @@ import {
 import {layout, usePalette} from '../../stylesheets';
 import {AppleSignIn} from '../account/AppleSignIn';
 import {languageNames, LanguageSheet} from '../account/LanguageSheet';
+import {useFormat} from '../format';
 import {AppText, Banner, Button, FailureBanner, Icon, Page} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 
 export const Welcome = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useFormat();
   const {onBrand} = usePalette();
   const {appleOffered, refused} = useAppSelector(state => state.session);
   const hasPractised = useAppSelector(selectDivesNewestFirst).length > 0;
   const {run, busy, failure} = useCommand(signInWith);
   const [choosingLanguage, setChoosingLanguage] = useState(false);
-  const language = languageNames[i18n.language as Language];
+  const languageName = languageNames[language as Language];
 
   const signIn = (way: SignInWay) => async (): Promise<void> => {
     const result = await run(way);
@@ -36,8 +36,8 @@ export const Welcome = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
       <Button
         kind="onBrandPlain"
         icon="globe"
-        label={language}
-        spoken={t('account.languageButton', {name: language})}
+        label={languageName}
+        spoken={t('account.languageButton', {name: languageName})}
         onPress={() => setChoosingLanguage(true)}
         style={styles.language}
       />

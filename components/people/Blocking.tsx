@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Author} from '../../models';
 import {useBlockedPeopleInfiniteQuery, useBlockMutation} from '../../store';
 import {layout} from '../../stylesheets';
 import {accountIcons} from '../community/Links';
 import {useReport} from '../community/useReport';
+import {useFormat} from '../format';
 import {AppText, Button, EmptyState, Icon} from '../generic';
 import {useAppNavigation} from '../navigation';
 import {ActionFailure, ConfirmRequest, PagedList} from '../remote';
@@ -14,7 +14,7 @@ type Props = {person: Author};
 
 /** Reporting and blocking, on another person's page. */
 export const PersonActions = ({person}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useAppNavigation();
   const report = useReport({kind: 'person', id: person.id});
   const [block] = useBlockMutation();
@@ -52,7 +52,7 @@ export const PersonActions = ({person}: Props): ReactElement => {
 };
 
 const BlockedRow = ({person}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [block, {isLoading, error}] = useBlockMutation();
   const label = t('people.block.undo');
   return (
@@ -75,7 +75,7 @@ const BlockedRow = ({person}: Props): ReactElement => {
 };
 
 export const BlockedPeopleView = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <PagedList
       query={useBlockedPeopleInfiniteQuery()}

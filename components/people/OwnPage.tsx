@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {diveTotals} from '../../diving';
 import type {User} from '../../models';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../../store';
 import {BenefitsLink} from '../benefits/BenefitsLink';
 import {PostsPreview} from '../community/PostLists';
+import {useFormat} from '../format';
 import {Banner, Button, Note} from '../generic';
 import {useAppNavigation} from '../navigation/routes';
 import {Remote} from '../remote';
@@ -21,7 +21,7 @@ import {
 } from './PersonPage';
 
 const UserPage = ({user}: {user: User}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useAppNavigation();
   const dives = useAppSelector(selectDivesNewestFirst);
   const totals = useMemo(() => diveTotals(dives), [dives]);

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
 import type {Totals} from '../../diving';
 import {websiteSchema, type Person, type Shop} from '../../models';
@@ -16,7 +15,7 @@ type HeadProps = {
 };
 
 export const PersonHead = ({person}: HeadProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <View style={layout.row}>
       <Icon name={accountIcons[person.accountType]} size={48} />
@@ -46,8 +45,8 @@ export const PersonFigures = ({
   person,
   follows,
 }: FiguresProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   return (
     <View>
       <LabelledRow label={divesLabel} value={format.number(totals.dives)} />
@@ -92,7 +91,7 @@ export const ShopDetails = ({
   id: string;
   shop: Shop;
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const website = websiteSchema.safeParse(shop.website).data;
   return (
     <Section title={t('people.shop.title')}>
@@ -118,7 +117,7 @@ export const ShopDetails = ({
 
 /** What a person has shared, as far as the reader may see it. */
 export const SharedByPerson = ({person}: {person: Person}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {id, accountType} = person;
   return (
     <>

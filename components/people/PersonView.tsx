@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   selectUser,
   useAppSelector,
   useFollowMutation,
   usePersonQuery,
 } from '../../store';
+import {useFormat} from '../format';
 import {Button} from '../generic';
 import type {ScreenProps} from '../navigation/routes';
 import {ActionFailure, RemotePage} from '../remote';
@@ -18,7 +18,7 @@ import {
 } from './PersonPage';
 
 export const PersonView = ({route}: ScreenProps<'Person'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {userId} = route.params;
   const own = useAppSelector(selectUser)?.id === userId;
   const query = usePersonQuery(userId);

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {readServices, readWebsite} from '../../diving';
 import {communityLimits, shopSchema} from '../../models';
 import {
@@ -7,6 +6,7 @@ import {
   useDescribeShopMutation,
   useEditShopMutation,
 } from '../../store';
+import {useFormat} from '../format';
 import {
   FormField,
   FormScreen,
@@ -28,7 +28,7 @@ export const ShopEditor = ({
   navigation,
   route,
 }: ScreenProps<'ShopEditor'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {shop} = route.params;
   const services: Codec<string[]> = {
     show: list => list.join('\n'),

@@ -1,5 +1,4 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   ActivityIndicator,
   Image,
@@ -11,6 +10,7 @@ import {
 import type {FailureCode, Result} from '../../models';
 import {locatePhoto, useAppDispatch} from '../../store';
 import {layout, radius, themed, usePalette} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Button, FailureBanner, Icon, AppText} from '../generic';
 
 /** Three fit across the narrowest phone. */
@@ -61,7 +61,7 @@ type Props = {
 };
 
 export const Photo = ({photoKey, label, whole, style}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const {accent, muted} = usePalette();
   const [located, retry] = usePhoto(photoKey);

@@ -1,8 +1,8 @@
 import {useContext, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {pickPhotos, useCommand} from '../../store';
 import {layout, radius, themed} from '../../stylesheets';
+import {useFormat} from '../format';
 import {BeforeSubmit} from '../forms';
 import {
   Banner,
@@ -23,7 +23,7 @@ type Props = {
 
 /** A form's photos. Those that end up on no dive are deleted a day later. */
 export const PhotoPicker = ({keys, onChange, max}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const {run, busy, failure} = useCommand(pickPhotos);
   const [warnings, setWarnings] = useState<string[]>([]);

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
+import {useFormat} from '../format';
 import {OneModal, Touchable} from '../generic';
 import {Photo} from './Photo';
 import {PhotoViewer} from './PhotoViewer';
@@ -13,7 +13,7 @@ type Props = {
 
 /** A row of thumbnails, which loads those near the screen. A tap opens one. */
 export const PhotoStrip = ({keys, captionOf}: Props): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [openKey, setOpenKey] = useState<string | null>(null);
   if (keys.length === 0) {
     return null;

@@ -1,5 +1,4 @@
 import {useRef, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Modal,
   StatusBar,
@@ -10,6 +9,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SwiperFlatList} from 'react-native-swiper-flatlist';
 import {layout, themed} from '../../stylesheets';
+import {useFormat} from '../format';
 import {IconButton, AppText} from '../generic';
 import {Photo} from './Photo';
 
@@ -27,7 +27,7 @@ export const PhotoViewer = ({
   onClose,
   captionOf,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const swiper = useRef<SwiperFlatList>(null);

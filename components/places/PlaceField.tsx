@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {PlaceKind} from '../../models';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {
   AppText,
   Button,
@@ -22,7 +22,7 @@ type Props = {
 
 /** Chooses a spot or a shop. What was chosen is kept while its name can't be fetched. */
 export const PlaceField = ({kind, value, onChange}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const query = usePlaces(kind);
   const [picking, setPicking] = useState(false);
   const name = query.currentData?.find(place => place.id === value)?.name;

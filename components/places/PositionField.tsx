@@ -1,9 +1,9 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Coordinates} from '../../models';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import type {Codec, FieldHandle} from '../forms';
 import {AppText, Banner} from '../generic';
 import {PositionPicker} from '../map';
@@ -33,7 +33,7 @@ export const PositionField = ({
 }: {
   field: FieldHandle<PositionDraft>;
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <View style={layout.tight}>
       <AppText kind="label">{t('spots.position')}</AppText>

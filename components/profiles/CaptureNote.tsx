@@ -1,6 +1,5 @@
 import moment from 'moment';
 import {memo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isGasKey} from '../../diving';
 import {
   selectComputerState,
@@ -9,7 +8,7 @@ import {
   selectLinkPhase,
   useAppStore,
 } from '../../store';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {Note} from '../generic';
 import {useClockTicks} from '../push/useAge';
 
@@ -18,7 +17,7 @@ type Props = {deviceId: string; hasGases: boolean};
 /** For "Save as profile": which reading the profile was made of. */
 export const CaptureNote = memo(
   ({deviceId, hasGases}: Props): ReactElement | null => {
-    const {t, i18n} = useTranslation();
+    const {t, language} = useFormat();
     useClockTicks();
     // As the editor opened: a later reading does not change the draft.
     const [state] = useState(useAppStore().getState);
@@ -28,7 +27,7 @@ export const CaptureNote = memo(
     if (!device || !contents) {
       return null;
     }
-    const ago = moment(contents.readAt).locale(i18n.language).fromNow();
+    const ago = moment(contents.readAt).locale(language).fromNow();
     const unreached =
       selectLinkFailure(state, deviceId) ||
       selectLinkPhase(state, deviceId) === 'scanning';

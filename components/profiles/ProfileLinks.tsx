@@ -7,8 +7,8 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
+import {useFormat} from '../format';
 import {Banner, Button, Sheet} from '../generic';
 
 /** The last profile link that opened the app, until it is dropped. It waits through a sign-in. */
@@ -33,7 +33,7 @@ type Props = {link: string; onDone: () => void};
 
 /** Opens a link as an unsaved draft, or says why it can't. It pushes nothing. */
 export const OpenProfileLink = ({link, onDone}: Props): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useNavigation();
   const read = useMemo(() => readProfileLink(link), [link]);
   useEffect(() => {

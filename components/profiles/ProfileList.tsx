@@ -1,6 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {starterNames} from '../../diving';
 import type {Profile} from '../../models';
@@ -33,11 +32,11 @@ export const ProfileList = ({
   route,
   navigation,
 }: ScreenProps<'Profiles'>): ReactElement => {
-  const {t} = useTranslation();
+  const format = useFormat();
+  const {t} = format;
   const deviceId = route.params?.deviceId;
   const profiles = useAppSelector(selectProfiles);
   const pushing = useAppSelector(selectIsPushing);
-  const format = useFormat();
   const rows = useMemo(() => {
     const byWords = new Map<string, Profile[]>();
     return profiles.map(profile => {

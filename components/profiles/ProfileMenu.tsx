@@ -1,8 +1,8 @@
 import {useLayoutEffect, useRef, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {maxProfileNameLength, type Profile} from '../../models';
 import {deleteProfile, useCommand} from '../../store';
+import {useFormat} from '../format';
 import {
   Button,
   ConfirmSheet,
@@ -34,7 +34,7 @@ export const ProfileMenu = ({
   onDeleted,
   onClose,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const deletion = useCommand(deleteProfile);
   const [deleting, setDeleting] = useState(false);
   if (deleting && saved) {
@@ -99,7 +99,7 @@ export const useProfileHeader = (
   title: string | null,
   onMenu: () => void,
 ): void => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const navigation = useAppNavigation();
   const shown = useRef(false);
   useLayoutEffect(() => {

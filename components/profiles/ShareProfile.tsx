@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Share, View} from 'react-native';
 import {linkToProfile, useAppDispatch} from '../../store';
 import {layout} from '../../stylesheets';
@@ -11,8 +10,8 @@ import {writeClipboard} from './clipboard';
 export const ShareProfile = ({
   route,
 }: ScreenProps<'ShareProfile'>): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {profile} = route.params;
   const [state, setState] = useState<'copied' | 'failed' | null>(null);
   const dispatch = useAppDispatch();

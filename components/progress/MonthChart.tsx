@@ -1,9 +1,9 @@
 import moment from 'moment';
 import {Fragment, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line, Rect, Text} from 'react-native-svg';
 import {chartFont, layout, usePalette} from '../../stylesheets';
+import {useFormat} from '../format';
 import {IconButton, LiveText} from '../generic';
 
 const column = 30;
@@ -18,7 +18,7 @@ export const MonthChart = ({
 }: {
   perMonth: Record<string, number>;
 }): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useFormat();
   const palette = usePalette();
   const dived = [...new Set(Object.keys(perMonth).map(key => key.slice(0, 4)))];
   const years =
@@ -26,7 +26,7 @@ export const MonthChart = ({
   const [back, setBack] = useState(0);
   const year = years[Math.min(back, years.length - 1)];
   const months = Array.from({length: 12}, (_, month) => {
-    const first = moment.utc({year: Number(year), month}).locale(i18n.language);
+    const first = moment.utc({year: Number(year), month}).locale(language);
     return {first, count: perMonth[first.format('YYYY-MM')] ?? 0};
   });
   const most = Math.max(4, ...months.map(({count}) => count));

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {achievementCodes, type AchievementCode} from '../../diving';
 import {
@@ -26,8 +25,8 @@ import {MonthChart} from './MonthChart';
 type AwardProps = {code: AchievementCode; unlockedAt: string | undefined};
 
 const Award = ({code, unlockedAt}: AwardProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const palette = usePalette();
   const navigation = useAppNavigation();
   const signedIn = useAppSelector(state => selectUser(state) !== null);
@@ -61,8 +60,8 @@ const Award = ({code, unlockedAt}: AwardProps): ReactElement => {
 };
 
 export const Progress = (): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const progress = useAppSelector(state =>
     selectRecordsComplete(state) ? selectProgress(state) : null,
   );

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {pushConfirmed, useAppDispatch, type PushRun} from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Button} from '../generic';
 
 type Props = {
@@ -17,7 +17,7 @@ export const Answers = ({
   onBlue,
   onDecline,
 }: Props): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const all = Object.entries(runs).flatMap(([deviceId, {question}]) =>
     question ? {deviceId, ...question} : [],

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   clockKey,
   findingKey,
@@ -23,8 +22,7 @@ export const CardActions = ({
 }: {
   computers: Computer[];
 }): ReactElement => {
-  const {t} = useTranslation();
-  const {units} = useFormat();
+  const {t, units} = useFormat();
   const dispatch = useAppDispatch();
   const {start, pushing} = useStartPush();
   const tooDeep = computers.flatMap(({device, state}) => {

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {DiveCardFacts} from '../../diving';
 import {selectIsPushingTo, useAppSelector} from '../../store';
-import {deviceNames} from '../format';
+import {deviceNames, useFormat} from '../format';
 import {AppText, Note} from '../generic';
 import {useAge} from './useAge';
 
@@ -28,7 +27,7 @@ export const CardHeading = ({
   readAt,
   named,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const age = useAge(readAt);
   const sending = useAppSelector(state =>
     devices.some(({id}) => selectIsPushingTo(state, id)),

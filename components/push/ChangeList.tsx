@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {countChanged} from '../../diving';
 import type {Change} from '../../models';
@@ -15,7 +14,7 @@ type Props = {
 };
 
 export const ChangeList = ({changes, mismatch}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const styles = useStyles();
   return (
     <View role="list">
@@ -44,7 +43,7 @@ export const FoldedChanges = ({
   name,
   ...list
 }: Props & {title: 'changed' | 'willChange'; name?: string}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [open, setOpen] = useState(false);
   const number = countChanged(list.changes);
   const named = (text: string): string =>

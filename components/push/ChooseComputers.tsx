@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   findingKey,
@@ -17,7 +16,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {Findings} from '../gases';
 import {AppText, Banner, Button, CheckRow, Note, Page} from '../generic';
 import type {ScreenProps} from '../navigation';
@@ -34,7 +33,7 @@ const Preview = ({
   plan: WritePlan | null;
   chosen: boolean;
 }): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   if (plan && takesNothing(plan)) {
     return plan.blocks.length > 0 ? (
       <Findings findings={plan.blocks} />
@@ -59,7 +58,7 @@ const Preview = ({
 export const ChooseComputers = ({
   route: {params},
 }: ScreenProps<'ChooseComputers'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const {start, pushing} = useStartPush();
   const pushProfile = usePushProfile();

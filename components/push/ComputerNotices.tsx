@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {knownContents, type Computer} from '../../diving';
 import {
   acceptValues,
@@ -7,6 +6,7 @@ import {
   useAppSelector,
   useCommand,
 } from '../../store';
+import {useFormat} from '../format';
 import {Banner, Button, FailureBanner, Panel} from '../generic';
 import {ChangeList} from './ChangeList';
 import {OutcomeReport} from './OutcomeReport';
@@ -21,7 +21,7 @@ export const ComputerNotices = ({
   /** Better ways out, which stand before Keep. */
   children?: ReactNode;
 }): ReactNode => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {start, pushing} = useStartPush();
   const sending = useAppSelector(all => selectIsPushingTo(all, device.id));
   const accept = useCommand(acceptValues);

@@ -1,10 +1,9 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {pushSteps, type Device} from '../../models';
 import type {PushRun} from '../../store';
 import {gutter, layout, themed} from '../../stylesheets';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {Findings} from '../gases';
 import {AppText, Panel, Steps} from '../generic';
 import {ChangeList} from './ChangeList';
@@ -15,7 +14,7 @@ type Props = {device: Device; run: PushRun};
 /** One computer's steps, and what it has to ask before the write. */
 export const ComputerRun = memo(
   ({device, run: {step, question}}: Props): ReactElement => {
-    const {t} = useTranslation();
+    const {t} = useFormat();
     const styles = useStyles();
     const name = deviceName(t, device);
     return (

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   deepestPlanM,
@@ -40,8 +39,8 @@ const GasLine = ({
   values,
   ...axis
 }: GasLineProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {gas, band, analysis, tooDeep} = held;
   const size = alone ? styles.large : styles.medium;
   return (
@@ -86,8 +85,8 @@ const PlanLine = ({
 }: {
   setup: Setup;
 }): ReactElement | null => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const saved = useAppSelector(state => selectProfile(state, profile?.id));
   const edited = saved && profileVersion(saved) !== profile?.version;
   // An edited profile's name may already speak of other gases.
@@ -121,8 +120,8 @@ export const DiveCard = ({
 }: {
   computers: Computer[];
 }): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   // An analysis grows old overnight.
   useClockTicks();
   const facts = diveCardFacts(computers);

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ModChange, PushLimitations} from '../../models';
 import {settingName, useFormat} from '../format';
 import {Banner, Note} from '../generic';
@@ -10,8 +9,8 @@ export const LimitationNotes = ({
 }: {
   limitations: PushLimitations;
 }): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {gasesLeftOut, keysLeftOut, loweredMods, keptMods} = limitations;
   const figures = ({mix, fromM, toM}: ModChange) => ({
     gas: format.mix(mix),

@@ -1,6 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {advertises, type Advert} from '../../models';
 import {
@@ -15,6 +14,7 @@ import {
   useCommand,
 } from '../../store';
 import {layout, usePalette} from '../../stylesheets';
+import {useFormat} from '../format';
 import {AppText, Button, LinkRow, LiveText} from '../generic';
 import {useAppNavigation} from '../navigation';
 import {RadioBanner} from './RadioBanner';
@@ -25,7 +25,7 @@ export const NearbyComputers = ({
 }: {
   onPaired: (deviceId: string) => void;
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {accent} = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

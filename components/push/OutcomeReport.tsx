@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   countChanged,
   isPartial,
@@ -16,6 +15,7 @@ import {
   type PushResult,
   type PushStep,
 } from '../../models';
+import {useFormat} from '../format';
 import {Findings} from '../gases';
 import {AppText, Banner, Panel, SystemSettingsButton} from '../generic';
 import {ChangeList} from './ChangeList';
@@ -54,7 +54,7 @@ export const originText = (t: TFunction, origin: PushOrigin): string =>
   origin.kind === 'profile' ? origin.name : t(`push.headings.${origin.kind}`);
 
 const StoppedAt = ({step}: {step: PushStep}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <AppText kind="small" colour="text">
       {t('common.stoppedAt', {
@@ -74,7 +74,7 @@ export const OutcomeReport = ({
   result: PushResult;
   state: ComputerState;
 }): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {outcome, origin} = result;
   const known = knownContents(state);
   const lacking = known ? stillRefused(result, known) : [];

@@ -1,5 +1,4 @@
 import {useEffect, useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {originOf} from '../../diving';
 import {
@@ -10,6 +9,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
+import {useFormat} from '../format';
 import {AppText, Button, Note, Page} from '../generic';
 import {useCloseWhen, type ScreenProps} from '../navigation';
 import {Answers} from './Answers';
@@ -25,7 +25,7 @@ export const PushProgress = ({
     params: {order},
   },
 }: ScreenProps<'Push'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const runs = useAppSelector(selectPushRuns);
   const computers = useAppSelector(selectComputers).filter(({device}) =>

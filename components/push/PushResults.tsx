@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   canRetry,
@@ -20,7 +19,7 @@ import {
   type PushOrder,
 } from '../../store';
 import {layout} from '../../stylesheets';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {AppText, Button, FailureBanner} from '../generic';
 import {FoldedChanges} from './ChangeList';
 import {ComputerNotices} from './ComputerNotices';
@@ -35,7 +34,7 @@ type TroubleProps = {run: FinishedRun; order: PushOrder};
 
 /** What went wrong on one computer, and what can be done about it. */
 const Trouble = ({run, order}: TroubleProps): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const dispatch = useAppDispatch();
   const reading = useCommand(readComputer);
   const pushing = useAppSelector(selectIsPushing);
@@ -99,7 +98,7 @@ export const PushResults = ({
   runs: FinishedRun[];
   order: PushOrder;
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <>
       {[...runs]

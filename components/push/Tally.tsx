@@ -1,8 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isHeld, valuesOf} from '../../diving';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {Banner, Note} from '../generic';
 import {outcomeTitle} from './OutcomeReport';
 import type {FinishedRun} from './PushResults';
@@ -12,7 +11,7 @@ const isVerified = ({result, state}: FinishedRun): boolean =>
   result?.outcome.kind === 'verified' && isHeld(result, valuesOf(state));
 
 const ComputerOutcome = ({run}: {run: FinishedRun}): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {device, result} = run;
   useOutcomeSeen(device.id, useIsFocused() ? result : undefined);
   if (!result || isVerified(run)) {
@@ -33,7 +32,7 @@ const ComputerOutcome = ({run}: {run: FinishedRun}): ReactElement | null => {
 
 /** How a push ended. It stands in the footer, where it can't be scrolled out of view. */
 export const Tally = ({runs}: {runs: FinishedRun[]}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const verified = runs.filter(isVerified).length;
   const total = runs.length;
   const good = verified === total && !runs.some(({status}) => status.doubt);

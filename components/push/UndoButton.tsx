@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Computer} from '../../diving';
 import {useFormat} from '../format';
 import {Button} from '../generic';
@@ -14,8 +13,8 @@ export const UndoButton = ({
 }: {
   computers: Computer[];
 }): ReactElement | null => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {start, pushing} = useStartPush();
   const [undo] = computers.flatMap(({status}) => status.undo ?? []);
   if (!undo) {

@@ -1,6 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   markOutcomeSeen,
@@ -10,7 +9,7 @@ import {
   useAppSelector,
 } from '../../store';
 import {usePalette} from '../../stylesheets';
-import {deviceName} from '../format';
+import {deviceName, useFormat} from '../format';
 import {Banner, Touchable} from '../generic';
 import type {Routes} from '../navigation';
 import {originText, outcomeTitle} from './OutcomeReport';
@@ -26,7 +25,7 @@ type Props = {
 
 /** How a push ended that the diver left early, below whichever screen is open. */
 export const UnseenOutcome = ({route}: Props): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {bottom} = useSafeAreaInsets();
   const navigation = useNavigation();
   const palette = usePalette();

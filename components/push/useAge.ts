@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {useEffect, useReducer} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
+import {useFormat} from '../format';
 
 const tickMs = 30_000;
 
@@ -20,12 +20,12 @@ export const useClockTicks = (): void => {
 
 /** "just now", then "3 minutes ago", moving on while it is shown. */
 export const useAge = (instant: string | undefined): string => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useFormat();
   useClockTicks();
   if (!instant) {
     return t('card.notRead');
   }
-  const time = moment(instant).locale(i18n.language);
+  const time = moment(instant).locale(language);
   return moment().diff(time, 'seconds') < 45
     ? t('card.readJustNow')
     : t('card.read', {ago: time.fromNow()});

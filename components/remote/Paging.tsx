@@ -7,11 +7,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Paged} from '../../models';
 import {useConnectionFailure} from '../../store';
 import {gutter, layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {AppText, Button, Loading, Section} from '../generic';
 import {OnlinePage, QueryStatus} from './Remote';
 import {useRefetchOnReturn, type Query} from './queries';
@@ -114,7 +114,7 @@ export const Preview = <Item extends {id: string}>({
   render,
   onSeeAll,
 }: PreviewProps<Item>): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const items = useRefetchOnReturn(query).currentData?.pages[0]?.items;
   const disconnected = useConnectionFailure() !== null;
   if ((disconnected && !items) || (!empty && !items?.length)) {

@@ -5,7 +5,6 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   failureOf,
   isConnectionFailure,
@@ -13,6 +12,7 @@ import {
   useAppDispatch,
   useConnectionFailure,
 } from '../../store';
+import {useFormat} from '../format';
 import {Button, FailureBanner, Loading, Page} from '../generic';
 import {useRefetchOnReturn, type Query} from './queries';
 
@@ -28,7 +28,7 @@ export const shownData = <Data,>(query: Query<Data>): Data | undefined =>
 
 /** A screen's one "You're offline". While it is shown, the app keeps trying. */
 export const ConnectionBanner = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const failure = useConnectionFailure();
   const dispatch = useAppDispatch();
   useFocusEffect(
@@ -59,7 +59,7 @@ export const ActionFailure = ({error}: {error: unknown}): ReactElement => (
 
 /** That a query is on its way, or why it failed if the `ConnectionBanner` doesn't say. */
 export const QueryStatus = ({query}: {query: Query<unknown>}): ReactNode => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const disconnected = useConnectionFailure() !== null;
   const loaded = query.currentData !== undefined;
   if (!query.error || (query.isFetching && !isGone(query))) {

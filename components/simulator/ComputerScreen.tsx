@@ -1,9 +1,8 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {longestNoStopMin, type Display} from '../../diving';
 import type {SettingValues} from '../../models';
-import {createFormat, percentText} from '../format';
+import {createFormat, percentText, useFormat} from '../format';
 import {AppText, Note, Panel, useAnnouncement, useLargeText} from '../generic';
 
 const clockText = (seconds: number): string =>
@@ -17,11 +16,11 @@ export const ComputerScreen = ({
   tSec,
   values,
 }: Props): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useFormat();
   const units = values.units === 'imperial' ? 'imperial' : 'metric';
   const format = useMemo(
-    () => createFormat(t, i18n.language, units),
-    [t, i18n.language, units],
+    () => createFormat(t, language, units),
+    [t, language, units],
   );
   const {
     depthM,

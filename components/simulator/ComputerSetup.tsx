@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {PushableProfile} from '../../models';
 import {selectUser, useAppSelector, type PracticeComputer} from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Button, Choice, Section} from '../generic';
 import {ProfileSheet, SettingsSheet} from './SetupSheets';
 
@@ -23,7 +23,7 @@ export const ComputerSetup = ({
   onChange,
   onTryProfile,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const signedIn = useAppSelector(state => selectUser(state) !== null);
   const [open, setOpen] = useState<'settings' | 'profiles' | null>(null);
   const close = (): void => setOpen(null);

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {displayAt, type SimulatedDive} from '../../diving';
 import type {SettingValues} from '../../models';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {Button, Choice, IconButton} from '../generic';
 import {DepthChart} from '../logbook/detail/DepthChart';
 import {ComputerScreen} from './ComputerScreen';
@@ -17,7 +17,7 @@ type Props = {
 
 /** Plays a dive on the computer's screen. A changed dive is shown at the same minute. */
 export const Player = ({dive, values, disabled}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {tSec, playing, speed, setSpeed, toggle, rewind} = usePlayback(
     dive.samples[dive.samples.length - 1]?.[0] ?? 0,
   );

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   contentsOf,
   editedSlotsAndKeys,
@@ -43,7 +42,7 @@ export const SettingsSheet = ({
   onWritten,
   onClose,
 }: SettingsProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {run, busy, failure} = useCommand(setUpPracticeComputer);
   const [edits, setEdits] = useState(noEdits);
   // Closing with edits first offers to apply or discard them.
@@ -118,8 +117,8 @@ export const ProfileSheet = ({
   onChoose,
   onClose,
 }: ProfileProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const nameOf = (profile: Profile): string => profileName(t, format, profile);
   return (
     <PickerSheet

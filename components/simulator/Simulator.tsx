@@ -1,5 +1,4 @@
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {plannedWaypoints, simulateDive, type SimulatedDive} from '../../diving';
 import type {PushableProfile} from '../../models';
 import {
@@ -55,9 +54,9 @@ type Saved = {id: string; dive: SimulatedDive; typed: WaypointText[]};
 type ViewProps = {factory: PracticeComputer[]; profile?: PushableProfile};
 
 const SimulatorView = ({factory, profile}: ViewProps): ReactElement => {
-  const {t} = useTranslation();
-  const codecs = useCodecs();
   const format = useFormat();
+  const {t} = format;
+  const codecs = useCodecs();
   const navigation = useAppNavigation();
   const guest = useAppSelector(state => selectUser(state) === null);
   const save = useCommand(savePracticeDive);

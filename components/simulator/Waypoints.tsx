@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {waypointLimits} from '../../diving';
 import {layout} from '../../stylesheets';
@@ -18,8 +17,8 @@ type Props = {
 
 export const Waypoints = memo(
   ({typed, route, onChange}: Props): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     const fields = waypointCodecs(useCodecs());
     const columns = [
       {name: 'depth', label: t('simulator.display.depth')},

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {communityLimits, spotSchema} from '../../models';
 import {
@@ -9,6 +8,7 @@ import {
   useEditSpotMutation,
 } from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {
   FormField,
   FormScreen,
@@ -27,7 +27,7 @@ export const SpotEditor = ({
   navigation,
   route,
 }: ScreenProps<'SpotEditor'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const spot = route.params?.spot;
   const codecs = useCodecs();
   const depth = codecs.depth({min: 0, max: communityLimits.spotDepthM}, 1);

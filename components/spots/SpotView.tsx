@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSpotQuery} from '../../store';
 import {PostsPreview} from '../community/PostLists';
 import {DivesPreview} from '../community/SharedDives';
@@ -13,8 +12,8 @@ export const SpotView = ({
   navigation,
   route,
 }: ScreenProps<'Spot'>): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {spotId} = route.params;
   return (
     <RemotePage

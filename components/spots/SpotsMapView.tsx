@@ -1,5 +1,5 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useFormat} from '../format';
 import {Button, Loading, Note} from '../generic';
 import {PinMap} from '../map';
 import type {ScreenProps} from '../navigation/routes';
@@ -9,7 +9,7 @@ import {OnlinePage, QueryStatus, usePlaces} from '../remote';
 export const SpotsMapView = ({
   navigation,
 }: ScreenProps<'SpotsMap'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const spots = usePlaces('spot');
   const shops = usePlaces('shop');
   const pins = useMemo(

@@ -1,5 +1,4 @@
 import {useMemo, useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isShippedTip, rankTips, recentPattern} from '../../diving/community';
 import type {Tip} from '../../models';
@@ -11,6 +10,7 @@ import {
   useTipsQuery,
 } from '../../store';
 import {layout} from '../../stylesheets';
+import {useFormat} from '../format';
 import {AppText, Button, EmptyState, Panel, Pill} from '../generic';
 import {ActionFailure, RemotePage} from '../remote';
 
@@ -18,7 +18,7 @@ type CardProps = {tip: Tip; dismissed: boolean};
 
 /** A dismissed tip keeps its height, so that the next one never moves under the finger. */
 const TipCard = ({tip, dismissed}: CardProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const [rate, {error, isLoading}] = useRateTipMutation();
   const {id, level, tags, text, helpful} = tip;
   const height = useRef(0);
@@ -64,7 +64,7 @@ const TipCard = ({tip, dismissed}: CardProps): ReactElement => {
 };
 
 const TipList = ({tips}: {tips: Tip[]}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const level = useAppSelector(selectUser)?.experienceLevel ?? 'beginner';
   const dives = useAppSelector(selectDivesNewestFirst);
   const pattern = useMemo(() => recentPattern(dives), [dives]);

@@ -6,7 +6,6 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   StyleSheet,
   useColorScheme,
@@ -145,8 +144,8 @@ const Drawing = memo(({plot, height}: DrawingProps): ReactElement => {
 
 const Legend = memo(
   ({plot, gases}: {plot: Plot; gases: Mix[]}): ReactElement => {
-    const {t} = useTranslation();
     const format = useFormat();
+    const {t} = format;
     return (
       <>
         {plot.waterC && (
@@ -188,8 +187,8 @@ export const DepthChart = ({
   height = 230,
   diver,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const palette = usePalette();
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * gutter);
   const plot = useMemo(

@@ -1,6 +1,5 @@
 import moment from 'moment';
 import {useLayoutEffect, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Dive} from '../../../models';
 import {
@@ -39,8 +38,8 @@ import {Measurements} from './Measurements';
 type PartProps = {dive: Dive};
 
 const Heading = ({dive}: PartProps): ReactElement => {
-  const {t, i18n} = useTranslation();
   const format = useFormat();
+  const {t, language} = format;
   return (
     <View style={layout.columns}>
       <View style={[layout.wideColumn, layout.shrink, layout.tight]}>
@@ -57,7 +56,7 @@ const Heading = ({dive}: PartProps): ReactElement => {
       <Panel accessible style={styles.date}>
         <AppText kind="strong">{format.date(dive.startAt)}</AppText>
         <AppText>
-          {moment.utc(dive.startAt).locale(i18n.language).format('LT')}
+          {moment.utc(dive.startAt).locale(language).format('LT')}
         </AppText>
       </Panel>
     </View>
@@ -65,8 +64,8 @@ const Heading = ({dive}: PartProps): ReactElement => {
 };
 
 const Gases = ({dive}: PartProps): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   return (
     <Section title={t('logbook.fields.gases')}>
       <View style={layout.columns}>
@@ -86,7 +85,7 @@ const Gases = ({dive}: PartProps): ReactElement => {
 
 /** Its name needs a connection. */
 const TaggedShop = ({shopId}: {shopId: string}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const shop = usePlacesQuery('shop').data?.find(({id}) => id === shopId);
   return (
     <LabelledRow
@@ -97,7 +96,7 @@ const TaggedShop = ({shopId}: {shopId: string}): ReactElement => {
 };
 
 const Details = ({dive}: PartProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const positionText = useDegrees().position;
   const captionOf = (key: string): string | undefined =>
     Object.values(dive.photoTags[key] ?? {})
@@ -142,7 +141,7 @@ export const LoggedDive = ({
   route,
   navigation,
 }: ScreenProps<'LoggedDive'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const {diveId} = route.params;
   const dive = useAppSelector(state => selectOwnDive(state, diveId));
   const number = useAppSelector(state => selectDiveNumbers(state)?.get(diveId));

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Dive} from '../../../models';
 import {
@@ -23,8 +22,8 @@ import {Metrics} from './Metrics';
 
 /** The chart and every figure of a dive. */
 export const Measurements = ({dive}: {dive: Dive}): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const logbook = useAppSelector(
     state => selectRecordsComplete(state) && selectDivesNewestFirst(state),
   );

@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {defaultGfHigh, metricLimits, pastLimits} from '../../../diving';
 import type {Dive} from '../../../models';
 import type {DiveReport} from '../../../store';
@@ -26,8 +25,8 @@ const basisText = (t: TFunction, dive: Dive): string => {
 };
 
 export const Metrics = ({report}: {report: DiveReport}): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const {dive, carriedOver, incomplete} = report;
   const {maxAscentMpm, decoSec, ppo2Min, ppo2Max, cnsPct, gfEnd} = dive.metrics;
   const texts = metricTexts(t, format);

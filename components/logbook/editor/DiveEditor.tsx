@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {privacyLevels} from '../../../models';
 import {
   saveDiveEdit,
@@ -29,7 +28,7 @@ export const DiveEditor = ({
   route,
   navigation,
 }: ScreenProps<'DiveEditor'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const diveId = route.params?.diveId;
   const user = useAppSelector(selectUser);
   // The form belongs to the dive as it was opened, whatever a sync brings meanwhile.

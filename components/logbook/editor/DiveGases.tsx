@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {air, switchesOf} from '../../../diving';
 import {diveLimits, type Dive} from '../../../models';
 import {readDiveSamples, useLoad} from '../../../store';
 import {layout} from '../../../stylesheets';
+import {useFormat} from '../../format';
 import {useField} from '../../forms';
 import {MixFields, type MixText} from '../../gases/MixFields';
 import {AppText, Button, IconButton, Panel, Section} from '../../generic';
@@ -26,7 +26,7 @@ export const DiveGases = ({
   form,
   saved,
 }: DiveFormProps & {saved: Dive | undefined}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const field = useField(form, 'gases');
   const fixed = useFixedGases(saved);
   const gases = field.value;

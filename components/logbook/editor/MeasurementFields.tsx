@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Dive} from '../../../models';
 import {layout} from '../../../stylesheets';
@@ -13,8 +12,8 @@ export const MeasurementFields = ({
   form,
   saved,
 }: DiveFormProps & {saved: Dive | undefined}): ReactElement => {
-  const {t} = useTranslation();
   const format = useFormat();
+  const {t} = format;
   const half = {form, style: layout.column};
   return (
     <>

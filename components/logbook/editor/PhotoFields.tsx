@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {diveLimits, maxPhotosPerDive} from '../../../models';
 import {layout} from '../../../stylesheets';
+import {useFormat} from '../../format';
 import {useField} from '../../forms';
 import {Panel, TextField} from '../../generic';
 import {Photo, PhotoPicker} from '../../photos';
@@ -14,7 +14,7 @@ type Props = DiveFormProps & {
 };
 
 export const PhotoFields = ({form, tagged}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const keys = useField(form, 'photoKeys');
   const tags = useField(form, 'photoTags');
   return (

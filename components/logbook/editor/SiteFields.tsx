@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Coordinates} from '../../../models';
 import {layout} from '../../../stylesheets';
+import {useFormat} from '../../format';
 import {useField, useTextField} from '../../forms';
 import {AppText, Button, IconButton, Sheet, TextField} from '../../generic';
 import {PositionPicker, type Pin} from '../../map';
@@ -17,7 +17,7 @@ type MapProps = {
 };
 
 const SiteMap = ({position, onChoose, onClose}: MapProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   return (
     <Sheet
       title={t('logbook.editor.pickOnMap')}
@@ -40,7 +40,7 @@ const SiteMap = ({position, onChoose, onClose}: MapProps): ReactElement => {
 
 /** The site is typed, or picked on the map: anywhere, or one of the community's spots, which stays linked until it is removed. */
 export const SiteFields = ({form}: DiveFormProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useFormat();
   const positionText = useDegrees().position;
   const [mapOpen, setMapOpen] = useState(false);
   const name = useTextField(form, 'siteName');

@@ -1,6 +1,4 @@
 import {
-  createContext,
-  useContext,
   useMemo,
   useState,
   type ComponentType,
@@ -10,9 +8,8 @@ import {
 import {useTranslation} from 'react-i18next';
 import type {Units} from '../../models';
 import {selectUnits, useAppSelector} from '../../store';
-import {createFormat, type Format} from './format';
-
-const FormatContext = createContext<Format | null>(null);
+import {createFormat} from './format';
+import {FormatContext, useFormat} from './useFormat';
 
 export const FormatProvider = ({
   children,
@@ -29,9 +26,6 @@ export const FormatProvider = ({
   );
   return <FormatContext value={format}>{children}</FormatContext>;
 };
-
-/** Figures as text, in the diver's language and units. */
-export const useFormat = (): Format => useContext(FormatContext) as Format;
 
 /** For a form that holds depths as text: a typed 30 m must not become 30 ft when the units change. */
 export const inOpeningUnits = <Props extends object>(
