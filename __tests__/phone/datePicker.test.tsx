@@ -1,15 +1,8 @@
 // The tests run in Los Angeles, where midnight UTC is the day before.
-import {
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {NativeModules, Platform} from 'react-native';
 import {DatePicker} from '../../components/forms/DatePicker';
-import {applyLanguage} from '../../translation';
-
-beforeEach(() => applyLanguage('en'));
+import {renderInEnglish} from '../support/phone/inEnglish';
 
 /** Moves the system's picker on from where it opens. */
 const moveBy = (mode, ms) => {
@@ -38,7 +31,7 @@ test.each([
   'the %s %s, moved by %d hours, is %s',
   async (mode, value, hours, picked) => {
     const onChange = jest.fn();
-    render(<DatePicker label="When" {...{mode, value, onChange}} />);
+    renderInEnglish(<DatePicker label="When" {...{mode, value, onChange}} />);
     moveBy(mode, hours * 3600_000);
     await waitFor(() => expect(onChange).toHaveBeenCalledWith(picked));
   },
@@ -46,7 +39,7 @@ test.each([
 
 test('an optional date can be cleared', () => {
   const onChange = jest.fn();
-  render(
+  renderInEnglish(
     <DatePicker
       optional
       label="When"

@@ -1,7 +1,7 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {PublisherLinks} from '../../components/account/PublisherLinks';
-import {applyLanguage} from '../../translation';
+import {renderInEnglish} from '../support/phone/inEnglish';
 
 jest.mock('../../app.json', () => ({
   termsUrl: ' https://example.com/terms ',
@@ -10,8 +10,7 @@ jest.mock('../../app.json', () => ({
 }));
 
 beforeEach(() => {
-  applyLanguage('en');
-  render(<PublisherLinks agreeing />);
+  renderInEnglish(<PublisherLinks agreeing />);
 });
 
 test('only the links that the publisher gave are shown, and they open', () => {

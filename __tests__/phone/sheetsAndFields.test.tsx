@@ -2,12 +2,12 @@ import {
   createNavigationContainerRef,
   NavigationContainer,
 } from '@react-navigation/native';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {Modal, Platform, ScrollView, TextInput, View} from 'react-native';
 import {Button, Page, Sheet, TextField} from '../../components/generic';
 import {Stack} from '../../components/navigation/Stack';
-import {applyLanguage} from '../../translation';
+import {renderInEnglish} from '../support/phone/inEnglish';
 
 const {focus, setSelection} = TextInput.prototype;
 const navigator = createNavigationContainerRef();
@@ -17,7 +17,7 @@ const openModals = () =>
   screen.UNSAFE_queryAllByType(Modal).map(({props}) => props['aria-label']);
 
 const show = Screen =>
-  render(
+  renderInEnglish(
     <NavigationContainer ref={navigator}>
       <Stack.Navigator>
         <Stack.Screen name="First" component={Screen} />
@@ -29,7 +29,6 @@ const show = Screen =>
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  applyLanguage('en');
 });
 
 describe('sheets', () => {

@@ -1,31 +1,32 @@
 import isEqual from 'fast-deep-equal';
-import {memo, useCallback, useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {GasReport} from '../../diving';
 import type {Finding} from '../../models';
 import type {Translation} from '../../translation/shape';
 import {useFormat} from '../format';
-import {AppText, Note, Touchable} from '../generic';
+import {AppText, MemoTouchable, Note, useStableCallback} from '../generic';
 
 type Term = keyof Translation['terms'];
 
-type TermProps = {
-  term: Term;
+type FigureProps = {
   label: string;
+  value: string;
   open: boolean;
-  onPress: (term: Term) => void;
+  onPress: () => void;
 };
 
-const TermButton = memo(({term, label, open, onPress}: TermProps) => (
-  <Touchable
+const Figure = ({label, value, open, onPress}: FigureProps): ReactElement => (
+  <MemoTouchable
     aria-expanded={open}
-    onPress={() => onPress(term)}
-    style={styles.button}>
+    onPress={useStableCallback(onPress)}
+    style={styles.figure}>
     <AppText kind="label" style={styles.term}>
       {label}
     </AppText>
-  </Touchable>
-));
+    <AppText kind="strong">{value}</AppText>
+  </MemoTouchable>
+);
 
 type Props = {
   report: GasReport | null;
@@ -42,10 +43,6 @@ export const GasFigures = memo(
     const format = useFormat();
     const {t} = format;
     const [explained, setExplained] = useState<Term | null>(null);
-    const onPress = useCallback(
-      (term: Term) => setExplained(open => (open === term ? null : term)),
-      [],
-    );
     const {band, load} = report ?? {};
     // Beside a red MOD warning, 1.404 must not read as 1.4.
     const past =
@@ -86,25 +83,23 @@ export const GasFigures = memo(
       ],
     ];
     return (
-      <View>
+      <>
         <View style={styles.figures}>
           {figures.map(
             ([term, label, value, shown]) =>
               shown && (
-                <View key={term} style={styles.figure}>
-                  <TermButton
-                    {...{term, label, onPress}}
-                    open={term === explained}
-                  />
-                  <AppText kind="strong" style={styles.value}>
-                    {value ?? '–'}
-                  </AppText>
-                </View>
+                <Figure
+                  key={term}
+                  label={label}
+                  value={value ?? '–'}
+                  open={term === explained}
+                  onPress={() => setExplained(term === explained ? null : term)}
+                />
               ),
           )}
         </View>
         {explained && <Note tone="info" text={t(`terms.${explained}`)} />}
-      </View>
+      </>
     );
   },
   isEqual,
@@ -112,9 +107,11 @@ export const GasFigures = memo(
 
 const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 14},
-  figure: {flexGrow: 1, maxWidth: '100%'},
-  // The value lies over its button and not in it, so that a keystroke redraws only the text.
-  button: {justifyContent: 'flex-end', paddingBottom: 26},
-  value: {marginTop: -26, paddingBottom: 6, pointerEvents: 'none'},
+  figure: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'flex-end',
+    paddingBottom: 6,
+  },
   term: {textDecorationLine: 'underline', textDecorationStyle: 'dotted'},
 });

@@ -6,7 +6,13 @@ import type {Finding, GasRole, Mix} from '../../models';
 import {layout, themed} from '../../stylesheets';
 import type {Translation} from '../../translation/shape';
 import {useFormat} from '../format';
-import {AppText, Icon, Note, Touchable} from '../generic';
+import {
+  AppText,
+  Icon,
+  MemoTouchable,
+  Note,
+  useStableCallback,
+} from '../generic';
 import {DepthBand} from './DepthBands';
 import type {GasItem} from './gasDraft';
 
@@ -134,9 +140,9 @@ export const GasRow = memo(
     const tooDeep = findings.find(finding => finding.code === 'modTooDeep');
     return (
       <View role="group" aria-label={t('gas.number', {number})} style={row}>
-        <Touchable
+        <MemoTouchable
           aria-expanded={open}
-          onPress={() => onOpen(open ? null : draft.key)}
+          onPress={useStableCallback(() => onOpen(open ? null : draft.key))}
           style={styles.summary}>
           <GasHeading
             mix={known && mixOf(known)}
@@ -167,7 +173,7 @@ export const GasRow = memo(
             <GasMarks codes={marks} red={!known || findings.some(isRed)} />
           )}
           {note ? <Note tone="caution" text={note} /> : null}
-        </Touchable>
+        </MemoTouchable>
         {editor}
       </View>
     );

@@ -5,6 +5,7 @@ import {
   useEffect,
   useRef,
   useState,
+  type ComponentPropsWithRef,
   type ReactElement,
 } from 'react';
 import {ScrollView, View} from 'react-native';
@@ -12,7 +13,7 @@ import {mixesFor, sameMix, type BestMixes} from '../../diving';
 import type {GasRole, Mix} from '../../models';
 import {layout, radius, themed} from '../../stylesheets';
 import {useFormat} from '../format';
-import {AppText, Touchable} from '../generic';
+import {AppText, memoWrapper, Touchable} from '../generic';
 
 type ChipProps = {
   label: string;
@@ -45,6 +46,8 @@ const Chip = memo(({label, chosen, mix, onMix, onShown}: ChipProps) => {
     </Touchable>
   );
 }, isEqual);
+
+const Strip = memoWrapper<ComponentPropsWithRef<typeof ScrollView>>(ScrollView);
 
 type Props = {
   role: GasRole;
@@ -90,7 +93,7 @@ export const MixChips = memo(
             )
           );
         })}
-        <ScrollView
+        <Strip
           horizontal
           ref={strip}
           keyboardShouldPersistTaps="handled"
@@ -107,7 +110,7 @@ export const MixChips = memo(
                 {...{mix, onMix, onShown}}
               />
             ))}
-        </ScrollView>
+        </Strip>
       </View>
     );
   },

@@ -4,8 +4,8 @@ import {layout, radius, themed} from '../../stylesheets';
 import {useFormat} from '../format';
 import {
   Button,
+  MemoTouchable,
   Note,
-  Touchable,
   useAnnouncement,
   useStableCallback,
 } from '../generic';
@@ -37,9 +37,9 @@ export const WorstWarning = ({
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.sentence}>
+        <MemoTouchable onPress={onPress} style={styles.sentence}>
           {note}
-        </Touchable>
+        </MemoTouchable>
       ) : (
         <View style={styles.sentence}>{note}</View>
       )}

@@ -11,12 +11,10 @@ export type Tone = 'info' | 'success' | 'caution' | 'danger';
 
 type NoteProps = {tone: Tone; text: string; strong?: boolean};
 
-/** One line with an icon, so that it never rests on colour alone. */
-export const Note = memo(({tone, text, strong}: NoteProps): ReactElement => {
-  const styles = useStyles();
+const IconAndText = ({tone, text, strong}: NoteProps): ReactElement => {
   const colour = tone === 'info' ? 'accent' : tone;
   return (
-    <View style={styles.note}>
+    <>
       <Icon name={tone} size={strong ? 20 : 18} color={usePalette()[colour]} />
       <AppText
         kind={strong ? 'strong' : 'small'}
@@ -24,9 +22,16 @@ export const Note = memo(({tone, text, strong}: NoteProps): ReactElement => {
         style={layout.fill}>
         {text}
       </AppText>
-    </View>
+    </>
   );
-});
+};
+
+/** One line with an icon, so that it never rests on colour alone. */
+export const Note = memo((props: NoteProps): ReactElement => (
+  <View style={useStyles().note}>
+    <IconAndText {...props} />
+  </View>
+));
 
 type BannerProps = {
   tone: Tone;
@@ -39,6 +44,7 @@ type BannerProps = {
 export const Banner = memo(
   ({tone, text, title, children}: BannerProps): ReactElement => {
     const styles = useStyles();
+    const textOnly = !title && !children;
     const announced = tone !== 'info';
     useAnnouncement(
       announced ? [title, text].filter(Boolean).join('. ') : null,
@@ -47,8 +53,12 @@ export const Banner = memo(
       <View
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live={announced ? 'polite' : undefined}
-        style={[styles.banner, styles[tone]]}>
-        <Note tone={tone} text={title ?? text} strong={Boolean(title)} />
+        style={[styles.banner, styles[tone], textOnly && styles.note]}>
+        {textOnly ? (
+          <IconAndText tone={tone} text={text} />
+        ) : (
+          <Note tone={tone} text={title ?? text} strong={Boolean(title)} />
+        )}
         {title ? <AppText>{text}</AppText> : null}
         {children}
       </View>

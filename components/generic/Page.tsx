@@ -12,6 +12,7 @@ import {
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {gutter, layout, themed} from '../../stylesheets';
+import {memoWrapper} from './memoWrapper';
 import {ScrollArea} from './ScrollArea';
 
 type Props = {
@@ -46,8 +47,7 @@ const useTransitionEnded = (): boolean => {
   return ended;
 };
 
-/** A screen's ground: it scrolls, and keeps clear of the bars and the keyboard. */
-export const Page = ({
+const PageFrame = ({
   children,
   footer,
   list,
@@ -95,6 +95,9 @@ export const Page = ({
     </View>
   );
 };
+
+/** A screen's ground: it scrolls, and keeps clear of the bars and the keyboard. */
+export const Page = memoWrapper(memoWrapper(PageFrame), 'footer');
 
 const useStyles = themed(palette => ({
   page: {flex: 1, backgroundColor: palette.page},

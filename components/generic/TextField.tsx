@@ -6,6 +6,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
   type Ref,
 } from 'react';
 import {
@@ -28,6 +29,7 @@ import {useFormat} from '../format/useFormat';
 import {AppText} from './AppText';
 import {Banner} from './Banner';
 import {Busy} from './busy';
+import {memoWrapper} from './memoWrapper';
 import {FieldContext} from './ScrollArea';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
@@ -50,6 +52,49 @@ const threeDigits = 76;
 
 /** Android's own `selectTextOnFocus` selects again at the next resize, and so loses typed digits. */
 const selectsByCommand = Platform.OS === 'android';
+
+type FrameProps = Pick<
+  TextFieldProps,
+  'label' | 'unit' | 'hint' | 'error' | 'style'
+> & {
+  ref: Ref<View>;
+  focused: boolean;
+  children: ReactNode;
+};
+
+const Frame = memoWrapper(
+  ({label, unit, hint, error, style, ref, focused, children}: FrameProps) => {
+    const styles = useStyles();
+    return (
+      <View
+        ref={ref}
+        style={[
+          layout.tight,
+          {minWidth: threeDigits * PixelRatio.getFontScale()},
+          style,
+        ]}>
+        <AppText kind="label">{label}</AppText>
+        <View
+          style={[
+            styles.frame,
+            focused && styles.focused,
+            Boolean(error) && styles.invalid,
+          ]}>
+          {children}
+          {unit ? (
+            <AppText kind="small" style={styles.unit}>
+              {unit}
+            </AppText>
+          ) : null}
+        </View>
+        {typeof error === 'string' ? (
+          <Banner tone="danger" text={error} />
+        ) : null}
+        {hint && !error ? <AppText kind="small">{hint}</AppText> : null}
+      </View>
+    );
+  },
+);
 
 export const TextField = memo(
   ({
@@ -87,58 +132,35 @@ export const TextField = memo(
     }, [wantsFocus, canFocus]);
 
     return (
-      <View
-        ref={field}
-        style={[
-          layout.tight,
-          {minWidth: threeDigits * PixelRatio.getFontScale()},
-          style,
-        ]}>
-        <AppText kind="label">{label}</AppText>
-        <View
-          style={[
-            styles.frame,
-            focused && styles.focused,
-            Boolean(error) && styles.invalid,
-          ]}>
-          <TextInput
-            ref={input}
-            aria-label={unit ? `${name} (${unit})` : name}
-            aria-invalid={Boolean(error)}
-            placeholderTextColor={muted}
-            readOnly={busy || props.editable === false}
-            selectTextOnFocus={selectTextOnFocus && !selectsByCommand}
-            // iOS puts this key above a number pad, which has no return key.
-            inputAccessoryViewButtonLabel={t('common.done')}
-            onFocus={event => {
-              setFocused(true);
-              focusedField.current = field.current;
-              if (selectTextOnFocus && selectsByCommand) {
-                input.current?.setSelection(0, props.value?.length ?? 0);
-              }
-              onFocus?.(event);
-            }}
-            onBlur={event => {
-              setFocused(false);
-              if (focusedField.current === field.current) {
-                focusedField.current = null;
-              }
-              onBlur?.(event);
-            }}
-            style={[styles.input, props.multiline && styles.multiline]}
-            {...props}
-          />
-          {unit ? (
-            <AppText kind="small" style={styles.unit}>
-              {unit}
-            </AppText>
-          ) : null}
-        </View>
-        {typeof error === 'string' ? (
-          <Banner tone="danger" text={error} />
-        ) : null}
-        {hint && !error ? <AppText kind="small">{hint}</AppText> : null}
-      </View>
+      <Frame ref={field} {...{label, unit, hint, error, style, focused}}>
+        <TextInput
+          ref={input}
+          aria-label={unit ? `${name} (${unit})` : name}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={muted}
+          readOnly={busy || props.editable === false}
+          selectTextOnFocus={selectTextOnFocus && !selectsByCommand}
+          // iOS puts this key above a number pad, which has no return key.
+          inputAccessoryViewButtonLabel={t('common.done')}
+          onFocus={event => {
+            setFocused(true);
+            focusedField.current = field.current;
+            if (selectTextOnFocus && selectsByCommand) {
+              input.current?.setSelection(0, props.value?.length ?? 0);
+            }
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            if (focusedField.current === field.current) {
+              focusedField.current = null;
+            }
+            onBlur?.(event);
+          }}
+          style={[styles.input, props.multiline && styles.multiline]}
+          {...props}
+        />
+      </Frame>
     );
   },
 );

@@ -1,4 +1,4 @@
-import {useContext, type ReactElement} from 'react';
+import {useContext, type ReactElement, type ReactNode} from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,8 +9,10 @@ import {
 } from 'react-native';
 import {layout, touchTarget} from '../../stylesheets';
 import {Busy} from './busy';
+import {memoWrapper} from './memoWrapper';
 
-type Props = Omit<PressableProps, 'style'> & {
+type Props = Omit<PressableProps, 'style' | 'children'> & {
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   /** For a control that stays in place and is meant to be tapped quickly, such as zoom. */
   repeatable?: boolean;
@@ -60,6 +62,9 @@ export const Touchable = ({
     />
   );
 };
+
+/** For content that changes at each keystroke. Its other props must keep their identity. */
+export const MemoTouchable = memoWrapper(Touchable);
 
 const styles = StyleSheet.create({
   target: {minHeight: touchTarget, minWidth: touchTarget},

@@ -10,6 +10,7 @@ export * from './Figures';
 export * from './Icon';
 export * from './IconButton';
 export * from './LiveText';
+export * from './memoWrapper';
 export * from './OneModal';
 export * from './Page';
 export * from './Panel';
