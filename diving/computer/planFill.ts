@@ -18,7 +18,13 @@ import {deepestPlanM, redsWorstFirst} from '../gases/fixes';
 import {air, sameMix} from '../gases/mixes';
 import {localDay} from '../input';
 import {gasesWithOwnMods, type Fill, type FillGas} from './fill';
-import {heldGases, readSlots, slotNumberOf, type HeldGas} from './gasTable';
+import {
+  heldGases,
+  readSlots,
+  slotNumberOf,
+  type HeldGas,
+  type Slot,
+} from './gasTable';
 import {planWrite, type WritePlan} from './planWrite';
 import {expectedAfter} from './settleWrite';
 import {newestGasesFirst, type Computer} from './wornComputers';
@@ -139,22 +145,17 @@ const withEntry = (
 
 /** Whether the diver's own entry accounts for all that happens to this slot of a computer. */
 const isEntered = (
-  {reading}: ComputerContents,
-  slot: number,
+  held: Slot | undefined,
   listed: FillGas | null | undefined,
   {analysis, carried}: FillEntry = {},
-): boolean => {
-  const held = readSlots(reading.values)[slot];
-  return (
-    carried !== undefined ||
-    Boolean(
-      analysis &&
-      held?.enabled &&
-      held.role === listed?.gas.role &&
-      held.he === listed.gas.he,
-    )
+): boolean =>
+  carried !== undefined ||
+  Boolean(
+    analysis &&
+    held?.enabled &&
+    held.role === listed?.gas.role &&
+    held.he === listed.gas.he,
   );
-};
 
 const gasesAfter = (write: Write): HeldGas[] =>
   heldGases(expectedAfter(write), write.setup.gases);
@@ -202,8 +203,9 @@ export const planFill = (
       unable.push({device, block});
       continue;
     }
+    const slots = readSlots(contents.reading.values);
     const entered = last.gases.map((listed, slot) =>
-      isEntered(contents, slot, listed, entries[slot]),
+      isEntered(slots[slot], listed, entries[slot]),
     );
     plans.push(plan);
     targets.push({

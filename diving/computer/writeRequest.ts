@@ -80,13 +80,14 @@ const wantedByFill = (fill: Fill, contents: ComputerContents): Wanted => {
   } = contents;
   const edits = fillEdits(fill, contents);
   const {values, setup} = wantedByEdits(edits, contents);
+  const today = localDay();
   for (const [slot, listed] of fill.gases.entries()) {
     if (listed?.carried === false) {
       setup.gases[slot] = listed.gas;
     }
     if (listed?.analysedAt === 'now') {
       // A retry on a later day must not make the analysis new.
-      const isToday = (listed.gas.analysedOn ?? localDay()) === localDay();
+      const isToday = (listed.gas.analysedOn ?? today) === today;
       setup.analysed[slot] = {at: isToday ? readAt : null, newestDiveIndex};
     } else if (listed && !setup.analysed[slot]?.at) {
       setup.analysed[slot] = {
