@@ -60,6 +60,8 @@ const phoneProject = platform => ({
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/__tests__/server/support/makeTemplate.js',
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   // Jest's default is one worker on two cores.
   maxWorkers: Math.min(8, require('node:os').availableParallelism()),
   projects: [

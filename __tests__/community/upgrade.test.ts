@@ -1,18 +1,15 @@
-import {PGlite} from '@electric-sql/pglite';
-import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {peopleRoutes} from '../../protocol/http';
+import {restoreDump} from '../formats/dump';
 import {startServer} from '../server/support/server';
 import {feedIds} from './support';
 
 test('a format 2 server shows its hidden news again, and totals the dives that it holds', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'dive-format-'));
   const place = {folder: join(folder, 'database')};
-  const old = await PGlite.create(place.folder);
-  await old.exec(
-    readFileSync(join(__dirname, '../formats/2/server.sql'), 'utf8'),
-  );
+  const old = await restoreDump('2', place.folder);
   const {
     rows: [news],
   } = await old.query(`

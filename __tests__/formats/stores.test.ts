@@ -1,5 +1,4 @@
 // Each numbered folder holds what that format stores. Later releases must open it unchanged.
-import {PGlite} from '@electric-sql/pglite';
 import {sql} from 'drizzle-orm';
 import {cpSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
@@ -11,6 +10,7 @@ import {startServer} from '../server/support/server';
 import {startApp} from '../support/app';
 import {createDisk} from '../support/memoryStore';
 import {startPhone} from '../sync/phone';
+import {restoreDump} from './dump';
 
 const formats = [
   {
@@ -120,8 +120,7 @@ describe.each(formats)('format $format', holds => {
     let server;
     beforeAll(async () => {
       folder = mkdtempSync(join(tmpdir(), 'dive-format-'));
-      const old = await PGlite.create(join(folder, 'database'));
-      await old.exec(dump);
+      const old = await restoreDump(holds.format, join(folder, 'database'));
       await old.close();
       server = await startServer({place: {folder: join(folder, 'database')}});
       const photos = join(server.context.settings.DATA_DIR, 'photos');

@@ -1,8 +1,8 @@
 // The production server on a format 1 folder, as PGlite's defaults wrote it.
-import {PGlite} from '@electric-sql/pglite';
 import * as fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
+import {restoreDump} from '../../formats/dump';
 import {enrol} from '../support/passkey';
 import {jpeg} from '../support/photo';
 import {spawnServer} from '../support/process';
@@ -18,8 +18,7 @@ beforeAll(async () => {
   folder = fs.mkdtempSync(join(tmpdir(), 'dive-durability-'));
   data = join(folder, 'data');
   fs.cpSync(join(format1, 'photos'), join(data, 'photos'), {recursive: true});
-  const old = await PGlite.create(join(data, 'database'));
-  await old.exec(fs.readFileSync(join(format1, 'server.sql'), 'utf8'));
+  const old = await restoreDump('1', join(data, 'database'));
   await old.close();
   oldPaths = fs
     .readdirSync(data, {recursive: true})

@@ -8,11 +8,11 @@ const {isMainThread, threadId, workerData} = require('node:worker_threads');
 const root = join(__dirname, '../../..');
 const pglite = join(root, 'node_modules/@electric-sql/pglite');
 
-const readTemplate = async create => {
+const readTemplate = async () => {
   const {version} = require(join(pglite, 'package.json'));
   const path = join(root, `.cache/pglite-${version}.tar`);
   if (!fs.existsSync(path)) {
-    const empty = await create();
+    const empty = await require('@electric-sql/pglite').PGlite.create();
     const dump = await empty.dumpDataDir('none');
     await empty.close();
     // Other threads may be here too, and must not read half a file.
@@ -23,6 +23,7 @@ const readTemplate = async create => {
   }
   return new Blob([fs.readFileSync(path)]);
 };
+exports.readTemplate = readTemplate;
 
 if (isMainThread && process.env.JEST_WORKER_ID) {
   // While one thread holds the module, V8 keeps its machine code for the next.
@@ -38,7 +39,7 @@ if (workerData?.startParams) {
     PGlite.create = async options => {
       // PGlite calls this itself to make the empty database.
       PGlite.create = create;
-      return create({...options, loadDataDir: await readTemplate(create)});
+      return create({...options, loadDataDir: await readTemplate()});
     };
   }
 }
