@@ -80,7 +80,7 @@ const Frame = memoWrapper(
             focused && styles.focused,
             Boolean(error) && styles.invalid,
           ]}>
-          {children}
+          <View style={styles.entry}>{children}</View>
           {unit ? (
             <AppText kind="small" style={styles.unit}>
               {unit}
@@ -181,9 +181,10 @@ const useStyles = themed(palette => ({
     outlineColor: palette.accent,
   },
   invalid: {borderColor: palette.danger, outlineColor: palette.danger},
+  // A browser lays out a flex item's whole row again at each key.
+  entry: {flex: 1, ...Platform.select({web: {display: 'block' as 'flex'}})},
   input: {
-    flex: 1,
-    minWidth: 0,
+    width: '100%',
     minHeight: touchTarget,
     paddingHorizontal: 10,
     fontSize: 17,
