@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   bestMixes,
@@ -31,6 +31,9 @@ type Props = {
   /** Left out where the order is fixed. */
   onMove?: (key: number, by: -1 | 1) => void;
 };
+
+/** With no depth and no whole gas to go by. */
+const emptyAxisM = 30;
 
 /** One row for each gas, with its band on a shared depth axis. A tap opens one to edit. */
 export const GasList = ({
@@ -78,11 +81,7 @@ export const GasList = ({
   const deepestM =
     plannedDepthM ??
     Math.max(0, ...items.map(({report}) => report?.band.modM ?? 0));
-  // While the depth is half typed, the axis stays where it was.
-  const [endM, setEndM] = useState(() => axisEndM(units, deepestM || 30));
-  if (deepestM > 0 && endM !== axisEndM(units, deepestM)) {
-    setEndM(axisEndM(units, deepestM));
-  }
+  const endM = axisEndM(units, deepestM || emptyAxisM);
   const simple = isSingleNitrox(
     items.map(({draft}) => ({role: draft.base.role, he: draft.he.value ?? 1})),
   );
