@@ -73,21 +73,14 @@ export const settle = page =>
     observer.disconnect();
   });
 
-/** The other rules read the markup, which is the same in both looks. */
-const ofColourAndWidth = [
-  'color-contrast',
-  'link-in-text-block',
-  'scrollable-region-focusable',
-];
-
 /** No serious axe finding in light or dark. With SCREENSHOTS set to a folder, it keeps pictures. */
 export const inspect = async (page, name) => {
   const folder = process.env.SCREENSHOTS;
   if (await page.evaluate(() => !globalThis.axe)) {
     await page.evaluate(axe.source);
   }
-  for (const [colorScheme, width, runOnly] of [
-    ['dark', 320, ofColourAndWidth],
+  for (const [colorScheme, width] of [
+    ['dark', 320],
     ['light', 390],
   ]) {
     await page.emulateMedia({colorScheme});
@@ -98,16 +91,14 @@ export const inspect = async (page, name) => {
       await page.screenshot({path: `${folder}/${name}-${colorScheme}.png`});
     }
     const violations = await page.evaluate(
-      async only =>
+      async () =>
         (
           await globalThis.axe.run({
-            runOnly: only,
             resultTypes: ['violations'],
             // It is slow, and never more than moderate.
             rules: {region: {enabled: false}},
           })
         ).violations,
-      runOnly,
     );
     expect(
       violations
